@@ -1,0 +1,50 @@
+export interface SpeciesScore {
+  /** `speciesName` of a care sheet. */
+  species: string;
+  /** Calibrated probability that `species` is correct, from 0 to 1. */
+  confidence: number;
+}
+
+export interface SpeciesPrediction {
+  isPlant: boolean;
+  /** At most 3, best first; empty when `isPlant` is false. */
+  candidates: SpeciesScore[];
+  condition: 'healthy' | 'sick' | 'unknown';
+}
+
+export interface SpeciesDetection extends SpeciesScore {
+  /** The part of the frame that scored best, as fractions of the frame's width and height. */
+  region: { left: number; top: number; width: number; height: number };
+}
+
+export interface ProblemQuery {
+  /** `speciesName` of a care sheet, or null for a plant without one. */
+  species: string | null;
+  /** Catalog codes of the problems that the species can have; no other code is returned. */
+  problemCodes: string[];
+}
+
+export interface ProblemPrediction {
+  outcome: 'problem' | 'healthy' | 'uncertain' | 'notPlant';
+  /** At most 3, best first; also filled when `outcome` is `uncertain`. */
+  problems: { code: string; confidence: number }[];
+  healthyConfidence: number;
+  /** Estimated share of the visible foliage that is discolored, from 0 to 1. */
+  affectedFraction: number;
+}
+
+export type RecognizerStatus = 'ready' | 'loading' | 'unavailable';
+
+/** Each method takes an upright JPEG and rejects when `signal` aborts or inference fails. */
+export interface Recognizer {
+  getStatus(): RecognizerStatus;
+  predictSpecies(image: Buffer, signal: AbortSignal): Promise<SpeciesPrediction>;
+  /** Scores a video frame and its tiles; returns each confidently detected species once. */
+  detectSpecies(image: Buffer, signal: AbortSignal): Promise<SpeciesDetection[]>;
+  predictProblem(
+    image: Buffer,
+    query: ProblemQuery,
+    signal: AbortSignal,
+  ): Promise<ProblemPrediction>;
+  close(): Promise<void>;
+}
