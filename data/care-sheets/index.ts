@@ -1,0 +1,14 @@
+import { careSheetSchema, type CareSheet } from '@plotling/contract';
+
+import annuals from './annuals.json' with { type: 'json' };
+import bulbs from './bulbs.json' with { type: 'json' };
+import fruit from './fruit.json' with { type: 'json' };
+import herbs from './herbs.json' with { type: 'json' };
+import houseplants from './houseplants.json' with { type: 'json' };
+import shrubs from './shrubs.json' with { type: 'json' };
+import vegetables from './vegetables.json' with { type: 'json' };
+
+const groups: unknown[][] = [annuals, bulbs, fruit, herbs, houseplants, shrubs, vegetables];
+
+/** Parsed at import time, so that an invalid sheet fails at startup instead of in a request. */
+export const careSheets: CareSheet[] = groups.flat().map((sheet) => careSheetSchema.parse(sheet));
