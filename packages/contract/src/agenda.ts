@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import { countDaysBetween } from './dates';
+import { dateSchema, dateTimeSchema, idSchema } from './primitives';
+import { dailyForecastSchema } from './weather';
+
+/** The garden's date. Offline, the app advances it from its own clock and the offset. */
+export const gardenDateSchema = z.object({ today: dateSchema, utcOffsetMinutes: z.int() });
+export type GardenDate = z.infer<typeof gardenDateSchema>;
+
+export const agendaOverviewSchema = gardenDateSchema.extend({
+  /** From today on; empty when the weather is unavailable. */
+  forecast: z.array(dailyForecastSchema),
+});
+export type AgendaOverview = z.infer<typeof agendaOverviewSchema>;
+
+const MAX_PROJECTION_DAYS = 62;
+
+export const projectionQuerySchema = z
+  .object({ from: dateSchema, to: dateSchema })
+  .refine(
+    ({ from, to }) => from <= to && countDaysBetween(from, to) <= MAX_PROJECTION_DAYS,
+    `to must be 0 to ${MAX_PROJECTION_DAYS} days after from`,
+  );
+export type ProjectionQuery = z.infer<typeof projectionQuerySchema>;
+
+/** Waterings expected after each plant's open one. They are not tasks yet. */
+export const wateringProjectionSchema = z.object({
+  date: dateSchema,
+  plantIds: z.array(idSchema),
+});
+export type WateringProjection = z.infer<typeof wateringProjectionSchema>;
+
+export const reminderSchema = z.object({
+  /** Stable across refreshes: `digest-<date>` or `task-<task id>`. */
+  id: z.string(),
+  kind: z.enum(['digest', 'task']),
+  remindAt: dateTimeSchema,
+  /** Set when `kind` is `task`. */
+  taskTitle: z.string().nullable(),
+});
+export type Reminder = z.infer<typeof reminderSchema>;
+
+export const remindersSchema = z.object({
+  /** Reminders whose time has passed while their tasks are still open, newest first. */
+  due: z.array(reminderSchema),
+  /** Reminders to schedule on the device, soonest first; at most 64. */
+  upcoming: z.array(reminderSchema),
+});
+export type Reminders = z.infer<typeof remindersSchema>;

@@ -1,0 +1,15 @@
+// Arithmetic on `YYYY-MM-DD` calendar dates. They have no time zone, so UTC is exact for them.
+export const MS_PER_DAY = 86_400_000;
+
+export function addDays(date: string, dayCount: number): string {
+  return new Date(Date.parse(date) + dayCount * MS_PER_DAY).toISOString().slice(0, 10);
+}
+
+/** Negative when `to` is before `from`. */
+export function countDaysBetween(from: string, to: string): number {
+  return (Date.parse(to) - Date.parse(from)) / MS_PER_DAY;
+}
+
+export function getLaterDate(first: string, second: string): string {
+  return first > second ? first : second;
+}

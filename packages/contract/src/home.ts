@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import { gardenDateSchema } from './agenda';
+import { plantSummarySchema } from './plant';
+import { taskSchema } from './task';
+import { dailyForecastSchema } from './weather';
+
+export const HOME_PLANT_LIMIT = 7;
+export const HOME_TASK_LIMIT = 5;
+
+export const homeSchema = gardenDateSchema.extend({
+  gardenName: z.string(),
+  score: z.int(),
+  pointsToday: z.int(),
+  streakDays: z.int(),
+  isActiveToday: z.boolean(),
+  weather: dailyForecastSchema.nullable(),
+  /** Living plants only. */
+  plantCount: z.int(),
+  /** The newest living plants, for the meadow. */
+  plants: z.array(plantSummarySchema.extend({ isThirsty: z.boolean() })),
+  /** Tasks to do that are due today or overdue. */
+  dueTaskCount: z.int(),
+  /** The first of those tasks. */
+  tasks: z.array(taskSchema),
+});
+export type Home = z.infer<typeof homeSchema>;

@@ -1,0 +1,15 @@
+import { z } from 'zod';
+import { careSheetSchema, seasonSchema } from './care-sheet';
+
+/**
+ * A care sheet as it applies to the user's garden: month windows are flipped south of the
+ * equator, and empty where `isSeasonal` is false.
+ */
+export const speciesSchema = careSheetSchema.omit({ synonyms: true }).extend({
+  /** In the user's language, or the scientific name where that language has none. */
+  commonName: z.string(),
+  isSeasonal: z.boolean(),
+  /** The garden's current season; `wateringDays[season]` is the default interval. */
+  season: seasonSchema,
+});
+export type Species = z.infer<typeof speciesSchema>;

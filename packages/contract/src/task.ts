@@ -1,0 +1,77 @@
+import { z } from 'zod';
+import { LIMITS } from './limits';
+import { bulkPageQuerySchema } from './pagination';
+import { plantSummarySchema } from './plant';
+import { createTextSchema, dateSchema, dateTimeSchema, idSchema } from './primitives';
+
+export const taskTypeSchema = z.enum(['water', 'prune', 'harvest', 'treat', 'check', 'custom']);
+export type TaskType = z.infer<typeof taskTypeSchema>;
+
+export const taskSchema = z.object({
+  id: idSchema,
+  gardenId: idSchema,
+  plantId: idSchema.nullable(),
+  plant: plantSummarySchema.nullable(),
+  type: taskTypeSchema,
+  /** Why the task exists. `frost` and `inspection` are `check` tasks for the whole garden. */
+  origin: z.enum(['interval', 'season', 'frost', 'inspection', 'diagnosis', 'user']),
+  /** Set for `custom` tasks only. */
+  title: z.string().nullable(),
+  dueOn: dateSchema,
+  state: z.enum(['pending', 'done', 'snoozed', 'skipped']),
+  skipReason: z.enum(['rain expected', 'ground frozen']).nullable(),
+  weatherTag: z.enum(['moved for heat', 'weather unavailable']).nullable(),
+  /** The forecast behind a skip, a move or a frost task: mm for rain, otherwise °C. */
+  forecastValue: z.number().nullable(),
+  /** Last day of the prune or harvest window, or of the cold spell. */
+  windowEndsOn: dateSchema.nullable(),
+  /** The plants that a frost task asks to protect. */
+  frostPlants: z.array(plantSummarySchema),
+  remindAt: dateTimeSchema.nullable(),
+  completedAt: dateTimeSchema.nullable(),
+  /** `completedAt` as the garden's local date. */
+  completedOn: dateSchema.nullable(),
+});
+export type Task = z.infer<typeof taskSchema>;
+
+/**
+ * Open tasks match by `dueOn`, done ones by `completedOn`. Without `from`, the list has all that
+ * is overdue and what was done today; `to` defaults to 14 days ahead.
+ */
+export const taskQuerySchema = bulkPageQuerySchema.extend({
+  from: dateSchema.optional(),
+  to: dateSchema.optional(),
+});
+export type TaskQuery = z.infer<typeof taskQuerySchema>;
+
+export const createTaskSchema = z.object({
+  title: createTextSchema(LIMITS.taskTitleLength),
+  dueOn: dateSchema,
+  remindAt: dateTimeSchema.nullish(),
+  plantId: idSchema.nullish(),
+});
+export type CreateTaskInput = z.infer<typeof createTaskSchema>;
+
+/** `completedAt` is the time of the tap. It is clamped to the last 7 days, never refused. */
+export const completeTaskSchema = z.object({
+  completedAt: z.iso.datetime({ offset: true }).optional(),
+});
+
+export const taskBatchSchema = z.object({
+  taskIds: z.array(idSchema).min(1).max(LIMITS.tasksPerBatch),
+});
+export type TaskBatchInput = z.infer<typeof taskBatchSchema>;
+
+export const completeTaskBatchSchema = taskBatchSchema.extend(completeTaskSchema.shape);
+export type CompleteTaskBatchInput = z.infer<typeof completeTaskBatchSchema>;
+
+export const taskBatchResultSchema = z.object({
+  items: z.array(taskSchema),
+  /** Requested tasks that no longer exist; the others were still processed. */
+  missingTaskIds: z.array(idSchema),
+});
+export type TaskBatchResult = z.infer<typeof taskBatchResultSchema>;
+
+/** `until` defaults to the day after the due date, or tomorrow for an overdue task. */
+export const snoozeTaskSchema = z.object({ until: dateSchema.optional() });
+export type SnoozeTaskInput = z.infer<typeof snoozeTaskSchema>;
