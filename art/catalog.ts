@@ -71,9 +71,9 @@ export function renderIndexedImages(): Record<string, ImageTree> {
 /** Returns the images that the app configuration and the server reference by path. */
 export function renderStandaloneImages(): PngFile[] {
   return [
-    new PngFile(`${MOBILE_ASSETS}/icon.png`, renderAppIcon(), 16),
-    new PngFile(`${MOBILE_ASSETS}/adaptive-icon.png`, renderAdaptiveIcon(), 10),
-    new PngFile(`${MOBILE_ASSETS}/splash-icon.png`, renderMascot(), 16),
+    new PngFile(`${MOBILE_ASSETS}/icon.png`, renderAppIcon(), 1024),
+    new PngFile(`${MOBILE_ASSETS}/adaptive-icon.png`, renderAdaptiveIcon(), 1080),
+    new PngFile(`${MOBILE_ASSETS}/splash-icon.png`, renderMascot(), 1024),
     new PngFile(`${MOBILE_ASSETS}/notification-icon.png`, renderNotificationIcon()),
     new PngFile(`${API_ASSETS}/mascot.png`, renderMascot()),
     new PngFile(`${API_ASSETS}/sky.png`, renderSky(SKY_STYLES.clear)),

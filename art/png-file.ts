@@ -8,14 +8,14 @@ export class PngFile {
   constructor(
     readonly path: string,
     readonly bitmap: Bitmap,
-    readonly scale = DEFAULT_SCALE,
+    readonly outputWidth = bitmap.width * DEFAULT_SCALE,
   ) {}
 
   /** Upscales by nearest neighbor, because phones scale bilinearly and would blur the pixels. */
   toBuffer(): Promise<Buffer> {
     const { width, height } = this.bitmap;
     return sharp(this.bitmap.toRgba(), { raw: { width, height, channels: 4 } })
-      .resize(width * this.scale, height * this.scale, { kernel: 'nearest' })
+      .resize({ width: this.outputWidth, kernel: 'nearest' })
       .png({ palette: true, dither: 0, compressionLevel: 9 })
       .toBuffer();
   }

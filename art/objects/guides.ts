@@ -1,7 +1,6 @@
 import {
   BLUE,
   LEAF,
-  LIME,
   PINE,
   PINK,
   PURE_WHITE,
@@ -17,7 +16,7 @@ import { drawLeafFan, drawStem } from '../plants/foliage';
 import { Bitmap } from '../raster/bitmap';
 import { mixColors } from '../raster/color';
 import { fillShape } from '../raster/paint';
-import { createEllipse, createRect, subtractShape } from '../raster/shapes';
+import { createRect, subtractShape } from '../raster/shapes';
 import { drawSprite } from '../raster/sprite';
 import { DISTANT_CANOPY, drawBush } from '../scenes/vegetation';
 

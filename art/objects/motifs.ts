@@ -6,8 +6,9 @@ import { parsePoints } from '../raster/shapes';
 import { drawSprite, parseSprite } from '../raster/sprite';
 
 const EXPRESSIONS = {
-  happy: '..wk......wk.. ..kk......kk.. ..kk......kk.. pp...k..k...pp ......kk......',
-  worried: '..wk......wk.. ..kk......kk.. ..kk......kk.. pp....kk....pp .....k..k.....',
+  happy: '..kk........kk.. .kwkk......kwkk. .kkkk......kkkk. ..kk..k..k..kk.. pp.....kk.....pp',
+  worried:
+    '...kk......kk... .kkwk......kwkk. .kkkk......kkkk. ..kk........kk.. .......kk....... ......k..k......',
   asleep: '.............. .k..k....k..k. ..kk......kk.. pp..........pp ......kk......',
 };
 

@@ -11,9 +11,9 @@ const PIN_GRID_SIZE = 32;
 
 function renderMarker(glyph: Glyph, ramp: Ramp): Bitmap {
   const bitmap = new Bitmap(PIN_GRID_SIZE);
-  drawBeveled(bitmap, [...createEllipse(16, 13, 12), ...createPolygon('7,20 25,20 16,31.5')], ramp);
-  fillShape(bitmap, createEllipse(16, 13, 9.5), CREAM.light);
-  drawGlyph(bitmap, glyph, 16, 13);
+  drawBeveled(bitmap, [...createEllipse(16, 14, 13), ...createPolygon('8,23 24,23 16,31.9')], ramp);
+  fillShape(bitmap, createEllipse(16, 14, 10.6), CREAM.light);
+  drawGlyph(bitmap, glyph, 16, 14);
   return bitmap;
 }
 

@@ -1,9 +1,10 @@
 import { LEAF, LIME, ORANGE, PINE, RED, STRAW, WHITE, YELLOW, type Ramp } from '../palette';
 import type { Bitmap } from '../raster/bitmap';
-import { drawSphere } from '../raster/paint';
-import { parsePoints } from '../raster/shapes';
+import { createLine } from '../raster/curves';
+import { drawSphere, fillShape } from '../raster/paint';
+import { parsePoints, projectPoint } from '../raster/shapes';
 import { drawSprite, parseSprite } from '../raster/sprite';
-import { CALYX, FLORET, SMALL_BLOSSOM, STRAWBERRY } from './blooms';
+import { CALYX, FLORET, BLOSSOM, STRAWBERRY } from './blooms';
 import { createShoot, drawFrond, drawLeaf, drawLeafFan, drawStem } from './foliage';
 import type { PlantPainter } from './plant-painter';
 
@@ -20,6 +21,22 @@ const TAPROOT = `
   ..4333222..
   ..4333322..
   ..3333222..`;
+
+const HERB_FLOWER = '..5.. .543. ..2.. 54443 .332. ..2.. .443. ..2..';
+
+const BULB_ROOT = `
+  .....22222.....
+  ...444433333...
+  ..45544333332..
+  .4554443333332.
+  445444333333322
+  444443333222322
+  442233333333322
+  433333333333222
+  .3333333223322.
+  ..33223333222..
+  ....3333222....
+  .....33222.....`;
 
 const POMPOM = '..4.4.. .45443. 4544343 .443432 4343322 .33232. ..2.2..';
 
@@ -52,7 +69,7 @@ export const drawBerry: PlantPainter = (bitmap, { ramp, hasBloom }) => {
     else drawBerryBunch(bitmap, x, y, ramp);
   }
   if (hasBloom)
-    for (const [x, y] of parsePoints('19,23 33,17')) drawSprite(bitmap, SMALL_BLOSSOM, x, y, WHITE);
+    for (const [x, y] of parsePoints('19,23 33,17')) drawSprite(bitmap, BLOSSOM, x, y, WHITE);
 };
 
 export const drawFruiting: PlantPainter = (bitmap, { ramp, hasBloom }) => {
@@ -93,60 +110,79 @@ export const drawGrass: PlantPainter = (bitmap, { ramp, hasBloom }) => {
 };
 
 export const drawHerb: PlantPainter = (bitmap, { ramp, hasBloom }) => {
-  drawLeafFan(bitmap, [32, 38], [-35, 35], 24, { width: 9, ramp: PINE });
-  for (const [x, y] of parsePoints('17,25 47,24 32,15')) {
-    drawStem(bitmap, createShoot(x, y, -2));
-    if (hasBloom)
-      for (const [dx, dy] of parsePoints('0,-11 -2,-8 1,-6'))
-        drawSprite(bitmap, FLORET, x + dx, y + dy, ramp);
-    drawLeafFan(bitmap, [x + (32 - x) * 0.2, y + 9], [-110, 110], 13, {
-      width: 7,
-      ramp: PINE,
-      arch: 2,
+  const leaf = { profile: 'round', arch: 1.2 } as const;
+  const sprigs = [
+    [19, 24, -22],
+    [45, 24, 22],
+    [32, 16, 0],
+  ] as const;
+  for (const [x, y] of sprigs) drawStem(bitmap, createShoot(x, y, -1));
+  drawLeafFan(bitmap, [24, 36], [-100, 20], 15, { ...leaf, width: 8.5, ramp: PINE });
+  drawLeafFan(bitmap, [40, 36], [100, -20], 15, { ...leaf, width: 8.5, ramp: PINE });
+  for (const [x, y, angle] of sprigs) {
+    if (hasBloom) drawSprite(bitmap, HERB_FLOWER, x + angle / 8, y - 9, ramp);
+    drawLeafFan(bitmap, [x, y + 3], [angle - 78, angle + 78], 14, {
+      ...leaf,
+      width: 8,
+      ramp: LEAF,
     });
-    drawLeafFan(bitmap, [x, y + 3], [-88, 88], 13, { width: 7.5, ramp: LEAF, arch: 2 });
-    drawLeafFan(bitmap, [x, y], [180, -48, 48], 9, { width: 5.5, ramp: LIME, arch: 1 });
+    drawLeafFan(bitmap, [x, y], [angle - 45, angle + 45], 9, { ...leaf, width: 5.5, ramp: LIME });
   }
-  drawLeafFan(bitmap, [32, 35], [-120, 120], 12, { width: 7.5, ramp: LEAF, arch: 2 });
-  drawLeafFan(bitmap, [32, 35], [-42, 42], 9, { width: 5.5, ramp: LIME, arch: 1 });
+  drawLeafFan(bitmap, [32, 33], [-128, 128], 13, { ...leaf, width: 8.5, ramp: LEAF });
+  drawLeafFan(bitmap, [32, 33], [-48, 48], 10, { ...leaf, width: 6.5, ramp: LIME });
 };
 
-export const drawLeafy: PlantPainter = (bitmap, { ramp, hasBloom }) => {
-  const leaf = {
-    profile: 'spoon',
-    serration: 0.09,
-    arch: 1,
-    getMarking: ({ offset, t }: { offset: number; t: number }) =>
-      hasBloom && Math.abs(offset) < 1.6 - t * 1.7 ? ramp.light : undefined,
-  } as const;
-  drawLeafFan(bitmap, [32, 43], [-42, 42, -14, 14], 32, { ...leaf, width: 15, ramp: PINE });
-  drawLeafFan(bitmap, [32, 43], [-70, 70, -30, 30, 0], 26, { ...leaf, width: 14, ramp: LEAF });
-  drawSphere(bitmap, 32, 32, 9, LIME);
-  drawLeafFan(bitmap, [32, 44], [-36, 36], 17, { ...leaf, width: 11, ramp: LIME, arch: -2 });
-  drawLeafFan(bitmap, [32, 44], [-84, 84], 19, { ...leaf, width: 9, ramp: LEAF, arch: 2 });
+export const drawLeafy: PlantPainter = (bitmap, { ramp }) => {
+  const leaf = { profile: 'fan', serration: 0.09 } as const;
+  drawLeafFan(bitmap, [32, 42], [-19, 19], 31, { ...leaf, width: 18, ramp: PINE });
+  drawLeafFan(bitmap, [32, 42], [-54, 54], 28, { ...leaf, width: 17, ramp: PINE });
+  drawLeafFan(bitmap, [32, 43], [0, -36, 36], 26, { ...leaf, width: 16, ramp: LEAF });
+  drawSphere(bitmap, 32, 32, 10, ramp);
+  drawLeaf(bitmap, [34, 44, 38, 27, -2], { width: 11, ramp, profile: 'spoon' });
+  drawLeaf(bitmap, [33, 44, 24, 29, -2], { width: 12, ramp, profile: 'spoon' });
+  drawLeafFan(bitmap, [32, 44], [-74, 74], 21, { ...leaf, width: 10, ramp: LEAF });
 };
+
+function drawCarrot(bitmap: Bitmap, ramp: Ramp): void {
+  for (const [x, y, leafRamp] of [
+    [17, 6, PINE],
+    [47, 6, PINE],
+    [6, 21, LEAF],
+    [58, 21, LEAF],
+    [32.5, 3, LEAF],
+  ] as const) {
+    drawFrond(bitmap, [32.5, 33, x, y, Math.abs(x - 32) / 7], {
+      ramp: leafRamp,
+      pairCount: 5,
+      leafletLength: 5.5,
+      spread: 50,
+    });
+  }
+  drawSprite(bitmap, TAPROOT, 32, 39, ramp);
+}
+
+function drawBeet(bitmap: Bitmap, ramp: Ramp): void {
+  const crown = [32.5, 34] as const;
+  for (const [angle, leafRamp] of [
+    [-30, PINE],
+    [30, PINE],
+    [-60, LEAF],
+    [60, LEAF],
+    [0, LEAF],
+  ] as const) {
+    drawStem(bitmap, [...crown, ...projectPoint(crown, angle, 12)], ramp);
+    drawLeafFan(bitmap, projectPoint(crown, angle, 9), [angle], 21, {
+      width: 11,
+      ramp: leafRamp,
+      profile: 'round',
+      serration: 0.06,
+    });
+    fillShape(bitmap, createLine([...crown, ...projectPoint(crown, angle, 26)]), ramp.dark);
+  }
+  drawSprite(bitmap, BULB_ROOT, 32, 39, ramp);
+}
 
 export const drawRoot: PlantPainter = (bitmap, { ramp }) => {
-  const isTaproot = [ORANGE, WHITE, YELLOW].includes(ramp);
-  const layers = [
-    ['17,6 47,6', PINE],
-    ['6,21 58,21 32.5,3', LEAF],
-  ] as const;
-  for (const [tips, leafRamp] of layers) {
-    for (const [x, y] of parsePoints(tips)) {
-      const stalk = [32.5, 33, x, y, Math.abs(x - 32) / 7] as const;
-      if (isTaproot)
-        drawFrond(bitmap, stalk, { ramp: leafRamp, pairCount: 5, leafletLength: 5.5, spread: 50 });
-      else
-        drawLeaf(bitmap, stalk, {
-          width: 11,
-          ramp: leafRamp,
-          profile: 'spoon',
-          serration: 0.08,
-          getMarking: ({ offset, t }) => (Math.abs(offset) < 1.3 - t * 1.2 ? ramp.dark : undefined),
-        });
-    }
-  }
-  if (isTaproot) drawSprite(bitmap, TAPROOT, 32, 39, ramp);
-  else drawSphere(bitmap, 32.5, 38, 8.5, ramp, 7);
+  if ([ORANGE, WHITE, YELLOW].includes(ramp)) drawCarrot(bitmap, ramp);
+  else drawBeet(bitmap, ramp);
 };

@@ -12,7 +12,14 @@ import {
 } from '../raster/shapes';
 import { drawSprite } from '../raster/sprite';
 import { BUD, FLOWER_SPIKE, ORCHID, PETUNIA, ROSE, TULIP } from './blooms';
-import { createShoot, drawLeaf, drawLeafCluster, drawLeafFan, drawStem } from './foliage';
+import {
+  createShoot,
+  drawFrond,
+  drawLeaf,
+  drawLeafCluster,
+  drawLeafFan,
+  drawStem,
+} from './foliage';
 import type { PlantPainter } from './plant-painter';
 
 function drawLilyPad(bitmap: Bitmap, x: number, y: number, radius: number, ramp: Ramp): void {
@@ -80,10 +87,10 @@ export const drawDaisy: PlantPainter = (bitmap, { ramp, hasBloom }) => {
   for (const [x, y, radius] of heads) {
     if (hasBloom) drawDaisyHead(bitmap, x, y, radius, ramp);
     else
-      drawLeafFan(bitmap, [x + (32 - x) * 0.15, y + 6], [-95, 95, -45, 45, 0], radius + 3, {
+      drawLeafFan(bitmap, [x, y + 1], [-144, 144, -72, 72, 0], radius + 1, {
         width: 6,
-        ramp: LEAF,
-        arch: 1,
+        ramp: LIME,
+        profile: 'spoon',
       });
   }
 };
@@ -105,13 +112,12 @@ export const drawOrchid: PlantPainter = (bitmap, { ramp, hasBloom }) => {
   drawStem(bitmap, [25, 14, 54, 22, 11], LIME);
   drawLeafFan(bitmap, [32, 43], [-52, 48], 21, { width: 8, ramp: PINE, arch: 2, profile: 'spoon' });
   drawLeafFan(bitmap, [32, 43], [-88, 86], 23, { width: 8, ramp: LEAF, arch: 4, profile: 'spoon' });
-  drawSphere(bitmap, 54, 23, 2, ramp, 2.5);
+  drawSprite(bitmap, BUD, 54, 23, ramp);
   if (hasBloom) {
     for (const [x, y] of parsePoints('48,13 37,7 24,8 17,18 31,19'))
       drawSprite(bitmap, ORCHID, x, y, ramp);
   } else {
-    for (const [x, y] of parsePoints('52,13 42,11 35,4 23,12'))
-      drawSphere(bitmap, x, y, 2, ramp, 2.5);
+    for (const [x, y] of parsePoints('52,13 42,11 35,4 23,12')) drawSprite(bitmap, BUD, x, y, ramp);
   }
 };
 
@@ -123,18 +129,31 @@ export const drawRose: PlantPainter = (bitmap, { ramp, hasBloom }) => {
   drawLeafFan(bitmap, [42, 35], [150, 40, 95], 9, { width: 5, ramp: LEAF });
   for (const [x, y] of parsePoints('31,9 16,20 47,18 32,27')) {
     if (hasBloom) drawSprite(bitmap, ROSE, x, y, ramp);
-    else drawLeafFan(bitmap, [x, y + 3], [-65, 65, 0], 9, { width: 5, ramp: LEAF });
+    else
+      drawLeafFan(bitmap, [x, y + 3], [-110, 110, 0], 9, {
+        width: 6.5,
+        ramp: LIME,
+        profile: 'round',
+      });
   }
   if (hasBloom)
     for (const [x, y] of parsePoints('19,8 43,6 54,29')) drawSprite(bitmap, BUD, x, y, ramp);
 };
 
 export const drawSpike: PlantPainter = (bitmap, { ramp, hasBloom }) => {
-  const tips = parsePoints('9,24 55,24 16,17 48,17 24,12 40,13 32,9');
-  for (const [x, y] of tips) drawStem(bitmap, createShoot(x, y + 6, -Math.abs(x - 32) / 9), SAGE);
-  for (const [x, y] of tips) {
-    if (hasBloom) drawSprite(bitmap, FLOWER_SPIKE, x, y, ramp);
-    else drawLeafFan(bitmap, [x, y + 8], [-35, 35, 0], 10, { width: 3.5, ramp: SAGE });
+  for (const [x, y] of parsePoints('9,24 55,24 16,17 48,17 24,12 40,13 32,9')) {
+    const arch = -Math.abs(x - 32) / 9;
+    if (hasBloom) {
+      drawStem(bitmap, createShoot(x, y + 6, arch), SAGE);
+      drawSprite(bitmap, FLOWER_SPIKE, x, y, ramp);
+    } else {
+      drawFrond(bitmap, createShoot(32 + (x - 32) * 1.15, y - 5, arch), {
+        ramp: x % 16 ? PINE : SAGE,
+        pairCount: 7,
+        leafletLength: 4,
+        spread: 38,
+      });
+    }
   }
   drawLeafFan(bitmap, [32, 44], [-38, 38, -13, 13], 20, { width: 4, ramp: PINE, arch: 1 });
   drawLeafFan(bitmap, [32, 44], [-82, 82, -56, 56, -28, 28, 0], 16, {

@@ -16,8 +16,9 @@ import { projectPoint } from '../raster/shapes';
 /** Relative leaf width at the curve parameter `t`. */
 const PROFILES = {
   oval: (t: number) => Math.sin(Math.PI * t ** 0.85) ** 0.9,
-  heart: (t: number) => Math.sin(Math.PI * (0.04 + 0.96 * t) ** 0.55) ** 0.85,
+  round: (t: number) => Math.sin(Math.PI * t ** 0.95) ** 0.6,
   spoon: (t: number) => Math.sin(Math.PI * t ** 1.4) ** 0.65,
+  fan: (t: number) => Math.sin(Math.PI * t ** 1.9) ** 0.5,
   blade: (t: number) => Math.sin(Math.PI * (0.16 + 0.84 * t)) ** 0.7,
 };
 

@@ -1,40 +1,29 @@
 import { CREAM, LEAF, LIME, PINE, SAGE, WOOD, YELLOW } from '../palette';
-import type { Bitmap } from '../raster/bitmap';
 import { createStroke, type Curve, type StrokePixel } from '../raster/curves';
 import { drawBeveled, drawSphere, fillShape } from '../raster/paint';
 import { createRect, parsePoints } from '../raster/shapes';
 import { drawSprite } from '../raster/sprite';
 import { BLOSSOM, ORCHID, PETUNIA, SMALL_BLOSSOM, SPATHE } from './blooms';
 import { createShoot, drawFrond, drawLeaf, drawLeafFan, drawStem } from './foliage';
+import { drawHeartLeaf } from './heart-leaf';
 import type { PlantPainter } from './plant-painter';
 
 const FIDDLEHEAD = '.4443. 441133 414412 413112 41.22. 3.....';
 
-function isLeafSlit({ t, offset }: StrokePixel): boolean {
-  const distance = Math.abs(offset);
-  return distance > 3.6 && t > 0.15 && t < 0.8 && (t * 20 - distance * 0.45 + 9) % 5.5 < 1.2;
-}
-
 export const drawBroadleaf: PlantPainter = (bitmap, { ramp, hasBloom }) => {
   const leaves = [
-    [[25, 21, 13, 4, 1], PINE],
-    [[39, 21, 52, 5, 1], PINE],
-    [[22, 30, 3, 37, 2], LEAF],
-    [[42, 29, 61, 36, 2], LEAF],
+    [21, 20, -48, 22, PINE],
+    [42, 19, 44, 23, PINE],
+    [18, 33, -112, 19, LEAF],
+    [46, 33, 112, 19, LEAF],
   ] as const;
-  for (const [[x, y]] of leaves) drawStem(bitmap, createShoot(x, y, 2));
-  drawStem(bitmap, createShoot(32, 14));
-  for (const [midrib, leafRamp] of leaves) {
-    drawLeaf(bitmap, midrib, {
-      width: 17,
-      ramp: leafRamp,
-      profile: 'heart',
-      isCutout: hasBloom ? undefined : isLeafSlit,
-    });
+  for (const [x, y] of leaves) drawStem(bitmap, createShoot(x, y, 2));
+  for (const [x, y, angle, size, leafRamp] of leaves) {
+    drawHeartLeaf(bitmap, [x, y], angle, { size, ramp: leafRamp, isSplit: !hasBloom });
   }
-  if (hasBloom)
-    for (const [x, y] of parsePoints('32,9 31,25')) drawSprite(bitmap, SPATHE, x, y, ramp);
-  else drawLeaf(bitmap, [32.5, 23, 32.5, 7], { width: 9, ramp: LIME, profile: 'heart' });
+  drawStem(bitmap, createShoot(32, hasBloom ? 12 : 28), LIME);
+  drawHeartLeaf(bitmap, [32.5, 28], 180, { size: 13, ramp: LIME });
+  if (hasBloom) drawSprite(bitmap, SPATHE, 32, 8, ramp);
 };
 
 export const drawCactus: PlantPainter = (bitmap, { ramp, hasBloom }) => {
@@ -61,17 +50,17 @@ export const drawCactus: PlantPainter = (bitmap, { ramp, hasBloom }) => {
 
 export const drawFern: PlantPainter = (bitmap, { ramp, hasBloom }) => {
   const layers = [
-    ['13,8 51,8', PINE],
-    ['3,25 61,25 32.5,3', LEAF],
-    ['6,45 58,45', LIME],
+    ['15,7 49,7', PINE, 6],
+    ['4,22 60,22 32.5,3', LEAF, 6],
+    ['5,43 59,43', LIME, 5],
   ] as const;
-  for (const [tips, frondRamp] of layers) {
+  for (const [tips, frondRamp, pairCount] of layers) {
     for (const [x, y] of parsePoints(tips)) {
-      drawFrond(bitmap, createShoot(x, y, Math.abs(x - 32) / 4.5), {
+      drawFrond(bitmap, createShoot(x, y, Math.abs(x - 32) / 5), {
         ramp: frondRamp,
-        pairCount: y > 40 ? 5 : 7,
-        leafletLength: y > 40 ? 4 : 5.5,
-        spread: 68,
+        pairCount: pairCount + 1,
+        leafletLength: pairCount - 2,
+        spread: 62,
       });
     }
   }
@@ -86,21 +75,24 @@ export const drawPalm: PlantPainter = (bitmap, { ramp, hasBloom }) => {
   for (const [x, y] of parsePoints('29,40 29,36 30,32 30,28 30,24 29,20'))
     drawBeveled(bitmap, createRect(x, y, 6, 5, 1), WOOD);
   const layers = [
-    ['12,34 52,34 22,4 43,4', PINE],
-    ['4,18 60,18', LEAF],
+    ['14,35 51,35 19,4 46,4', PINE],
+    ['3,24 61,24 7,11 57,11', LEAF],
   ] as const;
+  const isCutout = ({ t, offset }: StrokePixel) =>
+    offset < -1 && t > 0.25 && (t * 28 + offset * 0.6) % 4 < 1.4;
   for (const [tips, frondRamp] of layers) {
     for (const [x, y] of parsePoints(tips)) {
-      drawFrond(bitmap, [32, 20, x, y, Math.abs(x - 32) / 4.5], {
+      drawLeaf(bitmap, [32, 20, x, y, Math.abs(x - 32) / (y > 20 ? 6 : 7)], {
+        width: 6.9,
         ramp: frondRamp,
-        pairCount: y < 10 ? 4 : 6,
-        leafletLength: 7,
-        spread: 42,
+        isCutout,
       });
     }
   }
-  for (const [x, y] of parsePoints('29,22 36,22 32,25'))
-    drawSphere(bitmap, x + 0.5, y + 0.5, 2.6, hasBloom ? ramp : LIME);
+  drawLeaf(bitmap, [32, 20, 33, 4, 1], { width: 5, ramp: LIME });
+  if (hasBloom)
+    for (const [x, y] of parsePoints('29,22 36,22 32,25'))
+      drawSphere(bitmap, x + 0.5, y + 0.5, 2.6, ramp);
 };
 
 export const drawRosette: PlantPainter = (bitmap, { ramp, hasBloom }) => {
@@ -145,31 +137,29 @@ export const drawSword: PlantPainter = (bitmap, { ramp, hasBloom }) => {
     for (const [x, y] of parsePoints('19,14 32,7 46,13')) drawSprite(bitmap, ORCHID, x, y, ramp);
 };
 
-function drawVineLeaves(bitmap: Bitmap, nodes: string, angles: readonly [number, number]): void {
-  for (const [index, node] of parsePoints(nodes).entries()) {
-    const isEven = index % 2 === 0;
-    drawLeafFan(bitmap, node, [angles[isEven ? 0 : 1]], 8 + index * 0.6, {
-      width: 6.4 + index * 0.6,
-      ramp: isEven ? LEAF : LIME,
-      profile: 'heart',
-    });
-  }
-}
-
 export const drawVine: PlantPainter = (bitmap, { ramp, hasBloom }) => {
-  drawStem(bitmap, [28, 40, 10, 55, 8]);
-  drawStem(bitmap, [36, 40, 54, 50, 8]);
-  for (const [x, y] of parsePoints('22,26 42,25 32,21 28,36 37,36')) {
+  drawStem(bitmap, [28, 40, 10, 56, 8]);
+  drawStem(bitmap, [36, 40, 54, 52, 8]);
+  for (const [x, y] of parsePoints('22,26 43,25 32,21 26,37 39,37 32,35')) {
     drawStem(bitmap, createShoot(x, y, 1));
-    drawLeafFan(bitmap, [x, y], [(x - 32) * 5], 14, { width: 11, ramp: PINE, profile: 'heart' });
+    drawHeartLeaf(bitmap, [x, y], (x - 33) * 5, { size: 13, ramp: PINE });
   }
-  drawVineLeaves(bitmap, '10,54 11,48 10,42 16,38 17,31', [-130, 170]);
-  drawVineLeaves(bitmap, '53,50 54,43 48,38 47,31', [175, 125]);
-  drawLeaf(bitmap, [29, 30, 22, 19, 1], { width: 9.5, ramp: LIME, profile: 'heart' });
-  drawLeaf(bitmap, [35, 30, 43, 20, 1], { width: 9.5, ramp: LEAF, profile: 'heart' });
-  drawLeaf(bitmap, [28, 36, 22, 47, 1], { width: 9.5, ramp: LEAF, profile: 'heart' });
-  drawLeaf(bitmap, [36, 35, 41, 46, 1], { width: 9.5, ramp: LIME, profile: 'heart' });
+  const leaves = [
+    [10, 56, -165, 7, LIME],
+    [12, 49, 150, 8, LEAF],
+    [9, 44, -130, 9, LIME],
+    [16, 35, -105, 11, LEAF],
+    [54, 52, 170, 8, LEAF],
+    [54, 43, 130, 9, LIME],
+    [48, 34, 105, 11, LEAF],
+    [27, 27, -30, 11, LIME],
+    [38, 28, 40, 11, LEAF],
+    [24, 38, -155, 12, LEAF],
+    [39, 37, 160, 12, LIME],
+  ] as const;
+  for (const [x, y, angle, size, leafRamp] of leaves)
+    drawHeartLeaf(bitmap, [x, y], angle, { size, ramp: leafRamp });
   if (hasBloom)
-    for (const [x, y] of parsePoints('32,27 15,35 49,34 9,50'))
+    for (const [x, y] of parsePoints('32,31 18,29 47,27 16,43 49,44'))
       drawSprite(bitmap, BLOSSOM, x, y, ramp);
 };

@@ -1,13 +1,29 @@
-import { LEAF, LIME, PINE, STRAW, WOOD, type Ramp } from '../palette';
-import type { Bitmap } from '../raster/bitmap';
+import { LEAF, LIME, ORANGE, PINE, RED, STRAW, WOOD } from '../palette';
 import { createStroke } from '../raster/curves';
-import { drawBeveled, drawSphere } from '../raster/paint';
+import { drawBeveled } from '../raster/paint';
 import { createPolygon, createRect, parsePoints } from '../raster/shapes';
-import { drawSprite, parseSprite } from '../raster/sprite';
-import { PETUNIA, SMALL_BLOSSOM } from './blooms';
+import { drawSprite } from '../raster/sprite';
+import { PETUNIA, BLOSSOM } from './blooms';
 import { createShoot, drawLeafCluster, drawLeafFan, drawStem } from './foliage';
+import { drawHeartLeaf } from './heart-leaf';
 import type { PlantPainter } from './plant-painter';
 
+const FLOWER_CLUSTER = `
+  .....54.44.....
+  ..54.4554443...
+  .4554343454343.
+  .3455534344353.
+  543454345432332
+  455343445433232
+  .4434543432432.
+  443454432334532
+  .34344323323322
+  .2332324532232.
+  ..345323322252.
+  ...332.232.22..
+  ....2...2......`;
+
+const TREE_FRUIT = '.44N3. 454333 443332 433332 333322 .2222.';
 const CONE = '.4. 453 332 .2.';
 
 export const drawClimber: PlantPainter = (bitmap, { ramp, hasBloom }) => {
@@ -17,19 +33,18 @@ export const drawClimber: PlantPainter = (bitmap, { ramp, hasBloom }) => {
   drawStem(bitmap, [30, 44, 42, 28, 4]);
   drawStem(bitmap, [42, 28, 20, 17, -3]);
   drawStem(bitmap, [20, 17, 46, 7, 3]);
-  const nodes = [
-    [24, 37, -80],
-    [41, 37, 100],
-    [44, 25, 70],
-    [29, 26, -150],
-    [19, 20, -90],
-    [27, 12, -30],
-    [44, 11, 90],
+  const leaves = [
+    [27, 9, -50, PINE],
+    [47, 14, 110, LEAF],
+    [16, 14, -70, PINE],
+    [16, 23, -125, LEAF],
+    [31, 20, 150, LIME],
+    [47, 28, 115, PINE],
+    [20, 37, -115, LEAF],
+    [39, 36, 135, LEAF],
   ] as const;
-  for (const [x, y, angle] of nodes) {
-    drawLeafFan(bitmap, [x, y], [angle - 45], 10, { width: 7, ramp: PINE, profile: 'heart' });
-    drawLeafFan(bitmap, [x, y], [angle + 40], 10, { width: 7, ramp: LEAF, profile: 'heart' });
-  }
+  for (const [x, y, angle, leafRamp] of leaves)
+    drawHeartLeaf(bitmap, [x, y], angle, { size: 10.5, ramp: leafRamp });
   if (hasBloom)
     for (const [x, y] of parsePoints('40,10 21,17 41,26 25,34'))
       drawSprite(bitmap, PETUNIA, x, y, ramp);
@@ -63,28 +78,13 @@ export const drawConifer: PlantPainter = (bitmap, { ramp, hasBloom }) => {
       drawSprite(bitmap, CONE, x, y, ramp);
 };
 
-function drawFlowerCluster(bitmap: Bitmap, x: number, y: number, ramp: Ramp): void {
-  drawSphere(
-    bitmap,
-    x + 0.5,
-    y + 0.5,
-    7,
-    { ...ramp, highlight: ramp.base, light: ramp.base, base: ramp.dark },
-    6.3,
-  );
-  for (const [dx, dy] of parsePoints('-2,-4 2,-4 -5,-1 -1,0 4,-1 -3,3 2,3')) {
-    const floret = dx + dy < 0 ? '.5. 5y4 .4.' : '.4. 453 .3.';
-    bitmap.drawBitmap(parseSprite(floret, ramp), x + dx - 1, y + dy - 1);
-  }
-}
-
 export const drawShrub: PlantPainter = (bitmap, { ramp, hasBloom }) => {
   for (const x of [22, 32, 42]) drawStem(bitmap, createShoot(x, 30), WOOD, 2);
   drawLeafCluster(bitmap, [32, 24], [27, 17], { width: 7.5, length: 11, ramp: PINE });
   drawLeafCluster(bitmap, [31, 20], [21, 15], { width: 7, length: 10, ramp: LEAF });
   if (hasBloom)
     for (const [x, y] of parsePoints('29,10 46,17 14,21 32,27'))
-      drawFlowerCluster(bitmap, x, y, ramp);
+      drawSprite(bitmap, FLOWER_CLUSTER, x, y, ramp);
 };
 
 export const drawTree: PlantPainter = (bitmap, { ramp, hasBloom }) => {
@@ -94,12 +94,14 @@ export const drawTree: PlantPainter = (bitmap, { ramp, hasBloom }) => {
     ...createStroke([33, 34, 45, 25, -1], 3),
   ];
   drawBeveled(bitmap, trunk, WOOD, 2);
-  const leaf = { width: 4.6, length: 7 };
-  drawLeafCluster(bitmap, [45, 21], [14, 10], { ...leaf, ramp: PINE });
-  drawLeafCluster(bitmap, [19, 22], [14, 9], { ...leaf, ramp: PINE });
-  drawLeafCluster(bitmap, [32, 15], [21, 12], { ...leaf, ramp: LEAF });
-  drawLeafCluster(bitmap, [26, 11], [11, 8], { ...leaf, ramp: LIME });
-  if (hasBloom)
-    for (const [x, y] of parsePoints('24,7 38,7 15,15 31,16 47,15 10,24 22,24 40,24 53,24'))
-      drawSprite(bitmap, SMALL_BLOSSOM, x, y, ramp);
+  const leaf = { width: 5.4, length: 7.5, profile: 'round' } as const;
+  drawLeafCluster(bitmap, [45, 22], [14, 9], { ...leaf, ramp: PINE });
+  drawLeafCluster(bitmap, [19, 23], [14, 9], { ...leaf, ramp: PINE });
+  drawLeafCluster(bitmap, [32, 16], [21, 12], { ...leaf, ramp: LEAF });
+  drawLeafCluster(bitmap, [26, 12], [11, 8], { ...leaf, ramp: LIME });
+  if (!hasBloom) return;
+  for (const [x, y] of parsePoints('24,8 40,9 15,16 31,18 47,18 11,26 23,26 41,27 54,26')) {
+    if (ramp === RED || ramp === ORANGE) drawSprite(bitmap, TREE_FRUIT, x, y, ramp);
+    else drawSprite(bitmap, BLOSSOM, x, y, ramp);
+  }
 };

@@ -57,7 +57,7 @@ export function renderMeadow(): Bitmap {
   for (let x = 0; x < SCENE_WIDTH; x += 19) drawBush(bitmap, [x, 60], [12, 5], CANOPY);
   drawFence(bitmap, 67, 12, 3);
   drawOrchardTree(bitmap, 15, 72, 26, RED);
-  drawOrchardTree(bitmap, 186, 71, 21, WHITE);
+  drawOrchardTree(bitmap, 186, 71, 21, YELLOW);
   for (const [x, bloom] of [
     [2, WHITE],
     [35, PINK],
@@ -106,7 +106,7 @@ export function renderTerrace(): Bitmap {
   drawLawn(bitmap, 78);
   for (let x = 0; x < SCENE_WIDTH + 14; x += 28) drawBush(bitmap, [x, 74], [18, 10], CANOPY);
   drawFence(bitmap, 86, 24, 5);
-  drawOrchardTree(bitmap, 9, 93, 35, RED);
+  drawOrchardTree(bitmap, 9, 93, 33, RED);
   bitmap.drawBitmap(renderBirdhouse(), 159, 32);
   for (const [x, y, bloom] of [
     [34, 86, PINK],

@@ -6,6 +6,7 @@ import { createRandom, sampleNoise } from '../raster/random';
 import {
   clipShape,
   createEllipse,
+  createHitTest,
   createRect,
   parsePoints,
   subtractShape,
@@ -29,6 +30,18 @@ interface SkyStyle {
   drawForeground?: (bitmap: Bitmap) => void;
 }
 
+/** Center offset and radius of each lobe as fractions of the cloud's width, from back to front. */
+const CLOUD_LOBES = [
+  [-0.08, 0.23, 0.15],
+  [0.15, 0.17, 0.115],
+  [-0.27, 0.11, 0.1],
+  [0.32, 0.07, 0.085],
+  [-0.42, 0.035, 0.06],
+  [0.45, 0.025, 0.045],
+  [0.12, 0.05, 0.085],
+  [-0.1, 0.06, 0.11],
+] as const;
+
 const DOT = parsePoints('0,0');
 const CROSS = parsePoints('0,0 -1,0 1,0 0,-1 0,1');
 const BIRD = parsePoints('-3,0 -2,-1 -1,0 0,1 1,0 2,-1 3,0');
@@ -51,42 +64,32 @@ function drawCloud(
   [shadow, base, light]: CloudShades,
 ): void {
   const random = createRandom(centerX * 7 + bottom);
-  const lobeCount = Math.max(4, Math.round(width / 9));
-  const lobes = Array.from({ length: lobeCount }, (_, index) => {
-    const position = (index + 0.5) / lobeCount;
-    const bulge = Math.sin(Math.PI * position) ** 1.6;
-    const radius = 2.5 + bulge * width * random(0.09, 0.15);
-    return {
-      x: centerX + (position - 0.5) * width * 0.9,
-      y: bottom - radius * (0.3 + bulge * random(0.4, 0.9)),
-      radius,
-    };
-  }).sort((first, second) => first.y - second.y);
-  const frontLobes = lobes
-    .slice(0, lobeCount / 2)
-    .map(({ x, radius }) => ({ x: x + 3, y: bottom - 3, radius: radius * 0.65 }));
-
-  fillShape(bitmap, createRect(centerX - width * 0.58, bottom - 2, width * 1.16, 3, 1.5), base);
-  for (const { x, y, radius } of [...lobes, ...frontLobes]) {
-    const lobe = createEllipse(x, y, radius * 1.25, radius).filter(([, row]) => row < bottom);
-    fillShape(bitmap, lobe, base);
-    fillShape(
-      bitmap,
-      clipShape(
-        lobe,
-        createEllipse(x - radius * 0.25, y - radius * 0.3, radius * 1.15, radius * 0.85),
-      ),
-      light,
+  const direction = random() < 0.5 ? -1 : 1;
+  for (const [dx, dy, relativeRadius] of CLOUD_LOBES) {
+    const x = centerX + dx * width * direction;
+    const y = bottom - dy * width;
+    const radius = relativeRadius * width * random(0.9, 1.1);
+    const lobe = createEllipse(x, y, radius * 1.2, radius).filter(([, row]) => row < bottom);
+    const isLit = createHitTest(
+      createEllipse(x - radius * 0.2, y - radius * 0.35, radius * 1.15, radius * 0.85),
     );
+    fillShape(bitmap, lobe, (column, row) => {
+      const altitude = (bottom - row) / width - sampleNoise(column / 7, bottom) * 0.05;
+      if (altitude < 0.02) return shadow;
+      return isLit(column, row) && altitude > 0.06 ? light : base;
+    });
   }
-  fillShape(bitmap, createRect(centerX - width * 0.4, bottom, width * 0.9, 2), shadow);
-  fillShape(bitmap, createRect(centerX - width * 0.05, bottom - 1, width * 0.45, 4, 1.5), shadow);
+  fillShape(
+    bitmap,
+    createRect(centerX + direction * width * 0.3 - 6, bottom + 2, width * 0.3, 1),
+    base,
+  );
 }
 
 function drawSun(bitmap: Bitmap, x: number, y: number, radius: number, color: Color): void {
   for (const haloWidth of [16, 9, 4]) {
     fillShape(bitmap, createEllipse(x, y, radius + haloWidth), (column, row) =>
-      mixColors(bitmap.getPixel(column, row) ?? color, '#fff6cf', 0.18),
+      mixColors(bitmap.getPixel(column, row) ?? color, '#fffff0', 0.17),
     );
   }
   fillShape(bitmap, createEllipse(x, y, radius), color);
@@ -142,7 +145,7 @@ const OVERCAST_CLOUDS = [
 export const SKY_STYLES = {
   clear: {
     gradient: ['#5a9fdf', '#97c4e4', '#d9f0ee'],
-    cloudShades: ['#c3dcf2', '#e4f1fb', '#ffffff'],
+    cloudShades: ['#c9e0f5', '#e0eefb', '#ffffff'],
     clouds: SCATTERED_CLOUDS,
     drawBackground: (bitmap) => drawSun(bitmap, 148, 86, 11, '#ffe466'),
     drawForeground: (bitmap) => drawBirds(bitmap, '#4a76a8'),
@@ -174,7 +177,7 @@ export const SKY_STYLES = {
   },
   dawn: {
     gradient: ['#7a92d4', '#e9b9cc', '#ffe9ae'],
-    cloudShades: ['#dba3bf', '#fbd0cf', '#fff0e0'],
+    cloudShades: ['#f2b4c0', '#fbd0cf', '#fff0e0'],
     clouds: SCATTERED_CLOUDS,
     drawBackground: (bitmap) => drawSun(bitmap, 78, 160, 14, '#ffe08a'),
     drawForeground: (bitmap) => drawBirds(bitmap, '#85689c'),

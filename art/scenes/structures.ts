@@ -94,7 +94,7 @@ export function drawRock(bitmap: Bitmap, x: number, y: number, radius: number): 
   shadeLawn(bitmap, createEllipse(x + 2, y + 2, radius + 2, 2));
   drawBeveled(
     bitmap,
-    createEllipse(x, y, radius, radius * 0.8).filter(([, row]) => row < y + 2),
+    createEllipse(x, y, radius, radius * 0.7).filter(([, row]) => row < y + 2),
     STONE,
     2,
   );

@@ -73,7 +73,7 @@ export function drawOrchardTree(
   x: number,
   groundY: number,
   radius: number,
-  bloom?: Ramp,
+  fruit: Ramp,
 ): void {
   const crownY = groundY - radius * 1.75;
   shadeLawn(bitmap, createEllipse(x + 5, groundY, radius, radius / 5));
@@ -83,11 +83,27 @@ export function drawOrchardTree(
       x,
       groundY,
     ),
-    ...createStroke([x, groundY - radius * 0.6, x + radius * 0.5, crownY, -3], 3),
+    ...createStroke([x, groundY - radius * 0.6, x + radius * 0.4, crownY, -2], 3),
     ...createStroke([x, groundY - radius * 0.7, x - radius * 0.5, crownY, -3], 3),
   ];
   drawBeveled(bitmap, trunk, WOOD, 2);
-  drawBush(bitmap, [x, crownY], [radius, radius * 0.8], CANOPY, bloom);
+  for (const [dx, dy] of parsePoints('0,-0.42 0.5,0.12 -0.5,0.1 0.02,0.22')) {
+    drawBush(
+      bitmap,
+      [Math.round(x + dx * radius), Math.round(crownY + dy * radius)],
+      [radius * 0.6, radius * 0.48],
+      CANOPY,
+    );
+  }
+  for (const [dx, dy] of parsePoints(
+    '-0.2,-0.6 0.3,-0.5 0.05,-0.25 0.7,0 -0.45,-0.05 0.35,0.15 -0.15,0.35 0.6,0.35 -0.75,0.25',
+  )) {
+    bitmap.drawBitmap(
+      parseSprite('.43. 4532 3332 .22.', fruit),
+      x + dx * radius,
+      crownY + dy * radius,
+    );
+  }
 }
 
 export function drawWildflowers(

@@ -29,8 +29,20 @@ import { drawGlyph } from '../glyph';
 import { EMBLEM_GLYPHS } from '../glyphs/emblem';
 import { drawFace, drawSparkles, drawSprout } from '../motifs';
 
+const SPECTACLED_FACE = `
+  ...NNNN........NNNN...
+  ..Nww55N......Nww55N..
+  .Nwwkk55NNNNNNwwkk55N.
+  .Nwkwkk5N....Nwkwkk5N.
+  .N5kkkk5N....N5kkkk5N.
+  .N55kk55N....N55kk55N.
+  ..N5555N......N5555N..
+  ...NNNN........NNNN...
+  ........k....k........
+  ..ppp....kkkk....ppp..`;
+
 function drawSeedling(bitmap: Bitmap): void {
-  drawSprout(bitmap, 24, 26, 18);
+  drawSprout(bitmap, 24, 29, 18);
   drawBeveled(bitmap, createPolygon('13,31 35,31 33,44 15,44'), CLAY, 2);
   drawBeveled(bitmap, createRect(11, 27, 26, 5, 1.8), CLAY);
   drawFace(bitmap, 24, 35);
@@ -99,25 +111,19 @@ function drawTrophy(bitmap: Bitmap): void {
 }
 
 function drawAssistant(bitmap: Bitmap): void {
-  drawLeafFan(bitmap, [13, 37], [-75], 11, { width: 6, ramp: LEAF, arch: 1 });
-  drawLeafFan(bitmap, [36, 37], [45], 12, { width: 6, ramp: LEAF, arch: -1 });
+  drawBeveled(bitmap, createPolygon('9,20 39,20 37,42 35,44 13,44 11,42'), CLAY, 2);
+  fillShape(bitmap, createRect(10, 24, 28, 2), CLAY.dark);
+  drawSprout(bitmap, 24, 14, 9);
+  drawBeveled(bitmap, createEllipse(24, 20, 22, 4), STRAW);
   drawBeveled(
     bitmap,
-    createRect(10, 18, 28, 26, 11),
-    { ...LIME, dark: LIME.base, base: LIME.light, light: LIME.highlight },
-    2,
-  );
-  drawSprout(bitmap, 24, 11, 8);
-  drawBeveled(bitmap, createEllipse(24, 21, 20, 4), STRAW);
-  drawBeveled(
-    bitmap,
-    createEllipse(24, 19, 11, 9).filter(([, y]) => y < 20),
+    createEllipse(24, 19, 12, 8).filter(([, y]) => y < 19),
     STRAW,
     2,
   );
-  drawBeveled(bitmap, createRect(13, 17, 22, 3), RED);
-  drawSprite(bitmap, BLOSSOM, 33, 17, WHITE);
-  drawFace(bitmap, 24, 30);
+  drawBeveled(bitmap, createRect(12, 16, 24, 3), LEAF);
+  drawSprite(bitmap, BLOSSOM, 34, 16, WHITE);
+  bitmap.drawBitmap(parseSprite(SPECTACLED_FACE, CLAY), 13, 27);
 }
 
 export const GARDEN_PAINTERS = {
