@@ -8,3 +8,9 @@ export function normalizeSearchText(text: string): string {
     .replace(/[^a-z0-9]+/g, ' ')
     .trim();
 }
+
+/** The normalized spellings under which `name` is indexed: "Köln" is `koln` and `koeln`. */
+export function getSearchSpellings(name: string): string[] {
+  const withExpandedUmlauts = name.normalize('NFD').replace(/([aou])\u0308/gi, '$1e');
+  return [...new Set([name, withExpandedUmlauts].map(normalizeSearchText))];
+}

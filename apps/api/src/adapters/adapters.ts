@@ -1,0 +1,29 @@
+import type { Settings } from '../settings';
+import type { Mailer } from './mail/mailer';
+import { createSmtpMailer } from './mail/smtp-mailer';
+import { createDiskMediaStore } from './media-store/disk-media-store';
+import type { MediaStore } from './media-store/media-store';
+import type { Recognizer } from './recognizer/recognizer';
+import { createOpenMeteoClient } from './weather/open-meteo-client';
+import type { WeatherClient } from './weather/weather-client';
+
+export interface Adapters {
+  mailer: Mailer;
+  mediaStore: MediaStore;
+  recognizer: Recognizer;
+  weather: WeatherClient;
+}
+
+export function createAdapters(settings: Settings, recognizer: Recognizer): Adapters {
+  return {
+    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    mediaStore: createDiskMediaStore(settings.MEDIA_DIR),
+    recognizer,
+    weather: createOpenMeteoClient(settings.WEATHER_URL),
+  };
+}
+
+export async function closeAdapters(adapters: Adapters): Promise<void> {
+  adapters.mailer.close();
+  await adapters.recognizer.close();
+}

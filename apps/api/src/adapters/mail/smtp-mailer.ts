@@ -1,0 +1,19 @@
+import { createTransport } from 'nodemailer';
+import type { Mailer } from './mailer';
+
+const TIMEOUT_OPTIONS = ['connectionTimeout', 'greetingTimeout', 'socketTimeout'];
+const TIMEOUT_MS = 10_000;
+
+export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
+  // Nodemailer reads options from the URL's query. Its default timeouts are minutes long.
+  const url = new URL(smtpUrl);
+  for (const option of TIMEOUT_OPTIONS) url.searchParams.set(option, String(TIMEOUT_MS));
+  const transport = createTransport(url.href, { from });
+
+  return {
+    async sendMessage(message) {
+      await transport.sendMail(message);
+    },
+    close: () => transport.close(),
+  };
+}

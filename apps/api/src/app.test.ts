@@ -1,0 +1,101 @@
+import { once } from 'node:events';
+import { connect, createServer } from 'node:net';
+import getPort from 'get-port';
+import pg from 'pg';
+import { expect, onTestFinished, test } from 'vitest';
+import { createApiClient } from '../../../dev/server/api-client';
+import { startSuiteServer } from '../../../test/support/suite-server';
+import { startServer } from './server';
+
+const server = await startSuiteServer();
+
+/** A second API process whose database connections pass through a proxy that can be stopped. */
+async function startProxiedServer() {
+  const { host, port, user, password, database } = new pg.Client(
+    server.context.settings.DATABASE_URL,
+  );
+  const target = host.startsWith('/') ? { path: `${host}/.s.PGSQL.${port}` } : { host, port };
+  const sockets = [];
+  const proxy = createServer((client) => {
+    const upstream = connect(target);
+    for (const socket of [client, upstream]) sockets.push(socket.on('error', () => {}));
+    client.pipe(upstream).pipe(client);
+  });
+  const proxyPort = await getPort();
+  const startProxy = () => once(proxy.listen(proxyPort, '127.0.0.1'), 'listening');
+  const stopProxy = () => {
+    proxy.close();
+    for (const socket of sockets) socket.destroy();
+  };
+  await startProxy();
+
+  const credentials = `${user}:${encodeURIComponent(password ?? '')}`;
+  const settings = {
+    ...server.context.settings,
+    DATABASE_URL: `postgres://${credentials}@127.0.0.1:${proxyPort}/${database}`,
+    PORT: await getPort(),
+  };
+  const proxiedServer = await startServer({ ...server.context, settings });
+  onTestFinished(() => proxiedServer.close().then(stopProxy));
+  return { apiUrl: `http://127.0.0.1:${settings.PORT}`, startProxy, stopProxy };
+}
+
+test('the health check needs no session', async () => {
+  expect(await server.anonymous.get('/health')).toEqual({ status: 'ok' });
+});
+
+test('the OpenAPI document describes the routes', async () => {
+  const document = await server.anonymous.get('/openapi.json');
+
+  expect(Object.keys(document.paths)).toEqual(expect.arrayContaining(['/media', '/plants/{id}']));
+});
+
+test('a route without a session answers 401', async () => {
+  await expect(server.anonymous.get('/plants')).rejects.toMatchObject({
+    status: 401,
+    code: 'unauthorized',
+  });
+});
+
+test('an unknown path answers in the error format', async () => {
+  await expect(server.anonymous.get('/unknown')).rejects.toMatchObject({ code: 'notFound' });
+});
+
+test('a JSON body over 256 KB is refused', async () => {
+  const user = await server.signIn();
+
+  const request = user.patch('/me', { displayName: 'x'.repeat(300_000) });
+
+  await expect(request).rejects.toMatchObject({ status: 413, code: 'bodyTooLarge' });
+});
+
+test('a validation error names the field', async () => {
+  const user = await server.signIn();
+
+  await expect(user.patch('/me', { displayName: 'a\u0000b' })).rejects.toThrow(/displayName/);
+});
+
+test('a database outage answers 503 and the data is intact afterwards', async () => {
+  const gardener = await server.createGardener();
+  const proxied = await startProxiedServer();
+  const client = createApiClient(proxied.apiUrl, gardener.token);
+  const plant = await client.post('/plants', { speciesName: 'Rosa' });
+
+  proxied.stopProxy();
+  await expect(client.get('/plants')).rejects.toMatchObject({
+    status: 503,
+    code: 'databaseUnavailable',
+  });
+  await proxied.startProxy();
+
+  expect((await client.get('/plants')).items).toEqual([plant]);
+});
+
+test('startup names an unreachable database', async () => {
+  const DATABASE_URL = `postgres://127.0.0.1:${await getPort()}/plotling`;
+  const settings = { ...server.context.settings, DATABASE_URL };
+
+  await expect(startServer({ ...server.context, settings })).rejects.toThrow(
+    'Cannot connect to PostgreSQL at DATABASE_URL',
+  );
+});

@@ -1,0 +1,64 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import staticFiles from '@fastify/static';
+import swagger from '@fastify/swagger';
+import { LIMITS } from '@plotling/contract';
+import Fastify, { type FastifyInstance } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+import { ASSETS_DIRECTORY } from './assets';
+import type { AppContext } from './context';
+import { registerAuthentication } from './features/auth/authentication';
+import { routeModules } from './features/registry';
+import { registerErrorHandlers } from './http/error-handlers';
+
+export async function buildApp(context: AppContext): Promise<FastifyInstance> {
+  const { settings } = context;
+  const app = Fastify({
+    loggerInstance: context.logger,
+    bodyLimit: LIMITS.jsonBodyBytes,
+    trustProxy: settings.TRUSTED_PROXIES,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  registerErrorHandlers(app);
+
+  await app.register(helmet, {
+    // The sign-in form redirects to the app, which `form-action` and an opener policy would block.
+    contentSecurityPolicy: { directives: { formAction: null, upgradeInsecureRequests: null } },
+    crossOriginOpenerPolicy: false,
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+  });
+  await app.register(cors, {
+    origin: getWebOrigins(settings.REDIRECT_URIS),
+    methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    maxAge: 7200,
+  });
+  await app.register(swagger, {
+    openapi: {
+      info: { title: 'Plotling API', version: '1' },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+      security: [{ session: [] }],
+    },
+    transform: jsonSchemaTransform,
+  });
+  await app.register(staticFiles, { root: ASSETS_DIRECTORY, prefix: '/assets/', maxAge: '1d' });
+
+  await app.register(async (authenticatedScope) => {
+    registerAuthentication(authenticatedScope, context);
+    for (const registerRoutes of routeModules) {
+      await authenticatedScope.register(async (featureScope) => {
+        await registerRoutes(featureScope.withTypeProvider<ZodTypeProvider>(), context);
+      });
+    }
+  });
+  return app;
+}
+
+function getWebOrigins(redirectUris: string[]): string[] {
+  return redirectUris.filter((uri) => uri.startsWith('http')).map((uri) => new URL(uri).origin);
+}

@@ -1,0 +1,34 @@
+import pg from 'pg';
+import { DataSource } from 'typeorm';
+import { StartupError } from '../settings';
+import { entities } from './entities';
+import { migrations } from './migrations';
+import { runWithStartupLock } from './startup-lock';
+
+// By default pg turns a `date` into a Date at the process's local midnight.
+pg.types.setTypeParser(pg.types.builtins.DATE, (date) => date);
+
+export function createDataSource(databaseUrl: string): DataSource {
+  return new DataSource({
+    type: 'postgres',
+    driver: pg,
+    url: databaseUrl,
+    entities,
+    migrations,
+    synchronize: false,
+    installExtensions: false,
+    connectTimeoutMS: 10_000,
+  });
+}
+
+/** Connects and applies pending migrations. */
+export async function connectDatabase(databaseUrl: string): Promise<DataSource> {
+  const dataSource = createDataSource(databaseUrl);
+  try {
+    await dataSource.initialize();
+  } catch (cause) {
+    throw new StartupError(`Cannot connect to PostgreSQL at DATABASE_URL: ${String(cause)}`);
+  }
+  await runWithStartupLock(dataSource, () => dataSource.runMigrations({ transaction: 'each' }));
+  return dataSource;
+}

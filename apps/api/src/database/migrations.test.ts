@@ -1,0 +1,47 @@
+import { randomUUID } from 'node:crypto';
+import { expect, onTestFinished, test } from 'vitest';
+import {
+  createDatabaseIfMissing,
+  dropDatabase,
+  getDatabaseUrl,
+} from '../../../../dev/server/databases';
+import { connectDatabase, createDataSource } from './data-source';
+import { migrations } from './migrations';
+
+async function createEmptyDatabase() {
+  const name = `plotling_test_${randomUUID().replaceAll('-', '')}`;
+  await createDatabaseIfMissing(name);
+  onTestFinished(() => dropDatabase(name));
+  return getDatabaseUrl(name);
+}
+
+/** Reads the catalog, because TypeORM's own comparison ignores index predicates and checks. */
+async function describeSchema(dataSource) {
+  const rows = await dataSource.query(`
+    SELECT concat_ws(' ', table_name, column_name, udt_name, datetime_precision, is_nullable, column_default) AS line
+    FROM information_schema.columns WHERE table_schema = 'public'
+    UNION SELECT indexdef FROM pg_indexes WHERE schemaname = 'public'
+    UNION SELECT conrelid::regclass || ' ' || pg_get_constraintdef(oid)
+    FROM pg_constraint WHERE connamespace = 'public'::regnamespace
+    ORDER BY line`);
+  await dataSource.destroy();
+  return rows.map((row) => row.line).filter((line) => !line.includes('migrations'));
+}
+
+test('the migrations build the schema that the entities declare', async () => {
+  const migrated = await connectDatabase(await createEmptyDatabase());
+  const declared = await createDataSource(await createEmptyDatabase()).initialize();
+  await declared.synchronize();
+
+  expect(await describeSchema(migrated)).toEqual(await describeSchema(declared));
+});
+
+test('two processes that start together apply each migration once', async () => {
+  const url = await createEmptyDatabase();
+
+  const dataSources = await Promise.all([connectDatabase(url), connectDatabase(url)]);
+  const appliedMigrations = await dataSources[0].query('SELECT name FROM migrations');
+  await Promise.all(dataSources.map((dataSource) => dataSource.destroy()));
+
+  expect(appliedMigrations).toHaveLength(migrations.length);
+});

@@ -1,0 +1,3 @@
+import { CreateCoreTables } from './1799436176529-create-core-tables';
+
+export const migrations = [CreateCoreTables];

@@ -1,0 +1,24 @@
+import type { AppContext } from '../context';
+
+type TransactionBody<Result> = (transaction: AppContext) => Promise<Result>;
+
+/** Passes `run` a context whose queries and jobs commit together. A nested call joins the outer. */
+export function runInTransaction<Result>(
+  context: AppContext,
+  run: TransactionBody<Result>,
+): Promise<Result> {
+  if (context.database.queryRunner?.isTransactionActive) return run(context);
+  return context.database.transaction((database) => run({ ...context, database }));
+}
+
+/** Also locks the user's row, which serializes all writes to their garden, agenda and score. */
+export function runInUserTransaction<Result>(
+  context: AppContext,
+  userId: string,
+  run: TransactionBody<Result>,
+): Promise<Result> {
+  return runInTransaction(context, async (transaction) => {
+    await transaction.database.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
+    return run(transaction);
+  });
+}

@@ -1,0 +1,104 @@
+import {
+  MS_PER_DAY,
+  type CompleteTaskBatchInput,
+  type Task,
+  type TaskBatchResult,
+} from '@plotling/contract';
+import { Any, IsNull } from 'typeorm';
+import type { Actor, AppContext } from '../../context';
+import { ApiError, createNotFoundError } from '../../lib/api-error';
+import { getLocalDate } from '../../lib/local-time';
+import { awardPoints, revokeTodaysPoints } from '../score/score.service';
+import { runWithReplan } from './planning.service';
+import { findOwnTasks, getTaskBatch } from './task-list.service';
+import { TaskEntity } from './task.entity';
+
+const MAX_BACKDATING_MS = 7 * MS_PER_DAY;
+
+/** Also completes skipped and cancelled tasks; a task that is already done stays as it is. */
+export async function completeTasks(
+  context: AppContext,
+  actor: Actor,
+  input: CompleteTaskBatchInput,
+): Promise<TaskBatchResult> {
+  const completedAt = clampCompletionTime(input.completedAt, context.clock.now());
+
+  await runWithReplan(context, actor, async (transaction, day) => {
+    const tasks = await findOwnTasks(transaction, actor, input.taskIds);
+    const subjectIds = tasks.filter((task) => task.state !== 'done').map((task) => task.id);
+    if (subjectIds.length === 0) return;
+
+    const closedOn = getLocalDate(completedAt, day.timeZone);
+    await transaction.database.update(
+      TaskEntity,
+      { id: Any(subjectIds) },
+      { state: 'done', completedAt, closedOn, skipReason: null },
+    );
+    await awardPoints(transaction, actor, { action: 'task', subjectIds, earnedAt: completedAt });
+  });
+  return getTaskBatch(context, actor, input.taskIds);
+}
+
+export async function completeTask(
+  context: AppContext,
+  actor: Actor,
+  taskId: string,
+  completedAt: string | undefined,
+): Promise<Task> {
+  const [task] = (await completeTasks(context, actor, { taskIds: [taskId], completedAt })).items;
+  if (!task) throw createNotFoundError('task', taskId);
+  return task;
+}
+
+/** Reopens tasks that were done on the user's current day and takes their points back. */
+export async function undoCompletions(
+  context: AppContext,
+  actor: Actor,
+  taskIds: string[],
+): Promise<TaskBatchResult> {
+  const userToday = getLocalDate(context.clock.now(), actor.timeZone);
+
+  await runWithReplan(context, actor, async (transaction, { gardenId }) => {
+    const tasks = await findOwnTasks(transaction, actor, taskIds);
+    const doneTasks = tasks.filter((task) => task.state === 'done');
+    const expiredTask = doneTasks.find(
+      ({ completedAt }) => completedAt && getLocalDate(completedAt, actor.timeZone) !== userToday,
+    );
+    if (expiredTask) {
+      throw new ApiError('undoExpired', `task ${expiredTask.id} was done before ${userToday}`);
+    }
+
+    await reopenTasks(transaction, gardenId, doneTasks);
+    await revokeTodaysPoints(
+      transaction,
+      actor,
+      doneTasks.map((task) => task.id),
+    );
+  });
+  return getTaskBatch(context, actor, taskIds);
+}
+
+/** A plan key has one open task, so the earliest of `tasks` replaces those that followed it. */
+async function reopenTasks({ database }: AppContext, gardenId: string, tasks: TaskEntity[]) {
+  const planKeys = new Set<string>();
+  const successorIds: string[] = [];
+  for (const { id, planKey } of tasks) {
+    if (planKey === null) continue;
+    if (planKeys.has(planKey)) successorIds.push(id);
+    planKeys.add(planKey);
+  }
+
+  await database.delete(TaskEntity, { id: Any(successorIds) });
+  await database.delete(TaskEntity, { gardenId, planKey: Any([...planKeys]), closedOn: IsNull() });
+  await database.update(
+    TaskEntity,
+    { id: Any(tasks.map((task) => task.id)) },
+    { state: 'pending', completedAt: null, closedOn: null },
+  );
+}
+
+function clampCompletionTime(completedAt: string | undefined, now: Date): Date {
+  if (completedAt === undefined) return now;
+  const earliestMs = now.getTime() - MAX_BACKDATING_MS;
+  return new Date(Math.min(Math.max(Date.parse(completedAt), earliestMs), now.getTime()));
+}

@@ -1,0 +1,108 @@
+import {
+  addDays,
+  countDaysBetween,
+  FROZEN_GROUND_C,
+  getLaterDate,
+  HEAT_SHIFT_C,
+  RAIN_SKIP_MM,
+  type DailyForecast,
+} from '@plotling/contract';
+import {
+  PENDING_TASK_DEFAULTS,
+  type PlannedTask,
+  type PlannerInput,
+  type PlannerPlant,
+} from './planner-types';
+
+type Weather = Pick<PlannerInput, 'today' | 'forecast'>;
+type Skip = Pick<PlannedTask, 'skipReason' | 'forecastValue'>;
+
+/** The plant's one open watering by its plain interval. */
+export function planWatering(plant: PlannerPlant): PlannedTask {
+  const intervalStart = getIntervalStart(plant);
+  return {
+    ...PENDING_TASK_DEFAULTS,
+    planKey: `water:${plant.id}`,
+    plantId: plant.id,
+    type: 'water',
+    origin: 'interval',
+    dueOn: intervalStart ? addDays(intervalStart, plant.wateringEveryDays) : plant.addedOn,
+  };
+}
+
+export function adjustForWeather(
+  watering: PlannedTask,
+  plant: PlannerPlant,
+  weather: Weather,
+): PlannedTask {
+  if (plant.exposure === 'indoor') return watering;
+
+  // An overdue watering would happen today, so today's weather applies to it.
+  const day = getForecastDay(weather, getLaterDate(watering.dueOn, weather.today));
+
+  const skip = findSkip(plant, day);
+  if (skip) return { ...watering, ...skip, state: 'skipped', dueOn: day.date };
+
+  if (day.maxC === null || (plant.exposure === 'open' && day.precipMm === null)) {
+    return { ...watering, weatherTag: 'weather unavailable' };
+  }
+
+  const previousDate = addDays(watering.dueOn, -1);
+  const isMovable = watering.state !== 'snoozed' && canWaterOn(previousDate, plant, weather);
+  if (day.maxC >= HEAT_SHIFT_C && isMovable) {
+    return {
+      ...watering,
+      dueOn: previousDate,
+      weatherTag: 'moved for heat',
+      forecastValue: day.maxC,
+    };
+  }
+  return watering;
+}
+
+/** Dates in `range` of the waterings that would follow the open one. */
+export function projectWateringDates(
+  watering: { dueOn: string; wateringEveryDays: number },
+  today: string,
+  range: { from: string; to: string },
+): string[] {
+  const interval = watering.wateringEveryDays;
+  const start = getLaterDate(watering.dueOn, today);
+  const firstRepeat = Math.max(1, Math.ceil(countDaysBetween(start, range.from) / interval));
+
+  const dates: string[] = [];
+  let date = addDays(start, firstRepeat * interval);
+  while (date <= range.to) {
+    dates.push(date);
+    date = addDays(date, interval);
+  }
+  return dates;
+}
+
+function getIntervalStart({ lastWateredOn, lastSkippedOn }: PlannerPlant): string | null {
+  if (lastWateredOn && lastSkippedOn) return getLaterDate(lastWateredOn, lastSkippedOn);
+  return lastWateredOn ?? lastSkippedOn;
+}
+
+function getForecastDay({ forecast }: Weather, date: string): DailyForecast {
+  const unknownDay = { date, precipMm: null, maxC: null, minC: null };
+  return forecast.find((day) => day.date === date) ?? unknownDay;
+}
+
+function findSkip(plant: PlannerPlant, { precipMm, maxC }: DailyForecast): Skip | null {
+  if (plant.exposure === 'open' && precipMm !== null && precipMm >= RAIN_SKIP_MM) {
+    return { skipReason: 'rain expected', forecastValue: precipMm };
+  }
+  if (maxC !== null && maxC <= FROZEN_GROUND_C) {
+    return { skipReason: 'ground frozen', forecastValue: maxC };
+  }
+  return null;
+}
+
+function canWaterOn(date: string, plant: PlannerPlant, weather: Weather): boolean {
+  return (
+    date >= weather.today &&
+    date !== plant.lastWateredOn &&
+    findSkip(plant, getForecastDay(weather, date)) === null
+  );
+}

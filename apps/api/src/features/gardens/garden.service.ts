@@ -1,0 +1,76 @@
+import type { CreateGardenInput, UpdateGardenInput } from '@plotling/contract';
+import type { Actor, AppContext } from '../../context';
+import { queryRows } from '../../database/query';
+import { runInUserTransaction } from '../../database/transaction';
+import { ApiError, createNotFoundError } from '../../lib/api-error';
+import { updateUser } from '../users/user.service';
+import { refreshForecast } from '../weather/weather.service';
+import { resolveGardenLocation } from './garden-location';
+import { GardenEntity } from './garden.entity';
+
+export function requireGardenId(actor: Actor): string {
+  if (!actor.gardenId) throw new ApiError('gardenRequired', 'create a garden with POST /gardens');
+  return actor.gardenId;
+}
+
+export async function getOwnGarden(
+  context: AppContext,
+  actor: Actor,
+  gardenId = requireGardenId(actor),
+): Promise<GardenEntity> {
+  const [garden] = await queryRows<GardenEntity>(
+    context.database,
+    'SELECT * FROM gardens WHERE id = $1 AND "ownerId" = $2',
+    [gardenId, actor.userId],
+  );
+  if (!garden) throw createNotFoundError('garden', gardenId);
+  return garden;
+}
+
+export async function createGarden(
+  context: AppContext,
+  actor: Actor,
+  id: string,
+  input: CreateGardenInput,
+): Promise<GardenEntity> {
+  const location = await resolveGardenLocation(input);
+  await refreshForecast(context, location.weatherCell);
+
+  return runInUserTransaction(context, actor.userId, async (transaction) => {
+    const existing = await transaction.database.findOneBy(GardenEntity, { ownerId: actor.userId });
+    if (existing?.id === id) return existing;
+    if (existing) throw new ApiError('gardenExists', `the user already owns garden ${existing.id}`);
+
+    await transaction.database.insert(GardenEntity, {
+      ...input,
+      ...location,
+      id,
+      ownerId: actor.userId,
+      createdAt: context.clock.now(),
+    });
+    await updateUser(transaction, actor.userId, { timeZone: location.timeZone });
+    return getOwnGarden(transaction, actor, id);
+  });
+}
+
+export async function updateGarden(
+  context: AppContext,
+  actor: Actor,
+  id: string,
+  changes: UpdateGardenInput,
+): Promise<GardenEntity> {
+  const garden = await getOwnGarden(context, actor, id);
+  const { lat = garden.lat, lng = garden.lng } = changes;
+  const hasMoved = lat !== garden.lat || lng !== garden.lng;
+  const location = hasMoved ? await resolveGardenLocation({ lat, lng }) : undefined;
+  if (location) await refreshForecast(context, location.weatherCell);
+
+  return runInUserTransaction(context, actor.userId, async (transaction) => {
+    await transaction.database.save(GardenEntity, { id, ...location, ...changes });
+    // A time zone that the user chose apart from the garden's stays.
+    if (location && actor.timeZone === garden.timeZone) {
+      await updateUser(transaction, actor.userId, { timeZone: location.timeZone });
+    }
+    return getOwnGarden(transaction, actor, id);
+  });
+}

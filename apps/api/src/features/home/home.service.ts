@@ -1,0 +1,25 @@
+import { HOME_PLANT_LIMIT, HOME_TASK_LIMIT, type Home } from '@plotling/contract';
+import type { Actor, AppContext } from '../../context';
+import { getPlannedGardenDay } from '../agenda/planning.service';
+import { listDueTasks } from '../agenda/task-list.service';
+import { requireGardenId } from '../gardens/garden.service';
+import { listNewestPlants } from '../plants/plant-list.service';
+import { getScoreSummary } from '../score/score.service';
+
+export async function getHome(context: AppContext, actor: Actor): Promise<Home> {
+  const day = await getPlannedGardenDay(context, requireGardenId(actor));
+  const [scoreSummary, newestPlants, dueTasks] = await Promise.all([
+    getScoreSummary(context, actor),
+    listNewestPlants(context, actor, day, HOME_PLANT_LIMIT),
+    listDueTasks(context, actor, day, HOME_TASK_LIMIT),
+  ]);
+  return {
+    today: day.today,
+    utcOffsetMinutes: day.utcOffsetMinutes,
+    gardenName: day.gardenName,
+    weather: day.forecast.find((forecast) => forecast.date === day.today) ?? null,
+    ...scoreSummary,
+    ...newestPlants,
+    ...dueTasks,
+  };
+}

@@ -1,0 +1,13 @@
+import { identificationSchema, identifySchema } from '@plotling/contract';
+import { createRecordId } from '../../http/record-id';
+import type { RouteModule } from '../../http/route-module';
+import { createIdentification } from './identification.service';
+
+export const registerIdentificationRoutes: RouteModule = (router, context) => {
+  router.post(
+    '/identify',
+    { schema: { body: identifySchema, response: { 200: identificationSchema } } },
+    (request) =>
+      createIdentification(context, request.actor, createRecordId(request), request.body.photoId),
+  );
+};

@@ -1,0 +1,149 @@
+import {
+  dateTimeSchema,
+  idSchema,
+  LIVING_STATUSES,
+  type Home,
+  type Page,
+  type PageQuery,
+  type Plant,
+  type Task,
+} from '@plotling/contract';
+import { z } from 'zod';
+import type { Actor, AppContext } from '../../context';
+import { createPage, decodeCursor } from '../../database/keyset';
+import { queryRows } from '../../database/query';
+import { createNotFoundError } from '../../lib/api-error';
+import type { GardenDay } from '../agenda/garden-day';
+import { LAST_WATERED_ON } from '../agenda/planning.queries';
+import { getPlannedGardenDay } from '../agenda/planning.service';
+import { listClosedTasks } from '../agenda/task-list.service';
+import { requireGardenId } from '../gardens/garden.service';
+import { getPhotosById } from '../media/photo.service';
+import {
+  PLANT_SUMMARY_COLUMNS,
+  toPlantSummary,
+  type PlantSummaryRow,
+} from '../species/plant-summary';
+import { findCareSheet } from '../species/species-catalog';
+import { PlantEntity } from './plant.entity';
+
+interface PlantRow extends PlantEntity {
+  lastWateredOn: string | null;
+  nextWateringOn: string | null;
+  photoId: string | null;
+}
+
+const sortKeySchema = z.tuple([dateTimeSchema, idSchema]);
+
+const NEXT_WATERING_ON = `(
+  SELECT "dueOn" FROM tasks
+  WHERE "plantId" = plants.id AND type = 'water' AND "closedOn" IS NULL AND state <> 'skipped'
+)`;
+
+const SELECT_PLANT_ROWS = `
+  SELECT plants.*, ${LAST_WATERED_ON} AS "lastWateredOn", ${NEXT_WATERING_ON} AS "nextWateringOn",
+    (SELECT photos.id FROM plant_photos JOIN photos ON photos.id = plant_photos."photoId"
+     WHERE plant_photos."plantId" = plants.id ORDER BY photos."takenAt" DESC LIMIT 1) AS "photoId"
+  FROM plants`;
+
+/** Newest first, dead and removed plants included. */
+export async function listPlants(
+  context: AppContext,
+  actor: Actor,
+  query: PageQuery,
+): Promise<Page<Plant>> {
+  const { gardenId } = await getPlannedGardenDay(context, requireGardenId(actor));
+  const [beforeTime, beforeId] = decodeCursor(query.cursor, sortKeySchema) ?? [];
+  const rows = await queryRows<PlantRow>(
+    context.database,
+    `${SELECT_PLANT_ROWS}
+     WHERE "gardenId" = $1 AND ($2::timestamptz IS NULL OR ("createdAt", id) < ($2, $3::uuid))
+     ORDER BY "createdAt" DESC, id DESC LIMIT $4`,
+    [gardenId, beforeTime, beforeId, query.limit + 1],
+  );
+  const page = createPage(rows, query.limit, (row) => [row.createdAt.toISOString(), row.id]);
+  return { ...page, items: await presentPlants(context, actor, page.items) };
+}
+
+/** In the order of `plantIds`; ids that are not the actor's plants are left out. */
+export async function findPlants(
+  context: AppContext,
+  actor: Actor,
+  plantIds: string[],
+): Promise<Plant[]> {
+  const { gardenId } = await getPlannedGardenDay(context, requireGardenId(actor));
+  const rows = await queryRows<PlantRow>(
+    context.database,
+    `${SELECT_PLANT_ROWS} WHERE "gardenId" = $1 AND id = ANY($2) ORDER BY array_position($2, id)`,
+    [gardenId, plantIds],
+  );
+  return presentPlants(context, actor, rows);
+}
+
+export async function getPlant(context: AppContext, actor: Actor, id: string): Promise<Plant> {
+  const [plant] = await findPlants(context, actor, [id]);
+  if (!plant) throw createNotFoundError('plant', id);
+  return plant;
+}
+
+export async function getOwnPlantEntity(
+  { database }: AppContext,
+  actor: Actor,
+  id: string,
+): Promise<PlantEntity> {
+  const plant = await database.findOneBy(PlantEntity, { id, gardenId: requireGardenId(actor) });
+  if (!plant) throw createNotFoundError('plant', id);
+  return plant;
+}
+
+export async function listPlantHistory(
+  context: AppContext,
+  actor: Actor,
+  id: string,
+  query: PageQuery,
+): Promise<Page<Task>> {
+  const plant = await getOwnPlantEntity(context, actor, id);
+  return listClosedTasks(context, actor, plant.id, query);
+}
+
+/** The newest `limit` living plants, and how many there are. */
+export async function listNewestPlants(
+  context: AppContext,
+  actor: Actor,
+  day: GardenDay,
+  limit: number,
+): Promise<Pick<Home, 'plants' | 'plantCount'>> {
+  const rows = await queryRows<PlantSummaryRow & { isThirsty: boolean; plantCount: number }>(
+    context.database,
+    `SELECT ${PLANT_SUMMARY_COLUMNS}, coalesce(${NEXT_WATERING_ON} <= $3, false) AS "isThirsty",
+       (SELECT count(*)::int FROM plants WHERE "gardenId" = $1 AND status = ANY($2)) AS "plantCount"
+     FROM plants WHERE "gardenId" = $1 AND status = ANY($2)
+     ORDER BY "createdAt" DESC, id DESC LIMIT $4`,
+    [day.gardenId, LIVING_STATUSES, day.today, limit],
+  );
+  return {
+    plants: rows.map((row) => ({
+      ...toPlantSummary(row, actor.language),
+      isThirsty: row.isThirsty,
+    })),
+    plantCount: rows[0]?.plantCount ?? 0,
+  };
+}
+
+async function presentPlants(
+  context: AppContext,
+  actor: Actor,
+  rows: PlantRow[],
+): Promise<Plant[]> {
+  const photosById = await getPhotosById(
+    context,
+    rows.map((row) => row.photoId),
+  );
+  return rows.map((row) => ({
+    ...row,
+    ...toPlantSummary(row, actor.language),
+    hasCareSheet: findCareSheet(row.speciesName) !== undefined,
+    photo: photosById.get(row.photoId) ?? null,
+    createdAt: row.createdAt.toISOString(),
+  }));
+}

@@ -1,0 +1,46 @@
+import type { RouteModule } from '../http/route-module';
+import type { JobDefinition } from '../jobs/job';
+import { deleteCancelledTasksJob, refreshAgendasJob } from './agenda/agenda.jobs';
+import { registerAgendaRoutes } from './agenda/agenda.routes';
+import { registerTaskRoutes } from './agenda/task.routes';
+import { deleteExpiredCredentialsJob } from './auth/auth.jobs';
+import { registerSessionRoutes } from './auth/session.routes';
+import { registerSignInRoutes } from './auth/sign-in.routes';
+import { registerGardenRoutes } from './gardens/garden.routes';
+import { registerHomeRoutes } from './home/home.routes';
+import { registerIdentificationRoutes } from './identification/identification.routes';
+import { deleteMediaFilesJob, deleteUnusedPhotosJob } from './media/media.jobs';
+import { registerMediaRoutes } from './media/media.routes';
+import { registerPlantRoutes } from './plants/plant.routes';
+import { registerSpeciesRoutes } from './species/species.routes';
+import { deleteExpiredRateLimitsJob } from './system/system.jobs';
+import { registerSystemRoutes } from './system/system.routes';
+import { registerTownRoutes } from './towns/town.routes';
+import { registerUserRoutes } from './users/user.routes';
+import { registerWeatherRoutes } from './weather/weather.routes';
+
+export const routeModules: RouteModule[] = [
+  registerAgendaRoutes,
+  registerGardenRoutes,
+  registerHomeRoutes,
+  registerIdentificationRoutes,
+  registerMediaRoutes,
+  registerPlantRoutes,
+  registerSessionRoutes,
+  registerSignInRoutes,
+  registerSpeciesRoutes,
+  registerSystemRoutes,
+  registerTaskRoutes,
+  registerTownRoutes,
+  registerUserRoutes,
+  registerWeatherRoutes,
+];
+
+export const jobDefinitions: JobDefinition[] = [
+  deleteCancelledTasksJob,
+  deleteExpiredCredentialsJob,
+  deleteExpiredRateLimitsJob,
+  deleteMediaFilesJob,
+  deleteUnusedPhotosJob,
+  refreshAgendasJob,
+];

@@ -1,0 +1,80 @@
+import { POINTS_BY_ACTION, type ScoredAction } from '@plotling/contract';
+import { Any } from 'typeorm';
+import type { Actor, AppContext } from '../../context';
+import { queryRows } from '../../database/query';
+import { getLocalDate } from '../../lib/local-time';
+import { ScoreAwardEntity, ScoreDayEntity, ScoreTotalEntity } from './score.entities';
+import { getCurrentStreak, summarizeAwards, summarizeDays, type ScoreTotal } from './score.rules';
+
+type ScoredUser = Pick<Actor, 'userId' | 'timeZone'>;
+
+export interface ScoreSummary {
+  score: number;
+  pointsToday: number;
+  streakDays: number;
+  lastActiveDate: string | null;
+  isActiveToday: boolean;
+}
+
+export async function getScoreSummary(
+  context: AppContext,
+  user: ScoredUser,
+): Promise<ScoreSummary> {
+  const today = getLocalDate(context.clock.now(), user.timeZone);
+  const [row] = await queryRows<ScoreTotal & { pointsToday: number | null }>(
+    context.database,
+    `SELECT total.*, day.points AS "pointsToday"
+     FROM score_totals total
+     LEFT JOIN score_days day ON day."userId" = total."userId" AND day.date = $2
+     WHERE total."userId" = $1`,
+    [user.userId, today],
+  );
+  const total = row ?? summarizeDays([]);
+  return {
+    score: total.score,
+    pointsToday: row?.pointsToday ?? 0,
+    streakDays: getCurrentStreak(total, today),
+    lastActiveDate: total.lastActiveDate,
+    isActiveToday: total.lastActiveDate === today,
+  };
+}
+
+/** Awards each subject at most once. Call it inside `runInUserTransaction`. */
+export async function awardPoints(
+  context: AppContext,
+  user: ScoredUser,
+  award: { action: ScoredAction; subjectIds: string[]; earnedAt?: Date },
+): Promise<void> {
+  const date = getLocalDate(award.earnedAt ?? context.clock.now(), user.timeZone);
+  await context.database.query(
+    `INSERT INTO score_awards ("subjectId", action, "userId", date, points)
+     SELECT unnest($1::uuid[]), $2, $3, $4, $5
+     ON CONFLICT DO NOTHING`,
+    [award.subjectIds, award.action, user.userId, date, POINTS_BY_ACTION[award.action]],
+  );
+  await recomputeScore(context, user.userId, date);
+}
+
+/** Awards of earlier days stay. Call it inside `runInUserTransaction`. */
+export async function revokeTodaysPoints(
+  context: AppContext,
+  user: ScoredUser,
+  subjectIds: string[],
+): Promise<void> {
+  const date = getLocalDate(context.clock.now(), user.timeZone);
+  const { affected } = await context.database.delete(ScoreAwardEntity, {
+    userId: user.userId,
+    date,
+    subjectId: Any(subjectIds),
+  });
+  if (affected) await recomputeScore(context, user.userId, date);
+}
+
+async function recomputeScore({ database }: AppContext, userId: string, date: string) {
+  const awards = await database.findBy(ScoreAwardEntity, { userId, date });
+  const day = { userId, date, ...summarizeAwards(awards) };
+  await database.upsert(ScoreDayEntity, day, ['userId', 'date']);
+
+  const days = await database.findBy(ScoreDayEntity, { userId });
+  await database.upsert(ScoreTotalEntity, { userId, ...summarizeDays(days) }, ['userId']);
+}

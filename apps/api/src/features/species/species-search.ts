@@ -1,0 +1,82 @@
+import {
+  DEFAULT_LANGUAGE,
+  getSearchSpellings,
+  normalizeSearchText,
+  type CareSheet,
+  type Language,
+} from '@plotling/contract';
+import { careSheets, commonNames } from '@plotling/data';
+
+const LATIN = 'la';
+const MIN_INFIX_LENGTH = 4;
+
+interface IndexedName {
+  sheet: CareSheet;
+  language: string;
+  text: string;
+  isPreferred: boolean;
+}
+
+const nameIndex: IndexedName[] = careSheets.flatMap((sheet) => [
+  ...indexNames(sheet, LATIN, [sheet.speciesName, ...sheet.synonyms]),
+  ...Object.entries(commonNames).flatMap(([language, namesBySpecies]) =>
+    indexNames(sheet, language, namesBySpecies[sheet.speciesName] ?? []),
+  ),
+]);
+
+/** Matches names in every language, best match first. `language` only affects the order. */
+export function searchCareSheets(query: string, language: Language): CareSheet[] {
+  const text = normalizeSearchText(query);
+  if (!text) return [];
+
+  const names = nameIndex.filter((name) => name.text.includes(text)).sort(compareNames);
+  const exactMatches = names.filter((name) => name.text === text);
+  const wordMatches = names.filter((name) => ` ${name.text}`.includes(` ${text}`));
+  const infixMatches = text.length >= MIN_INFIX_LENGTH ? names : [];
+  const isInUserLanguage = (name: IndexedName) => name.language === language;
+
+  const rankedNames = [
+    ...exactMatches.filter(isInUserLanguage),
+    ...exactMatches,
+    ...wordMatches.filter(isInUserLanguage),
+    ...wordMatches.filter((name) => name.language === LATIN),
+    ...infixMatches.filter(isInUserLanguage),
+    ...wordMatches,
+    ...findNamesInside(text, language),
+  ];
+  return [...new Set(rankedNames.map((name) => name.sheet))];
+}
+
+/**
+ * The sheet that `name` denotes beyond doubt. Other languages are left out, because the same word
+ * can name another plant there, with another toxicity.
+ */
+export function resolveCareSheet(name: string, language: Language): CareSheet | undefined {
+  const text = normalizeSearchText(name);
+  const exactMatches = nameIndex.filter((entry) => entry.text === text);
+  for (const nameLanguage of [LATIN, language, DEFAULT_LANGUAGE]) {
+    const matches = exactMatches.filter((entry) => entry.language === nameLanguage);
+    const sheets = [...new Set(matches.map((entry) => entry.sheet))];
+    if (sheets.length > 0) return sheets.length === 1 ? sheets[0] : undefined;
+  }
+  return undefined;
+}
+
+function indexNames(sheet: CareSheet, language: string, names: string[]): IndexedName[] {
+  return names.flatMap((name, index) =>
+    getSearchSpellings(name).map((text) => ({ sheet, language, text, isPreferred: index === 0 })),
+  );
+}
+
+/** Finds "tomato" in "cherry tomatoes" and "Rosa" in "Rosa gallica", longest name first. */
+function findNamesInside(text: string, language: Language): IndexedName[] {
+  return nameIndex
+    .filter((name) => name.language === language || name.language === LATIN)
+    .filter((name) => name.text.length >= 3 && ` ${text}`.includes(` ${name.text}`))
+    .sort((first, second) => second.text.length - first.text.length);
+}
+
+function compareNames(first: IndexedName, second: IndexedName): number {
+  if (first.isPreferred !== second.isPreferred) return first.isPreferred ? -1 : 1;
+  return first.text.length - second.text.length;
+}

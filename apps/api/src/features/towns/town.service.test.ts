@@ -1,0 +1,32 @@
+import { expect, test } from 'vitest';
+import { searchTowns } from './town.service';
+
+test.each([
+  ['München', 'Munich', 'DE'],
+  ['munich', 'Munich', 'DE'],
+  ['Muenchen ', 'Munich', 'DE'],
+  ['Αθήνα', 'Athens', 'GR'],
+  ['Lodz', 'Łódź', 'PL'],
+  ['leipz', 'Leipzig', 'DE'],
+  ['Melbourne, Florida', 'Melbourne', 'US'],
+])('"%s" finds %s first', async (query, name, countryCode) => {
+  const { items } = await searchTowns(query, 'en');
+
+  expect(items[0]).toMatchObject({ name, countryCode });
+});
+
+test('towns of one name differ by region', async () => {
+  const { items } = await searchTowns('Melbourne', 'en');
+
+  expect(items.slice(0, 2).map((town) => town.region)).toEqual(['Victoria', 'Florida']);
+});
+
+test('the country name is in the requested language', async () => {
+  const { items } = await searchTowns('Leipzig', 'de');
+
+  expect(items[0].countryName).toBe('Deutschland');
+});
+
+test('a query of punctuation finds nothing', async () => {
+  expect((await searchTowns('%|%', 'en')).items).toEqual([]);
+});

@@ -1,0 +1,41 @@
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import type { AppContext } from '../context';
+import { ApiError } from './api-error';
+import { signMessage } from './secrets';
+
+export interface RateLimit {
+  name: string;
+  maxRequests: number;
+  windowSeconds: number;
+}
+
+/**
+ * Counts one request by `subject` (a user id, an e-mail address or an IP address) and throws
+ * `rateLimited` past the limit. It takes its own connection, so call it outside transactions.
+ */
+export async function enforceRateLimit(
+  context: AppContext,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  const limiter = new RateLimiterPostgres({
+    storeClient: context.database.dataSource,
+    storeType: 'typeorm',
+    tableName: 'rate_limits',
+    tableCreated: true,
+    clearExpiredByTimeout: false,
+    keyPrefix: limit.name,
+    points: limit.maxRequests,
+    duration: limit.windowSeconds,
+  });
+  try {
+    await limiter.consume(signMessage(context.settings.SECRET_KEY, `rate-limit:${subject}`));
+  } catch (rejection) {
+    if (!(rejection instanceof RateLimiterRes)) throw rejection;
+    const retrySeconds = Math.ceil(rejection.msBeforeNext / 1000);
+    throw new ApiError(
+      'rateLimited',
+      `${limit.name} allows ${limit.maxRequests} requests per ${limit.windowSeconds} s; retry in ${retrySeconds} s`,
+    );
+  }
+}

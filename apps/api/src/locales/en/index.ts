@@ -1,0 +1,2 @@
+export { default as care } from './care.json' with { type: 'json' };
+export { default as signIn } from './sign-in.json' with { type: 'json' };

@@ -1,0 +1,2 @@
+export { careSheets } from './care-sheets';
+export { commonNames } from './names';
