@@ -1,0 +1,40 @@
+import { addDays, dailyForecastSchema } from '@plotling/contract';
+import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
+
+/** A value that is left out is sent as null; `null` in place of the list is an outage. */
+export const standInForecastSchema = z
+  .array(dailyForecastSchema.partial().required({ date: true }))
+  .nullable();
+export type StandInForecast = z.infer<typeof standInForecastSchema>;
+
+/** Dry, mild days that trigger no weather rule. It starts a day early to cover all time zones. */
+export function createMildForecast(now: Date): StandInForecast {
+  const today = now.toISOString().slice(0, 10);
+  return Array.from({ length: 18 }, (_, index) => ({
+    date: addDays(today, index - 1),
+    precipMm: 0,
+    maxC: 24,
+    minC: 16,
+  }));
+}
+
+/** Serves one forecast for every location, in the Open-Meteo protocol. */
+export function registerWeatherStandIn(
+  app: FastifyInstance,
+  getForecast: () => StandInForecast,
+): void {
+  app.get('/v1/forecast', (_request, reply) => {
+    const days = getForecast();
+    if (!days) return reply.status(503).send({ error: true, reason: 'simulated outage' });
+    return {
+      utc_offset_seconds: 0,
+      daily: {
+        time: days.map((day) => day.date),
+        precipitation_sum: days.map((day) => day.precipMm ?? null),
+        temperature_2m_max: days.map((day) => day.maxC ?? null),
+        temperature_2m_min: days.map((day) => day.minC ?? null),
+      },
+    };
+  });
+}
