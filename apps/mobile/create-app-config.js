@@ -1,0 +1,89 @@
+const path = require('node:path');
+
+const PAGE_COLOR = '#FAFFF0';
+const SKY_COLOR = '#97C4E4';
+
+/** Libraries and the Android template declare these; the app does not use them. */
+const BLOCKED_ANDROID_PERMISSIONS = [
+  'POST_NOTIFICATIONS',
+  'READ_EXTERNAL_STORAGE',
+  'READ_MEDIA_VISUAL_USER_SELECTED',
+  'RECEIVE_BOOT_COMPLETED',
+  'SYSTEM_ALERT_WINDOW',
+  'VIBRATE',
+];
+
+/** The Expo config for an entry point in `projectDirectory` that talks to `apiUrl`. */
+function createAppConfig({ projectDirectory, apiUrl }) {
+  const resolveFile = (file) => path.relative(projectDirectory, require.resolve(file));
+  const { ios: prompts } = require('./permission-prompts/en.json');
+
+  return {
+    name: 'Plotling',
+    slug: 'plotling',
+    version: require('./package.json').version,
+    scheme: 'plotling',
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'light',
+    backgroundColor: PAGE_COLOR,
+    icon: resolveFile('./assets/icon.png'),
+    locales: {
+      de: resolveFile('./permission-prompts/de.json'),
+      en: resolveFile('./permission-prompts/en.json'),
+    },
+    ios: {
+      bundleIdentifier: 'app.plotling.garden',
+      config: { usesNonExemptEncryption: false },
+      infoPlist: { CFBundleAllowMixedLocalizations: true },
+    },
+    android: {
+      package: 'app.plotling.garden',
+      adaptiveIcon: {
+        foregroundImage: resolveFile('./assets/adaptive-icon.png'),
+        backgroundColor: SKY_COLOR,
+      },
+      blockedPermissions: BLOCKED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
+    },
+    plugins: [
+      '@rnmapbox/maps',
+      [
+        'expo-splash-screen',
+        {
+          image: resolveFile('./assets/splash-icon.png'),
+          imageWidth: 192,
+          backgroundColor: PAGE_COLOR,
+        },
+      ],
+      ['expo-secure-store', { faceIDPermission: false }],
+      [
+        'expo-media-library',
+        {
+          photosPermission: prompts.NSPhotoLibraryUsageDescription,
+          savePhotosPermission: false,
+          granularPermissions: [],
+        },
+      ],
+      [
+        'expo-image-picker',
+        {
+          cameraPermission: prompts.NSCameraUsageDescription,
+          photosPermission: prompts.NSPhotoLibraryUsageDescription,
+          microphonePermission: false,
+        },
+      ],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission: prompts.NSLocationWhenInUseUsageDescription,
+          locationAlwaysPermission: false,
+          locationAlwaysAndWhenInUsePermission: false,
+          motionUsagePermission: false,
+        },
+      ],
+    ],
+    extra: { apiUrl },
+  };
+}
+
+module.exports = { createAppConfig };

@@ -1,0 +1,23 @@
+/** Packages that are published as ES modules or untranspiled source. */
+const TRANSFORMED_PACKAGES = [
+  '@backpackapp-io',
+  '@expo',
+  '@react-native',
+  '@react-navigation',
+  '@rnmapbox',
+  '@shopify/flash-list',
+  'any-ascii',
+  'expo',
+  'react-native',
+  'standard-navigation',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  resolver: 'react-native-worklets/jest/resolver',
+  roots: ['<rootDir>/src'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/../../test/native/setup.js'],
+  transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+  maxWorkers: 2,
+  testTimeout: 120_000,
+};

@@ -1,0 +1,113 @@
+import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
+import DateTimePicker from '@react-native-community/datetimepicker';
+import {
+  configure,
+  fireEvent,
+  fireEventAsync,
+  render,
+  screen,
+} from '@testing-library/react-native';
+import { AxiosError } from 'axios';
+import * as SecureStore from 'expo-secure-store';
+import { App } from './App';
+import { deviceServices } from './device';
+import { apiClient } from './services/api-client';
+import { clearQueryCache } from './services/query-client';
+
+jest.mock('expo-secure-store');
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { expoConfig: { extra: { apiUrl: 'https://api.plotling.test' } } },
+}));
+
+configure({ asyncUtilTimeout: 10_000 });
+
+const GARDEN_DATE = { today: '2027-06-10', utcOffsetMinutes: 120 };
+const EMPTY_PAGE = { items: [], nextCursor: null };
+const REPLIES = {
+  '/me': { language: 'en', gardenId: 'garden-1' },
+  '/agenda': { ...GARDEN_DATE, forecast: [] },
+  '/home': {
+    ...GARDEN_DATE,
+    gardenName: 'Balcony',
+    score: 0,
+    streakDays: 0,
+    weather: null,
+    plantCount: 0,
+    plants: [],
+    dueTaskCount: 0,
+    tasks: [],
+  },
+};
+
+const sendRequest = jest.fn();
+
+function renderApp(storedToken) {
+  jest.mocked(SecureStore.getItemAsync).mockResolvedValue(storedToken);
+  render(<App services={deviceServices} />);
+}
+
+async function pressButton(name) {
+  await fireEventAsync.press(await screen.findByRole('button', { name }));
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.clearAllMocks();
+  sendRequest.mockImplementation(async (config) => ({
+    status: 200,
+    config,
+    data: REPLIES[config.url] ?? EMPTY_PAGE,
+  }));
+  apiClient.defaults.adapter = sendRequest;
+});
+
+afterEach(async () => {
+  await clearQueryCache();
+  jest.clearAllTimers();
+});
+
+test('shows the landing screen when secure storage has no token', async () => {
+  renderApp(null);
+
+  expect(await screen.findByRole('button', { name: 'Continue with e-mail' })).toBeOnTheScreen();
+});
+
+test('loads Home from the configured address with the stored token', async () => {
+  renderApp('stored-token');
+
+  await screen.findByText('No plants yet');
+
+  expect(sendRequest).toHaveBeenCalledWith(
+    expect.objectContaining({
+      baseURL: 'https://api.plotling.test',
+      url: '/home',
+      headers: expect.objectContaining({ Authorization: 'Bearer stored-token' }),
+    }),
+  );
+});
+
+test('deletes the token from secure storage after a 401', async () => {
+  sendRequest.mockImplementation(async (config) => {
+    throw new AxiosError('Unauthorized', undefined, config, undefined, { status: 401, data: {} });
+  });
+  renderApp('expired-token');
+
+  await screen.findByRole('button', { name: 'Continue with e-mail' });
+
+  expect(SecureStore.deleteItemAsync).toHaveBeenCalledTimes(1);
+});
+
+test('fills a date field from the native date picker', async () => {
+  renderApp('stored-token');
+  await pressButton('By name');
+  fireEvent.changeText(await screen.findByLabelText('Plant name'), 'Bean');
+  await pressButton(/Add “Bean”/);
+  await pressButton(/Last watered/);
+
+  fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, new Date(2027, 5, 6));
+  await pressButton('Done');
+
+  expect(await screen.findByText('June 6, 2027')).toBeOnTheScreen();
+});

@@ -1,0 +1,26 @@
+import type { PlantSummary } from '@plotling/contract';
+import { Image } from 'expo-image';
+import { View } from 'react-native';
+import { plantImages, potImages } from '../constants/art';
+import type { PlantMood } from '../utils/plant-mood';
+import { styles } from './styles/PlantSprite.styles';
+
+export type PlantAppearance = Pick<PlantSummary, 'growthForm' | 'accentColor'>;
+
+interface PlantSpriteProps {
+  plant: PlantAppearance;
+  mood?: PlantMood;
+  size: number;
+}
+
+export function PlantSprite({ plant, mood = 'content', size }: PlantSpriteProps) {
+  return (
+    <View aria-hidden style={{ width: size, height: size }}>
+      <Image source={potImages[mood]} style={styles.layer} />
+      <Image
+        source={plantImages[plant.growthForm][plant.accentColor]}
+        style={[styles.layer, mood === 'dead' && styles.faded]}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { durationsMs } from '../constants/theme';
+import { styles } from './styles/ProgressBar.styles';
+
+interface ProgressBarProps {
+  label: string;
+  /** From 0 to 1. */
+  progress: number;
+  transitionMs?: number;
+}
+
+export function ProgressBar({
+  label,
+  progress,
+  transitionMs = durationsMs.enter,
+}: ProgressBarProps) {
+  const shownProgress = useSharedValue(0);
+  const fillStyle = useAnimatedStyle(() => ({ width: `${shownProgress.get() * 100}%` }));
+
+  useEffect(() => {
+    shownProgress.set(
+      withTiming(progress, { duration: transitionMs, easing: Easing.out(Easing.exp) }),
+    );
+  }, [progress, shownProgress, transitionMs]);
+
+  return (
+    <View accessible role="progressbar" aria-label={label} style={styles.track}>
+      <Animated.View style={[styles.fill, fillStyle]} />
+    </View>
+  );
+}

@@ -1,0 +1,6 @@
+import { StyleSheet } from 'react-native';
+import { colors } from '../../constants/theme';
+
+export const styles = StyleSheet.create({
+  photo: { backgroundColor: colors.track },
+});

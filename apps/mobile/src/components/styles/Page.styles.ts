@@ -1,0 +1,15 @@
+import { StyleSheet } from 'react-native';
+import { colors, spacing } from '../../constants/theme';
+
+export const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
+  body: { flex: 1 },
+  content: { flexGrow: 1, gap: spacing.cardGap, padding: spacing.gutter, paddingTop: spacing.sm },
+  footer: {
+    gap: spacing.lg,
+    paddingTop: spacing.lg,
+    paddingHorizontal: spacing.gutter,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+});

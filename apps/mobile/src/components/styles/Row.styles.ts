@@ -1,0 +1,24 @@
+import { StyleSheet } from 'react-native';
+import { colors, sizes, spacing } from '../../constants/theme';
+
+export const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.control,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+  labelAndValue: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.lg,
+  },
+  value: { flexShrink: 1 },
+  labelAndHint: { flex: 1 },
+});

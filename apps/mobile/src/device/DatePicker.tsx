@@ -1,0 +1,60 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { Button, Sheet } from '../components';
+import { colors } from '../constants/theme';
+import type { DatePickerProps } from '../types/device-services';
+
+/** Android's picker is a system dialog; the iOS picker is a view that needs a sheet around it. */
+export function DatePicker(props: DatePickerProps) {
+  if (Platform.OS === 'android') return props.isVisible && <DialogPicker {...props} />;
+
+  return (
+    <Sheet isVisible={props.isVisible} title={props.title} onClose={props.onCancel}>
+      <InlinePicker {...props} />
+    </Sheet>
+  );
+}
+
+function DialogPicker({
+  mode,
+  value,
+  minimumDate,
+  maximumDate,
+  onConfirm,
+  onCancel,
+}: DatePickerProps) {
+  return (
+    <DateTimePicker
+      mode={mode}
+      value={value}
+      minimumDate={minimumDate}
+      maximumDate={maximumDate}
+      onValueChange={(_event, date) => onConfirm(date)}
+      onDismiss={onCancel}
+    />
+  );
+}
+
+function InlinePicker({ mode, value, minimumDate, maximumDate, onConfirm }: DatePickerProps) {
+  const { t, i18n } = useTranslation();
+  const [draft, setDraft] = useState(value);
+
+  return (
+    <>
+      <DateTimePicker
+        mode={mode}
+        display={mode === 'date' ? 'inline' : 'spinner'}
+        value={draft}
+        minimumDate={minimumDate}
+        maximumDate={maximumDate}
+        locale={i18n.language}
+        accentColor={colors.primary}
+        themeVariant="light"
+        onValueChange={(_event, date) => setDraft(date)}
+      />
+      <Button label={t('actions.done')} onPress={() => onConfirm(draft)} />
+    </>
+  );
+}

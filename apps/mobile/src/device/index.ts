@@ -1,0 +1,12 @@
+import type { DeviceServices } from '../types/device-services';
+import { readApiUrl } from './api-url';
+import { DatePicker } from './DatePicker';
+import { tokenStore } from './token-store';
+import { createUploadPart } from './upload-part';
+
+export const deviceServices: DeviceServices = {
+  apiUrl: readApiUrl(),
+  tokenStore,
+  createUploadPart,
+  DatePicker,
+};

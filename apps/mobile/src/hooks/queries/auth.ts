@@ -1,0 +1,33 @@
+import { useMutation } from '@tanstack/react-query';
+import { requestSession, revokeSession } from '../../services/auth';
+import { endSession, startSession } from '../../services/session';
+import { usePreferencesStore } from '../../stores/preferences-store';
+import { useSessionStore } from '../../stores/session-store';
+import { useDeviceServices } from '../useDeviceServices';
+
+export function useSignIn() {
+  const { tokenStore } = useDeviceServices();
+  const language = usePreferencesStore((state) => state.language);
+
+  return useMutation({
+    mutationFn: async () => {
+      const session = await requestSession(language);
+      if (session) await startSession(tokenStore, session.token);
+    },
+    meta: { invalidates: [] },
+  });
+}
+
+export function useSignOut() {
+  const { tokenStore } = useDeviceServices();
+  const token = useSessionStore((state) => state.token);
+
+  return useMutation({
+    mutationFn: async () => {
+      await endSession(tokenStore);
+      // Signing out must work offline. The device has deleted the token, which expires by itself.
+      if (token) await revokeSession(token).catch(() => undefined);
+    },
+    meta: { invalidates: [] },
+  });
+}

@@ -1,0 +1,61 @@
+import type { CreateGardenInput, UpdateGardenInput } from '@plotling/contract';
+import {
+  keepPreviousData,
+  skipToken,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { createGarden, fetchGarden, searchTowns, updateGarden } from '../../services/gardens';
+import { TRANSIENT_QUERY_OPTIONS } from '../../services/query-client';
+import { updateUser } from '../../services/user';
+import { useIdempotencyKey } from '../useIdempotencyKey';
+import { userKeys, useUser } from './user';
+
+export const gardenKeys = {
+  own: ['gardens', 'own'] as const,
+  townSearch: (searchText: string) => ['towns', searchText] as const,
+};
+
+export function useOwnGarden() {
+  const gardenId = useUser().data?.gardenId;
+  return useQuery({
+    queryKey: gardenKeys.own,
+    queryFn: gardenId ? () => fetchGarden(gardenId) : skipToken,
+  });
+}
+
+export function useTownSearch(searchText: string) {
+  return useQuery({
+    queryKey: gardenKeys.townSearch(searchText),
+    queryFn: () => searchTowns(searchText),
+    placeholderData: keepPreviousData,
+    ...TRANSIENT_QUERY_OPTIONS,
+  });
+}
+
+/** Saves the display name and creates the garden. The navigator then replaces onboarding. */
+export function useCompleteOnboarding() {
+  const queryClient = useQueryClient();
+  const { idempotencyKey } = useIdempotencyKey();
+
+  return useMutation({
+    mutationFn: async ({ displayName, ...input }: CreateGardenInput & { displayName: string }) => {
+      const user = await updateUser({ displayName });
+      const garden = await createGarden(input, idempotencyKey);
+      return { user, garden };
+    },
+    onSuccess: ({ user, garden }) => {
+      queryClient.setQueryData(gardenKeys.own, garden);
+      queryClient.setQueryData(userKeys.current, { ...user, gardenId: garden.id });
+    },
+  });
+}
+
+export function useUpdateGarden(gardenId: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (input: UpdateGardenInput) => updateGarden(gardenId, input),
+    onSuccess: (garden) => queryClient.setQueryData(gardenKeys.own, garden),
+  });
+}

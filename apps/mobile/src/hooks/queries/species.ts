@@ -1,0 +1,24 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { TRANSIENT_QUERY_OPTIONS } from '../../services/query-client';
+import { fetchSpecies, searchSpecies } from '../../services/species';
+
+export const speciesKeys = {
+  detail: (speciesName: string) => ['species', 'detail', speciesName] as const,
+  search: (searchText: string) => ['species', 'search', searchText] as const,
+};
+
+export function useSpecies(speciesName: string) {
+  return useQuery({
+    queryKey: speciesKeys.detail(speciesName),
+    queryFn: () => fetchSpecies(speciesName),
+  });
+}
+
+export function useSpeciesSearch(searchText: string) {
+  return useQuery({
+    queryKey: speciesKeys.search(searchText),
+    queryFn: () => searchSpecies(searchText),
+    placeholderData: keepPreviousData,
+    ...TRANSIENT_QUERY_OPTIONS,
+  });
+}

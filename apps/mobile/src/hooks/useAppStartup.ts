@@ -1,0 +1,32 @@
+import { loadAsync as loadFonts } from 'expo-font';
+import { useEffect, useState } from 'react';
+import { FONT_ASSETS } from '../constants/font-assets';
+import { activateLanguage } from '../locales/i18n';
+import { subscribeToDeviceState } from '../services/query-client';
+import { restoreSession } from '../services/session';
+import { usePreferencesStore } from '../stores/preferences-store';
+import type { DeviceServices } from '../types/device-services';
+
+async function restorePreferences(): Promise<void> {
+  await usePreferencesStore.persist.rehydrate();
+  await activateLanguage(usePreferencesStore.getState().language);
+}
+
+/** Loads what the first screen needs, and returns true once it can render. */
+export function useAppStartup(services: DeviceServices): boolean {
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    subscribeToDeviceState();
+
+    // A failed step leaves its default (system font, signed out) instead of a stuck splash screen.
+    const steps = [loadFonts(FONT_ASSETS), restorePreferences(), restoreSession(services)];
+    void Promise.all(steps.map((step) => step.catch(console.error))).then(() => setIsReady(true));
+
+    return usePreferencesStore.subscribe(({ language }, previous) => {
+      if (language !== previous.language) void activateLanguage(language);
+    });
+  }, [services]);
+
+  return isReady;
+}

@@ -1,0 +1,11 @@
+export { default as agenda } from './agenda.json';
+export { default as care } from './care.json';
+export { default as common } from './common.json';
+export { default as errors } from './errors.json';
+export { default as garden } from './garden.json';
+export { default as home } from './home.json';
+export { default as landing } from './landing.json';
+export { default as onboarding } from './onboarding.json';
+export { default as plants } from './plants.json';
+export { default as scan } from './scan.json';
+export { default as settings } from './settings.json';

@@ -1,0 +1,29 @@
+// Hermes has no Intl.PluralRules.
+import 'intl-pluralrules';
+import { createInstance, type ParseKeys } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { LOCALES, type AppLanguage, type Translations } from '.';
+
+type Namespace = keyof Translations;
+
+/** A key with its namespace, such as `plants:title`, for registries. Translate it with `i18n.t`. */
+export type TranslationKey = { [Name in Namespace]: `${Name}:${ParseKeys<Name>}` }[Namespace];
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  resources: {},
+  defaultNS: 'common',
+  // A test checks that every language has every key.
+  fallbackLng: false,
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
+
+export async function activateLanguage(language: AppLanguage): Promise<void> {
+  const translations: Translations = LOCALES[language].loadTranslations();
+  for (const [namespace, resources] of Object.entries(translations)) {
+    i18n.addResourceBundle(language, namespace, resources);
+  }
+  await i18n.changeLanguage(language);
+}

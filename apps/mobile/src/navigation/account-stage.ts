@@ -1,0 +1,15 @@
+import { useUser } from '../hooks/queries/user';
+import { useIsSignedIn } from '../stores/session-store';
+
+function useAccountStage() {
+  const isSignedIn = useIsSignedIn();
+  const { data: user } = useUser();
+  if (!isSignedIn) return 'signedOut';
+  if (!user) return 'loading';
+  return user.gardenId ? 'ready' : 'onboarding';
+}
+
+export const useIsSignedOut = () => useAccountStage() === 'signedOut';
+export const useIsLoadingAccount = () => useAccountStage() === 'loading';
+export const useIsOnboarding = () => useAccountStage() === 'onboarding';
+export const useHasGarden = () => useAccountStage() === 'ready';

@@ -1,0 +1,11 @@
+import type { DockTab } from '../navigation/Dock';
+import { AgendaScreen } from '../screens/agenda/AgendaScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { PlantsScreen } from '../screens/plants/PlantsScreen';
+
+/** From left to right; the dock has room for five. */
+export const DOCK_TABS = {
+  Home: { screen: HomeScreen, icon: 'home', labelKey: 'home:title' },
+  Plants: { screen: PlantsScreen, icon: 'leaf', labelKey: 'plants:title' },
+  Agenda: { screen: AgendaScreen, icon: 'calendar', labelKey: 'agenda:title' },
+} satisfies Record<string, DockTab>;

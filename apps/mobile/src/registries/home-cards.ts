@@ -1,0 +1,8 @@
+import type { Home } from '@plotling/contract';
+import type { ComponentType } from 'react';
+import { TodayCard } from '../screens/home/TodayCard';
+
+/** The cards below the meadow, from top to bottom. */
+export const HOME_CARDS: Record<string, ComponentType<{ home: Home }>> = {
+  today: TodayCard,
+};

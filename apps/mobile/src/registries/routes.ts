@@ -1,0 +1,10 @@
+import { plantRoutes } from '../screens/plants/routes';
+import { scanRoutes } from '../screens/scan/routes';
+import { settingsRoutes } from '../screens/settings/routes';
+
+/** The screens that open over the dock, one line for each flow. */
+export const ROUTES = {
+  ...plantRoutes,
+  ...scanRoutes,
+  ...settingsRoutes,
+};

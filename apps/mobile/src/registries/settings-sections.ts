@@ -1,0 +1,12 @@
+import type { User } from '@plotling/contract';
+import type { ComponentType } from 'react';
+import { AccountSection } from '../screens/settings/AccountSection';
+import { GardenSection } from '../screens/settings/GardenSection';
+import { ProfileSection } from '../screens/settings/ProfileSection';
+
+/** The cards of Settings, from top to bottom. */
+export const SETTINGS_SECTIONS: Record<string, ComponentType<{ user: User }>> = {
+  profile: ProfileSection,
+  garden: GardenSection,
+  account: AccountSection,
+};

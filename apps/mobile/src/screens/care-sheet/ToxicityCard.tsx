@@ -1,0 +1,17 @@
+import type { Toxicity } from '@plotling/contract';
+import { useTranslation } from 'react-i18next';
+import { AppText, Card } from '../../components';
+import { ToxicityGrid } from './ToxicityGrid';
+
+export function ToxicityCard({ toxicity }: { toxicity?: Toxicity }) {
+  const { t } = useTranslation('care');
+
+  return (
+    <Card title={t('toxicity.title')}>
+      <ToxicityGrid toxicity={toxicity} />
+      <AppText variant="caption" color="secondary">
+        {t('toxicity.advice')}
+      </AppText>
+    </Card>
+  );
+}

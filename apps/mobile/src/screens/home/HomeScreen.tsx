@@ -1,0 +1,36 @@
+import { RefreshControl } from 'react-native';
+import { QueryView, Scene, Skeleton } from '../../components';
+import { meadowImage } from '../../constants/art';
+import { colors } from '../../constants/theme';
+import { useHome } from '../../hooks/queries/home';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useSky } from '../../hooks/useSky';
+import { HOME_CARDS } from '../../registries/home-cards';
+import { GardenStatus } from './GardenStatus';
+import { Meadow } from './Meadow';
+import { ShortcutBar } from './ShortcutBar';
+import { useOfflinePrefetch } from './useOfflinePrefetch';
+
+export function HomeScreen() {
+  const homeQuery = useHome();
+  const sky = useSky();
+  const refreshProps = usePullToRefresh();
+  useOfflinePrefetch();
+
+  return (
+    <Scene
+      sky={sky}
+      landscape={meadowImage}
+      refreshControl={<RefreshControl {...refreshProps} tintColor={colors.inverse} />}
+      skyContent={homeQuery.data && <GardenStatus home={homeQuery.data} />}
+      landscapeContent={homeQuery.data && <Meadow plants={homeQuery.data.plants} />}
+    >
+      <ShortcutBar />
+      <QueryView query={homeQuery} skeleton={<Skeleton rowCount={1} rowHeight={170} />}>
+        {(home) =>
+          Object.entries(HOME_CARDS).map(([key, HomeCard]) => <HomeCard key={key} home={home} />)
+        }
+      </QueryView>
+    </Scene>
+  );
+}

@@ -1,0 +1,60 @@
+import type { Home } from '@plotling/contract';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, Button, Card, Tag } from '../../components';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useGardenToday } from '../../hooks/useGardenToday';
+import { TaskRow } from '../agenda/TaskRow';
+import { WeatherCredit } from '../agenda/WeatherCredit';
+import { styles } from './styles/TodayCard.styles';
+
+export function TodayCard({ home }: { home: Home }) {
+  const { t } = useTranslation(['home', 'plants']);
+  const navigation = useAppNavigation();
+  const today = useGardenToday();
+  const hasPlants = home.plantCount > 0;
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <AppText role="heading" variant="heading">
+          {hasPlants ? t('today') : t('plants:empty.title')}
+        </AppText>
+        <Tag
+          tone={home.dueTaskCount > 0 ? 'care' : 'leaf'}
+          label={t('taskCount', { count: home.dueTaskCount })}
+        />
+      </View>
+
+      {!hasPlants && (
+        <>
+          <AppText variant="caption" color="secondary" style={styles.message}>
+            {t('plants:empty.message')}
+          </AppText>
+          <Button
+            icon="camera"
+            label={t('plants:add.scan')}
+            onPress={() => navigation.navigate('Scan')}
+          />
+        </>
+      )}
+      {hasPlants && home.dueTaskCount === 0 && (
+        <AppText color="secondary" style={styles.message}>
+          {t('allDone')}
+        </AppText>
+      )}
+
+      {home.tasks.map((task) => (
+        <TaskRow key={task.id} task={task} today={today} />
+      ))}
+      {home.dueTaskCount > home.tasks.length && (
+        <Button
+          variant="plain"
+          label={t('openAgenda')}
+          onPress={() => navigation.navigate('Dock', { screen: 'Agenda' })}
+        />
+      )}
+      {home.weather && <WeatherCredit />}
+    </Card>
+  );
+}

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+
+export function NewPlantButtons({ onNavigate }: { onNavigate?(): void }) {
+  const { t } = useTranslation('plants');
+  const navigation = useAppNavigation();
+
+  function openScreen(route: 'Scan' | 'SpeciesSearch') {
+    onNavigate?.();
+    navigation.navigate(route);
+  }
+
+  return (
+    <>
+      <Button icon="camera" label={t('add.scan')} onPress={() => openScreen('Scan')} />
+      <Button
+        variant="outline"
+        icon="search"
+        label={t('add.byName')}
+        onPress={() => openScreen('SpeciesSearch')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import { updatePlantSchema, type Photo, type Plant, type Species } from '@plotling/contract';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, DiscardDialog, Header, Page } from '../../components';
+import { useCreatePlant } from '../../hooks/queries/plants';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { showToast } from '../../utils/toasts';
+import { SpeciesHeading } from '../care-sheet/SpeciesHeading';
+import { ToxicityGrid } from '../care-sheet/ToxicityGrid';
+import { PlantFields } from './PlantFields';
+
+const INTERVAL_DAYS_WITHOUT_SHEET = 7;
+
+type Props = StaticScreenProps<{
+  speciesName: string;
+  /** Undefined when `speciesName` is free text. */
+  species?: Species;
+  photo?: Photo;
+}>;
+
+export function NewPlantScreen({ route }: Props) {
+  const { speciesName, species, photo } = route.params;
+  const { t } = useTranslation('plants');
+  const navigation = useAppNavigation();
+  const createPlant = useCreatePlant();
+
+  const { control, formState, handleSubmit } = useSchemaForm(updatePlantSchema, {
+    commonName: '',
+    zone: '',
+    exposure: species?.usualExposure ?? 'open',
+    wateringEveryDays: species?.wateringDays[species.season] ?? INTERVAL_DAYS_WITHOUT_SHEET,
+    lastWateredOn: null,
+    plantedOn: null,
+  });
+  const guard = useDiscardGuard(formState.isDirty);
+
+  function showInventory(plant: Plant) {
+    guard.allowLeaving();
+    showToast(t('added', { name: plant.commonName }));
+    navigation.popTo('Dock', { screen: 'Plants' });
+  }
+
+  const submitForm = handleSubmit((values) =>
+    createPlant.mutate(
+      { ...values, speciesName, photoId: photo?.id },
+      { onSuccess: showInventory },
+    ),
+  );
+
+  const displayName = species?.commonName ?? speciesName;
+  return (
+    <Page
+      header={<Header title={t('form.newTitle')} onBack={navigation.goBack} />}
+      footer={
+        <Button label={t('add.submit')} isLoading={createPlant.isPending} onPress={submitForm} />
+      }
+    >
+      <Card>
+        <SpeciesHeading appearance={species} commonName={displayName} speciesName={speciesName} />
+        <ToxicityGrid toxicity={species?.toxicity} />
+      </Card>
+      <PlantFields control={control} namePlaceholder={displayName} />
+      <DiscardDialog guard={guard} />
+    </Page>
+  );
+}

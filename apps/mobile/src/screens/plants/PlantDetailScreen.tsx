@@ -1,0 +1,96 @@
+import type { Plant } from '@plotling/contract';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import {
+  GlassAction,
+  PlantSprite,
+  QueryPage,
+  Scene,
+  SceneText,
+  SpeechBox,
+  TapedPhoto,
+} from '../../components';
+import { terraceImage } from '../../constants/art';
+import { usePlant } from '../../hooks/queries/plants';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useGardenToday } from '../../hooks/useGardenToday';
+import { useSky } from '../../hooks/useSky';
+import { getCalendarDate } from '../../utils/dates';
+import { CareSheetCards } from '../care-sheet/CareSheetCards';
+import { ToxicityCard } from '../care-sheet/ToxicityCard';
+import { PlantSummaryCard } from './PlantSummaryCard';
+import { styles } from './styles/PlantDetailScreen.styles';
+import { usePlantState } from './usePlantState';
+
+const SPRITE_WIDTH_RATIO = 0.49;
+
+export function PlantDetailScreen({ route }: StaticScreenProps<{ plantId: string }>) {
+  const { t } = useTranslation('plants');
+  const plantQuery = usePlant(route.params.plantId);
+
+  return (
+    <QueryPage title={t('detail.title')} query={plantQuery}>
+      {(plant) => <PlantScene plant={plant} />}
+    </QueryPage>
+  );
+}
+
+function PlantScene({ plant }: { plant: Plant }) {
+  const { t } = useTranslation(['plants', 'common']);
+  const navigation = useAppNavigation();
+  const { formatDate } = useFormatters();
+  const { width } = useWindowDimensions();
+  const sky = useSky();
+  const today = useGardenToday();
+  const { mood } = usePlantState(plant, today);
+
+  return (
+    <Scene
+      sky={sky}
+      landscape={terraceImage}
+      toolbar={
+        <>
+          <GlassAction
+            size="small"
+            icon="chevron-back"
+            label={t('common:actions.back')}
+            onPress={navigation.goBack}
+          />
+          <GlassAction
+            size="small"
+            icon="pencil"
+            label={t('form.editTitle')}
+            onPress={() => navigation.navigate('EditPlant', { plantId: plant.id })}
+          />
+        </>
+      }
+      skyContent={
+        <View style={styles.name}>
+          <SceneText role="heading" variant="title" isCentered>
+            {plant.commonName}
+          </SceneText>
+        </View>
+      }
+      landscapeContent={
+        <View style={styles.portrait}>
+          <SpeechBox text={t(`detail.speech.${mood}`)} />
+          <PlantSprite plant={plant} mood={mood} size={width * SPRITE_WIDTH_RATIO} />
+        </View>
+      }
+    >
+      <PlantSummaryCard plant={plant} today={today} />
+      {plant.hasCareSheet ? <CareSheetCards speciesName={plant.speciesName} /> : <ToxicityCard />}
+      {plant.photo && (
+        <TapedPhoto
+          photo={plant.photo}
+          width={240}
+          label={t('detail.photo', { name: plant.commonName })}
+          title={plant.commonName}
+          caption={formatDate(getCalendarDate(new Date(plant.photo.takenAt)))}
+        />
+      )}
+    </Scene>
+  );
+}

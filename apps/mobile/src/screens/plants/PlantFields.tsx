@@ -1,0 +1,103 @@
+import { EXPOSURES, MAX_WATERING_INTERVAL_DAYS, type UpdatePlantInput } from '@plotling/contract';
+import { Controller, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ChipGroup, DateField, Field, Segments, Stepper, TextField } from '../../components';
+import { usePlants } from '../../hooks/queries/plants';
+import { useGardenToday } from '../../hooks/useGardenToday';
+import { listZones } from './plant-filter';
+
+const DATE_FIELDS = ['lastWateredOn', 'plantedOn'] as const;
+
+interface PlantFieldsProps {
+  control: Control<UpdatePlantInput>;
+  namePlaceholder: string;
+}
+
+/** The fields that adding and editing a plant share. */
+export function PlantFields({ control, namePlaceholder }: PlantFieldsProps) {
+  const { t } = useTranslation('plants');
+  const today = useGardenToday();
+  const zoneOptions = listZones(usePlants().data ?? []).map((zone) => ({
+    value: zone,
+    label: zone,
+  }));
+  const exposureOptions = EXPOSURES.map((value) => ({
+    value,
+    label: t(`exposures.${value}.label`),
+  }));
+
+  return (
+    <>
+      <Controller
+        control={control}
+        name="exposure"
+        render={({ field: { value, onChange } }) => (
+          <Field label={t('form.exposure')} hint={value && t(`exposures.${value}.hint`)}>
+            <Segments
+              label={t('form.exposure')}
+              options={exposureOptions}
+              value={value}
+              onChange={onChange}
+            />
+          </Field>
+        )}
+      />
+      <Controller
+        control={control}
+        name="wateringEveryDays"
+        render={({ field: { value = NaN, onChange }, fieldState }) => (
+          <Stepper
+            label={t('form.interval')}
+            unit={t('form.intervalUnit', { count: value })}
+            error={fieldState.error?.message}
+            min={1}
+            max={MAX_WATERING_INTERVAL_DAYS}
+            value={value}
+            onChange={onChange}
+          />
+        )}
+      />
+      <TextField
+        control={control}
+        name="commonName"
+        label={t('form.name')}
+        placeholder={namePlaceholder}
+        enterKeyHint="done"
+      />
+      <TextField
+        control={control}
+        name="zone"
+        label={t('form.zone')}
+        placeholder={t('form.zonePlaceholder')}
+        enterKeyHint="done"
+      />
+      {zoneOptions.length > 0 && (
+        <Controller
+          control={control}
+          name="zone"
+          render={({ field: { value, onChange } }) => (
+            <ChipGroup label={t('zones')} options={zoneOptions} value={value} onChange={onChange} />
+          )}
+        />
+      )}
+      {DATE_FIELDS.map((name) => (
+        <Controller
+          key={name}
+          control={control}
+          name={name}
+          render={({ field: { value = null, onChange }, fieldState }) => (
+            <DateField
+              label={t(`form.${name}`)}
+              error={fieldState.error?.message}
+              value={value}
+              initialDate={today}
+              maxDate={today}
+              onChange={onChange}
+              onClear={() => onChange(null)}
+            />
+          )}
+        />
+      ))}
+    </>
+  );
+}

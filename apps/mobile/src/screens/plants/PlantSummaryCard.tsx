@@ -1,0 +1,53 @@
+import { countDaysBetween, type Plant } from '@plotling/contract';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, Card, FactRow, Tag } from '../../components';
+import { iconImages } from '../../constants/art';
+import { useFormatters } from '../../hooks/useFormatters';
+import { isLiving } from '../../utils/plant-mood';
+import { styles } from './styles/PlantSummaryCard.styles';
+import { usePlantState } from './usePlantState';
+
+export function PlantSummaryCard({ plant, today }: { plant: Plant; today: string }) {
+  const { t } = useTranslation(['plants', 'care']);
+  const { formatDate } = useFormatters();
+  const { label, tone } = usePlantState(plant, today);
+
+  function describeNextWatering(): string {
+    if (!plant.nextWateringOn) return t('detail.wateringSkipped');
+    const dayCount = countDaysBetween(today, plant.nextWateringOn);
+    return dayCount > 0 ? t('detail.wateringIn', { count: dayCount }) : t('detail.wateringDue');
+  }
+
+  return (
+    <Card title={plant.speciesName}>
+      <View style={styles.tags}>
+        <Tag tone={tone} label={label} />
+        <Tag tone="neutral" label={t(`exposures.${plant.exposure}.label`)} />
+        {plant.zone !== null && <Tag tone="neutral" icon="location-outline" label={plant.zone} />}
+      </View>
+      {isLiving(plant.status) && (
+        <FactRow
+          image={iconImages.drop}
+          tone="water"
+          label={t('care:watering')}
+          value={describeNextWatering()}
+          detail={t('care:interval', { count: plant.wateringEveryDays })}
+        />
+      )}
+      {plant.plantedOn !== null && (
+        <FactRow
+          image={iconImages.note}
+          tone="leaf"
+          label={t('detail.plantedOn')}
+          value={formatDate(plant.plantedOn)}
+        />
+      )}
+      {!plant.hasCareSheet && (
+        <AppText variant="caption" color="secondary">
+          {t('detail.noCareSheet')}
+        </AppText>
+      )}
+    </Card>
+  );
+}

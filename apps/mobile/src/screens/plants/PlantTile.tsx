@@ -1,0 +1,46 @@
+import type { Plant } from '@plotling/contract';
+import { useWindowDimensions } from 'react-native';
+import { AppText, PlantSprite, Tag, Touchable } from '../../components';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { styles } from './styles/PlantTile.styles';
+import { usePlantState } from './usePlantState';
+
+const MAX_SPRITE_SIZE = 96;
+
+export function PlantTile({ plant, today }: { plant: Plant; today: string }) {
+  const navigation = useAppNavigation();
+  const spriteSize = Math.min(MAX_SPRITE_SIZE, useWindowDimensions().width / 4);
+  const { mood, label, tone } = usePlantState(plant, today);
+
+  return (
+    <Touchable
+      aria-label={`${plant.commonName}, ${label}`}
+      onPress={() => navigation.navigate('PlantDetail', { plantId: plant.id })}
+      style={styles.tile}
+    >
+      <PlantSprite plant={plant} mood={mood} size={spriteSize} />
+      <AppText
+        variant="captionStrong"
+        color="primary"
+        isCentered
+        numberOfLines={2}
+        style={styles.text}
+      >
+        {plant.commonName}
+      </AppText>
+      {mood === 'content' ? (
+        <AppText
+          variant="label"
+          color="secondary"
+          isCentered
+          numberOfLines={1}
+          style={[styles.text, styles.zone]}
+        >
+          {plant.zone ?? label}
+        </AppText>
+      ) : (
+        <Tag tone={tone} label={label} />
+      )}
+    </Touchable>
+  );
+}

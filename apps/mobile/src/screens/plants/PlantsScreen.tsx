@@ -1,0 +1,112 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  Button,
+  ChipGroup,
+  EmptyState,
+  Header,
+  IconButton,
+  Page,
+  QueryList,
+  SearchField,
+  Sheet,
+  Skeleton,
+} from '../../components';
+import { spotImages } from '../../constants/art';
+import { usePlants } from '../../hooks/queries/plants';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { useGardenToday } from '../../hooks/useGardenToday';
+import { NewPlantButtons } from './NewPlantButtons';
+import { filterPlants, listZones, type PlantFilter } from './plant-filter';
+import { PlantTile } from './PlantTile';
+import { styles } from './styles/PlantsScreen.styles';
+
+const COLUMN_COUNT = 3;
+const EMPTY_FILTER: PlantFilter = { searchText: '', zone: null };
+
+export function PlantsScreen() {
+  const { t } = useTranslation('plants');
+  const today = useGardenToday();
+  const addSheet = useDisclosure();
+  const [filter, setFilter] = useState(EMPTY_FILTER);
+
+  const plantsQuery = usePlants();
+  const plants = plantsQuery.data;
+  const zones = useMemo(() => listZones(plants ?? []), [plants]);
+  const matchingPlants = useMemo(() => filterPlants(plants ?? [], filter), [plants, filter]);
+  const hasPlants = Boolean(plants?.length);
+
+  const emptyState = hasPlants ? (
+    <EmptyState
+      image={spotImages.magnifier}
+      title={t('noMatches.title')}
+      message={t('noMatches.message')}
+    >
+      <Button
+        variant="outline"
+        label={t('noMatches.action')}
+        onPress={() => setFilter(EMPTY_FILTER)}
+      />
+    </EmptyState>
+  ) : (
+    <EmptyState image={spotImages.seedling} title={t('empty.title')} message={t('empty.message')}>
+      <NewPlantButtons />
+    </EmptyState>
+  );
+
+  return (
+    <Page
+      isScrollable={false}
+      header={
+        <Header
+          title={t('title')}
+          action={
+            <IconButton
+              icon="add"
+              variant="filled"
+              label={t('add.title')}
+              onPress={addSheet.open}
+            />
+          }
+        />
+      }
+    >
+      {hasPlants && (
+        <View style={styles.filters}>
+          <View style={styles.search}>
+            <SearchField
+              label={t('search')}
+              value={filter.searchText}
+              onChange={(searchText) => setFilter({ ...filter, searchText })}
+            />
+          </View>
+          {zones.length > 0 && (
+            <ChipGroup
+              isScrollable
+              label={t('zones')}
+              options={[
+                { value: null, label: t('allZones') },
+                ...zones.map((zone) => ({ value: zone, label: zone })),
+              ]}
+              value={filter.zone}
+              onChange={(zone) => setFilter({ ...filter, zone })}
+            />
+          )}
+        </View>
+      )}
+      <QueryList
+        query={plantsQuery}
+        items={matchingPlants}
+        numColumns={COLUMN_COUNT}
+        keyExtractor={(plant) => plant.id}
+        renderItem={({ item }) => <PlantTile plant={item} today={today} />}
+        skeleton={<Skeleton rowCount={3} columnCount={COLUMN_COUNT} rowHeight={150} />}
+        emptyState={emptyState}
+      />
+      <Sheet isVisible={addSheet.isOpen} title={t('add.title')} onClose={addSheet.close}>
+        <NewPlantButtons onNavigate={addSheet.close} />
+      </Sheet>
+    </Page>
+  );
+}

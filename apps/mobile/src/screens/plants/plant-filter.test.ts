@@ -1,0 +1,28 @@
+import { expect, test } from '@jest/globals';
+import { filterPlants, listZones } from './plant-filter';
+
+const ROSE = { commonName: 'Rose', speciesName: 'Rosa', zone: 'front bed', status: 'dead' };
+const CARROT = {
+  commonName: 'Möhre',
+  speciesName: 'Daucus carota',
+  zone: 'Front bed',
+  status: 'healthy',
+};
+const MINT = { commonName: 'Mint', speciesName: 'Mentha', zone: null, status: 'sick' };
+const PLANTS = [ROSE, CARROT, MINT];
+
+test.each([' MOHRE ', 'daucus'])('finds a plant by %p', (searchText) => {
+  expect(filterPlants(PLANTS, { searchText, zone: null })).toEqual([CARROT]);
+});
+
+test('lists dead plants last', () => {
+  expect(filterPlants(PLANTS, { searchText: '', zone: null })).toEqual([CARROT, MINT, ROSE]);
+});
+
+test('filters by zone in any case', () => {
+  expect(filterPlants(PLANTS, { searchText: '', zone: 'Front bed' })).toEqual([CARROT, ROSE]);
+});
+
+test('lists zones that differ only in case once', () => {
+  expect(listZones(PLANTS)).toEqual(['Front bed']);
+});

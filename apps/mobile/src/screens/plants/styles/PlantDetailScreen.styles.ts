@@ -1,0 +1,13 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../../constants/theme';
+
+export const styles = StyleSheet.create({
+  name: { alignItems: 'center', paddingTop: spacing.xs, paddingBottom: 72, paddingHorizontal: 48 },
+  portrait: {
+    position: 'absolute',
+    bottom: '18%',
+    width: '100%',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+});

@@ -1,0 +1,51 @@
+import type { Candidate } from '@plotling/contract';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, Icon, Tag, Touchable } from '../../components';
+import { useFormatters } from '../../hooks/useFormatters';
+import { CareSummary } from '../care-sheet/CareSummary';
+import { SpeciesHeading } from '../care-sheet/SpeciesHeading';
+import { ToxicityGrid } from '../care-sheet/ToxicityGrid';
+import { styles } from './styles/CandidateCard.styles';
+
+interface CandidateCardProps {
+  candidate: Candidate;
+  isSelected: boolean;
+  onSelect(): void;
+}
+
+export function CandidateCard({ candidate, isSelected, onSelect }: CandidateCardProps) {
+  const { t } = useTranslation('scan');
+  const { formatPercent } = useFormatters();
+  const { careSheet, confidence, isUncertain } = candidate;
+
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={onSelect}
+      style={[styles.card, isSelected && styles.selectedCard]}
+    >
+      <View style={styles.header}>
+        <View style={styles.confidence}>
+          <AppText variant="captionStrong" color={isUncertain ? 'care' : 'primary'}>
+            {t('confidence', { percent: formatPercent(confidence) })}
+          </AppText>
+          {isUncertain && <Tag tone="care" label={t('uncertain.tag')} />}
+        </View>
+        <Icon
+          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+          size={24}
+          color={isSelected ? 'primary' : 'controlBorder'}
+        />
+      </View>
+      <SpeciesHeading
+        appearance={careSheet}
+        commonName={careSheet.commonName}
+        speciesName={careSheet.speciesName}
+      />
+      {isSelected && <CareSummary species={careSheet} />}
+      <ToxicityGrid toxicity={careSheet.toxicity} />
+    </Touchable>
+  );
+}

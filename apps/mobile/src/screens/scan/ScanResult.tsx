@@ -1,0 +1,112 @@
+import type { Candidate, Identification, Photo } from '@plotling/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, Button, Notice, Page, Tag, TapedPhoto } from '../../components';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import type { LocalPhoto } from '../../utils/local-photo';
+import { CandidateCard } from './CandidateCard';
+import { styles } from './styles/ScanResult.styles';
+
+const CONDITION_TONES = { healthy: 'leaf', sick: 'danger', unknown: 'neutral' } as const;
+
+interface ScanResultProps {
+  header: ReactNode;
+  localPhoto: LocalPhoto;
+  photo: Photo;
+  identification: Identification;
+  onRetake(): void;
+}
+
+export function ScanResult({
+  header,
+  localPhoto,
+  photo,
+  identification,
+  onRetake,
+}: ScanResultProps) {
+  const { t } = useTranslation(['scan', 'plants']);
+  const navigation = useAppNavigation();
+  const { candidates, conditionLabel } = identification;
+  const [selected, setSelected] = useState(candidates[0]);
+  const isUncertain = candidates.every((candidate) => candidate.isUncertain);
+
+  function openSearch() {
+    navigation.navigate('SpeciesSearch', { photo });
+  }
+
+  function openForm({ species, careSheet }: Candidate) {
+    navigation.navigate('NewPlant', { speciesName: species, species: careSheet, photo });
+  }
+
+  const retakeButton = <Button icon="camera" label={t('retake')} onPress={onRetake} />;
+
+  if (!selected) {
+    return (
+      <Page
+        header={header}
+        footer={
+          <>
+            {retakeButton}
+            <Button variant="outline" label={t('plants:add.byName')} onPress={openSearch} />
+          </>
+        }
+      >
+        <Notice tone="care" title={t('notPlant.title')} message={t('notPlant.message')} />
+        <TapedPhoto photo={localPhoto} width="86%" label={t('photo')} title={t('photo')} />
+      </Page>
+    );
+  }
+
+  return (
+    <Page
+      header={header}
+      footer={
+        <>
+          <Button
+            variant={isUncertain ? 'outline' : 'primary'}
+            label={t('plants:add.submit')}
+            onPress={() => openForm(selected)}
+          />
+          <Button variant="plain" label={t('reject')} onPress={openSearch} />
+        </>
+      }
+    >
+      <View style={styles.summary}>
+        <TapedPhoto photo={localPhoto} width="46%" label={t('photo')} />
+        <View style={styles.verdict}>
+          <AppText role="heading" variant="heading" color="primary">
+            {isUncertain ? t('uncertain.title') : t('found')}
+          </AppText>
+          <AppText variant="caption" color="secondary" style={styles.conditionLabel}>
+            {t('condition')}
+          </AppText>
+          <Tag tone={CONDITION_TONES[conditionLabel]} label={t(`conditions.${conditionLabel}`)} />
+        </View>
+      </View>
+
+      {isUncertain && (
+        <Notice tone="care" message={t('uncertain.message')}>
+          {retakeButton}
+        </Notice>
+      )}
+
+      <View role="radiogroup" aria-label={t('candidates')} style={styles.candidates}>
+        {candidates.map((candidate) => (
+          <CandidateCard
+            key={candidate.species}
+            candidate={candidate}
+            isSelected={candidate === selected}
+            onSelect={() => setSelected(candidate)}
+          />
+        ))}
+      </View>
+      <AppText variant="caption" color="secondary" isCentered>
+        {t('safetyNote')}
+      </AppText>
+      {!isUncertain && (
+        <Button variant="plain" icon="camera-outline" label={t('retake')} onPress={onRetake} />
+      )}
+    </Page>
+  );
+}

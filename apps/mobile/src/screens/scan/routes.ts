@@ -1,0 +1,3 @@
+import { ScanScreen } from './ScanScreen';
+
+export const scanRoutes = { Scan: ScanScreen };

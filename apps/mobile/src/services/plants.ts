@@ -1,0 +1,23 @@
+import type { CreatePlantInput, Plant, UpdatePlantInput } from '@plotling/contract';
+import { apiClient, createIdempotentConfig, fetchAllPages } from './api-client';
+
+export function fetchPlants(): Promise<Plant[]> {
+  return fetchAllPages<Plant>('/plants');
+}
+
+export async function fetchPlant(plantId: string): Promise<Plant> {
+  return (await apiClient.get<Plant>(`/plants/${plantId}`)).data;
+}
+
+export async function createPlant(input: CreatePlantInput, idempotencyKey: string): Promise<Plant> {
+  const config = createIdempotentConfig(idempotencyKey);
+  return (await apiClient.post<Plant>('/plants', input, config)).data;
+}
+
+export async function updatePlant(plantId: string, input: UpdatePlantInput): Promise<Plant> {
+  return (await apiClient.patch<Plant>(`/plants/${plantId}`, input)).data;
+}
+
+export async function deletePlant(plantId: string): Promise<void> {
+  await apiClient.delete(`/plants/${plantId}`);
+}

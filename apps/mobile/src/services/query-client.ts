@@ -1,0 +1,72 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { addEventListener as addNetworkListener } from '@react-native-community/netinfo';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { focusManager, MutationCache, onlineManager, QueryClient } from '@tanstack/react-query';
+import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import { AppState } from 'react-native';
+import { showErrorToast } from '../utils/toasts';
+import { getErrorCode } from './api-error';
+
+/** Increment when a cached reply changes shape, so that the old cache is fetched again. */
+const CACHE_VERSION = '1';
+const STALE_TIME_MS = 30_000;
+const TRANSIENT_GC_TIME_MS = 60_000;
+
+/** The empty key is a prefix of every query key. */
+const ALL_QUERY_KEYS = [[]];
+
+/** Spread into a query that has no use offline, such as a search. */
+export const TRANSIENT_QUERY_OPTIONS = {
+  gcTime: TRANSIENT_GC_TIME_MS,
+  meta: { isTransient: true },
+};
+
+export const queryClient: QueryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      staleTime: STALE_TIME_MS,
+      gcTime: Infinity,
+      retry: (failureCount, error) => failureCount === 0 && getErrorCode(error) === 'network',
+    },
+    // Offline, a save fails at once and keeps its form, instead of waiting unseen.
+    mutations: { networkMode: 'always' },
+  },
+  mutationCache: new MutationCache({
+    onSuccess: (_data, _variables, _context, { meta }) => {
+      for (const queryKey of meta?.invalidates ?? ALL_QUERY_KEYS) {
+        void queryClient.invalidateQueries({ queryKey });
+      }
+    },
+    onError: (error, _variables, _context, { meta }) => {
+      if (!meta?.hasInlineError) showErrorToast(getErrorCode(error));
+    },
+  }),
+});
+
+export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
+  persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'plotling.queries' }),
+  buster: CACHE_VERSION,
+  maxAge: Infinity,
+  dehydrateOptions: {
+    // The default drops a query whose last refetch failed, which is when its data is needed most.
+    shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.isTransient,
+    shouldDehydrateMutation: () => false,
+  },
+};
+
+export function subscribeToDeviceState(): void {
+  onlineManager.setEventListener((setOnline) =>
+    addNetworkListener(({ isConnected }) => setOnline(isConnected !== false)),
+  );
+  focusManager.setEventListener((setFocused) => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      setFocused(state === 'active'),
+    );
+    return () => subscription.remove();
+  });
+}
+
+export async function clearQueryCache(): Promise<void> {
+  queryClient.clear();
+  await persistOptions.persister.removeClient();
+}

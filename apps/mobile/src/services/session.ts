@@ -1,0 +1,32 @@
+import { Image } from 'expo-image';
+import { useSessionStore } from '../stores/session-store';
+import type { DeviceServices, TokenStore } from '../types/device-services';
+import { showErrorToast } from '../utils/toasts';
+import { configureApiClient } from './api-client';
+import { clearQueryCache } from './query-client';
+
+/** Points the API client at the server and resumes the stored session, if any. */
+export async function restoreSession({ apiUrl, tokenStore }: DeviceServices): Promise<void> {
+  configureApiClient(apiUrl, async () => {
+    await endSession(tokenStore);
+    showErrorToast('unauthorized');
+  });
+  useSessionStore.setState({ token: await tokenStore.readToken() });
+}
+
+export async function startSession(tokenStore: TokenStore, token: string): Promise<void> {
+  // A restored backup holds another session's cache without its token.
+  await clearQueryCache();
+  await tokenStore.writeToken(token);
+  useSessionStore.setState({ token });
+}
+
+export async function endSession(tokenStore: TokenStore): Promise<void> {
+  useSessionStore.setState({ token: null });
+  await Promise.all([
+    tokenStore.deleteToken(),
+    clearQueryCache(),
+    Image.clearMemoryCache(),
+    Image.clearDiskCache(),
+  ]);
+}

@@ -1,0 +1,31 @@
+import { parseCalendarDate } from './dates';
+
+/** The pixel font has no narrow no-break space. */
+function replaceNarrowSpaces(text: string): string {
+  return text.replaceAll('\u202F', '\u00A0');
+}
+
+function createDateFormatter(language: string, options: Intl.DateTimeFormatOptions) {
+  const formatter = new Intl.DateTimeFormat(language, options);
+  return (date: string) => replaceNarrowSpaces(formatter.format(parseCalendarDate(date)));
+}
+
+function createNumberFormatter(language: string, options: Intl.NumberFormatOptions) {
+  const formatter = new Intl.NumberFormat(language, options);
+  return (value: number) => replaceNarrowSpaces(formatter.format(value));
+}
+
+/** The date formatters take `YYYY-MM-DD`; `formatMonth` takes 1 to 12. */
+export function createFormatters(language: string) {
+  const formatMonthOfDate = createDateFormatter(language, { month: 'long' });
+  return {
+    formatDate: createDateFormatter(language, { day: 'numeric', month: 'long', year: 'numeric' }),
+    formatDayAndMonth: createDateFormatter(language, { day: 'numeric', month: 'long' }),
+    formatWeekday: createDateFormatter(language, { weekday: 'long' }),
+    formatMonth: (month: number) => formatMonthOfDate(`2000-${String(month).padStart(2, '0')}-15`),
+    formatNumber: createNumberFormatter(language, { maximumFractionDigits: 1 }),
+    formatPercent: createNumberFormatter(language, { style: 'percent' }),
+  };
+}
+
+export type Formatters = ReturnType<typeof createFormatters>;

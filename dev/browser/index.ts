@@ -1,0 +1,26 @@
+import { readApiUrl } from '@plotling/mobile/src/device/api-url';
+import type { DeviceServices } from '@plotling/mobile/src/types/device-services';
+import { registerRootComponent } from 'expo';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+import { createElement } from 'react';
+import { DevApp } from '../app/DevApp';
+import { DatePicker } from './DatePicker';
+import { API_URL_KEY } from './storage-keys';
+import { tokenStore } from './token-store';
+import { createUploadPart } from './upload-part';
+
+// In the sign-in pop-up, this hands the redirect to the window that opened it.
+maybeCompleteAuthSession();
+
+const apiUrlOverride = localStorage.getItem(API_URL_KEY);
+
+const services: DeviceServices = {
+  apiUrl: apiUrlOverride ?? readApiUrl(),
+  tokenStore,
+  createUploadPart,
+  DatePicker,
+};
+
+registerRootComponent(() =>
+  createElement(DevApp, { services, usesDevServer: apiUrlOverride === null }),
+);

@@ -1,0 +1,76 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { OAUTH_REDIRECT_PATH } from '@plotling/contract';
+import { chromium, type BrowserContextOptions, type Page } from 'playwright-core';
+import { API_URL_KEY, TOKEN_KEY } from '../../../dev/browser/storage-keys';
+import { APP_REDIRECT_URI } from '../../../dev/server/sign-in-client';
+import { startTestServer } from '../../support/test-server';
+
+const ACTION_TIMEOUT_MS = 20_000;
+
+export type ServerOptions = Parameters<typeof startTestServer>[0];
+
+interface OpenAppOptions extends BrowserContextOptions {
+  /** Another server process on the same database. */
+  apiUrl?: string;
+}
+
+function findChromium(): string {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    process.env.PATH?.split(path.delimiter)
+      .map((directory) => path.join(directory, 'chromium'))
+      .find(existsSync);
+  if (!executablePath) throw new Error('chromium is not on PATH: install it or set CHROMIUM_PATH');
+  return executablePath;
+}
+
+/** A test server, and a Chromium that opens the build at `appUrl` against it. */
+export async function startAppDriver(appUrl: string, serverOptions: ServerOptions = {}) {
+  const environment = {
+    REDIRECT_URIS: `${APP_REDIRECT_URI},${appUrl}/${OAUTH_REDIRECT_PATH}`,
+    ...serverOptions.environment,
+  };
+  const browser = await chromium.launch({ executablePath: findChromium() });
+  const server = await startTestServer({ ...serverOptions, environment });
+  const uncaughtErrors: Error[] = [];
+
+  /** Opens the app as a phone with its own storage; signed out when `user` is null. */
+  async function openApp(
+    user: { token: string } | null,
+    { apiUrl = server.apiUrl, ...contextOptions }: OpenAppOptions = {},
+  ): Promise<Page> {
+    const localStorage = [{ name: API_URL_KEY, value: apiUrl }];
+    if (user) localStorage.push({ name: TOKEN_KEY, value: user.token });
+
+    const context = await browser.newContext({
+      viewport: { width: 390, height: 844 },
+      locale: 'en-GB',
+      timezoneId: 'Europe/Berlin',
+      reducedMotion: 'reduce',
+      storageState: { cookies: [], origins: [{ origin: appUrl, localStorage }] },
+      ...contextOptions,
+    });
+    context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+    await context.clock.setSystemTime(server.clock.now());
+
+    const page = await context.newPage();
+    page.on('pageerror', (error) => uncaughtErrors.push(error));
+    await page.goto(appUrl);
+    return page;
+  }
+
+  return {
+    server,
+    openApp,
+    /** Closes every page and returns the errors that they threw. */
+    async closePages(): Promise<Error[]> {
+      await Promise.all(browser.contexts().map((context) => context.close()));
+      return uncaughtErrors.splice(0);
+    },
+    async close() {
+      await browser.close();
+      await server.close();
+    },
+  };
+}
