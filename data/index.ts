@@ -1,2 +1,4 @@
 export { careSheets } from './care-sheets';
 export { commonNames } from './names';
+export { listHostProblems, problems, symptomsByGroup, type Problem } from './problems';
+export { problemTexts, type ProblemTextSection } from './problems/locales';

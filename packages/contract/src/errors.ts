@@ -32,6 +32,8 @@ export const ERROR_STATUS_BY_CODE = {
   analysisFailed: 502,
   recognizerLoading: 503,
   recognizerUnavailable: 503,
+  plantNotLiving: 409,
+  diagnosisResolved: 409,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS_BY_CODE;

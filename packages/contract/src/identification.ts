@@ -7,7 +7,7 @@ export const MIN_CERTAIN_CONFIDENCE = 0.4;
 export const identifySchema = z.object({ photoId: idSchema });
 export type IdentifyInput = z.infer<typeof identifySchema>;
 
-const candidateSchema = z.object({
+export const candidateSchema = z.object({
   species: z.string(),
   confidence: z.number().min(0).max(1),
   isUncertain: z.boolean(),

@@ -24,3 +24,5 @@ export type UploadPhotoFields = z.infer<typeof uploadPhotoFieldsSchema>;
 
 export const updatePhotoSchema = z.object({ takenAt: dateTimeSchema });
 export type UpdatePhotoInput = z.infer<typeof updatePhotoSchema>;
+
+export const photoReferenceSchema = z.object({ photoId: idSchema });

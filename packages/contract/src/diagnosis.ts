@@ -1,0 +1,118 @@
+import { z } from 'zod';
+import { bulkPageQuerySchema } from './pagination';
+import { photoSchema } from './photo';
+import { createOptionalTextSchema, dateSchema, dateTimeSchema, idSchema } from './primitives';
+
+export const SEVERITIES = [1, 2, 3, 4, 5] as const;
+export const severitySchema = z.literal(SEVERITIES);
+export type Severity = z.infer<typeof severitySchema>;
+
+/** A check at this severity resolves its diagnosis. */
+export const RESOLVED_SEVERITY = 1;
+
+const MAX_NOTE_LENGTH = 500;
+
+export const problemKindSchema = z.enum(['disease', 'pest', 'disorder']);
+
+/** A catalog entry in the user's language. */
+const localizedProblemSchema = z.object({
+  problemCode: z.string(),
+  problem: z.string(),
+  kind: problemKindSchema,
+  description: z.string(),
+  /** Gentlest first. */
+  treatment: z.array(z.string()),
+});
+export type LocalizedProblem = z.infer<typeof localizedProblemSchema>;
+
+const problemCandidateSchema = localizedProblemSchema.extend({
+  /** Null for a problem that the recognizer did not rank. */
+  confidence: z.number().min(0).max(1).nullable(),
+  severity: severitySchema,
+  followUpOn: dateSchema,
+});
+export type ProblemCandidate = z.infer<typeof problemCandidateSchema>;
+
+/** An answer to the first symptom question, with the answers to the second. */
+const symptomGroupSchema = z.object({
+  code: z.string(),
+  label: z.string(),
+  symptoms: z.array(
+    z.object({ code: z.string(), label: z.string(), problemCodes: z.array(z.string()) }),
+  ),
+});
+export type SymptomGroup = z.infer<typeof symptomGroupSchema>;
+
+export const diagnoseSchema = z.object({ photoId: idSchema, plantId: idSchema });
+export type DiagnoseInput = z.infer<typeof diagnoseSchema>;
+
+const outcomeSchema = z.enum(['problem', 'healthy', 'uncertain', 'notPlant']);
+
+/**
+ * An analysis that is not yet saved. The fields from `problem` to `followUpOn` are the most likely
+ * candidate's, which is only a guess when `outcome` is `uncertain`. They are empty without one.
+ */
+export const diagnosisProposalSchema = z.object({
+  outcome: outcomeSchema,
+  problem: z.string().nullable(),
+  problemCode: z.string().nullable(),
+  confidence: z.number().min(0).max(1).nullable(),
+  severity: severitySchema.nullable(),
+  treatment: z.array(z.string()),
+  followUpOn: dateSchema.nullable(),
+  /** Every problem that the species can have, the recognizer's ranking first. */
+  candidates: z.array(problemCandidateSchema),
+  symptomGroups: z.array(symptomGroupSchema),
+});
+export type DiagnosisProposal = z.infer<typeof diagnosisProposalSchema>;
+
+const recoveryCheckSchema = z.object({
+  id: idSchema,
+  diagnosisId: idSchema,
+  photoId: idSchema,
+  photo: photoSchema,
+  severity: severitySchema,
+  note: z.string().nullable(),
+  checkedAt: dateTimeSchema,
+  checkedOn: dateSchema,
+});
+export type RecoveryCheck = z.infer<typeof recoveryCheckSchema>;
+
+export const diagnosisSchema = localizedProblemSchema.extend({
+  id: idSchema,
+  plantId: idSchema,
+  photoId: idSchema,
+  photo: photoSchema,
+  /** At the time of the diagnosis; later values are in `checks`. */
+  severity: severitySchema,
+  followUpOn: dateSchema,
+  state: z.enum(['open', 'recovering', 'resolved']),
+  /** Oldest first. */
+  checks: z.array(recoveryCheckSchema),
+  /** The latest check against the severity before it; null without a check. */
+  trend: z.enum(['better', 'same', 'worse']).nullable(),
+  diagnosedOn: dateSchema,
+  resolvedOn: dateSchema.nullable(),
+  createdAt: dateTimeSchema,
+});
+export type Diagnosis = z.infer<typeof diagnosisSchema>;
+
+export const diagnosisQuerySchema = bulkPageQuerySchema.extend({ plantId: idSchema.optional() });
+export type DiagnosisQuery = z.infer<typeof diagnosisQuerySchema>;
+
+export const createDiagnosisSchema = diagnoseSchema.extend({
+  problemCode: z.string().max(100),
+  severity: severitySchema,
+});
+export type CreateDiagnosisInput = z.infer<typeof createDiagnosisSchema>;
+
+/** The severity that a re-check photo suggests; not yet saved. */
+export const checkProposalSchema = z.object({ outcome: outcomeSchema, severity: severitySchema });
+export type CheckProposal = z.infer<typeof checkProposalSchema>;
+
+export const createRecoveryCheckSchema = z.object({
+  photoId: idSchema,
+  severity: severitySchema,
+  note: createOptionalTextSchema(MAX_NOTE_LENGTH).nullish(),
+});
+export type CreateRecoveryCheckInput = z.infer<typeof createRecoveryCheckSchema>;
