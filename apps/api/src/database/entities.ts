@@ -3,6 +3,7 @@ import { TaskEntity } from '../features/agenda/task.entity';
 import { AuthorizationCodeEntity } from '../features/auth/authorization-code.entity';
 import { EmailCodeEntity } from '../features/auth/email-code.entity';
 import { SessionEntity } from '../features/auth/session.entity';
+import { DiagnosisEntity, RecoveryCheckEntity } from '../features/diagnoses/diagnosis.entities';
 import { GardenEntity } from '../features/gardens/garden.entity';
 import { IdentificationEntity } from '../features/identification/identification.entity';
 import { PhotoEntity } from '../features/media/photo.entity';
@@ -20,6 +21,7 @@ import { ForecastEntity } from '../features/weather/forecast.entity';
 export const entities = [
   AgendaPlanEntity,
   AuthorizationCodeEntity,
+  DiagnosisEntity,
   EmailCodeEntity,
   ForecastEntity,
   GardenEntity,
@@ -28,6 +30,7 @@ export const entities = [
   PlantEntity,
   PlantPhotoEntity,
   RateLimitEntity,
+  RecoveryCheckEntity,
   ScoreAwardEntity,
   ScoreDayEntity,
   ScoreTotalEntity,

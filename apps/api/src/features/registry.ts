@@ -6,11 +6,13 @@ import { registerTaskRoutes } from './agenda/task.routes';
 import { deleteExpiredCredentialsJob } from './auth/auth.jobs';
 import { registerSessionRoutes } from './auth/session.routes';
 import { registerSignInRoutes } from './auth/sign-in.routes';
+import { registerDiagnosisRoutes } from './diagnoses/diagnosis.routes';
 import { registerGardenRoutes } from './gardens/garden.routes';
 import { registerHomeRoutes } from './home/home.routes';
 import { registerIdentificationRoutes } from './identification/identification.routes';
 import { deleteMediaFilesJob, deleteUnusedPhotosJob } from './media/media.jobs';
 import { registerMediaRoutes } from './media/media.routes';
+import { registerPlantPhotoRoutes } from './plants/plant-photo.routes';
 import { registerPlantRoutes } from './plants/plant.routes';
 import { registerSpeciesRoutes } from './species/species.routes';
 import { deleteExpiredRateLimitsJob } from './system/system.jobs';
@@ -21,10 +23,12 @@ import { registerWeatherRoutes } from './weather/weather.routes';
 
 export const routeModules: RouteModule[] = [
   registerAgendaRoutes,
+  registerDiagnosisRoutes,
   registerGardenRoutes,
   registerHomeRoutes,
   registerIdentificationRoutes,
   registerMediaRoutes,
+  registerPlantPhotoRoutes,
   registerPlantRoutes,
   registerSessionRoutes,
   registerSignInRoutes,

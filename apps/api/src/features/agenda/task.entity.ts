@@ -28,6 +28,12 @@ export class TaskEntity {
   @ForeignKey('plants', { onDelete: 'CASCADE' })
   plantId!: string | null;
 
+  /** Set for tasks whose origin is `diagnosis`. */
+  @Column('uuid', { nullable: true })
+  @ForeignKey('diagnoses', { onDelete: 'CASCADE' })
+  @Index({ where: '"diagnosisId" IS NOT NULL' })
+  diagnosisId!: string | null;
+
   /** Identifies a task across planner runs; null for tasks that the planner does not manage. */
   @Column('text', { nullable: true })
   planKey!: string | null;

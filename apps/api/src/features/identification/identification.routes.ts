@@ -1,7 +1,7 @@
-import { identificationSchema, identifySchema } from '@plotling/contract';
+import { frameAnalysisSchema, identificationSchema, identifySchema } from '@plotling/contract';
 import { createRecordId } from '../../http/record-id';
 import type { RouteModule } from '../../http/route-module';
-import { createIdentification } from './identification.service';
+import { analyzeFrame, createIdentification } from './identification.service';
 
 export const registerIdentificationRoutes: RouteModule = (router, context) => {
   router.post(
@@ -9,5 +9,11 @@ export const registerIdentificationRoutes: RouteModule = (router, context) => {
     { schema: { body: identifySchema, response: { 200: identificationSchema } } },
     (request) =>
       createIdentification(context, request.actor, createRecordId(request), request.body.photoId),
+  );
+
+  router.post(
+    '/identify/frame',
+    { schema: { body: identifySchema, response: { 200: frameAnalysisSchema } } },
+    (request) => analyzeFrame(context, request.actor, request.body.photoId),
   );
 };

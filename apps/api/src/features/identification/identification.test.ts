@@ -73,3 +73,15 @@ test("another user's photo is not found", async () => {
 
   await expect(stranger.post('/identify', { photoId })).rejects.toMatchObject({ status: 404 });
 });
+
+test('a video frame lists its certain plants only', async () => {
+  vi.spyOn(server.recognizer, 'detectSpecies').mockResolvedValue([
+    { species: 'Rosa', confidence: 0.4 },
+    { species: 'Paeonia', confidence: 0.399 },
+  ]);
+  const { gardener, photoId } = await prepareScan();
+
+  const { detections } = await gardener.post('/identify/frame', { photoId });
+
+  expect(detections).toMatchObject([{ species: 'Rosa', careSheet: { commonName: 'Rose' } }]);
+});

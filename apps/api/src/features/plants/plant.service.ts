@@ -18,6 +18,7 @@ import { getSeason } from '../gardens/climate.rules';
 import { assertOwnPhotos } from '../media/photo.service';
 import { awardPoints, revokeTodaysPoints } from '../score/score.service';
 import { findCareSheet } from '../species/species-catalog';
+import { listPlantDiagnoses, revivePlant } from './plant-health.service';
 import { resolveSpeciesName, toPlantColumns } from './plant-input';
 import { findPlants, getOwnPlantEntity, getPlant } from './plant-list.service';
 import { PlantPhotoEntity } from './plant-photo.entity';
@@ -72,7 +73,7 @@ export async function updatePlant(
       await cancelPlantTasks(transaction, day, id);
     }
     if (input.status === 'healthy' && !LIVING_STATUSES.includes(plant.status)) {
-      changes.status = input.status;
+      await revivePlant(transaction, day, id);
     }
     await transaction.database.save(PlantEntity, { ...changes, id });
   });
@@ -83,7 +84,9 @@ export function deletePlant(context: AppContext, actor: Actor, id: string): Prom
   return runWithReplan(context, actor, async (transaction) => {
     const plant = await getOwnPlantEntity(transaction, actor, id);
     const doneTaskIds = await listDoneTaskIds(transaction, plant.id);
-    await revokeTodaysPoints(transaction, actor, [plant.id, ...doneTaskIds]);
+    const diagnoses = await listPlantDiagnoses(transaction, plant.id);
+    const diagnosisIds = diagnoses.map((diagnosis) => diagnosis.id);
+    await revokeTodaysPoints(transaction, actor, [plant.id, ...doneTaskIds, ...diagnosisIds]);
     await transaction.database.delete(PlantEntity, { id: plant.id });
   });
 }

@@ -1,0 +1,56 @@
+import {
+  DEFAULT_LANGUAGE,
+  type Language,
+  type LocalizedProblem,
+  type SymptomGroup,
+} from '@plotling/contract';
+import {
+  problems,
+  problemTexts,
+  symptomsByGroup,
+  type Problem,
+  type ProblemTextSection,
+} from '@plotling/data';
+
+const problemsByCode = new Map(problems.map((problem) => [problem.code, problem]));
+
+export function getProblem(code: string): Problem {
+  const problem = problemsByCode.get(code);
+  if (!problem) throw new Error(`problem "${code}" is not in the catalog`);
+  return problem;
+}
+
+export function localizeProblem(problem: Problem, language: Language): LocalizedProblem {
+  return {
+    problemCode: problem.code,
+    problem: getText(language, 'names', problem.code),
+    kind: problem.kind,
+    description: getText(language, 'descriptions', problem.code),
+    treatment: problem.treatment.map((step) => getText(language, 'steps', step)),
+  };
+}
+
+/** The symptom questions' answers, without those that lead to none of `hostProblems`. */
+export function listSymptomGroups(hostProblems: Problem[], language: Language): SymptomGroup[] {
+  const toSymptom = (code: string) => ({
+    code,
+    label: getText(language, 'symptoms', code),
+    problemCodes: hostProblems
+      .filter((problem) => problem.symptoms.includes(code))
+      .map((problem) => problem.code),
+  });
+
+  return Object.entries(symptomsByGroup)
+    .map(([code, symptomCodes]) => ({
+      code,
+      label: getText(language, 'symptomGroups', code),
+      symptoms: symptomCodes.map(toSymptom).filter((symptom) => symptom.problemCodes.length > 0),
+    }))
+    .filter((group) => group.symptoms.length > 0);
+}
+
+function getText(language: Language, section: ProblemTextSection, code: string): string {
+  const text = (problemTexts[language] ?? problemTexts[DEFAULT_LANGUAGE])?.[section][code];
+  if (!text) throw new Error(`the problem catalog has no "${language}" text ${section}.${code}`);
+  return text;
+}

@@ -1,0 +1,7 @@
+import type { Diagnosis, PlantStatus } from '@plotling/contract';
+
+/** The status of a living plant: its worst diagnosis decides. */
+export function derivePlantStatus(diagnosisStates: Diagnosis['state'][]): PlantStatus {
+  if (diagnosisStates.includes('open')) return 'sick';
+  return diagnosisStates.includes('recovering') ? 'recovering' : 'healthy';
+}
