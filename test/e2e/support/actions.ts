@@ -42,6 +42,12 @@ export async function choosePhoto(
   await fileChooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer: jpeg });
 }
 
+async function waitForImages(page: Page): Promise<void> {
+  await page.waitForFunction(
+    '[...document.images].every((image) => image.complete || !image.checkVisibility() || image.y > innerHeight)',
+  );
+}
+
 /** Airplane mode. The bundle and its assets stay readable, as on a phone, so `reload` works. */
 export async function setOffline(page: Page, isOffline: boolean): Promise<void> {
   const assetPattern = `${new URL(page.url()).origin}/**`;
@@ -51,14 +57,13 @@ export async function setOffline(page: Page, isOffline: boolean): Promise<void> 
       const body = Buffer.from(await response.arrayBuffer());
       await route.fulfill({ body, headers: Object.fromEntries(response.headers) });
     });
+    await waitForImages(page);
   }
   await page.context().setOffline(isOffline);
 }
 
 export async function saveScreenshot(page: Page, outputPath: string): Promise<void> {
-  await page.waitForFunction(
-    '[...document.images].every((image) => image.complete || !image.checkVisibility() || image.y > innerHeight)',
-  );
+  await waitForImages(page);
   await page.waitForTimeout(PAINT_DELAY_MS);
   await page.screenshot({ path: outputPath });
 }

@@ -20,8 +20,6 @@ async function exportBrowserBuild(outputDirectory: string): Promise<void> {
     cwd: path.resolve(import.meta.dirname, '../../../dev/browser'),
     env: {
       ...process.env,
-      // Expo resets Metro's cache when CI is set.
-      CI: '0',
       NODE_ENV: 'production',
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',

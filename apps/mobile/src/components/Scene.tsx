@@ -3,13 +3,15 @@ import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { skyImages } from '../constants/art';
 import { colors } from '../constants/theme';
 import { useBottomInset } from '../hooks/useBottomInset';
 import type { Sky } from '../utils/sky';
 import { OfflineNotice } from './OfflineNotice';
+import { SceneToolbar, type SceneToolbarProps } from './SceneToolbar';
 import { styles } from './styles/Scene.styles';
 
 const SHADE_OPACITIES: Record<Sky, number> = {
@@ -26,8 +28,8 @@ interface SceneProps extends Pick<ScrollViewProps, 'refreshControl'> {
   sky: Sky;
   /** `meadowImage` or `terraceImage`. */
   landscape: number;
-  /** Buttons that stay in the top corners while the scene scrolls. */
-  toolbar?: ReactNode;
+  /** Stays at the top while the scene scrolls. */
+  toolbar?: SceneToolbarProps;
   skyContent?: ReactNode;
   landscapeContent?: ReactNode;
   /** Laid out on the grass below the landscape. */
@@ -47,6 +49,8 @@ export function Scene({
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const isFocused = useIsFocused();
+  const scrollOffset = useSharedValue(0);
+  const trackScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
   const shade = { opacity: SHADE_OPACITIES[sky] };
 
   return (
@@ -56,9 +60,10 @@ export function Scene({
       <View aria-hidden style={styles.sky}>
         <Image source={skyImages[sky]} contentPosition="top" style={StyleSheet.absoluteFill} />
       </View>
-      {toolbar && <View style={[styles.toolbar, { top }]}>{toolbar}</View>}
+      {toolbar && <SceneToolbar {...toolbar} scrollOffset={scrollOffset} />}
 
-      <ScrollView
+      <Animated.ScrollView
+        onScroll={trackScroll}
         refreshControl={refreshControl}
         contentContainerStyle={[styles.content, { paddingTop: top }]}
       >
@@ -79,7 +84,7 @@ export function Scene({
           <OfflineNotice />
           {children}
         </View>
-      </ScrollView>
+      </Animated.ScrollView>
 
       <LinearGradient
         colors={[colors.scrim, colors.transparent]}

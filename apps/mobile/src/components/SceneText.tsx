@@ -10,7 +10,8 @@ const OUTLINE_DIRECTIONS = [
   [-1, 1], [0, 1], [1, 1],
 ] as const;
 
-const OUTLINE_WIDTHS = { display: 3, title: 2, heading: 1.5, label: 1 };
+const PIXEL_WEIGHT = 0.75;
+const OUTLINE_WIDTHS = { wordmark: 5, display: 3, title: 2, heading: 1.5, label: 1 };
 
 interface SceneTextProps extends Pick<
   AppTextProps,
@@ -28,7 +29,12 @@ export function SceneText({
   ...textProps
 }: SceneTextProps) {
   const width = OUTLINE_WIDTHS[variant];
-  const sharedProps = { ...textProps, variant, maxFontSizeMultiplier: MAX_CHROME_FONT_SCALE };
+  const sharedProps = {
+    ...textProps,
+    variant,
+    pixelWeight: PIXEL_WEIGHT,
+    maxFontSizeMultiplier: MAX_CHROME_FONT_SCALE,
+  };
 
   return (
     <View style={styles.container}>

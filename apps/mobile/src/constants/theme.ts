@@ -56,6 +56,7 @@ export const fonts = {
 
 /** The pixel font is crisp at multiples of 6 only. */
 export const typography = {
+  wordmark: { fontFamily: fonts.pixel, fontSize: 60, lineHeight: 80 },
   display: { fontFamily: fonts.pixel, fontSize: 36, lineHeight: 48 },
   title: { fontFamily: fonts.pixel, fontSize: 24, lineHeight: 32 },
   heading: { fontFamily: fonts.pixel, fontSize: 18, lineHeight: 24 },

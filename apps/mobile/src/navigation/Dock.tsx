@@ -7,8 +7,6 @@ import { MAX_CHROME_FONT_SCALE } from '../constants/theme';
 import type { TranslationKey } from '../locales/i18n';
 import { styles } from './styles/Dock.styles';
 
-const MAX_TAB_WIDTH = 92;
-
 export interface DockTab {
   screen: ComponentType<never>;
   icon: IconName;
@@ -21,40 +19,51 @@ export function Dock({
   navigation,
   insets,
 }: BottomTabBarProps & { tabs: Record<string, DockTab> }) {
-  const { i18n } = useTranslation();
   const selectedName = state.routeNames[state.index];
 
   return (
     <View style={[styles.container, { bottom: insets.bottom }]}>
-      <GlassSurface
-        role="tablist"
-        style={[styles.dock, { maxWidth: state.routes.length * MAX_TAB_WIDTH }]}
-      >
-        {Object.entries(tabs).map(([name, { icon, labelKey }]) => {
-          const isSelected = name === selectedName;
-          const color = isSelected ? 'inverse' : 'icon';
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              aria-selected={isSelected}
-              onPress={() => navigation.navigate(name)}
-              style={[styles.tab, isSelected && styles.selectedTab]}
-            >
-              <Icon name={icon} size={21} color={color} />
-              <AppText
-                variant="label"
-                color={color}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-              >
-                {i18n.t(labelKey)}
-              </AppText>
-            </Touchable>
-          );
-        })}
+      <GlassSurface role="tablist" style={styles.dock}>
+        {Object.entries(tabs).map(([name, tab]) => (
+          <DockButton
+            key={name}
+            tab={tab}
+            isSelected={name === selectedName}
+            onPress={() => navigation.navigate(name)}
+          />
+        ))}
       </GlassSurface>
     </View>
+  );
+}
+
+interface DockButtonProps {
+  tab: DockTab;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+function DockButton({ tab, isSelected, onPress }: DockButtonProps) {
+  const { i18n } = useTranslation();
+  const color = isSelected ? 'inverse' : 'icon';
+
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[styles.tab, isSelected && styles.selectedTab]}
+    >
+      <Icon name={tab.icon} size={21} color={color} />
+      <AppText
+        variant="label"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+      >
+        {i18n.t(tab.labelKey)}
+      </AppText>
+    </Touchable>
   );
 }

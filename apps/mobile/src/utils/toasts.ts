@@ -1,14 +1,19 @@
 import { toast } from '@backpackapp-io/react-native-toast';
+import { colors } from '../constants/theme';
 import { i18n } from '../locales/i18n';
 import type { ApiErrorCode } from '../services/api-error';
 
 const ERROR_DURATION_MS = 5000;
 
 export function showToast(message: string): void {
-  toast.success(message);
+  toast.success(message, { styles: { indicator: { backgroundColor: colors.selected } } });
 }
 
 /** Repeats of one `code` share a toast. */
 export function showErrorToast(code: ApiErrorCode): void {
-  toast.error(i18n.t(`errors:${code}`), { id: code, duration: ERROR_DURATION_MS });
+  toast.error(i18n.t(`errors:${code}`), {
+    id: code,
+    duration: ERROR_DURATION_MS,
+    styles: { indicator: { backgroundColor: colors.danger } },
+  });
 }

@@ -14,7 +14,7 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   focusedBox: { borderColor: colors.primary, boxShadow: shadows.focus },
-  invalidBox: { borderColor: colors.danger },
+  invalidBox: { borderColor: colors.danger, boxShadow: `0 0 0 3px ${colors.dangerTint}` },
   input: {
     ...typography.body,
     flex: 1,

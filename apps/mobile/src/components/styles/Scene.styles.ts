@@ -13,7 +13,12 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.shade,
   },
   content: { flexGrow: 1 },
-  skyContent: { flexGrow: 1, paddingTop: spacing.xl, paddingHorizontal: spacing.gutter },
+  skyContent: {
+    flexGrow: 1,
+    minHeight: 140,
+    paddingTop: spacing.xl,
+    paddingHorizontal: spacing.gutter,
+  },
   landscape: { width: '100%', aspectRatio: 1.3 },
   ground: {
     gap: spacing.cardGap,
@@ -21,16 +26,6 @@ export const styles = StyleSheet.create({
     marginTop: -1,
     paddingHorizontal: spacing.gutter,
     backgroundColor: colors.grass,
-  },
-  toolbar: {
-    position: 'absolute',
-    right: spacing.xl,
-    left: spacing.xl,
-    zIndex: 1,
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    paddingTop: spacing.lg,
-    pointerEvents: 'box-none',
   },
   statusBarScrim: { position: 'absolute', top: 0, width: '100%', pointerEvents: 'none' },
 });

@@ -15,14 +15,15 @@ const SUBJECTS = [
 /** `unknown` has a warning tone, so that it never reads as safe. */
 const LEVEL_TONES: Record<ToxicityLevel, Tone> = { toxic: 'danger', unknown: 'care', safe: 'leaf' };
 
-/** Without `toxicity`, every level is unknown. */
-export function ToxicityGrid({ toxicity }: { toxicity?: Toxicity }) {
+const UNKNOWN_TOXICITY: Toxicity = { cats: 'unknown', dogs: 'unknown', people: 'unknown' };
+
+export function ToxicityGrid({ toxicity = UNKNOWN_TOXICITY }: { toxicity?: Toxicity }) {
   const { t } = useTranslation('care');
 
   return (
     <View style={styles.grid}>
       {SUBJECTS.map(({ subject, image }) => {
-        const level = toxicity?.[subject] ?? 'unknown';
+        const level = toxicity[subject];
         const { background, text } = tones[LEVEL_TONES[level]];
         const subjectLabel = t(`toxicity.subjects.${subject}`);
         const levelLabel = t(`toxicity.levels.${level}`);

@@ -31,7 +31,7 @@ export function LandingScreen() {
             <LanguageSheet isVisible={languageSheet.isOpen} onClose={languageSheet.close} />
           </View>
           <View style={styles.brand}>
-            <SceneText role="heading" variant="display">
+            <SceneText role="heading" variant="wordmark">
               {t('appName')}
             </SceneText>
             <SceneText isCentered>{t('tagline')}</SceneText>

@@ -24,6 +24,8 @@ import { PlantSummaryCard } from './PlantSummaryCard';
 import { styles } from './styles/PlantDetailScreen.styles';
 import { usePlantState } from './usePlantState';
 
+/** Longer names break mid-word between the corner buttons at the large size. */
+const MAX_LARGE_NAME_LENGTH = 11;
 const SPRITE_WIDTH_RATIO = 0.49;
 
 export function PlantDetailScreen({ route }: StaticScreenProps<{ plantId: string }>) {
@@ -38,37 +40,34 @@ export function PlantDetailScreen({ route }: StaticScreenProps<{ plantId: string
 }
 
 function PlantScene({ plant }: { plant: Plant }) {
-  const { t } = useTranslation(['plants', 'common']);
+  const { t } = useTranslation('plants');
   const navigation = useAppNavigation();
   const { formatDate } = useFormatters();
   const { width } = useWindowDimensions();
   const sky = useSky();
   const today = useGardenToday();
+  const nameVariant = plant.commonName.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title';
   const { mood } = usePlantState(plant, today);
 
   return (
     <Scene
       sky={sky}
       landscape={terraceImage}
-      toolbar={
-        <>
-          <GlassAction
-            size="small"
-            icon="chevron-back"
-            label={t('common:actions.back')}
-            onPress={navigation.goBack}
-          />
+      toolbar={{
+        title: plant.commonName,
+        onBack: navigation.goBack,
+        action: (
           <GlassAction
             size="small"
             icon="pencil"
             label={t('form.editTitle')}
             onPress={() => navigation.navigate('EditPlant', { plantId: plant.id })}
           />
-        </>
-      }
+        ),
+      }}
       skyContent={
         <View style={styles.name}>
-          <SceneText role="heading" variant="title" isCentered>
+          <SceneText role="heading" variant={nameVariant} isCentered>
             {plant.commonName}
           </SceneText>
         </View>

@@ -5,11 +5,11 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { styles } from './styles/PlantTile.styles';
 import { usePlantState } from './usePlantState';
 
-const MAX_SPRITE_SIZE = 96;
+const MIN_REGULAR_SCREEN_WIDTH = 360;
 
 export function PlantTile({ plant, today }: { plant: Plant; today: string }) {
   const navigation = useAppNavigation();
-  const spriteSize = Math.min(MAX_SPRITE_SIZE, useWindowDimensions().width / 4);
+  const isCompact = useWindowDimensions().width < MIN_REGULAR_SCREEN_WIDTH;
   const { mood, label, tone } = usePlantState(plant, today);
 
   return (
@@ -18,9 +18,10 @@ export function PlantTile({ plant, today }: { plant: Plant; today: string }) {
       onPress={() => navigation.navigate('PlantDetail', { plantId: plant.id })}
       style={styles.tile}
     >
-      <PlantSprite plant={plant} mood={mood} size={spriteSize} />
+      <PlantSprite plant={plant} mood={mood} size={isCompact ? 80 : 96} />
       <AppText
-        variant="captionStrong"
+        variant={isCompact ? 'label' : 'captionStrong'}
+        pixelWeight={0.5}
         color="primary"
         isCentered
         numberOfLines={2}

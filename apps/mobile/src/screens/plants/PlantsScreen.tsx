@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   Button,
   ChipGroup,
@@ -22,12 +22,13 @@ import { filterPlants, listZones, type PlantFilter } from './plant-filter';
 import { PlantTile } from './PlantTile';
 import { styles } from './styles/PlantsScreen.styles';
 
-const COLUMN_COUNT = 3;
+const MAX_THREE_COLUMN_FONT_SCALE = 1.3;
 const EMPTY_FILTER: PlantFilter = { searchText: '', zone: null };
 
 export function PlantsScreen() {
   const { t } = useTranslation('plants');
   const today = useGardenToday();
+  const columnCount = useWindowDimensions().fontScale > MAX_THREE_COLUMN_FONT_SCALE ? 2 : 3;
   const addSheet = useDisclosure();
   const [filter, setFilter] = useState(EMPTY_FILTER);
 
@@ -98,10 +99,10 @@ export function PlantsScreen() {
       <QueryList
         query={plantsQuery}
         items={matchingPlants}
-        numColumns={COLUMN_COUNT}
+        numColumns={columnCount}
         keyExtractor={(plant) => plant.id}
         renderItem={({ item }) => <PlantTile plant={item} today={today} />}
-        skeleton={<Skeleton rowCount={3} columnCount={COLUMN_COUNT} rowHeight={150} />}
+        skeleton={<Skeleton rowCount={3} columnCount={columnCount} rowHeight={150} />}
         emptyState={emptyState}
       />
       <Sheet isVisible={addSheet.isOpen} title={t('add.title')} onClose={addSheet.close}>

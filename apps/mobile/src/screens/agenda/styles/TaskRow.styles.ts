@@ -19,7 +19,7 @@ export const styles = StyleSheet.create({
     paddingRight: 0,
   },
   mutedSprite: { opacity: 0.6 },
-  texts: { flex: 1, alignItems: 'flex-start', gap: spacing.xxs },
+  texts: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
   doneText: { textDecorationLine: 'line-through' },
   action: { flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch', gap: spacing.xs },
   actionText: { flex: 1 },

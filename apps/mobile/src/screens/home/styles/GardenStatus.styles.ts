@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
-  status: { gap: spacing.sm, minHeight: 116, paddingTop: spacing.xs },
+  status: { gap: spacing.sm, paddingVertical: spacing.xs },
   counters: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
-  name: { alignItems: 'center', paddingTop: spacing.xs, paddingBottom: 72, paddingHorizontal: 48 },
+  name: { alignItems: 'center', paddingTop: spacing.xxs, paddingBottom: 48, paddingHorizontal: 44 },
   portrait: {
     position: 'absolute',
     bottom: '18%',
