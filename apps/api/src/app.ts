@@ -2,6 +2,7 @@ import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 import swagger from '@fastify/swagger';
+import websocket from '@fastify/websocket';
 import { LIMITS } from '@plotling/contract';
 import Fastify, { type FastifyInstance } from 'fastify';
 import {
@@ -46,6 +47,7 @@ export async function buildApp(context: AppContext): Promise<FastifyInstance> {
     },
     transform: jsonSchemaTransform,
   });
+  await app.register(websocket, { options: { maxPayload: LIMITS.socketMessageBytes } });
   await app.register(staticFiles, { root: ASSETS_DIRECTORY, prefix: '/assets/', maxAge: '1d' });
 
   await app.register(async (authenticatedScope) => {

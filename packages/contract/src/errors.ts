@@ -29,6 +29,8 @@ export const ERROR_STATUS_BY_CODE = {
   photoUnreadable: 422,
   mediaStoreUnavailable: 503,
 
+  rulesNotAccepted: 409,
+
   analysisFailed: 502,
   recognizerLoading: 503,
   recognizerUnavailable: 503,

@@ -1,7 +1,17 @@
 import { z } from 'zod';
 import { soilTypeSchema } from './care-sheet';
+import { followStateSchema } from './follow';
 import { LIMITS } from './limits';
-import { createTextSchema, idSchema, latitudeSchema, longitudeSchema } from './primitives';
+import { pageQuerySchema } from './pagination';
+import { photoSchema } from './photo';
+import {
+  createOptionalTextSchema,
+  createTextSchema,
+  idSchema,
+  latitudeSchema,
+  longitudeSchema,
+  searchQuerySchema,
+} from './primitives';
 
 export const CLIMATE_ZONES = [
   'tropical',
@@ -32,22 +42,81 @@ export const townSchema = z.object({
 });
 export type Town = z.infer<typeof townSchema>;
 
-export const gardenSchema = z.object({
+/** Enough to find a garden and ask to follow it. */
+const gardenIdentitySchema = z.object({
   id: idSchema,
   ownerId: idSchema,
+  ownerName: z.string(),
   name: z.string(),
-  soilType: soilTypeSchema,
-  climateZone: climateZoneSchema,
+  visibility: visibilitySchema,
+  followState: followStateSchema,
+});
+
+const showcaseSchema = gardenIdentitySchema.extend({
+  description: z.string(),
+  cover: photoSchema.nullable(),
+  coverUrl: z.string().nullable(),
+  /** Exact for the owner, and rounded to 2 decimals for everyone else. */
   lat: z.number(),
   lng: z.number(),
   townName: z.string(),
   regionCode: z.string(),
   regionName: z.string(),
+  /** 0 without ratings. */
+  ratingAvg: z.number(),
+  ratingCount: z.int(),
+  myRating: z.int().nullable(),
+  followerCount: z.int(),
+  achievements: z.object({
+    score: z.int(),
+    streakDays: z.int(),
+    plantCount: z.int(),
+    postCount: z.int(),
+  }),
+  /** The web page of a public garden. It links to `plotling://gardens/<id>`. */
+  shareUrl: z.string().nullable(),
+});
+
+/** The user's own garden. */
+export const gardenSchema = showcaseSchema.extend({
+  access: z.literal('owner'),
+  soilType: soilTypeSchema,
+  climateZone: climateZoneSchema,
   timeZone: z.string(),
-  visibility: visibilitySchema,
   showOnMap: z.boolean(),
+  followRequestCount: z.int(),
+  /** Hidden from everyone else by reports or a moderator. */
+  hidden: z.boolean(),
 });
 export type Garden = z.infer<typeof gardenSchema>;
+
+const visitedGardenSchema = showcaseSchema.extend({ access: z.literal('visitor') });
+export type VisitedGarden = z.infer<typeof visitedGardenSchema>;
+
+/** A `followers` garden whose owner has not approved the viewer. */
+const lockedGardenSchema = gardenIdentitySchema.extend({ access: z.literal('locked') });
+export type LockedGarden = z.infer<typeof lockedGardenSchema>;
+
+/** The reply of `GET /gardens/:id`, and the item of every list of gardens. */
+export const gardenPageSchema = z.discriminatedUnion('access', [
+  gardenSchema,
+  visitedGardenSchema,
+  lockedGardenSchema,
+]);
+export type GardenPage = z.infer<typeof gardenPageSchema>;
+
+export const gardenQuerySchema = pageQuerySchema.extend(searchQuerySchema.shape);
+export type GardenQuery = z.infer<typeof gardenQuerySchema>;
+
+/** Public gardens that the user does not follow. No garden is in both lists. */
+export const gardenSuggestionsSchema = z.object({
+  nearby: z.array(visitedGardenSchema.extend({ distanceKm: z.number() })),
+  topRated: z.array(visitedGardenSchema),
+});
+export type GardenSuggestions = z.infer<typeof gardenSuggestionsSchema>;
+
+export const ratingInputSchema = z.object({ stars: z.int().min(1).max(5) });
+export type RatingInput = z.infer<typeof ratingInputSchema>;
 
 export const createGardenSchema = z.object({
   name: createTextSchema(LIMITS.nameLength),
@@ -60,7 +129,11 @@ export const createGardenSchema = z.object({
 export type CreateGardenInput = z.infer<typeof createGardenSchema>;
 
 export const updateGardenSchema = createGardenSchema
-  .extend({ climateZone: climateZoneSchema })
+  .extend({
+    climateZone: climateZoneSchema,
+    description: createOptionalTextSchema(LIMITS.gardenDescriptionLength),
+    coverPhotoId: idSchema.nullable(),
+  })
   .partial()
   .refine(
     ({ lat, lng }) => (lat === undefined) === (lng === undefined),

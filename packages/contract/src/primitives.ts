@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 export const idSchema = z.uuid();
 export const idParamsSchema = z.object({ id: idSchema });
+export const gardenIdParamsSchema = z.object({ gardenId: idSchema });
+export const userIdParamsSchema = z.object({ userId: idSchema });
 
 const SUPPORTED_YEARS = /^(19|20|21)/;
 const UNSUPPORTED_YEAR_MESSAGE = 'year must be between 1900 and 2199';

@@ -27,6 +27,8 @@ export const userSchema = preferencesSchema.extend({
   score: z.int(),
   role: z.enum(['member', 'moderator']),
   gardenId: idSchema.nullable(),
+  /** Set by `PUT /me/community-rules`, and required to post, comment or write in the forum. */
+  hasAcceptedRules: z.boolean(),
 });
 export type User = z.infer<typeof userSchema>;
 

@@ -1,14 +1,22 @@
+import { ActivityEntity } from '../features/activity/activity.entity';
 import { AgendaPlanEntity } from '../features/agenda/agenda-plan.entity';
 import { TaskEntity } from '../features/agenda/task.entity';
 import { AuthorizationCodeEntity } from '../features/auth/authorization-code.entity';
 import { EmailCodeEntity } from '../features/auth/email-code.entity';
 import { SessionEntity } from '../features/auth/session.entity';
+import { BlockEntity } from '../features/blocks/block.entity';
+import { CommentEntity } from '../features/comments/comment.entity';
 import { DiagnosisEntity, RecoveryCheckEntity } from '../features/diagnoses/diagnosis.entities';
+import { FollowEntity } from '../features/follows/follow.entity';
+import { ForumReplyEntity, ForumTopicEntity } from '../features/forum/forum.entities';
 import { GardenEntity } from '../features/gardens/garden.entity';
 import { IdentificationEntity } from '../features/identification/identification.entity';
 import { PhotoEntity } from '../features/media/photo.entity';
+import { ModerationActionEntity, ReportEntity } from '../features/moderation/moderation.entities';
 import { PlantPhotoEntity } from '../features/plants/plant-photo.entity';
 import { PlantEntity } from '../features/plants/plant.entity';
+import { PostEntity, PostPhotoEntity } from '../features/posts/post.entities';
+import { RatingEntity } from '../features/ratings/rating.entity';
 import {
   ScoreAwardEntity,
   ScoreDayEntity,
@@ -19,18 +27,29 @@ import { UserEntity } from '../features/users/user.entity';
 import { ForecastEntity } from '../features/weather/forecast.entity';
 
 export const entities = [
+  ActivityEntity,
   AgendaPlanEntity,
   AuthorizationCodeEntity,
+  BlockEntity,
+  CommentEntity,
   DiagnosisEntity,
   EmailCodeEntity,
+  FollowEntity,
   ForecastEntity,
+  ForumReplyEntity,
+  ForumTopicEntity,
   GardenEntity,
   IdentificationEntity,
+  ModerationActionEntity,
   PhotoEntity,
   PlantEntity,
   PlantPhotoEntity,
+  PostEntity,
+  PostPhotoEntity,
   RateLimitEntity,
+  RatingEntity,
   RecoveryCheckEntity,
+  ReportEntity,
   ScoreAwardEntity,
   ScoreDayEntity,
   ScoreTotalEntity,

@@ -1,6 +1,6 @@
 import type { AppContext } from '../context';
 
-type TransactionBody<Result> = (transaction: AppContext) => Promise<Result>;
+export type TransactionBody<Result> = (transaction: AppContext) => Promise<Result>;
 
 /** Passes `run` a context whose queries and jobs commit together. A nested call joins the outer. */
 export function runInTransaction<Result>(

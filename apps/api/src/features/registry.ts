@@ -1,19 +1,29 @@
 import type { RouteModule } from '../http/route-module';
 import type { JobDefinition } from '../jobs/job';
+import { registerActivityRoutes } from './activity/activity.routes';
 import { deleteCancelledTasksJob, refreshAgendasJob } from './agenda/agenda.jobs';
 import { registerAgendaRoutes } from './agenda/agenda.routes';
 import { registerTaskRoutes } from './agenda/task.routes';
 import { deleteExpiredCredentialsJob } from './auth/auth.jobs';
 import { registerSessionRoutes } from './auth/session.routes';
 import { registerSignInRoutes } from './auth/sign-in.routes';
+import { registerBlockRoutes } from './blocks/block.routes';
+import { registerCommentRoutes } from './comments/comment.routes';
 import { registerDiagnosisRoutes } from './diagnoses/diagnosis.routes';
+import { registerFollowRoutes } from './follows/follow.routes';
+import { registerReplyRoutes } from './forum/reply.routes';
+import { registerTopicRoutes } from './forum/topic.routes';
 import { registerGardenRoutes } from './gardens/garden.routes';
 import { registerHomeRoutes } from './home/home.routes';
 import { registerIdentificationRoutes } from './identification/identification.routes';
 import { deleteMediaFilesJob, deleteUnusedPhotosJob } from './media/media.jobs';
 import { registerMediaRoutes } from './media/media.routes';
+import { registerModerationRoutes } from './moderation/moderation.routes';
 import { registerPlantPhotoRoutes } from './plants/plant-photo.routes';
 import { registerPlantRoutes } from './plants/plant.routes';
+import { registerPostRoutes } from './posts/post.routes';
+import { registerRatingRoutes } from './ratings/rating.routes';
+import { registerSocketRoutes } from './realtime/socket.routes';
 import { registerSpeciesRoutes } from './species/species.routes';
 import { deleteExpiredRateLimitsJob } from './system/system.jobs';
 import { registerSystemRoutes } from './system/system.routes';
@@ -22,19 +32,29 @@ import { registerUserRoutes } from './users/user.routes';
 import { registerWeatherRoutes } from './weather/weather.routes';
 
 export const routeModules: RouteModule[] = [
+  registerActivityRoutes,
   registerAgendaRoutes,
+  registerBlockRoutes,
+  registerCommentRoutes,
   registerDiagnosisRoutes,
+  registerFollowRoutes,
   registerGardenRoutes,
   registerHomeRoutes,
   registerIdentificationRoutes,
   registerMediaRoutes,
+  registerModerationRoutes,
   registerPlantPhotoRoutes,
   registerPlantRoutes,
+  registerPostRoutes,
+  registerRatingRoutes,
+  registerReplyRoutes,
   registerSessionRoutes,
   registerSignInRoutes,
+  registerSocketRoutes,
   registerSpeciesRoutes,
   registerSystemRoutes,
   registerTaskRoutes,
+  registerTopicRoutes,
   registerTownRoutes,
   registerUserRoutes,
   registerWeatherRoutes,

@@ -15,3 +15,15 @@ export function getDistanceKm(from: Coordinates, to: Coordinates): number {
 function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
 }
+
+export const KM_PER_LATITUDE_DEGREE = toRadians(EARTH_RADIUS_KM);
+
+type SqlCoordinates = Record<keyof Coordinates, string>;
+
+/** `getDistanceKm` as an SQL expression. */
+export function buildDistanceKmSql(from: SqlCoordinates, to: SqlCoordinates): string {
+  return `(2 * ${EARTH_RADIUS_KM} * asin(least(1, sqrt(
+    sind((${to.lat} - ${from.lat}) / 2) ^ 2
+    + cosd(${from.lat}) * cosd(${to.lat}) * sind((${to.lng} - ${from.lng}) / 2) ^ 2
+  ))))`;
+}

@@ -1,4 +1,11 @@
 import { CreateCoreTables } from './1799436176529-create-core-tables';
 import { CreateDiagnoses } from './1799436493840-create-diagnoses';
+import { CreateCommunityTables } from './1799436572321-create-community-tables';
+import { CreateCommunityTriggers } from './1799436572322-create-community-triggers';
 
-export const migrations = [CreateCoreTables, CreateDiagnoses];
+export const migrations = [
+  CreateCoreTables,
+  CreateDiagnoses,
+  CreateCommunityTables,
+  CreateCommunityTriggers,
+];

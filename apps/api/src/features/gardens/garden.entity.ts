@@ -1,8 +1,14 @@
 import type { ClimateZone, SoilType, Visibility } from '@plotling/contract';
-import { Column, Entity, ForeignKey, PrimaryColumn } from 'typeorm';
+import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
 import { TimestampColumn } from '../../database/columns';
+import { PhotoReference } from '../media/photo.entity';
+
+export const UNRATED_RANK = 3;
+const PUBLIC_ROWS = `visibility = 'public' AND NOT hidden`;
 
 @Entity('gardens')
+@Index(['roundedLat', 'roundedLng'], { where: PUBLIC_ROWS })
+@Index(['ratingRank', 'postCount'], { where: PUBLIC_ROWS })
 export class GardenEntity {
   @PrimaryColumn('uuid')
   id!: string;
@@ -13,6 +19,19 @@ export class GardenEntity {
 
   @Column('text')
   name!: string;
+
+  /** Of the name. */
+  @Column('tsvector', { default: '' })
+  @Index({ type: 'gin' })
+  searchVector!: string;
+
+  @Column('text', { default: '' })
+  description!: string;
+
+  @Column('uuid', { nullable: true })
+  @PhotoReference()
+  @Index({ where: '"coverPhotoId" IS NOT NULL' })
+  coverPhotoId!: string | null;
 
   @Column('text')
   soilType!: SoilType;
@@ -54,6 +73,32 @@ export class GardenEntity {
   @Column('boolean', { default: false })
   showOnMap!: boolean;
 
+  /** By reports or a moderator. */
+  @Column('boolean', { default: false })
+  hidden!: boolean;
+
   @TimestampColumn()
   createdAt!: Date;
+
+  // Triggers maintain the columns below, so they stay right when a deletion cascades.
+
+  /** Followers and requests together. */
+  @Column('integer', { default: 0 })
+  followCount!: number;
+
+  @Column('integer', { default: 0 })
+  approvedFollowCount!: number;
+
+  @Column('integer', { default: 0 })
+  postCount!: number;
+
+  @Column('integer', { default: 0 })
+  ratingCount!: number;
+
+  @Column('integer', { default: 0 })
+  ratingSum!: number;
+
+  /** The average with two more ratings of 3 stars, so that a single rating cannot rank first. */
+  @Column('real', { default: UNRATED_RANK })
+  ratingRank!: number;
 }

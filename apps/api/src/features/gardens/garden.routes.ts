@@ -1,12 +1,18 @@
 import {
   createGardenSchema,
+  createPageSchema,
+  gardenPageSchema,
+  gardenQuerySchema,
   gardenSchema,
+  gardenSuggestionsSchema,
   idParamsSchema,
   updateGardenSchema,
 } from '@plotling/contract';
 import { createRecordId } from '../../http/record-id';
 import type { RouteModule } from '../../http/route-module';
-import { createGarden, getOwnGarden, updateGarden } from './garden.service';
+import { searchGardens, suggestGardens } from './garden-discovery.service';
+import { getGardenPage } from './garden-page.service';
+import { createGarden, updateGarden } from './garden.service';
 
 export const registerGardenRoutes: RouteModule = (router, context) => {
   const response = { 200: gardenSchema };
@@ -15,8 +21,27 @@ export const registerGardenRoutes: RouteModule = (router, context) => {
     createGarden(context, request.actor, createRecordId(request), request.body),
   );
 
-  router.get('/gardens/:id', { schema: { params: idParamsSchema, response } }, (request) =>
-    getOwnGarden(context, request.actor, request.params.id),
+  router.get(
+    '/gardens',
+    {
+      schema: {
+        querystring: gardenQuerySchema,
+        response: { 200: createPageSchema(gardenPageSchema) },
+      },
+    },
+    (request) => searchGardens(context, request.actor, request.query),
+  );
+
+  router.get(
+    '/gardens/suggestions',
+    { schema: { response: { 200: gardenSuggestionsSchema } } },
+    (request) => suggestGardens(context, request.actor),
+  );
+
+  router.get(
+    '/gardens/:id',
+    { schema: { params: idParamsSchema, response: { 200: gardenPageSchema } } },
+    (request) => getGardenPage(context, request.actor, request.params.id),
   );
 
   router.patch(

@@ -1,12 +1,16 @@
-import type { CreateGardenInput, UpdateGardenInput } from '@plotling/contract';
+import type { CreateGardenInput, Garden, UpdateGardenInput } from '@plotling/contract';
 import type { Actor, AppContext } from '../../context';
 import { queryRows } from '../../database/query';
+import { toSearchVector } from '../../database/text-search';
 import { runInUserTransaction } from '../../database/transaction';
 import { ApiError, createNotFoundError } from '../../lib/api-error';
+import { assertOwnPhotos } from '../media/photo.service';
 import { updateUser } from '../users/user.service';
 import { refreshForecast } from '../weather/weather.service';
 import { resolveGardenLocation } from './garden-location';
+import { getOwnGardenPage } from './garden-page.service';
 import { GardenEntity } from './garden.entity';
+import { publishGardenChange } from './garden.events';
 
 export function requireGardenId(actor: Actor): string {
   if (!actor.gardenId) throw new ApiError('gardenRequired', 'create a garden with POST /gardens');
@@ -32,13 +36,13 @@ export async function createGarden(
   actor: Actor,
   id: string,
   input: CreateGardenInput,
-): Promise<GardenEntity> {
+): Promise<Garden> {
   const location = await resolveGardenLocation(input);
   await refreshForecast(context, location.weatherCell);
 
   return runInUserTransaction(context, actor.userId, async (transaction) => {
     const existing = await transaction.database.findOneBy(GardenEntity, { ownerId: actor.userId });
-    if (existing?.id === id) return existing;
+    if (existing?.id === id) return getOwnGardenPage(transaction, actor, id);
     if (existing) throw new ApiError('gardenExists', `the user already owns garden ${existing.id}`);
 
     await transaction.database.insert(GardenEntity, {
@@ -46,10 +50,11 @@ export async function createGarden(
       ...location,
       id,
       ownerId: actor.userId,
+      searchVector: toSearchVector(input.name),
       createdAt: context.clock.now(),
     });
     await updateUser(transaction, actor.userId, { timeZone: location.timeZone });
-    return getOwnGarden(transaction, actor, id);
+    return getOwnGardenPage(transaction, actor, id);
   });
 }
 
@@ -58,7 +63,7 @@ export async function updateGarden(
   actor: Actor,
   id: string,
   changes: UpdateGardenInput,
-): Promise<GardenEntity> {
+): Promise<Garden> {
   const garden = await getOwnGarden(context, actor, id);
   const { lat = garden.lat, lng = garden.lng } = changes;
   const hasMoved = lat !== garden.lat || lng !== garden.lng;
@@ -66,11 +71,19 @@ export async function updateGarden(
   if (location) await refreshForecast(context, location.weatherCell);
 
   return runInUserTransaction(context, actor.userId, async (transaction) => {
-    await transaction.database.save(GardenEntity, { id, ...location, ...changes });
+    if (changes.coverPhotoId) await assertOwnPhotos(transaction, actor, [changes.coverPhotoId]);
+    const searchVector = changes.name && toSearchVector(changes.name);
+    await transaction.database.save(GardenEntity, {
+      id: garden.id,
+      ...location,
+      ...changes,
+      searchVector,
+    });
     // A time zone that the user chose apart from the garden's stays.
     if (location && actor.timeZone === garden.timeZone) {
       await updateUser(transaction, actor.userId, { timeZone: location.timeZone });
     }
-    return getOwnGarden(transaction, actor, id);
+    await publishGardenChange(transaction, garden);
+    return getOwnGardenPage(transaction, actor, id);
   });
 }

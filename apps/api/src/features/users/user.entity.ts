@@ -34,6 +34,9 @@ export class UserEntity {
   @Column('smallint', { default: 8 })
   reminderHour!: number;
 
+  @Column('boolean', { default: false })
+  hasAcceptedRules!: boolean;
+
   @TimestampColumn()
   createdAt!: Date;
 }

@@ -52,3 +52,8 @@ export async function updateUser(
   }
   return getUser(context, userId);
 }
+
+export async function acceptCommunityRules(context: AppContext, userId: string): Promise<User> {
+  await context.database.update(UserEntity, { id: userId }, { hasAcceptedRules: true });
+  return getUser(context, userId);
+}

@@ -1,0 +1,43 @@
+import { dateTimeSchema, idSchema, type Page, type PageQuery } from '@plotling/contract';
+import type { EntityManager } from 'typeorm';
+import { z } from 'zod';
+import { createPage, decodeCursor } from './keyset';
+import { queryRows } from './query';
+
+const sortKeySchema = z.tuple([dateTimeSchema.transform((time) => new Date(time)), idSchema]);
+
+/**
+ * A SELECT whose output has `id` and the time column. A function receives `limitToPage`, to apply
+ * the page's cursor, order and limit to subqueries too.
+ */
+export type TimePageSql = string | ((limitToPage: (subquery: string) => string) => string);
+
+interface TimePageSource<TimeColumn> {
+  sql: TimePageSql;
+  parameters: unknown[];
+  timeColumn: TimeColumn;
+  order?: 'ASC' | 'DESC';
+}
+
+/** One keyset page, sorted by a timestamp and the id. The default order is newest first. */
+export async function queryTimePage<Row extends { id: string }>(
+  database: EntityManager,
+  query: PageQuery,
+  { sql, parameters, timeColumn, order = 'DESC' }: TimePageSource<keyof Row & string>,
+): Promise<Page<Row>> {
+  const sortKey = decodeCursor(query.cursor, sortKeySchema);
+  const operator = order === 'DESC' ? '<' : '>';
+  const cursorCondition = sortKey
+    ? `("${timeColumn}", id) ${operator} ($${parameters.length + 1}, $${parameters.length + 2})`
+    : 'true';
+  const limitToPage = (subquery: string) =>
+    `SELECT * FROM (${subquery}) listed WHERE ${cursorCondition}
+     ORDER BY "${timeColumn}" ${order}, id ${order} LIMIT ${query.limit + 1}`;
+
+  const rows = await queryRows<Row>(
+    database,
+    limitToPage(typeof sql === 'string' ? sql : sql(limitToPage)),
+    [...parameters, ...(sortKey ?? [])],
+  );
+  return createPage(rows, query.limit, (row) => [(row[timeColumn] as Date).toISOString(), row.id]);
+}

@@ -1,0 +1,28 @@
+import type { Channel, SocketEvent } from '@plotling/contract';
+import type { AppContext } from '../context';
+import type { AccessRequirement } from '../features/access/access.service';
+
+export const EVENT_NOTIFICATION = 'socket_event';
+
+/** `user:<id>` reaches every socket of that user. */
+export type ServerChannel = Channel | `user:${string}`;
+
+/** The subscribers of `channels` who meet the access requirement when the event is delivered. */
+export interface Audience extends AccessRequirement {
+  channels: ServerChannel[];
+}
+
+export interface EventEnvelope {
+  event: SocketEvent;
+  audience: Audience;
+}
+
+/** Reaches the sockets of every server process. Inside a transaction, only once it commits. */
+export async function publishEvent(
+  { database }: AppContext,
+  event: SocketEvent,
+  audience: Audience,
+): Promise<void> {
+  const envelope: EventEnvelope = { event, audience };
+  await database.query('SELECT pg_notify($1, $2)', [EVENT_NOTIFICATION, JSON.stringify(envelope)]);
+}

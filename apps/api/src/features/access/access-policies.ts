@@ -1,0 +1,53 @@
+import { canFindGarden, canSeeContent, canSeeGarden, canSeePost } from './access.conditions';
+
+export interface AccessPolicy {
+  table: string;
+  /** Joins the records that contain this one. */
+  joins: string;
+  /** SQL conditions that must all hold. */
+  getConditions(viewer: string): string[];
+}
+
+/** The complete rule for reading one record by its id. */
+export const ACCESS_POLICIES = {
+  gardenName: {
+    table: 'gardens',
+    joins: '',
+    getConditions: (viewer) => [canFindGarden(viewer)],
+  },
+  garden: {
+    table: 'gardens',
+    joins: '',
+    getConditions: (viewer) => [canSeeGarden(viewer)],
+  },
+  post: {
+    table: 'posts',
+    joins: 'JOIN gardens ON gardens.id = posts."gardenId"',
+    getConditions: (viewer) => [canSeeGarden(viewer), canSeePost(viewer)],
+  },
+  comment: {
+    table: 'comments',
+    joins: `JOIN gardens ON gardens.id = comments."gardenId"
+      LEFT JOIN posts ON posts.id = comments."postId"`,
+    getConditions: (viewer) => [
+      canSeeGarden(viewer),
+      `(posts.id IS NULL OR ${canSeePost(viewer)})`,
+      canSeeContent(viewer, 'comments'),
+    ],
+  },
+  topic: {
+    table: 'forum_topics',
+    joins: '',
+    getConditions: (viewer) => [canSeeContent(viewer, 'forum_topics')],
+  },
+  reply: {
+    table: 'forum_replies',
+    joins: 'JOIN forum_topics ON forum_topics.id = forum_replies."topicId"',
+    getConditions: (viewer) => [
+      canSeeContent(viewer, 'forum_topics'),
+      canSeeContent(viewer, 'forum_replies'),
+    ],
+  },
+} satisfies Record<string, AccessPolicy>;
+
+export type RecordType = keyof typeof ACCESS_POLICIES;

@@ -1,0 +1,80 @@
+import type { ContentChange, ReportTargetType } from '@plotling/contract';
+import type { AppContext } from '../../context';
+import type { RecordType } from '../access/access-policies';
+import { publishCommentChange } from '../comments/comment.service';
+import { publishReplyChange } from '../forum/reply.service';
+import { publishTopicChange } from '../forum/topic.service';
+import { publishGardenChange } from '../gardens/garden.events';
+import { publishPostChange } from '../posts/post.service';
+
+interface TargetDefinition {
+  /** The access policy that a reporter must pass. Its table has the columns `id` and `hidden`. */
+  recordType: RecordType;
+  /** SQL expressions over the policy's table and joins. */
+  columns: {
+    authorId: string;
+    text: string;
+    title?: string;
+    photoIds?: string;
+    contextTitle?: string;
+    contextText?: string;
+  };
+  /** For a record that belongs to a user who did not write it. */
+  isReportableByAuthor?: boolean;
+  /** Receives the table's whole row after it was hidden or restored. */
+  publishChange?(context: AppContext, row: { id: string }, change: ContentChange): Promise<void>;
+}
+
+export const REPORT_TARGETS: Record<ReportTargetType, TargetDefinition> = {
+  garden: {
+    recordType: 'gardenName',
+    columns: {
+      authorId: 'gardens."ownerId"',
+      title: 'gardens.name',
+      text: 'gardens.description',
+      photoIds: 'ARRAY[gardens."coverPhotoId"]',
+    },
+    publishChange: publishGardenChange,
+  },
+  post: {
+    recordType: 'post',
+    columns: {
+      authorId: 'gardens."ownerId"',
+      text: 'posts.text',
+      photoIds:
+        'ARRAY(SELECT "photoId" FROM post_photos WHERE "postId" = posts.id ORDER BY position)',
+      contextTitle: 'gardens.name',
+    },
+    publishChange: publishPostChange,
+  },
+  comment: {
+    recordType: 'comment',
+    columns: {
+      authorId: 'comments."authorId"',
+      text: 'comments.text',
+      contextTitle: 'gardens.name',
+      contextText: 'posts.text',
+    },
+    publishChange: publishCommentChange,
+  },
+  topic: {
+    recordType: 'topic',
+    columns: {
+      authorId: 'forum_topics."authorId"',
+      title: 'forum_topics.title',
+      text: 'forum_topics.body',
+      photoIds: 'ARRAY[forum_topics."photoId"]',
+    },
+    publishChange: publishTopicChange,
+  },
+  reply: {
+    recordType: 'reply',
+    columns: {
+      authorId: 'forum_replies."authorId"',
+      text: 'forum_replies.body',
+      contextTitle: 'forum_topics.title',
+      contextText: 'forum_topics.body',
+    },
+    publishChange: publishReplyChange,
+  },
+};

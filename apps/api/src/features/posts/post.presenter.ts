@@ -1,0 +1,33 @@
+import type { Post } from '@plotling/contract';
+import type { AppContext } from '../../context';
+import { formatTimestamps } from '../../database/content-columns';
+import { IS_GARDEN_ON_MAP, SHARED_POSITION } from '../access/access.conditions';
+import { selectPhoto, signSelectedPhoto, type SelectedPhoto } from '../media/photo-selection';
+import type { PostEntity } from './post.entities';
+
+export interface PostRow extends PostEntity, Pick<Post, 'gardenName' | 'lat' | 'lng'> {
+  ownerId: string;
+  ownerName: string;
+  photos: SelectedPhoto[];
+}
+
+/** The caller adds the access conditions. */
+export const SELECT_POST_ROWS = `
+  SELECT posts.*, gardens.name AS "gardenName", gardens."ownerId",
+    (SELECT "displayName" FROM users WHERE users.id = gardens."ownerId") AS "ownerName",
+    CASE WHEN ${IS_GARDEN_ON_MAP} THEN ${SHARED_POSITION.lat} END AS lat,
+    CASE WHEN ${IS_GARDEN_ON_MAP} THEN ${SHARED_POSITION.lng} END AS lng,
+    to_json(ARRAY(
+      SELECT ${selectPhoto('"photoId"')} FROM post_photos WHERE "postId" = posts.id ORDER BY position
+    )) AS photos
+  FROM posts JOIN gardens ON gardens.id = posts."gardenId"`;
+
+export function toPost(context: AppContext, row: PostRow): Post {
+  const photos = row.photos.map((photo) => signSelectedPhoto(context, photo));
+  return {
+    ...formatTimestamps(row),
+    author: { id: row.ownerId, displayName: row.ownerName, gardenId: row.gardenId },
+    photos,
+    mediaUrls: photos.map((photo) => photo.url),
+  };
+}

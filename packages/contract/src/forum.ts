@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import { authorSchema } from './author';
+import { LIMITS } from './limits';
+import { pageQuerySchema } from './pagination';
+import { photoSchema } from './photo';
+import { createTextSchema, dateTimeSchema, idSchema, searchQuerySchema } from './primitives';
+
+export const FORUM_CATEGORIES = [
+  'general',
+  'vegetables',
+  'fruit',
+  'flowers',
+  'houseplants',
+  'problems',
+  'soil',
+] as const;
+export const forumCategorySchema = z.enum(FORUM_CATEGORIES);
+export type ForumCategory = z.infer<typeof forumCategorySchema>;
+
+const forumEntrySchema = z.object({
+  id: idSchema,
+  authorId: idSchema,
+  author: authorSchema,
+  body: z.string(),
+  /** Only its author receives a hidden topic or reply. */
+  hidden: z.boolean(),
+  createdAt: dateTimeSchema,
+  editedAt: dateTimeSchema.nullable(),
+});
+
+export const forumTopicSchema = forumEntrySchema.extend({
+  title: z.string(),
+  category: forumCategorySchema,
+  photo: photoSchema.nullable(),
+  replyCount: z.int(),
+  /** When the topic or its newest reply was written. Lists are sorted by it. */
+  lastActiveAt: dateTimeSchema,
+});
+export type ForumTopic = z.infer<typeof forumTopicSchema>;
+
+export const forumReplySchema = forumEntrySchema.extend({ topicId: idSchema });
+export type ForumReply = z.infer<typeof forumReplySchema>;
+
+export const replyInputSchema = z.object({ body: createTextSchema(LIMITS.bodyLength) });
+export type ReplyInput = z.infer<typeof replyInputSchema>;
+
+export const createTopicSchema = replyInputSchema.extend({
+  title: createTextSchema(LIMITS.topicTitleLength),
+  category: forumCategorySchema,
+  photoId: idSchema.nullish(),
+});
+export type CreateTopicInput = z.infer<typeof createTopicSchema>;
+
+export const updateTopicSchema = createTopicSchema.partial();
+export type UpdateTopicInput = z.infer<typeof updateTopicSchema>;
+
+export const topicQuerySchema = pageQuerySchema.extend({
+  category: forumCategorySchema.optional(),
+  q: searchQuerySchema.shape.q.optional(),
+});
+export type TopicQuery = z.infer<typeof topicQuerySchema>;

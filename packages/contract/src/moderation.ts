@@ -1,0 +1,79 @@
+import { z } from 'zod';
+import { authorSchema } from './author';
+import { LIMITS } from './limits';
+import { pageQuerySchema } from './pagination';
+import { photoSchema } from './photo';
+import { createOptionalTextSchema, dateTimeSchema, idSchema } from './primitives';
+
+export const REPORT_TARGET_TYPES = ['garden', 'post', 'comment', 'topic', 'reply'] as const;
+export const reportTargetTypeSchema = z.enum(REPORT_TARGET_TYPES);
+export type ReportTargetType = z.infer<typeof reportTargetTypeSchema>;
+
+export const REPORT_REASONS = ['spam', 'abuse', 'inappropriate', 'dangerous', 'other'] as const;
+export const reportReasonSchema = z.enum(REPORT_REASONS);
+export type ReportReason = z.infer<typeof reportReasonSchema>;
+
+export const reportStateSchema = z.enum(['open', 'actioned', 'dismissed']);
+export type ReportState = z.infer<typeof reportStateSchema>;
+
+export const reportTargetSchema = z.object({
+  targetType: reportTargetTypeSchema,
+  targetId: idSchema,
+});
+export type ReportTarget = z.infer<typeof reportTargetSchema>;
+
+export const createReportSchema = reportTargetSchema.extend({
+  reason: reportReasonSchema,
+  note: createOptionalTextSchema(LIMITS.reportNoteLength).optional(),
+});
+export type CreateReportInput = z.infer<typeof createReportSchema>;
+
+export const moderationQuerySchema = pageQuerySchema.extend({
+  state: reportStateSchema.default('open'),
+});
+export type ModerationQuery = z.infer<typeof moderationQuerySchema>;
+
+/** One reported record with its reports. Reporters stay anonymous. */
+export const moderationItemSchema = reportTargetSchema.extend({
+  author: authorSchema,
+  title: z.string().nullable(),
+  text: z.string(),
+  photos: z.array(photoSchema),
+  /** Where it was written: the garden's name or the topic's title. */
+  contextTitle: z.string().nullable(),
+  /** What it answers: the post's text or the topic's body. */
+  contextText: z.string().nullable(),
+  hidden: z.boolean(),
+  /** The record is gone, and the content is shown as it was reported. */
+  isDeleted: z.boolean(),
+  reports: z.array(
+    z.object({
+      id: idSchema,
+      reason: reportReasonSchema,
+      note: z.string(),
+      /** Title and text at the time of the report, if they were edited since. */
+      originalText: z.string().nullable(),
+      createdAt: dateTimeSchema,
+    }),
+  ),
+});
+export type ModerationItem = z.infer<typeof moderationItemSchema>;
+
+export const moderationDecisionSchema = z.discriminatedUnion('action', [
+  reportTargetSchema.extend({ action: z.literal('hide'), reason: reportReasonSchema }),
+  /** Also dismisses the reports on a record that is still visible. */
+  reportTargetSchema.extend({ action: z.literal('restore') }),
+]);
+export type ModerationDecision = z.infer<typeof moderationDecisionSchema>;
+
+export const moderationActionSchema = reportTargetSchema.extend({
+  id: idSchema,
+  action: z.enum(['autoHide', 'hide', 'restore']),
+  reason: reportReasonSchema.nullable(),
+  excerpt: z.string(),
+  author: authorSchema,
+  /** Null for `autoHide` and for a deleted account. */
+  moderator: authorSchema.nullable(),
+  createdAt: dateTimeSchema,
+});
+export type ModerationAction = z.infer<typeof moderationActionSchema>;

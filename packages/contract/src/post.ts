@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import { authorSchema } from './author';
+import { LIMITS } from './limits';
+import { pageQuerySchema } from './pagination';
+import { photoSchema } from './photo';
+import { createOptionalTextSchema, dateTimeSchema, idSchema } from './primitives';
+
+export const POST_KINDS = ['story', 'bloom', 'harvest', 'beforeAfter'] as const;
+export const postKindSchema = z.enum(POST_KINDS);
+export type PostKind = z.infer<typeof postKindSchema>;
+
+export const postSchema = z.object({
+  id: idSchema,
+  gardenId: idSchema,
+  gardenName: z.string(),
+  author: authorSchema,
+  kind: postKindSchema,
+  text: z.string(),
+  /** In the author's order; before, then after for `beforeAfter`. */
+  photos: z.array(photoSchema),
+  mediaUrls: z.array(z.string()),
+  /** Rounded to 2 decimals, and null unless the garden is on the map. */
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  commentCount: z.int(),
+  /** Only its author receives a hidden post. */
+  hidden: z.boolean(),
+  createdAt: dateTimeSchema,
+  editedAt: dateTimeSchema.nullable(),
+});
+export type Post = z.infer<typeof postSchema>;
+
+export const updatePostSchema = z.object({ text: createOptionalTextSchema(LIMITS.bodyLength) });
+export type UpdatePostInput = z.infer<typeof updatePostSchema>;
+
+export const createPostSchema = updatePostSchema
+  .extend({
+    kind: postKindSchema,
+    /** Any of the user's photos: new uploads or a plant's. */
+    photoIds: z.array(idSchema).max(LIMITS.photosPerPost).optional(),
+  })
+  .refine(({ text, photoIds = [] }) => text !== '' || photoIds.length > 0, {
+    path: ['text'],
+    message: 'must not be empty in a post without photos',
+  })
+  .refine(({ photoIds = [] }) => new Set(photoIds).size === photoIds.length, {
+    path: ['photoIds'],
+    message: 'must not contain duplicates',
+  })
+  .refine(({ kind, photoIds }) => kind !== 'beforeAfter' || photoIds?.length === 2, {
+    path: ['photoIds'],
+    message: 'must have exactly 2 items for kind beforeAfter',
+  });
+export type CreatePostInput = z.infer<typeof createPostSchema>;
+
+/** A garden's life feed; with `kind=bloom`, its bloom stories. */
+export const postQuerySchema = pageQuerySchema.extend({
+  gardenId: idSchema,
+  kind: postKindSchema.optional(),
+});
+export type PostQuery = z.infer<typeof postQuerySchema>;

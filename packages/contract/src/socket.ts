@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { idSchema } from './primitives';
+
+export const SOCKET_PATH = '/ws';
+
+/** After `unauthorized` the app signs out; after any other code it reconnects. */
+export const SOCKET_CLOSE_CODES = {
+  tryAgainLater: 1013,
+  invalidMessage: 4400,
+  unauthorized: 4401,
+  authenticationTimeout: 4408,
+  tooManyChannels: 4429,
+} as const;
+
+/** What a screen is showing. Events for the user personally need no subscription. */
+export const channelSchema = z.union([
+  z.enum(['forum']),
+  z.templateLiteral([z.enum(['garden', 'post', 'topic']), ':', idSchema]),
+]);
+export type Channel = z.infer<typeof channelSchema>;
+
+/** The first message is `authenticate`; the others may follow without waiting for `ready`. */
+export const clientMessageSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('authenticate'), token: z.string() }),
+  z.object({ type: z.enum(['subscribe', 'unsubscribe']), channel: channelSchema }),
+]);
+export type ClientMessage = z.infer<typeof clientMessageSchema>;
+
+/** `removed` is deleted or hidden. */
+export type ContentChange = 'created' | 'updated' | 'removed';
+
+/** Events carry ids only; the app fetches what changed over REST. */
+export type SocketEvent =
+  | { type: 'activityChanged' }
+  | { type: 'gardenChanged'; gardenId: string }
+  | { type: 'postChanged'; change: ContentChange; postId: string; gardenId: string }
+  | {
+      type: 'commentChanged';
+      change: ContentChange;
+      commentId: string;
+      gardenId: string;
+      postId: string | null;
+    }
+  | { type: 'topicChanged'; change: ContentChange; topicId: string }
+  | { type: 'replyChanged'; change: ContentChange; replyId: string; topicId: string };
+
+export type ServerMessage =
+  | SocketEvent
+  | { type: 'ready' }
+  | { type: 'subscribed'; channel: Channel }
+  /** Events may have been lost, so the app refetches what it shows. */
+  | { type: 'resync' };
