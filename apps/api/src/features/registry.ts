@@ -22,6 +22,7 @@ import { registerModerationRoutes } from './moderation/moderation.routes';
 import { registerPlantPhotoRoutes } from './plants/plant-photo.routes';
 import { registerPlantRoutes } from './plants/plant.routes';
 import { registerPostRoutes } from './posts/post.routes';
+import { registerPublicGardenRoutes } from './public-pages/public-garden.routes';
 import { registerRatingRoutes } from './ratings/rating.routes';
 import { registerSocketRoutes } from './realtime/socket.routes';
 import { registerSpeciesRoutes } from './species/species.routes';
@@ -46,6 +47,7 @@ export const routeModules: RouteModule[] = [
   registerPlantPhotoRoutes,
   registerPlantRoutes,
   registerPostRoutes,
+  registerPublicGardenRoutes,
   registerRatingRoutes,
   registerReplyRoutes,
   registerSessionRoutes,

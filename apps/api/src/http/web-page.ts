@@ -8,6 +8,8 @@ export interface WebPage {
   content: Html;
   /** Additional elements for `<head>`. */
   head?: Html;
+  /** A photo that replaces the mascot and the landscape. */
+  coverUrl?: string | null;
 }
 
 /** Sends a server-rendered page in the app's look. */
@@ -23,9 +25,9 @@ export function sendWebPage(reply: FastifyReply, page: WebPage): FastifyReply {
         ${page.head ?? null}
       </head>
       <body>
-        <header>
+        <header class="${page.coverUrl ? 'cover' : ''}">
           <p class="wordmark">Plotling</p>
-          <img src="/assets/mascot.png" alt="" width="128" height="128" />
+          <img src="${page.coverUrl ?? '/assets/mascot.png'}" alt="" width="128" height="128" />
         </header>
         <main>
           <h1 dir="auto">${page.title}</h1>

@@ -1,0 +1,53 @@
+import { describe, expect, test } from 'vitest';
+import {
+  addComment,
+  addReply,
+  addTopic,
+  createMembers,
+  listItems,
+} from '../../../../../test/support/community-fixtures';
+import { startSuiteServer } from '../../../../../test/support/suite-server';
+
+const server = await startSuiteServer();
+
+describe.each(['viewer', 'author'])('a block by the %s', (blockerRole) => {
+  function addBlock(viewer, author) {
+    const [blocker, blocked] = blockerRole === 'viewer' ? [viewer, author] : [author, viewer];
+    return blocker.put(`/blocks/${blocked.userId}`);
+  }
+
+  test("hides comments and replies on a third user's garden and topic", async () => {
+    const [viewer, author, host] = await createMembers(server, 3);
+    const topic = await addTopic(host);
+    await addReply(author, topic.id);
+    await addComment(author, { gardenId: host.garden.id });
+
+    await addBlock(viewer, author);
+
+    expect(await listItems(viewer, `/forum/${topic.id}/replies`)).toEqual([]);
+    expect(await listItems(viewer, `/comments?gardenId=${host.garden.id}`)).toEqual([]);
+  });
+
+  test('removes the follow and the activity', async () => {
+    const [viewer, author] = await createMembers(server, 2);
+    await author.put(`/follows/${viewer.garden.id}`);
+    await addComment(author, { gardenId: viewer.garden.id });
+
+    await addBlock(viewer, author);
+
+    expect(await listItems(viewer, '/followers')).toEqual([]);
+    expect(await listItems(viewer, '/activity')).toEqual([]);
+  });
+});
+
+test('only the blocker can lift a block', async () => {
+  const [blocker, blocked] = await createMembers(server, 2);
+  const getGarden = () => blocked.get(`/gardens/${blocker.garden.id}`);
+  await blocker.put(`/blocks/${blocked.userId}`);
+
+  await blocked.delete(`/blocks/${blocker.userId}`);
+  await expect(getGarden()).rejects.toMatchObject({ status: 404 });
+
+  await blocker.delete(`/blocks/${blocked.userId}`);
+  expect(await getGarden()).toMatchObject({ access: 'visitor' });
+});
