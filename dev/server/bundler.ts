@@ -14,7 +14,7 @@ export function startBundler(target: 'browser' | 'phone', apiUrl: string): Child
     stdio: ['ignore', 'inherit', 'inherit'],
     env: {
       ...process.env,
-      API_URL: apiUrl,
+      PUBLIC_URL: apiUrl,
       BROWSER: 'none',
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
