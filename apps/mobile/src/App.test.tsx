@@ -28,6 +28,7 @@ const EMPTY_PAGE = { items: [], nextCursor: null };
 const REPLIES = {
   '/me': { language: 'en', gardenId: 'garden-1' },
   '/agenda': { ...GARDEN_DATE, forecast: [] },
+  '/agenda/reminders': { due: [], upcoming: [] },
   '/home': {
     ...GARDEN_DATE,
     gardenName: 'Balcony',

@@ -5,15 +5,22 @@ import { getDeviceLanguage, type AppLanguage } from '../locales';
 
 interface PreferencesState {
   language: AppLanguage;
+  /** `remindAt` of the newest reminder that was seen behind the bell. */
+  remindersReadUntil: string;
   setLanguage(language: AppLanguage): void;
+  markRemindersRead(remindAt: string): void;
 }
 
 /** Choices that belong to this device and outlast a sign-out. */
 export const usePreferencesStore = create<PreferencesState>()(
   persist(
-    (set) => ({
+    (set, get) => ({
       language: getDeviceLanguage(),
+      remindersReadUntil: new Date(0).toISOString(),
       setLanguage: (language) => set({ language }),
+      markRemindersRead: (remindAt) => {
+        if (remindAt > get().remindersReadUntil) set({ remindersReadUntil: remindAt });
+      },
     }),
     {
       name: 'plotling.preferences',

@@ -1,13 +1,20 @@
 import { parseCalendarDate } from './dates';
 
+const TIME_OPTIONS = { hour: 'numeric', minute: '2-digit' } as const;
+
 /** The pixel font has no narrow no-break space. */
 function replaceNarrowSpaces(text: string): string {
   return text.replaceAll('\u202F', '\u00A0');
 }
 
-function createDateFormatter(language: string, options: Intl.DateTimeFormatOptions) {
+function createInstantFormatter(language: string, options: Intl.DateTimeFormatOptions) {
   const formatter = new Intl.DateTimeFormat(language, options);
-  return (date: string) => replaceNarrowSpaces(formatter.format(parseCalendarDate(date)));
+  return (instant: Date) => replaceNarrowSpaces(formatter.format(instant));
+}
+
+function createDateFormatter(language: string, options: Intl.DateTimeFormatOptions) {
+  const formatInstant = createInstantFormatter(language, options);
+  return (date: string) => formatInstant(parseCalendarDate(date));
 }
 
 function createNumberFormatter(language: string, options: Intl.NumberFormatOptions) {
@@ -15,13 +22,21 @@ function createNumberFormatter(language: string, options: Intl.NumberFormatOptio
   return (value: number) => replaceNarrowSpaces(formatter.format(value));
 }
 
-/** The date formatters take `YYYY-MM-DD`; `formatMonth` takes 1 to 12. */
+/** The date formatters take `YYYY-MM-DD`, those with a time a `Date`; `formatMonth` takes 1 to 12. */
 export function createFormatters(language: string) {
   const formatMonthOfDate = createDateFormatter(language, { month: 'long' });
   return {
     formatDate: createDateFormatter(language, { day: 'numeric', month: 'long', year: 'numeric' }),
     formatDayAndMonth: createDateFormatter(language, { day: 'numeric', month: 'long' }),
     formatWeekday: createDateFormatter(language, { weekday: 'long' }),
+    formatWeekdayInitial: createDateFormatter(language, { weekday: 'narrow' }),
+    formatMonthAndYear: createDateFormatter(language, { month: 'long', year: 'numeric' }),
+    formatTime: createInstantFormatter(language, TIME_OPTIONS),
+    formatDayAndTime: createInstantFormatter(language, {
+      day: 'numeric',
+      month: 'long',
+      ...TIME_OPTIONS,
+    }),
     formatMonth: (month: number) => formatMonthOfDate(`2000-${String(month).padStart(2, '0')}-15`),
     formatNumber: createNumberFormatter(language, { maximumFractionDigits: 1 }),
     formatPercent: createNumberFormatter(language, { style: 'percent' }),

@@ -1,4 +1,5 @@
 export { default as agenda } from './agenda.json';
+export { default as bell } from './bell.json';
 export { default as care } from './care.json';
 export { default as common } from './common.json';
 export { default as errors } from './errors.json';
@@ -7,5 +8,6 @@ export { default as home } from './home.json';
 export { default as landing } from './landing.json';
 export { default as onboarding } from './onboarding.json';
 export { default as plants } from './plants.json';
+export { default as reminders } from './reminders.json';
 export { default as scan } from './scan.json';
 export { default as settings } from './settings.json';

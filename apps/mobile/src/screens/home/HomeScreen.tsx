@@ -1,4 +1,4 @@
-import { RefreshControl } from 'react-native';
+import { RefreshControl, View } from 'react-native';
 import { QueryView, Scene, Skeleton } from '../../components';
 import { meadowImage } from '../../constants/art';
 import { colors } from '../../constants/theme';
@@ -6,9 +6,11 @@ import { useHome } from '../../hooks/queries/home';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useSky } from '../../hooks/useSky';
 import { HOME_CARDS } from '../../registries/home-cards';
+import { BellButton } from '../bell/BellButton';
 import { GardenStatus } from './GardenStatus';
 import { Meadow } from './Meadow';
 import { ShortcutBar } from './ShortcutBar';
+import { styles } from './styles/HomeScreen.styles';
 import { useOfflinePrefetch } from './useOfflinePrefetch';
 
 export function HomeScreen() {
@@ -22,7 +24,14 @@ export function HomeScreen() {
       sky={sky}
       landscape={meadowImage}
       refreshControl={<RefreshControl {...refreshProps} tintColor={colors.inverse} />}
-      skyContent={homeQuery.data && <GardenStatus home={homeQuery.data} />}
+      skyContent={
+        <View style={styles.header}>
+          <View style={styles.status}>
+            {homeQuery.data && <GardenStatus home={homeQuery.data} />}
+          </View>
+          <BellButton />
+        </View>
+      }
       landscapeContent={homeQuery.data && <Meadow plants={homeQuery.data.plants} />}
     >
       <ShortcutBar />

@@ -1,0 +1,3 @@
+import { BellScreen } from './BellScreen';
+
+export const bellRoutes = { Bell: BellScreen };
