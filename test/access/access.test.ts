@@ -1,0 +1,106 @@
+import { VISIBILITIES } from '@plotling/contract';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { addComment, addPost, addReply, addTopic } from '../support/community-fixtures';
+import { startSuiteServer } from '../support/suite-server';
+import { connectSocket } from '../support/test-socket';
+import { canFindGarden, canSeeGarden, isUnblocked, ROLES } from './expectation';
+import { findLeaks } from './leaks';
+import { createScenario } from './scenario';
+
+const server = await startSuiteServer();
+
+const expectationFiles = import.meta.glob('./expectations/*.ts', {
+  eager: true,
+  import: 'expectations',
+});
+const expectations = Object.assign({}, ...Object.values(expectationFiles));
+
+const { paths } = await server.anonymous.get('/openapi.json');
+const operationsByRoute = Object.fromEntries(
+  Object.entries(paths).flatMap(([path, operations]) =>
+    Object.entries(operations).map(([method, operation]) => [
+      `${method.toUpperCase()} ${path}`,
+      operation,
+    ]),
+  ),
+);
+
+async function sendRequest(route, { params, query, body, token }) {
+  const [method, pattern] = route.split(' ');
+  const path = pattern.replace(/{(\w+)}/g, (_, name) => encodeURIComponent(params[name]));
+  const isJson = body?.constructor === Object;
+  const headers = new Headers(isJson ? { 'content-type': 'application/json' } : {});
+  if (token) headers.set('authorization', `Bearer ${token}`);
+
+  const response = await fetch(`${server.apiUrl}${path}?${new URLSearchParams(query)}`, {
+    method,
+    headers,
+    body: isJson ? JSON.stringify(body) : body,
+  });
+  return { status: response.ok ? 'success' : response.status, text: await response.text() };
+}
+
+async function callRoute(route, scenario, role) {
+  const { prepareRequest, changesRelations } = expectations[route];
+  const caller = scenario.users[role];
+  const request = await prepareRequest?.(scenario, caller ?? scenario.stranger);
+  const reply = await sendRequest(route, {
+    ...request,
+    token: caller && (request?.token ?? caller.token),
+  });
+  if (changesRelations) await scenario.resetRelations();
+  return reply;
+}
+
+test('every route in the OpenAPI document has an expectation', () => {
+  expect(Object.keys(expectations).toSorted()).toEqual(Object.keys(operationsByRoute).toSorted());
+});
+
+describe.each(VISIBILITIES)('a %s garden', (visibility) => {
+  let scenario;
+  beforeAll(async () => {
+    scenario = await createScenario(server, visibility);
+  });
+
+  test.each(Object.entries(expectations))('%s', async (route, { status, contains }) => {
+    const ignoresSession = operationsByRoute[route].security?.length === 0;
+    await server.context.database.query('DELETE FROM rate_limits');
+
+    for (const role of ROLES) {
+      const reply = await callRoute(route, scenario, role);
+
+      const label = `${role} got ${reply.text.slice(0, 200)}`;
+      expect(reply.status, label).toBe(status(role, visibility));
+      expect(findLeaks(reply.text, scenario, ignoresSession ? 'signedOut' : role), label).toEqual(
+        [],
+      );
+      if (contains) {
+        expect(reply.text.includes(contains.text), label).toBe(contains.audience(role, visibility));
+      }
+    }
+  });
+
+  test.each(ROLES.filter((role) => role !== 'signedOut'))('socket events for %s', async (role) => {
+    const { owner, gardenId, post, topic } = scenario;
+    const channels = [`garden:${gardenId}`, `post:${post.id}`, `topic:${topic.id}`, 'forum'];
+    const client = await connectSocket(server, scenario.users[role], channels);
+    await client.readEvents();
+
+    await owner.patch(`/gardens/${gardenId}`, { soilType: 'clay' });
+    await addPost(owner);
+    await addComment(owner, { postId: post.id });
+    await addComment(owner, { gardenId });
+    await addTopic(owner);
+    await addReply(owner, topic.id);
+
+    const events = await client.readEvents();
+    expect(findLeaks(JSON.stringify(events), scenario, role)).toEqual([]);
+    expect(events.map((event) => event.type)).toEqual([
+      ...(canFindGarden(role, visibility) ? ['gardenChanged'] : []),
+      ...(canSeeGarden(role, visibility)
+        ? ['postChanged', 'commentChanged', 'commentChanged']
+        : []),
+      ...(isUnblocked(role, visibility) ? ['topicChanged', 'replyChanged'] : []),
+    ]);
+  });
+});

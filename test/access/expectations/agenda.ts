@@ -1,0 +1,44 @@
+import type { Task } from '@plotling/contract';
+import { completeTask } from '../../support/garden-fixtures';
+import { expectAnyUser, expectOwnerOnly, isOwner, type Expectations } from '../expectation';
+import { MARKERS, type Scenario } from '../scenario';
+
+function createTaskInput({ owner, plant }: Scenario) {
+  return { title: MARKERS.privateData, dueOn: owner.getDate(), plantId: plant.id };
+}
+
+function addTask(scenario: Scenario) {
+  return scenario.owner.post<Task>('/tasks', createTaskInput(scenario));
+}
+
+function expectOwnTask(body?: object) {
+  return expectOwnerOnly(async (scenario) => ({
+    params: { id: (await addTask(scenario)).id },
+    body,
+  }));
+}
+
+// A batch succeeds for anyone, and reports another user's task as missing.
+const taskBatch = {
+  ...expectAnyUser(async (scenario) => {
+    const task = await completeTask(scenario.owner, await addTask(scenario));
+    return { body: { taskIds: [task.id] } };
+  }),
+  contains: { text: '"missingTaskIds":[]', audience: isOwner },
+};
+
+export const expectations: Expectations = {
+  'GET /agenda': expectAnyUser(),
+  'GET /agenda/projections': expectAnyUser(({ owner }) => ({
+    query: { from: owner.getDate(), to: owner.getDate(20) },
+  })),
+  'GET /agenda/reminders': expectAnyUser(),
+  'GET /tasks': expectAnyUser(),
+  'POST /tasks': expectOwnerOnly((scenario) => ({ body: createTaskInput(scenario) })),
+  'GET /tasks/{id}': expectOwnTask(),
+  'DELETE /tasks/{id}': expectOwnTask(),
+  'POST /tasks/{id}/complete': expectOwnTask({}),
+  'POST /tasks/{id}/snooze': expectOwnTask({}),
+  'POST /tasks/complete': taskBatch,
+  'POST /tasks/undo': taskBatch,
+};

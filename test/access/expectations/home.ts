@@ -1,0 +1,5 @@
+import { expectAnyUser, type Expectations } from '../expectation';
+
+export const expectations: Expectations = {
+  'GET /home': expectAnyUser(),
+};

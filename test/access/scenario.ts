@@ -1,0 +1,75 @@
+import type { Visibility } from '@plotling/contract';
+import {
+  addApprovedFollower,
+  addComment,
+  addPost,
+  addReply,
+  addTopic,
+  createMember,
+  createModerator,
+} from '../support/community-fixtures';
+import { uploadTestPhoto } from '../support/diagnosis-fixtures';
+import { addPlant } from '../support/garden-fixtures';
+import type { TestServer } from '../support/test-server';
+
+/** Texts in the owner's records. Every reply is searched for those that its caller may not see. */
+export const MARKERS = {
+  gardenName: 'MarkedGardenName',
+  gardenContent: 'MarkedGardenContent',
+  forumContent: 'MarkedForumContent',
+  privateData: 'MarkedPrivateData',
+};
+
+export type Scenario = Awaited<ReturnType<typeof createScenario>>;
+
+/** Replaces all users with one for each signed-in role, and gives the owner a record of each kind. */
+export async function createScenario(server: TestServer, visibility: Visibility) {
+  const { database } = server.context;
+  await database.query('DELETE FROM users');
+  const [owner, follower, stranger, blocked, moderator] = await Promise.all([
+    createMember(server, {
+      name: MARKERS.gardenName,
+      showOnMap: true,
+      lat: 51.31247,
+      lng: 12.38761,
+    }),
+    createMember(server, { lat: 51.32358, lng: 12.39872 }),
+    createMember(server, { lat: 51.35469, lng: 12.40183 }),
+    createMember(server, { lat: 51.36571, lng: 12.41294 }),
+    createModerator(server),
+  ]);
+  const gardenId = owner.garden.id;
+
+  async function resetRelations(): Promise<void> {
+    await database.query('DELETE FROM follows; DELETE FROM blocks');
+    await owner.patch(`/gardens/${gardenId}`, { visibility: 'followers' });
+    await addApprovedFollower(owner, follower);
+    await owner.put(`/blocks/${blocked.userId}`);
+    await owner.patch(`/gardens/${gardenId}`, { visibility });
+  }
+  await resetRelations();
+
+  const sharedPhoto = await uploadTestPhoto(owner);
+  const privatePhoto = await uploadTestPhoto(owner);
+  const text = MARKERS.gardenContent;
+  await owner.patch(`/gardens/${gardenId}`, { description: text, coverPhotoId: sharedPhoto.id });
+  const post = await addPost(owner, { kind: 'bloom', text, photoIds: [sharedPhoto.id] });
+  const topic = await addTopic(owner, { title: MARKERS.forumContent });
+  const users = { owner, follower, stranger, blocked, moderator };
+
+  return {
+    ...users,
+    users,
+    server,
+    visibility,
+    gardenId,
+    sharedPhoto,
+    privatePhoto,
+    post,
+    topic,
+    plant: await addPlant(owner, { zone: MARKERS.privateData, photoId: privatePhoto.id }),
+    comment: await addComment(owner, { postId: post.id }, text),
+    reply: await addReply(owner, topic.id, MARKERS.forumContent),
+    resetRelations,
+  };
+}
