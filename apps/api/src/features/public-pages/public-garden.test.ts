@@ -63,5 +63,5 @@ test("the page is in the owner's language", async () => {
   await first.put(`/ratings/${owner.garden.id}`, { stars: 4 });
   await second.put(`/ratings/${owner.garden.id}`, { stars: 5 });
 
-  expect(await fetchPage(owner)).toContain('4,5 aus 2 Bewertungen');
+  expect(await fetchPage(owner)).toContain('4,5 (2 Bewertungen)');
 });

@@ -14,8 +14,8 @@ export const registerSocketRoutes: RouteModule = (router, context) => {
   });
   router.addHook('onClose', async () => stopRelay?.());
 
-  const description = 'WebSocket. The first message is {"type":"authenticate","token":"…"}.';
-  router.get(SOCKET_PATH, { websocket: true, schema: { security: [], description } }, (socket) =>
+  // The socket authenticates with its first message instead of a header.
+  router.get(SOCKET_PATH, { websocket: true, schema: { security: [] } }, (socket) =>
     serveSocket(context, hub, socket),
   );
 };
