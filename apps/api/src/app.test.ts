@@ -2,9 +2,10 @@ import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 import getPort from 'get-port';
 import pg from 'pg';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { createApiClient } from '../../../dev/server/api-client';
 import { startSuiteServer } from '../../../test/support/suite-server';
+import { connectSocket } from '../../../test/support/test-socket';
 import { startServer } from './server';
 
 const server = await startSuiteServer();
@@ -89,6 +90,23 @@ test('a database outage answers 503 and the data is intact afterwards', async ()
   await proxied.startProxy();
 
   expect((await client.get('/plants')).items).toEqual([plant]);
+});
+
+test('an open socket gets events again after a database outage', async () => {
+  const gardener = await server.createGardener();
+  const proxied = await startProxiedServer();
+  const gardenId = gardener.garden.id;
+  const client = await connectSocket({ ...server, ...proxied }, gardener, [`garden:${gardenId}`]);
+  const logWarning = vi.spyOn(server.context.logger, 'warn');
+  const getWarnings = () => logWarning.mock.calls.map(([, message]) => message);
+
+  proxied.stopProxy();
+  await expect.poll(getWarnings, { timeout: 10_000 }).toContain('LISTEN reconnection failed');
+  await proxied.startProxy();
+  await client.readUntil('resync');
+  await gardener.patch(`/gardens/${gardenId}`, { name: 'Renamed' });
+
+  expect(await client.readEvents()).toEqual([{ type: 'gardenChanged', gardenId }]);
 });
 
 test('startup names an unreachable database', async () => {
