@@ -76,6 +76,16 @@ function findForbiddenSources(platform: string): string[] {
   return sources.filter((source) => FORBIDDEN_SOURCE.test(source));
 }
 
+/**
+ * Expo applies the dev client's plugin to every app in the workspace. That plugin's own build phase
+ * deletes its prompt from release builds, so the prompt is left out here.
+ */
+function listIosPermissions(infoPlist: Record<string, unknown>): string[] {
+  return Object.keys(infoPlist)
+    .filter((key) => key.endsWith('UsageDescription'))
+    .filter((key) => !String(infoPlist[key]).startsWith('Expo Dev Launcher'));
+}
+
 /** Gradle merges these into the app's manifest, so introspection does not show them. */
 function listLibraryPermissions(): string[] {
   const { dependencies } = readJson<{ dependencies: object }>(
@@ -100,7 +110,7 @@ function listDeclaredPermissions(): string[] {
   ) as IntrospectedConfig;
   const elements = config._internal.modResults.android.manifest.manifest['uses-permission'];
   const permissions = new Set([
-    ...Object.keys(config.ios.infoPlist).filter((key) => key.endsWith('UsageDescription')),
+    ...listIosPermissions(config.ios.infoPlist),
     ...elements.map((element) => element.$['android:name']),
     ...listLibraryPermissions(),
   ]);

@@ -1,4 +1,4 @@
-import { normalizeSearchText, type Plant } from '@plotling/contract';
+import { getSearchSpellings, normalizeSearchText, type Plant } from '@plotling/contract';
 import { isLiving } from '../../utils/plant-mood';
 
 export interface PlantFilter {
@@ -22,7 +22,9 @@ export function filterPlants(plants: Plant[], { searchText, zone }: PlantFilter)
   const matches = plants
     .filter((plant) => zone === null || plant.zone?.toLowerCase() === zone.toLowerCase())
     .filter((plant) =>
-      normalizeSearchText(`${plant.commonName} ${plant.speciesName}`).includes(query),
+      getSearchSpellings(`${plant.commonName} ${plant.speciesName}`).some((spelling) =>
+        spelling.includes(query),
+      ),
     );
 
   return [
