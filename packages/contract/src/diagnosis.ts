@@ -10,6 +10,16 @@ export type Severity = z.infer<typeof severitySchema>;
 /** A check at this severity resolves its diagnosis. */
 export const RESOLVED_SEVERITY = 1;
 
+const trendSchema = z.enum(['better', 'same', 'worse']);
+
+export function compareSeverities(
+  previous: Severity,
+  latest: Severity,
+): z.infer<typeof trendSchema> {
+  if (latest === previous) return 'same';
+  return latest > previous ? 'worse' : 'better';
+}
+
 const MAX_NOTE_LENGTH = 500;
 
 export const problemKindSchema = z.enum(['disease', 'pest', 'disorder']);
@@ -90,7 +100,7 @@ export const diagnosisSchema = localizedProblemSchema.extend({
   /** Oldest first. */
   checks: z.array(recoveryCheckSchema),
   /** The latest check against the severity before it; null without a check. */
-  trend: z.enum(['better', 'same', 'worse']).nullable(),
+  trend: trendSchema.nullable(),
   diagnosedOn: dateSchema,
   resolvedOn: dateSchema.nullable(),
   createdAt: dateTimeSchema,

@@ -1,4 +1,10 @@
-import { RESOLVED_SEVERITY, type Diagnosis, type Severity } from '@plotling/contract';
+import {
+  compareSeverities,
+  RESOLVED_SEVERITY,
+  type CheckProposal,
+  type Diagnosis,
+  type Severity,
+} from '@plotling/contract';
 import type { Problem } from '@plotling/data';
 import type { ProblemPrediction } from '../../adapters/recognizer/recognizer';
 
@@ -23,23 +29,22 @@ export function estimateSeverity(threat: Problem['threat'], affectedFraction: nu
 }
 
 /** A photo that shows neither a healthy plant nor `problem` is no evidence of a change. */
-export function estimateCheckSeverity(
+export function assessCheckPhoto(
   problem: Pick<Problem, 'code' | 'threat'>,
-  prediction: ProblemPrediction,
+  { outcome, problems, affectedFraction }: ProblemPrediction,
   previousSeverity: Severity,
-): Severity {
-  if (prediction.outcome === 'healthy') return RESOLVED_SEVERITY;
-  const showsProblem =
-    prediction.outcome === 'problem' && prediction.problems[0]?.code === problem.code;
-  return showsProblem
-    ? estimateSeverity(problem.threat, prediction.affectedFraction)
-    : previousSeverity;
+): CheckProposal {
+  if (outcome === 'healthy') return { outcome, severity: RESOLVED_SEVERITY };
+  if (outcome === 'notPlant') return { outcome, severity: previousSeverity };
+  if (outcome === 'problem' && problems[0]?.code === problem.code) {
+    return { outcome, severity: estimateSeverity(problem.threat, affectedFraction) };
+  }
+  return { outcome: 'uncertain', severity: previousSeverity };
 }
 
 /** `severities` starts with the diagnosis's own, followed by its checks in order. */
 export function getTrend(severities: Severity[]): Diagnosis['trend'] {
   const [previous, latest] = severities.slice(-2);
   if (previous === undefined || latest === undefined) return null;
-  if (latest === previous) return 'same';
-  return latest > previous ? 'worse' : 'better';
+  return compareSeverities(previous, latest);
 }

@@ -14,7 +14,7 @@ import { analyzePhoto } from '../identification/analysis.service';
 import { getLivingPlantEntity } from '../plants/plant-health.service';
 import { findCareSheet } from '../species/species-catalog';
 import { getDiagnosis } from './diagnosis-list.service';
-import { estimateCheckSeverity, estimateSeverity } from './diagnosis.rules';
+import { assessCheckPhoto, estimateSeverity } from './diagnosis.rules';
 import { getProblem, listSymptomGroups, localizeProblem } from './problem-catalog';
 
 const NO_PROBLEM = {
@@ -63,10 +63,7 @@ export async function proposeCheck(
   const { plantId, problemCode, checks } = diagnosis;
   const { prediction } = await predictPlantProblem(context, actor, { plantId, photoId });
   const previousSeverity = (checks.at(-1) ?? diagnosis).severity;
-  return {
-    outcome: prediction.outcome,
-    severity: estimateCheckSeverity(getProblem(problemCode), prediction, previousSeverity),
-  };
+  return assessCheckPhoto(getProblem(problemCode), prediction, previousSeverity);
 }
 
 async function predictPlantProblem(context: AppContext, actor: Actor, input: DiagnoseInput) {
