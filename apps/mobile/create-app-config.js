@@ -9,6 +9,7 @@ const BLOCKED_ANDROID_PERMISSIONS = [
   'READ_EXTERNAL_STORAGE',
   'READ_MEDIA_VISUAL_USER_SELECTED',
   'RECEIVE_BOOT_COMPLETED',
+  'RECORD_AUDIO',
   'SYSTEM_ALERT_WINDOW',
   'VIBRATE',
 ];
@@ -69,7 +70,8 @@ function createAppConfig({ projectDirectory, apiUrl }) {
         {
           cameraPermission: prompts.NSCameraUsageDescription,
           photosPermission: prompts.NSPhotoLibraryUsageDescription,
-          microphonePermission: false,
+          // iOS refuses to open its video camera without this prompt.
+          microphonePermission: prompts.NSMicrophoneUsageDescription,
         },
       ],
       [

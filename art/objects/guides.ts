@@ -7,16 +7,17 @@ import {
   PURPLE,
   RED,
   WHITE,
+  WOOD,
   YELLOW,
   type Ramp,
 } from '../palette';
 import { SMALL_BLOSSOM } from '../plants/blooms';
 import { drawDaisyHead } from '../plants/flowering';
-import { drawLeafFan, drawStem } from '../plants/foliage';
+import { drawLeaf, drawLeafFan, drawStem } from '../plants/foliage';
 import { Bitmap } from '../raster/bitmap';
 import { mixColors } from '../raster/color';
 import { fillShape } from '../raster/paint';
-import { createRect, subtractShape } from '../raster/shapes';
+import { createEllipse, createRect, subtractShape } from '../raster/shapes';
 import { drawSprite } from '../raster/sprite';
 import { DISTANT_CANOPY, drawBush } from '../scenes/vegetation';
 
@@ -47,6 +48,24 @@ function drawFlower(bitmap: Bitmap, x: number, y: number, radius: number, ramp: 
 function renderCloseUp(): Bitmap {
   const bitmap = renderBackdrop(33);
   drawFlower(bitmap, 24, 17, 12, PINK);
+  return bitmap;
+}
+
+function renderSpottedLeaf(): Bitmap {
+  const bitmap = renderBackdrop(36);
+  drawStem(bitmap, [11, 48, 15, 36], LEAF, 2);
+  drawLeaf(bitmap, [14, 39, 36, 6], { width: 27, ramp: LEAF });
+  const spots = [
+    [19, 21, 3.5],
+    [28, 28, 4],
+    [29, 16, 3],
+    [17, 30, 2.5],
+  ] as const;
+  for (const [x, y, radius] of spots) {
+    fillShape(bitmap, createEllipse(x, y, radius), YELLOW.base);
+    fillShape(bitmap, createEllipse(x, y, radius - 1), WOOD.base);
+    fillShape(bitmap, createEllipse(x, y, radius - 2), WOOD.shadow);
+  }
   return bitmap;
 }
 
@@ -94,6 +113,7 @@ function addViewfinder(bitmap: Bitmap): Bitmap {
 export function renderGuides() {
   return {
     good: addViewfinder(renderCloseUp()),
+    symptom: addViewfinder(renderSpottedLeaf()),
     tooFar: addViewfinder(renderDistantView()),
     blurry: addViewfinder(applyBoxBlur(renderCloseUp())),
     crowded: addViewfinder(renderCrowdedView()),

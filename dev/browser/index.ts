@@ -5,6 +5,7 @@ import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { createElement } from 'react';
 import { DevApp } from '../app/DevApp';
 import { DatePicker } from './DatePicker';
+import { frameExtractor } from './frame-extractor';
 import { API_URL_KEY } from './storage-keys';
 import { tokenStore } from './token-store';
 import { createUploadPart } from './upload-part';
@@ -17,6 +18,7 @@ const apiUrlOverride = localStorage.getItem(API_URL_KEY);
 const services: DeviceServices = {
   apiUrl: apiUrlOverride ?? readApiUrl(),
   tokenStore,
+  frameExtractor,
   createUploadPart,
   DatePicker,
 };

@@ -1,12 +1,14 @@
 import type { DeviceServices } from '../types/device-services';
 import { readApiUrl } from './api-url';
 import { DatePicker } from './DatePicker';
+import { frameExtractor } from './frame-extractor';
 import { tokenStore } from './token-store';
 import { createUploadPart } from './upload-part';
 
 export const deviceServices: DeviceServices = {
   apiUrl: readApiUrl(),
   tokenStore,
+  frameExtractor,
   createUploadPart,
   DatePicker,
 };

@@ -1,12 +1,18 @@
 import { bellRoutes } from '../screens/bell/routes';
+import { diagnoseRoutes } from '../screens/diagnose/routes';
+import { filmRoutes } from '../screens/film/routes';
 import { plantRoutes } from '../screens/plants/routes';
+import { recoveryRoutes } from '../screens/recovery/routes';
 import { scanRoutes } from '../screens/scan/routes';
 import { settingsRoutes } from '../screens/settings/routes';
 
 /** The screens that open over the dock, one line for each flow. */
 export const ROUTES = {
   ...bellRoutes,
+  ...diagnoseRoutes,
+  ...filmRoutes,
   ...plantRoutes,
+  ...recoveryRoutes,
   ...scanRoutes,
   ...settingsRoutes,
 };

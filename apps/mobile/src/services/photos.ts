@@ -1,4 +1,4 @@
-import type { Photo, UploadPhotoFields } from '@plotling/contract';
+import type { Photo, UpdatePhotoInput, UploadPhotoFields } from '@plotling/contract';
 import { apiClient, createIdempotentConfig } from './api-client';
 
 export async function uploadPhoto(
@@ -13,4 +13,8 @@ export async function uploadPhoto(
 
   const config = createIdempotentConfig(idempotencyKey);
   return (await apiClient.postForm<Photo>('/media', form, config)).data;
+}
+
+export async function updatePhoto(photoId: string, input: UpdatePhotoInput): Promise<Photo> {
+  return (await apiClient.patch<Photo>(`/media/${photoId}`, input)).data;
 }

@@ -1,5 +1,14 @@
-import type { CreatePlantInput, Plant, UpdatePlantInput } from '@plotling/contract';
+import type {
+  CreatePlantBatchInput,
+  CreatePlantInput,
+  Page,
+  Plant,
+  Task,
+  UpdatePlantInput,
+} from '@plotling/contract';
 import { apiClient, createIdempotentConfig, fetchAllPages } from './api-client';
+
+const HISTORY_PAGE_SIZE = 6;
 
 export function fetchPlants(): Promise<Plant[]> {
   return fetchAllPages<Plant>('/plants');
@@ -9,9 +18,25 @@ export async function fetchPlant(plantId: string): Promise<Plant> {
   return (await apiClient.get<Plant>(`/plants/${plantId}`)).data;
 }
 
+export async function fetchPlantHistory(
+  plantId: string,
+  cursor: string | null,
+): Promise<Page<Task>> {
+  const params = { cursor, limit: HISTORY_PAGE_SIZE };
+  return (await apiClient.get<Page<Task>>(`/plants/${plantId}/history`, { params })).data;
+}
+
 export async function createPlant(input: CreatePlantInput, idempotencyKey: string): Promise<Plant> {
   const config = createIdempotentConfig(idempotencyKey);
   return (await apiClient.post<Plant>('/plants', input, config)).data;
+}
+
+export async function createPlantBatch(
+  input: CreatePlantBatchInput,
+  idempotencyKey: string,
+): Promise<Plant[]> {
+  const config = createIdempotentConfig(idempotencyKey);
+  return (await apiClient.post<Page<Plant>>('/plants/batch', input, config)).data.items;
 }
 
 export async function updatePlant(plantId: string, input: UpdatePlantInput): Promise<Plant> {

@@ -24,10 +24,18 @@ export interface DatePickerProps {
   onCancel(): void;
 }
 
+export interface FrameExtractor {
+  /** Takes an asset from expo-image-picker. Returns 0 when the picker could not read it. */
+  getDurationSeconds(video: { duration?: number | null }): number;
+  /** Returns the URI of an upright image. */
+  extractFrame(videoUri: string, timeSeconds: number): Promise<string>;
+}
+
 /** Everything that an entry point hands to `<App>`. */
 export interface DeviceServices {
   apiUrl: string;
   tokenStore: TokenStore;
+  frameExtractor: FrameExtractor;
   /** Returns the value to append to a `FormData` in order to upload `file`. */
   createUploadPart(file: LocalFile): Promise<Blob>;
   DatePicker: ComponentType<DatePickerProps>;

@@ -1,9 +1,16 @@
-import type { CreatePlantInput, Plant, UpdatePlantInput } from '@plotling/contract';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import type {
+  CreatePlantBatchInput,
+  CreatePlantInput,
+  Plant,
+  UpdatePlantInput,
+} from '@plotling/contract';
+import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import {
   createPlant,
+  createPlantBatch,
   deletePlant,
   fetchPlant,
+  fetchPlantHistory,
   fetchPlants,
   updatePlant,
 } from '../../services/plants';
@@ -12,6 +19,8 @@ import { useIdempotencyKey } from '../useIdempotencyKey';
 export const plantKeys = {
   list: ['plants', 'list'] as const,
   detail: (plantId: string) => ['plants', 'detail', plantId] as const,
+  history: (plantId: string) => ['plants', 'history', plantId] as const,
+  photos: (plantId: string) => ['plants', 'photos', plantId] as const,
 };
 
 export function usePlants() {
@@ -29,10 +38,26 @@ export function usePlant(plantId: string) {
   });
 }
 
+export function usePlantHistory(plantId: string) {
+  return useInfiniteQuery({
+    queryKey: plantKeys.history(plantId),
+    queryFn: ({ pageParam }) => fetchPlantHistory(plantId, pageParam),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+  });
+}
+
 export function useCreatePlant() {
   const { idempotencyKey } = useIdempotencyKey();
   return useMutation({
     mutationFn: (input: CreatePlantInput) => createPlant(input, idempotencyKey),
+  });
+}
+
+export function useCreatePlantBatch() {
+  const { idempotencyKey } = useIdempotencyKey();
+  return useMutation({
+    mutationFn: (input: CreatePlantBatchInput) => createPlantBatch(input, idempotencyKey),
   });
 }
 

@@ -3,10 +3,10 @@ import { Button } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 
 export function NewPlantButtons({ onNavigate }: { onNavigate?(): void }) {
-  const { t } = useTranslation('plants');
+  const { t } = useTranslation(['plants', 'film']);
   const navigation = useAppNavigation();
 
-  function openScreen(route: 'Scan' | 'SpeciesSearch') {
+  function openScreen(route: 'Scan' | 'Film' | 'SpeciesSearch') {
     onNavigate?.();
     navigation.navigate(route);
   }
@@ -14,6 +14,12 @@ export function NewPlantButtons({ onNavigate }: { onNavigate?(): void }) {
   return (
     <>
       <Button icon="camera" label={t('add.scan')} onPress={() => openScreen('Scan')} />
+      <Button
+        variant="outline"
+        icon="videocam-outline"
+        label={t('film:title')}
+        onPress={() => openScreen('Film')}
+      />
       <Button
         variant="outline"
         icon="search"

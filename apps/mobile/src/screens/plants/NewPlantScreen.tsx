@@ -18,10 +18,12 @@ type Props = StaticScreenProps<{
   /** Undefined when `speciesName` is free text. */
   species?: Species;
   photo?: Photo;
+  /** Returns to Diagnose with the new plant, instead of opening the inventory. */
+  isForDiagnosis?: boolean;
 }>;
 
 export function NewPlantScreen({ route }: Props) {
-  const { speciesName, species, photo } = route.params;
+  const { speciesName, species, photo, isForDiagnosis } = route.params;
   const { t } = useTranslation('plants');
   const navigation = useAppNavigation();
   const createPlant = useCreatePlant();
@@ -36,17 +38,15 @@ export function NewPlantScreen({ route }: Props) {
   });
   const guard = useDiscardGuard(formState.isDirty);
 
-  function showInventory(plant: Plant) {
+  function leaveForm(plant: Plant) {
     guard.allowLeaving();
     showToast(t('added', { name: plant.commonName }));
-    navigation.popTo('Dock', { screen: 'Plants' });
+    if (isForDiagnosis) navigation.popTo('Diagnose', { plantId: plant.id }, { merge: true });
+    else navigation.popTo('Dock', { screen: 'Plants' });
   }
 
   const submitForm = handleSubmit((values) =>
-    createPlant.mutate(
-      { ...values, speciesName, photoId: photo?.id },
-      { onSuccess: showInventory },
-    ),
+    createPlant.mutate({ ...values, speciesName, photoId: photo?.id }, { onSuccess: leaveForm }),
   );
 
   const displayName = species?.commonName ?? speciesName;

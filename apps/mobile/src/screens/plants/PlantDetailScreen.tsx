@@ -2,25 +2,17 @@ import type { Plant } from '@plotling/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import {
-  GlassAction,
-  PlantSprite,
-  QueryPage,
-  Scene,
-  SceneText,
-  SpeechBox,
-  TapedPhoto,
-} from '../../components';
+import { GlassAction, PlantSprite, QueryPage, Scene, SceneText, SpeechBox } from '../../components';
 import { terraceImage } from '../../constants/art';
+import { useDiagnoses } from '../../hooks/queries/diagnoses';
 import { usePlant } from '../../hooks/queries/plants';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useDisclosure } from '../../hooks/useDisclosure';
 import { useGardenToday } from '../../hooks/useGardenToday';
 import { useSky } from '../../hooks/useSky';
-import { getCalendarDate } from '../../utils/dates';
-import { CareSheetCards } from '../care-sheet/CareSheetCards';
-import { ToxicityCard } from '../care-sheet/ToxicityCard';
-import { PlantSummaryCard } from './PlantSummaryCard';
+import { AddPhotoSheet } from './AddPhotoSheet';
+import { PlantActions } from './PlantActions';
+import { PlantCards } from './PlantCards';
 import { styles } from './styles/PlantDetailScreen.styles';
 import { usePlantState } from './usePlantState';
 
@@ -42,12 +34,16 @@ export function PlantDetailScreen({ route }: StaticScreenProps<{ plantId: string
 function PlantScene({ plant }: { plant: Plant }) {
   const { t } = useTranslation('plants');
   const navigation = useAppNavigation();
-  const { formatDate } = useFormatters();
+  const photoSheet = useDisclosure();
   const { width } = useWindowDimensions();
   const sky = useSky();
   const today = useGardenToday();
   const nameVariant = plant.commonName.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title';
   const { mood } = usePlantState(plant, today);
+  const isWorsening = useDiagnoses(plant.id).data?.some(
+    ({ state, trend }) => state === 'recovering' && trend === 'worse',
+  );
+  const speechMood = mood === 'recovering' && isWorsening ? 'worsening' : mood;
 
   return (
     <Scene
@@ -73,23 +69,22 @@ function PlantScene({ plant }: { plant: Plant }) {
         </View>
       }
       landscapeContent={
-        <View style={styles.portrait}>
-          <SpeechBox text={t(`detail.speech.${mood}`)} />
-          <PlantSprite plant={plant} mood={mood} size={width * SPRITE_WIDTH_RATIO} />
-        </View>
+        <>
+          <View style={styles.portrait}>
+            <SpeechBox text={t(`detail.speech.${speechMood}`)} />
+            <PlantSprite plant={plant} mood={mood} size={width * SPRITE_WIDTH_RATIO} />
+          </View>
+          <PlantActions plant={plant} onAddPhoto={photoSheet.open} />
+        </>
       }
     >
-      <PlantSummaryCard plant={plant} today={today} />
-      {plant.hasCareSheet ? <CareSheetCards speciesName={plant.speciesName} /> : <ToxicityCard />}
-      {plant.photo && (
-        <TapedPhoto
-          photo={plant.photo}
-          width={240}
-          label={t('detail.photo', { name: plant.commonName })}
-          title={plant.commonName}
-          caption={formatDate(getCalendarDate(new Date(plant.photo.takenAt)))}
-        />
-      )}
+      <PlantCards plant={plant} today={today} onAddPhoto={photoSheet.open} />
+      <AddPhotoSheet
+        plantId={plant.id}
+        isVisible={photoSheet.isOpen}
+        onOpen={photoSheet.open}
+        onClose={photoSheet.close}
+      />
     </Scene>
   );
 }

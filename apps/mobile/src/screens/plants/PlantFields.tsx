@@ -1,10 +1,9 @@
 import { EXPOSURES, MAX_WATERING_INTERVAL_DAYS, type UpdatePlantInput } from '@plotling/contract';
 import { Controller, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChipGroup, DateField, Field, Segments, Stepper, TextField } from '../../components';
-import { usePlants } from '../../hooks/queries/plants';
+import { DateField, Field, Segments, Stepper, TextField } from '../../components';
 import { useGardenToday } from '../../hooks/useGardenToday';
-import { listZones } from './plant-filter';
+import { ZoneField } from './ZoneField';
 
 const DATE_FIELDS = ['lastWateredOn', 'plantedOn'] as const;
 
@@ -17,10 +16,6 @@ interface PlantFieldsProps {
 export function PlantFields({ control, namePlaceholder }: PlantFieldsProps) {
   const { t } = useTranslation('plants');
   const today = useGardenToday();
-  const zoneOptions = listZones(usePlants().data ?? []).map((zone) => ({
-    value: zone,
-    label: zone,
-  }));
   const exposureOptions = EXPOSURES.map((value) => ({
     value,
     label: t(`exposures.${value}.label`),
@@ -64,22 +59,7 @@ export function PlantFields({ control, namePlaceholder }: PlantFieldsProps) {
         placeholder={namePlaceholder}
         enterKeyHint="done"
       />
-      <TextField
-        control={control}
-        name="zone"
-        label={t('form.zone')}
-        placeholder={t('form.zonePlaceholder')}
-        enterKeyHint="done"
-      />
-      {zoneOptions.length > 0 && (
-        <Controller
-          control={control}
-          name="zone"
-          render={({ field: { value, onChange } }) => (
-            <ChipGroup label={t('zones')} options={zoneOptions} value={value} onChange={onChange} />
-          )}
-        />
-      )}
+      <ZoneField control={control} />
       {DATE_FIELDS.map((name) => (
         <Controller
           key={name}

@@ -7,19 +7,25 @@ import { styles } from './styles/PhotoGuide.styles';
 
 const MISTAKES = ['tooFar', 'blurry', 'crowded'] as const;
 
-export function PhotoGuide() {
+export interface PhotoGuideProps {
+  example: 'good' | 'symptom';
+  title: string;
+  message: string;
+}
+
+export function PhotoGuide({ example, title, message }: PhotoGuideProps) {
   const { t } = useTranslation('scan');
 
   return (
     <View style={styles.guide}>
       <View style={styles.goodExample}>
-        <Example image={guideImages.good} isGood />
+        <Example image={guideImages[example]} isGood />
       </View>
       <AppText role="heading" variant="heading" color="primary" isCentered>
-        {t('guide.title')}
+        {title}
       </AppText>
       <AppText color="secondary" isCentered>
-        {t('guide.message')}
+        {message}
       </AppText>
       <View style={styles.mistakes}>
         {MISTAKES.map((mistake) => (

@@ -6,6 +6,7 @@ import { AppText, Button, Notice, Page, Tag, TapedPhoto } from '../../components
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { LocalPhoto } from '../../utils/local-photo';
 import { CandidateCard } from './CandidateCard';
+import { PhotoVerdict } from './PhotoVerdict';
 import { styles } from './styles/ScanResult.styles';
 
 const CONDITION_TONES = { healthy: 'leaf', sick: 'danger', unknown: 'neutral' } as const;
@@ -37,6 +38,10 @@ export function ScanResult({
 
   function openForm({ species, careSheet }: Candidate) {
     navigation.navigate('NewPlant', { speciesName: species, species: careSheet, photo });
+  }
+
+  function openDiagnose({ careSheet }: Candidate) {
+    navigation.replace('Diagnose', { scan: { localPhoto, photo, species: careSheet } });
   }
 
   const retakeButton = <Button icon="camera" label={t('retake')} onPress={onRetake} />;
@@ -72,19 +77,21 @@ export function ScanResult({
         </>
       }
     >
-      <View style={styles.summary}>
-        <TapedPhoto photo={localPhoto} width="46%" label={t('photo')} />
-        <View style={styles.verdict}>
-          <AppText role="heading" variant="heading" color="primary">
-            {isUncertain ? t('uncertain.title') : t('found')}
-          </AppText>
-          <AppText variant="caption" color="secondary" style={styles.conditionLabel}>
-            {t('condition')}
-          </AppText>
-          <Tag tone={CONDITION_TONES[conditionLabel]} label={t(`conditions.${conditionLabel}`)} />
-        </View>
-      </View>
+      <PhotoVerdict photo={localPhoto} title={isUncertain ? t('uncertain.title') : t('found')}>
+        <AppText variant="caption" color="secondary" style={styles.conditionLabel}>
+          {t('condition')}
+        </AppText>
+        <Tag tone={CONDITION_TONES[conditionLabel]} label={t(`conditions.${conditionLabel}`)} />
+      </PhotoVerdict>
 
+      {conditionLabel === 'sick' && (
+        <Button
+          variant="outline"
+          icon="medkit-outline"
+          label={t('diagnose')}
+          onPress={() => openDiagnose(selected)}
+        />
+      )}
       {isUncertain && (
         <Notice tone="care" message={t('uncertain.message')}>
           {retakeButton}

@@ -1,0 +1,9 @@
+import { useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+
+/** The width of the view that gets `onLayout`; 0 until it is measured. */
+export function useLayoutWidth() {
+  const [width, setWidth] = useState(0);
+  const onLayout = (event: LayoutChangeEvent) => setWidth(event.nativeEvent.layout.width);
+  return { width, onLayout };
+}

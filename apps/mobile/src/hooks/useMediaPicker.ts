@@ -1,0 +1,40 @@
+import * as ImagePicker from 'expo-image-picker';
+import { useState } from 'react';
+
+type MediaSource = 'camera' | 'library';
+type PickerFailure = 'cameraDenied' | 'unreadable';
+
+/** Captures or picks one asset. If `readAsset` throws, `failure` becomes `unreadable`. */
+export function useMediaPicker(
+  options: ImagePicker.ImagePickerOptions,
+  readAsset: (asset: ImagePicker.ImagePickerAsset) => void | Promise<void>,
+) {
+  const [activeSource, setActiveSource] = useState<MediaSource | null>(null);
+  const [failure, setFailure] = useState<PickerFailure | null>(null);
+
+  async function pickMedia(source: MediaSource) {
+    if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
+      setFailure('cameraDenied');
+      return;
+    }
+
+    setFailure(null);
+    setActiveSource(source);
+    try {
+      const result =
+        source === 'camera'
+          ? await ImagePicker.launchCameraAsync(options)
+          : await ImagePicker.launchImageLibraryAsync(options);
+      const asset = result.assets?.[0];
+      if (asset) await readAsset(asset);
+    } catch {
+      setFailure('unreadable');
+    } finally {
+      setActiveSource(null);
+    }
+  }
+
+  return { pickMedia, activeSource, failure };
+}
+
+export type MediaPicker = ReturnType<typeof useMediaPicker>;

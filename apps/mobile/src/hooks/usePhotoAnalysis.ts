@@ -1,0 +1,21 @@
+import { useMutation } from '@tanstack/react-query';
+import { throwAnalysisError } from '../services/api-error';
+import type { LocalPhoto } from '../utils/local-photo';
+import { usePhotoUploader } from './usePhotoUploader';
+
+/** Uploads and analyzes a photo. After a failure, `variables` still holds it for a retry. */
+export function usePhotoAnalysis<Result>(analyzePhoto: (photoId: string) => Promise<Result>) {
+  const uploadLocalPhoto = usePhotoUploader('plant');
+
+  return useMutation({
+    mutationFn: async (localPhoto: LocalPhoto) => {
+      const photo = await uploadLocalPhoto(localPhoto);
+      const result = await analyzePhoto(photo.id).catch(throwAnalysisError);
+      return { localPhoto, photo, result };
+    },
+    meta: { invalidates: [], hasInlineError: true },
+  });
+}
+
+export type PhotoAnalysis<Result> = ReturnType<typeof usePhotoAnalysis<Result>>;
+export type AnalyzedPhoto<Result> = NonNullable<PhotoAnalysis<Result>['data']>;

@@ -1,0 +1,63 @@
+import type { Photo, Species } from '@plotling/contract';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDiagnosePhoto } from '../../hooks/queries/diagnoses';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import type { LocalPhoto } from '../../utils/local-photo';
+import { PhotoCapture } from '../scan/PhotoCapture';
+import { DiagnoseHeader } from './DiagnoseHeader';
+import { PlantChooser } from './PlantChooser';
+import { ProposalSteps } from './ProposalSteps';
+
+/** A scan whose plant looked unwell. Its photo is diagnosed without a retake. */
+export interface SickScan {
+  localPhoto: LocalPhoto;
+  photo: Photo;
+  species: Species;
+}
+
+type Props = StaticScreenProps<{ plantId?: string; scan?: SickScan } | undefined>;
+
+export function DiagnoseScreen({ route: { params } }: Props) {
+  const navigation = useAppNavigation();
+  const [chosenPlantId, setChosenPlantId] = useState<string>();
+  const plantId = params?.plantId ?? chosenPlantId;
+
+  if (!plantId) return <PlantChooser scan={params?.scan} onChoose={setChosenPlantId} />;
+  return (
+    <PhotoSteps
+      plantId={plantId}
+      initialPhoto={params?.scan?.localPhoto}
+      onBack={chosenPlantId ? () => setChosenPlantId(undefined) : navigation.goBack}
+    />
+  );
+}
+
+interface PhotoStepsProps {
+  plantId: string;
+  initialPhoto?: LocalPhoto;
+  onBack(): void;
+}
+
+function PhotoSteps({ plantId, initialPhoto, onBack }: PhotoStepsProps) {
+  const { t } = useTranslation('diagnose');
+  const analysis = useDiagnosePhoto(plantId);
+  const { mutate: analyzePhoto } = analysis;
+
+  useEffect(() => {
+    if (initialPhoto) analyzePhoto(initialPhoto);
+  }, [analyzePhoto, initialPhoto]);
+
+  if (analysis.isSuccess) {
+    return <ProposalSteps plantId={plantId} analyzed={analysis.data} onRetake={analysis.reset} />;
+  }
+  return (
+    <PhotoCapture
+      header={<DiagnoseHeader step={analysis.isIdle ? 'photo' : 'analysis'} onBack={onBack} />}
+      analysis={analysis}
+      guide={{ example: 'symptom', title: t('guide.title'), message: t('guide.message') }}
+      waitingCaption={t('waiting')}
+    />
+  );
+}

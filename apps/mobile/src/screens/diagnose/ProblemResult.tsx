@@ -1,0 +1,78 @@
+import type { ProblemCandidate } from '@plotling/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText, Button, Card, FactRow, Notice, Page, Tag } from '../../components';
+import { iconImages } from '../../constants/art';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { LocalPhoto } from '../../utils/local-photo';
+import { SeverityPicker } from '../recovery/SeverityPicker';
+import { TreatmentCard } from '../recovery/TreatmentCard';
+import { PhotoVerdict } from '../scan/PhotoVerdict';
+import { DiagnoseHeader } from './DiagnoseHeader';
+import { useSaveDiagnosis } from './useSaveDiagnosis';
+
+interface ProblemResultProps {
+  plantId: string;
+  photoId: string;
+  localPhoto: LocalPhoto;
+  candidate: ProblemCandidate;
+  isFromAnswers: boolean;
+  onBack(): void;
+  onReject(): void;
+}
+
+export function ProblemResult({
+  plantId,
+  photoId,
+  localPhoto,
+  candidate,
+  isFromAnswers,
+  onBack,
+  onReject,
+}: ProblemResultProps) {
+  const { t } = useTranslation(['diagnose', 'scan']);
+  const { formatDayAndMonth, formatPercent } = useFormatters();
+  const [severity, setSeverity] = useState(candidate.severity);
+  const { problemCode, confidence } = candidate;
+  const input = { plantId, photoId, problemCode, severity };
+  const { saveDiagnosis, isSaving, isAlreadyOpen } = useSaveDiagnosis(input);
+
+  return (
+    <Page
+      header={<DiagnoseHeader step="result" onBack={onBack} />}
+      footer={
+        <>
+          <Button label={t('save')} isLoading={isSaving} onPress={saveDiagnosis} />
+          <Button variant="plain" label={t('reject')} onPress={onReject} />
+        </>
+      }
+    >
+      <PhotoVerdict photo={localPhoto} title={candidate.problem}>
+        <AppText variant="caption" color="secondary">
+          {isFromAnswers || confidence === null
+            ? t('fromAnswers')
+            : t('scan:confidence', { percent: formatPercent(confidence) })}
+        </AppText>
+        <Tag tone="care" label={t(`kinds.${candidate.kind}`)} />
+      </PhotoVerdict>
+      <AppText>{candidate.description}</AppText>
+      {isAlreadyOpen && (
+        <Notice tone="water" icon="information-circle" message={t('alreadyOpen')} />
+      )}
+      <SeverityPicker value={severity} onChange={setSeverity} />
+      <TreatmentCard steps={candidate.treatment} />
+      <Card>
+        <FactRow
+          image={iconImages.eye}
+          tone="water"
+          label={t('followUp.label')}
+          value={formatDayAndMonth(candidate.followUpOn)}
+          detail={t('followUp.detail')}
+        />
+      </Card>
+      <AppText variant="caption" color="secondary" isCentered>
+        {t('disclaimer')}
+      </AppText>
+    </Page>
+  );
+}

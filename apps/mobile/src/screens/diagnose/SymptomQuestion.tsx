@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, Button, Icon, ListItem, Notice, Page, type IconName } from '../../components';
+import { DiagnoseHeader } from './DiagnoseHeader';
+import type { Question } from './questionnaire';
+import { styles } from './styles/SymptomQuestion.styles';
+
+const GROUP_ICONS: Record<string, IconName> = {
+  spots: 'color-palette-outline',
+  coating: 'cloud-outline',
+  pests: 'bug-outline',
+  holes: 'restaurant-outline',
+  color: 'leaf-outline',
+  drooping: 'trending-down-outline',
+  growth: 'git-branch-outline',
+  rot: 'nutrition-outline',
+};
+
+interface SymptomQuestionProps extends Question {
+  isPhotoUncertain: boolean;
+  onAnswer(code: string): void;
+  onBack(): void;
+  onRestart(): void;
+  onRetake(): void;
+}
+
+export function SymptomQuestion({
+  question,
+  options,
+  isPhotoUncertain,
+  onAnswer,
+  onBack,
+  onRestart,
+  onRetake,
+}: SymptomQuestionProps) {
+  const { t } = useTranslation(['diagnose', 'scan']);
+  const isFirstQuestion = question === 'group';
+
+  return (
+    <Page header={<DiagnoseHeader step="analysis" onBack={onBack} />}>
+      {isFirstQuestion && isPhotoUncertain && (
+        <Notice
+          tone="care"
+          icon="help-circle"
+          title={t('scan:uncertain.title')}
+          message={t('questions.intro')}
+        />
+      )}
+      <AppText role="heading" variant="title" color="primary">
+        {t(`questions.${question}`)}
+      </AppText>
+      <View style={styles.options}>
+        {options.map(({ code, label }) => (
+          <ListItem
+            key={code}
+            title={label}
+            leading={isFirstQuestion && <GroupIcon code={code} />}
+            onPress={() => onAnswer(code)}
+          />
+        ))}
+      </View>
+      {isFirstQuestion ? (
+        <Button variant="plain" icon="camera-outline" label={t('scan:retake')} onPress={onRetake} />
+      ) : (
+        <Button variant="plain" label={t('questions.none')} onPress={onRestart} />
+      )}
+    </Page>
+  );
+}
+
+function GroupIcon({ code }: { code: string }) {
+  return (
+    <View style={styles.disc}>
+      <Icon name={GROUP_ICONS[code] ?? 'leaf-outline'} size={20} color="selected" />
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+import { DiagnoseScreen } from './DiagnoseScreen';
+
+export const diagnoseRoutes = { Diagnose: DiagnoseScreen };

@@ -1,0 +1,44 @@
+import { expect, test } from '@jest/globals';
+import { buildChecklist } from './film-checklist';
+
+const TOMATO = 'Solanum lycopersicum';
+
+function createFrame(confidenceBySpecies, photoId = 'frame') {
+  const detections = Object.entries(confidenceBySpecies).map(([species, confidence]) => ({
+    species,
+    confidence,
+  }));
+  return { analysis: { photo: { id: photoId }, detections } };
+}
+
+test('four roses, five tomatoes and a wall give two rows, the rose already in the garden', () => {
+  const frames = [
+    ...Array(4).fill(createFrame({ Rosa: 0.9 })),
+    ...Array(5).fill(createFrame({ [TOMATO]: 0.8 })),
+    createFrame({}),
+  ];
+
+  const rows = buildChecklist(frames, [{ speciesName: 'Rosa', status: 'healthy' }]);
+
+  expect(rows).toMatchObject([
+    { candidate: { species: 'Rosa' }, isInGarden: true },
+    { candidate: { species: TOMATO }, isInGarden: false },
+  ]);
+});
+
+test('each row takes the frame in which its species scored best', () => {
+  const frames = [
+    createFrame({ Rosa: 0.5, [TOMATO]: 0.9 }, 'first'),
+    createFrame({ Rosa: 0.8, [TOMATO]: 0.6 }, 'second'),
+  ];
+
+  expect(buildChecklist(frames, []).map((row) => row.photo.id)).toEqual(['second', 'first']);
+});
+
+test('a dead plant does not count as already in the garden', () => {
+  const plants = [{ speciesName: 'Rosa', status: 'dead' }];
+
+  const [row] = buildChecklist([createFrame({ Rosa: 0.9 })], plants);
+
+  expect(row.isInGarden).toBe(false);
+});

@@ -1,0 +1,3 @@
+import { FilmScreen } from './FilmScreen';
+
+export const filmRoutes = { Film: FilmScreen };

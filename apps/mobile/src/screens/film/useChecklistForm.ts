@@ -1,0 +1,66 @@
+import { updatePlantSchema, type Exposure, type Plant } from '@plotling/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCreatePlantBatch, usePlants } from '../../hooks/queries/plants';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { showToast } from '../../utils/toasts';
+import { buildChecklist, type ChecklistRow, type FilmFrame } from './film-checklist';
+
+export function useChecklistForm(frames: FilmFrame[]) {
+  const { t } = useTranslation('film');
+  const navigation = useAppNavigation();
+  const createPlants = useCreatePlantBatch();
+  const rows = buildChecklist(frames, usePlants().data ?? []);
+
+  const { control, handleSubmit } = useSchemaForm(updatePlantSchema, { zone: '' });
+  // Null gives each plant the usual exposure of its species.
+  const [sharedExposure, setSharedExposure] = useState<Exposure | null>(null);
+  const [choicesBySpecies, setChoicesBySpecies] = useState<Record<string, boolean>>({});
+
+  function isChecked({ candidate, isInGarden }: ChecklistRow): boolean {
+    return choicesBySpecies[candidate.species] ?? !isInGarden;
+  }
+
+  function toggleRow(row: ChecklistRow) {
+    setChoicesBySpecies({ ...choicesBySpecies, [row.candidate.species]: !isChecked(row) });
+  }
+
+  function getExposure({ candidate }: ChecklistRow): Exposure {
+    return sharedExposure ?? candidate.careSheet.usualExposure;
+  }
+
+  const checkedRows = rows.filter(isChecked);
+  const guard = useDiscardGuard(checkedRows.length > 0);
+
+  function showInventory(plants: Plant[]) {
+    guard.allowLeaving();
+    showToast(t('added', { count: plants.length }));
+    navigation.popTo('Dock', { screen: 'Plants' });
+  }
+
+  const submitForm = handleSubmit(({ zone }) => {
+    const plants = checkedRows.map((row) => ({
+      speciesName: row.candidate.species,
+      photoId: row.photo.id,
+      exposure: getExposure(row),
+      zone,
+    }));
+    createPlants.mutate({ plants }, { onSuccess: showInventory });
+  });
+
+  return {
+    rows,
+    checkedCount: checkedRows.length,
+    control,
+    guard,
+    sharedExposure,
+    isSaving: createPlants.isPending,
+    isChecked,
+    getExposure,
+    toggleRow,
+    setSharedExposure,
+    submitForm,
+  };
+}

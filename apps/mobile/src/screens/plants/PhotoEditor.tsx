@@ -1,0 +1,66 @@
+import type { Photo } from '@plotling/contract';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { DateField, Dialog, IconButton } from '../../components';
+import { useRemovePlantPhoto, useUpdateCaptureTime } from '../../hooks/queries/plant-photos';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { useGardenToday } from '../../hooks/useGardenToday';
+import { getCalendarDate, parseCalendarDate } from '../../utils/dates';
+import { styles } from './styles/PhotoEditor.styles';
+
+interface PhotoEditorProps {
+  plantId: string;
+  photo: Photo;
+  onEdit(photoId: string): void;
+}
+
+/** Changes a photo's capture date, or removes it from the plant. */
+export function PhotoEditor({ plantId, photo, onEdit }: PhotoEditorProps) {
+  const { t } = useTranslation('plants');
+  const today = useGardenToday();
+  const updateCaptureTime = useUpdateCaptureTime();
+  const removePhoto = useRemovePlantPhoto(plantId);
+  const dialog = useDisclosure();
+
+  function changeCaptureDate(date: string) {
+    onEdit(photo.id);
+    updateCaptureTime.mutate({ id: photo.id, takenAt: parseCalendarDate(date).toISOString() });
+  }
+
+  function confirmRemoval() {
+    dialog.close();
+    removePhoto.mutate(photo.id);
+  }
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.date}>
+        <DateField
+          label={t('photos.takenOn')}
+          value={getCalendarDate(new Date(photo.takenAt))}
+          initialDate={today}
+          maxDate={today}
+          onChange={changeCaptureDate}
+        />
+      </View>
+      <View style={styles.removal}>
+        <IconButton
+          icon="trash-outline"
+          color="danger"
+          label={t('photos.remove')}
+          isDisabled={removePhoto.isPending}
+          onPress={dialog.open}
+        />
+      </View>
+      <Dialog
+        isVisible={dialog.isOpen}
+        isDestructive
+        title={t('photos.removeTitle')}
+        message={t('photos.removeMessage')}
+        confirmLabel={t('photos.remove')}
+        onConfirm={confirmRemoval}
+        onCancel={dialog.close}
+      />
+    </View>
+  );
+}

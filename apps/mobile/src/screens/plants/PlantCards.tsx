@@ -1,0 +1,47 @@
+import type { Plant } from '@plotling/contract';
+import { Card, QueryView, Skeleton } from '../../components';
+import { useDiagnoses } from '../../hooks/queries/diagnoses';
+import { CareSheetCards } from '../care-sheet/CareSheetCards';
+import { ToxicityCard } from '../care-sheet/ToxicityCard';
+import { isCurrentDiagnosis } from '../recovery/diagnosis-state';
+import { DiagnosisCard } from '../recovery/DiagnosisCard';
+import { PastDiagnosesCard } from '../recovery/PastDiagnosesCard';
+import { PlantHistoryCard } from './PlantHistoryCard';
+import { PlantPhotoCards } from './PlantPhotoCards';
+import { PlantSummaryCard } from './PlantSummaryCard';
+
+interface PlantCardsProps {
+  plant: Plant;
+  today: string;
+  onAddPhoto(): void;
+}
+
+/** The cards below a plant's scene, the most urgent first. */
+export function PlantCards({ plant, today, onAddPhoto }: PlantCardsProps) {
+  const diagnosesQuery = useDiagnoses(plant.id);
+  const diagnoses = diagnosesQuery.data ?? [];
+  const currentDiagnoses = diagnoses.filter((diagnosis) => isCurrentDiagnosis(diagnosis, today));
+  const pastDiagnoses = diagnoses.filter((diagnosis) => !currentDiagnoses.includes(diagnosis));
+  const isUnwell = plant.status === 'sick' || plant.status === 'recovering';
+
+  return (
+    <>
+      <QueryView
+        query={diagnosesQuery}
+        skeleton={<Skeleton rowCount={2} />}
+        renderFrame={(state) => isUnwell && <Card>{state}</Card>}
+      >
+        {() =>
+          currentDiagnoses.map((diagnosis) => (
+            <DiagnosisCard key={diagnosis.id} diagnosis={diagnosis} plant={plant} />
+          ))
+        }
+      </QueryView>
+      <PlantSummaryCard plant={plant} today={today} />
+      <PlantPhotoCards plant={plant} onAddPhoto={onAddPhoto} />
+      {plant.hasCareSheet ? <CareSheetCards speciesName={plant.speciesName} /> : <ToxicityCard />}
+      <PastDiagnosesCard diagnoses={pastDiagnoses} />
+      <PlantHistoryCard plant={plant} />
+    </>
+  );
+}

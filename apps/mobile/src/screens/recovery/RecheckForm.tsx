@@ -1,0 +1,89 @@
+import {
+  compareSeverities,
+  createRecoveryCheckSchema,
+  RESOLVED_SEVERITY,
+  type CheckProposal,
+  type Diagnosis,
+} from '@plotling/contract';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { AppText, Button, DiscardDialog, Notice, Page, Tag, TextField } from '../../components';
+import { useCreateRecoveryCheck } from '../../hooks/queries/diagnoses';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import type { AnalyzedPhoto } from '../../hooks/usePhotoAnalysis';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { showToast } from '../../utils/toasts';
+import { PhotoVerdict } from '../scan/PhotoVerdict';
+import { SeverityPicker } from './SeverityPicker';
+
+const TREND_TAGS = {
+  better: { tone: 'leaf', icon: 'trending-down' },
+  same: { tone: 'neutral', icon: 'remove' },
+  worse: { tone: 'danger', icon: 'trending-up' },
+} as const;
+
+interface RecheckFormProps {
+  header: ReactNode;
+  diagnosis: Diagnosis;
+  analyzed: AnalyzedPhoto<CheckProposal>;
+  onRetake(): void;
+}
+
+export function RecheckForm({ header, diagnosis, analyzed, onRetake }: RecheckFormProps) {
+  const { localPhoto, photo, result: proposal } = analyzed;
+  const { t } = useTranslation(['recovery', 'scan']);
+  const navigation = useAppNavigation();
+  const createCheck = useCreateRecoveryCheck();
+
+  const { control, formState, handleSubmit } = useSchemaForm(createRecoveryCheckSchema, {
+    photoId: photo.id,
+    severity: proposal.severity,
+    note: '',
+  });
+  const { field: severity } = useController({ control, name: 'severity' });
+  const guard = useDiscardGuard(formState.isDirty);
+  const previousSeverity = (diagnosis.checks.at(-1) ?? diagnosis).severity;
+  const trend = compareSeverities(previousSeverity, severity.value);
+
+  function leaveForm({ state }: Diagnosis) {
+    guard.allowLeaving();
+    showToast(state === 'resolved' ? t('resolved') : t('recheck.saved'));
+    navigation.goBack();
+  }
+
+  const submitForm = handleSubmit((values) =>
+    createCheck.mutate({ ...values, diagnosisId: diagnosis.id }, { onSuccess: leaveForm }),
+  );
+
+  return (
+    <Page
+      header={header}
+      footer={
+        <Button label={t('recheck.save')} isLoading={createCheck.isPending} onPress={submitForm} />
+      }
+    >
+      <PhotoVerdict photo={localPhoto} title={diagnosis.problem}>
+        <AppText variant="caption" color="secondary">
+          {t('recheck.previous', { severity: previousSeverity })}
+        </AppText>
+        <Tag {...TREND_TAGS[trend]} label={t(`trends.${trend}`)} />
+      </PhotoVerdict>
+      {proposal.outcome === 'notPlant' && (
+        <Notice tone="care" message={t('scan:notPlant.title')}>
+          <Button icon="camera" label={t('scan:retake')} onPress={onRetake} />
+        </Notice>
+      )}
+      {proposal.outcome === 'uncertain' && (
+        <Notice tone="care" icon="help-circle" message={t('recheck.uncertain')} />
+      )}
+      <SeverityPicker value={severity.value} onChange={severity.onChange} />
+      {severity.value === RESOLVED_SEVERITY && (
+        <Notice tone="leaf" icon="checkmark-circle" message={t('recheck.resolves')} />
+      )}
+      <TextField control={control} name="note" label={t('recheck.note')} multiline />
+      <DiscardDialog guard={guard} />
+    </Page>
+  );
+}

@@ -1,0 +1,41 @@
+import type { Diagnosis } from '@plotling/contract';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StepHeader } from '../../components';
+import { useAssessPhoto } from '../../hooks/queries/diagnoses';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { PhotoCapture } from '../scan/PhotoCapture';
+import { RecheckForm } from './RecheckForm';
+
+export function RecheckScreen({ route }: StaticScreenProps<{ diagnosis: Diagnosis }>) {
+  const { diagnosis } = route.params;
+  const { t } = useTranslation(['recovery', 'diagnose']);
+  const navigation = useAppNavigation();
+  const analysis = useAssessPhoto(diagnosis.id);
+  const header = (
+    <StepHeader stepNumber={analysis.isSuccess ? 2 : 1} stepCount={2} onBack={navigation.goBack} />
+  );
+
+  if (analysis.isSuccess) {
+    return (
+      <RecheckForm
+        header={header}
+        diagnosis={diagnosis}
+        analyzed={analysis.data}
+        onRetake={analysis.reset}
+      />
+    );
+  }
+  return (
+    <PhotoCapture
+      header={header}
+      analysis={analysis}
+      guide={{
+        example: 'symptom',
+        title: t('recheck.guideTitle'),
+        message: t('recheck.guideMessage'),
+      }}
+      waitingCaption={t('diagnose:waiting')}
+    />
+  );
+}

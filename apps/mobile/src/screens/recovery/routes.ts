@@ -1,0 +1,4 @@
+import { DiagnosisDetailScreen } from './DiagnosisDetailScreen';
+import { RecheckScreen } from './RecheckScreen';
+
+export const recoveryRoutes = { DiagnosisDetail: DiagnosisDetailScreen, Recheck: RecheckScreen };
