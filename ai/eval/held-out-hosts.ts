@@ -1,0 +1,36 @@
+import { join } from 'node:path';
+import { DEFAULT_GRAPH_DIRECTORY } from '../../apps/api/src/adapters/recognizer/onnx-recognizer';
+import folds from '../model/host-folds/folds.json' with { type: 'json' };
+import { readLabeledPhotos } from '../photo-labels';
+import type { Measurement } from './measurement';
+import { isLabeledHealthy, isRankedHealthy, predictProblems, type ProblemResult } from './problems';
+import { measureRate } from './report';
+
+/** Classifies each host as healthy or sick with a condition head that was trained without it. */
+export async function evaluateHeldOutHosts(dataDirectory: string): Promise<Measurement[]> {
+  const photos = await readLabeledPhotos(dataDirectory, 'dev');
+  const results: ProblemResult[] = [];
+  for (const { fileName, excludedHosts } of folds) {
+    const foldPhotos = photos.filter(
+      ({ kind, species }) => kind === 'problem' && species && excludedHosts.includes(species),
+    );
+    const headPath = join(DEFAULT_GRAPH_DIRECTORY, 'host-folds', fileName);
+    results.push(...(await predictProblems(foldPhotos, headPath)));
+  }
+
+  const healthy = results.filter(isLabeledHealthy);
+  const sick = results.filter((result) => !isLabeledHealthy(result));
+  const hosts = [...new Set(results.map(({ species }) => species))].sort();
+  return [
+    measureRate('Sick plants ranked healthy', sick.map(isRankedHealthy)),
+    measureRate('Healthy plants ranked healthy', healthy.map(isRankedHealthy)),
+    ...hosts.map((host) =>
+      measureRate(
+        `Healthy or sick accuracy, ${host}`,
+        results
+          .filter(({ species }) => species === host)
+          .map((result) => isRankedHealthy(result) === isLabeledHealthy(result)),
+      ),
+    ),
+  ];
+}

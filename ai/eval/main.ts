@@ -1,0 +1,39 @@
+import { parseArgs } from 'node:util';
+import { evaluateCareSheets } from './care-sheets';
+import { evaluateForecasts } from './forecasts';
+import { evaluateFrames } from './frames';
+import { evaluateHeldOutHosts } from './held-out-hosts';
+import type { EvaluationSuite } from './measurement';
+import { evaluatePhonePhotos } from './phone-photos';
+import { evaluateProblems } from './problems';
+import { formatMeasurement } from './report';
+import { evaluateSpecies } from './species';
+
+const SUITES: Record<string, EvaluationSuite> = {
+  'care-sheets': evaluateCareSheets,
+  forecasts: evaluateForecasts,
+  'phone-photos': evaluatePhonePhotos,
+  species: evaluateSpecies,
+  problems: evaluateProblems,
+  'held-out-hosts': evaluateHeldOutHosts,
+  frames: evaluateFrames,
+};
+
+const { values: options } = parseArgs({
+  options: {
+    data: { type: 'string' },
+    only: { type: 'string', multiple: true, default: Object.keys(SUITES) },
+  },
+});
+if (!options.data || options.only.some((name) => !Object.hasOwn(SUITES, name))) {
+  console.error(`Usage: npm run eval -- --data DIR [--only ${Object.keys(SUITES).join('|')}]...`);
+  process.exit(2);
+}
+
+// A missed target is reported but does not change the exit code; a suite that throws does.
+for (const [name, runSuite] of Object.entries(SUITES)) {
+  if (!options.only.includes(name)) continue;
+  console.log(`\n${name}`);
+  const measurements = await runSuite(options.data);
+  for (const measurement of measurements) console.log(formatMeasurement(measurement));
+}

@@ -1,0 +1,78 @@
+"""Writes the weightless encoder graph: RGB pixels of any size in, one feature vector out."""
+
+import argparse
+from pathlib import Path
+
+import numpy as np
+from onnx import ModelProto, TensorProto, helper
+
+from checkpoint import read_tensor_locations
+from efficientnet import EfficientNetLite, FeatureMap
+from graph_builder import GraphBuilder
+
+# The seventh stage is specific to ImageNet's classes and adds no cross-validated accuracy.
+STAGE_COUNT = 6
+PIXEL_MEAN = 127
+PIXEL_SCALE = 128
+NEWTON_SCHULZ_ITERATION_COUNT = 6
+
+
+def add_pixel_normalization(builder: GraphBuilder, pixels: str) -> FeatureMap:
+    image = builder.add_node("Cast", pixels, to=TensorProto.FLOAT)
+    image = builder.add_node("Transpose", image, perm=[0, 3, 1, 2])
+    image = builder.add_node("Sub", image, builder.add_constant(PIXEL_MEAN))
+    return FeatureMap(builder.add_node("Div", image, builder.add_constant(PIXEL_SCALE)), 3)
+
+
+def add_matrix_square_root(builder: GraphBuilder, matrix: str, size: int) -> str:
+    """Approximates the square root of `matrix`, up to a scale, by Newton-Schulz iteration."""
+    root = builder.add_node("Div", matrix, builder.add_node("ReduceL2", matrix))
+    identity = builder.add_constant(np.eye(size))
+    inverse_root = identity
+    for _ in range(NEWTON_SCHULZ_ITERATION_COUNT):
+        step = builder.add_node("Gemm", inverse_root, root, identity, alpha=-0.5, beta=1.5)
+        root = builder.add_node("MatMul", root, step)
+        inverse_root = builder.add_node("MatMul", step, inverse_root)
+    return root
+
+
+def add_second_order_pooling(builder: GraphBuilder, features: FeatureMap) -> str:
+    """Pools `features` to the upper triangle of the square root of its second-moment matrix."""
+    size = features.channel_count
+    columns = builder.add_node("Reshape", features.name, builder.add_constant([size, -1], np.int64))
+    moments = builder.add_node("Gemm", columns, columns, transB=1)
+    root = builder.add_node("Flatten", add_matrix_square_root(builder, moments, size), axis=0)
+    indices = np.ravel_multi_index(np.triu_indices(size), (size, size))
+    return builder.add_node("Gather", root, builder.add_constant(indices, np.int32), axis=1)
+
+
+def add_first_order_pooling(builder: GraphBuilder, activations: list[FeatureMap]) -> str:
+    """Pools the non-negative `activations` to the square roots of their channel means."""
+    means = [builder.add_node("GlobalAveragePool", activation.name) for activation in activations]
+    concatenated = builder.add_node("Flatten", builder.add_node("Concat", *means, axis=1))
+    return builder.add_node("Sqrt", concatenated)
+
+
+def build_encoder(checkpoint_path: Path) -> ModelProto:
+    builder = GraphBuilder()
+    backbone = EfficientNetLite(builder, read_tensor_locations(checkpoint_path))
+    stages = backbone.add_stages(add_pixel_normalization(builder, "pixels"), STAGE_COUNT)
+    blocks = [
+        add_second_order_pooling(builder, stages[-2].output),
+        add_second_order_pooling(builder, stages[-1].output),
+        add_first_order_pooling(builder, stages[-1].depthwise_activations),
+    ]
+    unit_blocks = [builder.add_node("LpNormalization", block) for block in blocks]
+    builder.add_node("Concat", *unit_blocks, axis=1, output="features")
+    return builder.build_model(
+        [helper.make_tensor_value_info("pixels", TensorProto.UINT8, [1, "height", "width", 3])],
+        [helper.make_tensor_value_info("features", TensorProto.FLOAT, [1, "feature_count"])],
+    )
+
+
+if __name__ == "__main__":
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("--checkpoint", type=Path, required=True)
+    parser.add_argument("--output", type=Path, default=Path("ai/model/encoder.onnx"))
+    arguments = parser.parse_args()
+    arguments.output.write_bytes(build_encoder(arguments.checkpoint).SerializeToString())

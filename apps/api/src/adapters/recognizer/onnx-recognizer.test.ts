@@ -1,0 +1,60 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { createOnnxRecognizer } from './onnx-recognizer';
+import { WEIGHTS_FILE_NAME } from './weights';
+
+let weightsDirectory;
+let logger;
+
+beforeEach(async () => {
+  weightsDirectory = await mkdtemp(join(tmpdir(), 'weights-'));
+  logger = { error: vi.fn() };
+});
+
+afterEach(() => rm(weightsDirectory, { recursive: true }));
+
+function waitUntilUnavailable(recognizer) {
+  return vi.waitUntil(() => recognizer.getStatus() === 'unavailable');
+}
+
+test('has the status loading when it is returned', async () => {
+  const recognizer = createOnnxRecognizer({ weightsDirectory, logger });
+
+  expect(recognizer.getStatus()).toBe('loading');
+  await recognizer.close();
+});
+
+test('logs one line that names the missing weights file', async () => {
+  await waitUntilUnavailable(createOnnxRecognizer({ weightsDirectory, logger }));
+
+  expect(logger.error).toHaveBeenCalledExactlyOnceWith(expect.stringContaining(WEIGHTS_FILE_NAME));
+});
+
+test('does not load weights with a wrong checksum', async () => {
+  await writeFile(join(weightsDirectory, WEIGHTS_FILE_NAME), 'truncated');
+
+  await waitUntilUnavailable(createOnnxRecognizer({ weightsDirectory, logger }));
+
+  expect(logger.error).toHaveBeenCalledExactlyOnceWith(expect.stringContaining('SHA-256'));
+});
+
+test('logs the error of a failed download', async () => {
+  const weightsDownload = Promise.reject(new Error('pip download failed'));
+
+  await waitUntilUnavailable(createOnnxRecognizer({ weightsDirectory, logger, weightsDownload }));
+
+  expect(logger.error).toHaveBeenCalledExactlyOnceWith(
+    expect.stringContaining('pip download failed'),
+  );
+});
+
+test('rejects a prediction while unavailable', async () => {
+  const recognizer = createOnnxRecognizer({ weightsDirectory, logger });
+  await waitUntilUnavailable(recognizer);
+
+  const prediction = recognizer.predictSpecies(Buffer.alloc(0), new AbortController().signal);
+
+  await expect(prediction).rejects.toThrow('status is unavailable');
+});
