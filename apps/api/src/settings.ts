@@ -19,6 +19,8 @@ const settingsSchema = z.object({
   // Just under the app's 30 s, so the server never saves a result that the app has given up on.
   ANALYSIS_TIMEOUT_MS: z.coerce.number().int().positive().default(29_000),
   MEDIA_DIR: z.string().default('.local/media'),
+  // Every signed-in user receives it, so a secret token (sk.) is refused.
+  MAPBOX_TOKEN: z.string().startsWith('pk.', 'expected a public token (pk.)').optional(),
 
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(1).max(65535).default(4000),

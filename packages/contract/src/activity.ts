@@ -12,6 +12,7 @@ export const ACTIVITY_KINDS = [
   'gardenComment', // garden
   'postComment', // post
   'reply', // topic
+  'message', // thread
   'contentHidden', // record of `details.targetType`
   'contentRestored', // record of `details.targetType`
 ] as const;

@@ -13,3 +13,9 @@ export function countDaysBetween(from: string, to: string): number {
 export function getLaterDate(first: string, second: string): string {
   return first > second ? first : second;
 }
+
+/** The Monday on or before `date`. */
+export function getWeekStart(date: string): string {
+  const daysSinceMonday = (new Date(date).getUTCDay() + 6) % 7;
+  return addDays(date, -daysSinceMonday);
+}

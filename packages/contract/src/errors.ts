@@ -30,6 +30,8 @@ export const ERROR_STATUS_BY_CODE = {
   mediaStoreUnavailable: 503,
 
   rulesNotAccepted: 409,
+  listingClosed: 409,
+  dateAfterExpiry: 400,
 
   analysisFailed: 502,
   recognizerLoading: 503,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { badgeCodeSchema } from './badge';
 import { soilTypeSchema } from './care-sheet';
 import { followStateSchema } from './follow';
 import { LIMITS } from './limits';
@@ -73,6 +74,8 @@ const showcaseSchema = gardenIdentitySchema.extend({
     plantCount: z.int(),
     postCount: z.int(),
   }),
+  /** In the order in which they were earned. */
+  badges: z.array(badgeCodeSchema),
   /** The web page of a public garden. It links to `plotling://gardens/<id>`. */
   shareUrl: z.string().nullable(),
 });

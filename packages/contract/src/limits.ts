@@ -14,6 +14,8 @@ export const LIMITS = {
   bodyLength: 10_000,
   commentLength: 1000,
   topicTitleLength: 120,
+  listingTitleLength: 120,
+  messageLength: 2000,
   reportNoteLength: 500,
   socketMessageBytes: 1024,
   channelsPerSocket: 100,

@@ -5,7 +5,15 @@ import { pageQuerySchema } from './pagination';
 import { photoSchema } from './photo';
 import { createOptionalTextSchema, dateTimeSchema, idSchema } from './primitives';
 
-export const REPORT_TARGET_TYPES = ['garden', 'post', 'comment', 'topic', 'reply'] as const;
+export const REPORT_TARGET_TYPES = [
+  'garden',
+  'post',
+  'comment',
+  'topic',
+  'reply',
+  'listing',
+  'message',
+] as const;
 export const reportTargetTypeSchema = z.enum(REPORT_TARGET_TYPES);
 export type ReportTargetType = z.infer<typeof reportTargetTypeSchema>;
 

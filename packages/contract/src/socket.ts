@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { BadgeCode } from './badge';
 import { idSchema } from './primitives';
 
 export const SOCKET_PATH = '/ws';
@@ -14,8 +15,8 @@ export const SOCKET_CLOSE_CODES = {
 
 /** What a screen is showing. Events for the user personally need no subscription. */
 export const channelSchema = z.union([
-  z.enum(['forum']),
-  z.templateLiteral([z.enum(['garden', 'post', 'topic']), ':', idSchema]),
+  z.enum(['forum', 'map']),
+  z.templateLiteral([z.enum(['garden', 'post', 'topic', 'listing', 'thread']), ':', idSchema]),
 ]);
 export type Channel = z.infer<typeof channelSchema>;
 
@@ -32,6 +33,10 @@ export type ContentChange = 'created' | 'updated' | 'removed';
 /** Events carry ids only; the app fetches what changed over REST. */
 export type SocketEvent =
   | { type: 'activityChanged' }
+  | { type: 'badgeEarned'; code: BadgeCode }
+  | { type: 'mapChanged' }
+  | { type: 'listingChanged'; listingId: string }
+  | { type: 'threadChanged'; threadId: string }
   | { type: 'gardenChanged'; gardenId: string }
   | { type: 'postChanged'; change: ContentChange; postId: string; gardenId: string }
   | {

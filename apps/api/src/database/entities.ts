@@ -4,6 +4,7 @@ import { TaskEntity } from '../features/agenda/task.entity';
 import { AuthorizationCodeEntity } from '../features/auth/authorization-code.entity';
 import { EmailCodeEntity } from '../features/auth/email-code.entity';
 import { SessionEntity } from '../features/auth/session.entity';
+import { BadgeEntity } from '../features/badges/badge.entity';
 import { BlockEntity } from '../features/blocks/block.entity';
 import { CommentEntity } from '../features/comments/comment.entity';
 import { DiagnosisEntity, RecoveryCheckEntity } from '../features/diagnoses/diagnosis.entities';
@@ -11,6 +12,16 @@ import { FollowEntity } from '../features/follows/follow.entity';
 import { ForumReplyEntity, ForumTopicEntity } from '../features/forum/forum.entities';
 import { GardenEntity } from '../features/gardens/garden.entity';
 import { IdentificationEntity } from '../features/identification/identification.entity';
+import {
+  WeeklyScoreCountEntity,
+  WeeklyScoreEntity,
+} from '../features/leaderboards/leaderboard.entities';
+import {
+  ListingEntity,
+  ThreadEntity,
+  ThreadMessageEntity,
+} from '../features/listings/listing.entities';
+import { MapCellEntity, MapPinEntity } from '../features/map/map.entities';
 import { PhotoEntity } from '../features/media/photo.entity';
 import { ModerationActionEntity, ReportEntity } from '../features/moderation/moderation.entities';
 import { PlantPhotoEntity } from '../features/plants/plant-photo.entity';
@@ -30,6 +41,7 @@ export const entities = [
   ActivityEntity,
   AgendaPlanEntity,
   AuthorizationCodeEntity,
+  BadgeEntity,
   BlockEntity,
   CommentEntity,
   DiagnosisEntity,
@@ -40,6 +52,9 @@ export const entities = [
   ForumTopicEntity,
   GardenEntity,
   IdentificationEntity,
+  ListingEntity,
+  MapCellEntity,
+  MapPinEntity,
   ModerationActionEntity,
   PhotoEntity,
   PlantEntity,
@@ -55,5 +70,9 @@ export const entities = [
   ScoreTotalEntity,
   SessionEntity,
   TaskEntity,
+  ThreadEntity,
+  ThreadMessageEntity,
   UserEntity,
+  WeeklyScoreCountEntity,
+  WeeklyScoreEntity,
 ];

@@ -7,6 +7,7 @@ import { registerTaskRoutes } from './agenda/task.routes';
 import { deleteExpiredCredentialsJob } from './auth/auth.jobs';
 import { registerSessionRoutes } from './auth/session.routes';
 import { registerSignInRoutes } from './auth/sign-in.routes';
+import { registerBadgeRoutes } from './badges/badge.routes';
 import { registerBlockRoutes } from './blocks/block.routes';
 import { registerCommentRoutes } from './comments/comment.routes';
 import { registerDiagnosisRoutes } from './diagnoses/diagnosis.routes';
@@ -16,12 +17,19 @@ import { registerTopicRoutes } from './forum/topic.routes';
 import { registerGardenRoutes } from './gardens/garden.routes';
 import { registerHomeRoutes } from './home/home.routes';
 import { registerIdentificationRoutes } from './identification/identification.routes';
+import { compactLeaderboardsJob } from './leaderboards/leaderboard.jobs';
+import { registerLeaderboardRoutes } from './leaderboards/leaderboard.routes';
+import { registerListingRoutes } from './listings/listing.routes';
+import { registerThreadRoutes } from './listings/thread.routes';
+import { compactMapJob } from './map/map.jobs';
+import { registerMapRoutes } from './map/map.routes';
 import { deleteMediaFilesJob, deleteUnusedPhotosJob } from './media/media.jobs';
 import { registerMediaRoutes } from './media/media.routes';
 import { registerModerationRoutes } from './moderation/moderation.routes';
 import { registerPlantPhotoRoutes } from './plants/plant-photo.routes';
 import { registerPlantRoutes } from './plants/plant.routes';
 import { registerPostRoutes } from './posts/post.routes';
+import { registerProgressRoutes } from './progress/progress.routes';
 import { registerPublicGardenRoutes } from './public-pages/public-garden.routes';
 import { registerRatingRoutes } from './ratings/rating.routes';
 import { registerSocketRoutes } from './realtime/socket.routes';
@@ -35,6 +43,7 @@ import { registerWeatherRoutes } from './weather/weather.routes';
 export const routeModules: RouteModule[] = [
   registerActivityRoutes,
   registerAgendaRoutes,
+  registerBadgeRoutes,
   registerBlockRoutes,
   registerCommentRoutes,
   registerDiagnosisRoutes,
@@ -42,11 +51,15 @@ export const routeModules: RouteModule[] = [
   registerGardenRoutes,
   registerHomeRoutes,
   registerIdentificationRoutes,
+  registerLeaderboardRoutes,
+  registerListingRoutes,
+  registerMapRoutes,
   registerMediaRoutes,
   registerModerationRoutes,
   registerPlantPhotoRoutes,
   registerPlantRoutes,
   registerPostRoutes,
+  registerProgressRoutes,
   registerPublicGardenRoutes,
   registerRatingRoutes,
   registerReplyRoutes,
@@ -56,6 +69,7 @@ export const routeModules: RouteModule[] = [
   registerSpeciesRoutes,
   registerSystemRoutes,
   registerTaskRoutes,
+  registerThreadRoutes,
   registerTopicRoutes,
   registerTownRoutes,
   registerUserRoutes,
@@ -63,6 +77,8 @@ export const routeModules: RouteModule[] = [
 ];
 
 export const jobDefinitions: JobDefinition[] = [
+  compactLeaderboardsJob,
+  compactMapJob,
   deleteCancelledTasksJob,
   deleteExpiredCredentialsJob,
   deleteExpiredRateLimitsJob,

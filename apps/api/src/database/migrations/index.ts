@@ -2,10 +2,14 @@ import { CreateCoreTables } from './1799436176529-create-core-tables';
 import { CreateDiagnoses } from './1799436493840-create-diagnoses';
 import { CreateCommunityTables } from './1799436572321-create-community-tables';
 import { CreateCommunityTriggers } from './1799436572322-create-community-triggers';
+import { CreateNearbyMapProgressTables } from './1799437205787-create-nearby-map-progress-tables';
+import { CreateNearbyMapProgressTriggers } from './1799437205788-create-nearby-map-progress-triggers';
 
 export const migrations = [
   CreateCoreTables,
   CreateDiagnoses,
   CreateCommunityTables,
   CreateCommunityTriggers,
+  CreateNearbyMapProgressTables,
+  CreateNearbyMapProgressTriggers,
 ];

@@ -1,4 +1,11 @@
-import { canFindGarden, canSeeContent, canSeeGarden, canSeePost } from './access.conditions';
+import {
+  canFindGarden,
+  canSeeContent,
+  canSeeGarden,
+  canSeeListing,
+  canSeePost,
+  canSeeThread,
+} from './access.conditions';
 
 export interface AccessPolicy {
   table: string;
@@ -47,6 +54,22 @@ export const ACCESS_POLICIES = {
       canSeeContent(viewer, 'forum_topics'),
       canSeeContent(viewer, 'forum_replies'),
     ],
+  },
+  listing: {
+    table: 'listings',
+    joins: '',
+    getConditions: (viewer) => [canSeeListing(viewer)],
+  },
+  thread: {
+    table: 'threads',
+    joins: 'JOIN listings ON listings.id = threads."listingId"',
+    getConditions: (viewer) => [canSeeThread(viewer)],
+  },
+  message: {
+    table: 'thread_messages',
+    joins: `JOIN threads ON threads.id = thread_messages."threadId"
+      JOIN listings ON listings.id = threads."listingId"`,
+    getConditions: (viewer) => [canSeeThread(viewer), canSeeContent(viewer, 'thread_messages')],
   },
 } satisfies Record<string, AccessPolicy>;
 

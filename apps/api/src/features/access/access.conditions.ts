@@ -1,11 +1,17 @@
 // Who may see what, as SQL conditions. `viewer` is an SQL expression for a user id, such as `$1`.
 // Each condition reads the row of its table under the table's own name, without an alias.
+import { PIN_TYPES } from '@plotling/contract';
 
 /** All that a signed-out visitor may see. */
 export const IS_GARDEN_PUBLIC = `(gardens.visibility = 'public' AND NOT gardens.hidden)`;
 export const IS_POST_PUBLIC = `(${IS_GARDEN_PUBLIC} AND NOT posts.hidden)`;
 
 export const IS_GARDEN_ON_MAP = `(${IS_GARDEN_PUBLIC} AND gardens."showOnMap")`;
+export const IS_POST_ON_MAP = `(${IS_GARDEN_ON_MAP} AND NOT posts.hidden
+  AND posts.kind = ANY('{${PIN_TYPES.join()}}'))`;
+
+/** Whether anyone but the owner can have access to the garden. */
+export const IS_GARDEN_SHARED = `(gardens.visibility <> 'private' AND NOT gardens.hidden)`;
 
 /**
  * Whether a row of `follows` is a follower or still a request. It is derived from the visibility,
@@ -25,11 +31,18 @@ export function isNotBlocked(viewer: string, otherUser: string): string {
   )`;
 }
 
+/** An SQL array of the users for whom `isNotBlocked` is false. It is evaluated once per query. */
+export function selectBlockedUserIds(viewer: string): string {
+  return `ARRAY(
+    SELECT CASE WHEN "blockerId" = ${viewer} THEN "blockedId" ELSE "blockerId" END
+    FROM blocks WHERE "blockerId" = ${viewer} OR "blockedId" = ${viewer}
+  )`;
+}
+
 /** The names of the garden and its owner, which a follow request needs. */
 export function canFindGarden(viewer: string): string {
   return `(gardens."ownerId" = ${viewer} OR (
-    gardens.visibility <> 'private' AND NOT gardens.hidden
-    AND ${isNotBlocked(viewer, 'gardens."ownerId"')}
+    ${IS_GARDEN_SHARED} AND ${isNotBlocked(viewer, 'gardens."ownerId"')}
   ))`;
 }
 
@@ -56,6 +69,27 @@ export function canSeeContent(
 /** Given that the viewer may see the post's garden. */
 export function canSeePost(viewer: string): string {
   return `(NOT posts.hidden OR gardens."ownerId" = ${viewer})`;
+}
+
+/** A listing is published by itself, whatever the visibility of its owner's garden. */
+export function canFindListing(viewer: string): string {
+  return `(listings.state = 'open' AND NOT listings.hidden
+    AND listings."ownerId" <> ALL(${selectBlockedUserIds(viewer)}))`;
+}
+
+/** Once it is taken or closed, a listing stays visible only to its owner and to its threads' guests. */
+export function canSeeListing(viewer: string): string {
+  return `(${canSeeContent(viewer, 'listings', 'listings."ownerId"')} AND (
+    listings.state = 'open' OR listings."ownerId" = ${viewer} OR EXISTS (
+      SELECT FROM threads WHERE threads."listingId" = listings.id AND threads."guestId" = ${viewer}
+    )
+  ))`;
+}
+
+/** Only the two participants; a moderator sees just the messages that are reported. */
+export function canSeeThread(viewer: string): string {
+  return `((listings."ownerId" = ${viewer} OR (threads."guestId" = ${viewer} AND NOT listings.hidden))
+    AND ${isNotBlocked('listings."ownerId"', 'threads."guestId"')})`;
 }
 
 /** An SQL expression for the contract's `Author`, or NULL if `user` is NULL. */

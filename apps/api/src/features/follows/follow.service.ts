@@ -8,6 +8,7 @@ import { IS_FOLLOW_ACTIVE, selectAuthor } from '../access/access.conditions';
 import { lockVisible } from '../access/access.service';
 import { runCommunityWrite } from '../access/community-write';
 import { deleteActivities, recordActivity } from '../activity/activity.service';
+import { awardBadges } from '../badges/badge.service';
 import { getGardenPage } from '../gardens/garden-page.service';
 import type { GardenEntity } from '../gardens/garden.entity';
 import { publishGardenChange } from '../gardens/garden.events';
@@ -39,6 +40,7 @@ export function followGarden(
         actorId: actor.userId,
         subjectId: gardenId,
       });
+      await awardBadges(transaction, garden.ownerId, ['followerCount']);
       await publishGardenChange(transaction, garden);
     }
     return getGardenPage(transaction, actor, gardenId);
@@ -68,6 +70,7 @@ export function approveFollower(
       actorId: actor.userId,
       subjectId: gardenId,
     });
+    await awardBadges(transaction, actor.userId, ['followerCount']);
     await publishGardenChange(transaction, { id: gardenId });
   });
 }

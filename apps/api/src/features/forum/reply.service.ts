@@ -14,6 +14,7 @@ import {
   recordActivity,
   updateActivityExcerpts,
 } from '../activity/activity.service';
+import { awardBadges } from '../badges/badge.service';
 import { ForumReplyEntity, ForumTopicEntity } from './forum.entities';
 
 type ReplyRow = ForumReplyEntity & Pick<ForumReply, 'author'>;
@@ -63,6 +64,7 @@ export function createReply(
       sourceId: id,
       text: body,
     });
+    await awardBadges(transaction, actor.userId, ['answeredTopicCount']);
     await publishReplyChange(transaction, reply, 'created');
     return getOwnReply(transaction, actor, id);
   });

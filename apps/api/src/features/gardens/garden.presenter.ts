@@ -1,5 +1,6 @@
 import {
   LIVING_STATUSES,
+  type BadgeCode,
   type FollowState,
   type Garden,
   type GardenPage,
@@ -17,6 +18,7 @@ export interface GardenRow extends GardenEntity {
   cover: SelectedPhoto | null;
   scoreTotal: ScoreTotal | null;
   plantCount: number;
+  badges: BadgeCode[];
   myRating: number | null;
   followState: FollowState;
   isPublic: boolean;
@@ -32,6 +34,7 @@ export const SELECT_GARDEN_ROWS = `
     (SELECT to_json(score_totals) FROM score_totals WHERE "userId" = gardens."ownerId") AS "scoreTotal",
     (SELECT count(*)::int FROM plants
      WHERE "gardenId" = gardens.id AND status = ANY('{${LIVING_STATUSES.join()}}')) AS "plantCount",
+    ARRAY(SELECT code FROM badges WHERE "userId" = gardens."ownerId" ORDER BY "earnedAt", code) AS badges,
     (SELECT stars FROM ratings WHERE "gardenId" = gardens.id AND "raterId" = $1) AS "myRating",
     coalesce((
       SELECT CASE WHEN ${IS_FOLLOW_ACTIVE} THEN 'following' ELSE 'requested' END
@@ -82,6 +85,7 @@ export function toVisitedGarden(context: AppContext, row: GardenRow): VisitedGar
       plantCount: row.plantCount,
       postCount: row.postCount,
     },
+    badges: row.badges,
     shareUrl: row.isPublic ? getShareUrl(context, row.id) : null,
   };
 }

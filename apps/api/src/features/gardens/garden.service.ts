@@ -10,7 +10,7 @@ import { refreshForecast } from '../weather/weather.service';
 import { resolveGardenLocation } from './garden-location';
 import { getOwnGardenPage } from './garden-page.service';
 import { GardenEntity } from './garden.entity';
-import { publishGardenChange } from './garden.events';
+import { propagateGardenChange } from './garden.events';
 
 export function requireGardenId(actor: Actor): string {
   if (!actor.gardenId) throw new ApiError('gardenRequired', 'create a garden with POST /gardens');
@@ -83,7 +83,7 @@ export async function updateGarden(
     if (location && actor.timeZone === garden.timeZone) {
       await updateUser(transaction, actor.userId, { timeZone: location.timeZone });
     }
-    await publishGardenChange(transaction, garden);
+    await propagateGardenChange(transaction, garden);
     return getOwnGardenPage(transaction, actor, id);
   });
 }

@@ -4,8 +4,10 @@ import type { RecordType } from '../access/access-policies';
 import { publishCommentChange } from '../comments/comment.service';
 import { publishReplyChange } from '../forum/reply.service';
 import { publishTopicChange } from '../forum/topic.service';
-import { publishGardenChange } from '../gardens/garden.events';
-import { publishPostChange } from '../posts/post.service';
+import { propagateGardenChange } from '../gardens/garden.events';
+import { publishListingChange } from '../listings/listing.service';
+import { publishMessageChange } from '../listings/message.service';
+import { propagatePostChange } from '../posts/post.service';
 
 interface TargetDefinition {
   /** The access policy that a reporter must pass. Its table has the columns `id` and `hidden`. */
@@ -34,7 +36,7 @@ export const REPORT_TARGETS: Record<ReportTargetType, TargetDefinition> = {
       text: 'gardens.description',
       photoIds: 'ARRAY[gardens."coverPhotoId"]',
     },
-    publishChange: publishGardenChange,
+    publishChange: propagateGardenChange,
   },
   post: {
     recordType: 'post',
@@ -45,7 +47,7 @@ export const REPORT_TARGETS: Record<ReportTargetType, TargetDefinition> = {
         'ARRAY(SELECT "photoId" FROM post_photos WHERE "postId" = posts.id ORDER BY position)',
       contextTitle: 'gardens.name',
     },
-    publishChange: publishPostChange,
+    publishChange: propagatePostChange,
   },
   comment: {
     recordType: 'comment',
@@ -76,5 +78,24 @@ export const REPORT_TARGETS: Record<ReportTargetType, TargetDefinition> = {
       contextText: 'forum_topics.body',
     },
     publishChange: publishReplyChange,
+  },
+  listing: {
+    recordType: 'listing',
+    columns: {
+      authorId: 'listings."ownerId"',
+      title: 'listings.title',
+      text: 'listings.body',
+      photoIds: 'ARRAY[listings."photoId"]',
+    },
+    publishChange: publishListingChange,
+  },
+  message: {
+    recordType: 'message',
+    columns: {
+      authorId: 'thread_messages."authorId"',
+      text: 'thread_messages.text',
+      contextTitle: 'listings.title',
+    },
+    publishChange: publishMessageChange,
   },
 };

@@ -6,6 +6,7 @@ import { ApiError, createNotFoundError } from '../../lib/api-error';
 import { runCommunityWrite, runContentCreation } from '../access/community-write';
 import { deleteActivities } from '../activity/activity.service';
 import { requireGardenId } from '../gardens/garden.service';
+import { publishPinRemoval, syncMapPins } from '../map/map-pin.service';
 import { assertOwnPhotos } from '../media/photo.service';
 import { awardPoints, revokeTodaysPoints } from '../score/score.service';
 import { getPost } from './post-list.service';
@@ -29,7 +30,7 @@ export function createPost(
       photoIds.map((photoId, position) => ({ postId: id, position, photoId })),
     );
     await awardPoints(transaction, actor, { action: 'post', subjectIds: [id] });
-    await publishPostChange(transaction, { id, gardenId }, 'created');
+    await propagatePostChange(transaction, { id, gardenId }, 'created');
     return getPost(transaction, actor, id);
   });
 }
@@ -55,11 +56,22 @@ export function updatePost(
 export function deletePost(context: AppContext, actor: Actor, id: string): Promise<void> {
   return runInUserTransaction(context, actor.userId, async (transaction) => {
     const post = await getOwnPost(transaction, actor, id);
+    await publishPinRemoval(transaction, { id, ownerId: actor.userId });
     await transaction.database.delete(PostEntity, { id });
     await revokeTodaysPoints(transaction, actor, [id]);
     await deleteActivities(transaction, { subjectId: id });
     await publishPostChange(transaction, post, 'removed');
   });
+}
+
+/** For a post that was created, hidden or restored. */
+export async function propagatePostChange(
+  transaction: AppContext,
+  post: Pick<PostEntity, 'id' | 'gardenId'>,
+  change: ContentChange,
+): Promise<void> {
+  await syncMapPins(transaction, post.gardenId);
+  await publishPostChange(transaction, post, change);
 }
 
 export function publishPostChange(

@@ -59,4 +59,7 @@ export class ScoreTotalEntity {
   /** Length of the streak that ends on `lastActiveDate`. */
   @Column('integer')
   lastStreakDays!: number;
+
+  @Column('integer', { default: 0 })
+  bestStreakDays!: number;
 }

@@ -11,6 +11,7 @@ export interface ScoreTotal {
   score: number;
   lastActiveDate: string | null;
   lastStreakDays: number;
+  bestStreakDays: number;
 }
 
 export function summarizeAwards(awards: { action: ScoredAction; points: number }[]): DayScore {
@@ -24,11 +25,13 @@ export function summarizeDays(days: (DayScore & { date: string })[]): ScoreTotal
   const activeDates = days.filter((day) => day.isActive).map((day) => day.date);
   let lastActiveDate: string | null = null;
   let lastStreakDays = 0;
+  let bestStreakDays = 0;
   for (const date of activeDates.toSorted()) {
     lastStreakDays = lastActiveDate === addDays(date, -1) ? lastStreakDays + 1 : 1;
+    bestStreakDays = Math.max(bestStreakDays, lastStreakDays);
     lastActiveDate = date;
   }
-  return { score: sumPoints(days), lastActiveDate, lastStreakDays };
+  return { score: sumPoints(days), lastActiveDate, lastStreakDays, bestStreakDays };
 }
 
 /** A streak lasts until a whole day has passed without activity. */
@@ -37,6 +40,6 @@ export function getCurrentStreak(total: ScoreTotal, today: string): number {
   return isUnbroken ? total.lastStreakDays : 0;
 }
 
-function sumPoints(entries: { points: number }[]): number {
+export function sumPoints(entries: { points: number }[]): number {
   return entries.reduce((sum, entry) => sum + entry.points, 0);
 }

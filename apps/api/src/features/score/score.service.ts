@@ -3,6 +3,9 @@ import { Any } from 'typeorm';
 import type { Actor, AppContext } from '../../context';
 import { queryRows } from '../../database/query';
 import { getLocalDate } from '../../lib/local-time';
+import { METRICS_BY_ACTION } from '../badges/badge-metrics';
+import { awardBadges } from '../badges/badge.service';
+import { syncWeeklyScores } from '../leaderboards/weekly-score.service';
 import { ScoreAwardEntity, ScoreDayEntity, ScoreTotalEntity } from './score.entities';
 import { getCurrentStreak, summarizeAwards, summarizeDays, type ScoreTotal } from './score.rules';
 
@@ -12,6 +15,7 @@ export interface ScoreSummary {
   score: number;
   pointsToday: number;
   streakDays: number;
+  bestStreakDays: number;
   lastActiveDate: string | null;
   isActiveToday: boolean;
 }
@@ -34,6 +38,7 @@ export async function getScoreSummary(
     score: total.score,
     pointsToday: row?.pointsToday ?? 0,
     streakDays: getCurrentStreak(total, today),
+    bestStreakDays: total.bestStreakDays,
     lastActiveDate: total.lastActiveDate,
     isActiveToday: total.lastActiveDate === today,
   };
@@ -53,6 +58,7 @@ export async function awardPoints(
     [award.subjectIds, award.action, user.userId, date, POINTS_BY_ACTION[award.action]],
   );
   await recomputeScore(context, user.userId, date);
+  await awardBadges(context, user.userId, METRICS_BY_ACTION[award.action]);
 }
 
 /** Awards of earlier days stay. Call it inside `runInUserTransaction`. */
@@ -70,11 +76,13 @@ export async function revokeTodaysPoints(
   if (affected) await recomputeScore(context, user.userId, date);
 }
 
-async function recomputeScore({ database }: AppContext, userId: string, date: string) {
+async function recomputeScore(context: AppContext, userId: string, date: string) {
+  const { database } = context;
   const awards = await database.findBy(ScoreAwardEntity, { userId, date });
   const day = { userId, date, ...summarizeAwards(awards) };
   await database.upsert(ScoreDayEntity, day, ['userId', 'date']);
 
   const days = await database.findBy(ScoreDayEntity, { userId });
   await database.upsert(ScoreTotalEntity, { userId, ...summarizeDays(days) }, ['userId']);
+  await syncWeeklyScores(context, userId);
 }
