@@ -32,6 +32,12 @@ export const canSeeGarden: Audience = (role, visibility) =>
   isActiveFollower(role, visibility) ||
   (visibility === 'public' && isUnblocked(role, visibility));
 
+/** On the map and on the region and world leaderboards. */
+export const canDiscoverGarden: Audience = (role, visibility) =>
+  visibility === 'public' && isUnblocked(role, visibility);
+
+export const isThreadParticipant: Audience = (role) => role === 'owner' || role === 'follower';
+
 type ExpectedStatus = (role: Role, visibility: Visibility) => number | 'success';
 
 /** A route that needs a session: `audience` succeeds, and other users get `refusalStatus`. */

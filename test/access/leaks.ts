@@ -1,4 +1,10 @@
-import { canFindGarden, canSeeGarden, isUnblocked, type Role } from './expectation';
+import {
+  canFindGarden,
+  canSeeGarden,
+  isThreadParticipant,
+  isUnblocked,
+  type Role,
+} from './expectation';
 import { MARKERS, type Scenario } from './scenario';
 
 /** The texts in `reply` that `role` must never receive. */
@@ -11,7 +17,8 @@ export function findLeaks(reply: string, scenario: Scenario, role: Role): string
     .filter(([userRole]) => userRole !== role)
     .flatMap(([, { email, token, garden }]) => [email, token, `${garden.lat}`, `${garden.lng}`]);
   if (role !== 'owner') secrets.push(MARKERS.privateData, `/media/${privatePhoto.id}/`);
-  if (!isUnblocked(role, visibility)) secrets.push(MARKERS.forumContent);
+  if (!isUnblocked(role, visibility)) secrets.push(MARKERS.forumContent, MARKERS.listingContent);
+  if (!isThreadParticipant(role, visibility)) secrets.push(MARKERS.threadContent);
   if (!canFindGarden(gardenRole, visibility)) secrets.push(MARKERS.gardenName);
   if (!canSeeGarden(gardenRole, visibility)) {
     secrets.push(MARKERS.gardenContent, `/media/${sharedPhoto.id}/`);

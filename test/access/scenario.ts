@@ -10,6 +10,7 @@ import {
 } from '../support/community-fixtures';
 import { uploadTestPhoto } from '../support/diagnosis-fixtures';
 import { addPlant } from '../support/garden-fixtures';
+import { addListing, addMessage, openThread } from '../support/listing-fixtures';
 import type { TestServer } from '../support/test-server';
 
 /** Texts in the owner's records. Every reply is searched for those that its caller may not see. */
@@ -17,6 +18,8 @@ export const MARKERS = {
   gardenName: 'MarkedGardenName',
   gardenContent: 'MarkedGardenContent',
   forumContent: 'MarkedForumContent',
+  listingContent: 'MarkedListingContent',
+  threadContent: 'MarkedThreadContent',
   privateData: 'MarkedPrivateData',
 };
 
@@ -55,6 +58,9 @@ export async function createScenario(server: TestServer, visibility: Visibility)
   await owner.patch(`/gardens/${gardenId}`, { description: text, coverPhotoId: sharedPhoto.id });
   const post = await addPost(owner, { kind: 'bloom', text, photoIds: [sharedPhoto.id] });
   const topic = await addTopic(owner, { title: MARKERS.forumContent });
+  const listing = await addListing(owner, { title: MARKERS.listingContent });
+  const thread = await openThread(follower, listing.id);
+  await addMessage(follower, thread.id, MARKERS.threadContent);
   const users = { owner, follower, stranger, blocked, moderator };
 
   return {
@@ -67,6 +73,8 @@ export async function createScenario(server: TestServer, visibility: Visibility)
     privatePhoto,
     post,
     topic,
+    listing,
+    thread,
     plant: await addPlant(owner, { zone: MARKERS.privateData, photoId: privatePhoto.id }),
     comment: await addComment(owner, { postId: post.id }, text),
     reply: await addReply(owner, topic.id, MARKERS.forumContent),

@@ -63,7 +63,7 @@ test.each([
   [
     ['firstRecovery'],
     async (member) => {
-      const diagnosis = await addDiagnosis(member, await addPlant(member));
+      const diagnosis = await addDiagnosis(member, (await addPlant(member)).id);
       await member.post(`/diagnoses/${diagnosis.id}/close`);
     },
   ],
