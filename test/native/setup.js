@@ -10,3 +10,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// React Native provides this global on a device; here it never connects.
+globalThis.WebSocket = class {
+  static OPEN = 1;
+  close() {}
+};

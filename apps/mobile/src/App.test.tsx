@@ -39,6 +39,8 @@ const REPLIES = {
     plants: [],
     dueTaskCount: 0,
     tasks: [],
+    feed: [],
+    unreadActivityCount: 0,
   },
 };
 

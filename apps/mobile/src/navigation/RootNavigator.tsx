@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useIsRestoring } from '@tanstack/react-query';
 import { colors } from '../constants/theme';
 import { useLanguageSync } from '../hooks/useLanguageSync';
+import { useSocketConnection } from '../hooks/useSocketConnection';
 import { DOCK_TABS } from '../registries/dock-tabs';
 import { ROUTES } from '../registries/routes';
 import { AccountLoadingScreen } from '../screens/landing/AccountLoadingScreen';
@@ -45,6 +46,7 @@ const THEME = {
 export function RootNavigator({ onReady }: { onReady(): void }) {
   const isRestoringCache = useIsRestoring();
   useLanguageSync();
+  useSocketConnection();
 
   return isRestoringCache ? null : <Navigation theme={THEME} onReady={onReady} />;
 }

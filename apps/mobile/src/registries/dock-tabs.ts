@@ -1,5 +1,6 @@
 import type { DockTab } from '../navigation/Dock';
 import { AgendaScreen } from '../screens/agenda/AgendaScreen';
+import { CommunityScreen } from '../screens/community/CommunityScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { PlantsScreen } from '../screens/plants/PlantsScreen';
 
@@ -8,4 +9,5 @@ export const DOCK_TABS = {
   Home: { screen: HomeScreen, icon: 'home', labelKey: 'home:title' },
   Plants: { screen: PlantsScreen, icon: 'leaf', labelKey: 'plants:title' },
   Agenda: { screen: AgendaScreen, icon: 'calendar', labelKey: 'agenda:title' },
+  Community: { screen: CommunityScreen, icon: 'people', labelKey: 'community:title' },
 } satisfies Record<string, DockTab>;

@@ -41,12 +41,19 @@ export function createIdempotentConfig(idempotencyKey: string) {
   return { headers: { 'Idempotency-Key': idempotencyKey } };
 }
 
+/** Null requests the first page. */
+export type Cursor = string | null;
+
+export async function fetchPage<Item>(path: string, params: object): Promise<Page<Item>> {
+  return (await apiClient.get<Page<Item>>(path, { params })).data;
+}
+
 /** Follows `nextCursor` to the end, for lists that are read offline. */
 export async function fetchAllPages<Item>(path: string, params: object = {}): Promise<Item[]> {
   const items: Item[] = [];
-  let cursor: string | null = null;
+  let cursor: Cursor = null;
   do {
-    const page: Page<Item> = (await apiClient.get(path, { params: { ...params, cursor } })).data;
+    const page: Page<Item> = await fetchPage(path, { ...params, cursor });
     items.push(...page.items);
     cursor = page.nextCursor;
   } while (cursor);

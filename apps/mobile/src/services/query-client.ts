@@ -21,6 +21,9 @@ export const TRANSIENT_QUERY_OPTIONS = {
   meta: { isTransient: true },
 };
 
+/** Spread into a query of content that other users change. */
+export const LIVE_QUERY_OPTIONS = { ...TRANSIENT_QUERY_OPTIONS, refetchOnMount: 'always' } as const;
+
 export const queryClient: QueryClient = new QueryClient({
   defaultOptions: {
     queries: {

@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { clearDrafts } from '../stores/draft-store';
 import { useSessionStore } from '../stores/session-store';
 import type { DeviceServices, TokenStore } from '../types/device-services';
 import { showErrorToast } from '../utils/toasts';
@@ -23,6 +24,7 @@ export async function startSession(tokenStore: TokenStore, token: string): Promi
 
 export async function endSession(tokenStore: TokenStore): Promise<void> {
   useSessionStore.setState({ token: null });
+  clearDrafts();
   await Promise.all([
     tokenStore.deleteToken(),
     clearQueryCache(),

@@ -1,0 +1,52 @@
+import type { Page } from '@plotling/contract';
+import { useIsFocused } from '@react-navigation/native';
+import { useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import type { Cursor } from '../services/api-client';
+import { LIVE_QUERY_OPTIONS } from '../services/query-client';
+
+/** A list that loads as it scrolls. Render the result in a `PagedList`. */
+export function usePagedQuery<Item>(
+  queryKey: QueryKey,
+  fetchItems: (cursor: Cursor) => Promise<Page<Item>>,
+) {
+  const query = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => fetchItems(pageParam),
+    initialPageParam: null as Cursor,
+    getNextPageParam: (page) => page.nextCursor,
+    // A refetch requests every loaded page, so a covered screen defers it.
+    enabled: useIsFocused(),
+    ...LIVE_QUERY_OPTIONS,
+  });
+  const { data, error, isPaused, hasNextPage, refetch } = query;
+  const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
+
+  async function loadNextPage() {
+    if (!hasNextPage) return;
+    // A call during a refetch only joins that refetch, so the page is then requested again.
+    const result = await query.fetchNextPage({ cancelRefetch: false });
+    if (result.isSuccess && result.data.pages.length === data?.pages.length) {
+      await query.fetchNextPage({ cancelRefetch: false });
+    }
+  }
+
+  async function loadAllPages() {
+    await refetch({ cancelRefetch: false });
+    let result = await query.fetchNextPage();
+    while (result.isSuccess && result.hasNextPage) result = await query.fetchNextPage();
+  }
+
+  return {
+    data,
+    error,
+    isPaused,
+    refetch,
+    items,
+    hasNextPage,
+    loadNextPage,
+    loadAllPages,
+  };
+}
+
+export type PagedQuery<Item> = ReturnType<typeof usePagedQuery<Item>>;
