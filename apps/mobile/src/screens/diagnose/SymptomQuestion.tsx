@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Button, Icon, ListItem, Notice, Page, type IconName } from '../../components';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { DiagnoseHeader } from './DiagnoseHeader';
 import type { Question } from './questionnaire';
 import { styles } from './styles/SymptomQuestion.styles';
@@ -34,6 +35,7 @@ export function SymptomQuestion({
   onRetake,
 }: SymptomQuestionProps) {
   const { t } = useTranslation(['diagnose', 'scan']);
+  const navigation = useAppNavigation();
   const isFirstQuestion = question === 'group';
 
   return (
@@ -60,7 +62,15 @@ export function SymptomQuestion({
         ))}
       </View>
       {isFirstQuestion ? (
-        <Button variant="plain" icon="camera-outline" label={t('scan:retake')} onPress={onRetake} />
+        <>
+          <Button variant="outline" label={t('questions.nothing')} onPress={navigation.goBack} />
+          <Button
+            variant="plain"
+            icon="camera-outline"
+            label={t('scan:retake')}
+            onPress={onRetake}
+          />
+        </>
       ) : (
         <Button variant="plain" label={t('questions.none')} onPress={onRestart} />
       )}
