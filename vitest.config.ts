@@ -14,7 +14,7 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['{ai,apps/api,art,data,dev/server,packages,test}/**/*.test.ts'],
-          exclude: ['test/e2e/**', '**/node_modules/**'],
+          exclude: ['test/e2e/**', 'test/real-model/**', '**/node_modules/**'],
         },
       },
       {

@@ -29,7 +29,7 @@ export async function createPanningVideo(
   }
 }
 
-export async function createPanorama(photos: Buffer[], height: number) {
+async function createPanorama(photos: Buffer[], height: number) {
   const squares = await Promise.all(
     photos.map((photo) => sharp(photo).resize(height, height).png().toBuffer()),
   );
