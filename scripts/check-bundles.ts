@@ -15,6 +15,7 @@ const FORBIDDEN_SOURCE = /^\/(dev|test)\/|\.test\.tsx?$/;
 const USED_PERMISSIONS = new Set([
   'NSCameraUsageDescription',
   'NSLocationWhenInUseUsageDescription',
+  'NSMicrophoneUsageDescription',
   'NSPhotoLibraryUsageDescription',
   'android.permission.ACCESS_COARSE_LOCATION',
   'android.permission.ACCESS_FINE_LOCATION',
