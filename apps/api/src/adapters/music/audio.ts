@@ -1,0 +1,39 @@
+export const SAMPLE_RATE = 48_000;
+
+/** Two channels of equal length at `SAMPLE_RATE`; full scale is 1. */
+export type StereoAudio = [left: Float32Array, right: Float32Array];
+
+export function countSamples(seconds: number): number {
+  return Math.round(seconds * SAMPLE_RATE);
+}
+
+export function createSilence(durationSeconds: number): StereoAudio {
+  const sampleCount = countSamples(durationSeconds);
+  return [new Float32Array(sampleCount), new Float32Array(sampleCount)];
+}
+
+/** Encodes `audio` as headerless, interleaved, signed 16-bit little-endian PCM. */
+export function encodePcm([left, right]: StereoAudio): Buffer {
+  const view = new DataView(new ArrayBuffer(left.length * 4));
+  for (let index = 0; index < left.length; index++) {
+    view.setInt16(index * 4, left[index]! * 0x7fff, true);
+    view.setInt16(index * 4 + 2, right[index]! * 0x7fff, true);
+  }
+  return Buffer.from(view.buffer);
+}
+
+/** Applies a linear fade-in and fade-out in place. */
+export function applyFades(
+  samples: Float32Array,
+  fadeInSeconds: number,
+  fadeOutSeconds: number,
+): void {
+  const fadeInLength = Math.min(countSamples(fadeInSeconds), samples.length);
+  const fadeOutLength = Math.min(countSamples(fadeOutSeconds), samples.length);
+  for (let index = 0; index < fadeInLength; index++) {
+    samples[index]! *= index / fadeInLength;
+  }
+  for (let index = 0; index < fadeOutLength; index++) {
+    samples[samples.length - 1 - index]! *= index / fadeOutLength;
+  }
+}
