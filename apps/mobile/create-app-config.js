@@ -61,7 +61,7 @@ function createAppConfig({ projectDirectory, apiUrl }) {
         'expo-media-library',
         {
           photosPermission: prompts.NSPhotoLibraryUsageDescription,
-          savePhotosPermission: false,
+          savePhotosPermission: prompts.NSPhotoLibraryAddUsageDescription,
           granularPermissions: [],
         },
       ],

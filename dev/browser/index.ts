@@ -5,6 +5,7 @@ import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { createElement } from 'react';
 import { DevApp } from '../app/DevApp';
 import { DatePicker } from './DatePicker';
+import { fileExporter } from './file-exporter';
 import { frameExtractor } from './frame-extractor';
 import { API_URL_KEY } from './storage-keys';
 import { tokenStore } from './token-store';
@@ -18,6 +19,7 @@ const apiUrlOverride = localStorage.getItem(API_URL_KEY);
 const services: DeviceServices = {
   apiUrl: apiUrlOverride ?? readApiUrl(),
   tokenStore,
+  fileExporter,
   frameExtractor,
   createUploadPart,
   DatePicker,

@@ -16,3 +16,9 @@ globalThis.WebSocket = class {
   static OPEN = 1;
   close() {}
 };
+// These libraries ship no mock.
+jest.mock('expo-media-library', () => ({
+  Asset: { create: jest.fn() },
+  requestPermissionsAsync: jest.fn(),
+}));
+jest.mock('expo-video', () => ({ VideoView: 'VideoView', useVideoPlayer: jest.fn() }));

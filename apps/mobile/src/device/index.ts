@@ -1,6 +1,7 @@
 import type { DeviceServices } from '../types/device-services';
 import { readApiUrl } from './api-url';
 import { DatePicker } from './DatePicker';
+import { fileExporter } from './file-exporter';
 import { frameExtractor } from './frame-extractor';
 import { tokenStore } from './token-store';
 import { createUploadPart } from './upload-part';
@@ -8,6 +9,7 @@ import { createUploadPart } from './upload-part';
 export const deviceServices: DeviceServices = {
   apiUrl: readApiUrl(),
   tokenStore,
+  fileExporter,
   frameExtractor,
   createUploadPart,
   DatePicker,

@@ -14,6 +14,14 @@ function getAuthorizationHeader(): string | undefined {
   return token ? `Bearer ${token}` : undefined;
 }
 
+/** The URL and headers with which `FileExporter` downloads an API path that needs the session. */
+export function createAuthorizedRequest(path: string) {
+  return {
+    url: apiClient.getUri({ url: path }),
+    headers: { Authorization: getAuthorizationHeader() ?? '' },
+  };
+}
+
 export function configureApiClient(apiUrl: string, onUnauthorized: () => Promise<void>): void {
   apiClient.defaults.baseURL = apiUrl;
 

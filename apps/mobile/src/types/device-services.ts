@@ -31,10 +31,23 @@ export interface FrameExtractor {
   extractFrame(videoUri: string, timeSeconds: number): Promise<string>;
 }
 
+export interface RemoteFile extends Omit<LocalFile, 'uri'> {
+  url: string;
+  headers?: Record<string, string>;
+}
+
+/** Each method downloads the file first, and rejects if that fails. */
+export interface FileExporter {
+  saveToGallery(file: RemoteFile): Promise<'saved' | 'permissionDenied'>;
+  /** Opens the system's share sheet. */
+  shareFile(file: RemoteFile): Promise<void>;
+}
+
 /** Everything that an entry point hands to `<App>`. */
 export interface DeviceServices {
   apiUrl: string;
   tokenStore: TokenStore;
+  fileExporter: FileExporter;
   frameExtractor: FrameExtractor;
   /** Returns the value to append to a `FormData` in order to upload `file`. */
   createUploadPart(file: LocalFile): Promise<Blob>;
