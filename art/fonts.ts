@@ -12,6 +12,8 @@ const SOURCE_BY_OUTPUT_PATH = {
   'apps/mobile/assets/fonts/Inter-SemiBold.ttf': INTER_SEMIBOLD,
   'apps/api/assets/Galmuri11.woff2': GALMURI,
   'apps/api/assets/Inter-Regular.woff2': INTER_REGULAR,
+  'apps/api/assets/Galmuri11.ttf': GALMURI,
+  'apps/api/assets/Inter-SemiBold.ttf': INTER_SEMIBOLD,
 };
 
 /** Inclusive ranges that cover the 24 official EU languages. */

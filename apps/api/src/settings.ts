@@ -21,6 +21,13 @@ const settingsSchema = z.object({
   MEDIA_DIR: z.string().default('.local/media'),
   // Every signed-in user receives it, so a secret token (sk.) is refused.
   MAPBOX_TOKEN: z.string().startsWith('pk.', 'expected a public token (pk.)').optional(),
+  S3_BUCKET_URL: httpUrlSchema.optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
+  FFMPEG_PATH: z.string().default('ffmpeg'),
+  // The maximum stays below the 15 minutes after which the queue expires a job.
+  RENDER_TIMEOUT_MS: z.coerce.number().int().positive().max(600_000).default(300_000),
 
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(1).max(65535).default(4000),

@@ -1,9 +1,11 @@
 import type { Settings } from '../settings';
 import type { Mailer } from './mail/mailer';
 import { createSmtpMailer } from './mail/smtp-mailer';
-import { createDiskMediaStore } from './media-store/disk-media-store';
+import { createMediaStore } from './media-store/create-media-store';
 import type { MediaStore } from './media-store/media-store';
 import type { Recognizer } from './recognizer/recognizer';
+import { createFfmpegRenderer } from './video/ffmpeg-renderer';
+import type { VideoRenderer } from './video/video-renderer';
 import { createOpenMeteoClient } from './weather/open-meteo-client';
 import type { WeatherClient } from './weather/weather-client';
 
@@ -11,14 +13,16 @@ export interface Adapters {
   mailer: Mailer;
   mediaStore: MediaStore;
   recognizer: Recognizer;
+  videoRenderer: VideoRenderer;
   weather: WeatherClient;
 }
 
 export function createAdapters(settings: Settings, recognizer: Recognizer): Adapters {
   return {
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
-    mediaStore: createDiskMediaStore(settings.MEDIA_DIR),
+    mediaStore: createMediaStore(settings),
     recognizer,
+    videoRenderer: createFfmpegRenderer({ ffmpegPath: settings.FFMPEG_PATH }),
     weather: createOpenMeteoClient(settings.WEATHER_URL),
   };
 }

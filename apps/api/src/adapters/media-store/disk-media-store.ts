@@ -16,10 +16,10 @@ export function createDiskMediaStore(rootDirectory: string): MediaStore {
       await rename(temporaryPath, filePath);
     },
 
-    async openFile(key) {
+    async openFile(key, range) {
       try {
         const file = await open(getPath(key));
-        return file.createReadStream();
+        return file.createReadStream(range);
       } catch (error) {
         if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
         throw error;
