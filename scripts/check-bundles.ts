@@ -24,6 +24,9 @@ const USED_PERMISSIONS = new Set([
   'android.permission.ACCESS_WIFI_STATE',
   'android.permission.CAMERA',
   'android.permission.INTERNET',
+  'android.permission.POST_NOTIFICATIONS',
+  // Scheduled reminders are restored after a reboot.
+  'android.permission.RECEIVE_BOOT_COMPLETED',
   // The image picker's camera requires it on Android 9 and earlier.
   'android.permission.WRITE_EXTERNAL_STORAGE',
 ]);

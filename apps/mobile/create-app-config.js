@@ -5,10 +5,8 @@ const SKY_COLOR = '#97C4E4';
 
 /** Libraries and the Android template declare these; the app does not use them. */
 const BLOCKED_ANDROID_PERMISSIONS = [
-  'POST_NOTIFICATIONS',
   'READ_EXTERNAL_STORAGE',
   'READ_MEDIA_VISUAL_USER_SELECTED',
-  'RECEIVE_BOOT_COMPLETED',
   'RECORD_AUDIO',
   'SYSTEM_ALERT_WINDOW',
   'VIBRATE',
@@ -48,6 +46,7 @@ function createAppConfig({ projectDirectory, apiUrl }) {
     },
     plugins: [
       '@rnmapbox/maps',
+      'expo-background-task',
       [
         'expo-splash-screen',
         {

@@ -7,6 +7,7 @@ import { DevApp } from '../app/DevApp';
 import { DatePicker } from './DatePicker';
 import { fileExporter } from './file-exporter';
 import { frameExtractor } from './frame-extractor';
+import { notifications } from './notifications';
 import { API_URL_KEY } from './storage-keys';
 import { tokenStore } from './token-store';
 import { createUploadPart } from './upload-part';
@@ -21,6 +22,7 @@ const services: DeviceServices = {
   tokenStore,
   fileExporter,
   frameExtractor,
+  notifications,
   createUploadPart,
   DatePicker,
 };

@@ -1,18 +1,22 @@
 import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import {
+  act,
   configure,
   fireEvent,
   fireEventAsync,
   render,
   screen,
+  waitFor,
 } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
+import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
 import { App } from './App';
 import { deviceServices } from './device';
 import { apiClient } from './services/api-client';
 import { clearQueryCache } from './services/query-client';
+import { endSession } from './services/session';
 
 jest.mock('expo-secure-store');
 jest.mock('expo-constants', () => ({
@@ -113,4 +117,42 @@ test('fills a date field from the native date picker', async () => {
   await pressButton('Done');
 
   expect(await screen.findByText('June 6, 2027')).toBeOnTheScreen();
+});
+
+test('does not request the notification permission at launch', async () => {
+  renderApp('stored-token');
+
+  await screen.findByText('No plants yet');
+
+  expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('opens the agenda when a reminder launched the app', async () => {
+  Notifications.getLastNotificationResponse.mockReturnValueOnce({});
+
+  renderApp('stored-token');
+
+  expect(await screen.findByText('Nothing to do')).toBeOnTheScreen();
+});
+
+test('opens the agenda when a reminder is tapped over another screen', async () => {
+  renderApp('stored-token');
+  await pressButton('Notifications');
+  const [handleTap] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+
+  await act(async () => handleTap({}));
+
+  expect(await screen.findByText('Nothing to do')).toBeOnTheScreen();
+});
+
+test('cancels the scheduled reminders when the session ends', async () => {
+  renderApp('stored-token');
+  await screen.findByText('No plants yet');
+  Notifications.getAllScheduledNotificationsAsync.mockResolvedValueOnce([{ identifier: 'task-a' }]);
+
+  await act(() => endSession(deviceServices.tokenStore));
+
+  await waitFor(() =>
+    expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith('task-a'),
+  );
 });

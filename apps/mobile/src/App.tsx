@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AgendaSync } from './AgendaSync';
 import { ToastHost } from './components';
 import { useAppStartup } from './hooks/useAppStartup';
 import { DeviceServicesContext } from './hooks/useDeviceServices';
@@ -23,6 +24,7 @@ export function App({ services }: { services: DeviceServices }) {
           <SafeAreaProvider>
             <StatusBar style="dark" />
             <RootNavigator onReady={SplashScreen.hide} />
+            <AgendaSync />
             <ToastHost />
           </SafeAreaProvider>
         </GestureHandlerRootView>

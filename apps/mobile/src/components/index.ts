@@ -32,6 +32,7 @@ export * from './Page';
 export * from './PagedList';
 export * from './PhotoComparison';
 export * from './PhotoSourceButtons';
+export * from './PickerField';
 export * from './PlantSprite';
 export * from './ProgressBar';
 export * from './QueryList';

@@ -3,6 +3,7 @@ import { readApiUrl } from './api-url';
 import { DatePicker } from './DatePicker';
 import { fileExporter } from './file-exporter';
 import { frameExtractor } from './frame-extractor';
+import { notifications } from './notifications';
 import { tokenStore } from './token-store';
 import { createUploadPart } from './upload-part';
 
@@ -11,6 +12,7 @@ export const deviceServices: DeviceServices = {
   tokenStore,
   fileExporter,
   frameExtractor,
+  notifications,
   createUploadPart,
   DatePicker,
 };

@@ -4,13 +4,9 @@ import { FONT_ASSETS } from '../constants/font-assets';
 import { activateLanguage } from '../locales/i18n';
 import { subscribeToDeviceState } from '../services/query-client';
 import { restoreSession } from '../services/session';
-import { usePreferencesStore } from '../stores/preferences-store';
+import { restoreCompletionQueue } from '../stores/completion-queue-store';
+import { restorePreferences, usePreferencesStore } from '../stores/preferences-store';
 import type { DeviceServices } from '../types/device-services';
-
-async function restorePreferences(): Promise<void> {
-  await usePreferencesStore.persist.rehydrate();
-  await activateLanguage(usePreferencesStore.getState().language);
-}
 
 /** Loads what the first screen needs, and returns true once it can render. */
 export function useAppStartup(services: DeviceServices): boolean {
@@ -20,7 +16,12 @@ export function useAppStartup(services: DeviceServices): boolean {
     subscribeToDeviceState();
 
     // A failed step leaves its default (system font, signed out) instead of a stuck splash screen.
-    const steps = [loadFonts(FONT_ASSETS), restorePreferences(), restoreSession(services)];
+    const steps = [
+      loadFonts(FONT_ASSETS),
+      restorePreferences(),
+      restoreCompletionQueue(),
+      restoreSession(services),
+    ];
     void Promise.all(steps.map((step) => step.catch(console.error))).then(() => setIsReady(true));
 
     return usePreferencesStore.subscribe(({ language }, previous) => {

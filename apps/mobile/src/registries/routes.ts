@@ -1,3 +1,4 @@
+import { agendaRoutes } from '../screens/agenda/routes';
 import { bellRoutes } from '../screens/bell/routes';
 import { diagnoseRoutes } from '../screens/diagnose/routes';
 import { filmRoutes } from '../screens/film/routes';
@@ -8,6 +9,7 @@ import { settingsRoutes } from '../screens/settings/routes';
 
 /** The screens that open over the dock, one line for each flow. */
 export const ROUTES = {
+  ...agendaRoutes,
   ...bellRoutes,
   ...diagnoseRoutes,
   ...filmRoutes,

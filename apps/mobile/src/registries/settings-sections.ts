@@ -3,10 +3,14 @@ import type { ComponentType } from 'react';
 import { AccountSection } from '../screens/settings/AccountSection';
 import { GardenSection } from '../screens/settings/GardenSection';
 import { ProfileSection } from '../screens/settings/ProfileSection';
+import { RemindersSection } from '../screens/settings/RemindersSection';
+import { UnitsSection } from '../screens/settings/UnitsSection';
 
 /** The cards of Settings, from top to bottom. */
 export const SETTINGS_SECTIONS: Record<string, ComponentType<{ user: User }>> = {
   profile: ProfileSection,
+  reminders: RemindersSection,
+  units: UnitsSection,
   garden: GardenSection,
   account: AccountSection,
 };

@@ -43,12 +43,34 @@ export interface FileExporter {
   shareFile(file: RemoteFile): Promise<void>;
 }
 
+/** `requestable` means not granted, and the system will still show its prompt. */
+export type NotificationPermission = 'granted' | 'requestable' | 'denied';
+
+export interface LocalNotification {
+  id: string;
+  title: string;
+  body: string;
+  deliverAt: Date;
+}
+
+export interface NotificationService {
+  getPermission(): Promise<NotificationPermission>;
+  requestPermission(): Promise<NotificationPermission>;
+  /** Replaces a scheduled notification with the same `id`. */
+  schedule(notification: LocalNotification): Promise<void>;
+  cancel(id: string): Promise<void>;
+  listScheduledIds(): Promise<string[]>;
+  /** Also reports the tap that launched the app. Returns the function that unsubscribes. */
+  subscribeToTaps(listener: () => void): () => void;
+}
+
 /** Everything that an entry point hands to `<App>`. */
 export interface DeviceServices {
   apiUrl: string;
   tokenStore: TokenStore;
   fileExporter: FileExporter;
   frameExtractor: FrameExtractor;
+  notifications: NotificationService;
   /** Returns the value to append to a `FormData` in order to upload `file`. */
   createUploadPart(file: LocalFile): Promise<Blob>;
   DatePicker: ComponentType<DatePickerProps>;

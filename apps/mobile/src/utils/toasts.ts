@@ -9,6 +9,13 @@ export function showToast(message: string): void {
   toast.success(message, { styles: { indicator: { backgroundColor: colors.selected } } });
 }
 
+export function showWarningToast(message: string): void {
+  toast(message, {
+    duration: ERROR_DURATION_MS,
+    styles: { indicator: { backgroundColor: colors.reward } },
+  });
+}
+
 /** Repeats of one `code` share a toast. */
 export function showErrorToast(code: ApiErrorCode): void {
   toast.error(i18n.t(`errors:${code}`), {

@@ -1,15 +1,87 @@
-import { useQuery } from '@tanstack/react-query';
-import { fetchAgendaOverview, fetchTasks } from '../../services/agenda';
+import type { CreateTaskInput, ProjectionQuery, Task } from '@plotling/contract';
+import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
+import { useCallback, useMemo } from 'react';
+import {
+  applySeasonalIntervals,
+  createTask,
+  deleteTask,
+  fetchAgendaOverview,
+  fetchProjections,
+  fetchSeasonalIntervals,
+  fetchTasks,
+  snoozeTask,
+} from '../../services/agenda';
+import { TRANSIENT_QUERY_OPTIONS } from '../../services/query-client';
+import { applyQueueToTasks } from '../../utils/queued-tasks';
+import { useCompletionQueue } from '../useCompletionQueue';
+import { useIdempotencyKey } from '../useIdempotencyKey';
 
 export const agendaKeys = {
   overview: ['agenda', 'overview'] as const,
   tasks: ['agenda', 'tasks'] as const,
+  reminders: ['agenda', 'reminders'] as const,
+  seasonalIntervals: ['agenda', 'seasonal-intervals'] as const,
+  range: (range: ProjectionQuery) => ['agenda', 'range', range] as const,
 };
+
+/** The server's tasks. Screens read them through `useTasks`, which applies the queue. */
+export const tasksQueryOptions = queryOptions({
+  queryKey: agendaKeys.tasks,
+  queryFn: () => fetchTasks(),
+});
 
 export function useAgendaOverview() {
   return useQuery({ queryKey: agendaKeys.overview, queryFn: fetchAgendaOverview });
 }
 
+/** Tasks that are overdue, done today or due within 14 days. */
 export function useTasks() {
-  return useQuery({ queryKey: agendaKeys.tasks, queryFn: fetchTasks });
+  const queue = useCompletionQueue();
+  const select = useCallback((tasks: Task[]) => applyQueueToTasks(tasks, queue), [queue]);
+  return useQuery({ ...tasksQueryOptions, select });
+}
+
+/** The waterings that the queue completes or reopens, by plant id. */
+export function useQueuedWaterings(): ReadonlyMap<string | null, Task> {
+  const queue = useCompletionQueue();
+  const { data: tasks } = useTasks();
+  return useMemo(() => {
+    const waterings = tasks?.filter((task) => task.type === 'water' && queue.has(task.id));
+    return new Map(waterings?.map((task) => [task.plantId, task]));
+  }, [queue, tasks]);
+}
+
+export function useAgendaRange(range: ProjectionQuery) {
+  return useQuery({
+    ...TRANSIENT_QUERY_OPTIONS,
+    queryKey: agendaKeys.range(range),
+    queryFn: async () => {
+      const [tasks, projections] = await Promise.all([fetchTasks(range), fetchProjections(range)]);
+      return { tasks, projections };
+    },
+  });
+}
+
+export function useCreateTask() {
+  const { idempotencyKey } = useIdempotencyKey();
+  return useMutation({ mutationFn: (input: CreateTaskInput) => createTask(input, idempotencyKey) });
+}
+
+export function useSnoozeTask(taskId: string) {
+  return useMutation({
+    mutationFn: (until: string) => snoozeTask(taskId, until),
+    meta: { hasInlineError: true },
+  });
+}
+
+export function useDeleteTask(taskId: string) {
+  return useMutation({ mutationFn: () => deleteTask(taskId), meta: { hasInlineError: true } });
+}
+
+export function useSeasonalIntervals() {
+  return useQuery({ queryKey: agendaKeys.seasonalIntervals, queryFn: fetchSeasonalIntervals });
+}
+
+export function useApplySeasonalIntervals() {
+  return useMutation({ mutationFn: applySeasonalIntervals });
 }

@@ -4,7 +4,8 @@ import type {
   Plant,
   UpdatePlantInput,
 } from '@plotling/contract';
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { queryOptions, useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import {
   createPlant,
   createPlantBatch,
@@ -14,7 +15,9 @@ import {
   fetchPlants,
   updatePlant,
 } from '../../services/plants';
+import { applyWateringToPlant } from '../../utils/queued-tasks';
 import { useIdempotencyKey } from '../useIdempotencyKey';
+import { useQueuedWaterings } from './agenda';
 
 export const plantKeys = {
   list: ['plants', 'list'] as const,
@@ -23,18 +26,38 @@ export const plantKeys = {
   photos: (plantId: string) => ['plants', 'photos', plantId] as const,
 };
 
+export const plantsQueryOptions = queryOptions({
+  queryKey: plantKeys.list,
+  queryFn: async ({ client }) => {
+    const plants = await fetchPlants();
+    // A visited plant page is not refetched while closed, and may next be opened offline.
+    for (const plant of plants) {
+      client.setQueryData<Plant>(plantKeys.detail(plant.id), (cached) => cached && plant);
+    }
+    return plants;
+  },
+});
+
 export function usePlants() {
-  return useQuery({ queryKey: plantKeys.list, queryFn: fetchPlants });
+  const waterings = useQueuedWaterings();
+  const select = useCallback(
+    (plants: Plant[]) =>
+      plants.map((plant) => applyWateringToPlant(plant, waterings.get(plant.id))),
+    [waterings],
+  );
+  return useQuery({ ...plantsQueryOptions, select });
 }
 
 /** Starts from the inventory's copy, so that every listed plant opens at once and offline. */
 export function usePlant(plantId: string) {
   const listState = useQueryClient().getQueryState<Plant[]>(plantKeys.list);
+  const watering = useQueuedWaterings().get(plantId);
   return useQuery({
     queryKey: plantKeys.detail(plantId),
     queryFn: () => fetchPlant(plantId),
     initialData: () => listState?.data?.find((plant) => plant.id === plantId),
     initialDataUpdatedAt: 0,
+    select: (plant) => applyWateringToPlant(plant, watering),
   });
 }
 

@@ -1,9 +1,18 @@
 import type { Reminder, Reminders } from '@plotling/contract';
-import { queryOptions, useQuery } from '@tanstack/react-query';
-import { fetchReminders } from '../../services/reminders';
+import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
+import { TRANSIENT_QUERY_OPTIONS } from '../../services/query-client';
+import { fetchReminders, omitCompletedReminders } from '../../services/reminders';
+import { useCompletionQueue } from '../useCompletionQueue';
+import { useDeviceServices } from '../useDeviceServices';
 import { useNow } from '../useNow';
+import { agendaKeys } from './agenda';
 
-const remindersQuery = queryOptions({ queryKey: ['agenda', 'reminders'], queryFn: fetchReminders });
+const PERMISSION_KEY = ['notification-permission'];
+
+const remindersQueryOptions = queryOptions({
+  queryKey: agendaKeys.reminders,
+  queryFn: fetchReminders,
+});
 
 /** Newest first, including those whose time has come since the fetch. */
 function listDueReminders({ due, upcoming }: Reminders, nowMs: number): Reminder[] {
@@ -13,5 +22,34 @@ function listDueReminders({ due, upcoming }: Reminders, nowMs: number): Reminder
 
 export function useDueReminders() {
   const nowMs = useNow();
-  return useQuery({ ...remindersQuery, select: (reminders) => listDueReminders(reminders, nowMs) });
+  const queue = useCompletionQueue();
+  return useQuery({
+    ...remindersQueryOptions,
+    select: (reminders) => omitCompletedReminders(listDueReminders(reminders, nowMs), queue),
+  });
+}
+
+export function useUpcomingReminders() {
+  const queue = useCompletionQueue();
+  return useQuery({
+    ...remindersQueryOptions,
+    select: ({ upcoming }) => omitCompletedReminders(upcoming, queue),
+  });
+}
+
+/** Read again whenever the app returns to the foreground, such as from the phone's settings. */
+export function useNotificationPermission() {
+  const { notifications } = useDeviceServices();
+  const { data: permission } = useQuery({
+    ...TRANSIENT_QUERY_OPTIONS,
+    queryKey: PERMISSION_KEY,
+    queryFn: () => notifications.getPermission(),
+    networkMode: 'always',
+    staleTime: 0,
+  });
+  const request = useMutation({
+    mutationFn: () => notifications.requestPermission(),
+    meta: { invalidates: [PERMISSION_KEY] },
+  });
+  return { permission, requestPermission: () => request.mutate() };
 }

@@ -1,59 +1,47 @@
-import { useMemo } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, EmptyState, Header, Page, QueryList } from '../../components';
-import { spotImages } from '../../constants/art';
-import { useTasks } from '../../hooks/queries/agenda';
+import { Header, IconButton, Page, Segments } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useGardenToday } from '../../hooks/useGardenToday';
-import { buildAgendaRows } from './agenda-rows';
-import { DayHeading } from './DayHeading';
+import { CalendarView } from './CalendarView';
 import { styles } from './styles/AgendaScreen.styles';
-import { TaskRow } from './TaskRow';
-import { WeatherCredit } from './WeatherCredit';
+import { UpcomingView } from './UpcomingView';
+
+const VIEWS = ['list', 'calendar'] as const;
 
 export function AgendaScreen() {
-  const { t } = useTranslation(['agenda', 'plants']);
+  const { t } = useTranslation('agenda');
   const navigation = useAppNavigation();
   const today = useGardenToday();
-  const tasksQuery = useTasks();
-  const rows = useMemo(
-    () => buildAgendaRows(tasksQuery.data ?? [], today),
-    [tasksQuery.data, today],
+  const [view, setView] = useState<(typeof VIEWS)[number]>('list');
+  const [calendarDate, setCalendarDate] = useState<string | null>(null);
+  const selectedDate = view === 'calendar' && calendarDate ? calendarDate : today;
+
+  const addButton = (
+    <IconButton
+      variant="filled"
+      icon="add"
+      label={t('form.title')}
+      onPress={() => navigation.navigate('NewTask', { date: selectedDate })}
+    />
   );
 
   return (
-    <Page header={<Header title={t('title')} />} isScrollable={false}>
-      <QueryList
-        query={tasksQuery}
-        items={rows}
-        keyExtractor={(row) => row.key}
-        getItemType={(row) => row.type}
-        renderItem={({ item: row }) => (
-          <View style={styles.row}>
-            {row.type === 'day' ? (
-              <DayHeading date={row.date} today={today} />
-            ) : (
-              <TaskRow task={row.task} today={today} />
-            )}
-          </View>
-        )}
-        ListFooterComponent={WeatherCredit}
-        ListFooterComponentStyle={styles.footer}
-        emptyState={
-          <EmptyState
-            image={spotImages.calendar}
-            title={t('empty.title')}
-            message={t('empty.message')}
-          >
-            <Button
-              icon="camera"
-              label={t('plants:add.scan')}
-              onPress={() => navigation.navigate('Scan')}
-            />
-          </EmptyState>
-        }
-      />
+    <Page header={<Header title={t('title')} action={addButton} />} isScrollable={false}>
+      <View style={styles.views}>
+        <Segments
+          label={t('title')}
+          options={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
+          value={view}
+          onChange={setView}
+        />
+      </View>
+      {view === 'list' ? (
+        <UpcomingView today={today} />
+      ) : (
+        <CalendarView today={today} selectedDate={selectedDate} onSelect={setCalendarDate} />
+      )}
     </Page>
   );
 }

@@ -1,88 +1,81 @@
-import type { Task, TaskType } from '@plotling/contract';
+import type { Task } from '@plotling/contract';
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Icon, PlantSprite, Sprite, Tag, Touchable } from '../../components';
-import { iconImages, spotImages } from '../../constants/art';
+import { Icon, IconButton, Touchable } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { getPlantMood } from '../../utils/plant-mood';
+import { isTaskOpen } from '../../utils/task-state';
 import { styles } from './styles/TaskRow.styles';
+import { TaskSheet } from './TaskSheet';
+import { TaskSummary } from './TaskSummary';
 import { useTaskCompletion } from './useTaskCompletion';
 import { useTaskText } from './useTaskText';
 
-const TASK_IMAGES: Record<TaskType, number> = {
-  water: iconImages.drop,
-  prune: iconImages.scissors,
-  harvest: iconImages.basket,
-  treat: iconImages.bottle,
-  check: iconImages.eye,
-  custom: iconImages.note,
-};
+interface TaskRowProps {
+  /** From `useTasks`, so that it includes the completion queue. */
+  task: Task;
+  today: string;
+  onToggle?(taskId: string): void;
+}
 
-const SPRITE_SIZE = 48;
-
-export function TaskRow({ task, today }: { task: Task; today: string }) {
+export const TaskRow = memo(function TaskRow({ task, today, onToggle }: TaskRowProps) {
+  const { t } = useTranslation('agenda');
   const navigation = useAppNavigation();
-  const { isDone, markDone } = useTaskCompletion(task);
-  const { action, subject, tags } = useTaskText(task, today);
-  const { plant } = task;
-  const isMuted = isDone || task.state === 'skipped';
-  const isThirsty = task.type === 'water' && task.dueOn <= today && !isMuted;
+  const text = useTaskText(task, today);
+  const { isDone, canToggle, toggleCompletion } = useTaskCompletion([task], today);
+  // The sheet keeps its own task, since the list may recycle this row while it is open.
+  const [sheet, setSheet] = useState<{ task: Task; isVisible: boolean } | null>(null);
+  const diagnosedPlantId =
+    task.origin === 'diagnosis' && task.type === 'check' ? task.plantId : null;
 
-  const summary = (
-    <>
-      <View style={isMuted && styles.mutedSprite}>
-        {plant ? (
-          <PlantSprite
-            plant={plant}
-            mood={getPlantMood(plant.status, isThirsty)}
-            size={SPRITE_SIZE}
-          />
-        ) : (
-          <Sprite source={spotImages.signpost} size={SPRITE_SIZE} />
-        )}
-      </View>
-      <View style={styles.texts}>
-        <AppText
-          variant="bodyStrong"
-          color={isMuted ? 'secondary' : 'text'}
-          style={isDone && styles.doneText}
-        >
-          {subject}
-        </AppText>
-        <View style={styles.action}>
-          <Sprite source={TASK_IMAGES[task.type]} size={16} />
-          <AppText variant="caption" color="secondary" style={styles.actionText}>
-            {plant?.zone ? `${action} · ${plant.zone}` : action}
-          </AppText>
-        </View>
-        {!isDone && tags.map((tag) => <Tag key={tag.label} {...tag} />)}
-      </View>
-    </>
-  );
+  function openSheet() {
+    setSheet({ task, isVisible: true });
+  }
+
+  function openTask() {
+    if (diagnosedPlantId) navigation.navigate('PlantDetail', { plantId: diagnosedPlantId });
+    else openSheet();
+  }
+
+  function toggleTask() {
+    onToggle?.(task.id);
+    toggleCompletion();
+  }
 
   return (
-    <View style={[styles.row, isMuted && styles.mutedRow]}>
-      {plant ? (
-        <Touchable
-          onPress={() => navigation.navigate('PlantDetail', { plantId: plant.id })}
-          style={styles.summary}
-        >
-          {summary}
-        </Touchable>
-      ) : (
-        <View style={styles.summary}>{summary}</View>
+    <View style={[styles.row, !isTaskOpen(task) && styles.mutedRow]}>
+      <Touchable onPress={openTask} style={styles.summary}>
+        <TaskSummary task={task} text={text} today={today} maxDetailLines={3} />
+      </Touchable>
+      {diagnosedPlantId !== null && !isDone && (
+        <View style={styles.snooze}>
+          <IconButton
+            icon="alarm-outline"
+            color="secondary"
+            label={t('snooze.title')}
+            onPress={openSheet}
+          />
+        </View>
       )}
       <Touchable
         role="checkbox"
-        aria-label={`${action}: ${subject}`}
+        aria-label={`${text.action}: ${text.subject}`}
         aria-checked={isDone}
-        disabled={isDone}
-        onPress={markDone}
+        disabled={!canToggle}
+        onPress={toggleTask}
         style={styles.checkTarget}
       >
         <View style={[styles.checkbox, isDone && styles.checkedBox]}>
           {isDone && <Icon name="checkmark" size={20} color="inverse" />}
         </View>
       </Touchable>
+      {sheet && (
+        <TaskSheet
+          {...sheet}
+          today={today}
+          onClose={() => setSheet({ ...sheet, isVisible: false })}
+        />
+      )}
     </View>
   );
-}
+});

@@ -1,31 +1,65 @@
 import { getLaterDate, type Task } from '@plotling/contract';
 
 export type AgendaRow =
-  { type: 'day'; key: string; date: string } | { type: 'task'; key: string; task: Task };
+  | { type: 'day'; key: string; date: string; tasks: Task[] }
+  | { type: 'zone'; key: string; zone: string; tasks: Task[] }
+  | { type: 'task'; key: string; task: Task };
 
-/** Overdue tasks are listed under today. */
+/** Overdue tasks are listed under today. A task that was done today stays where it was ticked. */
 function getListedDate(task: Task, today: string): string {
-  if (task.completedOn) return task.completedOn;
+  if (task.completedOn && task.completedOn < today) return task.completedOn;
   return task.state === 'skipped' ? task.dueOn : getLaterDate(task.dueOn, today);
 }
 
-/** Independent of the task's state, so that a row stays in place when it is completed. */
-function getSortKey({ plant, title, id }: Task): string {
-  return [plant?.zone, plant?.commonName ?? title, id].join('\n').toLowerCase();
+/** A frost warning is first; prune and harvest windows, which last weeks, are last. */
+export function getTaskRank({ origin }: Task): number {
+  if (origin === 'frost') return 0;
+  return origin === 'season' ? 2 : 1;
 }
 
-/** A heading row for each day that has tasks, followed by that day's tasks. */
-export function buildAgendaRows(tasks: Task[], today: string): AgendaRow[] {
-  const entries = tasks.map((task) => {
-    const date = getListedDate(task, today);
-    return { task, date, sortKey: date + getSortKey(task) };
-  });
-  entries.sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1));
+/** The order is independent of state, so that a row does not move when it is completed. */
+function sortTasks(tasks: Task[]): Task[] {
+  return tasks
+    .map((task) => {
+      const name = task.title ?? task.plant?.commonName;
+      return {
+        task,
+        sortKey: [task.plant?.zone, getTaskRank(task), name, task.id].join('\n').toLowerCase(),
+      };
+    })
+    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
+    .map(({ task }) => task);
+}
 
-  return entries.flatMap(({ task, date }, index): AgendaRow[] => {
-    const taskRow: AgendaRow = { type: 'task', key: task.id, task };
-    return entries[index - 1]?.date === date
-      ? [taskRow]
-      : [{ type: 'day', key: date, date }, taskRow];
-  });
+function groupTasks(tasks: Task[], getKey: (task: Task) => string): Map<string, Task[]> {
+  const groups = new Map<string, Task[]>();
+  for (const task of tasks) {
+    const key = getKey(task);
+    const group = groups.get(key) ?? [];
+    group.push(task);
+    groups.set(key, group);
+  }
+  return groups;
+}
+
+export function groupTasksByDate(tasks: Task[], today: string): Map<string, Task[]> {
+  return groupTasks(tasks, (task) => getListedDate(task, today));
+}
+
+/** The day's heading, its tasks without a zone, then each zone's heading and tasks. */
+export function buildDayRows(date: string, tasks: Task[]): AgendaRow[] {
+  const rows: AgendaRow[] = [{ type: 'day', key: date, date, tasks }];
+  for (const [zone, zoneTasks] of groupTasks(sortTasks(tasks), (task) => task.plant?.zone ?? '')) {
+    if (zone) rows.push({ type: 'zone', key: `${date}/${zone}`, zone, tasks: zoneTasks });
+    for (const task of zoneTasks) rows.push({ type: 'task', key: task.id, task });
+  }
+  return rows;
+}
+
+/** The rows of every day from `today` on that has tasks. */
+export function buildAgendaRows(tasks: Task[], today: string): AgendaRow[] {
+  return [...groupTasksByDate(tasks, today)]
+    .filter(([date]) => date >= today)
+    .sort(([first], [second]) => (first < second ? -1 : 1))
+    .flatMap(([date, dayTasks]) => buildDayRows(date, dayTasks));
 }

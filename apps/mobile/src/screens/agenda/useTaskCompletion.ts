@@ -1,17 +1,26 @@
 import type { Task } from '@plotling/contract';
-import { useMutation } from '@tanstack/react-query';
-import { completeTask } from '../../services/agenda';
+import { useUser } from '../../hooks/queries/user';
+import { enqueueItem } from '../../stores/completion-queue-store';
+import { canUndoTask } from '../../utils/task-state';
 
-/** The only way that a screen completes a task. The tick shows before the server replies. */
-export function useTaskCompletion(task: Task) {
-  const completion = useMutation({
-    mutationFn: ({ id }: Task) => completeTask(id, new Date().toISOString()),
-  });
+/** The only way that a screen completes or reopens tasks. Both go through the queue. */
+export function useTaskCompletion(tasks: Task[], today: string) {
+  const userId = useUser().data?.id;
+  const isDone = tasks.every((task) => task.state === 'done');
+  const targets = tasks.filter((task) =>
+    isDone ? canUndoTask(task, today) : task.state !== 'done',
+  );
 
-  // Compared by identity: a refetched task, or another task in a recycled row, has its own state.
-  const isAwaitingRefetch = completion.variables === task && !completion.isError;
-  return {
-    isDone: task.state === 'done' || isAwaitingRefetch,
-    markDone: () => completion.mutate(task),
-  };
+  function toggleCompletion() {
+    if (!userId) return;
+    enqueueItem({
+      userId,
+      action: isDone ? 'undo' : 'complete',
+      taskIds: targets.map((task) => task.id),
+      tappedAt: new Date().toISOString(),
+      tappedOn: today,
+    });
+  }
+
+  return { isDone, canToggle: targets.length > 0, toggleCompletion };
 }

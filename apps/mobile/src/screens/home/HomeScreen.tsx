@@ -7,6 +7,7 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useSky } from '../../hooks/useSky';
 import { HOME_CARDS } from '../../registries/home-cards';
 import { BellButton } from '../bell/BellButton';
+import { useReminderTaps } from '../reminders/useReminderTaps';
 import { GardenStatus } from './GardenStatus';
 import { Meadow } from './Meadow';
 import { ShortcutBar } from './ShortcutBar';
@@ -18,6 +19,7 @@ export function HomeScreen() {
   const sky = useSky();
   const refreshProps = usePullToRefresh();
   useOfflinePrefetch();
+  useReminderTaps();
 
   return (
     <Scene

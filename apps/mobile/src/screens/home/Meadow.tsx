@@ -3,8 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { PlantSprite, SpeechBox, Sprite, Touchable } from '../../components';
 import { spotImages } from '../../constants/art';
+import { useTasks } from '../../hooks/queries/agenda';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useGardenToday } from '../../hooks/useGardenToday';
 import { getPlantMood } from '../../utils/plant-mood';
+import { isTaskDue } from '../../utils/task-state';
 import { styles } from './styles/Meadow.styles';
 
 const GRID_WIDTH = 195;
@@ -25,6 +28,10 @@ export function Meadow({ plants }: Pick<Home, 'plants'>) {
   const { t } = useTranslation(['home', 'plants']);
   const navigation = useAppNavigation();
   const scale = useWindowDimensions().width / GRID_WIDTH;
+  const today = useGardenToday();
+  const dueWaterings = useTasks().data?.filter(
+    (task) => task.type === 'water' && isTaskDue(task, today),
+  );
 
   if (plants.length === 0) {
     return (
@@ -39,7 +46,8 @@ export function Meadow({ plants }: Pick<Home, 'plants'>) {
     const plant = plants[index];
     if (!plant) return null;
 
-    const mood = getPlantMood(plant.status, plant.isThirsty);
+    const isThirsty = dueWaterings?.some((task) => task.plantId === plant.id) ?? plant.isThirsty;
+    const mood = getPlantMood(plant.status, isThirsty);
     const position = { left: (x - size / 2) * scale, bottom: (GRID_HEIGHT - y) * scale, zIndex: y };
     return (
       <Touchable

@@ -1,4 +1,4 @@
-import type { Home } from '@plotling/contract';
+import { HOME_TASK_LIMIT, type Home } from '@plotling/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Button, Card, Tag } from '../../components';
@@ -7,11 +7,13 @@ import { useGardenToday } from '../../hooks/useGardenToday';
 import { TaskRow } from '../agenda/TaskRow';
 import { WeatherCredit } from '../agenda/WeatherCredit';
 import { styles } from './styles/TodayCard.styles';
+import { useTodayTasks } from './useTodayTasks';
 
 export function TodayCard({ home }: { home: Home }) {
   const { t } = useTranslation(['home', 'plants']);
   const navigation = useAppNavigation();
   const today = useGardenToday();
+  const { tasks, dueTaskCount, retainTask } = useTodayTasks(home, today);
   const hasPlants = home.plantCount > 0;
 
   return (
@@ -21,8 +23,8 @@ export function TodayCard({ home }: { home: Home }) {
           {hasPlants ? t('today') : t('plants:empty.title')}
         </AppText>
         <Tag
-          tone={home.dueTaskCount > 0 ? 'care' : 'leaf'}
-          label={t('taskCount', { count: home.dueTaskCount })}
+          tone={dueTaskCount > 0 ? 'care' : 'leaf'}
+          label={t('taskCount', { count: dueTaskCount })}
         />
       </View>
 
@@ -38,23 +40,23 @@ export function TodayCard({ home }: { home: Home }) {
           />
         </>
       )}
-      {hasPlants && home.dueTaskCount === 0 && (
+      {hasPlants && dueTaskCount === 0 && (
         <AppText color="secondary" style={styles.message}>
           {t('allDone')}
         </AppText>
       )}
 
-      {home.tasks.map((task) => (
-        <TaskRow key={task.id} task={task} today={today} />
+      {tasks.map((task) => (
+        <TaskRow key={task.id} task={task} today={today} onToggle={retainTask} />
       ))}
-      {home.dueTaskCount > home.tasks.length && (
+      {dueTaskCount > HOME_TASK_LIMIT && (
         <Button
           variant="plain"
           label={t('openAgenda')}
           onPress={() => navigation.navigate('Dock', { screen: 'Agenda' })}
         />
       )}
-      {home.weather && <WeatherCredit />}
+      <WeatherCredit />
     </Card>
   );
 }

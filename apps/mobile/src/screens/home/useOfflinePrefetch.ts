@@ -1,10 +1,11 @@
-import { useTasks } from '../../hooks/queries/agenda';
+import { useQuery } from '@tanstack/react-query';
+import { tasksQueryOptions } from '../../hooks/queries/agenda';
 import { useOwnGarden } from '../../hooks/queries/gardens';
-import { usePlants } from '../../hooks/queries/plants';
+import { plantsQueryOptions } from '../../hooks/queries/plants';
 
 /** Keeps these queries cached, so that their screens open offline without an earlier visit. */
 export function useOfflinePrefetch(): void {
-  usePlants();
-  useTasks();
+  useQuery({ ...plantsQueryOptions, notifyOnChangeProps: [] });
+  useQuery({ ...tasksQueryOptions, notifyOnChangeProps: [] });
   useOwnGarden();
 }

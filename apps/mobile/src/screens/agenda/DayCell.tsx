@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, Sprite, Touchable } from '../../components';
+import { MAX_CHROME_FONT_SCALE } from '../../constants/theme';
+import { useFormatters } from '../../hooks/useFormatters';
+import { styles } from './styles/MonthGrid.styles';
+import type { CalendarDay } from './useCalendarMonth';
+import type { ForecastSummary } from './useForecastSummaries';
+
+/** A cell takes the tint of its first marker. */
+export const MARKERS = ['water', 'care', 'projected'] as const;
+
+interface DayCellProps {
+  day: CalendarDay;
+  forecast: ForecastSummary | null;
+  isToday: boolean;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+function listMarkers({ tasks, projectedPlantIds }: CalendarDay) {
+  const plannedTasks = tasks.filter((task) => task.state !== 'skipped');
+  const isPresent = {
+    water: plannedTasks.some((task) => task.type === 'water'),
+    care: plannedTasks.some((task) => task.type !== 'water'),
+    projected: projectedPlantIds.length > 0,
+  };
+  return MARKERS.filter((marker) => isPresent[marker]);
+}
+
+export function DayCell({ day, forecast, isToday, isSelected, onPress }: DayCellProps) {
+  const { t } = useTranslation('agenda');
+  const { formatDayAndMonth } = useFormatters();
+  const markers = listMarkers(day);
+  const labelParts = [
+    formatDayAndMonth(day.date),
+    ...markers.map((marker) => t(`calendar.markers.${marker}`)),
+    forecast?.text,
+  ];
+
+  return (
+    <Touchable
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[
+        styles.cell,
+        markers[0] && styles[`${markers[0]}Cell`],
+        isSelected && styles.selectedCell,
+      ]}
+    >
+      <View style={[styles.date, isToday && styles.today]}>
+        <AppText
+          variant="label"
+          color={isToday ? 'inverse' : 'text'}
+          maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+        >
+          {Number(day.date.slice(-2))}
+        </AppText>
+      </View>
+      <View style={styles.symbols}>
+        {forecast && <Sprite source={forecast.image} size={16} />}
+        {markers.length > 0 && (
+          <View style={styles.markers}>
+            {markers.map((marker) => (
+              <View key={marker} style={[styles.marker, styles[`${marker}Marker`]]} />
+            ))}
+          </View>
+        )}
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,133 @@
+import { addDays, getLaterDate, type Task } from '@plotling/contract';
+import { useTranslation } from 'react-i18next';
+import { Button, Dialog, Notice, Sheet } from '../../components';
+import { useDeleteTask, useSnoozeTask } from '../../hooks/queries/agenda';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDeviceServices } from '../../hooks/useDeviceServices';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { useFormatters } from '../../hooks/useFormatters';
+import { getErrorCode } from '../../services/api-error';
+import { getCalendarDate, parseCalendarDate } from '../../utils/dates';
+import { isTaskOpen } from '../../utils/task-state';
+import { showToast } from '../../utils/toasts';
+import { TaskSummary } from './TaskSummary';
+import { useTaskText } from './useTaskText';
+
+interface TaskActionProps {
+  task: Task;
+  today: string;
+  onClose(): void;
+}
+
+export function TaskSheet({ isVisible, ...actionProps }: TaskActionProps & { isVisible: boolean }) {
+  const { task, today, onClose } = actionProps;
+  const { t } = useTranslation('agenda');
+  const navigation = useAppNavigation();
+  const text = useTaskText(task, today);
+  const { plantId } = task;
+
+  function openPlant(id: string) {
+    onClose();
+    navigation.navigate('PlantDetail', { plantId: id });
+  }
+
+  return (
+    <Sheet isVisible={isVisible} title={text.action} onClose={onClose}>
+      <TaskSummary task={task} text={text} today={today} />
+      {isTaskOpen(task) && <SnoozeButtons {...actionProps} />}
+      {plantId !== null && (
+        <Button
+          variant="outline"
+          icon="leaf-outline"
+          label={t('openPlant')}
+          onPress={() => openPlant(plantId)}
+        />
+      )}
+      {task.type === 'custom' && <DeleteButton {...actionProps} />}
+    </Sheet>
+  );
+}
+
+function SnoozeButtons({ task, today, onClose }: TaskActionProps) {
+  const { t } = useTranslation(['agenda', 'errors']);
+  const { formatDayAndMonth } = useFormatters();
+  const { DatePicker } = useDeviceServices();
+  const picker = useDisclosure();
+  const snooze = useSnoozeTask(task.id);
+  const earliestDate = addDays(getLaterDate(task.dueOn, today), 1);
+
+  function confirmSnooze({ dueOn }: Task) {
+    onClose();
+    showToast(t('snooze.confirmation', { date: formatDayAndMonth(dueOn) }));
+  }
+
+  function snoozeUntil(date: string) {
+    picker.close();
+    snooze.mutate(date, { onSuccess: confirmSnooze });
+  }
+
+  return (
+    <>
+      {snooze.isError && (
+        <Notice tone="danger" message={t(`errors:${getErrorCode(snooze.error)}`)} />
+      )}
+      <Button
+        icon="alarm-outline"
+        label={t('snooze.oneDay')}
+        isLoading={snooze.isPending}
+        onPress={() => snoozeUntil(earliestDate)}
+      />
+      <Button
+        variant="outline"
+        icon="calendar-outline"
+        label={t('snooze.untilDate')}
+        isDisabled={snooze.isPending}
+        onPress={picker.open}
+      />
+      <DatePicker
+        isVisible={picker.isOpen}
+        title={t('snooze.untilDate')}
+        mode="date"
+        value={parseCalendarDate(earliestDate)}
+        minimumDate={parseCalendarDate(earliestDate)}
+        onConfirm={(date) => snoozeUntil(getCalendarDate(date))}
+        onCancel={picker.close}
+      />
+    </>
+  );
+}
+
+function DeleteButton({ task, onClose }: TaskActionProps) {
+  const { t } = useTranslation(['agenda', 'errors']);
+  const dialog = useDisclosure();
+  const deletion = useDeleteTask(task.id);
+
+  function confirmDeletion() {
+    dialog.close();
+    deletion.mutate(undefined, { onSuccess: onClose });
+  }
+
+  return (
+    <>
+      {deletion.isError && (
+        <Notice tone="danger" message={t(`errors:${getErrorCode(deletion.error)}`)} />
+      )}
+      <Button
+        variant="danger"
+        icon="trash-outline"
+        label={t('delete.action')}
+        isLoading={deletion.isPending}
+        onPress={dialog.open}
+      />
+      <Dialog
+        isDestructive
+        isVisible={dialog.isOpen}
+        title={t('delete.title')}
+        message={task.title ?? ''}
+        confirmLabel={t('delete.action')}
+        onConfirm={confirmDeletion}
+        onCancel={dialog.close}
+      />
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import type { Task, TaskType } from '@plotling/contract';
+import { View } from 'react-native';
+import { AppText, PlantSprite, Sprite } from '../../components';
+import { iconImages, spotImages } from '../../constants/art';
+import { getPlantMood } from '../../utils/plant-mood';
+import { isTaskDue, isTaskOpen } from '../../utils/task-state';
+import { styles } from './styles/TaskSummary.styles';
+import type { TaskText } from './useTaskText';
+
+const TYPE_IMAGES: Record<TaskType, number> = {
+  water: iconImages.drop,
+  prune: iconImages.scissors,
+  harvest: iconImages.basket,
+  treat: iconImages.bottle,
+  check: iconImages.eye,
+  custom: iconImages.note,
+};
+
+const ORIGIN_IMAGES: Partial<Record<Task['origin'], number>> = {
+  frost: iconImages.snowflake,
+  user: spotImages.calendar,
+};
+
+const SPRITE_SIZE = 48;
+
+interface TaskSummaryProps {
+  task: Task;
+  text: TaskText;
+  today: string;
+  maxDetailLines?: number;
+}
+
+export function TaskSummary({ task, text, today, maxDetailLines }: TaskSummaryProps) {
+  const { plant } = task;
+  const isOpen = isTaskOpen(task);
+  const isThirsty = task.type === 'water' && isTaskDue(task, today);
+
+  return (
+    <View style={styles.summary}>
+      <View style={!isOpen && styles.mutedSprite}>
+        {plant ? (
+          <PlantSprite
+            plant={plant}
+            mood={getPlantMood(plant.status, isThirsty)}
+            size={SPRITE_SIZE}
+          />
+        ) : (
+          <Sprite source={ORIGIN_IMAGES[task.origin] ?? spotImages.signpost} size={SPRITE_SIZE} />
+        )}
+      </View>
+      <View style={styles.texts}>
+        <AppText
+          variant="bodyStrong"
+          color={isOpen ? 'text' : 'secondary'}
+          style={task.state === 'done' && styles.doneText}
+        >
+          {text.subject}
+        </AppText>
+        <View style={styles.detail}>
+          {task.origin !== 'frost' && <Sprite source={TYPE_IMAGES[task.type]} size={16} />}
+          <AppText
+            variant="caption"
+            color="secondary"
+            numberOfLines={maxDetailLines}
+            style={styles.detailText}
+          >
+            {text.detail}
+          </AppText>
+        </View>
+        <View style={styles.reasons}>
+          {text.reasons.map((reason) => (
+            <AppText key={reason.text} variant="label" color={reason.color ?? 'secondary'}>
+              {reason.text}
+            </AppText>
+          ))}
+        </View>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import { memo, useMemo } from 'react';
+import { View } from 'react-native';
+import { useTasks } from '../../hooks/queries/agenda';
+import { ReminderOffer } from '../reminders/ReminderOffer';
+import { buildAgendaRows } from './agenda-rows';
+import { AgendaList } from './AgendaList';
+import { SeasonOffer } from './SeasonOffer';
+import { styles } from './styles/AgendaScreen.styles';
+import { WeatherCredit } from './WeatherCredit';
+
+const ListHeader = memo(function ListHeader() {
+  return (
+    <View style={styles.section}>
+      <SeasonOffer fallback={<ReminderOffer />} />
+      <WeatherCredit />
+    </View>
+  );
+});
+
+export function UpcomingView({ today }: { today: string }) {
+  const tasksQuery = useTasks();
+  const rows = useMemo(
+    () => buildAgendaRows(tasksQuery.data ?? [], today),
+    [tasksQuery.data, today],
+  );
+
+  return <AgendaList query={tasksQuery} rows={rows} today={today} header={<ListHeader />} />;
+}

@@ -1,0 +1,3 @@
+import { NewTaskScreen } from './NewTaskScreen';
+
+export const agendaRoutes = { NewTask: NewTaskScreen };

@@ -1,0 +1,48 @@
+import { StyleSheet } from 'react-native';
+import { colors, radii, sizes, spacing } from '../../../constants/theme';
+
+export const styles = StyleSheet.create({
+  card: {
+    gap: spacing.xs,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.lg,
+    paddingHorizontal: spacing.sm,
+  },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  week: { flexDirection: 'row', gap: 3 },
+  column: { flex: 1 },
+  cell: {
+    minWidth: 0,
+    minHeight: 46,
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    paddingTop: spacing.xxs,
+    borderRadius: radii.input,
+    borderWidth: 2,
+    borderColor: colors.transparent,
+  },
+  waterCell: { backgroundColor: colors.waterTint },
+  careCell: { backgroundColor: colors.careTint },
+  projectedCell: { borderColor: colors.waterTint },
+  selectedCell: { borderColor: colors.primary },
+  date: { paddingHorizontal: spacing.xs, borderRadius: radii.round },
+  today: { backgroundColor: colors.primary },
+  symbols: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 3 },
+  markers: { gap: 1 },
+  marker: { width: 7, height: 7, borderRadius: radii.round },
+  waterMarker: { backgroundColor: colors.water },
+  careMarker: { borderRadius: 1, backgroundColor: colors.care },
+  projectedMarker: { borderWidth: sizes.border, borderColor: colors.water },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.lg,
+    rowGap: spacing.xs,
+    marginTop: spacing.xs,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+  legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});

@@ -1,0 +1,14 @@
+import { useEffect } from 'react';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDeviceServices } from '../../hooks/useDeviceServices';
+
+/** Opens the agenda when a reminder notification is tapped. */
+export function useReminderTaps(): void {
+  const { notifications } = useDeviceServices();
+  const navigation = useAppNavigation();
+
+  useEffect(
+    () => notifications.subscribeToTaps(() => navigation.popTo('Dock', { screen: 'Agenda' })),
+    [navigation, notifications],
+  );
+}

@@ -1,0 +1,23 @@
+import { restoreCompletionQueue, useCompletionQueueStore } from '../stores/completion-queue-store';
+import { restorePreferences } from '../stores/preferences-store';
+import { useSessionStore } from '../stores/session-store';
+import type { DeviceServices } from '../types/device-services';
+import { createQueueIndex } from '../utils/queued-tasks';
+import { getErrorCode } from './api-error';
+import { fetchReminders, omitCompletedReminders, scheduleReminders } from './reminders';
+import { restoreSession } from './session';
+
+/** Runs without the React tree, so it restores the state that it needs. */
+export async function refreshRemindersInBackground(services: DeviceServices): Promise<void> {
+  await Promise.all([restorePreferences(), restoreCompletionQueue(), restoreSession(services)]);
+  if (!useSessionStore.getState().token) return;
+
+  try {
+    const { upcoming } = await fetchReminders();
+    const queue = createQueueIndex(useCompletionQueueStore.getState().items);
+    await scheduleReminders(services.notifications, omitCompletedReminders(upcoming, queue));
+  } catch (error) {
+    if (getErrorCode(error) !== 'unauthorized') throw error;
+    await scheduleReminders(services.notifications, []);
+  }
+}

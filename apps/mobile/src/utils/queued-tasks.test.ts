@@ -1,0 +1,34 @@
+import { expect, test } from '@jest/globals';
+import { applyQueueToTasks, applyWateringToPlant, createQueueIndex } from './queued-tasks';
+
+const TODAY = '2027-06-10';
+const OPEN_TASK = { id: 'a', type: 'water', plantId: 'fern', state: 'pending', dueOn: TODAY };
+const DONE_TASK = { ...OPEN_TASK, state: 'done', completedOn: TODAY };
+
+function createQueue(...actions) {
+  return createQueueIndex(actions.map((action) => ({ action, taskIds: ['a'], tappedOn: TODAY })));
+}
+
+test('a queued completion overrides a skip', () => {
+  const task = { ...OPEN_TASK, state: 'skipped', skipReason: 'rain expected' };
+
+  expect(applyQueueToTasks([task], createQueue('complete'))).toMatchObject([
+    { state: 'done', skipReason: null },
+  ]);
+});
+
+test("a task's latest queue item applies", () => {
+  expect(applyQueueToTasks([DONE_TASK], createQueue('undo', 'complete'))).toEqual([DONE_TASK]);
+});
+
+test('a queued undo replaces the next watering with the reopened one', () => {
+  const successor = { ...OPEN_TASK, id: 'b', dueOn: '2027-06-17' };
+
+  expect(applyQueueToTasks([DONE_TASK, successor], createQueue('undo'))).toMatchObject([OPEN_TASK]);
+});
+
+test('a reopened watering makes its plant due again', () => {
+  const plant = { wateringEveryDays: 7, nextWateringOn: '2027-06-17' };
+
+  expect(applyWateringToPlant(plant, OPEN_TASK).nextWateringOn).toBe(TODAY);
+});
