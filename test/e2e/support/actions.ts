@@ -58,6 +58,9 @@ export async function setOffline(page: Page, isOffline: boolean): Promise<void> 
       await route.fulfill({ body, headers: Object.fromEntries(response.headers) });
     });
     await waitForImages(page);
+  } else {
+    // A document that was served by a route cannot reach the API on loopback.
+    await page.unroute(assetPattern);
   }
   await page.context().setOffline(isOffline);
 }
