@@ -13,6 +13,8 @@ export type ServerOptions = Parameters<typeof startTestServer>[0];
 interface OpenAppOptions extends BrowserContextOptions {
   /** Another server process on the same database. */
   apiUrl?: string;
+  /** For timing: the test clock replaces the page's timers, frames and `performance.now`. */
+  hasRealClock?: boolean;
 }
 
 function findChromium(): string {
@@ -38,7 +40,7 @@ export async function startAppDriver(appUrl: string, serverOptions: ServerOption
   /** Opens the app as a phone with its own storage; signed out when `user` is null. */
   async function openApp(
     user: { token: string } | null,
-    { apiUrl = server.apiUrl, ...contextOptions }: OpenAppOptions = {},
+    { apiUrl = server.apiUrl, hasRealClock, ...contextOptions }: OpenAppOptions = {},
   ): Promise<Page> {
     const localStorage = [{ name: API_URL_KEY, value: apiUrl }];
     if (user) localStorage.push({ name: TOKEN_KEY, value: user.token });
@@ -52,7 +54,7 @@ export async function startAppDriver(appUrl: string, serverOptions: ServerOption
       ...contextOptions,
     });
     context.setDefaultTimeout(ACTION_TIMEOUT_MS);
-    await context.clock.setSystemTime(server.clock.now());
+    if (!hasRealClock) await context.clock.setSystemTime(server.clock.now());
 
     const page = await context.newPage();
     page.on('pageerror', (error) => uncaughtErrors.push(error));

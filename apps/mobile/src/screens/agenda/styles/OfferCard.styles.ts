@@ -11,6 +11,11 @@ export const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   texts: { flex: 1, gap: spacing.xxs },
-  actions: { flexDirection: 'row', flexWrap: 'wrap-reverse', alignItems: 'center', gap: spacing.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   action: { flexGrow: 1, maxWidth: '100%' },
 });
