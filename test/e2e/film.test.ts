@@ -6,6 +6,8 @@ import { fillField, findText, pressButton } from './support/actions';
 import { startAppSuite } from './support/app-suite';
 import { chooseVideo, openFilmGarden } from './support/film-actions';
 
+const WHOLE_FRAME = { left: 0, top: 0, width: 1, height: 1 };
+
 const { server, openApp } = await startAppSuite();
 const photos = await Promise.all(['green', 'red'].map((color) => createSolidJpeg({ color })));
 const threeFrameVideo = await createPanningVideo(photos, { durationSeconds: 6 });
@@ -20,7 +22,9 @@ async function openFilm(gardener) {
 function scriptFrames(speciesByFrame) {
   const detectSpecies = vi.spyOn(server.recognizer, 'detectSpecies').mockResolvedValue([]);
   for (const names of speciesByFrame) {
-    detectSpecies.mockResolvedValueOnce(names.map((species) => ({ species, confidence: 0.8 })));
+    detectSpecies.mockResolvedValueOnce(
+      names.map((species) => ({ species, confidence: 0.8, region: WHOLE_FRAME })),
+    );
   }
   return detectSpecies;
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { candidateSchema } from './identification';
+import { photoSchema } from './photo';
 
 export const FILM_LIMITS = {
   durationSeconds: 60,
@@ -40,7 +41,7 @@ export async function processFrames<Frame>(
 }
 
 export const frameAnalysisSchema = z.object({
-  /** Each species once. Uncertain ones are left out. */
-  detections: z.array(candidateSchema),
+  /** Each species once, with its part of the frame as `photo`. Uncertain ones are left out. */
+  detections: z.array(candidateSchema.extend({ photo: photoSchema })),
 });
 export type FrameAnalysis = z.infer<typeof frameAnalysisSchema>;

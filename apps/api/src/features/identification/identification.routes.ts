@@ -1,7 +1,8 @@
 import { frameAnalysisSchema, identificationSchema, identifySchema } from '@plotling/contract';
 import { createRecordId } from '../../http/record-id';
 import type { RouteModule } from '../../http/route-module';
-import { analyzeFrame, createIdentification } from './identification.service';
+import { analyzeFrame } from './frame.service';
+import { createIdentification } from './identification.service';
 
 export const registerIdentificationRoutes: RouteModule = (router, context) => {
   router.post(

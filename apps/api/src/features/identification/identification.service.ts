@@ -1,7 +1,6 @@
 import {
   MIN_CERTAIN_CONFIDENCE,
   type Candidate,
-  type FrameAnalysis,
   type Identification,
   type Language,
   type Species,
@@ -37,20 +36,6 @@ export async function createIdentification(
   };
   await context.database.upsert(IdentificationEntity, identification, ['id']);
   return { ...identification, candidates, careText };
-}
-
-/** Finds the plants in one frame of a video. It saves nothing. */
-export async function analyzeFrame(
-  context: AppContext,
-  actor: Actor,
-  photoId: string,
-): Promise<FrameAnalysis> {
-  const scores = await analyzePhoto(context, actor, photoId, (image, signal) =>
-    context.adapters.recognizer.detectSpecies(image, signal),
-  );
-  const locale = await getSpeciesLocale(context, actor);
-  const candidates = scores.map((score) => toCandidate(score, locale));
-  return { detections: candidates.filter((candidate) => !candidate.isUncertain) };
 }
 
 export function toCandidate(

@@ -3,6 +3,8 @@ import { expect, test, vi } from 'vitest';
 import { startSuiteServer } from '../../../../../test/support/suite-server';
 import { createSolidJpeg } from '../../../../../test/support/test-images';
 
+const RIGHT_HALF = { left: 0.5, top: 0, width: 0.5, height: 1 };
+
 const server = await startSuiteServer({ environment: { ANALYSIS_TIMEOUT_MS: '200' } });
 
 async function prepareScan() {
@@ -76,12 +78,22 @@ test("another user's photo is not found", async () => {
 
 test('a video frame lists its certain plants only', async () => {
   vi.spyOn(server.recognizer, 'detectSpecies').mockResolvedValue([
-    { species: 'Rosa', confidence: 0.4 },
-    { species: 'Paeonia', confidence: 0.399 },
+    { species: 'Rosa', confidence: 0.4, region: RIGHT_HALF },
+    { species: 'Paeonia', confidence: 0.399, region: RIGHT_HALF },
   ]);
   const { gardener, photoId } = await prepareScan();
 
   const { detections } = await gardener.post('/identify/frame', { photoId });
 
   expect(detections).toMatchObject([{ species: 'Rosa', careSheet: { commonName: 'Rose' } }]);
+});
+
+test("a detected plant's photo is its part of the frame", async () => {
+  const detection = { species: 'Rosa', confidence: 0.9, region: RIGHT_HALF };
+  vi.spyOn(server.recognizer, 'detectSpecies').mockResolvedValue([detection]);
+  const { gardener, photoId } = await prepareScan();
+
+  const { detections } = await gardener.post('/identify/frame', { photoId });
+
+  expect(detections[0].photo).toMatchObject({ width: 320, height: 480 });
 });

@@ -7,8 +7,9 @@ function createFrame(confidenceBySpecies, photoId = 'frame') {
   const detections = Object.entries(confidenceBySpecies).map(([species, confidence]) => ({
     species,
     confidence,
+    photo: { id: photoId },
   }));
-  return { analysis: { photo: { id: photoId }, detections } };
+  return { analysis: { detections } };
 }
 
 test('four roses, five tomatoes and a wall give two rows, the rose already in the garden', () => {

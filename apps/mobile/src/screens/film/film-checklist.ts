@@ -1,10 +1,9 @@
-import type { Candidate, Photo, Plant } from '@plotling/contract';
+import type { Candidate, FrameAnalysis, Photo, Plant } from '@plotling/contract';
 import type { ApiErrorCode } from '../../services/api-error';
 import { isLiving } from '../../utils/plant-mood';
 
-export interface AnalyzedFrame {
+interface AnalyzedFrame extends FrameAnalysis {
   photo: Photo;
-  detections: Candidate[];
 }
 
 /** A frame with neither `analysis` nor `errorCode` has not been analyzed yet. */
@@ -16,7 +15,7 @@ export interface FilmFrame {
 
 export interface ChecklistRow {
   candidate: Candidate;
-  /** The frame in which the species scored best. */
+  /** The part of the frame in which the species scored best. */
   photo: Photo;
   isInGarden: boolean;
 }
@@ -27,8 +26,8 @@ export function buildChecklist(frames: FilmFrame[], gardenPlants: Plant[]): Chec
   const gardenSpecies = new Set(livingPlants.map((plant) => plant.speciesName));
   const rowsBySpecies = new Map<string, ChecklistRow>();
 
-  for (const { photo, detections } of frames.flatMap((frame) => frame.analysis ?? [])) {
-    for (const candidate of detections) {
+  for (const { detections } of frames.flatMap((frame) => frame.analysis ?? [])) {
+    for (const { photo, ...candidate } of detections) {
       const { species, confidence } = candidate;
       const bestConfidence = rowsBySpecies.get(species)?.candidate.confidence ?? 0;
       if (confidence <= bestConfidence) continue;

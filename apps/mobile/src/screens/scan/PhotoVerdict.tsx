@@ -30,7 +30,7 @@ export function PhotoVerdict({ photo, title, children }: PhotoVerdictProps) {
       <View style={styles.summary}>
         <TapedPhoto photo={photo} width="42%" label={t('photo')} />
         <View style={styles.verdict}>
-          {heading}
+          {fitsColumn && heading}
           {children}
         </View>
       </View>
