@@ -8,6 +8,7 @@ import { DatePicker } from './DatePicker';
 import { fileExporter } from './file-exporter';
 import { frameExtractor } from './frame-extractor';
 import { notifications } from './notifications';
+import { shareLink } from './share-link';
 import { API_URL_KEY } from './storage-keys';
 import { tokenStore } from './token-store';
 import { createUploadPart } from './upload-part';
@@ -20,6 +21,7 @@ const apiUrlOverride = localStorage.getItem(API_URL_KEY);
 const services: DeviceServices = {
   apiUrl: apiUrlOverride ?? readApiUrl(),
   tokenStore,
+  shareLink,
   fileExporter,
   frameExtractor,
   notifications,

@@ -9,6 +9,11 @@ import { Icon } from './Icon';
 import { styles } from './styles/MessageComposer.styles';
 import { Touchable } from './Touchable';
 
+export interface OutgoingMessage {
+  text: string;
+  idempotencyKey: string;
+}
+
 export interface MessageComposerProps {
   /** Identifies the conversation, such as `topic:<id>`. Its draft survives a restart. */
   draftKey: string;
@@ -17,7 +22,7 @@ export interface MessageComposerProps {
   /** Resolves to false to cancel sending. */
   confirmSend?(): Promise<boolean>;
   /** A mutation's `mutateAsync`. The mutation shows its own error, and the draft is then kept. */
-  onSend(message: { text: string; idempotencyKey: string }): Promise<unknown>;
+  onSend(message: OutgoingMessage): Promise<unknown>;
 }
 
 /** A growing input with a send button, for the `footer` of a `Page`. */

@@ -4,7 +4,7 @@ import { useIsOnline } from '../hooks/useIsOnline';
 import { styles } from './styles/OfflineNotice.styles';
 import { Tag } from './Tag';
 
-/** Part of `Page` and `Scene`; screens do not render it themselves. */
+/** Part of `Page` and `Scene`; only a screen with its own frame renders it. */
 export function OfflineNotice() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();

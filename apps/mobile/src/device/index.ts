@@ -4,12 +4,14 @@ import { DatePicker } from './DatePicker';
 import { fileExporter } from './file-exporter';
 import { frameExtractor } from './frame-extractor';
 import { notifications } from './notifications';
+import { shareLink } from './share-link';
 import { tokenStore } from './token-store';
 import { createUploadPart } from './upload-part';
 
 export const deviceServices: DeviceServices = {
   apiUrl: readApiUrl(),
   tokenStore,
+  shareLink,
   fileExporter,
   frameExtractor,
   notifications,

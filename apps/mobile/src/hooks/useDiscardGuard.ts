@@ -17,6 +17,12 @@ export function useDiscardGuard(hasUnsavedChanges: boolean) {
     isReleasedRef.current = true;
   }
 
+  /** Call after a save, to go back without the question. */
+  function leaveScreen() {
+    allowLeaving();
+    navigation.goBack();
+  }
+
   function discardChanges() {
     setBlockedAction(null);
     if (blockedAction) navigation.dispatch(blockedAction);
@@ -25,6 +31,7 @@ export function useDiscardGuard(hasUnsavedChanges: boolean) {
   return {
     isConfirming: blockedAction !== null,
     allowLeaving,
+    leaveScreen,
     discardChanges,
     keepEditing: () => setBlockedAction(null),
   };

@@ -1,8 +1,9 @@
 import type { ComponentType } from 'react';
 import type { TranslationKey } from '../locales/i18n';
-import { FollowingFeed } from '../screens/posts/FollowingFeed';
+import { NewTopicButton, TopicList } from '../screens/forum/TopicList';
+import { FollowingFeed, NewPostButton } from '../screens/posts/FollowingFeed';
 
-export type CommunitySegmentName = 'following';
+export type CommunitySegmentName = 'following' | 'forum';
 
 interface CommunitySegment {
   labelKey: TranslationKey;
@@ -14,5 +15,10 @@ interface CommunitySegment {
 
 /** The segments of the Community tab, from left to right. */
 export const COMMUNITY_SEGMENTS: Record<CommunitySegmentName, CommunitySegment> = {
-  following: { labelKey: 'community:feed.title', Content: FollowingFeed },
+  following: {
+    labelKey: 'community:feed.title',
+    Content: FollowingFeed,
+    HeaderAction: NewPostButton,
+  },
+  forum: { labelKey: 'forum:title', Content: TopicList, HeaderAction: NewTopicButton },
 };

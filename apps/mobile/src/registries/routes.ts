@@ -1,5 +1,6 @@
 import { agendaRoutes } from '../screens/agenda/routes';
 import { bellRoutes } from '../screens/bell/routes';
+import { communityRoutes } from '../screens/community/routes';
 import { diagnoseRoutes } from '../screens/diagnose/routes';
 import { filmRoutes } from '../screens/film/routes';
 import { plantRoutes } from '../screens/plants/routes';
@@ -11,6 +12,7 @@ import { settingsRoutes } from '../screens/settings/routes';
 export const ROUTES = {
   ...agendaRoutes,
   ...bellRoutes,
+  ...communityRoutes,
   ...diagnoseRoutes,
   ...filmRoutes,
   ...plantRoutes,

@@ -1,5 +1,6 @@
 import type { User } from '@plotling/contract';
 import type { ComponentType } from 'react';
+import { CommunitySection } from '../screens/moderation/CommunitySection';
 import { AccountSection } from '../screens/settings/AccountSection';
 import { GardenSection } from '../screens/settings/GardenSection';
 import { ProfileSection } from '../screens/settings/ProfileSection';
@@ -12,5 +13,6 @@ export const SETTINGS_SECTIONS: Record<string, ComponentType<{ user: User }>> = 
   reminders: RemindersSection,
   units: UnitsSection,
   garden: GardenSection,
+  community: CommunitySection,
   account: AccountSection,
 };

@@ -68,6 +68,8 @@ export interface NotificationService {
 export interface DeviceServices {
   apiUrl: string;
   tokenStore: TokenStore;
+  /** Opens the system's share sheet. */
+  shareLink(url: string): Promise<void>;
   fileExporter: FileExporter;
   frameExtractor: FrameExtractor;
   notifications: NotificationService;

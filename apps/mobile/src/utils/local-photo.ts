@@ -1,4 +1,4 @@
-import { LIMITS } from '@plotling/contract';
+import { LIMITS, type Photo } from '@plotling/contract';
 import { randomUUID } from 'expo-crypto';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
@@ -10,6 +10,14 @@ export interface LocalPhoto {
   takenAt?: string;
   /** Sent with every upload attempt, so that a retry never stores the photo twice. */
   idempotencyKey: string;
+}
+
+/** A photo in a form: already on the server, or still to be uploaded. */
+export type DraftPhoto = Photo | LocalPhoto;
+
+/** A UUID that identifies `photo` within its form. */
+export function getPhotoKey(photo: DraftPhoto): string {
+  return 'id' in photo ? photo.id : photo.idempotencyKey;
 }
 
 export async function createLocalPhoto(sourceUri: string, takenAt?: string): Promise<LocalPhoto> {

@@ -1,8 +1,71 @@
-import { fetchFeed } from '../../services/posts';
+import type { CreatePostInput, Garden } from '@plotling/contract';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { updateGarden } from '../../services/gardens';
+import {
+  createPost,
+  deletePost,
+  fetchFeed,
+  fetchGardenPosts,
+  fetchPost,
+  type PostFilter,
+} from '../../services/posts';
+import { LIVE_QUERY_OPTIONS } from '../../services/query-client';
+import type { DraftPhoto } from '../../utils/local-photo';
+import { useIdempotencyKey } from '../useIdempotencyKey';
+import { useLiveInvalidation } from '../useLiveInvalidation';
 import { usePagedQuery } from '../usePagedQuery';
+import { usePhotoIdResolver } from '../usePhotoIdResolver';
 
-export const postKeys = { feed: ['posts', 'feed'] as const };
+export type Audience = Pick<Garden, 'visibility' | 'showOnMap'>;
+
+interface PostDraft extends Pick<CreatePostInput, 'kind' | 'text'> {
+  photos: DraftPhoto[];
+  /** Saved on the garden before the post is created. */
+  audience?: Audience;
+}
+
+export const postKeys = {
+  feed: ['posts', 'feed'] as const,
+  list: (filter: PostFilter) => ['posts', 'list', filter] as const,
+  detail: (postId: string) => ['posts', 'detail', postId] as const,
+};
 
 export function useFeed() {
   return usePagedQuery(postKeys.feed, fetchFeed);
+}
+
+export function useGardenPosts(filter: PostFilter) {
+  const queryKey = postKeys.list(filter);
+  useLiveInvalidation(
+    `garden:${filter.gardenId}`,
+    queryKey,
+    (event) => event.type === 'postChanged' && event.gardenId === filter.gardenId,
+  );
+  return usePagedQuery(queryKey, (cursor) => fetchGardenPosts(filter, cursor));
+}
+
+export function usePost(postId: string) {
+  const queryKey = postKeys.detail(postId);
+  useLiveInvalidation(
+    `post:${postId}`,
+    queryKey,
+    (event) => 'postId' in event && event.postId === postId,
+  );
+  return useQuery({ queryKey, queryFn: () => fetchPost(postId), ...LIVE_QUERY_OPTIONS });
+}
+
+export function useCreatePost(gardenId: string) {
+  const { idempotencyKey } = useIdempotencyKey();
+  const resolvePhotoIds = usePhotoIdResolver('story');
+  return useMutation({
+    mutationFn: async ({ photos, audience, ...input }: PostDraft) => {
+      const photoIds = await resolvePhotoIds(photos);
+      if (audience) await updateGarden(gardenId, audience);
+      return createPost({ ...input, photoIds }, idempotencyKey);
+    },
+  });
+}
+
+export function useDeletePost(postId: string) {
+  return useMutation({ mutationFn: () => deletePost(postId), meta: { hasInlineError: true } });
 }

@@ -1,3 +1,4 @@
+export { default as activity } from './activity.json';
 export { default as agenda } from './agenda.json';
 export { default as bell } from './bell.json';
 export { default as care } from './care.json';
@@ -6,7 +7,9 @@ export { default as community } from './community.json';
 export { default as diagnose } from './diagnose.json';
 export { default as errors } from './errors.json';
 export { default as film } from './film.json';
+export { default as forum } from './forum.json';
 export { default as garden } from './garden.json';
+export { default as gardenPage } from './gardenPage.json';
 export { default as home } from './home.json';
 export { default as landing } from './landing.json';
 export { default as moderation } from './moderation.json';

@@ -2,8 +2,10 @@ import type { Author } from '@plotling/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Avatar } from '../../components';
+import { AppText, Avatar, Touchable } from '../../components';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRelativeTime } from '../../hooks/useRelativeTime';
+import { joinDetails } from './details';
 import { styles } from './styles/Byline.styles';
 
 interface BylineProps {
@@ -12,25 +14,31 @@ interface BylineProps {
   children?: ReactNode;
 }
 
-/** Who wrote `content`, and when. */
+/** Who wrote `content`, and when. It opens the author's garden if the user may see that. */
 export function Byline({ content, children }: BylineProps) {
   const { t } = useTranslation('community');
+  const navigation = useAppNavigation();
   const { author, createdAt, editedAt, gardenName } = content;
-  const details = [gardenName, useRelativeTime(createdAt), editedAt && t('edited')];
+  const { gardenId } = author;
+  const age = useRelativeTime(createdAt);
 
   return (
     <View style={styles.byline}>
-      <View style={styles.author}>
+      <Touchable
+        disabled={!gardenId}
+        onPress={() => gardenId && navigation.push('GardenPage', { gardenId })}
+        style={styles.author}
+      >
         <Avatar user={author} />
         <View style={styles.texts}>
           <AppText variant="bodyStrong" numberOfLines={1}>
             {author.displayName}
           </AppText>
           <AppText variant="caption" color="secondary">
-            {details.filter(Boolean).join(' · ')}
+            {joinDetails(gardenName, age, editedAt && t('edited'))}
           </AppText>
         </View>
-      </View>
+      </Touchable>
       {children}
     </View>
   );

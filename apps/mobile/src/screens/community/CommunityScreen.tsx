@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Header, Page, Segments } from '../../components';
 import { COMMUNITY_SEGMENTS, type CommunitySegmentName } from '../../registries/community-segments';
-import { styles } from './styles/CommunityScreen.styles';
+import { styles } from './styles/Content.styles';
 
 type CommunityParams = { segment: CommunitySegmentName } | undefined;
 
@@ -28,7 +28,7 @@ export function CommunityScreen({ route }: StaticScreenProps<CommunityParams>) {
       isScrollable={false}
       header={<Header title={t('title')} action={HeaderAction && <HeaderAction />} />}
     >
-      <View style={styles.segments}>
+      <View style={styles.filterBar}>
         <Segments
           label={t('title')}
           options={options}

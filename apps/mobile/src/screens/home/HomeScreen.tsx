@@ -7,6 +7,7 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useSky } from '../../hooks/useSky';
 import { HOME_CARDS } from '../../registries/home-cards';
 import { BellButton } from '../bell/BellButton';
+import { useGardenLinks } from '../garden-page/useGardenLinks';
 import { useReminderTaps } from '../reminders/useReminderTaps';
 import { GardenStatus } from './GardenStatus';
 import { Meadow } from './Meadow';
@@ -20,6 +21,7 @@ export function HomeScreen() {
   const refreshProps = usePullToRefresh();
   useOfflinePrefetch();
   useReminderTaps();
+  useGardenLinks();
 
   return (
     <Scene

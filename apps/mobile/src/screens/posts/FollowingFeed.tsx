@@ -1,33 +1,59 @@
 import { useTranslation } from 'react-i18next';
-import { AppText, Card, EmptyState, PagedList } from '../../components';
+import { View } from 'react-native';
+import { EmptyState, Icon, IconButton, ListItem, PagedList, Skeleton } from '../../components';
 import { spotImages } from '../../constants/art';
 import { useFeed } from '../../hooks/queries/posts';
-import { Byline } from '../community/Byline';
-import { ContentMenu } from '../moderation/ContentMenu';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { styles } from '../community/styles/Content.styles';
+import { GardenSuggestions } from '../garden-page/GardenSuggestions';
+import { getPostLayoutType } from './post-kinds';
+import { PostCard } from './PostCard';
 
 export function FollowingFeed() {
   const { t } = useTranslation('community');
+  const navigation = useAppNavigation();
   const feedQuery = useFeed();
 
   return (
     <PagedList
       query={feedQuery}
       keyExtractor={(post) => post.id}
-      renderItem={({ item: post }) => (
-        <Card>
-          <Byline content={post}>
-            <ContentMenu targetType="post" targetId={post.id} author={post.author} />
-          </Byline>
-          <AppText>{post.text}</AppText>
-        </Card>
-      )}
-      emptyState={
-        <EmptyState
-          image={spotImages.signpost}
-          title={t('feed.emptyTitle')}
-          message={t('feed.emptyMessage')}
-        />
+      getItemType={getPostLayoutType}
+      renderItem={({ item }) => <PostCard post={item} />}
+      skeleton={<Skeleton rowCount={2} rowHeight={300} />}
+      ListHeaderComponent={
+        <View style={styles.listHeader}>
+          <ListItem
+            leading={<Icon name="search" />}
+            title={t('find.title')}
+            onPress={() => navigation.navigate('FindGardens')}
+          />
+        </View>
       }
+      emptyState={
+        <>
+          <EmptyState
+            image={spotImages.signpost}
+            title={t('feed.emptyTitle')}
+            message={t('feed.emptyMessage')}
+          />
+          <GardenSuggestions />
+        </>
+      }
+    />
+  );
+}
+
+export function NewPostButton() {
+  const { t } = useTranslation('community');
+  const navigation = useAppNavigation();
+
+  return (
+    <IconButton
+      icon="add"
+      variant="filled"
+      label={t('post.new')}
+      onPress={() => navigation.navigate('NewPost')}
     />
   );
 }

@@ -1,0 +1,40 @@
+import { useMutation } from '@tanstack/react-query';
+import type { OutgoingMessage } from '../../components';
+import { createComment, deleteComment, fetchComments } from '../../services/comments';
+import { useLiveInvalidation } from '../useLiveInvalidation';
+import { usePagedQuery } from '../usePagedQuery';
+
+/** The garden page or the post that comments belong to. */
+export interface CommentThread {
+  type: 'garden' | 'post';
+  id: string;
+}
+
+function getCommentParent({ type, id }: CommentThread) {
+  return type === 'post' ? { postId: id } : { gardenId: id };
+}
+
+/** Newest first. */
+export function useComments(thread: CommentThread) {
+  const queryKey = ['comments', thread];
+  useLiveInvalidation(
+    `${thread.type}:${thread.id}`,
+    queryKey,
+    (event) => event.type === 'commentChanged' && (event.postId ?? event.gardenId) === thread.id,
+  );
+  return usePagedQuery(queryKey, (cursor) => fetchComments(getCommentParent(thread), cursor));
+}
+
+export function useCreateComment(thread: CommentThread) {
+  return useMutation({
+    mutationFn: ({ text, idempotencyKey }: OutgoingMessage) =>
+      createComment({ ...getCommentParent(thread), text }, idempotencyKey),
+  });
+}
+
+export function useDeleteComment(commentId: string) {
+  return useMutation({
+    mutationFn: () => deleteComment(commentId),
+    meta: { hasInlineError: true },
+  });
+}

@@ -1,0 +1,79 @@
+import type { CreateTopicInput } from '@plotling/contract';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import type { OutgoingMessage } from '../../components';
+import {
+  createReply,
+  createTopic,
+  deleteReply,
+  deleteTopic,
+  fetchReplies,
+  fetchTopic,
+  fetchTopics,
+  updateTopic,
+  type TopicFilter,
+} from '../../services/forum';
+import { LIVE_QUERY_OPTIONS } from '../../services/query-client';
+import type { DraftPhoto } from '../../utils/local-photo';
+import { useIdempotencyKey } from '../useIdempotencyKey';
+import { useLiveInvalidation } from '../useLiveInvalidation';
+import { usePagedQuery } from '../usePagedQuery';
+import { usePhotoIdResolver } from '../usePhotoIdResolver';
+
+const forumKeys = {
+  topics: (filter: TopicFilter) => ['forum', 'topics', filter] as const,
+  topic: (topicId: string) => ['forum', 'topic', topicId] as const,
+  replies: (topicId: string) => ['forum', 'topic', topicId, 'replies'] as const,
+};
+
+export function useTopics(filter: TopicFilter) {
+  const queryKey = forumKeys.topics(filter);
+  const query = usePagedQuery(queryKey, (cursor) => fetchTopics(filter, cursor));
+  // Beyond the first page, a live update would shift the rows that the user is reading.
+  const isOnFirstPage = query.data?.pages.length === 1;
+  useLiveInvalidation('forum', queryKey, (event) => event.type === 'topicChanged' && isOnFirstPage);
+  return query;
+}
+
+/** Its key is a prefix of the replies' key, so both stay live. */
+export function useTopic(topicId: string) {
+  const queryKey = forumKeys.topic(topicId);
+  useLiveInvalidation(
+    `topic:${topicId}`,
+    queryKey,
+    (event) => 'topicId' in event && event.topicId === topicId,
+  );
+  return useQuery({ queryKey, queryFn: () => fetchTopic(topicId), ...LIVE_QUERY_OPTIONS });
+}
+
+/** Oldest first. */
+export function useReplies(topicId: string) {
+  return usePagedQuery(forumKeys.replies(topicId), (cursor) => fetchReplies(topicId, cursor));
+}
+
+/** Creates a topic when `topicId` is undefined. */
+export function useSaveTopic(topicId: string | undefined) {
+  const { idempotencyKey } = useIdempotencyKey();
+  const resolvePhotoIds = usePhotoIdResolver('story');
+  return useMutation({
+    mutationFn: async ({ photos, ...fields }: CreateTopicInput & { photos: DraftPhoto[] }) => {
+      const [photoId = null] = await resolvePhotoIds(photos);
+      const input = { ...fields, photoId };
+      return topicId ? updateTopic(topicId, input) : createTopic(input, idempotencyKey);
+    },
+  });
+}
+
+export function useDeleteTopic(topicId: string) {
+  return useMutation({ mutationFn: () => deleteTopic(topicId), meta: { hasInlineError: true } });
+}
+
+export function useCreateReply(topicId: string) {
+  return useMutation({
+    mutationFn: ({ text, idempotencyKey }: OutgoingMessage) =>
+      createReply(topicId, { body: text }, idempotencyKey),
+  });
+}
+
+export function useDeleteReply(replyId: string) {
+  return useMutation({ mutationFn: () => deleteReply(replyId), meta: { hasInlineError: true } });
+}

@@ -1,0 +1,103 @@
+import type { UpdateGardenInput } from '@plotling/contract';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  approveFollower,
+  fetchFollowedGardens,
+  fetchFollowers,
+  fetchGardenPage,
+  fetchGardenSuggestions,
+  followGarden,
+  rateGarden,
+  removeFollower,
+  searchGardens,
+  unfollowGarden,
+  type FollowerState,
+} from '../../services/garden-pages';
+import { updateGarden } from '../../services/gardens';
+import { LIVE_QUERY_OPTIONS } from '../../services/query-client';
+import type { DraftPhoto } from '../../utils/local-photo';
+import { useLiveInvalidation } from '../useLiveInvalidation';
+import { usePagedQuery } from '../usePagedQuery';
+import { usePhotoIdResolver } from '../usePhotoIdResolver';
+
+export const gardenPageKeys = {
+  all: ['gardenPages'] as const,
+  detail: (gardenId: string) => ['gardenPages', 'detail', gardenId] as const,
+  search: (searchText: string) => ['gardenPages', 'search', searchText] as const,
+  suggestions: ['gardenPages', 'suggestions'] as const,
+  followed: ['gardenPages', 'followed'] as const,
+  followers: (state: FollowerState) => ['gardenPages', 'followers', state] as const,
+};
+
+export function useGardenPage(gardenId: string) {
+  const queryKey = gardenPageKeys.detail(gardenId);
+  useLiveInvalidation(
+    `garden:${gardenId}`,
+    queryKey,
+    (event) => event.type === 'gardenChanged' && event.gardenId === gardenId,
+  );
+  return useQuery({ queryKey, queryFn: () => fetchGardenPage(gardenId), ...LIVE_QUERY_OPTIONS });
+}
+
+export function useGardenSearch(searchText: string) {
+  return usePagedQuery(gardenPageKeys.search(searchText), (cursor) =>
+    searchGardens(searchText, cursor),
+  );
+}
+
+export function useGardenSuggestions() {
+  return useQuery({
+    queryKey: gardenPageKeys.suggestions,
+    queryFn: fetchGardenSuggestions,
+    ...LIVE_QUERY_OPTIONS,
+  });
+}
+
+export function useFollowedGardens() {
+  return usePagedQuery(gardenPageKeys.followed, fetchFollowedGardens);
+}
+
+export function useFollowers(state: FollowerState) {
+  return usePagedQuery(gardenPageKeys.followers(state), (cursor) => fetchFollowers(state, cursor));
+}
+
+export function useUpdateGardenPage(gardenId: string) {
+  const resolvePhotoIds = usePhotoIdResolver('garden');
+  return useMutation({
+    mutationFn: async ({ photos, ...input }: UpdateGardenInput & { photos: DraftPhoto[] }) => {
+      const [coverPhotoId = null] = await resolvePhotoIds(photos);
+      return updateGarden(gardenId, { ...input, coverPhotoId });
+    },
+  });
+}
+
+export function useFollowGarden(gardenId: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => followGarden(gardenId),
+    onSuccess: (garden) => queryClient.setQueryData(gardenPageKeys.detail(gardenId), garden),
+  });
+}
+
+export function useUnfollowGarden(gardenId: string) {
+  return useMutation({ mutationFn: () => unfollowGarden(gardenId) });
+}
+
+export function useRateGarden(gardenId: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (stars: number) => rateGarden(gardenId, stars),
+    // Mutations of one scope run in order, so the last tap wins.
+    scope: { id: `rating:${gardenId}` },
+    onSuccess: (garden) => queryClient.setQueryData(gardenPageKeys.detail(gardenId), garden),
+    meta: { invalidates: [gardenPageKeys.all] },
+  });
+}
+
+export function useApproveFollower() {
+  return useMutation({ mutationFn: approveFollower });
+}
+
+export function useRemoveFollower() {
+  return useMutation({ mutationFn: removeFollower });
+}

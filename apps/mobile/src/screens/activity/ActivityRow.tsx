@@ -1,0 +1,45 @@
+import type { Activity } from '@plotling/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, Avatar, ListItem, Sprite, Tag } from '../../components';
+import { spotImages } from '../../constants/art';
+import { useRelativeTime } from '../../hooks/useRelativeTime';
+import { joinDetails } from '../community/details';
+import { styles } from '../community/styles/Content.styles';
+import { useActivityOpener } from './useActivityOpener';
+
+export function ActivityRow({ activity }: { activity: Activity }) {
+  const { t } = useTranslation(['activity', 'moderation']);
+  const openActivity = useActivityOpener();
+  const age = useRelativeTime(activity.createdAt);
+  const { kind, actor, excerpt, details } = activity;
+  // Opening the list marks it read, so the tag reflects the state at that moment.
+  const [wasUnread] = useState(!activity.isRead);
+
+  return (
+    <ListItem
+      leading={actor ? <Avatar user={actor} /> : <Sprite source={spotImages.signpost} size={40} />}
+      title={t(`kinds.${kind}`, { name: actor?.displayName })}
+      subtitle={
+        details.reason && t('reason', { reason: t(`moderation:reasons.${details.reason}`) })
+      }
+      onPress={() => openActivity(activity)}
+    >
+      {excerpt !== '' && (
+        <AppText variant="caption" numberOfLines={2}>
+          {excerpt}
+        </AppText>
+      )}
+      <View style={styles.footer}>
+        <AppText variant="caption" color="secondary">
+          {joinDetails(
+            details.targetType && t(`moderation:targetTypes.${details.targetType}`),
+            age,
+          )}
+        </AppText>
+        {wasUnread && <Tag tone="danger" label={t('unread')} />}
+      </View>
+    </ListItem>
+  );
+}

@@ -1,0 +1,87 @@
+import { createTopicSchema, type ForumCategory, type ForumTopic } from '@plotling/contract';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ChipGroup, Field, QueryPage, TextField } from '../../components';
+import { useSaveTopic, useTopic } from '../../hooks/queries/forum';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { FormPage } from '../community/FormPage';
+import { PhotoField } from '../community/PhotoField';
+import { useOptionalPhoto } from '../community/useOptionalPhoto';
+import { RulesSheet } from '../moderation/RulesSheet';
+import { useRulesGate } from '../moderation/useRulesGate';
+import { useCategoryOptions } from './useCategoryOptions';
+
+export function NewTopicScreen({ route }: StaticScreenProps<{ category?: ForumCategory }>) {
+  return <TopicEditor initialCategory={route.params.category ?? 'general'} />;
+}
+
+export function EditTopicScreen({ route }: StaticScreenProps<{ topicId: string }>) {
+  const { t } = useTranslation('forum');
+  const topicQuery = useTopic(route.params.topicId);
+
+  return (
+    <QueryPage title={t('edit')} query={topicQuery}>
+      {(topic) => <TopicEditor topic={topic} initialCategory={topic.category} />}
+    </QueryPage>
+  );
+}
+
+interface TopicEditorProps {
+  topic?: ForumTopic;
+  initialCategory: ForumCategory;
+}
+
+function TopicEditor({ topic, initialCategory }: TopicEditorProps) {
+  const { t } = useTranslation(['forum', 'community', 'common']);
+  const navigation = useAppNavigation();
+  const categoryOptions = useCategoryOptions();
+  const saveTopic = useSaveTopic(topic?.id);
+  const rulesGate = useRulesGate();
+  const { photos, setPhotos, isPhotoChanged } = useOptionalPhoto(topic?.photo ?? null);
+  const { control, formState, handleSubmit } = useSchemaForm(createTopicSchema, {
+    title: topic?.title ?? '',
+    body: topic?.body ?? '',
+    category: initialCategory,
+  });
+  const { field: category } = useController({ control, name: 'category' });
+  const guard = useDiscardGuard(formState.isDirty || isPhotoChanged);
+
+  function showNewTopic({ id }: ForumTopic) {
+    guard.allowLeaving();
+    navigation.replace('Topic', { topicId: id });
+  }
+
+  const submitForm = handleSubmit(async (values) => {
+    if (!(await rulesGate.confirmRules())) return;
+    saveTopic.mutate(
+      { ...values, photos },
+      { onSuccess: topic ? guard.leaveScreen : showNewTopic },
+    );
+  });
+
+  return (
+    <FormPage
+      title={topic ? t('edit') : t('new')}
+      submitLabel={topic ? t('common:actions.save') : t('community:publish')}
+      isSubmitting={saveTopic.isPending}
+      guard={guard}
+      onSubmit={submitForm}
+    >
+      <TextField control={control} name="title" label={t('topicTitle')} />
+      <TextField multiline control={control} name="body" label={t('community:text')} />
+      <Field label={t('category')}>
+        <ChipGroup
+          label={t('category')}
+          options={categoryOptions}
+          value={category.value}
+          onChange={category.onChange}
+        />
+      </Field>
+      <PhotoField label={t('photo')} photos={photos} maxCount={1} onChange={setPhotos} />
+      <RulesSheet gate={rulesGate} />
+    </FormPage>
+  );
+}

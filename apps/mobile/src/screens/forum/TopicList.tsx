@@ -1,0 +1,80 @@
+import type { ForumCategory } from '@plotling/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  Button,
+  ChipGroup,
+  EmptyState,
+  IconButton,
+  PagedList,
+  SearchField,
+  Skeleton,
+} from '../../components';
+import { spotImages } from '../../constants/art';
+import { useTopics } from '../../hooks/queries/forum';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { NoMatches } from '../community/NoMatches';
+import { styles } from '../community/styles/Content.styles';
+import { TopicRow } from './TopicRow';
+import { useCategoryOptions } from './useCategoryOptions';
+
+export function TopicList() {
+  const { t } = useTranslation('forum');
+  const navigation = useAppNavigation();
+  const categoryOptions = useCategoryOptions();
+  const [category, setCategory] = useState<ForumCategory>();
+  const [inputText, setInputText] = useState('');
+  const searchText = useDebouncedValue(inputText.trim());
+  const topicsQuery = useTopics({ category, q: searchText || undefined });
+
+  return (
+    <PagedList
+      query={topicsQuery}
+      keyExtractor={(topic) => topic.id}
+      renderItem={({ item }) => <TopicRow topic={item} />}
+      skeleton={<Skeleton rowHeight={130} />}
+      ListHeaderComponent={
+        <View style={styles.listHeader}>
+          <SearchField label={t('search')} value={inputText} onChange={setInputText} />
+          <View style={styles.fullBleed}>
+            <ChipGroup
+              isScrollable
+              label={t('category')}
+              options={[{ value: undefined, label: t('allCategories') }, ...categoryOptions]}
+              value={category}
+              onChange={setCategory}
+            />
+          </View>
+        </View>
+      }
+      emptyState={
+        searchText ? (
+          <NoMatches />
+        ) : (
+          <EmptyState image={spotImages.speech} title={t('emptyTitle')} message={t('emptyMessage')}>
+            <Button
+              label={t('startFirst')}
+              onPress={() => navigation.navigate('NewTopic', { category })}
+            />
+          </EmptyState>
+        )
+      }
+    />
+  );
+}
+
+export function NewTopicButton() {
+  const { t } = useTranslation('forum');
+  const navigation = useAppNavigation();
+
+  return (
+    <IconButton
+      icon="add"
+      variant="filled"
+      label={t('new')}
+      onPress={() => navigation.navigate('NewTopic', {})}
+    />
+  );
+}

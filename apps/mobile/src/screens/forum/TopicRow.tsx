@@ -1,0 +1,52 @@
+import type { ForumTopic } from '@plotling/contract';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, CachedPhoto, Card, Icon, Tag, Touchable } from '../../components';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useRelativeTime } from '../../hooks/useRelativeTime';
+import { joinDetails } from '../community/details';
+import { HiddenNotice } from '../community/HiddenNotice';
+import { styles } from '../community/styles/Content.styles';
+
+export function TopicRow({ topic }: { topic: ForumTopic }) {
+  const { t } = useTranslation(['forum', 'community']);
+  const navigation = useAppNavigation();
+  const age = useRelativeTime(topic.lastActiveAt);
+  const name = topic.author.displayName;
+
+  return (
+    <Touchable onPress={() => navigation.navigate('Topic', { topicId: topic.id })}>
+      <Card style={styles.card}>
+        <View style={styles.row}>
+          <View style={styles.texts}>
+            <AppText variant="bodyStrong">{topic.title}</AppText>
+            <AppText variant="caption" numberOfLines={2}>
+              {topic.body}
+            </AppText>
+            <AppText variant="caption" color="secondary">
+              {joinDetails(name, age)}
+            </AppText>
+          </View>
+          {topic.photo && (
+            <CachedPhoto
+              photo={topic.photo}
+              size="thumbnail"
+              label={t('community:photoBy', { name })}
+              style={styles.thumbnail}
+            />
+          )}
+        </View>
+        {topic.hidden && <HiddenNotice />}
+        <View style={styles.footer}>
+          <Tag label={t(`categories.${topic.category}`)} />
+          <View style={styles.inline}>
+            <Icon name="chatbubbles-outline" size={18} color="primary" />
+            <AppText variant="captionStrong" color="primary">
+              {t('replyCount', { count: topic.replyCount })}
+            </AppText>
+          </View>
+        </View>
+      </Card>
+    </Touchable>
+  );
+}

@@ -1,0 +1,68 @@
+import { LIMITS, type ForumReply } from '@plotling/contract';
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Header, Page, PagedList, QueryPage } from '../../components';
+import { useCreateReply, useDeleteReply, useReplies, useTopic } from '../../hooks/queries/forum';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { CommunityComposer } from '../community/CommunityComposer';
+import { EmptyThread } from '../community/EmptyThread';
+import { MessageCard } from '../community/MessageCard';
+import { SectionHeading } from '../community/SectionHeading';
+import { TopicCard } from './TopicCard';
+
+export function TopicScreen({ route }: StaticScreenProps<{ topicId: string }>) {
+  const { t } = useTranslation('forum');
+  const navigation = useAppNavigation();
+  const { topicId } = route.params;
+  const topicQuery = useTopic(topicId);
+  const repliesQuery = useReplies(topicId);
+  const createReply = useCreateReply(topicId);
+  const listRef = useRef<FlashListRef<ForumReply>>(null);
+
+  const isSentReplyLoaded = repliesQuery.items.some((reply) => reply.id === createReply.data?.id);
+  useEffect(() => {
+    if (isSentReplyLoaded) listRef.current?.scrollToEnd({ animated: true });
+  }, [isSentReplyLoaded]);
+
+  return (
+    <QueryPage title={t('title')} query={topicQuery}>
+      {(topic) => (
+        <Page
+          isScrollable={false}
+          header={<Header title={t('title')} onBack={navigation.goBack} />}
+          footer={
+            <CommunityComposer
+              draftKey={`topic:${topicId}`}
+              label={t('writeReply')}
+              maxLength={LIMITS.bodyLength}
+              onSend={(message) =>
+                createReply.mutateAsync(message, { onSuccess: repliesQuery.loadAllPages })
+              }
+            />
+          }
+        >
+          <PagedList
+            ref={listRef}
+            query={repliesQuery}
+            keyExtractor={(reply) => reply.id}
+            renderItem={({ item }) => <ReplyCard reply={item} />}
+            emptyState={<EmptyThread />}
+            ListHeaderComponent={
+              <>
+                <TopicCard topic={topic} />
+                <SectionHeading>{t('replyCount', { count: topic.replyCount })}</SectionHeading>
+              </>
+            }
+          />
+        </Page>
+      )}
+    </QueryPage>
+  );
+}
+
+function ReplyCard({ reply }: { reply: ForumReply }) {
+  const deleteReply = useDeleteReply(reply.id);
+  return <MessageCard type="reply" message={reply} text={reply.body} deletion={deleteReply} />;
+}

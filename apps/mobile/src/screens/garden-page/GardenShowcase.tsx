@@ -1,0 +1,87 @@
+import type { Comment, Post } from '@plotling/contract';
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import { EmptyState, PagedList, Segments } from '../../components';
+import { spotImages } from '../../constants/art';
+import { useComments, type CommentThread } from '../../hooks/queries/comments';
+import { useGardenPosts } from '../../hooks/queries/posts';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { CommentCard } from '../community/CommentCard';
+import { CommentComposer } from '../community/CommentComposer';
+import { EmptyThread } from '../community/EmptyThread';
+import { useListScroll } from '../community/useListScroll';
+import { getPostLayoutType } from '../posts/post-kinds';
+import { PostCard } from '../posts/PostCard';
+import { GardenOverview } from './GardenOverview';
+import { GardenToolbar } from './GardenToolbar';
+import type { Showcase } from './showcase';
+import { styles } from './styles/GardenShowcase.styles';
+
+export type ShowcaseSegment = 'posts' | 'comments';
+
+interface GardenShowcaseProps {
+  garden: Showcase;
+  initialSegment: ShowcaseSegment;
+}
+
+export function GardenShowcase({ garden, initialSegment }: GardenShowcaseProps) {
+  const { t } = useTranslation(['gardenPage', 'community']);
+  const isFocused = useIsFocused();
+  const bottomInset = useBottomInset();
+  const scrollOffset = useSharedValue(0);
+  const { listRef, scrollToFirstItem } = useListScroll<Post | Comment>();
+  const [segment, setSegment] = useState(initialSegment);
+
+  const thread: CommentThread = { type: 'garden', id: garden.id };
+  const postsQuery = useGardenPosts({ gardenId: garden.id });
+  const commentsQuery = useComments(thread);
+
+  const emptyFeed = (
+    <EmptyState
+      image={spotImages.seedling}
+      title={t('community:feed.emptyTitle')}
+      message={t(`emptyFeed.${garden.access}`)}
+    />
+  );
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      {isFocused && <StatusBar style="light" />}
+      <GardenToolbar garden={garden} scrollOffset={scrollOffset} />
+      <PagedList<Post | Comment>
+        ref={listRef}
+        query={segment === 'posts' ? postsQuery : commentsQuery}
+        keyExtractor={(item) => item.id}
+        getItemType={(item) => ('kind' in item ? getPostLayoutType(item) : 'comment')}
+        renderItem={({ item }) =>
+          'kind' in item ? <PostCard post={item} /> : <CommentCard comment={item} />
+        }
+        onScroll={({ nativeEvent }) => scrollOffset.set(nativeEvent.contentOffset.y)}
+        emptyState={segment === 'posts' ? emptyFeed : <EmptyThread />}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <GardenOverview garden={garden} />
+            <Segments<ShowcaseSegment>
+              label={garden.name}
+              options={[
+                { value: 'posts', label: t('lifeFeed') },
+                { value: 'comments', label: t('community:comments.title') },
+              ]}
+              value={segment}
+              onChange={setSegment}
+            />
+          </View>
+        }
+      />
+      {segment === 'comments' && (
+        <View style={[styles.composer, { paddingBottom: bottomInset }]}>
+          <CommentComposer thread={thread} onSent={scrollToFirstItem} />
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}

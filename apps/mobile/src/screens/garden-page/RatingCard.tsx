@@ -1,0 +1,34 @@
+import type { VisitedGarden } from '@plotling/contract';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, Card, Sprite, Touchable } from '../../components';
+import { iconImages } from '../../constants/art';
+import { useRateGarden } from '../../hooks/queries/garden-pages';
+import { STAR_VALUES } from './RatingSummary';
+import { styles } from './styles/Rating.styles';
+
+export function RatingCard({ garden }: { garden: VisitedGarden }) {
+  const { t } = useTranslation('gardenPage');
+  const rateGarden = useRateGarden(garden.id);
+  const stars = rateGarden.isPending ? rateGarden.variables : (garden.myRating ?? 0);
+
+  return (
+    <Card style={styles.card}>
+      <AppText variant="captionStrong">{t('rating.own')}</AppText>
+      <View role="radiogroup" aria-label={t('rating.own')} style={styles.stars}>
+        {STAR_VALUES.map((value) => (
+          <Touchable
+            key={value}
+            role="radio"
+            aria-label={t('rating.stars', { count: value })}
+            aria-checked={value === stars}
+            onPress={() => rateGarden.mutate(value)}
+            style={styles.starButton}
+          >
+            <Sprite source={value <= stars ? iconImages.star : iconImages.starEmpty} size={32} />
+          </Touchable>
+        ))}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,14 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../../constants/theme';
+
+export const styles = StyleSheet.create({
+  strip: { marginHorizontal: -spacing.gutter },
+  content: {
+    gap: spacing.section,
+    paddingHorizontal: 32,
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.lg,
+  },
+  tiltedLeft: { transform: [{ rotate: '-2deg' }] },
+  tiltedRight: { transform: [{ rotate: '2deg' }] },
+});

@@ -1,0 +1,49 @@
+import type { ModerationItem, ReportReason } from '@plotling/contract';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, OptionSheet } from '../../components';
+import { useSubmitDecision } from '../../hooks/queries/moderation';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { styles } from './styles/ReportedItemCard.styles';
+import { useReasonOptions } from './useReasonOptions';
+
+export function DecisionButtons({ item, isOpen }: { item: ModerationItem; isOpen: boolean }) {
+  const { t } = useTranslation('moderation');
+  const { mutate: submitDecision, isPending, variables } = useSubmitDecision();
+  const reasonOptions = useReasonOptions();
+  const reasonSheet = useDisclosure();
+  const target = { targetType: item.targetType, targetId: item.targetId };
+  const pendingAction = isPending ? variables.action : null;
+  if (item.isDeleted && !isOpen) return null;
+
+  return (
+    <View style={styles.buttons}>
+      <View style={styles.button}>
+        <Button
+          variant="outline"
+          label={item.hidden ? t('queue.restore') : t('queue.dismiss')}
+          isLoading={pendingAction === 'restore'}
+          onPress={() => submitDecision({ ...target, action: 'restore' })}
+        />
+      </View>
+      {isOpen && (
+        <View style={styles.button}>
+          <Button
+            variant="danger"
+            label={item.hidden ? t('queue.keepHidden') : t('queue.hide')}
+            isLoading={pendingAction === 'hide'}
+            onPress={reasonSheet.open}
+          />
+        </View>
+      )}
+      <OptionSheet<ReportReason>
+        isVisible={reasonSheet.isOpen}
+        label={t('report.reason')}
+        options={reasonOptions}
+        value={undefined}
+        onChange={(reason) => submitDecision({ ...target, action: 'hide', reason })}
+        onClose={reasonSheet.close}
+      />
+    </View>
+  );
+}

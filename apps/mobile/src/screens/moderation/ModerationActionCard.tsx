@@ -1,0 +1,31 @@
+import type { ModerationAction } from '@plotling/contract';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, Card, Tag } from '../../components';
+import { useRelativeTime } from '../../hooks/useRelativeTime';
+import { joinDetails } from '../community/details';
+import { styles } from '../community/styles/Content.styles';
+
+export function ModerationActionCard({ entry }: { entry: ModerationAction }) {
+  const { t } = useTranslation('moderation');
+  const age = useRelativeTime(entry.createdAt);
+  const { action, reason, moderator } = entry;
+
+  return (
+    <Card accessible style={styles.card}>
+      <Tag
+        tone={action === 'restore' ? 'leaf' : 'danger'}
+        label={joinDetails(t(`actions.${action}`), reason && t(`reasons.${reason}`))}
+      />
+      <View>
+        <AppText variant="bodyStrong">
+          {joinDetails(t(`targetTypes.${entry.targetType}`), entry.author.displayName)}
+        </AppText>
+        {entry.excerpt !== '' && <AppText variant="caption">{entry.excerpt}</AppText>}
+      </View>
+      <AppText variant="caption" color="secondary">
+        {joinDetails(moderator && t('queue.decidedBy', { name: moderator.displayName }), age)}
+      </AppText>
+    </Card>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReportState } from '@plotling/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EmptyState, Header, Page, PagedList, Segments } from '../../components';
+import { spotImages } from '../../constants/art';
+import { useModerationActions, useReportedItems } from '../../hooks/queries/moderation';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { styles } from '../community/styles/Content.styles';
+import { ModerationActionCard } from './ModerationActionCard';
+import { ReportedItemCard } from './ReportedItemCard';
+
+const SEGMENTS = ['open', 'actioned', 'history'] as const;
+
+export function ModerationScreen() {
+  const { t } = useTranslation('moderation');
+  const navigation = useAppNavigation();
+  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('open');
+
+  return (
+    <Page
+      isScrollable={false}
+      header={<Header title={t('queue.title')} onBack={navigation.goBack} />}
+    >
+      <View style={styles.filterBar}>
+        <Segments
+          label={t('queue.title')}
+          options={SEGMENTS.map((value) => ({ value, label: t(`queue.segments.${value}`) }))}
+          value={segment}
+          onChange={setSegment}
+        />
+      </View>
+      {segment === 'history' ? <ActionList /> : <ReportedItemList key={segment} state={segment} />}
+    </Page>
+  );
+}
+
+function ReportedItemList({ state }: { state: ReportState }) {
+  const itemsQuery = useReportedItems(state);
+
+  return (
+    <PagedList
+      query={itemsQuery}
+      keyExtractor={(item) => item.targetId}
+      renderItem={({ item }) => <ReportedItemCard item={item} isOpen={state === 'open'} />}
+      emptyState={<EmptyQueue />}
+    />
+  );
+}
+
+function ActionList() {
+  const actionsQuery = useModerationActions();
+
+  return (
+    <PagedList
+      query={actionsQuery}
+      keyExtractor={(action) => action.id}
+      renderItem={({ item }) => <ModerationActionCard entry={item} />}
+      emptyState={<EmptyQueue />}
+    />
+  );
+}
+
+function EmptyQueue() {
+  const { t } = useTranslation('moderation');
+  return (
+    <EmptyState
+      image={spotImages.trophy}
+      title={t('queue.emptyTitle')}
+      message={t('queue.emptyMessage')}
+    />
+  );
+}

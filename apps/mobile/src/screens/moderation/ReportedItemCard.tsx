@@ -1,0 +1,83 @@
+import type { ModerationItem } from '@plotling/contract';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, Avatar, CachedPhoto, Card, Tag } from '../../components';
+import { useRelativeTime } from '../../hooks/useRelativeTime';
+import { getPhotoStyle } from '../community/photo-style';
+import { styles as contentStyles } from '../community/styles/Content.styles';
+import { DecisionButtons } from './DecisionButtons';
+import { styles } from './styles/ReportedItemCard.styles';
+
+export function ReportedItemCard({ item, isOpen }: { item: ModerationItem; isOpen: boolean }) {
+  const { t } = useTranslation(['moderation', 'community']);
+  const name = item.author.displayName;
+
+  return (
+    <Card style={contentStyles.card}>
+      <View style={styles.tags}>
+        <Tag label={t(`targetTypes.${item.targetType}`)} />
+        {item.hidden && <Tag tone="care" icon="eye-off-outline" label={t('actions.hide')} />}
+        {item.isDeleted && <Tag tone="neutral" label={t('queue.deleted')} />}
+      </View>
+      {(item.contextTitle !== null || item.contextText !== null) && (
+        <View style={styles.context}>
+          {item.contextTitle !== null && (
+            <AppText variant="captionStrong" color="secondary">
+              {item.contextTitle}
+            </AppText>
+          )}
+          {item.contextText !== null && (
+            <AppText variant="caption" color="secondary" numberOfLines={6}>
+              {item.contextText}
+            </AppText>
+          )}
+        </View>
+      )}
+      <View style={contentStyles.row}>
+        <Avatar user={item.author} />
+        <AppText variant="bodyStrong" style={contentStyles.texts}>
+          {name}
+        </AppText>
+      </View>
+      {item.title !== null && <AppText variant="heading">{item.title}</AppText>}
+      {item.text !== '' && <AppText selectable>{item.text}</AppText>}
+      {item.photos.map((photo) => (
+        <CachedPhoto
+          key={photo.id}
+          photo={photo}
+          label={t('community:photoBy', { name })}
+          contentFit="contain"
+          style={getPhotoStyle(photo)}
+        />
+      ))}
+      <View style={styles.reports}>
+        {item.reports.map((report) => (
+          <ReportRow key={report.id} report={report} />
+        ))}
+      </View>
+      <DecisionButtons key={item.targetId} item={item} isOpen={isOpen} />
+    </Card>
+  );
+}
+
+function ReportRow({ report }: { report: ModerationItem['reports'][number] }) {
+  const { t } = useTranslation('moderation');
+  const age = useRelativeTime(report.createdAt);
+
+  return (
+    <View style={styles.report}>
+      <View style={contentStyles.footer}>
+        <Tag tone="danger" icon="flag-outline" label={t(`reasons.${report.reason}`)} />
+        <AppText variant="caption" color="secondary">
+          {age}
+        </AppText>
+      </View>
+      {report.note !== '' && <AppText variant="caption">{report.note}</AppText>}
+      {report.originalText !== null && (
+        <AppText variant="caption" color="secondary">
+          {t('queue.originalText', { text: report.originalText })}
+        </AppText>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { Field, OptionList, SwitchRow } from '../../components';
+import type { Audience } from '../../hooks/queries/posts';
+import { useGardenOptions } from '../garden-setup/useGardenOptions';
+
+interface AudienceFieldProps {
+  value: Audience;
+  onChange(audience: Audience): void;
+}
+
+/** The choice of the garden's visibility that the first post offers. */
+export function AudienceField({ value, onChange }: AudienceFieldProps) {
+  const { t } = useTranslation('community');
+  const { visibilityOptions } = useGardenOptions();
+
+  return (
+    <Field label={t('audience.title')} hint={t('audience.hint')}>
+      <OptionList
+        label={t('audience.title')}
+        options={visibilityOptions}
+        value={value.visibility}
+        onChange={(visibility) =>
+          onChange({ visibility, showOnMap: visibility === 'public' && value.showOnMap })
+        }
+      />
+      {value.visibility === 'public' && (
+        <SwitchRow
+          label={t('audience.map')}
+          hint={t('audience.mapHint')}
+          value={value.showOnMap}
+          onChange={(showOnMap) => onChange({ visibility: value.visibility, showOnMap })}
+        />
+      )}
+    </Field>
+  );
+}

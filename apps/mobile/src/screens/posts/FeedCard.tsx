@@ -1,0 +1,75 @@
+import type { Home, Post } from '@plotling/contract';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, Avatar, Button, CachedPhoto, Card, ListItem } from '../../components';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { styles as contentStyles } from '../community/styles/Content.styles';
+import { styles } from '../home/styles/TodayCard.styles';
+
+/** The newest posts of the Following feed, on Home. */
+export function FeedCard({ home }: { home: Home }) {
+  const { t } = useTranslation('community');
+  const navigation = useAppNavigation();
+
+  function openFeed() {
+    navigation.navigate('Dock', { screen: 'Community', params: { segment: 'following' } });
+  }
+
+  return (
+    <Card style={styles.card}>
+      <AppText role="heading" variant="heading" style={styles.message}>
+        {t('feed.latest')}
+      </AppText>
+      {home.feed.map((post) => (
+        <PostPreview key={post.id} post={post} />
+      ))}
+      {home.feed.length > 0 ? (
+        <Button variant="plain" label={t('feed.seeAll')} onPress={openFeed} />
+      ) : (
+        <>
+          <AppText variant="caption" color="secondary" style={styles.message}>
+            {t('feed.emptyMessage')}
+          </AppText>
+          <Button
+            variant="outline"
+            icon="search"
+            label={t('find.title')}
+            onPress={() => navigation.navigate('FindGardens')}
+          />
+        </>
+      )}
+    </Card>
+  );
+}
+
+function PostPreview({ post }: { post: Post }) {
+  const { t } = useTranslation('community');
+  const navigation = useAppNavigation();
+  const [photo] = post.photos;
+  const kindLabel = t(`post.kinds.${post.kind}`);
+
+  return (
+    <ListItem
+      title={post.gardenName}
+      leading={
+        photo ? (
+          <CachedPhoto
+            photo={photo}
+            size="thumbnail"
+            label={kindLabel}
+            style={contentStyles.thumbnail}
+          />
+        ) : (
+          <View style={contentStyles.thumbnail}>
+            <Avatar user={post.author} />
+          </View>
+        )
+      }
+      onPress={() => navigation.navigate('Post', { postId: post.id })}
+    >
+      <AppText variant="caption" color="secondary" numberOfLines={2}>
+        {post.text || kindLabel}
+      </AppText>
+    </ListItem>
+  );
+}

@@ -1,0 +1,92 @@
+import { createPostSchema, LIMITS, updatePostSchema, type Garden } from '@plotling/contract';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ChipGroup, Field, TextField, QueryPage } from '../../components';
+import { useOwnGarden } from '../../hooks/queries/gardens';
+import { useCreatePost, type Audience } from '../../hooks/queries/posts';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { getPhotoKey, type DraftPhoto } from '../../utils/local-photo';
+import { FormPage } from '../community/FormPage';
+import { PhotoField } from '../community/PhotoField';
+import { RulesSheet } from '../moderation/RulesSheet';
+import { useRulesGate } from '../moderation/useRulesGate';
+import { AudienceField } from './AudienceField';
+
+const PHOTO_POST_KINDS = ['story', 'bloom', 'harvest', 'beforeAfter'] as const;
+
+export function NewPostScreen() {
+  const { t } = useTranslation('community');
+  const gardenQuery = useOwnGarden();
+
+  return (
+    <QueryPage title={t('post.new')} query={gardenQuery}>
+      {(garden) => <PostEditor garden={garden} />}
+    </QueryPage>
+  );
+}
+
+function PostEditor({ garden }: { garden: Garden }) {
+  const { t } = useTranslation(['community', 'plants']);
+  const createPost = useCreatePost(garden.id);
+  const rulesGate = useRulesGate();
+  const [kind, setKind] = useState<(typeof PHOTO_POST_KINDS)[number]>('story');
+  const [photos, setPhotos] = useState<DraftPhoto[]>([]);
+  const [audience, setAudience] = useState<Audience>();
+  const { control, formState, handleSubmit } = useSchemaForm(updatePostSchema, { text: '' });
+  const text = useWatch({ control, name: 'text' });
+  const guard = useDiscardGuard(formState.isDirty || photos.length > 0);
+
+  const isComparison = kind === 'beforeAfter';
+  const isComplete = createPostSchema.safeParse({
+    kind,
+    text,
+    photoIds: photos.map(getPhotoKey),
+  }).success;
+  const requirement = isComparison ? t('post.needsTwoPhotos') : t('post.needsContent');
+  const offersAudience = garden.achievements.postCount === 0 || garden.visibility === 'private';
+
+  const submitForm = handleSubmit(async (values) => {
+    if (!isComplete || !(await rulesGate.confirmRules())) return;
+    createPost.mutate({ ...values, kind, photos, audience }, { onSuccess: guard.leaveScreen });
+  });
+
+  return (
+    <FormPage
+      title={t('post.new')}
+      submitLabel={t('publish')}
+      isSubmitting={createPost.isPending}
+      guard={guard}
+      onSubmit={submitForm}
+    >
+      <Field label={t('post.kind')}>
+        <ChipGroup
+          label={t('post.kind')}
+          options={PHOTO_POST_KINDS.map((value) => ({ value, label: t(`post.kinds.${value}`) }))}
+          value={kind}
+          onChange={setKind}
+        />
+      </Field>
+      <PhotoField
+        label={t('plants:photos.title')}
+        hint={isComparison ? requirement : undefined}
+        error={
+          formState.isSubmitted && !isComplete && !formState.errors.text ? requirement : undefined
+        }
+        photos={photos}
+        maxCount={isComparison ? 2 : LIMITS.photosPerPost}
+        onChange={setPhotos}
+      />
+      <TextField
+        multiline
+        control={control}
+        name="text"
+        label={t('text')}
+        placeholder={t('post.placeholder')}
+      />
+      {offersAudience && <AudienceField value={audience ?? garden} onChange={setAudience} />}
+      <RulesSheet gate={rulesGate} />
+    </FormPage>
+  );
+}

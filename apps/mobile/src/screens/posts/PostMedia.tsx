@@ -1,0 +1,28 @@
+import type { Post } from '@plotling/contract';
+import { useRecyclingState } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { CachedPhoto, PhotoComparison, PhotoPager } from '../../components';
+import { getPhotoStyle } from '../community/photo-style';
+
+export function PostMedia({ post }: { post: Post }) {
+  const { t } = useTranslation('community');
+  const [shownIndex, setShownIndex] = useRecyclingState(0, [post.id]);
+  const label = t('photoBy', { name: post.author.displayName });
+  const [firstPhoto, secondPhoto] = post.photos;
+
+  if (!firstPhoto) return null;
+  if (!secondPhoto) {
+    return <CachedPhoto photo={firstPhoto} label={label} style={getPhotoStyle(firstPhoto)} />;
+  }
+  if (post.kind === 'beforeAfter') {
+    return <PhotoComparison key={post.id} before={firstPhoto} after={secondPhoto} />;
+  }
+  return (
+    <PhotoPager
+      photos={post.photos}
+      label={label}
+      shownIndex={shownIndex}
+      onIndexChange={setShownIndex}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import type { Comment } from '@plotling/contract';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Header, Page, PagedList, QueryPage } from '../../components';
+import { useComments, type CommentThread } from '../../hooks/queries/comments';
+import { usePost } from '../../hooks/queries/posts';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { CommentCard } from '../community/CommentCard';
+import { CommentComposer } from '../community/CommentComposer';
+import { EmptyThread } from '../community/EmptyThread';
+import { SectionHeading } from '../community/SectionHeading';
+import { useListScroll } from '../community/useListScroll';
+import { PostCard } from './PostCard';
+
+export function PostScreen({ route }: StaticScreenProps<{ postId: string }>) {
+  const { t } = useTranslation('community');
+  const navigation = useAppNavigation();
+  const thread: CommentThread = { type: 'post', id: route.params.postId };
+  const postQuery = usePost(thread.id);
+  const commentsQuery = useComments(thread);
+  const { listRef, scrollToFirstItem } = useListScroll<Comment>();
+
+  return (
+    <QueryPage title={t('post.title')} query={postQuery}>
+      {(post) => (
+        <Page
+          isScrollable={false}
+          header={<Header title={t('post.title')} onBack={navigation.goBack} />}
+          footer={<CommentComposer thread={thread} onSent={scrollToFirstItem} />}
+        >
+          <PagedList
+            ref={listRef}
+            query={commentsQuery}
+            keyExtractor={(comment) => comment.id}
+            renderItem={({ item }) => <CommentCard comment={item} />}
+            emptyState={<EmptyThread />}
+            ListHeaderComponent={
+              <>
+                <PostCard isExpanded post={post} />
+                <SectionHeading>{t('comments.title')}</SectionHeading>
+              </>
+            }
+          />
+        </Page>
+      )}
+    </QueryPage>
+  );
+}
