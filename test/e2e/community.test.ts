@@ -1,7 +1,22 @@
 import { expect, test } from 'vitest';
-import { addPost, addReports, createMember, createMembers, createModerator, MIXED_TEXT } from '../support/community-fixtures';
+import {
+  addPost,
+  addReports,
+  createMember,
+  createMembers,
+  createModerator,
+  MIXED_TEXT,
+} from '../support/community-fixtures';
 import { createSolidJpeg } from '../support/test-images';
-import { choosePhoto, fillField, findText, openMenuItem, openTab, pressButton, selectOption } from './support/actions';
+import {
+  choosePhoto,
+  fillField,
+  findText,
+  openMenuItem,
+  openTab,
+  pressButton,
+  selectOption,
+} from './support/actions';
 import { startAppSuite } from './support/app-suite';
 import { findMessage, sendMessage } from './support/community-actions';
 
