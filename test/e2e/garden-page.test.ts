@@ -4,14 +4,12 @@ import { createMember, createMembers, MIXED_TEXT } from '../support/community-fi
 import { startServerProcess } from '../support/server-process';
 import { fillField, findText, openMenuItem, pressButton, selectOption } from './support/actions';
 import { startAppSuite } from './support/app-suite';
-import { findMessage, openGardenLink, sendMessage } from './support/community-actions';
+import { findMessage, sendMessage } from './support/community-actions';
 
 const { server, openApp } = await startAppSuite();
 
-async function openGarden(viewer, owner, options = {}) {
-  const page = await openApp(viewer, options);
-  await openGardenLink(page, owner.garden.id);
-  return page;
+function openGarden(viewer, owner, options = {}) {
+  return openApp(viewer, { ...options, linkPath: `/gardens/${owner.garden.id}` });
 }
 
 test('acceptance check 6: changing a rating keeps the count at 1 and updates the average', async () => {
