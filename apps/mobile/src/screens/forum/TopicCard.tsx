@@ -1,5 +1,6 @@
 import type { ForumTopic } from '@plotling/contract';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { AppText, CachedPhoto, Card, Tag } from '../../components';
 import { useDeleteTopic } from '../../hooks/queries/forum';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -38,7 +39,9 @@ export function TopicCard({ topic }: { topic: ForumTopic }) {
           style={getPhotoStyle(topic.photo)}
         />
       )}
-      <Tag label={t(`categories.${topic.category}`)} />
+      <View style={styles.inline}>
+        <Tag label={t(`categories.${topic.category}`)} />
+      </View>
     </Card>
   );
 }

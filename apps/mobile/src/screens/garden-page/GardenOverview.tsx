@@ -35,7 +35,7 @@ export function GardenOverview({ garden }: { garden: Showcase }) {
         </AppText>
         {garden.description !== '' && <AppText>{garden.description}</AppText>}
       </View>
-      <View style={styles.actions}>
+      <View style={styles.row}>
         <View style={styles.mainAction}>
           {garden.access === 'owner' ? (
             <Button
@@ -90,7 +90,9 @@ function OwnerStatus({ garden }: { garden: Garden }) {
           }
         >
           {hasRequests && (
-            <Tag tone="care" label={t('requestCount', { count: garden.followRequestCount })} />
+            <View style={styles.row}>
+              <Tag tone="care" label={t('requestCount', { count: garden.followRequestCount })} />
+            </View>
           )}
         </ListItem>
       )}

@@ -36,7 +36,9 @@ export function GardenRow({ garden }: { garden: GardenPage }) {
       {showcase ? (
         <RatingSummary garden={showcase} color="secondary" />
       ) : (
-        <Tag tone="neutral" label={t('locked.title')} />
+        <View style={styles.inline}>
+          <Tag tone="neutral" label={t('locked.title')} />
+        </View>
       )}
     </ListItem>
   );

@@ -13,10 +13,12 @@ export function ModerationActionCard({ entry }: { entry: ModerationAction }) {
 
   return (
     <Card accessible style={styles.card}>
-      <Tag
-        tone={action === 'restore' ? 'leaf' : 'danger'}
-        label={joinDetails(t(`actions.${action}`), reason && t(`reasons.${reason}`))}
-      />
+      <View style={styles.inline}>
+        <Tag
+          tone={action === 'restore' ? 'leaf' : 'danger'}
+          label={joinDetails(t(`actions.${action}`), reason && t(`reasons.${reason}`))}
+        />
+      </View>
       <View>
         <AppText variant="bodyStrong">
           {joinDetails(t(`targetTypes.${entry.targetType}`), entry.author.displayName)}

@@ -8,7 +8,7 @@ interface AudienceFieldProps {
   onChange(audience: Audience): void;
 }
 
-/** The choice of the garden's visibility that the first post offers. */
+/** The garden's visibility and, for a public garden, whether it is on the map. */
 export function AudienceField({ value, onChange }: AudienceFieldProps) {
   const { t } = useTranslation('community');
   const { visibilityOptions } = useGardenOptions();

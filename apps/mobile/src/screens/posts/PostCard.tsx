@@ -43,7 +43,7 @@ export function PostCard({ post, isExpanded }: PostCardProps) {
       {isExpanded ? (
         <View style={styles.stack}>
           {text !== '' && <AppText selectable>{text}</AppText>}
-          {kindTag}
+          <View style={styles.inline}>{kindTag}</View>
         </View>
       ) : (
         <Touchable onPress={() => navigation.push('Post', { postId: id })} style={styles.stack}>

@@ -5,7 +5,7 @@ export const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
   header: { gap: spacing.cardGap, paddingBottom: spacing.lg },
   introduction: { gap: spacing.xs },
-  actions: { flexDirection: 'row', gap: spacing.lg },
+  row: { flexDirection: 'row', gap: spacing.lg },
   mainAction: { flex: 1 },
   shareButton: {
     width: 56,

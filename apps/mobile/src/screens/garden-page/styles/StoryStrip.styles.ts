@@ -6,7 +6,7 @@ export const styles = StyleSheet.create({
   content: {
     gap: spacing.section,
     paddingHorizontal: 32,
-    paddingTop: spacing.xl,
+    paddingTop: spacing.md,
     paddingBottom: spacing.lg,
   },
   tiltedLeft: { transform: [{ rotate: '-2deg' }] },
