@@ -1,10 +1,23 @@
 import { join } from 'node:path';
 import { DEFAULT_GRAPH_DIRECTORY } from '../../apps/api/src/adapters/recognizer/onnx-recognizer';
+import type { Recognizer } from '../../apps/api/src/adapters/recognizer/recognizer';
 import folds from '../model/host-folds/folds.json' with { type: 'json' };
-import { readLabeledPhotos } from '../photo-labels';
+import { type LabeledPhoto, readLabeledPhotos } from '../photo-labels';
 import type { Measurement } from './measurement';
-import { isLabeledHealthy, isRankedHealthy, predictProblems, type ProblemResult } from './problems';
+import { isLabeledHealthy, isRankedHealthy, type ProblemResult } from './problems';
+import { readAsUpload, runRecognizer } from './recognizer-runner';
 import { measureRate } from './report';
+
+/** The manifest lists the held-out hosts, so a null `species` selects an unlisted host's prior. */
+async function predictWithoutHost(
+  recognizer: Recognizer,
+  photo: LabeledPhoto,
+  signal: AbortSignal,
+): Promise<ProblemResult> {
+  const image = await readAsUpload(photo.path);
+  const query = { species: null, problemCodes: [] };
+  return { ...photo, ...(await recognizer.predictProblem(image, query, signal)) };
+}
 
 /** Classifies each host as healthy or sick with a condition head that was trained without it. */
 export async function evaluateHeldOutHosts(dataDirectory: string): Promise<Measurement[]> {
@@ -15,7 +28,7 @@ export async function evaluateHeldOutHosts(dataDirectory: string): Promise<Measu
       ({ kind, species }) => kind === 'problem' && species && excludedHosts.includes(species),
     );
     const headPath = join(DEFAULT_GRAPH_DIRECTORY, 'host-folds', fileName);
-    results.push(...(await predictProblems(foldPhotos, headPath)));
+    results.push(...(await runRecognizer(foldPhotos, predictWithoutHost, headPath)));
   }
 
   const healthy = results.filter(isLabeledHealthy);

@@ -5,11 +5,14 @@ import type { Measurement } from './measurement';
 import { readAsUpload, runRecognizer } from './recognizer-runner';
 import { measureRate } from './report';
 
+const UNLABELED_SAMPLE_SIZE = 150;
+
 export type ProblemResult = LabeledPhoto & ProblemPrediction;
 
 export const isLabeledHealthy = ({ problemCode }: ProblemResult) => problemCode === 'healthy';
 export const isRankedHealthy = ({ healthyConfidence }: ProblemResult) => healthyConfidence >= 0.5;
 const isConclusive = ({ outcome }: ProblemResult) => outcome !== 'uncertain';
+const hasProblemOutcome = ({ outcome }: ProblemResult) => outcome === 'problem';
 
 /** Compares the top-ranked answer with the label, whether or not the outcome is `uncertain`. */
 function isTop1Correct(result: ProblemResult): boolean {
@@ -18,26 +21,24 @@ function isTop1Correct(result: ProblemResult): boolean {
 }
 
 /** Queries as the server does: with every catalog problem that the photo's species can have. */
-export function predictProblems(
-  photos: LabeledPhoto[],
-  conditionHeadPath?: string,
-): Promise<ProblemResult[]> {
-  return runRecognizer(
-    photos,
-    async (recognizer, photo, signal) => {
-      const sheet = careSheets.find(({ speciesName }) => speciesName === photo.species);
-      const problemCodes = listHostProblems(sheet).map(({ code }) => code);
-      const query = { species: photo.species, problemCodes };
-      const image = await readAsUpload(photo.path);
-      return { ...photo, ...(await recognizer.predictProblem(image, query, signal)) };
-    },
-    conditionHeadPath,
-  );
+function predictProblems(photos: LabeledPhoto[]): Promise<ProblemResult[]> {
+  return runRecognizer(photos, async (recognizer, photo, signal) => {
+    const sheet = careSheets.find(({ speciesName }) => speciesName === photo.species);
+    const problemCodes = listHostProblems(sheet).map(({ code }) => code);
+    const query = { species: photo.species, problemCodes };
+    const image = await readAsUpload(photo.path);
+    return { ...photo, ...(await recognizer.predictProblem(image, query, signal)) };
+  });
 }
 
 export async function evaluateProblems(dataDirectory: string): Promise<Measurement[]> {
   const photos = await readLabeledPhotos(dataDirectory, 'dev');
   const results = await predictProblems(photos.filter(({ kind }) => kind === 'problem'));
+  const unlabeled = await predictProblems(
+    photos
+      .filter(({ kind, problemCode }) => kind === 'species' && problemCode === null)
+      .slice(0, UNLABELED_SAMPLE_SIZE),
+  );
   const healthy = results.filter(isLabeledHealthy);
   const sick = results.filter((result) => !isLabeledHealthy(result));
   const hosts = [...new Set(results.map(({ species }) => species))].sort();
@@ -52,9 +53,14 @@ export async function evaluateProblems(dataDirectory: string): Promise<Measureme
       value: 5,
     }),
     measureRate('Healthy plants ranked healthy', healthy.map(isRankedHealthy)),
+    measureRate('Healthy plants with the outcome problem', healthy.map(hasProblemOutcome)),
     measureRate(
-      'Healthy plants with the outcome problem',
-      healthy.map(({ outcome }) => outcome === 'problem'),
+      'Photos without a condition label with the outcome problem',
+      unlabeled.map(hasProblemOutcome),
+    ),
+    measureRate(
+      'Sick plants with the outcome healthy',
+      sick.map(({ outcome }) => outcome === 'healthy'),
     ),
     measureRate('Conclusive outcomes', results.map(isConclusive)),
     measureRate('Accuracy of conclusive outcomes', results.filter(isConclusive).map(isTop1Correct)),

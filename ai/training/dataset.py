@@ -7,6 +7,14 @@ from pathlib import Path
 import numpy as np
 
 
+@dataclass(frozen=True, order=True)
+class Condition:
+    # The empty string for a condition that applies to any host.
+    host: str
+    # A problem code or "healthy".
+    code: str
+
+
 @dataclass(frozen=True)
 class Dataset:
     """Each array has one row for each photo. An absent label is the empty string."""
@@ -18,6 +26,12 @@ class Dataset:
     features: np.ndarray
     feature_mean: np.ndarray
     gram_matrix: np.ndarray
+
+
+def get_condition(dataset: Dataset, row_index: int) -> Condition:
+    """A photo without a condition label is presumed healthy, and is not tied to its host."""
+    code = str(dataset.problem_codes[row_index])
+    return Condition(str(dataset.species[row_index]), code) if code else Condition("", "healthy")
 
 
 def load_dataset(data_directory: Path, feature_directory: Path, sources: list[str]) -> Dataset:

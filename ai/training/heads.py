@@ -1,19 +1,23 @@
-"""Trains and calibrates the four heads, and prints their cross-validated figures."""
+"""Trains and calibrates the heads, and prints their cross-validated figures."""
 
 import numpy as np
 
 from calibration import Calibration, fit_calibration
-from dataset import Dataset
+from dataset import Condition, Dataset, get_condition
 from export_head import Head
 from ridge import RidgeRegression
 
-HEALTHY = "healthy"
 RIDGE_PENALTY = 0.1
-# The assumed share of scans that show a species without training photos.
-UNKNOWN_SPECIES_PRIOR = 0.25
 MIN_CERTAIN_CONFIDENCE = 0.4
-# Prior variance of the condition head's per-host intercepts.
-HOST_INTERCEPT_VARIANCE = 0.1
+# Candidates for the assumed share of scans that show a species without training photos. The
+# lowest one whose certain answers reach MIN_CERTAIN_ACCURACY in cross-validation is used.
+UNKNOWN_SPECIES_PRIORS = (0.2, 0.3, 0.4, 0.5)
+MIN_CERTAIN_ACCURACY = 0.96
+MIN_MEAN_CLASS_SCORE = 0.1
+# Down-weights the species photos without a condition label, which are presumed healthy.
+PRESUMED_HEALTHY_PENALTY = 30
+# Target of the classes that have a photo's code on another host, so that hosts share symptoms.
+SHARED_CODE_TARGET = 0.3
 
 
 def encode_one_hot(class_indices: np.ndarray, class_count: int) -> np.ndarray:
@@ -48,6 +52,11 @@ def train_plant_head(dataset: Dataset) -> Head:
     return create_head(ridge.compute_weights(), ridge.target_mean, calibration)
 
 
+def has_certain_species(scores: np.ndarray, calibration: Calibration) -> np.ndarray:
+    species_probabilities = calibration.compute_probabilities(scores)[:, :-1]
+    return species_probabilities.max(axis=1) >= MIN_CERTAIN_CONFIDENCE
+
+
 def train_species_head(dataset: Dataset, species_names: list[str]) -> Head:
     """Classes: `species_names`, then an unknown class with a constant logit."""
     row_indices = np.flatnonzero((dataset.species != "") | (dataset.kinds == "not-plant"))
@@ -61,71 +70,68 @@ def train_species_head(dataset: Dataset, species_names: list[str]) -> Head:
     # Each photo is scored twice: without itself, and without its species as an unknown plant.
     is_species_photo = dataset.kinds[row_indices] == "species"
     known_indices = class_indices[is_species_photo]
-    known_scores = append_zero_column(ridge.predict_leave_one_out()[is_species_photo])
-    unknown_scores = append_zero_column(
-        ridge.predict_leave_group_out(class_indices)[is_species_photo]
-    )
-    calibration = fit_calibration(
-        np.concatenate([known_scores, unknown_scores]),
-        np.concatenate([known_indices, np.full_like(known_indices, unknown_index)]),
-        np.repeat([1 - UNKNOWN_SPECIES_PRIOR, UNKNOWN_SPECIES_PRIOR], len(known_indices)),
+    known_scores = ridge.predict_leave_one_out()[is_species_photo]
+    unknown_scores = ridge.predict_leave_group_out(class_indices)[is_species_photo]
+    class_scales = compute_class_scales(known_scores, known_indices)
+    calibration = calibrate_species_scores(
+        append_zero_column(class_scales * known_scores),
+        append_zero_column(class_scales * unknown_scores),
+        known_indices,
     )
 
-    known = calibration.compute_probabilities(known_scores)[:, :-1]
-    unknown = calibration.compute_probabilities(unknown_scores)[:, :-1]
-    is_correct = np.argsort(-known, axis=1)[:, :3] == known_indices[:, None]
-    is_certain = known.max(axis=1) >= MIN_CERTAIN_CONFIDENCE
+    weights = append_zero_column(class_scales * ridge.compute_weights())
+    return create_head(weights, append_zero_column(class_scales * ridge.target_mean), calibration)
+
+
+def compute_class_scales(scores: np.ndarray, class_indices: np.ndarray) -> np.ndarray:
+    """Partly equalizes the classes, since ridge regression shrinks rare and varied ones most."""
+    is_member = encode_one_hot(class_indices, scores.shape[1])
+    mean_scores = (scores * is_member).sum(axis=0) / np.maximum(is_member.sum(axis=0), 1)
+    return 1 / np.sqrt(np.maximum(mean_scores, MIN_MEAN_CLASS_SCORE))
+
+
+def calibrate_species_scores(
+    known_scores: np.ndarray, unknown_scores: np.ndarray, known_indices: np.ndarray
+) -> Calibration:
+    unknown_index = known_scores.shape[1] - 1
+    is_correct = np.argsort(-known_scores[:, :-1], axis=1)[:, :3] == known_indices[:, None]
+    for unknown_prior in UNKNOWN_SPECIES_PRIORS:
+        calibration = fit_calibration(
+            np.concatenate([known_scores, unknown_scores]),
+            np.concatenate([known_indices, np.full_like(known_indices, unknown_index)]),
+            np.repeat([1 - unknown_prior, unknown_prior], len(known_indices)),
+        )
+        is_certain = has_certain_species(known_scores, calibration)
+        if is_correct[is_certain, 0].mean() >= MIN_CERTAIN_ACCURACY:
+            break
+
+    print(f"Unknown species prior: {unknown_prior}")
     print_rate("Species top-1", is_correct[:, 0])
     print_rate("Species top-3", is_correct.any(axis=1))
     print_rate("Known species answered with certainty", is_certain)
     print_rate("Certain answers that are correct", is_correct[is_certain, 0])
-    print_rate("Unknown species accepted", unknown.max(axis=1) >= MIN_CERTAIN_CONFIDENCE)
-
-    weights = append_zero_column(ridge.compute_weights())
-    return create_head(weights, append_zero_column(ridge.target_mean), calibration)
+    print_rate("Unknown species accepted", has_certain_species(unknown_scores, calibration))
+    return calibration
 
 
-def train_condition_head(dataset: Dataset, excluded_hosts: list[str]) -> Head:
-    """Classes: healthy, sick. A species photo without a condition label counts as healthy."""
+def train_condition_head(
+    dataset: Dataset, conditions: list[Condition], excluded_hosts: list[str]
+) -> Head:
+    """Classes: `conditions`. No photo of `excluded_hosts` is used."""
     is_included = (dataset.kinds != "not-plant") & ~np.isin(dataset.species, excluded_hosts)
     row_indices = np.flatnonzero(is_included)
-    problem_codes = dataset.problem_codes[row_indices]
-    is_labeled = problem_codes != ""
-    is_sick = is_labeled & (problem_codes != HEALTHY)
-    class_indices = is_sick.astype(int)
+    class_indices = np.array([conditions.index(get_condition(dataset, row)) for row in row_indices])
+    codes = np.array([condition.code for condition in conditions])
+    targets = encode_one_hot(class_indices, len(conditions))
+    targets[codes[class_indices, None] == codes] += SHARED_CODE_TARGET
 
-    # An intercept for each host absorbs the host's share of sick photos, so that the weights
-    # are fitted to the differences within a host.
-    hosts = np.where(is_labeled, dataset.species[row_indices], "")
-    host_indices = np.unique(hosts, return_inverse=True)[1]
-    shares_host = (host_indices[:, None] == host_indices) & (hosts != "")
-    ridge = RidgeRegression(
-        dataset,
-        row_indices,
-        encode_one_hot(class_indices, 2),
-        RIDGE_PENALTY,
-        nuisance_kernel=np.float32(HOST_INTERCEPT_VARIANCE) * shares_host,
-    )
-    scores = ridge.predict_leave_one_out()
-    calibration = fit_calibration(scores[is_labeled], class_indices[is_labeled])
+    is_labeled = dataset.problem_codes[row_indices] != ""
+    penalties = np.where(is_labeled, RIDGE_PENALTY, PRESUMED_HEALTHY_PENALTY)
+    ridge = RidgeRegression(dataset, row_indices, targets, penalties)
+    scores = ridge.predict_leave_one_out()[is_labeled]
+    labeled_indices = class_indices[is_labeled]
+    calibration = fit_calibration(scores, labeled_indices, fits_last_bias=False)
 
-    is_predicted_sick = calibration.compute_probabilities(scores).argmax(axis=1) == 1
-    print_rate("Sick photos classified as healthy", ~is_predicted_sick[is_sick])
-    print_rate("Healthy photos classified as sick", is_predicted_sick[problem_codes == HEALTHY])
-    print_rate("Unlabeled photos classified as sick", is_predicted_sick[~is_labeled])
-    return create_head(ridge.compute_weights(), ridge.target_mean, calibration)
-
-
-def train_problem_head(dataset: Dataset, problem_codes: list[str]) -> Head:
-    """Classes: `problem_codes`, each pooled over its hosts."""
-    row_indices = np.flatnonzero(np.isin(dataset.problem_codes, problem_codes))
-    class_indices = np.array(
-        [problem_codes.index(code) for code in dataset.problem_codes[row_indices]]
-    )
-    targets = encode_one_hot(class_indices, len(problem_codes))
-    ridge = RidgeRegression(dataset, row_indices, targets, RIDGE_PENALTY)
-    scores = ridge.predict_leave_one_out()
-    calibration = fit_calibration(scores, class_indices, fits_last_bias=False)
-
-    print_rate("Problem top-1 without the host", scores.argmax(axis=1) == class_indices)
+    is_correct = codes[scores.argmax(axis=1)] == codes[labeled_indices]
+    print_rate("Condition top-1, host unknown", is_correct)
     return create_head(ridge.compute_weights(), ridge.target_mean, calibration)

@@ -9,8 +9,7 @@ from dataset import Dataset
 class RidgeRegression:
     """Fits `targets`, which has one row for each element of `row_indices`.
 
-    `nuisance_kernel` adds regressors that absorb variance during fitting and are dropped from
-    every prediction.
+    `penalty` is a scalar or has one element for each row; a higher penalty lowers a row's weight.
     """
 
     def __init__(
@@ -18,13 +17,12 @@ class RidgeRegression:
         dataset: Dataset,
         row_indices: np.ndarray,
         targets: np.ndarray,
-        penalty: float,
-        nuisance_kernel: np.ndarray | float = 0,
+        penalty: np.ndarray | float,
     ):
         self.dataset = dataset
         self.row_indices = row_indices
-        self.gram_matrix = dataset.gram_matrix[np.ix_(row_indices, row_indices)]
-        system = (self.gram_matrix + nuisance_kernel).astype(np.float32)
+        self.targets = targets
+        system = dataset.gram_matrix[np.ix_(row_indices, row_indices)]
         system[np.diag_indices_from(system)] += penalty
         self.inverse = scipy.linalg.inv(system, assume_a="pos")
         self.target_mean = targets.mean(axis=0)
@@ -38,14 +36,14 @@ class RidgeRegression:
         return self.dataset.features.T @ coefficients
 
     def predict_leave_one_out(self) -> np.ndarray:
-        return self.predict_leave_group_out(np.arange(len(self.row_indices)))
+        """Scores each row with the model that is fitted without that row."""
+        return self.targets - self.coefficients / self.inverse.diagonal()[:, None]
 
     def predict_leave_group_out(self, groups: np.ndarray) -> np.ndarray:
         """Scores each row with the model that is fitted without any row of its group."""
-        scores = self.gram_matrix @ self.coefficients + self.target_mean
+        scores = self.targets.copy()
         for group in np.unique(groups):
             members = np.flatnonzero(groups == group)
-            inverse_rows = self.inverse[members]
-            residuals = np.linalg.solve(inverse_rows[:, members], self.coefficients[members])
-            scores[members] -= self.gram_matrix[members] @ inverse_rows.T @ residuals
+            inverse_block = self.inverse[np.ix_(members, members)]
+            scores[members] -= np.linalg.solve(inverse_block, self.coefficients[members])
         return scores

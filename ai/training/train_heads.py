@@ -4,63 +4,50 @@ import argparse
 import json
 from pathlib import Path
 
-from dataset import Dataset, load_dataset
+from dataset import Condition, Dataset, get_condition, load_dataset
 from export_head import write_head
-from heads import (
-    HEALTHY,
-    train_condition_head,
-    train_plant_head,
-    train_problem_head,
-    train_species_head,
-)
+from heads import train_condition_head, train_plant_head, train_species_head
 
 HOST_FOLD_COUNT = 3
 
 
-def list_labels(values) -> list[str]:
-    return sorted(set(values.tolist()) - {"", HEALTHY})
-
-
-def build_manifest(dataset: Dataset) -> dict:
-    hosts = {}
-    for host in list_labels(dataset.species[dataset.problem_codes != ""]):
-        host_codes = dataset.problem_codes[dataset.species == host]
-        hosts[host] = {
-            "hasHealthyPhotos": HEALTHY in host_codes,
-            "problemCodes": list_labels(host_codes),
-        }
-    return {
-        "species": list_labels(dataset.species),
-        "problemCodes": list_labels(dataset.problem_codes),
-        "hostIndependentCodes": list_labels(dataset.problem_codes[dataset.species == ""]),
-        "hosts": hosts,
-    }
+def list_conditions(dataset: Dataset) -> list[Condition]:
+    return sorted({get_condition(dataset, row_index) for row_index in range(len(dataset.kinds))})
 
 
 def write_json(value, output_path: Path) -> None:
     output_path.write_text(json.dumps(value, indent=2) + "\n", encoding="utf-8")
 
 
-def write_model(dataset: Dataset, manifest: dict, output_directory: Path) -> None:
+def write_model(dataset: Dataset, output_directory: Path) -> None:
+    species_names = sorted(set(dataset.species.tolist()) - {""})
+    conditions = list_conditions(dataset)
+    manifest = {
+        "species": species_names,
+        "conditions": [
+            {"host": condition.host or None, "code": condition.code} for condition in conditions
+        ],
+    }
     heads = {
         "plant": train_plant_head(dataset),
-        "species": train_species_head(dataset, manifest["species"]),
-        "condition": train_condition_head(dataset, excluded_hosts=[]),
-        "problem": train_problem_head(dataset, manifest["problemCodes"]),
+        "species": train_species_head(dataset, species_names),
+        "condition": train_condition_head(dataset, conditions, excluded_hosts=[]),
     }
     for name, head in heads.items():
         write_head(head, dataset.feature_mean, output_directory / f"{name}-head.onnx")
     write_json(manifest, output_directory / "manifest.json")
 
 
-def write_host_folds(dataset: Dataset, hosts: list[str], output_directory: Path) -> None:
-    """Writes condition heads for evaluation, each trained without any photo of some `hosts`."""
+def write_host_folds(dataset: Dataset, output_directory: Path) -> None:
+    """Writes condition heads for evaluation, each trained without any photo of some hosts."""
+    conditions = list_conditions(dataset)
+    hosts = sorted({condition.host for condition in conditions} - {""})
     folds = []
     for fold_index in range(HOST_FOLD_COUNT):
         excluded_hosts = hosts[fold_index::HOST_FOLD_COUNT]
         print(f"Condition head without {', '.join(excluded_hosts)}")
         file_name = f"condition-head-{fold_index}.onnx"
-        head = train_condition_head(dataset, excluded_hosts)
+        head = train_condition_head(dataset, conditions, excluded_hosts)
         write_head(head, dataset.feature_mean, output_directory / file_name)
         folds.append({"fileName": file_name, "excludedHosts": excluded_hosts})
     write_json(folds, output_directory / "folds.json")
@@ -81,9 +68,8 @@ def main() -> None:
 
     sources = arguments.sources.read_text(encoding="utf-8").split()
     dataset = load_dataset(arguments.data, arguments.features, sources)
-    manifest = build_manifest(dataset)
-    write_model(dataset, manifest, arguments.output)
-    write_host_folds(dataset, list(manifest["hosts"]), arguments.output / "host-folds")
+    write_model(dataset, arguments.output)
+    write_host_folds(dataset, arguments.output / "host-folds")
 
 
 if __name__ == "__main__":

@@ -4,11 +4,10 @@ import { SESSION_OPTIONS } from './encoder';
 
 export interface HeadProbabilities {
   plant: number;
-  healthy: number;
   /** Given a plant, in manifest order. The remainder to 1 belongs to unknown species. */
   species: number[];
-  /** Given a sick plant, in manifest order. */
-  problems: number[];
+  /** Given a plant, in manifest order. */
+  conditions: number[];
 }
 
 export interface Heads {
@@ -21,17 +20,15 @@ export async function loadHeads(
 ): Promise<Heads> {
   const plantHead = await loadHead(join(graphDirectory, 'plant-head.onnx'));
   const speciesHead = await loadHead(join(graphDirectory, 'species-head.onnx'));
-  const problemHead = await loadHead(join(graphDirectory, 'problem-head.onnx'));
   const conditionHead = await loadHead(conditionHeadPath);
 
   return {
     async classifyFeatures(features) {
       const [plant = 0] = await runHead(plantHead, features);
-      const [healthy = 0] = await runHead(conditionHead, features);
       const species = await runHead(speciesHead, features);
-      const problems = await runHead(problemHead, features);
+      const conditions = await runHead(conditionHead, features);
       // The last output of the species head is the unknown class.
-      return { plant, healthy, species: species.slice(0, -1), problems };
+      return { plant, species: species.slice(0, -1), conditions };
     },
   };
 }

@@ -2,7 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { careSheets, problems } from '@plotling/data';
 import { expect, test } from 'vitest';
 import { loadHeads } from './heads';
-import { readModelManifest } from './model-manifest';
+import { HEALTHY_CODE, readModelManifest } from './model-manifest';
 
 const FEATURE_COUNT = 34_708;
 const graphDirectory = fileURLToPath(new URL('../../../../../ai/model', import.meta.url));
@@ -15,9 +15,9 @@ test('every species has a care sheet', () => {
 });
 
 test('every problem code is in the catalog', () => {
-  const catalogCodes = problems.map(({ code }) => code);
+  const validCodes = [HEALTHY_CODE, ...problems.map(({ code }) => code)];
 
-  expect(manifest.problemCodes.filter((code) => !catalogCodes.includes(code))).toEqual([]);
+  expect(manifest.conditions.filter(({ code }) => !validCodes.includes(code))).toEqual([]);
 });
 
 test('the heads return one probability for each label', async () => {
@@ -26,5 +26,5 @@ test('the heads return one probability for each label', async () => {
   const probabilities = await heads.classifyFeatures(new Float32Array(FEATURE_COUNT));
 
   expect(probabilities.species).toHaveLength(manifest.species.length);
-  expect(probabilities.problems).toHaveLength(manifest.problemCodes.length);
+  expect(probabilities.conditions).toHaveLength(manifest.conditions.length);
 });

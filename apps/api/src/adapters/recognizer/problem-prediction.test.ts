@@ -3,36 +3,43 @@ import { buildProblemPrediction } from './problem-prediction';
 
 const manifest = {
   species: [],
-  problemCodes: ['aphids', 'leaf-spot', 'powdery-mildew', 'rust'],
-  hostIndependentCodes: ['aphids'],
-  hosts: {
-    Fragaria: { hasHealthyPhotos: true, problemCodes: ['leaf-spot', 'powdery-mildew'] },
-    Cucurbita: { hasHealthyPhotos: false, problemCodes: ['powdery-mildew'] },
-    Prunus: { hasHealthyPhotos: true, problemCodes: [] },
-  },
+  conditions: [
+    { host: null, code: 'aphids' },
+    { host: 'Cucurbita', code: 'powdery-mildew' },
+    { host: 'Fragaria', code: 'grey-mould' },
+    { host: 'Fragaria', code: 'healthy' },
+    { host: 'Fragaria', code: 'leaf-spot' },
+    { host: 'Prunus', code: 'healthy' },
+    { host: 'Zea mays', code: 'rust' },
+  ],
 };
 
+/** Splits the probability of each code evenly between its classes. */
 function predictProblem({
   species = 'Fragaria',
-  problemCodes = manifest.problemCodes,
+  problemCodes = ['aphids', 'grey-mould', 'leaf-spot', 'powdery-mildew', 'rust'],
   plant = 1,
-  healthy = 0,
   probabilityByCode = { 'leaf-spot': 1 },
 }) {
-  const problems = manifest.problemCodes.map((code) => probabilityByCode[code] ?? 0);
-  const probabilities = { plant, healthy, species: [], problems };
+  const conditions = manifest.conditions.map(({ code }) => {
+    const classCount = manifest.conditions.filter((condition) => condition.code === code).length;
+    return (probabilityByCode[code] ?? 0) / classCount;
+  });
+  const probabilities = { plant, species: [], conditions };
   return buildProblemPrediction(probabilities, { species, problemCodes }, manifest);
 }
 
 test('names a confident problem of a covered host', () => {
-  const { outcome, problems } = predictProblem({ healthy: 0.1 });
+  const { outcome, problems } = predictProblem({
+    probabilityByCode: { 'leaf-spot': 0.9, aphids: 0.1 },
+  });
 
   expect(outcome).toBe('problem');
   expect(problems[0]).toEqual({ code: 'leaf-spot', confidence: 0.9 });
 });
 
 test('returns healthy for a healthy covered host', () => {
-  expect(predictProblem({ healthy: 0.95 }).outcome).toBe('healthy');
+  expect(predictProblem({ probabilityByCode: { healthy: 1 } }).outcome).toBe('healthy');
 });
 
 test('returns notPlant without problems for a non-plant', () => {
@@ -62,7 +69,7 @@ test('prefers a problem that was trained on the host', () => {
 });
 
 test('is uncertain when no problem is confident', () => {
-  const probabilityByCode = { aphids: 0.3, 'leaf-spot': 0.4, 'powdery-mildew': 0.3 };
+  const probabilityByCode = { aphids: 0.3, 'leaf-spot': 0.4, 'grey-mould': 0.3 };
 
   expect(predictProblem({ probabilityByCode }).outcome).toBe('uncertain');
 });
@@ -77,11 +84,21 @@ test.each(['Cucurbita', 'Rosa', null])(
 );
 
 test('is uncertain of health on a host without sick training photos', () => {
-  expect(predictProblem({ species: 'Prunus', healthy: 0.99 }).outcome).toBe('uncertain');
+  expect(predictProblem({ species: 'Prunus', probabilityByCode: { healthy: 1 } }).outcome).toBe(
+    'uncertain',
+  );
 });
 
 test('names a pest on an uncovered host', () => {
   const { outcome } = predictProblem({ species: 'Rosa', probabilityByCode: { aphids: 1 } });
 
   expect(outcome).toBe('problem');
+});
+
+test('does not bias a host without healthy training photos toward its problem', () => {
+  const probabilityByCode = { healthy: 0.6, 'powdery-mildew': 0.4 };
+
+  const { healthyConfidence } = predictProblem({ species: 'Cucurbita', probabilityByCode });
+
+  expect(healthyConfidence).toBeCloseTo(0.6);
 });

@@ -3,13 +3,15 @@ import { buildSpeciesDetections, buildSpeciesPrediction } from './species-predic
 
 const manifest = {
   species: ['Rosa', 'Cucurbita', 'Hosta', 'Iris'],
-  problemCodes: [],
-  hostIndependentCodes: [],
-  hosts: { Cucurbita: { hasHealthyPhotos: false, problemCodes: ['powdery-mildew'] } },
+  conditions: [
+    { host: 'Rosa', code: 'healthy' },
+    { host: 'Rosa', code: 'rust' },
+    { host: 'Cucurbita', code: 'powdery-mildew' },
+  ],
 };
 
-function createProbabilities(overrides) {
-  return { plant: 1, healthy: 1, species: [1, 0, 0, 0], problems: [], ...overrides };
+function createProbabilities({ plant = 1, species = [1, 0, 0, 0], healthy = 1 }) {
+  return { plant, species, conditions: [healthy, 1 - healthy, 0] };
 }
 
 describe('buildSpeciesPrediction', () => {

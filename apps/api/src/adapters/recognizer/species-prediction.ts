@@ -1,5 +1,5 @@
 import type { HeadProbabilities } from './heads';
-import type { ModelManifest } from './model-manifest';
+import { HEALTHY_CODE, isHostCovered, type ModelManifest } from './model-manifest';
 import type { Region } from './preprocessing';
 import type { SpeciesDetection, SpeciesPrediction, SpeciesScore } from './recognizer';
 
@@ -7,7 +7,7 @@ export const MIN_PLANT_PROBABILITY = 0.5;
 export const MAX_CANDIDATE_COUNT = 3;
 const MIN_CONDITION_PROBABILITY = 0.9;
 /** Higher than the threshold of a scan, because one video yields hundreds of tiles. */
-const MIN_DETECTION_CONFIDENCE = 0.8;
+const MIN_DETECTION_CONFIDENCE = 0.7;
 
 export function buildSpeciesPrediction(
   probabilities: HeadProbabilities,
@@ -17,8 +17,8 @@ export function buildSpeciesPrediction(
     return { isPlant: false, candidates: [], condition: 'unknown' };
   }
   const candidates = rankSpecies(probabilities, manifest).slice(0, MAX_CANDIDATE_COUNT);
-  const host = candidates[0] && manifest.hosts[candidates[0].species];
-  return { isPlant: true, candidates, condition: getCondition(probabilities.healthy, host) };
+  const condition = getCondition(probabilities, manifest, candidates[0]?.species ?? null);
+  return { isPlant: true, candidates, condition };
 }
 
 /** Returns each confidently detected species once, with its best region, best first. */
@@ -48,11 +48,15 @@ function rankSpecies(probabilities: HeadProbabilities, manifest: ModelManifest):
 }
 
 function getCondition(
-  healthyProbability: number,
-  host: ModelManifest['hosts'][string] | undefined,
+  probabilities: HeadProbabilities,
+  manifest: ModelManifest,
+  species: string | null,
 ): SpeciesPrediction['condition'] {
+  const healthyProbability = probabilities.conditions
+    .filter((_, index) => manifest.conditions[index]?.code === HEALTHY_CODE)
+    .reduce((sum, probability) => sum + probability, 0);
   if (healthyProbability >= MIN_CONDITION_PROBABILITY) return 'healthy';
-  // For a host with only sick training photos, the head may respond to the host itself.
-  if (host && !host.hasHealthyPhotos) return 'unknown';
-  return 1 - healthyProbability >= MIN_CONDITION_PROBABILITY ? 'sick' : 'unknown';
+
+  const isSick = 1 - healthyProbability >= MIN_CONDITION_PROBABILITY;
+  return isSick && isHostCovered(manifest, species) ? 'sick' : 'unknown';
 }
