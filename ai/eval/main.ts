@@ -1,4 +1,5 @@
 import { parseArgs } from 'node:util';
+import { evaluateAssistant } from './assistant';
 import { evaluateCareSheets } from './care-sheets';
 import { evaluateForecasts } from './forecasts';
 import { evaluateFrames } from './frames';
@@ -17,6 +18,7 @@ const SUITES: Record<string, EvaluationSuite> = {
   problems: evaluateProblems,
   'held-out-hosts': evaluateHeldOutHosts,
   frames: evaluateFrames,
+  assistant: evaluateAssistant,
 };
 
 const { values: options } = parseArgs({

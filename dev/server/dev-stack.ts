@@ -10,6 +10,7 @@ import { createLogger } from '../../apps/api/src/logger';
 import { startServer } from '../../apps/api/src/server';
 import { parseSettings } from '../../apps/api/src/settings';
 import { renderDashboard } from './dashboard-page';
+import { registerChatStandIn, type ChatStandIn } from './stand-ins/chat-server';
 import { startMailInbox, type MailInbox } from './stand-ins/mail-inbox';
 import {
   createMildForecast,
@@ -31,6 +32,7 @@ export interface DevStack {
   apiUrl: string;
   standInUrl: string;
   context: AppContext;
+  chatStandIn: ChatStandIn;
   inbox: MailInbox;
   /** Sets the forecast everywhere and replans every garden. */
   setForecast: (forecast: StandInForecast) => Promise<void>;
@@ -51,6 +53,7 @@ export async function startDevStack(options: DevStackOptions): Promise<DevStack>
     MAIL_FROM: 'Plotling <hello@plotling.example>',
     CONTACT_EMAIL: 'hello@plotling.example',
     WEATHER_URL: standInUrl,
+    ...(!options.environment.CHAT_URL && { CHAT_URL: standInUrl, CHAT_VISION: 'true' }),
     ...Object.fromEntries(overrides),
   });
 
@@ -64,6 +67,7 @@ export async function startDevStack(options: DevStackOptions): Promise<DevStack>
   const standIns = Fastify({ forceCloseConnections: true }).withTypeProvider<ZodTypeProvider>();
   standIns.setValidatorCompiler(validatorCompiler);
   registerWeatherStandIn(standIns, () => getForecast());
+  const chatStandIn = registerChatStandIn(standIns);
   standIns.get('/', (_request, reply) =>
     reply.type('text/html').send(renderDashboard(inbox.messages, getForecast())),
   );
@@ -86,6 +90,7 @@ export async function startDevStack(options: DevStackOptions): Promise<DevStack>
     apiUrl: settings.PUBLIC_URL,
     standInUrl,
     context: server.context,
+    chatStandIn,
     inbox,
     setForecast,
     async close() {

@@ -12,7 +12,11 @@ import { API_PORT, BUNDLER_PORT, STAND_IN_PORT } from './ports';
 import { APP_REDIRECT_URI } from './sign-in-client';
 
 const DEV_DATABASE_NAME = 'plotling_dev';
-const STAND_IN_NAMES_BY_SETTING = { SMTP_URL: 'mail', WEATHER_URL: 'weather' };
+const STAND_IN_NAMES_BY_SETTING = {
+  SMTP_URL: 'mail',
+  WEATHER_URL: 'weather',
+  CHAT_URL: 'chat model',
+};
 
 await runProcess(async () => {
   const { phone: isPhone } = parseArgs({ options: { phone: { type: 'boolean' } } }).values;

@@ -15,6 +15,9 @@ const settingsSchema = z.object({
   WEATHER_URL: httpUrlSchema,
 
   REDIRECT_URIS: listSchema.default([`${APP_SCHEME}://${OAUTH_REDIRECT_PATH}`]),
+  CHAT_URL: httpUrlSchema.optional(),
+  CHAT_MODEL: z.string().optional(),
+  CHAT_VISION: z.stringbool().default(false),
   MODEL_DIR: z.string().default('.local/models'),
   // Just under the app's 30 s, so the server never saves a result that the app has given up on.
   ANALYSIS_TIMEOUT_MS: z.coerce.number().int().positive().default(29_000),

@@ -34,6 +34,7 @@ export const ERROR_STATUS_BY_CODE = {
   dateAfterExpiry: 400,
 
   analysisFailed: 502,
+  assistantNotConfigured: 503,
   recognizerLoading: 503,
   recognizerUnavailable: 503,
   plantNotLiving: 409,

@@ -1,5 +1,6 @@
 export * from './activity';
 export * from './agenda';
+export * from './assistant';
 export * from './auth';
 export * from './author';
 export * from './badge';
@@ -30,5 +31,6 @@ export * from './search-text';
 export * from './socket';
 export * from './species';
 export * from './task';
+export * from './units';
 export * from './user';
 export * from './weather';

@@ -8,6 +8,7 @@ export const LIMITS = {
   tasksPerBatch: 5000,
   nameLength: 60,
   speciesNameLength: 100,
+  questionLength: 2000,
   taskTitleLength: 120,
   gardenDescriptionLength: 300,
   photosPerPost: 10,

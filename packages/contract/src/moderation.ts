@@ -6,6 +6,7 @@ import { photoSchema } from './photo';
 import { createOptionalTextSchema, dateTimeSchema, idSchema } from './primitives';
 
 export const REPORT_TARGET_TYPES = [
+  'answer',
   'garden',
   'post',
   'comment',

@@ -1,4 +1,6 @@
 import type { Settings } from '../settings';
+import { createChatCompletionsClient } from './chat/chat-completions-client';
+import type { ChatModel } from './chat/chat-model';
 import type { Mailer } from './mail/mailer';
 import { createSmtpMailer } from './mail/smtp-mailer';
 import { createMediaStore } from './media-store/create-media-store';
@@ -10,6 +12,8 @@ import { createOpenMeteoClient } from './weather/open-meteo-client';
 import type { WeatherClient } from './weather/weather-client';
 
 export interface Adapters {
+  /** Null when `CHAT_URL` is unset. */
+  chatModel: ChatModel | null;
   mailer: Mailer;
   mediaStore: MediaStore;
   recognizer: Recognizer;
@@ -19,6 +23,9 @@ export interface Adapters {
 
 export function createAdapters(settings: Settings, recognizer: Recognizer): Adapters {
   return {
+    chatModel: settings.CHAT_URL
+      ? createChatCompletionsClient(settings.CHAT_URL, settings.CHAT_MODEL)
+      : null,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     mediaStore: createMediaStore(settings),
     recognizer,

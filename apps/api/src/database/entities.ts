@@ -1,6 +1,7 @@
 import { ActivityEntity } from '../features/activity/activity.entity';
 import { AgendaPlanEntity } from '../features/agenda/agenda-plan.entity';
 import { TaskEntity } from '../features/agenda/task.entity';
+import { ChatMessageEntity } from '../features/assistant/chat-message.entity';
 import { AuthorizationCodeEntity } from '../features/auth/authorization-code.entity';
 import { EmailCodeEntity } from '../features/auth/email-code.entity';
 import { SessionEntity } from '../features/auth/session.entity';
@@ -43,6 +44,7 @@ export const entities = [
   AuthorizationCodeEntity,
   BadgeEntity,
   BlockEntity,
+  ChatMessageEntity,
   CommentEntity,
   DiagnosisEntity,
   EmailCodeEntity,

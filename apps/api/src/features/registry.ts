@@ -4,6 +4,7 @@ import { registerActivityRoutes } from './activity/activity.routes';
 import { deleteCancelledTasksJob, refreshAgendasJob } from './agenda/agenda.jobs';
 import { registerAgendaRoutes } from './agenda/agenda.routes';
 import { registerTaskRoutes } from './agenda/task.routes';
+import { registerAssistantRoutes } from './assistant/assistant.routes';
 import { deleteExpiredCredentialsJob } from './auth/auth.jobs';
 import { registerSessionRoutes } from './auth/session.routes';
 import { registerSignInRoutes } from './auth/sign-in.routes';
@@ -43,6 +44,7 @@ import { registerWeatherRoutes } from './weather/weather.routes';
 export const routeModules: RouteModule[] = [
   registerActivityRoutes,
   registerAgendaRoutes,
+  registerAssistantRoutes,
   registerBadgeRoutes,
   registerBlockRoutes,
   registerCommentRoutes,

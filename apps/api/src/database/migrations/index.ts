@@ -4,6 +4,7 @@ import { CreateCommunityTables } from './1799436572321-create-community-tables';
 import { CreateCommunityTriggers } from './1799436572322-create-community-triggers';
 import { CreateNearbyMapProgressTables } from './1799437205787-create-nearby-map-progress-tables';
 import { CreateNearbyMapProgressTriggers } from './1799437205788-create-nearby-map-progress-triggers';
+import { CreateChatMessages } from './1799437789411-create-chat-messages';
 
 export const migrations = [
   CreateCoreTables,
@@ -12,4 +13,5 @@ export const migrations = [
   CreateCommunityTriggers,
   CreateNearbyMapProgressTables,
   CreateNearbyMapProgressTriggers,
+  CreateChatMessages,
 ];

@@ -17,6 +17,14 @@ export interface AccessPolicy {
 
 /** The complete rule for reading one record by its id. */
 export const ACCESS_POLICIES = {
+  answer: {
+    table: 'chat_messages',
+    joins: '',
+    getConditions: (viewer) => [
+      `chat_messages."userId" = ${viewer}`,
+      `chat_messages.role = 'assistant'`,
+    ],
+  },
   gardenName: {
     table: 'gardens',
     joins: '',

@@ -28,6 +28,11 @@ interface TargetDefinition {
 }
 
 export const REPORT_TARGETS: Record<ReportTargetType, TargetDefinition> = {
+  answer: {
+    recordType: 'answer',
+    columns: { authorId: 'chat_messages."userId"', text: 'chat_messages.text' },
+    isReportableByAuthor: true,
+  },
   garden: {
     recordType: 'gardenName',
     columns: {
