@@ -32,6 +32,13 @@ test.each([
   expect(listSubjectSpecies(question, { language })).toEqual([speciesName]);
 });
 
+test.each([
+  ['en', 'It stands in the shade and has holes'],
+  ['de', 'Woher kommen die braunen Ränder?'],
+])('in %s, finds no plant in "%s"', (language, question) => {
+  expect(listSubjectSpecies(question, { language })).toEqual([]);
+});
+
 test("narrows a species to the plant with the gardener's own name", () => {
   const plants = [
     createGardenPlant('Rosa'),

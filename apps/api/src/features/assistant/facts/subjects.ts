@@ -12,7 +12,7 @@ export interface PlantReference {
 
 export function findNamedPlants(question: string, garden: GardenSnapshot): PlantReference[] {
   const matches = findPlantNames(question, garden.language, garden.plants);
-  const foreignMatches = findForeignPlantNames(question, garden.language).filter(
+  const foreignMatches = findForeignPlantNames(question, garden.language, garden.plants).filter(
     (foreign) =>
       !matches.some(
         (match) => foreign.startIndex < match.endIndex && match.startIndex < foreign.endIndex,

@@ -3,7 +3,7 @@ import { careSheets, commonNames, lexicons } from '@plotling/data';
 import { containsTerm, detectLanguages, findTerms, splitWords } from './terms';
 
 /** A shorter name from another language is too often an ordinary word in the user's. */
-const MIN_FOREIGN_NAME_LENGTH = 5;
+const MIN_FOREIGN_NAME_LENGTH = { inGarden: 5, elsewhere: 7 };
 const MIN_STEM_LENGTH = 3;
 /** Leaves room for one adjective, as in "your young fig". */
 const POSSESSIVE_DISTANCE = 2;
@@ -40,6 +40,8 @@ const namesByLanguage = new Map(
   ]),
 );
 
+const namesByPlantList = new WeakMap<NamedPlant[], PlantName[]>();
+
 /** Finds scientific names, the gardener's own names, and inflected names in the text's language. */
 export function findPlantNames(
   text: string,
@@ -48,12 +50,8 @@ export function findPlantNames(
 ): NameMatch[] {
   const words = splitWords(text);
   const languages = detectLanguages(words, language);
-  const gardenSpecies = new Set(plants.map((plant) => plant.speciesName));
   const names = [
-    ...plants.flatMap(({ id, speciesName, customName }) =>
-      customName ? indexName(customName, speciesName, id) : [],
-    ),
-    ...[...gardenSpecies].flatMap((speciesName) => indexName(speciesName, speciesName)),
+    ...getGardenNames(plants),
     ...languages.flatMap((code) => namesByLanguage.get(code) ?? []),
     ...scientificNames,
   ];
@@ -62,11 +60,17 @@ export function findPlantNames(
 }
 
 /** Finds uninflected names in any language. English "prune" is a topic, not the French plum. */
-export function findForeignPlantNames(text: string, language: Language): NameMatch[] {
+export function findForeignPlantNames(
+  text: string,
+  language: Language,
+  plants: NamedPlant[],
+): NameMatch[] {
   const words = splitWords(text);
   return matchNames(words, [...namesByLanguage.values()].flat(), []).filter((match) => {
     const name = words.slice(match.startIndex, match.endIndex).join(' ');
-    return name.length >= MIN_FOREIGN_NAME_LENGTH && findTerms(name, language).topics.length === 0;
+    const isInGarden = plants.some((plant) => plant.speciesName === match.speciesName);
+    const minLength = MIN_FOREIGN_NAME_LENGTH[isInGarden ? 'inGarden' : 'elsewhere'];
+    return name.length >= minLength && findTerms(name, language).topics.length === 0;
   });
 }
 
@@ -82,6 +86,19 @@ export function hasPossessive(
   );
 }
 
+function getGardenNames(plants: NamedPlant[]): PlantName[] {
+  let names = namesByPlantList.get(plants);
+  if (!names) {
+    const speciesNames = new Set(plants.map((plant) => plant.speciesName));
+    names = [
+      ...plants.flatMap((plant) => indexName(plant.customName ?? '', plant.speciesName, plant.id)),
+      ...[...speciesNames].flatMap((speciesName) => indexName(speciesName, speciesName)),
+    ];
+    namesByPlantList.set(plants, names);
+  }
+  return names;
+}
+
 function indexName(name: string, speciesName: string, plantId?: string): PlantName[] {
   return getSearchSpellings(name)
     .filter((spelling) => spelling !== '')
@@ -95,7 +112,7 @@ function indexName(name: string, speciesName: string, plantId?: string): PlantNa
 /** Finnish "tomaatti" gives `tomaatt` and `tomaat`; Lithuanian "pomidoras" gives `pomidor`. */
 function listStems(word: string): string[] {
   const withoutEnding = word.replace(/[aeiouy]?s?$/, '');
-  const stems = [withoutEnding, withoutEnding.replace(/(.)\1$/, '$1')];
+  const stems = [withoutEnding, withoutEnding.replace(/([kpt])\1$/, '$1')];
   return [word, ...stems.filter((stem) => stem.length >= MIN_STEM_LENGTH)];
 }
 
@@ -105,10 +122,15 @@ function matchNames(words: string[], names: PlantName[], suffixes: string[]): Na
     word === stems[0] ||
     stems.some((stem) => word.startsWith(stem) && suffixes.includes(word.slice(stem.length)));
 
+  const wordPrefixes = new Set(words.map(getPrefix));
+  const possibleNames = names.filter((name) =>
+    wordPrefixes.has(getPrefix(name.stemsByWord[0]?.[0])),
+  );
+
   const matches: NameMatch[] = [];
   let startIndex = 0;
   while (startIndex < words.length) {
-    const candidates = names.filter(({ stemsByWord }) =>
+    const candidates = possibleNames.filter(({ stemsByWord }) =>
       stemsByWord.every((stems, offset) => isFormOf(stems, words[startIndex + offset])),
     );
     const wordCount = Math.max(1, ...candidates.map((name) => name.stemsByWord.length));
@@ -119,4 +141,8 @@ function matchNames(words: string[], names: PlantName[], suffixes: string[]): Na
     startIndex = endIndex;
   }
   return matches;
+}
+
+function getPrefix(word = ''): string {
+  return word.slice(0, MIN_STEM_LENGTH);
 }
