@@ -18,7 +18,8 @@ test('adds a plant as free text, with its interval and last watering', async () 
   const gardener = await server.createGardener();
   const page = await openApp(gardener);
 
-  await pressButton(page, 'By name');
+  await openTab(page, 'Plants');
+  await pressButton(page, 'Add by name');
   await fillField(page, 'Plant name', "Gran's bean");
   await pressButton(page, /^Add “Gran's bean”/);
   await pressButton(page, 'Increase');
@@ -36,7 +37,8 @@ test('adds a plant as free text, with its interval and last watering', async () 
 test("preselects the care sheet's exposure", async () => {
   const page = await openApp(await server.createGardener());
 
-  await pressButton(page, 'By name');
+  await openTab(page, 'Plants');
+  await pressButton(page, 'Add by name');
   await fillField(page, 'Plant name', 'Sansevieria trifasciata');
   await pressButton(page, /Dracaena trifasciata/);
 

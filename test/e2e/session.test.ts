@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { fillField, findText, openMenuItem, pressButton } from './support/actions';
+import { fillField, findText, openMenuItem, openTab, pressButton } from './support/actions';
 import { startAppSuite } from './support/app-suite';
 
 const { server, openApp } = await startAppSuite();
@@ -30,7 +30,8 @@ test('signing out revokes the token', async () => {
 
 test('a 401 signs out and clears the stored token and cache', async () => {
   const { gardener, page } = await openAppWithCache();
-  await pressButton(page, 'By name');
+  await openTab(page, 'Plants');
+  await pressButton(page, 'Add by name');
 
   await gardener.post('/auth/logout');
   await fillField(page, 'Plant name', 'rose');

@@ -108,7 +108,8 @@ test('deletes the token from secure storage after a 401', async () => {
 
 test('fills a date field from the native date picker', async () => {
   renderApp('stored-token');
-  await pressButton('By name');
+  await fireEventAsync.press(await screen.findByRole('tab', { name: 'Plants' }));
+  await pressButton('Add by name');
   fireEvent.changeText(await screen.findByLabelText('Plant name'), 'Bean');
   await pressButton(/Add “Bean”/);
   await pressButton(/Last watered/);

@@ -1,4 +1,5 @@
 import { agendaRoutes } from '../screens/agenda/routes';
+import { assistantRoutes } from '../screens/assistant/routes';
 import { bellRoutes } from '../screens/bell/routes';
 import { communityRoutes } from '../screens/community/routes';
 import { diagnoseRoutes } from '../screens/diagnose/routes';
@@ -11,6 +12,7 @@ import { settingsRoutes } from '../screens/settings/routes';
 /** The screens that open over the dock, one line for each flow. */
 export const ROUTES = {
   ...agendaRoutes,
+  ...assistantRoutes,
   ...bellRoutes,
   ...communityRoutes,
   ...diagnoseRoutes,

@@ -1,5 +1,6 @@
 export { default as activity } from './activity.json';
 export { default as agenda } from './agenda.json';
+export { default as assistant } from './assistant.json';
 export { default as bell } from './bell.json';
 export { default as care } from './care.json';
 export { default as common } from './common.json';

@@ -1,6 +1,8 @@
 import type { Plant } from '@plotling/contract';
 import { Card, QueryView, Skeleton } from '../../components';
 import { useDiagnoses } from '../../hooks/queries/diagnoses';
+import { isLiving } from '../../utils/plant-mood';
+import { AskAboutPlantRow } from '../assistant/AskAboutPlantRow';
 import { CareSheetCards } from '../care-sheet/CareSheetCards';
 import { ToxicityCard } from '../care-sheet/ToxicityCard';
 import { isCurrentDiagnosis } from '../recovery/diagnosis-state';
@@ -38,6 +40,7 @@ export function PlantCards({ plant, today, onAddPhoto }: PlantCardsProps) {
         }
       </QueryView>
       <PlantSummaryCard plant={plant} today={today} />
+      {isLiving(plant.status) && <AskAboutPlantRow plantId={plant.id} />}
       <PlantPhotoCards plant={plant} onAddPhoto={onAddPhoto} />
       {plant.hasCareSheet ? <CareSheetCards speciesName={plant.speciesName} /> : <ToxicityCard />}
       <PastDiagnosesCard diagnoses={pastDiagnoses} />

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText, Button, Notice, Page, Tag, TapedPhoto } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { LocalPhoto } from '../../utils/local-photo';
+import { SecondOpinionCard } from '../assistant/SecondOpinionCard';
 import { CandidateCard } from './CandidateCard';
 import { PhotoVerdict } from './PhotoVerdict';
 import { styles } from './styles/ScanResult.styles';
@@ -108,6 +109,7 @@ export function ScanResult({
           />
         ))}
       </View>
+      {isUncertain && <SecondOpinionCard photo={photo} />}
       <AppText variant="caption" color="secondary" isCentered>
         {t('safetyNote')}
       </AppText>

@@ -1,0 +1,73 @@
+import type { ChatMessage } from '@plotling/contract';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, WaitingBar } from '../../components';
+import type { PagedQuery } from '../../hooks/usePagedQuery';
+import { AnswerBody } from './AnswerBody';
+import { AssistantRow, QuestionBubble } from './MessageRows';
+import { styles } from './styles/ChatThread.styles';
+
+type ThreadRow = ChatMessage | { id: 'pending'; role: 'pending'; text: string };
+
+interface ChatThreadProps {
+  query: PagedQuery<ChatMessage>;
+  pendingQuestion?: string;
+}
+
+/** Oldest message first. Earlier pages load at the top. */
+export function ChatThread({ query, pendingQuestion }: ChatThreadProps) {
+  const { t } = useTranslation('assistant');
+  const listRef = useRef<FlashListRef<ThreadRow>>(null);
+  const rows = useMemo<ThreadRow[]>(() => {
+    const messages = [...query.items].reverse();
+    return pendingQuestion
+      ? [...messages, { id: 'pending', role: 'pending', text: pendingQuestion }]
+      : messages;
+  }, [query.items, pendingQuestion]);
+
+  const newestRowId = rows.at(-1)?.id;
+  useEffect(() => {
+    listRef.current?.scrollToEnd({ animated: false });
+  }, [newestRowId]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={rows}
+      keyExtractor={(row) => row.id}
+      getItemType={(row) => row.role}
+      renderItem={({ item }) => <ThreadRowView row={item} />}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        query.hasNextPage ? (
+          <Button variant="plain" label={t('loadEarlier')} onPress={query.loadNextPage} />
+        ) : null
+      }
+    />
+  );
+}
+
+function ThreadRowView({ row }: { row: ThreadRow }) {
+  const { t } = useTranslation('assistant');
+
+  return (
+    <View style={styles.row}>
+      {row.role !== 'assistant' && <QuestionBubble text={row.text} />}
+      {row.role === 'assistant' && (
+        <AssistantRow>
+          <AnswerBody answer={row} />
+        </AssistantRow>
+      )}
+      {row.role === 'pending' && (
+        <AssistantRow>
+          <WaitingBar captions={[t('waiting.garden'), t('waiting.answer')]} />
+        </AssistantRow>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+import { AssistantScreen } from './AssistantScreen';
+
+export const assistantRoutes = { Assistant: AssistantScreen };

@@ -1,0 +1,7 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../../constants/theme';
+
+export const styles = StyleSheet.create({
+  list: { gap: spacing.sm },
+  chips: { paddingVertical: spacing.sm },
+});
