@@ -6,12 +6,13 @@ import { runInUserTransaction } from '../../database/transaction';
 import { createNotFoundError } from '../../lib/api-error';
 import { composeAnswer } from './answer.rules';
 import { ChatMessageEntity } from './chat-message.entity';
-import type { GardenPlant, GardenSnapshot } from './facts/fact';
+import { GARDEN_TOPICS, type GardenPlant, type GardenSnapshot } from './facts/fact';
 import { getGardenSnapshot } from './facts/garden-snapshot.service';
 import { createQuestionContext } from './facts/question-context';
 import { findNamedPlants, type PlantReference } from './facts/subjects';
 import { requestModelReply } from './model.service';
 import { buildPrompt } from './prompt';
+import { findTerms } from './text/terms';
 import { getAnswer } from './thread.service';
 
 const HISTORY_MESSAGE_COUNT = 4;
@@ -71,7 +72,7 @@ function listRecentMessages(
   });
 }
 
-/** A question that names no plant follows up on the previous answer. */
+/** A question that names no plant follows up on the previous answer, unless it is garden-wide. */
 function resolvePlants(
   { text, plantId }: QuestionInput,
   garden: GardenSnapshot,
@@ -80,5 +81,9 @@ function resolvePlants(
   const namedPlants = findNamedPlants(text, garden);
   if (plantId)
     return [{ plantId, speciesName: getLivingPlant(garden, plantId).speciesName }, ...namedPlants];
-  return namedPlants.length > 0 ? namedPlants : (previousMessage?.plantReferences ?? []);
+  if (namedPlants.length > 0) return namedPlants;
+
+  const { topics } = findTerms(text, garden.language);
+  const isAboutGarden = topics.length > 0 && topics.every((topic) => GARDEN_TOPICS.includes(topic));
+  return isAboutGarden ? [] : (previousMessage?.plantReferences ?? []);
 }

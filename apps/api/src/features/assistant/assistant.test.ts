@@ -55,6 +55,15 @@ describe('answers', () => {
     expect(facts).toEqual(['Rose: Flowering time is June–October.']);
   });
 
+  test('carries no plant over to a question on the whole garden', async () => {
+    const { gardener } = await createRoseGardener();
+    await askAssistant(gardener, PRUNING_QUESTION);
+
+    const { facts } = await askAssistant(gardener, 'What needs doing today?');
+
+    expect(facts).toEqual(['Due today: watering (1).']);
+  });
+
   test('sends no coordinates or e-mail address, even typed ones', async () => {
     const { gardener } = await createRoseGardener();
     const question = `I am ${gardener.email} at 51.33962, 12,37129. ${PRUNING_QUESTION}`;

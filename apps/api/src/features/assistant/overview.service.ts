@@ -3,12 +3,11 @@ import type { Actor, AppContext } from '../../context';
 import { getTranslator } from '../../lib/translate';
 import { getCommonName } from '../species/species-catalog';
 import { getLivingPlant } from './answer.service';
-import type { GardenPlant, GardenSnapshot } from './facts/fact';
+import { GARDEN_TOPICS, type GardenPlant, type GardenSnapshot } from './facts/fact';
 import { getGardenSnapshot } from './facts/garden-snapshot.service';
 import type { Topic } from './text/terms';
 
 const MAX_SUGGESTIONS = 4;
-const GARDEN_TOPICS: Topic[] = ['tasks', 'weather', 'soil'];
 const TASK_TOPICS = ['water', 'prune', 'harvest'] as const;
 
 interface Suggestion {

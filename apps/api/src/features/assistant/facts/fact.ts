@@ -9,6 +9,7 @@ import type {
 import type { SpeciesLocale } from '../../species/species-catalog';
 import type { Topic } from '../text/terms';
 
+export const GARDEN_TOPICS: Topic[] = ['tasks', 'weather', 'soil'];
 export const WINDOW_TOPICS = ['prune', 'harvest', 'bloom'] as const satisfies Topic[];
 
 export interface GardenPlant {
