@@ -1,4 +1,4 @@
-import type { Visibility } from '@plotling/contract';
+import type { Post, Visibility } from '@plotling/contract';
 import {
   addApprovedFollower,
   addComment,
@@ -11,6 +11,7 @@ import {
 import { uploadTestPhoto } from '../support/diagnosis-fixtures';
 import { addPlant } from '../support/garden-fixtures';
 import { addListing, addMessage, openThread } from '../support/listing-fixtures';
+import { addReadyReel } from '../support/reel-fixtures';
 import type { TestServer } from '../support/test-server';
 
 /** Texts in the owner's records. Every reply is searched for those that its caller may not see. */
@@ -61,6 +62,7 @@ export async function createScenario(server: TestServer, visibility: Visibility)
   const listing = await addListing(owner, { title: MARKERS.listingContent });
   const thread = await openThread(follower, listing.id);
   await addMessage(follower, thread.id, MARKERS.threadContent);
+  const reel = await addReadyReel(server, owner);
   const users = { owner, follower, stranger, blocked, moderator };
 
   return {
@@ -73,6 +75,8 @@ export async function createScenario(server: TestServer, visibility: Visibility)
     privatePhoto,
     post,
     topic,
+    reel,
+    reelPost: await owner.post<Post>(`/reels/${reel.id}/posts`, { text }),
     listing,
     thread,
     plant: await addPlant(owner, { zone: MARKERS.privateData, photoId: privatePhoto.id }),

@@ -69,6 +69,13 @@ time {
   color: var(--secondary);
   font-size: 0.875rem;
 }
+video {
+  display: block;
+  width: min(100%, 270px);
+  aspect-ratio: 9 / 16;
+  margin-inline: auto;
+  border-radius: 10px;
+}
 .photos {
   display: flex;
   flex-wrap: wrap;

@@ -29,6 +29,10 @@ export const ERROR_STATUS_BY_CODE = {
   photoUnreadable: 422,
   mediaStoreUnavailable: 503,
 
+  renderLimitReached: 409,
+  reelNotReady: 409,
+  reelPhotosDeleted: 409,
+
   rulesNotAccepted: 409,
   listingClosed: 409,
   dateAfterExpiry: 400,

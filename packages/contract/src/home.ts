@@ -27,5 +27,7 @@ export const homeSchema = gardenDateSchema.extend({
   /** The newest posts of the Following feed. */
   feed: z.array(postSchema),
   unreadActivityCount: z.int(),
+  /** Set at the weekend, while the week has enough photos and no recap. */
+  recapOffer: z.object({ photoCount: z.int() }).nullable(),
 });
 export type Home = z.infer<typeof homeSchema>;

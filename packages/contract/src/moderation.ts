@@ -4,6 +4,7 @@ import { LIMITS } from './limits';
 import { pageQuerySchema } from './pagination';
 import { photoSchema } from './photo';
 import { createOptionalTextSchema, dateTimeSchema, idSchema } from './primitives';
+import { videoSchema } from './video';
 
 export const REPORT_TARGET_TYPES = [
   'answer',
@@ -48,6 +49,7 @@ export const moderationItemSchema = reportTargetSchema.extend({
   title: z.string().nullable(),
   text: z.string(),
   photos: z.array(photoSchema),
+  video: videoSchema.nullable(),
   /** Where it was written: the garden's name or the topic's title. */
   contextTitle: z.string().nullable(),
   /** What it answers: the post's text or the topic's body. */

@@ -4,9 +4,11 @@ import { LIMITS } from './limits';
 import { pageQuerySchema } from './pagination';
 import { photoSchema } from './photo';
 import { createOptionalTextSchema, dateTimeSchema, idSchema } from './primitives';
+import { videoSchema } from './video';
 
+/** The kinds that `POST /posts` accepts. A `reel` post comes from `POST /reels/:id/posts`. */
 export const POST_KINDS = ['story', 'bloom', 'harvest', 'beforeAfter'] as const;
-export const postKindSchema = z.enum(POST_KINDS);
+export const postKindSchema = z.enum([...POST_KINDS, 'reel']);
 export type PostKind = z.infer<typeof postKindSchema>;
 
 export const postSchema = z.object({
@@ -18,6 +20,8 @@ export const postSchema = z.object({
   text: z.string(),
   /** In the author's order; before, then after for `beforeAfter`. */
   photos: z.array(photoSchema),
+  /** Null unless `kind` is `reel`. */
+  video: videoSchema.nullable(),
   mediaUrls: z.array(z.string()),
   /** Rounded to 2 decimals, and null unless the garden is on the map. */
   lat: z.number().nullable(),
@@ -35,7 +39,7 @@ export type UpdatePostInput = z.infer<typeof updatePostSchema>;
 
 export const createPostSchema = updatePostSchema
   .extend({
-    kind: postKindSchema,
+    kind: z.enum(POST_KINDS),
     /** Any of the user's photos: new uploads or a plant's. */
     photoIds: z.array(idSchema).max(LIMITS.photosPerPost).optional(),
   })

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { BadgeCode } from './badge';
 import { idSchema } from './primitives';
+import type { Reel } from './reel';
 
 export const SOCKET_PATH = '/ws';
 
@@ -30,13 +31,14 @@ export type ClientMessage = z.infer<typeof clientMessageSchema>;
 /** `removed` is deleted or hidden. */
 export type ContentChange = 'created' | 'updated' | 'removed';
 
-/** Events carry ids only; the app fetches what changed over REST. */
+/** Events carry no content; the app fetches what changed over REST. */
 export type SocketEvent =
   | { type: 'activityChanged' }
   | { type: 'badgeEarned'; code: BadgeCode }
   | { type: 'mapChanged' }
   | { type: 'listingChanged'; listingId: string }
   | { type: 'threadChanged'; threadId: string }
+  | { type: 'reelChanged'; reelId: string; state: Reel['state']; percent: number }
   | { type: 'gardenChanged'; gardenId: string }
   | { type: 'postChanged'; change: ContentChange; postId: string; gardenId: string }
   | {

@@ -24,11 +24,13 @@ import {
 } from '../features/listings/listing.entities';
 import { MapCellEntity, MapPinEntity } from '../features/map/map.entities';
 import { PhotoEntity } from '../features/media/photo.entity';
+import { VideoEntity } from '../features/media/video.entity';
 import { ModerationActionEntity, ReportEntity } from '../features/moderation/moderation.entities';
 import { PlantPhotoEntity } from '../features/plants/plant-photo.entity';
 import { PlantEntity } from '../features/plants/plant.entity';
 import { PostEntity, PostPhotoEntity } from '../features/posts/post.entities';
 import { RatingEntity } from '../features/ratings/rating.entity';
+import { ReelEntity, ReelUploadEntity } from '../features/reels/reel.entities';
 import {
   ScoreAwardEntity,
   ScoreDayEntity,
@@ -66,6 +68,8 @@ export const entities = [
   RateLimitEntity,
   RatingEntity,
   RecoveryCheckEntity,
+  ReelEntity,
+  ReelUploadEntity,
   ReportEntity,
   ScoreAwardEntity,
   ScoreDayEntity,
@@ -75,6 +79,7 @@ export const entities = [
   ThreadEntity,
   ThreadMessageEntity,
   UserEntity,
+  VideoEntity,
   WeeklyScoreCountEntity,
   WeeklyScoreEntity,
 ];

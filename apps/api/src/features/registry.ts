@@ -26,6 +26,8 @@ import { compactMapJob } from './map/map.jobs';
 import { registerMapRoutes } from './map/map.routes';
 import { deleteMediaFilesJob, deleteUnusedPhotosJob } from './media/media.jobs';
 import { registerMediaRoutes } from './media/media.routes';
+import { deleteUnusedVideosJob } from './media/video.jobs';
+import { registerVideoRoutes } from './media/video.routes';
 import { registerModerationRoutes } from './moderation/moderation.routes';
 import { registerPlantPhotoRoutes } from './plants/plant-photo.routes';
 import { registerPlantRoutes } from './plants/plant.routes';
@@ -34,6 +36,8 @@ import { registerProgressRoutes } from './progress/progress.routes';
 import { registerPublicGardenRoutes } from './public-pages/public-garden.routes';
 import { registerRatingRoutes } from './ratings/rating.routes';
 import { registerSocketRoutes } from './realtime/socket.routes';
+import { recoverStalledReelsJob, renderReelJob } from './reels/reel.jobs';
+import { registerReelRoutes } from './reels/reel.routes';
 import { registerSpeciesRoutes } from './species/species.routes';
 import { deleteExpiredRateLimitsJob } from './system/system.jobs';
 import { registerSystemRoutes } from './system/system.routes';
@@ -64,6 +68,7 @@ export const routeModules: RouteModule[] = [
   registerProgressRoutes,
   registerPublicGardenRoutes,
   registerRatingRoutes,
+  registerReelRoutes,
   registerReplyRoutes,
   registerSessionRoutes,
   registerSignInRoutes,
@@ -75,6 +80,7 @@ export const routeModules: RouteModule[] = [
   registerTopicRoutes,
   registerTownRoutes,
   registerUserRoutes,
+  registerVideoRoutes,
   registerWeatherRoutes,
 ];
 
@@ -86,5 +92,8 @@ export const jobDefinitions: JobDefinition[] = [
   deleteExpiredRateLimitsJob,
   deleteMediaFilesJob,
   deleteUnusedPhotosJob,
+  deleteUnusedVideosJob,
+  recoverStalledReelsJob,
   refreshAgendasJob,
+  renderReelJob,
 ];

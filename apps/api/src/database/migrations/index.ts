@@ -5,6 +5,7 @@ import { CreateCommunityTriggers } from './1799436572322-create-community-trigge
 import { CreateNearbyMapProgressTables } from './1799437205787-create-nearby-map-progress-tables';
 import { CreateNearbyMapProgressTriggers } from './1799437205788-create-nearby-map-progress-triggers';
 import { CreateChatMessages } from './1799437789411-create-chat-messages';
+import { CreateReels } from './1799437998924-create-reels';
 
 export const migrations = [
   CreateCoreTables,
@@ -14,4 +15,5 @@ export const migrations = [
   CreateNearbyMapProgressTables,
   CreateNearbyMapProgressTriggers,
   CreateChatMessages,
+  CreateReels,
 ];

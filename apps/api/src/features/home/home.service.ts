@@ -6,6 +6,7 @@ import { listDueTasks } from '../agenda/task-list.service';
 import { requireGardenId } from '../gardens/garden.service';
 import { listNewestPlants } from '../plants/plant-list.service';
 import { listFeed } from '../posts/post-list.service';
+import { getRecapOffer } from '../reels/weekly-recap.service';
 import { getScoreSummary } from '../score/score.service';
 
 export async function getHome(context: AppContext, actor: Actor): Promise<Home> {
@@ -27,5 +28,6 @@ export async function getHome(context: AppContext, actor: Actor): Promise<Home> 
     ...dueTasks,
     feed: feed.items,
     unreadActivityCount,
+    recapOffer: await getRecapOffer(context, actor),
   };
 }

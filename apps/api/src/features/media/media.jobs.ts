@@ -31,7 +31,8 @@ async function deleteUnusedPhotoBatch(transaction: AppContext): Promise<number> 
   const photos = await queryRows<{ id: string }>(
     database,
     `DELETE FROM photos WHERE id IN (
-       SELECT id FROM photos WHERE "createdAt" <= $1 AND ${buildUnusedCondition(database)} LIMIT $2
+       SELECT id FROM photos
+       WHERE "createdAt" <= $1 AND ${buildUnusedCondition(database, 'photos')} LIMIT $2
      ) RETURNING id`,
     [new Date(clock.now().getTime() - MS_PER_DAY), BATCH_SIZE],
   );
@@ -42,14 +43,14 @@ async function deleteUnusedPhotoBatch(transaction: AppContext): Promise<number> 
   return photos.length;
 }
 
-/** Reads every non-cascading foreign key to `photos`, so a new feature cannot be forgotten here. */
-function buildUnusedCondition(database: EntityManager): string {
+/** Reads every non-cascading foreign key to `table`, so a new feature cannot be forgotten here. */
+export function buildUnusedCondition(database: EntityManager, table: 'photos' | 'videos'): string {
   return database.dataSource.entityMetadatas
     .flatMap((entity) => entity.foreignKeys)
-    .filter((key) => key.referencedTablePath === 'photos' && key.onDelete !== 'CASCADE')
+    .filter((key) => key.referencedTablePath === table && key.onDelete !== 'CASCADE')
     .map(
       ({ entityMetadata, columnNames: [column] }) =>
-        `NOT EXISTS (SELECT FROM ${entityMetadata.tableName} WHERE "${column}" = photos.id)`,
+        `NOT EXISTS (SELECT FROM ${entityMetadata.tableName} WHERE "${column}" = ${table}.id)`,
     )
     .join(' AND ');
 }

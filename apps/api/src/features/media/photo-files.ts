@@ -1,6 +1,6 @@
 import type { Readable } from 'node:stream';
 import type { AppContext } from '../../context';
-import { ApiError, createNotFoundError } from '../../lib/api-error';
+import { openMediaFile, writeMediaFile } from './media-files';
 
 export const PHOTO_VARIANTS = ['full', 'thumbnail'] as const;
 export type PhotoVariant = (typeof PHOTO_VARIANTS)[number];
@@ -11,27 +11,21 @@ export function getPhotoKey(photoId: string, variant: PhotoVariant): string {
 }
 
 export async function writePhotoFiles(
-  { adapters }: AppContext,
+  context: AppContext,
   photoId: string,
   files: Record<PhotoVariant, Buffer>,
 ): Promise<void> {
-  const writes = PHOTO_VARIANTS.map((variant) =>
-    adapters.mediaStore.writeFile(getPhotoKey(photoId, variant), files[variant]),
+  await Promise.all(
+    PHOTO_VARIANTS.map((variant) =>
+      writeMediaFile(context, getPhotoKey(photoId, variant), files[variant]),
+    ),
   );
-  await Promise.all(writes).catch(throwStoreError);
 }
 
-export async function openPhotoFile(
-  { adapters }: AppContext,
+export function openPhotoFile(
+  context: AppContext,
   photoId: string,
   variant: PhotoVariant,
 ): Promise<Readable> {
-  const key = getPhotoKey(photoId, variant);
-  const stream = await adapters.mediaStore.openFile(key).catch(throwStoreError);
-  if (!stream) throw createNotFoundError('photo', photoId);
-  return stream;
-}
-
-function throwStoreError(cause: unknown): never {
-  throw new ApiError('mediaStoreUnavailable', 'the media store is unreachable', { cause });
+  return openMediaFile(context, getPhotoKey(photoId, variant));
 }

@@ -11,6 +11,7 @@ import { queryTimePage } from '../../database/time-page';
 import { selectAuthor } from '../access/access.conditions';
 import { assertModerator } from '../access/access.service';
 import { getPhotosById } from '../media/photo.service';
+import { toVideo } from '../media/video.service';
 import { ReportEntity, type ReportedContent } from './moderation.entities';
 import { findTargets } from './target.queries';
 
@@ -53,6 +54,7 @@ export async function listReportedItems(
     ...content,
     targetId: id,
     photos: content.photoIds.flatMap((photoId) => photosById.get(photoId) ?? []),
+    video: content.videoId ? toVideo(context, content.videoId) : null,
     reports: reports
       .filter((report) => report.targetId === id)
       .map((report) => toReport(report, content)),

@@ -10,6 +10,7 @@ import { TimestampColumn } from '../../database/columns';
 
 export interface ReportedContent extends Pick<ModerationItem, 'title' | 'text'> {
   photoIds: string[];
+  videoId: string | null;
 }
 
 /** `targetId` has no foreign key, so deleting a record does not erase its reports or history. */

@@ -18,6 +18,7 @@ interface TargetDefinition {
     text: string;
     title?: string;
     photoIds?: string;
+    videoId?: string;
     contextTitle?: string;
     contextText?: string;
   };
@@ -50,6 +51,7 @@ export const REPORT_TARGETS: Record<ReportTargetType, TargetDefinition> = {
       text: 'posts.text',
       photoIds:
         'ARRAY(SELECT "photoId" FROM post_photos WHERE "postId" = posts.id ORDER BY position)',
+      videoId: 'posts."videoId"',
       contextTitle: 'gardens.name',
     },
     publishChange: propagatePostChange,

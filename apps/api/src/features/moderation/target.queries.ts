@@ -28,6 +28,7 @@ export function findTargets(
        json_build_object(
          'title', ${columns.title ?? 'NULL'},
          'text', ${columns.text},
+         'videoId', ${columns.videoId ?? 'NULL'},
          'photoIds', array_remove(${columns.photoIds ?? 'ARRAY[]::uuid[]'}, NULL)
        ) AS content
      FROM ${table} ${joins} WHERE ${table}.id = ANY($1)`,

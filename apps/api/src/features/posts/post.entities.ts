@@ -2,6 +2,7 @@ import type { PostKind } from '@plotling/contract';
 import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
 import { ContentColumns } from '../../database/content-columns';
 import { PhotoReference } from '../media/photo.entity';
+import { VideoReference } from '../media/video.entity';
 
 /** A post stores no position: it is read from the garden, so a privacy change applies at once. */
 @Entity('posts')
@@ -18,6 +19,11 @@ export class PostEntity extends ContentColumns {
 
   @Column('text')
   text!: string;
+
+  @Column('uuid', { nullable: true })
+  @VideoReference()
+  @Index({ unique: true, where: '"videoId" IS NOT NULL' })
+  videoId!: string | null;
 
   /** Comments that are not hidden; maintained by a trigger. */
   @Column('integer', { default: 0 })

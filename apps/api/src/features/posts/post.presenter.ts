@@ -3,6 +3,7 @@ import type { AppContext } from '../../context';
 import { formatTimestamps } from '../../database/content-columns';
 import { IS_GARDEN_ON_MAP, SHARED_POSITION } from '../access/access.conditions';
 import { selectPhoto, signSelectedPhoto, type SelectedPhoto } from '../media/photo-selection';
+import { toVideo } from '../media/video.service';
 import type { PostEntity } from './post.entities';
 
 export interface PostRow extends PostEntity, Pick<Post, 'gardenName' | 'lat' | 'lng'> {
@@ -24,10 +25,12 @@ export const SELECT_POST_ROWS = `
 
 export function toPost(context: AppContext, row: PostRow): Post {
   const photos = row.photos.map((photo) => signSelectedPhoto(context, photo));
+  const video = row.videoId ? toVideo(context, row.videoId) : null;
   return {
     ...formatTimestamps(row),
     author: { id: row.ownerId, displayName: row.ownerName, gardenId: row.gardenId },
     photos,
-    mediaUrls: photos.map((photo) => photo.url),
+    video,
+    mediaUrls: video ? [video.url] : photos.map((photo) => photo.url),
   };
 }

@@ -8,15 +8,20 @@ import { deleteActivities } from '../activity/activity.service';
 import { requireGardenId } from '../gardens/garden.service';
 import { publishPinRemoval, syncMapPins } from '../map/map-pin.service';
 import { assertOwnPhotos } from '../media/photo.service';
+import { deleteVideo } from '../media/video.service';
 import { awardPoints, revokeTodaysPoints } from '../score/score.service';
 import { getPost } from './post-list.service';
 import { PostEntity, PostPhotoEntity } from './post.entities';
+
+interface NewPost extends Omit<CreatePostInput, 'kind'>, Pick<Post, 'kind'> {
+  videoId?: string;
+}
 
 export function createPost(
   context: AppContext,
   actor: Actor,
   id: string,
-  { photoIds = [], ...input }: CreatePostInput,
+  { photoIds = [], ...input }: NewPost,
 ): Promise<Post> {
   const gardenId = requireGardenId(actor);
   return runContentCreation(context, actor, async (transaction) => {
@@ -44,7 +49,11 @@ export function updatePost(
   return runCommunityWrite(context, actor, async (transaction) => {
     const { database, clock } = transaction;
     const post = await getOwnPost(transaction, actor, id);
-    if (text === '' && !(await database.existsBy(PostPhotoEntity, { postId: id }))) {
+    if (
+      text === '' &&
+      !post.videoId &&
+      !(await database.existsBy(PostPhotoEntity, { postId: id }))
+    ) {
       throw new ApiError('invalidRequest', 'text must not be empty in a post without photos');
     }
     await database.update(PostEntity, { id }, { text, editedAt: clock.now() });
@@ -58,6 +67,7 @@ export function deletePost(context: AppContext, actor: Actor, id: string): Promi
     const post = await getOwnPost(transaction, actor, id);
     await publishPinRemoval(transaction, { id, ownerId: actor.userId });
     await transaction.database.delete(PostEntity, { id });
+    if (post.videoId) await deleteVideo(transaction, post.videoId);
     await revokeTodaysPoints(transaction, actor, [id]);
     await deleteActivities(transaction, { subjectId: id });
     await publishPostChange(transaction, post, 'removed');

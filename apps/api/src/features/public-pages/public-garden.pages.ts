@@ -71,8 +71,20 @@ function renderPost(post: Post, { language, timeZone }: PublicGardenView): Html 
       <time datetime="${post.createdAt}">${date}</time>
     </div>
     ${images.length > 0 ? html`<div class="photos">${images}</div>` : null}
-    ${renderUserText(post.text)}
+    ${renderVideo(post.video)} ${renderUserText(post.text)}
   </article>`;
+}
+
+function renderVideo(video: Post['video']): Html | null {
+  if (!video) return null;
+  const { url, posterUrl } = video;
+  return html`<video
+    src="${url}"
+    poster="${posterUrl}"
+    preload="none"
+    controls
+    playsinline
+  ></video>`;
 }
 
 function renderUserText(text: string): Html | null {

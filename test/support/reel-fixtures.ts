@@ -1,0 +1,66 @@
+import type { CreateReelInput, Reel } from '@plotling/contract';
+import { vi } from 'vitest';
+import type { RenderOptions, Storyboard } from '../../apps/api/src/adapters/video/video-renderer';
+import { renderReelJob } from '../../apps/api/src/features/reels/reel.jobs';
+import type { JobDefinition } from '../../apps/api/src/jobs/job';
+import type { ApiClient } from '../../dev/server/api-client';
+import { createSolidJpeg } from './test-images';
+import type { TestServer } from './test-server';
+
+export const STUB_VIDEO_CONTENT = '0123456789';
+
+const TINY_JPEG = await createSolidJpeg({ width: 8, height: 8 });
+
+export async function uploadTinyPhoto(client: ApiClient, takenAt?: string): Promise<string> {
+  return (await client.uploadPhoto(TINY_JPEG, takenAt ? { takenAt } : {})).id;
+}
+
+export function uploadTinyPhotos(client: ApiClient, photoCount = 3): Promise<string[]> {
+  return Promise.all(Array.from({ length: photoCount }, () => uploadTinyPhoto(client)));
+}
+
+/** Returns the ids of the plant's new photos, one for each capture time. */
+export function addPlantPhotos(client: ApiClient, plantId: string, captureTimes: string[]) {
+  return Promise.all(
+    captureTimes.map(async (takenAt) => {
+      const photoId = await uploadTinyPhoto(client, takenAt);
+      await client.put(`/plants/${plantId}/photos/${photoId}`);
+      return photoId;
+    }),
+  );
+}
+
+export async function addReel(client: ApiClient, overrides: Partial<CreateReelInput> = {}) {
+  const photoIds = overrides.photoIds ?? (await uploadTinyPhotos(client));
+  return client.post<Reel>('/reels', { template: 'reel', ...overrides, photoIds });
+}
+
+/** Runs the render job with a stub for ffmpeg, and returns the storyboard that it received. */
+export async function renderWithStub(
+  { context }: TestServer,
+  reel: Pick<Reel, 'id'>,
+  runDuringRender: (options: RenderOptions) => unknown = () => {},
+): Promise<Storyboard | undefined> {
+  const renderVideo = vi.fn(async (_storyboard: Storyboard, options: RenderOptions) => {
+    await runDuringRender(options);
+    options.signal.throwIfAborted();
+    return { video: Buffer.from(STUB_VIDEO_CONTENT), poster: TINY_JPEG, durationSeconds: 1 };
+  });
+  const adapters = { ...context.adapters, videoRenderer: { renderVideo } };
+  await renderReelJob.run({ ...context, adapters }, { reelId: reel.id });
+  return renderVideo.mock.lastCall?.[0];
+}
+
+export async function addReadyReel(server: TestServer, client: ApiClient): Promise<Reel> {
+  const reel = await addReel(client);
+  await renderWithStub(server, reel);
+  return client.get(`/reels/${reel.id}`);
+}
+
+/** Works through a queue, as a worker process would. */
+export async function runEnqueuedJobs({ context }: TestServer, job: JobDefinition): Promise<void> {
+  for (const { id, data } of await context.jobQueue.fetch<object>(job.name, { batchSize: 100 })) {
+    await job.run(context, data);
+    await context.jobQueue.complete(job.name, id);
+  }
+}
