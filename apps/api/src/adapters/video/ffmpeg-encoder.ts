@@ -9,10 +9,10 @@ import { FfmpegNotFoundError, VideoRenderError } from './video-errors';
 /** ffmpeg arguments that configure libx264. */
 export type EncoderSettings = string[];
 
-/** Steady camera moves gain nothing from adaptive B-frames or weighted prediction. */
+/** The camera moves steadily and the cuts are known, so x264 need not look for fades or cuts. */
 export const DEFAULT_ENCODER_SETTINGS: EncoderSettings = [
-  ['-preset', 'superfast', '-crf', '23'],
-  ['-x264-params', 'b-adapt=0:weightp=0'],
+  ['-preset', 'superfast', '-crf', '24'],
+  ['-x264-params', 'b-adapt=0:weightp=0:scenecut=0'],
 ].flat();
 
 interface EncodeOptions {
@@ -20,6 +20,8 @@ interface EncodeOptions {
   encoderSettings: EncoderSettings;
   /** BT.709 yuv420p frames. Each is written out before the next is requested. */
   frames: AsyncIterable<Uint8Array>;
+  /** Frames from one keyframe to the next. */
+  keyframeInterval: number;
   /** A file in the format of `encodePcm`. */
   audioPath: string;
   outputPath: string;
@@ -65,14 +67,19 @@ async function writeFrames(frames: AsyncIterable<Uint8Array>, stdin: Writable): 
 }
 
 /** No storyboard text is among the arguments: it reaches ffmpeg only as pixels. */
-function buildArguments({ encoderSettings, audioPath, outputPath }: EncodeOptions): string[] {
+function buildArguments({
+  encoderSettings,
+  keyframeInterval,
+  audioPath,
+  outputPath,
+}: EncodeOptions): string[] {
   return [
     ['-loglevel', 'error'],
     ['-f', 'rawvideo', '-pixel_format', 'yuv420p', '-framerate', `${FRAME_RATE}`],
     ['-video_size', `${FRAME.width}x${FRAME.height}`, '-i', 'pipe:0'],
     ['-f', 's16le', '-ar', `${SAMPLE_RATE}`, '-ac', '2', '-i', audioPath],
     ['-vf', 'setsar=1,setparams=range=tv:colorspace=bt709:color_primaries=bt709:color_trc=bt709'],
-    ['-c:v', 'libx264', ...encoderSettings],
+    ['-c:v', 'libx264', ...encoderSettings, '-g', `${keyframeInterval}`],
     // One thread keeps pace with frame generation; more would only add memory.
     ['-threads', '1'],
     ['-c:a', 'aac', '-aac_coder', 'fast', '-b:a', '128k'],

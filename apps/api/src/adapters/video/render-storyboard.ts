@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createSilence, encodePcm } from '../music/audio';
-import { getBeatSeconds } from '../music/moods';
+import { BEATS_PER_BAR, getBeatSeconds } from '../music/moods';
 import { synthesizeMusic } from '../music/synthesize-music';
 import { encodeVideo } from './ffmpeg-encoder';
 import { FRAME_RATE } from './frames/geometry';
@@ -44,6 +44,7 @@ export async function renderStoryboard(
     ffmpegPath,
     encoderSettings,
     frames: reportProgress(generateFrames(scenes, framesPerBeat), frameCount, onProgress),
+    keyframeInterval: BEATS_PER_BAR * framesPerBeat,
     audioPath,
     outputPath: join(outputDirectory, VIDEO_FILE_NAME),
     signal,

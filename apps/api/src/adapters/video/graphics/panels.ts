@@ -45,7 +45,7 @@ export function renderSubtitle(subtitle: string): Promise<Bitmap> {
     color: COLORS.outline,
     fontSizes: [32, 28],
     maxWidth: 560,
-    maxHeight: 72,
+    maxHeight: 80,
   });
 }
 

@@ -14,8 +14,8 @@ import { computeMedian, renderStabilizedPhoto, stabilizePhotos } from '../photos
 
 const MAX_VIEWPORT_SIZE = { width: 624, height: 744 };
 const VIEWPORT_CENTER_Y = 600;
-const HEADING_BOX = { fontSizes: [60, 48, 36], maxWidth: 640, maxHeight: 130 };
-const HEADING_OFFSET_ABOVE_VIEWPORT = 100;
+const HEADING_BOX = { fontSizes: [60, 48, 36], maxWidth: 640, maxHeight: 140 };
+const HEADING_OFFSET_ABOVE_VIEWPORT = 108;
 const COUNTER_SIZE = { width: 560, height: 148 };
 const COUNTER_CONTENT_WIDTH = 496;
 const COUNTER_OFFSET_BELOW_VIEWPORT = 124;
