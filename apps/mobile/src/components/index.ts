@@ -58,5 +58,7 @@ export * from './TapedPhoto';
 export * from './TextField';
 export * from './ToastHost';
 export * from './Touchable';
+export * from './VideoPlayer';
+export * from './VideoPoster';
 export * from './WaitingBar';
 export type * from './option';

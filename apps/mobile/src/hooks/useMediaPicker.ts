@@ -4,7 +4,7 @@ import { useState } from 'react';
 type MediaSource = 'camera' | 'library';
 type PickerFailure = 'cameraDenied' | 'unreadable';
 
-/** Captures or picks one asset. If `readAsset` throws, `failure` becomes `unreadable`. */
+/** Captures or picks assets. If `readAsset` throws, `failure` becomes `unreadable`. */
 export function useMediaPicker(
   options: ImagePicker.ImagePickerOptions,
   readAsset: (asset: ImagePicker.ImagePickerAsset) => void | Promise<void>,
@@ -25,8 +25,7 @@ export function useMediaPicker(
         source === 'camera'
           ? await ImagePicker.launchCameraAsync(options)
           : await ImagePicker.launchImageLibraryAsync(options);
-      const asset = result.assets?.[0];
-      if (asset) await readAsset(asset);
+      for (const asset of result.assets ?? []) await readAsset(asset);
     } catch {
       setFailure('unreadable');
     } finally {

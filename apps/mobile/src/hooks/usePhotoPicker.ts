@@ -3,11 +3,16 @@ import { readCaptureTime } from '../utils/exif';
 import { createLocalPhoto, type LocalPhoto } from '../utils/local-photo';
 import { useMediaPicker } from './useMediaPicker';
 
-const PICKER_OPTIONS: ImagePickerOptions = { mediaTypes: 'images', exif: true };
-
-/** Takes or picks one photo and resizes it. Render the result in `PhotoSourceButtons`. */
-export function usePhotoPicker(onPicked: (photo: LocalPhoto) => void) {
-  return useMediaPicker(PICKER_OPTIONS, async (asset) => {
+/** Takes or picks photos and resizes each. Render the result in `PhotoSourceButtons`. */
+export function usePhotoPicker(onPicked: (photo: LocalPhoto) => void, selectionLimit = 1) {
+  const options: ImagePickerOptions = {
+    mediaTypes: 'images',
+    exif: true,
+    allowsMultipleSelection: selectionLimit > 1,
+    orderedSelection: selectionLimit > 1,
+    selectionLimit,
+  };
+  return useMediaPicker(options, async (asset) => {
     // Resizing drops the metadata, so the capture time is read first.
     const takenAt = readCaptureTime(asset.exif ?? {}, new Date());
     onPicked(await createLocalPhoto(asset.uri, takenAt));

@@ -8,6 +8,7 @@ import { plantRoutes } from '../screens/plants/routes';
 import { recoveryRoutes } from '../screens/recovery/routes';
 import { scanRoutes } from '../screens/scan/routes';
 import { settingsRoutes } from '../screens/settings/routes';
+import { studioRoutes } from '../screens/studio/routes';
 
 /** The screens that open over the dock, one line for each flow. */
 export const ROUTES = {
@@ -21,4 +22,5 @@ export const ROUTES = {
   ...recoveryRoutes,
   ...scanRoutes,
   ...settingsRoutes,
+  ...studioRoutes,
 };

@@ -20,3 +20,4 @@ export { default as recovery } from './recovery.json';
 export { default as reminders } from './reminders.json';
 export { default as scan } from './scan.json';
 export { default as settings } from './settings.json';
+export { default as studio } from './studio.json';

@@ -1,7 +1,7 @@
 import type { ModerationItem } from '@plotling/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Avatar, CachedPhoto, Card, Tag } from '../../components';
+import { AppText, Avatar, CachedPhoto, Card, Tag, VideoPlayer } from '../../components';
 import { useRelativeTime } from '../../hooks/useRelativeTime';
 import { getPhotoStyle } from '../community/photo-style';
 import { styles as contentStyles } from '../community/styles/Content.styles';
@@ -41,6 +41,7 @@ export function ReportedItemCard({ item, isOpen }: { item: ModerationItem; isOpe
       </View>
       {item.title !== null && <AppText variant="heading">{item.title}</AppText>}
       {item.text !== '' && <AppText selectable>{item.text}</AppText>}
+      {item.video && !item.isDeleted && <VideoPlayer video={item.video} />}
       {item.photos.map((photo) => (
         <CachedPhoto
           key={photo.id}

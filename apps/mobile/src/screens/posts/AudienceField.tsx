@@ -1,3 +1,4 @@
+import type { Garden } from '@plotling/contract';
 import { useTranslation } from 'react-i18next';
 import { Field, OptionList, SwitchRow } from '../../components';
 import type { Audience } from '../../hooks/queries/posts';
@@ -6,6 +7,10 @@ import { useGardenOptions } from '../garden-setup/useGardenOptions';
 interface AudienceFieldProps {
   value: Audience;
   onChange(audience: Audience): void;
+}
+
+export function shouldOfferAudience(garden: Garden): boolean {
+  return garden.achievements.postCount === 0 || garden.visibility === 'private';
 }
 
 /** The garden's visibility and, for a public garden, whether it is on the map. */

@@ -1,7 +1,15 @@
 import type { Home, Post } from '@plotling/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Avatar, Button, CachedPhoto, Card, ListItem } from '../../components';
+import {
+  AppText,
+  Avatar,
+  Button,
+  CachedPhoto,
+  Card,
+  ListItem,
+  VideoPoster,
+} from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { styles as contentStyles } from '../community/styles/Content.styles';
 import { styles } from '../home/styles/TodayCard.styles';
@@ -45,31 +53,30 @@ export function FeedCard({ home }: { home: Home }) {
 function PostPreview({ post }: { post: Post }) {
   const { t } = useTranslation('community');
   const navigation = useAppNavigation();
-  const [photo] = post.photos;
   const kindLabel = t(`post.kinds.${post.kind}`);
 
   return (
     <ListItem
       title={post.gardenName}
-      leading={
-        photo ? (
-          <CachedPhoto
-            photo={photo}
-            size="thumbnail"
-            label={kindLabel}
-            style={contentStyles.thumbnail}
-          />
-        ) : (
-          <View style={contentStyles.thumbnail}>
-            <Avatar user={post.author} />
-          </View>
-        )
-      }
+      leading={<PostThumbnail post={post} label={kindLabel} />}
       onPress={() => navigation.navigate('Post', { postId: post.id })}
     >
       <AppText variant="caption" color="secondary" numberOfLines={2}>
         {post.text || kindLabel}
       </AppText>
     </ListItem>
+  );
+}
+
+function PostThumbnail({ post, label }: { post: Post; label: string }) {
+  const [photo] = post.photos;
+  const style = contentStyles.thumbnail;
+
+  if (post.video) return <VideoPoster video={post.video} style={style} />;
+  if (photo) return <CachedPhoto photo={photo} size="thumbnail" label={label} style={style} />;
+  return (
+    <View style={style}>
+      <Avatar user={post.author} />
+    </View>
   );
 }

@@ -12,7 +12,7 @@ import { FormPage } from '../community/FormPage';
 import { PhotoField } from '../community/PhotoField';
 import { RulesSheet } from '../moderation/RulesSheet';
 import { useRulesGate } from '../moderation/useRulesGate';
-import { AudienceField } from './AudienceField';
+import { AudienceField, shouldOfferAudience } from './AudienceField';
 
 const PHOTO_POST_KINDS = ['story', 'bloom', 'harvest', 'beforeAfter'] as const;
 
@@ -45,7 +45,6 @@ function PostEditor({ garden }: { garden: Garden }) {
     photoIds: photos.map(getPhotoKey),
   }).success;
   const requirement = isComparison ? t('post.needsTwoPhotos') : t('post.needsContent');
-  const offersAudience = garden.achievements.postCount === 0 || garden.visibility === 'private';
 
   const submitForm = handleSubmit(async (values) => {
     if (!isComplete || !(await rulesGate.confirmRules())) return;
@@ -85,7 +84,9 @@ function PostEditor({ garden }: { garden: Garden }) {
         label={t('text')}
         placeholder={t('post.placeholder')}
       />
-      {offersAudience && <AudienceField value={audience ?? garden} onChange={setAudience} />}
+      {shouldOfferAudience(garden) && (
+        <AudienceField value={audience ?? garden} onChange={setAudience} />
+      )}
       <RulesSheet gate={rulesGate} />
     </FormPage>
   );

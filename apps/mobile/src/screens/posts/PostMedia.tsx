@@ -1,7 +1,7 @@
 import type { Post } from '@plotling/contract';
 import { useRecyclingState } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { CachedPhoto, PhotoComparison, PhotoPager } from '../../components';
+import { CachedPhoto, PhotoComparison, PhotoPager, VideoPlayer } from '../../components';
 import { getPhotoStyle } from '../community/photo-style';
 
 export function PostMedia({ post }: { post: Post }) {
@@ -10,6 +10,7 @@ export function PostMedia({ post }: { post: Post }) {
   const label = t('photoBy', { name: post.author.displayName });
   const [firstPhoto, secondPhoto] = post.photos;
 
+  if (post.video) return <VideoPlayer video={post.video} />;
   if (!firstPhoto) return null;
   if (!secondPhoto) {
     return <CachedPhoto photo={firstPhoto} label={label} style={getPhotoStyle(firstPhoto)} />;

@@ -7,6 +7,7 @@ export const POST_KIND_TAGS: Record<PostKind, { icon: IconName; tone: Tone }> = 
   bloom: { icon: 'flower-outline', tone: 'danger' },
   harvest: { icon: 'basket-outline', tone: 'care' },
   beforeAfter: { icon: 'swap-horizontal', tone: 'water' },
+  reel: { icon: 'film-outline', tone: 'neutral' },
 };
 
 /** A list's `getItemType`: posts of one type have the same layout, so their rows recycle cheaply. */

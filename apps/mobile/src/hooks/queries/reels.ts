@@ -1,0 +1,114 @@
+import { isReelUnfinished, type Reel, type ReelMood } from '@plotling/contract';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { updateGarden } from '../../services/gardens';
+import { LIVE_QUERY_OPTIONS } from '../../services/query-client';
+import {
+  changeReelMood,
+  createReel,
+  deleteReel,
+  fetchReel,
+  fetchReels,
+  fetchStudioPhotos,
+  postReel,
+  retryReel,
+} from '../../services/reels';
+import type { DraftPhoto } from '../../utils/local-photo';
+import { useIdempotencyKey } from '../useIdempotencyKey';
+import { usePagedQuery } from '../usePagedQuery';
+import { usePhotoIdResolver } from '../usePhotoIdResolver';
+import { useSocketEvents } from '../useSocketEvents';
+import type { Audience } from './posts';
+
+const POLL_INTERVAL_MS = 3000;
+
+interface NewReel extends Pick<Reel, 'template' | 'mood'> {
+  photos: DraftPhoto[];
+}
+
+const reelKeys = {
+  list: ['reels', 'list'] as const,
+  photos: ['reels', 'photos'] as const,
+  detail: (reelId: string) => ['reels', 'detail', reelId] as const,
+};
+
+export function useReels() {
+  const queryClient = useQueryClient();
+  const query = usePagedQuery(reelKeys.list, fetchReels);
+
+  useSocketEvents(null, (event) => {
+    if (event.type !== 'reelChanged') return;
+    const listedReel = query.items.find((reel) => reel.id === event.reelId);
+    if (listedReel?.state === event.state) return;
+    // Progress events repeat, so they must not restart a slow refetch.
+    const cancelRefetch = event.state !== 'rendering';
+    void queryClient.invalidateQueries({ queryKey: reelKeys.list }, { cancelRefetch });
+  });
+  return query;
+}
+
+/** Follows the socket, and polls an unfinished reel in case the socket is down. */
+export function useReel(reelId: string) {
+  const queryClient = useQueryClient();
+  const queryKey = reelKeys.detail(reelId);
+
+  useSocketEvents(null, (event) => {
+    if (event.type !== 'reelChanged' || event.reelId !== reelId) return;
+    const { state, percent } = event;
+    if (isReelUnfinished(event)) {
+      queryClient.setQueryData<Reel>(queryKey, (reel) => reel && { ...reel, state, percent });
+    } else {
+      void queryClient.invalidateQueries({ queryKey });
+    }
+  });
+
+  return useQuery({
+    queryKey,
+    queryFn: () => fetchReel(reelId),
+    refetchInterval: ({ state: { data } }) => data && isReelUnfinished(data) && POLL_INTERVAL_MS,
+    ...LIVE_QUERY_OPTIONS,
+  });
+}
+
+/** Never cached, because a draft takes its preselection from the first reply. */
+export function useStudioPhotos() {
+  return useQuery({
+    queryKey: reelKeys.photos,
+    queryFn: fetchStudioPhotos,
+    ...LIVE_QUERY_OPTIONS,
+    gcTime: 0,
+  });
+}
+
+export function useCreateReel() {
+  const { idempotencyKey } = useIdempotencyKey();
+  const resolvePhotoIds = usePhotoIdResolver('story');
+  return useMutation({
+    mutationFn: async ({ photos, ...input }: NewReel) =>
+      createReel({ ...input, photoIds: await resolvePhotoIds(photos) }, idempotencyKey),
+  });
+}
+
+export function useChangeReelMood(reelId: string) {
+  return useMutation({ mutationFn: (mood: ReelMood) => changeReelMood(reelId, mood) });
+}
+
+export function useRetryReel(reelId: string) {
+  return useMutation({ mutationFn: () => retryReel(reelId) });
+}
+
+export function useDeleteReel(reelId: string) {
+  return useMutation({
+    mutationFn: () => deleteReel(reelId),
+    meta: { invalidates: [reelKeys.list] },
+  });
+}
+
+export function usePostReel(reelId: string, gardenId: string) {
+  const { idempotencyKey } = useIdempotencyKey();
+  return useMutation({
+    mutationFn: async ({ text, audience }: { text: string; audience?: Audience }) => {
+      if (audience) await updateGarden(gardenId, audience);
+      return postReel(reelId, text, idempotencyKey);
+    },
+  });
+}

@@ -1,0 +1,62 @@
+import type { Video } from '@plotling/contract';
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { Linking, View } from 'react-native';
+import { Button, Notice } from '../../components';
+import { useDeviceServices } from '../../hooks/useDeviceServices';
+import { showToast } from '../../utils/toasts';
+import { styles } from './styles/ExportButtons.styles';
+
+export function ExportButtons({ video, fileName }: { video: Video; fileName: string }) {
+  const { t } = useTranslation(['studio', 'common']);
+  const { fileExporter } = useDeviceServices();
+  const file = { url: video.url, name: fileName, type: 'video/mp4' };
+
+  const saveVideo = useMutation({
+    mutationFn: () => fileExporter.saveToGallery(file),
+    onSuccess: (result) => {
+      if (result === 'saved') showToast(t('export.saved'));
+    },
+    meta: { invalidates: [] },
+  });
+  const shareVideo = useMutation({
+    mutationFn: () => fileExporter.shareFile(file),
+    meta: { invalidates: [] },
+  });
+
+  return (
+    <>
+      <View style={styles.row}>
+        <View style={styles.cell}>
+          <Button
+            variant="outline"
+            icon="download-outline"
+            label={t('common:actions.save')}
+            isLoading={saveVideo.isPending}
+            isDisabled={shareVideo.isPending}
+            onPress={saveVideo.mutate}
+          />
+        </View>
+        <View style={styles.cell}>
+          <Button
+            variant="outline"
+            icon="share-outline"
+            label={t('export.share')}
+            isLoading={shareVideo.isPending}
+            isDisabled={saveVideo.isPending}
+            onPress={shareVideo.mutate}
+          />
+        </View>
+      </View>
+      {saveVideo.data === 'permissionDenied' && (
+        <Notice tone="care" message={t('export.denied')}>
+          <Button
+            variant="plain"
+            label={t('common:actions.openSettings')}
+            onPress={() => Linking.openSettings()}
+          />
+        </Notice>
+      )}
+    </>
+  );
+}

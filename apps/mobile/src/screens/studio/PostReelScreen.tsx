@@ -1,0 +1,71 @@
+import { updatePostSchema, type Garden } from '@plotling/contract';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryPage, TextField } from '../../components';
+import { useOwnGarden } from '../../hooks/queries/gardens';
+import type { Audience } from '../../hooks/queries/posts';
+import { usePostReel } from '../../hooks/queries/reels';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { FormPage } from '../community/FormPage';
+import { RulesSheet } from '../moderation/RulesSheet';
+import { useRulesGate } from '../moderation/useRulesGate';
+import { AudienceField, shouldOfferAudience } from '../posts/AudienceField';
+
+export function PostReelScreen({ route }: StaticScreenProps<{ reelId: string }>) {
+  const { t } = useTranslation('studio');
+  const gardenQuery = useOwnGarden();
+
+  return (
+    <QueryPage title={t('post.action')} query={gardenQuery}>
+      {(garden) => <ReelPostEditor reelId={route.params.reelId} garden={garden} />}
+    </QueryPage>
+  );
+}
+
+function ReelPostEditor({ reelId, garden }: { reelId: string; garden: Garden }) {
+  const { t } = useTranslation(['studio', 'community']);
+  const navigation = useAppNavigation();
+  const postReel = usePostReel(reelId, garden.id);
+  const rulesGate = useRulesGate();
+  const [audience, setAudience] = useState<Audience>();
+  const { control, formState, handleSubmit } = useSchemaForm(updatePostSchema, { text: '' });
+  const guard = useDiscardGuard(formState.isDirty);
+
+  const submitForm = handleSubmit(async ({ text }) => {
+    if (!(await rulesGate.confirmRules())) return;
+    postReel.mutate(
+      { text, audience },
+      {
+        onSuccess: (post) => {
+          guard.allowLeaving();
+          navigation.replace('Post', { postId: post.id });
+        },
+      },
+    );
+  });
+
+  return (
+    <FormPage
+      title={t('post.action')}
+      submitLabel={t('community:publish')}
+      isSubmitting={postReel.isPending}
+      guard={guard}
+      onSubmit={submitForm}
+    >
+      <TextField
+        multiline
+        control={control}
+        name="text"
+        label={t('post.caption')}
+        placeholder={t('community:post.placeholder')}
+      />
+      {shouldOfferAudience(garden) && (
+        <AudienceField value={audience ?? garden} onChange={setAudience} />
+      )}
+      <RulesSheet gate={rulesGate} />
+    </FormPage>
+  );
+}

@@ -1,0 +1,50 @@
+import { REEL_LIMITS, type ReelTemplate, type StudioPhoto } from '@plotling/contract';
+import type { Option } from '../../components';
+import type { DraftPhoto } from '../../utils/local-photo';
+
+/** Oldest first. A photo without a capture time counts as taken at upload, so it comes last. */
+export function sortByCaptureTime<Item extends DraftPhoto>(photos: Item[]): Item[] {
+  const getTime = ({ takenAt }: Item) => (takenAt ? Date.parse(takenAt) : Number.MAX_SAFE_INTEGER);
+  return [...photos].sort((first, second) => getTime(first) - getTime(second));
+}
+
+export function filterByPlant(photos: StudioPhoto[], plantId: string | undefined): StudioPhoto[] {
+  return photos.filter((photo) => photo.plants.some((plant) => plant.id === plantId));
+}
+
+/** The plants that have photos, with the most photographed first. */
+export function listPlantOptions(photos: StudioPhoto[]): Option<string>[] {
+  const optionsById = new Map<string, Option<string> & { photoCount: number }>();
+  for (const { id, commonName } of photos.flatMap((photo) => photo.plants)) {
+    const photoCount = (optionsById.get(id)?.photoCount ?? 0) + 1;
+    optionsById.set(id, { value: id, label: commonName, photoCount });
+  }
+  return [...optionsById.values()].sort((first, second) => second.photoCount - first.photoCount);
+}
+
+export function preselectPhotos(
+  template: ReelTemplate,
+  photos: StudioPhoto[],
+  plantId: string | undefined,
+): StudioPhoto[] {
+  if (template === 'reel') return [];
+  const matches =
+    template === 'weekly'
+      ? photos.filter((photo) => photo.isFromThisWeek)
+      : filterByPlant(photos, plantId);
+  return sampleEvenly(sortByCaptureTime(matches), REEL_LIMITS.maxPhotoCount);
+}
+
+/** Keeps the first and the last item. */
+function sampleEvenly<Item>(items: Item[], maxCount: number): Item[] {
+  if (items.length <= maxCount) return items;
+  const stride = (items.length - 1) / (maxCount - 1);
+  return Array.from({ length: maxCount }, (_, index) => items[Math.round(index * stride)]!);
+}
+
+export function moveItem<Item>(items: Item[], fromIndex: number, toIndex: number): Item[] {
+  const result = [...items];
+  const movedItems = result.splice(fromIndex, 1);
+  result.splice(toIndex, 0, ...movedItems);
+  return result;
+}
