@@ -1,5 +1,6 @@
-export const MOODS = ['sunny', 'calm', 'playful', 'dreamy'] as const;
-export type Mood = (typeof MOODS)[number];
+import type { ReelMood } from '@plotling/contract';
+
+export type Mood = Exclude<ReelMood, 'mute'>;
 
 export const BEATS_PER_BAR = 4;
 

@@ -1,7 +1,8 @@
 import { spawnSync } from 'node:child_process';
+import { MUSIC_MOODS } from '@plotling/contract';
 import { describe, expect, it } from 'vitest';
 import { countSamples, encodePcm, type StereoAudio } from './audio';
-import { getBarSeconds, MOODS } from './moods';
+import { getBarSeconds } from './moods';
 import { synthesizeMusic } from './synthesize-music';
 
 /** Measures with ffmpeg's EBU R 128 meter, which is independent of our own. */
@@ -22,7 +23,7 @@ function measurePeak(samples: Float32Array) {
   return Math.max(...samples.map(Math.abs));
 }
 
-describe.each(MOODS)('%s music', (mood) => {
+describe.each(MUSIC_MOODS)('%s music', (mood) => {
   const durationSeconds = 4 * getBarSeconds(mood);
   const audio = synthesizeMusic(mood, durationSeconds);
   const { loudnessLufs, truePeakDb } = measureLevels(audio);

@@ -1,3 +1,4 @@
+import type { ReelTemplate } from '@plotling/contract';
 import type { Mood } from '../music/moods';
 
 export const STORYBOARD_LIMITS = {
@@ -6,8 +7,6 @@ export const STORYBOARD_LIMITS = {
   maxPhotoEdgePx: 1024,
   maxFigureCount: 6,
 } as const;
-
-export type VideoTemplate = 'reel' | 'timelapse' | 'weekly';
 
 export interface StoryboardPhoto {
   /** An upright JPEG whose long edge is at most `maxPhotoEdgePx`. */
@@ -24,7 +23,7 @@ export interface FigureCard {
 
 /** All text is plain and already translated. Photos appear in the given order. */
 export interface Storyboard {
-  template: VideoTemplate;
+  template: ReelTemplate;
   title: string;
   subtitle?: string;
   photos: StoryboardPhoto[];
