@@ -88,7 +88,7 @@ test('sends garden and library photos in the chosen order, with the chosen mood'
   await pressButton(page, 'Next');
   await pressButton(page, 'Move later');
   await pressButton(page, 'Move later');
-  await selectOption(page, 'Off');
+  await selectOption(page, 'No music');
   await pressButton(page, 'Make video');
   await findText(page, 'In the queue').waitFor();
 

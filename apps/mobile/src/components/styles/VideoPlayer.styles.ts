@@ -12,7 +12,8 @@ export const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   layer: { position: 'absolute', width: '100%', height: '100%' },
-  playButton: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  // The padding centers the disc on the poster's photo.
+  playButton: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingTop: '44%' },
   playDisc: {
     alignItems: 'center',
     justifyContent: 'center',

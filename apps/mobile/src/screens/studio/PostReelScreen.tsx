@@ -2,10 +2,10 @@ import { updatePostSchema, type Garden } from '@plotling/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryPage, TextField } from '../../components';
+import { QueryPage, TextField, VideoPoster } from '../../components';
 import { useOwnGarden } from '../../hooks/queries/gardens';
 import type { Audience } from '../../hooks/queries/posts';
-import { usePostReel } from '../../hooks/queries/reels';
+import { usePostReel, useReel } from '../../hooks/queries/reels';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -13,6 +13,7 @@ import { FormPage } from '../community/FormPage';
 import { RulesSheet } from '../moderation/RulesSheet';
 import { useRulesGate } from '../moderation/useRulesGate';
 import { AudienceField, shouldOfferAudience } from '../posts/AudienceField';
+import { styles } from './styles/PostReelScreen.styles';
 
 export function PostReelScreen({ route }: StaticScreenProps<{ reelId: string }>) {
   const { t } = useTranslation('studio');
@@ -28,6 +29,7 @@ export function PostReelScreen({ route }: StaticScreenProps<{ reelId: string }>)
 function ReelPostEditor({ reelId, garden }: { reelId: string; garden: Garden }) {
   const { t } = useTranslation(['studio', 'community']);
   const navigation = useAppNavigation();
+  const video = useReel(reelId).data?.video;
   const postReel = usePostReel(reelId, garden.id);
   const rulesGate = useRulesGate();
   const [audience, setAudience] = useState<Audience>();
@@ -55,6 +57,7 @@ function ReelPostEditor({ reelId, garden }: { reelId: string; garden: Garden }) 
       guard={guard}
       onSubmit={submitForm}
     >
+      {video && <VideoPoster video={video} style={styles.poster} />}
       <TextField
         multiline
         control={control}

@@ -50,7 +50,7 @@ export function useReelDraft(template: ReelTemplate, gardenPhotos: StudioPhoto[]
 
   const candidates: DraftPhoto[] = [
     ...libraryPhotos,
-    ...(isTimelapse ? filterByPlant(gardenPhotos, plantId) : gardenPhotos),
+    ...(isTimelapse ? sortByCaptureTime(filterByPlant(gardenPhotos, plantId)) : gardenPhotos),
   ];
 
   return {
