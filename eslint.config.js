@@ -60,6 +60,11 @@ export default defineConfig(
       '@typescript-eslint/no-misused-promises': 'error',
     },
   },
+  {
+    // Sample and pixel code indexes within computed bounds, where a fallback value would hide a bug.
+    files: ['apps/api/src/adapters/{music,video}/**/*.ts', 'bench/reels/**/*.ts'],
+    rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
+  },
 
   restrictImports(['{apps,packages}/**/*.{ts,tsx}'], NO_DEV_IMPORTS),
   restrictImports(['apps/mobile/src/**'], NO_DEV_IMPORTS, NO_DEVICE_IMPORTS, NO_NETWORK_IMPORTS),

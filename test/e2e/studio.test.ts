@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { renderReelJob } from '../../apps/api/src/features/reels/reel.jobs';
 import { createMember, listItems } from '../support/community-fixtures';
 import { addPlant } from '../support/garden-fixtures';
@@ -22,6 +22,9 @@ import {
   setOffline,
 } from './support/actions';
 import { startAppSuite } from './support/app-suite';
+
+// Renders run at a low priority, so they are slow on a busy machine.
+vi.setConfig({ testTimeout: 300_000 });
 
 const { server, openApp } = await startAppSuite();
 

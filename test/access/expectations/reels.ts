@@ -15,7 +15,7 @@ function expectOwnReel(body?: object): Expectation {
 const expectOwnSignature: Expectation = {
   status: () => 403,
   prepareRequest: ({ reelPost, sharedPhoto }) => ({
-    params: { id: reelPost.video!.id },
+    params: { id: reelPost.video?.id ?? '' },
     query: Object.fromEntries(new URL(sharedPhoto.url).searchParams),
   }),
 };

@@ -1,4 +1,9 @@
-import { countDaysBetween, type ReelTemplate, type StudioPhoto } from '@plotling/contract';
+import {
+  countDaysBetween,
+  getLaterDate,
+  type ReelTemplate,
+  type StudioPhoto,
+} from '@plotling/contract';
 import type { Storyboard } from '../../adapters/video/video-renderer';
 import { getLocalDate } from '../../lib/local-time';
 import { getTranslator } from '../../lib/translate';
@@ -30,9 +35,8 @@ export function composeStoryboardText(
     new Intl.DateTimeFormat(language, { ...options, timeZone: 'UTC' });
   const plantNames = photos.map((photo) => photo.plants[0]?.commonName);
   const dates = photos.map((photo) => getLocalDate(new Date(photo.takenAt), timeZone));
-  const sortedDates = dates.toSorted();
-  const firstDate = sortedDates[0]!;
-  const lastDate = sortedDates.at(-1)!;
+  const firstDate = dates.reduce((earliest, date) => (date < earliest ? date : earliest));
+  const lastDate = dates.reduce(getLaterDate);
 
   switch (template) {
     case 'reel': {

@@ -7,7 +7,8 @@ import type { ReelDraft } from './useReelDraft';
 
 /** A grid tile whose badge shows the photo's position in the video. */
 export function PhotoCheckbox({ photo, draft }: { photo: DraftPhoto; draft: ReelDraft }) {
-  const label = usePhotoLabel(photo);
+  const getPhotoLabel = usePhotoLabel();
+  const label = getPhotoLabel(photo);
   const index = draft.photos.map(getPhotoKey).indexOf(getPhotoKey(photo));
   const isSelected = index >= 0;
   const isDisabled = !isSelected && draft.freeSlotCount === 0;

@@ -16,8 +16,7 @@ export function PhotoOrderEditor({ draft }: { draft: ReelDraft }) {
   const { photos, isTimelapse } = draft;
   const stripRef = useRef<ScrollView>(null);
   const [activeIndex, setActiveIndex] = useState(0);
-  const activePhoto = photos[activeIndex]!;
-  const activeLabel = usePhotoLabel(activePhoto);
+  const getPhotoLabel = usePhotoLabel();
   const formatPosition = (index: number) =>
     t('order.position', { position: index + 1, photoCount: photos.length });
 
@@ -30,6 +29,10 @@ export function PhotoOrderEditor({ draft }: { draft: ReelDraft }) {
     draft.movePhoto(activeIndex, toIndex);
     setActiveIndex(toIndex);
   }
+
+  const activePhoto = photos[activeIndex];
+  if (!activePhoto) return null;
+  const activeLabel = getPhotoLabel(activePhoto);
 
   return (
     <>

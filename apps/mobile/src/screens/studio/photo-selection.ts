@@ -39,7 +39,8 @@ export function preselectPhotos(
 function sampleEvenly<Item>(items: Item[], maxCount: number): Item[] {
   if (items.length <= maxCount) return items;
   const stride = (items.length - 1) / (maxCount - 1);
-  return Array.from({ length: maxCount }, (_, index) => items[Math.round(index * stride)]!);
+  const indexes = Array.from({ length: maxCount }, (_, index) => Math.round(index * stride));
+  return items.filter((_, index) => indexes.includes(index));
 }
 
 export function moveItem<Item>(items: Item[], fromIndex: number, toIndex: number): Item[] {

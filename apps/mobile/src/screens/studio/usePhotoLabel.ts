@@ -2,9 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { DraftPhoto } from '../../utils/local-photo';
 
-export function usePhotoLabel({ takenAt }: DraftPhoto): string {
+export function usePhotoLabel() {
   const { t } = useTranslation('studio');
   const { formatDayAndTime } = useFormatters();
-  if (!takenAt) return t('photos.undated');
-  return t('photos.dated', { date: formatDayAndTime(new Date(takenAt)) });
+
+  return function getPhotoLabel({ takenAt }: DraftPhoto): string {
+    if (!takenAt) return t('photos.undated');
+    return t('photos.dated', { date: formatDayAndTime(new Date(takenAt)) });
+  };
 }
