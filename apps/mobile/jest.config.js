@@ -16,7 +16,11 @@ module.exports = {
   preset: 'jest-expo',
   resolver: 'react-native-worklets/jest/resolver',
   roots: ['<rootDir>/src'],
-  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/../../test/native/setup.js'],
+  setupFiles: [
+    '@rnmapbox/maps/setup-jest',
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/../../test/native/setup.js',
+  ],
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
   maxWorkers: 2,
   testTimeout: 120_000,

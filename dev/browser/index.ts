@@ -9,6 +9,7 @@ import { fileExporter } from './file-exporter';
 import { frameExtractor } from './frame-extractor';
 import { notifications } from './notifications';
 import { shareLink } from './share-link';
+import { OutlineMapView } from './OutlineMapView';
 import { API_URL_KEY } from './storage-keys';
 import { tokenStore } from './token-store';
 import { createUploadPart } from './upload-part';
@@ -26,6 +27,7 @@ const services: DeviceServices = {
   frameExtractor,
   notifications,
   createUploadPart,
+  mapRenderer: { requiresAccessToken: false, MapView: OutlineMapView },
   DatePicker,
 };
 

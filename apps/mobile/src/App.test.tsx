@@ -1,5 +1,6 @@
 import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
 import DateTimePicker from '@react-native-community/datetimepicker';
+import { MapView, MarkerView, setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
 import {
   act,
   configure,
@@ -29,7 +30,11 @@ configure({ asyncUtilTimeout: 10_000 });
 
 const GARDEN_DATE = { today: '2027-06-10', utcOffsetMinutes: 120 };
 const EMPTY_PAGE = { items: [], nextCursor: null };
+const MAP_PIN = { id: 'post-1', type: 'bloom', lat: 51.34, lng: 12.37, gardenId: 'garden-2' };
+const PIN_PREVIEW = { ...MAP_PIN, gardenName: 'Rose yard', createdAt: '2027-06-10T08:00:00Z' };
 const REPLIES = {
+  '/map': { ...EMPTY_PAGE, items: [MAP_PIN], clusters: [] },
+  '/map/previews': { ...EMPTY_PAGE, items: [PIN_PREVIEW] },
   '/me': { language: 'en', gardenId: 'garden-1' },
   '/agenda': { ...GARDEN_DATE, forecast: [] },
   '/agenda/reminders': { due: [], upcoming: [] },
@@ -57,6 +62,12 @@ function renderApp(storedToken) {
 
 async function pressButton(name) {
   await fireEventAsync.press(await screen.findByRole('button', { name }));
+}
+
+async function openMap(mapboxToken) {
+  REPLIES['/map/config'] = { mapboxToken };
+  renderApp('stored-token');
+  await fireEventAsync.press(await screen.findByRole('tab', { name: 'Map' }));
 }
 
 beforeEach(() => {
@@ -156,4 +167,27 @@ test('cancels the scheduled reminders when the session ends', async () => {
   await waitFor(() =>
     expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith('task-a'),
   );
+});
+
+test('draws the pins with Mapbox, with its telemetry off', async () => {
+  await openMap('pk.test');
+
+  await screen.findByRole('button', { name: 'Whole world' });
+  await waitFor(() => screen.UNSAFE_getByType(MapView));
+  const layout = { width: 390, height: 844 };
+  await fireEventAsync(screen.UNSAFE_getByType(MapView).children[0], 'layout', {
+    nativeEvent: { layout },
+  });
+
+  expect(await screen.findByRole('button', { name: 'Bloom' })).toBeOnTheScreen();
+  expect(screen.UNSAFE_getAllByType(MarkerView).at(-1).props.coordinate).toEqual([12.37, 51.34]);
+  expect(setAccessToken).toHaveBeenCalledWith('pk.test');
+  expect(setTelemetryEnabled).toHaveBeenCalledWith(false);
+});
+
+test('lists the pins when the server has no Mapbox token', async () => {
+  await openMap(null);
+
+  expect(await screen.findByText('Rose yard')).toBeOnTheScreen();
+  expect(setAccessToken).not.toHaveBeenCalled();
 });

@@ -15,6 +15,10 @@ test('a new gardener in Leipzig is offered sample gardens with covers', async ()
   expect(nearby).toMatchObject([sampleGarden, sampleGarden, sampleGarden]);
 });
 
+test('a new gardener in Leipzig finds the sample listings of that city', async () => {
+  expect(await listItems(await server.createGardener(), '/listings')).toHaveLength(4);
+});
+
 test('the sample moderator has a report to review', async () => {
   const moderator = await server.signIn(SAMPLE_MODERATOR_EMAIL);
 

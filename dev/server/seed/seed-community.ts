@@ -1,9 +1,18 @@
-import type { Comment, ForumTopic, Garden, Post } from '@plotling/contract';
+import {
+  MS_PER_DAY,
+  type Comment,
+  type ForumTopic,
+  type Garden,
+  type NearbyListing,
+  type Post,
+  type Thread,
+} from '@plotling/contract';
 import { UserEntity } from '../../../apps/api/src/features/users/user.entity';
 import { createApiClient, type ApiClient } from '../api-client';
 import type { DevStack } from '../dev-stack';
 import { signInByEmail } from '../sign-in-client';
 import { SAMPLE_GARDENERS, type SampleGardener, type SamplePost } from './sample-gardeners';
+import { SAMPLE_LISTINGS } from './sample-listings';
 import { drawScene, type SampleScene } from './sample-pictures';
 import { SAMPLE_TOPICS } from './sample-topics';
 
@@ -26,6 +35,7 @@ export async function seedCommunity(stack: DevStack): Promise<boolean> {
   await seedFollowsAndRatings(members);
   await seedPosts(members);
   await seedForum(members);
+  await seedListings(members, stack.context.clock.now());
   await seedReportedComment(members);
   return true;
 }
@@ -96,6 +106,21 @@ async function seedForum(members: SampleMember[]): Promise<void> {
       const replier = getMember(members, topicIndex + replyIndex + 1);
       await replier.client.post(`/forum/${topic.id}/replies`, { body });
     }
+  }
+}
+
+async function seedListings(members: SampleMember[], now: Date): Promise<void> {
+  const noonMs = new Date(now).setUTCHours(12, 0, 0, 0);
+  for (const { ownerIndex, sprite, startsInDays, message, ...input } of SAMPLE_LISTINGS) {
+    const { client } = getMember(members, ownerIndex);
+    const photoId = sprite && (await uploadScene(client, { sky: 'clear', sprites: [sprite] }));
+    const startsAt = startsInDays && new Date(noonMs + startsInDays * MS_PER_DAY);
+    const listing = await client.post<NearbyListing>('/listings', { ...input, photoId, startsAt });
+    if (!message) continue;
+
+    const guest = getMember(members, ownerIndex + 1).client;
+    const thread = await guest.put<Thread>(`/listings/${listing.id}/thread`);
+    await guest.post(`/threads/${thread.id}/messages`, { text: message });
   }
 }
 

@@ -23,6 +23,7 @@ export * from './LinkRow';
 export * from './ListItem';
 export * from './MediaSourceButtons';
 export * from './MessageComposer';
+export * from './MonthCalendar';
 export * from './NeedsConnection';
 export * from './Notice';
 export * from './OfflineNotice';

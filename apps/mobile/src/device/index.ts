@@ -3,6 +3,7 @@ import { readApiUrl } from './api-url';
 import { DatePicker } from './DatePicker';
 import { fileExporter } from './file-exporter';
 import { frameExtractor } from './frame-extractor';
+import { MapboxView } from './MapboxView';
 import { notifications } from './notifications';
 import { shareLink } from './share-link';
 import { tokenStore } from './token-store';
@@ -16,5 +17,6 @@ export const deviceServices: DeviceServices = {
   frameExtractor,
   notifications,
   createUploadPart,
+  mapRenderer: { requiresAccessToken: true, MapView: MapboxView },
   DatePicker,
 };

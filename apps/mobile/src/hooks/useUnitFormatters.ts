@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useUser } from './queries/user';
 import { useFormatters } from './useFormatters';
 
+const KM_PER_MILE = 1.609344;
+
 /** Formats the API's metric values in the user's units. */
 export function useUnitFormatters() {
   const { t } = useTranslation();
@@ -22,5 +24,11 @@ export function useUnitFormatters() {
       : t('units.millimeters', { value: formatNumber(millimeters) });
   }
 
-  return { formatTemperature, formatRainfall };
+  function formatDistance(kilometers: number): string {
+    return user?.measurementSystem === 'imperial'
+      ? t('units.miles', { value: formatNumber(kilometers / KM_PER_MILE) })
+      : t('units.kilometers', { value: formatNumber(kilometers) });
+  }
+
+  return { formatTemperature, formatRainfall, formatDistance };
 }

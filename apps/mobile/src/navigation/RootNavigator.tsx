@@ -10,6 +10,7 @@ import { ROUTES } from '../registries/routes';
 import { AccountLoadingScreen } from '../screens/landing/AccountLoadingScreen';
 import { LandingScreen } from '../screens/landing/LandingScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { BadgeAnnouncement } from '../screens/progress/BadgeAnnouncement';
 import {
   useHasGarden,
   useIsLoadingAccount,
@@ -45,8 +46,15 @@ const THEME = {
 
 export function RootNavigator({ onReady }: { onReady(): void }) {
   const isRestoringCache = useIsRestoring();
+  const hasGarden = useHasGarden();
   useLanguageSync();
   useSocketConnection();
 
-  return isRestoringCache ? null : <Navigation theme={THEME} onReady={onReady} />;
+  if (isRestoringCache) return null;
+  return (
+    <>
+      <Navigation theme={THEME} onReady={onReady} />
+      {hasGarden && <BadgeAnnouncement />}
+    </>
+  );
 }

@@ -1,9 +1,11 @@
 import type { ComponentType } from 'react';
 import type { TranslationKey } from '../locales/i18n';
 import { NewTopicButton, TopicList } from '../screens/forum/TopicList';
+import { NearbyList } from '../screens/nearby/NearbyList';
+import { NewListingButton } from '../screens/nearby/NewListingButton';
 import { FollowingFeed, NewPostButton } from '../screens/posts/FollowingFeed';
 
-export type CommunitySegmentName = 'following' | 'forum';
+export type CommunitySegmentName = 'following' | 'forum' | 'nearby';
 
 interface CommunitySegment {
   labelKey: TranslationKey;
@@ -21,4 +23,5 @@ export const COMMUNITY_SEGMENTS: Record<CommunitySegmentName, CommunitySegment> 
     HeaderAction: NewPostButton,
   },
   forum: { labelKey: 'forum:title', Content: TopicList, HeaderAction: NewTopicButton },
+  nearby: { labelKey: 'nearby:title', Content: NearbyList, HeaderAction: NewListingButton },
 };

@@ -4,5 +4,6 @@ import type { Destination } from '../navigation/types';
 export const MENU_ITEMS: Destination[] = [
   { route: 'MyPage', icon: 'flower-outline', labelKey: 'gardenPage:myPage' },
   { route: 'Studio', icon: 'film-outline', labelKey: 'studio:title' },
+  { route: 'Progress', icon: 'trophy-outline', labelKey: 'progress:title' },
   { route: 'Settings', icon: 'settings-outline', labelKey: 'settings:title' },
 ];

@@ -4,7 +4,9 @@ import { bellRoutes } from '../screens/bell/routes';
 import { communityRoutes } from '../screens/community/routes';
 import { diagnoseRoutes } from '../screens/diagnose/routes';
 import { filmRoutes } from '../screens/film/routes';
+import { nearbyRoutes } from '../screens/nearby/routes';
 import { plantRoutes } from '../screens/plants/routes';
+import { progressRoutes } from '../screens/progress/routes';
 import { recoveryRoutes } from '../screens/recovery/routes';
 import { scanRoutes } from '../screens/scan/routes';
 import { settingsRoutes } from '../screens/settings/routes';
@@ -18,7 +20,9 @@ export const ROUTES = {
   ...communityRoutes,
   ...diagnoseRoutes,
   ...filmRoutes,
+  ...nearbyRoutes,
   ...plantRoutes,
+  ...progressRoutes,
   ...recoveryRoutes,
   ...scanRoutes,
   ...settingsRoutes,

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { MapRenderer } from './map-view';
 
 export interface TokenStore {
   readToken(): Promise<string | null>;
@@ -75,5 +76,6 @@ export interface DeviceServices {
   notifications: NotificationService;
   /** Returns the value to append to a `FormData` in order to upload `file`. */
   createUploadPart(file: LocalFile): Promise<Blob>;
+  mapRenderer: MapRenderer;
   DatePicker: ComponentType<DatePickerProps>;
 }

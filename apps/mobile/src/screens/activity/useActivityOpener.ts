@@ -15,6 +15,7 @@ export function useActivityOpener() {
       garden: openGarden,
       post: openPost,
       topic: openTopic,
+      listing: () => navigation.navigate('Listing', { listingId: subjectId }),
     };
     const openModeratedContent =
       (details.targetType && openersByTargetType[details.targetType]) ?? openRules;
@@ -27,7 +28,7 @@ export function useActivityOpener() {
         navigation.navigate('GardenPage', { gardenId: subjectId, segment: 'comments' }),
       postComment: openPost,
       reply: openTopic,
-      message: () => navigation.popTo('Dock', { screen: 'Community' }),
+      message: () => navigation.navigate('Thread', { threadId: subjectId }),
       contentHidden: openModeratedContent,
       contentRestored: openModeratedContent,
     };

@@ -3,9 +3,9 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { tasksQueryOptions, useAgendaRange } from '../../hooks/queries/agenda';
 import { useCompletionQueue } from '../../hooks/useCompletionQueue';
+import { getMonthRange } from '../../utils/calendar-month';
 import { applyQueueToTasks } from '../../utils/queued-tasks';
 import { groupTasksByDate } from './agenda-rows';
-import { getMonthRange } from './calendar-month';
 
 export interface CalendarDay {
   date: string;

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText, Card, Sprite } from '../../components';
 import { iconImages } from '../../constants/art';
 import { useFormatters } from '../../hooks/useFormatters';
+import { EarnedBadges } from '../progress/EarnedBadges';
 import type { Showcase } from './showcase';
 import { styles } from './styles/AchievementsCard.styles';
 
@@ -30,6 +31,7 @@ export function AchievementsCard({ garden }: { garden: Showcase }) {
           </View>
         ))}
       </View>
+      <EarnedBadges codes={garden.badges} />
     </Card>
   );
 }

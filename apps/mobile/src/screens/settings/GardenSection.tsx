@@ -4,6 +4,7 @@ import { LinkRow, OptionRow, QueryView, RowGroup, Skeleton } from '../../compone
 import { useOwnGarden, useUpdateGarden } from '../../hooks/queries/gardens';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useGardenOptions } from '../garden-setup/useGardenOptions';
+import { ShowOnMapRow } from '../map/ShowOnMapRow';
 
 export function GardenSection() {
   const gardenQuery = useOwnGarden();
@@ -52,6 +53,7 @@ function GardenRows({ savedGarden }: { savedGarden: Garden }) {
         value={garden.visibility}
         onChange={(visibility) => updateGarden({ visibility })}
       />
+      <ShowOnMapRow garden={garden} onChange={(showOnMap) => updateGarden({ showOnMap })} />
     </RowGroup>
   );
 }

@@ -2,15 +2,6 @@ import { StyleSheet } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
-  card: {
-    gap: spacing.xs,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.lg,
-    paddingHorizontal: spacing.sm,
-  },
-  header: { flexDirection: 'row', alignItems: 'center' },
-  week: { flexDirection: 'row', gap: 3 },
-  column: { flex: 1 },
   cell: {
     minWidth: 0,
     minHeight: 46,
@@ -33,16 +24,5 @@ export const styles = StyleSheet.create({
   waterMarker: { backgroundColor: colors.water },
   careMarker: { borderRadius: 1, backgroundColor: colors.care },
   projectedMarker: { borderWidth: sizes.border, borderColor: colors.water },
-  legend: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: spacing.lg,
-    rowGap: spacing.xs,
-    marginTop: spacing.xs,
-    paddingTop: spacing.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
-  },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -1,4 +1,4 @@
-import { addDays } from '@plotling/contract';
+import { addDays, getWeekStart } from '@plotling/contract';
 
 const DAYS_PER_WEEK = 7;
 
@@ -16,14 +16,9 @@ export function getMonthRange(date: string) {
 /** The weeks, Monday to Sunday, that cover the month of `date`. */
 export function listMonthWeeks(date: string): string[][] {
   const { from, to } = getMonthRange(date);
-  const daysSinceMonday = (new Date(from).getUTCDay() + 6) % DAYS_PER_WEEK;
 
   const weeks: string[][] = [];
-  for (
-    let monday = addDays(from, -daysSinceMonday);
-    monday <= to;
-    monday = addDays(monday, DAYS_PER_WEEK)
-  ) {
+  for (let monday = getWeekStart(from); monday <= to; monday = addDays(monday, DAYS_PER_WEEK)) {
     weeks.push(Array.from({ length: DAYS_PER_WEEK }, (_, index) => addDays(monday, index)));
   }
   return weeks;

@@ -1,0 +1,78 @@
+import {
+  Camera,
+  MapView,
+  MarkerView,
+  setAccessToken,
+  setTelemetryEnabled,
+  StyleURL,
+} from '@rnmapbox/maps';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { spacing } from '../constants/theme';
+import type { MapCamera, MapViewProps } from '../types/map-view';
+
+const ANCHORS = { center: { x: 0.5, y: 0.5 }, bottom: { x: 0.5, y: 1 } };
+const CAMERA_DURATION_MS = 600;
+const LOGO_WIDTH = 92;
+
+function toCameraStop({ lat, lng, zoom }: MapCamera) {
+  return { centerCoordinate: [lng, lat], zoomLevel: zoom };
+}
+
+/** Returns true once Mapbox has the token and its telemetry is off. */
+function useMapboxSetup(accessToken: string | null): boolean {
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    // On Android, `setTelemetryEnabled` creates a map view, which requires the token.
+    void Promise.resolve(setAccessToken(accessToken)).then(() => {
+      setTelemetryEnabled(false);
+      setIsReady(true);
+    });
+  }, [accessToken]);
+
+  return isReady;
+}
+
+export function MapboxView({
+  accessToken,
+  targetCamera,
+  maxZoom,
+  markers,
+  bottomInset,
+  onCameraIdle,
+}: MapViewProps) {
+  const isReady = useMapboxSetup(accessToken);
+  const cameraRef = useRef<Camera>(null);
+  const animationDuration = useReducedMotion() ? 0 : CAMERA_DURATION_MS;
+
+  useEffect(() => {
+    cameraRef.current?.setCamera({ ...toCameraStop(targetCamera), animationDuration });
+  }, [animationDuration, targetCamera]);
+
+  if (!isReady) return null;
+  return (
+    <MapView
+      style={StyleSheet.absoluteFill}
+      styleURL={StyleURL.Outdoors}
+      projection="globe"
+      rotateEnabled={false}
+      pitchEnabled={false}
+      scaleBarEnabled={false}
+      logoPosition={{ bottom: bottomInset, left: spacing.gutter }}
+      attributionPosition={{ bottom: bottomInset, left: spacing.gutter + LOGO_WIDTH }}
+      onMapIdle={({ properties: { center, zoom } }) => {
+        const [lng, lat] = center as [number, number];
+        onCameraIdle({ lat, lng, zoom });
+      }}
+    >
+      <Camera ref={cameraRef} defaultSettings={toCameraStop(targetCamera)} maxZoomLevel={maxZoom} />
+      {markers.map(({ key, lat, lng, anchor, content }) => (
+        <MarkerView key={key} coordinate={[lng, lat]} anchor={ANCHORS[anchor]} allowOverlap>
+          {content}
+        </MarkerView>
+      ))}
+    </MapView>
+  );
+}

@@ -1,0 +1,73 @@
+import type { CreateListingInput, ListingState, NearbyFilter } from '@plotling/contract';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  createListing,
+  deleteListing,
+  fetchListing,
+  fetchNearbyListings,
+  fetchOwnListings,
+  renewListing,
+  updateListing,
+} from '../../services/listings';
+import { LIVE_QUERY_OPTIONS } from '../../services/query-client';
+import type { DraftPhoto } from '../../utils/local-photo';
+import { useIdempotencyKey } from '../useIdempotencyKey';
+import { usePagedQuery } from '../usePagedQuery';
+import { usePhotoIdResolver } from '../usePhotoIdResolver';
+import { useSocketEvents } from '../useSocketEvents';
+
+const listingKeys = {
+  nearby: (filter: NearbyFilter) => ['listings', 'nearby', filter] as const,
+  own: ['listings', 'own'] as const,
+  detail: (listingId: string) => ['listings', 'detail', listingId] as const,
+};
+
+interface ListingDraft extends Omit<CreateListingInput, 'photoId'> {
+  photos: DraftPhoto[];
+}
+
+export function useNearbyListings(filter: NearbyFilter) {
+  return usePagedQuery(listingKeys.nearby(filter), (cursor) => fetchNearbyListings(filter, cursor));
+}
+
+export function useOwnListings() {
+  return usePagedQuery(listingKeys.own, fetchOwnListings);
+}
+
+export function useListing(listingId: string) {
+  const queryClient = useQueryClient();
+  const queryKey = listingKeys.detail(listingId);
+  useSocketEvents(`listing:${listingId}`, (event) => {
+    if (event.type === 'listingChanged') void queryClient.invalidateQueries({ queryKey });
+  });
+  return useQuery({ queryKey, queryFn: () => fetchListing(listingId), ...LIVE_QUERY_OPTIONS });
+}
+
+/** Creates a listing, or updates the one with `listingId`. */
+export function useSaveListing(listingId?: string) {
+  const { idempotencyKey } = useIdempotencyKey();
+  const resolvePhotoIds = usePhotoIdResolver('story');
+
+  return useMutation({
+    mutationFn: async ({ photos, ...fields }: ListingDraft) => {
+      const [photoId = null] = await resolvePhotoIds(photos);
+      const input = { ...fields, photoId };
+      return listingId ? updateListing(listingId, input) : createListing(input, idempotencyKey);
+    },
+  });
+}
+
+export function useSetListingState(listingId: string) {
+  return useMutation({ mutationFn: (state: ListingState) => updateListing(listingId, { state }) });
+}
+
+export function useRenewListing(listingId: string) {
+  return useMutation({ mutationFn: () => renewListing(listingId) });
+}
+
+export function useDeleteListing(listingId: string) {
+  return useMutation({
+    mutationFn: () => deleteListing(listingId),
+    meta: { hasInlineError: true },
+  });
+}

@@ -1,0 +1,59 @@
+import type { Badge, LeaderboardScope } from '@plotling/contract';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  fetchLeaderboard,
+  fetchProgress,
+  fetchUnseenBadges,
+  markBadgeSeen,
+} from '../../services/progress';
+import { LIVE_QUERY_OPTIONS } from '../../services/query-client';
+import { useSocketEvents } from '../useSocketEvents';
+
+const progressKeys = {
+  all: ['progress'] as const,
+  summary: ['progress', 'summary'] as const,
+  unseenBadges: ['progress', 'unseenBadges'] as const,
+  leaderboard: (scope: LeaderboardScope) => ['progress', 'leaderboard', scope] as const,
+};
+
+export function useProgress() {
+  return useQuery({
+    queryKey: progressKeys.summary,
+    queryFn: fetchProgress,
+    refetchOnMount: 'always',
+  });
+}
+
+export function useLeaderboard(scope: LeaderboardScope) {
+  return useQuery({
+    queryKey: progressKeys.leaderboard(scope),
+    queryFn: () => fetchLeaderboard(scope),
+    ...LIVE_QUERY_OPTIONS,
+  });
+}
+
+export function useUnseenBadges() {
+  const queryClient = useQueryClient();
+  useSocketEvents(null, (event) => {
+    if (event.type !== 'badgeEarned') return;
+    void queryClient.invalidateQueries({ queryKey: progressKeys.all });
+  });
+  return useQuery({
+    queryKey: progressKeys.unseenBadges,
+    queryFn: fetchUnseenBadges,
+    ...LIVE_QUERY_OPTIONS,
+  });
+}
+
+/** A failure shows no error: the badge is then announced again later. */
+export function useMarkBadgeSeen() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: markBadgeSeen,
+    onMutate: (code) =>
+      queryClient.setQueryData<Badge[]>(progressKeys.unseenBadges, (badges) =>
+        badges?.filter((badge) => badge.code !== code),
+      ),
+    meta: { invalidates: [progressKeys.unseenBadges], hasInlineError: true },
+  });
+}

@@ -1,0 +1,79 @@
+import type { Thread } from '@plotling/contract';
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { LIVE_QUERY_OPTIONS } from '../../services/query-client';
+import {
+  fetchThread,
+  fetchThreadMessages,
+  fetchThreads,
+  markThreadRead,
+  openThread,
+  sendThreadMessage,
+  type OutgoingMessage,
+} from '../../services/threads';
+import { usePagedQuery } from '../usePagedQuery';
+import { useSocketEvents } from '../useSocketEvents';
+
+const threadKeys = {
+  all: ['threads'] as const,
+  list: (listingId?: string) => ['threads', 'list', { listingId }] as const,
+  detail: (threadId: string) => ['threads', threadId] as const,
+  messages: (threadId: string) => ['threads', threadId, 'messages'] as const,
+};
+
+/** All of the user's threads, or those of one listing. */
+export function useThreads(listingId?: string) {
+  const queryClient = useQueryClient();
+  const queryKey = threadKeys.list(listingId);
+  // Each incoming message records an activity.
+  useSocketEvents(null, (event) => {
+    if (event.type === 'activityChanged') void queryClient.invalidateQueries({ queryKey });
+  });
+  return usePagedQuery(queryKey, (cursor) => fetchThreads(listingId, cursor));
+}
+
+export function useThread(threadId: string) {
+  return useQuery({
+    queryKey: threadKeys.detail(threadId),
+    queryFn: () => fetchThread(threadId),
+    ...LIVE_QUERY_OPTIONS,
+  });
+}
+
+/** Newest first. Also keeps the thread itself up to date. */
+export function useThreadMessages({ id, listing }: Thread) {
+  const queryClient = useQueryClient();
+  const refetchThread = () => queryClient.invalidateQueries({ queryKey: threadKeys.detail(id) });
+  useSocketEvents(`thread:${id}`, (event) => {
+    if (event.type === 'threadChanged') void refetchThread();
+  });
+  useSocketEvents(`listing:${listing.id}`, (event) => {
+    if (event.type === 'listingChanged') void refetchThread();
+  });
+  return usePagedQuery(threadKeys.messages(id), (cursor) => fetchThreadMessages(id, cursor));
+}
+
+/** Marks incoming messages as read while the screen is focused. */
+export function useMarkThreadRead({ id, unreadCount, lastMessageAt }: Thread): void {
+  const isFocused = useIsFocused();
+  const { mutate: markRead } = useMutation({
+    mutationFn: markThreadRead,
+    meta: { invalidates: [threadKeys.all], hasInlineError: true },
+  });
+
+  useEffect(() => {
+    if (isFocused && unreadCount > 0) markRead(id);
+  }, [id, isFocused, lastMessageAt, markRead, unreadCount]);
+}
+
+export function useOpenThread() {
+  return useMutation({ mutationFn: openThread, meta: { invalidates: [] } });
+}
+
+export function useSendThreadMessage(threadId: string) {
+  return useMutation({
+    mutationFn: (message: OutgoingMessage) => sendThreadMessage(threadId, message),
+    meta: { invalidates: [threadKeys.all] },
+  });
+}

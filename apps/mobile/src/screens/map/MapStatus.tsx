@@ -1,0 +1,38 @@
+import type { MapPage } from '@plotling/contract';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { Button, GlassSurface, Notice } from '../../components';
+import { colors } from '../../constants/theme';
+import { getErrorCode } from '../../services/api-error';
+import { styles } from './styles/MapScene.styles';
+
+/** The loading, error or empty state, drawn over the map. */
+export function MapStatus({ query }: { query: UseQueryResult<MapPage> }) {
+  const { t } = useTranslation(['map', 'common', 'errors']);
+  const { data: page, error, isPlaceholderData, refetch } = query;
+
+  if (error) {
+    return (
+      <Notice tone="danger" message={t(`errors:${getErrorCode(error)}`)}>
+        <Button variant="plain" label={t('common:actions.retry')} onPress={refetch} />
+      </Notice>
+    );
+  }
+  if (!page || isPlaceholderData) {
+    return (
+      <GlassSurface style={styles.spinner}>
+        <ActivityIndicator aria-label={t('common:loading')} color={colors.primary} />
+      </GlassSurface>
+    );
+  }
+  if (page.items.length + page.clusters.length > 0) return null;
+  return (
+    <Notice
+      tone="leaf"
+      icon="flower-outline"
+      title={t('empty.title')}
+      message={t('empty.message')}
+    />
+  );
+}

@@ -1,0 +1,86 @@
+import { LISTING_DIRECTIONS, LISTING_TYPES, type NearbyListing } from '@plotling/contract';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { AppText, ChipGroup, Segments, TextField } from '../../components';
+import { useSaveListing } from '../../hooks/queries/listings';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { FormPage } from '../community/FormPage';
+import { PhotoField } from '../community/PhotoField';
+import { useOptionalPhoto } from '../community/useOptionalPhoto';
+import { RulesSheet } from '../moderation/RulesSheet';
+import { useRulesGate } from '../moderation/useRulesGate';
+import { listingFormSchema, needsStartTime } from './listing-form';
+import { StartTimeFields } from './StartTimeFields';
+
+/** Edits `listing`, or creates one when there are no params. */
+export function ListingFormScreen({
+  route,
+}: StaticScreenProps<{ listing: NearbyListing } | undefined>) {
+  const listing = route.params?.listing;
+  const { t } = useTranslation(['nearby', 'common', 'community']);
+  const navigation = useAppNavigation();
+  const rulesGate = useRulesGate();
+  const saveListing = useSaveListing(listing?.id);
+
+  const { photos, setPhotos, isPhotoChanged } = useOptionalPhoto(listing?.photo ?? null);
+  const { control, formState, handleSubmit } = useSchemaForm(
+    listingFormSchema,
+    listing ?? { type: 'cutting', direction: 'offer', title: '', body: '', startsAt: null },
+  );
+  const { field: typeField } = useController({ control, name: 'type' });
+  const { field: directionField } = useController({ control, name: 'direction' });
+  const guard = useDiscardGuard(formState.isDirty || isPhotoChanged);
+
+  function showListing({ id }: NearbyListing) {
+    guard.allowLeaving();
+    navigation.popTo('Listing', { listingId: id });
+  }
+
+  const submitForm = handleSubmit(async (values) => {
+    if (!(await rulesGate.confirmRules())) return;
+    const startsAt = needsStartTime(values) ? values.startsAt : null;
+    saveListing.mutate({ ...values, startsAt, photos }, { onSuccess: showListing });
+  });
+
+  return (
+    <FormPage
+      title={t(listing ? 'form.editTitle' : 'form.newTitle')}
+      submitLabel={t(listing ? 'common:actions.save' : 'community:publish')}
+      isSubmitting={saveListing.isPending}
+      guard={guard}
+      onSubmit={submitForm}
+    >
+      <Segments
+        label={t('filters.direction')}
+        options={LISTING_DIRECTIONS.map((value) => ({ value, label: t(`form.${value}`) }))}
+        value={directionField.value}
+        onChange={directionField.onChange}
+      />
+      <ChipGroup
+        label={t('filters.type')}
+        options={LISTING_TYPES.map((value) => ({ value, label: t(`types.${value}`) }))}
+        value={typeField.value}
+        onChange={typeField.onChange}
+      />
+      <TextField control={control} name="title" label={t('form.title')} />
+      {needsStartTime({ type: typeField.value, direction: directionField.value }) && (
+        <StartTimeFields control={control} expiresAt={listing?.expiresAt} />
+      )}
+      <TextField
+        multiline
+        control={control}
+        name="body"
+        label={t('form.body')}
+        hint={t('form.bodyHint')}
+      />
+      <PhotoField label={t('form.photo')} photos={photos} maxCount={1} onChange={setPhotos} />
+      <AppText variant="caption" color="secondary">
+        {t('form.privacy')}
+      </AppText>
+      <RulesSheet gate={rulesGate} />
+    </FormPage>
+  );
+}

@@ -1,0 +1,67 @@
+import type { Author, Thread, ThreadMessage } from '@plotling/contract';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { AppText, EmptyState, QueryView } from '../../components';
+import { spotImages } from '../../constants/art';
+import { useThreadMessages } from '../../hooks/queries/threads';
+import { useRelativeTime } from '../../hooks/useRelativeTime';
+import { ContentMenu } from '../moderation/ContentMenu';
+import { styles } from './styles/Thread.styles';
+
+const CHAT_SCROLL_BEHAVIOR = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.3 };
+
+export function ThreadMessages({ thread }: { thread: Thread }) {
+  const { t } = useTranslation('nearby');
+  const query = useThreadMessages(thread);
+  const messages = useMemo(() => [...query.items].reverse(), [query.items]);
+
+  if (messages.length === 0) {
+    return (
+      <ScrollView contentContainerStyle={styles.messages}>
+        <QueryView query={query}>
+          {() => (
+            <EmptyState
+              image={spotImages.speech}
+              title={t('threads.startTitle')}
+              message={t('threads.startMessage')}
+            />
+          )}
+        </QueryView>
+      </ScrollView>
+    );
+  }
+
+  return (
+    <FlashList
+      data={messages}
+      keyExtractor={(message) => message.id}
+      renderItem={({ item }) => <MessageBubble message={item} partner={thread.partner} />}
+      maintainVisibleContentPosition={CHAT_SCROLL_BEHAVIOR}
+      onStartReached={query.loadNextPage}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.messages}
+    />
+  );
+}
+
+function MessageBubble({ message, partner }: { message: ThreadMessage; partner: Author }) {
+  const { t } = useTranslation('nearby');
+  const age = useRelativeTime(message.createdAt);
+  const isOwn = message.authorId !== partner.id;
+
+  return (
+    <View style={[styles.messageRow, isOwn && styles.ownMessageRow]}>
+      <View style={[styles.bubble, isOwn ? styles.ownBubble : styles.partnerBubble]}>
+        <AppText selectable color={isOwn ? 'inverse' : 'text'}>
+          {message.text}
+        </AppText>
+        <AppText variant="label" color={isOwn ? 'border' : 'secondary'} pixelWeight={0}>
+          {message.hidden ? t('statuses.hidden') : age}
+        </AppText>
+      </View>
+      {!isOwn && <ContentMenu targetType="message" targetId={message.id} author={partner} />}
+    </View>
+  );
+}

@@ -1,0 +1,67 @@
+import { LIMITS, type Thread } from '@plotling/contract';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Header, ListItem, Page, QueryPage, Sprite } from '../../components';
+import { useSetListingState } from '../../hooks/queries/listings';
+import { useMarkThreadRead, useSendThreadMessage, useThread } from '../../hooks/queries/threads';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { CommunityComposer } from '../community/CommunityComposer';
+import { LISTING_IMAGES } from './listing-appearance';
+import { styles } from './styles/Thread.styles';
+import { ThreadMessages } from './ThreadMessages';
+
+export function ThreadScreen({ route }: StaticScreenProps<{ threadId: string }>) {
+  const { t } = useTranslation('nearby');
+  const query = useThread(route.params.threadId);
+
+  return (
+    <QueryPage title={t('threads.title')} query={query}>
+      {(thread) => <ThreadPage thread={thread} />}
+    </QueryPage>
+  );
+}
+
+function ThreadPage({ thread }: { thread: Thread }) {
+  const { t } = useTranslation('nearby');
+  const navigation = useAppNavigation();
+  const { listing, partner } = thread;
+  const sendMessage = useSendThreadMessage(thread.id);
+  const stateChange = useSetListingState(listing.id);
+  const isOwner = listing.ownerId !== partner.id;
+  useMarkThreadRead(thread);
+
+  return (
+    <Page
+      isScrollable={false}
+      header={<Header title={partner.displayName} onBack={navigation.goBack} />}
+      footer={
+        <CommunityComposer
+          draftKey={`thread:${thread.id}`}
+          label={t('threads.input')}
+          maxLength={LIMITS.messageLength}
+          onSend={sendMessage.mutateAsync}
+        />
+      }
+    >
+      <View style={styles.listing}>
+        <ListItem
+          leading={<Sprite source={LISTING_IMAGES[listing.type]} size={40} />}
+          title={listing.title}
+          subtitle={listing.state === 'open' ? undefined : t(`statuses.${listing.state}`)}
+          onPress={() => navigation.navigate('Listing', { listingId: listing.id }, { pop: true })}
+        />
+        {isOwner && listing.state === 'open' && (
+          <Button
+            variant="plain"
+            icon="checkmark"
+            label={t('owner.markTaken')}
+            isLoading={stateChange.isPending}
+            onPress={() => stateChange.mutate('taken')}
+          />
+        )}
+      </View>
+      <ThreadMessages thread={thread} />
+    </Page>
+  );
+}

@@ -1,0 +1,3 @@
+import { ProgressScreen } from './ProgressScreen';
+
+export const progressRoutes = { Progress: ProgressScreen };
