@@ -21,7 +21,7 @@ for (const eventName of ['SIGTERM', 'SIGINT', 'disconnect']) {
 }
 const { signal } = controller;
 
-process.once('message', async (request: RenderRequest) => {
+async function handleRequest(request: RenderRequest): Promise<void> {
   try {
     const durationSeconds = await renderStoryboard(request, {
       signal,
@@ -34,4 +34,6 @@ process.once('message', async (request: RenderRequest) => {
     await sendMessage(serializeError(error));
   }
   process.exit();
-});
+}
+
+process.once('message', (request: RenderRequest) => void handleRequest(request));
