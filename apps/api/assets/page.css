@@ -74,6 +74,12 @@ h1 {
     1.5rem/1.3 Galmuri11,
     monospace;
 }
+.prose h2 {
+  margin: 24px 0 8px;
+  font:
+    1.125rem/1.3 Galmuri11,
+    monospace;
+}
 p {
   margin: 0 0 16px;
   color: var(--secondary);
@@ -129,6 +135,16 @@ input.code {
 .button.secondary {
   background: var(--card);
   color: var(--primary);
+}
+.button.danger {
+  border-color: var(--danger);
+  background: var(--danger);
+}
+.link {
+  display: block;
+  margin-top: 14px;
+  padding: 10px;
+  text-align: center;
 }
 .button:active {
   opacity: 0.8;

@@ -1,3 +1,4 @@
+export * from './about';
 export * from './activity';
 export * from './agenda';
 export * from './assistant';

@@ -1,5 +1,9 @@
 import type { RouteModule } from '../http/route-module';
 import type { JobDefinition } from '../jobs/job';
+import { registerAboutRoutes } from './about/about.routes';
+import { deleteAccountFilesJob } from './account/account.jobs';
+import { registerAccountRoutes } from './account/account.routes';
+import { registerDeletionPageRoutes } from './account/deletion-page.routes';
 import { registerActivityRoutes } from './activity/activity.routes';
 import { deleteCancelledTasksJob, refreshAgendasJob } from './agenda/agenda.jobs';
 import { registerAgendaRoutes } from './agenda/agenda.routes';
@@ -46,12 +50,15 @@ import { registerUserRoutes } from './users/user.routes';
 import { registerWeatherRoutes } from './weather/weather.routes';
 
 export const routeModules: RouteModule[] = [
+  registerAboutRoutes,
+  registerAccountRoutes,
   registerActivityRoutes,
   registerAgendaRoutes,
   registerAssistantRoutes,
   registerBadgeRoutes,
   registerBlockRoutes,
   registerCommentRoutes,
+  registerDeletionPageRoutes,
   registerDiagnosisRoutes,
   registerFollowRoutes,
   registerGardenRoutes,
@@ -87,6 +94,7 @@ export const routeModules: RouteModule[] = [
 export const jobDefinitions: JobDefinition[] = [
   compactLeaderboardsJob,
   compactMapJob,
+  deleteAccountFilesJob,
   deleteCancelledTasksJob,
   deleteExpiredCredentialsJob,
   deleteExpiredRateLimitsJob,

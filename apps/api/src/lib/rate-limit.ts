@@ -29,7 +29,7 @@ export async function enforceRateLimit(
     duration: limit.windowSeconds,
   });
   try {
-    await limiter.consume(signMessage(context.settings.SECRET_KEY, `rate-limit:${subject}`));
+    await limiter.consume(hashSubject(context, subject));
   } catch (rejection) {
     if (!(rejection instanceof RateLimiterRes)) throw rejection;
     const retrySeconds = Math.ceil(rejection.msBeforeNext / 1000);
@@ -38,4 +38,15 @@ export async function enforceRateLimit(
       `${limit.name} allows ${limit.maxRequests} requests per ${limit.windowSeconds} s; retry in ${retrySeconds} s`,
     );
   }
+}
+
+/** Deletes the counters of `subjects` for every limit. */
+export async function deleteRateLimits(context: AppContext, subjects: string[]): Promise<void> {
+  await context.database.query(`DELETE FROM rate_limits WHERE split_part(key, ':', 2) = ANY($1)`, [
+    subjects.map((subject) => hashSubject(context, subject)),
+  ]);
+}
+
+export function hashSubject({ settings }: AppContext, subject: string): string {
+  return signMessage(settings.SECRET_KEY, `rate-limit:${subject}`);
 }

@@ -21,7 +21,7 @@ export function authorizeWithEmailCode(
   form: { codeId: string; code: string },
 ): Promise<AuthorizationResult> {
   return runInTransaction(context, async (transaction) => {
-    const verification = await verifyEmailCode(transaction, form.codeId, form.code);
+    const verification = await verifyEmailCode(transaction, 'signIn', form);
     if (verification.status !== 'verified') return verification;
 
     const code = generateToken();

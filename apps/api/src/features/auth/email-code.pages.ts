@@ -2,22 +2,32 @@ import type { Language } from '@plotling/contract';
 import type { WebPage } from '../../http/web-page';
 import { html, type Html } from '../../lib/html';
 import { getTranslator } from '../../lib/translate';
+import type { CodePurpose } from './email-code.service';
+
+/** Two forms: one asks for an e-mail address, the next for the code that was sent there. */
+export interface EmailCodeFlow {
+  purpose: CodePurpose;
+  language: Language;
+  emailFormUrl: string;
+  codeFormUrl: string;
+}
 
 interface FormState {
-  language: Language;
-  actionUrl: string;
   email: string;
   /** A key under `errors` in the sign-in texts. */
   errorKey?: string;
 }
 
-export function renderEmailPage(form: FormState): WebPage {
-  const translate = getTranslator(form.language, 'signIn');
+export function renderEmailPage(flow: EmailCodeFlow, form: FormState): WebPage {
+  const { language, purpose } = flow;
+  const translate = getTranslator(language, 'signIn');
+  const translatePurpose = getTranslator(language, purpose);
+  const privacyLabel = getTranslator(language, 'privacy')('title');
   return {
-    language: form.language,
-    title: translate('emailTitle'),
-    content: html`<p>${translate('emailIntro')}</p>
-      <form method="post" action="${form.actionUrl}" novalidate>
+    language,
+    title: translatePurpose('emailTitle'),
+    content: html`<p>${translatePurpose('emailIntro')}</p>
+      <form method="post" action="${flow.emailFormUrl}" novalidate>
         <label for="email">${translate('emailLabel')}</label>
         <input
           id="email"
@@ -29,19 +39,23 @@ export function renderEmailPage(form: FormState): WebPage {
           ${renderErrorAttributes(form)}
           required
         />
-        ${renderError(form)}
+        ${renderError(language, form)}
         <button class="button">${translate('sendCode')}</button>
-      </form>`,
+      </form>
+      <a class="link" href="/privacy?language=${language}">${privacyLabel}</a>`,
   };
 }
 
-export function renderCodePage(form: FormState & { codeId: string; restartUrl: string }): WebPage {
-  const translate = getTranslator(form.language, 'signIn');
+export function renderCodePage(flow: EmailCodeFlow, form: FormState & { codeId: string }): WebPage {
+  const { language, purpose } = flow;
+  const translate = getTranslator(language, 'signIn');
+  const translatePurpose = getTranslator(language, purpose);
+  const buttonClass = purpose === 'accountDeletion' ? 'button danger' : 'button';
   return {
-    language: form.language,
+    language,
     title: translate('codeTitle'),
     content: html`<p>${translate('codeIntro', { email: form.email })}</p>
-      <form method="post" action="${form.actionUrl}">
+      <form method="post" action="${flow.codeFormUrl}">
         <input type="hidden" name="codeId" value="${form.codeId}" />
         <input type="hidden" name="email" value="${form.email}" />
         <label for="code">${translate('codeLabel')}</label>
@@ -55,10 +69,10 @@ export function renderCodePage(form: FormState & { codeId: string; restartUrl: s
           autofocus
           required
         />
-        ${renderError(form)}
-        <button class="button">${translate('confirmCode')}</button>
+        ${renderError(language, form)}
+        <button class="${buttonClass}">${translatePurpose('confirmCode')}</button>
       </form>
-      <a class="button secondary" href="${form.restartUrl}">${translate('requestNewCode')}</a>`,
+      <a class="button secondary" href="${flow.emailFormUrl}">${translate('requestNewCode')}</a>`,
   };
 }
 
@@ -78,7 +92,7 @@ function renderErrorAttributes({ errorKey }: FormState): Html | null {
   return errorKey ? html`aria-invalid="true" aria-describedby="error"` : null;
 }
 
-function renderError({ language, errorKey }: FormState): Html | null {
+function renderError(language: Language, { errorKey }: FormState): Html | null {
   if (!errorKey) return null;
   const message = getTranslator(language, 'signIn')(`errors.${errorKey}`);
   return html`<p id="error" class="error" role="alert">${message}</p>`;

@@ -19,6 +19,9 @@ const EMAIL_DAILY_LIMIT: RateLimit = { name: 'code-daily', maxRequests: 20, wind
 
 const emailSchema = z.string().trim().toLowerCase().pipe(z.email().max(254));
 
+/** A code is valid only for the purpose that its e-mail states. Each purpose is a text namespace. */
+export type CodePurpose = 'signIn' | 'accountDeletion';
+
 export type SendCodeResult =
   | { status: 'sent'; codeId: string; email: string }
   | { status: 'invalidEmail' | 'rateLimited' | 'mailUnavailable' };
@@ -28,6 +31,7 @@ export type VerifyCodeResult =
 
 export async function sendEmailCode(
   context: AppContext,
+  purpose: CodePurpose,
   request: { email: string; language: Language; ipAddress: string },
 ): Promise<SendCodeResult> {
   const { data: email } = emailSchema.safeParse(request.email);
@@ -47,11 +51,11 @@ export async function sendEmailCode(
   await context.database.insert(EmailCodeEntity, {
     id: codeId,
     email,
-    codeSignature: signMessage(context.settings.SECRET_KEY, getSignedMessage(codeId, code)),
+    codeSignature: signMessage(context.settings.SECRET_KEY, getSignedMessage(purpose, codeId, code)),
     expiresAt: new Date(context.clock.now().getTime() + CODE_LIFETIME_MS),
   });
 
-  const translate = getTranslator(request.language, 'signIn');
+  const translate = getTranslator(request.language, purpose);
   try {
     await context.adapters.mailer.sendMessage({
       to: email,
@@ -67,8 +71,8 @@ export async function sendEmailCode(
 
 export function verifyEmailCode(
   context: AppContext,
-  codeId: string,
-  enteredCode: string,
+  purpose: CodePurpose,
+  { codeId, code }: { codeId: string; code: string },
 ): Promise<VerifyCodeResult> {
   return runInTransaction(context, async ({ database, clock, settings }) => {
     const emailCode = await database.findOne(EmailCodeEntity, {
@@ -77,7 +81,7 @@ export function verifyEmailCode(
     });
     if (!emailCode || emailCode.expiresAt <= clock.now()) return { status: 'expiredCode' };
 
-    const message = getSignedMessage(codeId, enteredCode.replace(/[\s-]/g, ''));
+    const message = getSignedMessage(purpose, codeId, code.replace(/[\s-]/g, ''));
     if (isSignatureValid(settings.SECRET_KEY, message, emailCode.codeSignature)) {
       await database.delete(EmailCodeEntity, { id: codeId });
       return { status: 'verified', email: emailCode.email };
@@ -93,6 +97,10 @@ export function verifyEmailCode(
   });
 }
 
-function getSignedMessage(codeId: string, code: string): string {
-  return `email-code:${codeId}:${code}`;
+export async function deleteEmailCodes({ database }: AppContext, email: string): Promise<void> {
+  await database.delete(EmailCodeEntity, { email });
+}
+
+function getSignedMessage(purpose: CodePurpose, codeId: string, code: string): string {
+  return `email-code:${purpose}:${codeId}:${code}`;
 }

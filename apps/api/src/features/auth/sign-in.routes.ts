@@ -1,7 +1,6 @@
 import formBody from '@fastify/formbody';
-import { ERROR_STATUS_BY_CODE, idSchema } from '@plotling/contract';
+import { ERROR_STATUS_BY_CODE } from '@plotling/contract';
 import type { FastifyError } from 'fastify';
-import { z } from 'zod';
 import { reportError } from '../../http/error-handlers';
 import type { RouteModule } from '../../http/route-module';
 import { sendWebPage } from '../../http/web-page';
@@ -10,11 +9,8 @@ import {
   type AuthorizationRequest,
 } from './authorization-request';
 import { authorizeWithEmailCode } from './authorization.service';
-import { renderCodePage, renderEmailPage, renderFailurePage } from './email-code.pages';
-import { sendEmailCode } from './email-code.service';
-
-const emailFormSchema = z.object({ email: z.string() });
-const codeFormSchema = emailFormSchema.extend({ codeId: idSchema, code: z.string() });
+import { codeFormSchema, emailFormSchema, handleEmailForm, sendCodeRejection } from './email-code.handlers';
+import { renderEmailPage, renderFailurePage, type EmailCodeFlow } from './email-code.pages';
 
 /** The sign-in page. Each step carries the authorization request in its query. */
 export const registerSignInRoutes: RouteModule = async (router, context) => {
@@ -30,22 +26,13 @@ export const registerSignInRoutes: RouteModule = async (router, context) => {
   });
 
   router.get('/auth/authorize', { schema }, ({ query }, reply) =>
-    sendWebPage(reply, renderEmailPage({ ...getEmailStep(query), email: '' })),
+    sendWebPage(reply, renderEmailPage(getSignInFlow(query), { email: '' })),
   );
 
   router.post(
     '/auth/authorize',
     { schema: { ...schema, body: emailFormSchema } },
-    async ({ query, body, ip }, reply) => {
-      const language = query.ui_locales;
-      const result = await sendEmailCode(context, { email: body.email, language, ipAddress: ip });
-      if (result.status === 'sent') {
-        return sendWebPage(reply, renderCodePage({ ...getCodeStep(query), ...result }));
-      }
-      const status = result.status === 'invalidEmail' ? 400 : ERROR_STATUS_BY_CODE[result.status];
-      const page = renderEmailPage({ ...getEmailStep(query), ...body, errorKey: result.status });
-      return sendWebPage(reply.status(status), page);
-    },
+    ({ query, body }, reply) => handleEmailForm(context, reply, getSignInFlow(query), body),
   );
 
   router.post(
@@ -54,23 +41,17 @@ export const registerSignInRoutes: RouteModule = async (router, context) => {
     async ({ query, body }, reply) => {
       const result = await authorizeWithEmailCode(context, query, body);
       if (result.status === 'authorized') return reply.redirect(result.redirectUrl, 303);
-
-      const form = { ...body, errorKey: result.status };
-      const page =
-        result.status === 'wrongCode'
-          ? renderCodePage({ ...getCodeStep(query), ...form })
-          : renderEmailPage({ ...getEmailStep(query), ...form });
-      return sendWebPage(reply.status(400), page);
+      return sendCodeRejection(reply, getSignInFlow(query), body, result.status);
     },
   );
 };
 
-function getEmailStep(request: AuthorizationRequest) {
-  const actionUrl = `/auth/authorize?${new URLSearchParams(request).toString()}`;
-  return { language: request.ui_locales, actionUrl };
-}
-
-function getCodeStep(request: AuthorizationRequest) {
-  const actionUrl = `/auth/verify?${new URLSearchParams(request).toString()}`;
-  return { language: request.ui_locales, actionUrl, restartUrl: getEmailStep(request).actionUrl };
+function getSignInFlow(request: AuthorizationRequest): EmailCodeFlow {
+  const query = new URLSearchParams(request).toString();
+  return {
+    purpose: 'signIn',
+    language: request.ui_locales,
+    emailFormUrl: `/auth/authorize?${query}`,
+    codeFormUrl: `/auth/verify?${query}`,
+  };
 }

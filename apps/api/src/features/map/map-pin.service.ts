@@ -43,10 +43,10 @@ export async function syncMapPins(transaction: AppContext, gardenId: string): Pr
   }
 }
 
-/** Call it before deleting a post, whose pin the foreign key then deletes. */
+/** Call it before deleting a post or, without `id`, a user. Foreign keys then delete the pins. */
 export async function publishPinRemoval(
   transaction: AppContext,
-  pin: Pick<MapPinEntity, 'id' | 'ownerId'>,
+  pin: { id?: string; ownerId: string },
 ): Promise<void> {
   const isOnMap = await transaction.database.existsBy(MapPinEntity, pin);
   if (isOnMap) await publishMapChange(transaction, pin.ownerId);

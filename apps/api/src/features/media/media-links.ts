@@ -17,16 +17,13 @@ export type PhotoRow = Pick<PhotoEntity, 'id' | 'takenAt' | 'width' | 'height'>;
 
 /** The links grant access, so call this only for a user who may see the photo. */
 export function toPhoto(context: AppContext, { id, takenAt, width, height }: PhotoRow): Photo {
+  return { id, ...toPhotoLinks(context, id), takenAt: takenAt.toISOString(), width, height };
+}
+
+export function toPhotoLinks(context: AppContext, id: string): Pick<Photo, 'url' | 'thumbnailUrl'> {
   const baseUrl = `${context.settings.PUBLIC_URL}/media/${id}`;
   const query = createSignedQuery(context, id);
-  return {
-    id,
-    url: `${baseUrl}/full?${query}`,
-    thumbnailUrl: `${baseUrl}/thumbnail?${query}`,
-    takenAt: takenAt.toISOString(),
-    width,
-    height,
-  };
+  return { url: `${baseUrl}/full?${query}`, thumbnailUrl: `${baseUrl}/thumbnail?${query}` };
 }
 
 /** Valid for 1 to 2 hours. It is the same within a clock hour, so HTTP caches can reuse the file. */

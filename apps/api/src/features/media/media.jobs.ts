@@ -4,7 +4,7 @@ import type { AppContext } from '../../context';
 import { queryRows } from '../../database/query';
 import { runInTransaction } from '../../database/transaction';
 import { enqueueJob, type JobDefinition } from '../../jobs/job';
-import { getPhotoKey, PHOTO_VARIANTS } from './photo-files';
+import { listPhotoKeys } from './photo-files';
 
 const BATCH_SIZE = 500;
 
@@ -36,9 +36,7 @@ async function deleteUnusedPhotoBatch(transaction: AppContext): Promise<number> 
      ) RETURNING id`,
     [new Date(clock.now().getTime() - MS_PER_DAY), BATCH_SIZE],
   );
-  const keys = photos.flatMap(({ id }) =>
-    PHOTO_VARIANTS.map((variant) => getPhotoKey(id, variant)),
-  );
+  const keys = photos.flatMap(({ id }) => listPhotoKeys(id));
   if (keys.length > 0) await enqueueJob(transaction, deleteMediaFilesJob, { keys });
   return photos.length;
 }

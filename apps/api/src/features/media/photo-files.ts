@@ -10,6 +10,10 @@ export function getPhotoKey(photoId: string, variant: PhotoVariant): string {
   return `photos/${photoId.slice(0, 2)}/${photoId}-${variant}.jpg`;
 }
 
+export function listPhotoKeys(photoId: string): string[] {
+  return PHOTO_VARIANTS.map((variant) => getPhotoKey(photoId, variant));
+}
+
 export async function writePhotoFiles(
   context: AppContext,
   photoId: string,

@@ -4,13 +4,16 @@ import type { Photo, UpdatePhotoInput, UploadPhotoFields } from '@plotling/contr
 import { Any } from 'typeorm';
 import type { Actor, AppContext } from '../../context';
 import { queryRows } from '../../database/query';
+import { enqueueJob } from '../../jobs/job';
 import { createNotFoundError } from '../../lib/api-error';
 import { enforceRateLimit, type RateLimit } from '../../lib/rate-limit';
 import { assertSignedQuery, toPhoto, type PhotoRow, type SignedQuery } from './media-links';
+import { deleteMediaFilesJob } from './media.jobs';
 import { encodePhoto } from './photo-encoding';
-import { openPhotoFile, writePhotoFiles, type PhotoVariant } from './photo-files';
+import { listPhotoKeys, openPhotoFile, writePhotoFiles, type PhotoVariant } from './photo-files';
 import { PhotoEntity } from './photo.entity';
 
+const FOREIGN_KEY_VIOLATION = '23503';
 const UPLOAD_LIMIT: RateLimit = { name: 'upload', maxRequests: 600, windowSeconds: 600 };
 
 export async function uploadPhoto(
@@ -36,9 +39,21 @@ export async function uploadPhoto(
     takenAt: upload.takenAt ? clampToNow(context, upload.takenAt) : createdAt,
     createdAt,
   };
-  // A retry can arrive while the first attempt is still encoding.
-  await context.database.upsert(PhotoEntity, photo, ['id']);
+  await savePhotoRow(context, photo);
   return toPhoto(context, photo);
+}
+
+async function savePhotoRow(context: AppContext, photo: PhotoEntity): Promise<void> {
+  try {
+    // A retry can arrive while the first attempt is still encoding.
+    await context.database.upsert(PhotoEntity, photo, ['id']);
+  } catch (error) {
+    const isOwnerDeleted = (error as { code?: string }).code === FOREIGN_KEY_VIOLATION;
+    if (isOwnerDeleted) {
+      await enqueueJob(context, deleteMediaFilesJob, { keys: listPhotoKeys(photo.id) });
+    }
+    throw error;
+  }
 }
 
 export async function updatePhoto(

@@ -1,11 +1,7 @@
-import {
-  DEFAULT_LANGUAGE,
-  ERROR_STATUS_BY_CODE,
-  idParamsSchema,
-  languageSchema,
-} from '@plotling/contract';
+import { ERROR_STATUS_BY_CODE, idParamsSchema } from '@plotling/contract';
 import type { FastifyError } from 'fastify';
 import { reportError } from '../../http/error-handlers';
+import { getPageLanguage } from '../../http/page-language';
 import type { RouteModule } from '../../http/route-module';
 import { sendWebPage } from '../../http/web-page';
 import { renderErrorPage, renderGardenPage } from './public-garden.pages';
@@ -16,8 +12,7 @@ export const registerPublicGardenRoutes: RouteModule = (router, context) => {
 
   router.setErrorHandler<FastifyError>((error, request, reply) => {
     const status = ERROR_STATUS_BY_CODE[reportError(error, request).code];
-    const preferredLanguage = request.headers['accept-language']?.slice(0, 2);
-    const language = languageSchema.catch(DEFAULT_LANGUAGE).parse(preferredLanguage);
+    const language = getPageLanguage(request);
     const page = renderErrorPage(language, status < 500 ? 'notFound' : 'failure');
     return sendWebPage(reply.status(status), page);
   });
