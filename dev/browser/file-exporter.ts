@@ -18,4 +18,6 @@ export const fileExporter: FileExporter = {
     return 'saved';
   },
   shareFile: downloadFile,
+  // `downloadFile` keeps no copy.
+  clearCache() {},
 };

@@ -1,36 +1,16 @@
 import { expect, test } from 'vitest';
-import { readEmailCode } from '../../dev/server/sign-in-client';
 import { MELBOURNE } from '../support/test-server';
 import { fillField, findText, pressButton, selectOption } from './support/actions';
 import { startAppSuite } from './support/app-suite';
+import { signInThroughPopup, submitName, submitSoilAndGarden } from './support/onboarding-actions';
 
 const { server, openApp } = await startAppSuite();
-
-async function submitName(page) {
-  await fillField(page, 'Your name', 'Robin');
-  await pressButton(page, 'Next');
-}
-
-async function submitSoilAndGarden(page) {
-  await selectOption(page, 'Loam');
-  await pressButton(page, 'Next');
-  await fillField(page, 'Garden name', 'Allotment 12');
-  await pressButton(page, 'Create my garden');
-}
 
 test('acceptance check 1: a new user signs in, onboards and sees an empty Home', async () => {
   const email = 'robin@plotling.example';
   const page = await openApp(null);
 
-  const [popup] = await Promise.all([
-    page.waitForEvent('popup'),
-    pressButton(page, 'Continue with e-mail'),
-  ]);
-  await popup.locator('#email').fill(email);
-  await popup.keyboard.press('Enter');
-  await popup.locator('#code').waitFor();
-  await popup.locator('#code').fill(await readEmailCode(server, email));
-  await popup.keyboard.down('Enter');
+  await signInThroughPopup(page, server, email);
 
   await submitName(page);
   await pressButton(page, 'Type a town');

@@ -162,7 +162,7 @@ test('cancels the scheduled reminders when the session ends', async () => {
   await screen.findByText('No plants yet');
   Notifications.getAllScheduledNotificationsAsync.mockResolvedValueOnce([{ identifier: 'task-a' }]);
 
-  await act(() => endSession(deviceServices.tokenStore));
+  await act(() => endSession(deviceServices));
 
   await waitFor(() =>
     expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith('task-a'),

@@ -57,3 +57,13 @@ test("downloads an API path with the session's Authorization header", async () =
     { headers: { Authorization: 'Bearer session-token' } },
   );
 });
+
+test('clearing the cache deletes the last download', async () => {
+  await fileExporter.shareFile(VIDEO);
+  const [, downloadedFile] = jest.mocked(File.downloadFileAsync).mock.lastCall;
+  downloadedFile.create();
+
+  fileExporter.clearCache();
+
+  expect(downloadedFile.exists).toBe(false);
+});

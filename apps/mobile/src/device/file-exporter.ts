@@ -5,10 +5,19 @@ import type { FileExporter, RemoteFile } from '../types/device-services';
 
 const IS_WRITE_ONLY = true;
 
+function getCacheDirectory(): Directory {
+  return new Directory(Paths.cache, 'exports');
+}
+
+function clearCache(): void {
+  const directory = getCacheDirectory();
+  if (directory.exists) directory.delete();
+}
+
 /** The file stays until the next download, since Android apps read it after the share sheet closes. */
 async function downloadFile({ url, name, headers }: RemoteFile): Promise<string> {
-  const directory = new Directory(Paths.cache, 'exports');
-  if (directory.exists) directory.delete();
+  clearCache();
+  const directory = getCacheDirectory();
   directory.create();
   const file = await File.downloadFileAsync(url, new File(directory, name), { headers });
   return file.uri;
@@ -25,4 +34,6 @@ export const fileExporter: FileExporter = {
   async shareFile(file) {
     await shareAsync(await downloadFile(file), { mimeType: file.type });
   },
+
+  clearCache,
 };

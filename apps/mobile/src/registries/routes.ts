@@ -1,3 +1,4 @@
+import { aboutRoutes } from '../screens/about/routes';
 import { agendaRoutes } from '../screens/agenda/routes';
 import { assistantRoutes } from '../screens/assistant/routes';
 import { bellRoutes } from '../screens/bell/routes';
@@ -14,6 +15,7 @@ import { studioRoutes } from '../screens/studio/routes';
 
 /** The screens that open over the dock, one line for each flow. */
 export const ROUTES = {
+  ...aboutRoutes,
   ...agendaRoutes,
   ...assistantRoutes,
   ...bellRoutes,

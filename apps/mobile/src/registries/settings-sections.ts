@@ -1,7 +1,9 @@
 import type { User } from '@plotling/contract';
 import type { ComponentType } from 'react';
 import { CommunitySection } from '../screens/moderation/CommunitySection';
+import { AboutSection } from '../screens/about/AboutSection';
 import { AccountSection } from '../screens/settings/AccountSection';
+import { DataSection } from '../screens/settings/DataSection';
 import { GardenSection } from '../screens/settings/GardenSection';
 import { ProfileSection } from '../screens/settings/ProfileSection';
 import { RemindersSection } from '../screens/settings/RemindersSection';
@@ -15,4 +17,6 @@ export const SETTINGS_SECTIONS: Record<string, ComponentType<{ user: User }>> = 
   garden: GardenSection,
   community: CommunitySection,
   account: AccountSection,
+  data: DataSection,
+  about: AboutSection,
 };

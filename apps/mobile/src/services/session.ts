@@ -7,9 +7,10 @@ import { configureApiClient } from './api-client';
 import { clearQueryCache } from './query-client';
 
 /** Points the API client at the server and resumes the stored session, if any. */
-export async function restoreSession({ apiUrl, tokenStore }: DeviceServices): Promise<void> {
+export async function restoreSession(services: DeviceServices): Promise<void> {
+  const { apiUrl, tokenStore } = services;
   configureApiClient(apiUrl, async () => {
-    await endSession(tokenStore);
+    await endSession(services);
     showErrorToast('unauthorized');
   });
   useSessionStore.setState({ token: await tokenStore.readToken() });
@@ -22,7 +23,7 @@ export async function startSession(tokenStore: TokenStore, token: string): Promi
   useSessionStore.setState({ token });
 }
 
-export async function endSession(tokenStore: TokenStore): Promise<void> {
+export async function endSession({ tokenStore, fileExporter }: DeviceServices): Promise<void> {
   useSessionStore.setState({ token: null });
   clearDrafts();
   await Promise.all([
@@ -31,4 +32,5 @@ export async function endSession(tokenStore: TokenStore): Promise<void> {
     Image.clearMemoryCache(),
     Image.clearDiskCache(),
   ]);
+  fileExporter.clearCache();
 }

@@ -37,11 +37,13 @@ export interface RemoteFile extends Omit<LocalFile, 'uri'> {
   headers?: Record<string, string>;
 }
 
-/** Each method downloads the file first, and rejects if that fails. */
+/** Saving and sharing download the file first, and reject if that fails. */
 export interface FileExporter {
   saveToGallery(file: RemoteFile): Promise<'saved' | 'permissionDenied'>;
   /** Opens the system's share sheet. */
   shareFile(file: RemoteFile): Promise<void>;
+  /** Deletes the app's own copy of the last download. */
+  clearCache(): void;
 }
 
 /** `requestable` means not granted, and the system will still show its prompt. */

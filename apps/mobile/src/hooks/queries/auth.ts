@@ -19,12 +19,12 @@ export function useSignIn() {
 }
 
 export function useSignOut() {
-  const { tokenStore } = useDeviceServices();
+  const deviceServices = useDeviceServices();
   const token = useSessionStore((state) => state.token);
 
   return useMutation({
     mutationFn: async () => {
-      await endSession(tokenStore);
+      await endSession(deviceServices);
       // Signing out must work offline. The device has deleted the token, which expires by itself.
       if (token) await revokeSession(token).catch(() => undefined);
     },

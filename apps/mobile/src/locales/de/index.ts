@@ -1,4 +1,6 @@
 export { default as activity } from './activity.json';
+export { default as about } from './about.json';
+export { default as account } from './account.json';
 export { default as agenda } from './agenda.json';
 export { default as assistant } from './assistant.json';
 export { default as bell } from './bell.json';

@@ -1,0 +1,46 @@
+import type { User } from '@plotling/contract';
+import { useTranslation } from 'react-i18next';
+import { Dialog, LinkRow, RowGroup } from '../../components';
+import { useDeleteAccount, useShareExport } from '../../hooks/queries/account';
+import { useDisclosure } from '../../hooks/useDisclosure';
+
+export function DataSection({ user }: { user: User }) {
+  const { t } = useTranslation('account');
+  const shareExport = useShareExport();
+  const deleteAccount = useDeleteAccount(user.id);
+  const deletionDialog = useDisclosure();
+
+  function confirmDeletion() {
+    deletionDialog.close();
+    deleteAccount.mutate();
+  }
+
+  return (
+    <RowGroup icon="archive-outline" title={t('title')} hint={t('export.hint')}>
+      <LinkRow
+        icon="share-outline"
+        label={t('export.action')}
+        isLoading={shareExport.isPending}
+        onPress={shareExport.mutate}
+      />
+      <LinkRow
+        isDestructive
+        icon="trash-outline"
+        label={t('deletion.action')}
+        isLoading={deleteAccount.isPending}
+        // Deleting now would leave the running export incomplete.
+        isDisabled={shareExport.isPending}
+        onPress={deletionDialog.open}
+      />
+      <Dialog
+        isDestructive
+        isVisible={deletionDialog.isOpen}
+        title={t('deletion.title')}
+        message={t('deletion.message')}
+        confirmLabel={t('deletion.confirm')}
+        onConfirm={confirmDeletion}
+        onCancel={deletionDialog.close}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,22 @@
+import type { About, Language } from '@plotling/contract';
+import type { FileExporter } from '../types/device-services';
+import { apiClient, createAuthorizedRequest } from './api-client';
+import { fetchUser } from './user';
+
+export async function shareExport(fileExporter: FileExporter): Promise<void> {
+  // The download bypasses `apiClient`, so this request detects a network error or a 401.
+  await fetchUser();
+  await fileExporter.shareFile({
+    ...createAuthorizedRequest('/me/export'),
+    name: 'plotling-export.zip',
+    type: 'application/zip',
+  });
+}
+
+export async function deleteAccount(): Promise<void> {
+  await apiClient.delete('/me');
+}
+
+export async function fetchAbout(language: Language): Promise<About> {
+  return (await apiClient.get<About>('/about', { params: { language } })).data;
+}
