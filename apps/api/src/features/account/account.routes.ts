@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { noContentSchema } from '@plotling/contract';
 import type { RouteModule } from '../../http/route-module';
 import { deleteAccount } from './deletion.service';
 import { openExport } from './export.service';
@@ -14,8 +14,12 @@ export const registerAccountRoutes: RouteModule = (router, context) => {
       .send(archive);
   });
 
-  router.delete('/me', { schema: { response: { 204: z.undefined() } } }, async (request, reply) => {
-    await deleteAccount(context, request.actor.userId);
-    return reply.status(204).send();
-  });
+  router.delete(
+    '/me',
+    { schema: { response: { 204: noContentSchema } } },
+    async (request, reply) => {
+      await deleteAccount(context, request.actor.userId);
+      return reply.status(204).send();
+    },
+  );
 };

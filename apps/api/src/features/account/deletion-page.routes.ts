@@ -31,8 +31,10 @@ export const registerDeletionPageRoutes: RouteModule = async (router, context) =
     sendWebPage(reply, renderEmailPage(getDeletionFlow(request), { email: '' })),
   );
 
-  router.post('/delete-account', { schema: { ...schema, body: emailFormSchema } }, (request, reply) =>
-    handleEmailForm(context, reply, getDeletionFlow(request), request.body),
+  router.post(
+    '/delete-account',
+    { schema: { ...schema, body: emailFormSchema } },
+    (request, reply) => handleEmailForm(context, reply, getDeletionFlow(request), request.body),
   );
 
   router.post(

@@ -11,8 +11,7 @@ import { readRowBatches } from './user-rows.queries';
 import { USER_TABLES } from './user-tables';
 
 export type DeletionResult =
-  | { status: 'deleted' | 'noAccount'; email: string }
-  | { status: 'wrongCode' | 'expiredCode' };
+  { status: 'deleted' | 'noAccount'; email: string } | { status: 'wrongCode' | 'expiredCode' };
 
 /**
  * Deletes all of the user's records in one transaction, and enqueues the deletion of their files.

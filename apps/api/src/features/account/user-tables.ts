@@ -51,7 +51,10 @@ export const USER_TABLES: UserTable[] = [
   { name: 'forum_replies', condition: '"authorId" = $1' },
   { name: 'forum_topics', condition: '"authorId" = $1', omittedColumns: ['searchVector'] },
   { name: 'gardens', condition: '"ownerId" = $1', omittedColumns: ['searchVector'] },
-  { name: 'identifications', condition: '"photoId" IN (SELECT id FROM photos WHERE "ownerId" = $1)' },
+  {
+    name: 'identifications',
+    condition: '"photoId" IN (SELECT id FROM photos WHERE "ownerId" = $1)',
+  },
   { name: 'listings', condition: '"ownerId" = $1' },
   { name: 'map_pins', condition: '"ownerId" = $1' },
   { name: 'moderation_actions', condition: '"authorId" = $1', omittedColumns: ['moderatorId'] },

@@ -51,7 +51,10 @@ export async function sendEmailCode(
   await context.database.insert(EmailCodeEntity, {
     id: codeId,
     email,
-    codeSignature: signMessage(context.settings.SECRET_KEY, getSignedMessage(purpose, codeId, code)),
+    codeSignature: signMessage(
+      context.settings.SECRET_KEY,
+      getSignedMessage(purpose, codeId, code),
+    ),
     expiresAt: new Date(context.clock.now().getTime() + CODE_LIFETIME_MS),
   });
 

@@ -9,7 +9,12 @@ import {
   type AuthorizationRequest,
 } from './authorization-request';
 import { authorizeWithEmailCode } from './authorization.service';
-import { codeFormSchema, emailFormSchema, handleEmailForm, sendCodeRejection } from './email-code.handlers';
+import {
+  codeFormSchema,
+  emailFormSchema,
+  handleEmailForm,
+  sendCodeRejection,
+} from './email-code.handlers';
 import { renderEmailPage, renderFailurePage, type EmailCodeFlow } from './email-code.pages';
 
 /** The sign-in page. Each step carries the authorization request in its query. */

@@ -1,0 +1,49 @@
+import { createSignInFlow, readEmailCode } from '../../dev/server/sign-in-client';
+import { addComment, addPost, addReply, addReports, addTopic } from '../support/community-fixtures';
+import { addDiagnosis, addRecoveryCheck, uploadTestPhoto } from '../support/diagnosis-fixtures';
+import { addPlant } from '../support/garden-fixtures';
+import { addListing, addMessage, openThread } from '../support/listing-fixtures';
+import type { TestGardener, TestServer } from '../support/test-server';
+
+/** Gives `user` a row in each table that needs no second user. Their texts are `text`. */
+export async function addOwnRecords(server: TestServer, user: TestGardener, text: string) {
+  const { id: photoId } = await uploadTestPhoto(user);
+  await user.post('/identify', { photoId });
+  await user.patch(`/gardens/${user.garden.id}`, { coverPhotoId: photoId, showOnMap: true });
+  const plant = await addPlant(user, { zone: text, photoId });
+  const diagnosis = await addDiagnosis(user, plant.id);
+  await addRecoveryCheck(user, diagnosis.id, 3);
+  await addUnusedSignInCodes(server, user.email);
+  return {
+    gardenId: user.garden.id,
+    post: await addPost(user, { kind: 'bloom', text, photoIds: [photoId] }),
+    topic: await addTopic(user, { title: text, photoId }),
+    listing: await addListing(user, { title: text, photoId }),
+  };
+}
+
+/** Makes `visitor` respond to each of another user's records. Their texts are `text`. */
+export async function addInteractions(
+  visitor: TestGardener,
+  { gardenId, post, topic, listing }: Awaited<ReturnType<typeof addOwnRecords>>,
+  text: string,
+) {
+  await visitor.put(`/follows/${gardenId}`);
+  await visitor.put(`/ratings/${gardenId}`, { stars: 5 });
+  await addComment(visitor, { gardenId }, text);
+  await addReports([visitor], { targetType: 'post', targetId: post.id });
+  const thread = await openThread(visitor, listing.id);
+  return {
+    thread,
+    message: await addMessage(visitor, thread.id, text),
+    comment: await addComment(visitor, { postId: post.id }, text),
+    reply: await addReply(visitor, topic.id, text),
+  };
+}
+
+async function addUnusedSignInCodes(server: TestServer, email: string): Promise<void> {
+  const flow = createSignInFlow(server);
+  await flow.submitEmail(email);
+  await flow.submitCode(await readEmailCode(server, email));
+  await flow.submitEmail(email);
+}
