@@ -13,7 +13,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'server',
-          include: ['{ai,apps/api,art,data,dev/server,packages,test}/**/*.test.ts'],
+          include: ['{ai,apps/api,art,data,dev/server,packages,scripts,test}/**/*.test.ts'],
           exclude: ['test/e2e/**', 'test/real-model/**', '**/node_modules/**'],
         },
       },

@@ -1,7 +1,12 @@
+const { readdirSync } = require('node:fs');
 const path = require('node:path');
 
 const PAGE_COLOR = '#FAFFF0';
 const SKY_COLOR = '#97C4E4';
+
+const LANGUAGES = readdirSync(path.join(__dirname, 'permission-prompts'))
+  .filter((fileName) => fileName.endsWith('.json'))
+  .map((fileName) => path.basename(fileName, '.json'));
 
 /** Libraries and the Android template declare these; the app does not use them. */
 const BLOCKED_ANDROID_PERMISSIONS = [
@@ -27,10 +32,9 @@ function createAppConfig({ projectDirectory, apiUrl }) {
     userInterfaceStyle: 'light',
     backgroundColor: PAGE_COLOR,
     icon: resolveFile('./assets/icon.png'),
-    locales: {
-      de: resolveFile('./permission-prompts/de.json'),
-      en: resolveFile('./permission-prompts/en.json'),
-    },
+    locales: Object.fromEntries(
+      LANGUAGES.map((language) => [language, resolveFile(`./permission-prompts/${language}.json`)]),
+    ),
     ios: {
       bundleIdentifier: 'app.plotling.garden',
       config: { usesNonExemptEncryption: false },

@@ -10,6 +10,7 @@ interface Locale {
   loadTranslations(): Translations;
 }
 
+/** In the order of the language picker. */
 export const LOCALES = {
   de: { nativeName: 'Deutsch', loadTranslations: () => require('./de') },
   en: { nativeName: 'English', loadTranslations: () => require('./en') },
