@@ -1,8 +1,10 @@
 import { createSignInFlow, readEmailCode } from '../../dev/server/sign-in-client';
+import { askAssistant } from '../support/assistant-fixtures';
 import { addComment, addPost, addReply, addReports, addTopic } from '../support/community-fixtures';
 import { addDiagnosis, addRecoveryCheck, uploadTestPhoto } from '../support/diagnosis-fixtures';
 import { addPlant } from '../support/garden-fixtures';
 import { addListing, addMessage, openThread } from '../support/listing-fixtures';
+import { addReadyReel } from '../support/reel-fixtures';
 import type { TestGardener, TestServer } from '../support/test-server';
 
 /** Gives `user` a row in each table that needs no second user. Their texts are `text`. */
@@ -13,6 +15,9 @@ export async function addOwnRecords(server: TestServer, user: TestGardener, text
   const plant = await addPlant(user, { zone: text, photoId });
   const diagnosis = await addDiagnosis(user, plant.id);
   await addRecoveryCheck(user, diagnosis.id, 3);
+  await askAssistant(user, text);
+  const reel = await addReadyReel(server, user);
+  await user.post(`/reels/${reel.id}/posts`, { text });
   await addUnusedSignInCodes(server, user.email);
   return {
     gardenId: user.garden.id,

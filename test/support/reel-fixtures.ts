@@ -1,6 +1,8 @@
 import type { CreateReelInput, Reel } from '@plotling/contract';
 import { vi } from 'vitest';
 import type { RenderOptions, Storyboard } from '../../apps/api/src/adapters/video/video-renderer';
+import { VideoEntity } from '../../apps/api/src/features/media/video.entity';
+import { getVideoKeys } from '../../apps/api/src/features/media/video.service';
 import { renderReelJob } from '../../apps/api/src/features/reels/reel.jobs';
 import type { JobDefinition } from '../../apps/api/src/jobs/job';
 import type { ApiClient } from '../../dev/server/api-client';
@@ -55,6 +57,11 @@ export async function addReadyReel(server: TestServer, client: ApiClient): Promi
   const reel = await addReel(client);
   await renderWithStub(server, reel);
   return client.get(`/reels/${reel.id}`);
+}
+
+export async function listVideoKeys({ context }: TestServer, ownerId: string): Promise<string[]> {
+  const videos = await context.database.findBy(VideoEntity, { ownerId });
+  return videos.flatMap(({ id }) => Object.values(getVideoKeys(id)));
 }
 
 /** Works through a queue, as a worker process would. */

@@ -5,6 +5,7 @@ import { enqueueJob } from '../../jobs/job';
 import { deleteRateLimits } from '../../lib/rate-limit';
 import { deleteEmailCodes, verifyEmailCode } from '../auth/email-code.service';
 import { publishPinRemoval } from '../map/map-pin.service';
+import { deleteRenderJobs } from '../reels/reel.jobs';
 import { UserEntity } from '../users/user.entity';
 import { deleteAccountFilesJob } from './account.jobs';
 import { readRowBatches } from './user-rows.queries';
@@ -31,6 +32,7 @@ export function deleteAccount(context: AppContext, userId: string): Promise<void
     if (!user) return;
 
     await enqueueFileDeletions(transaction, userId);
+    await deleteRenderJobs(transaction, userId);
     await publishPinRemoval(transaction, { ownerId: userId });
     await database.delete(UserEntity, { id: userId });
     await deleteEmailCodes(transaction, user.email);

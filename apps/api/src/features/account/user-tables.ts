@@ -1,6 +1,7 @@
 import type { AppContext } from '../../context';
 import { toPhotoLinks } from '../media/media-links';
 import { getPhotoKey, listPhotoKeys } from '../media/photo-files';
+import { getVideoKeys, toVideo } from '../media/video.service';
 
 /** The files that a row has in the media store. */
 export interface RowFiles {
@@ -29,6 +30,12 @@ const PHOTO_FILES: RowFiles = {
   getOriginalUrl: (context, id) => toPhotoLinks(context, id).url,
 };
 
+const VIDEO_FILES: RowFiles = {
+  listKeys: (id) => Object.values(getVideoKeys(id)),
+  getOriginalKey: (id) => getVideoKeys(id).video,
+  getOriginalUrl: (context, id) => toVideo(context, id).url,
+};
+
 /** Every table that holds a user's records. A test compares this list with the database catalog. */
 export const USER_TABLES: UserTable[] = [
   { name: 'activities', condition: '"userId" = $1', omittedColumns: ['excerpt'] },
@@ -40,6 +47,7 @@ export const USER_TABLES: UserTable[] = [
   },
   { name: 'badges', condition: '"userId" = $1' },
   { name: 'blocks', condition: '"blockerId" = $1' },
+  { name: 'chat_messages', condition: '"userId" = $1' },
   { name: 'comments', condition: '"authorId" = $1' },
   { name: 'diagnoses', condition: IS_OF_PLANT },
   {
@@ -68,6 +76,8 @@ export const USER_TABLES: UserTable[] = [
     name: 'recovery_checks',
     condition: `"diagnosisId" IN (SELECT id FROM diagnoses WHERE ${IS_OF_PLANT})`,
   },
+  { name: 'reel_uploads', condition: '"reelId" IN (SELECT id FROM reels WHERE "ownerId" = $1)' },
+  { name: 'reels', condition: '"ownerId" = $1' },
   { name: 'reports', condition: '"reporterId" = $1', omittedColumns: ['content'] },
   { name: 'score_awards', condition: '"userId" = $1' },
   { name: 'score_days', condition: '"userId" = $1' },
@@ -82,5 +92,6 @@ export const USER_TABLES: UserTable[] = [
       UNION SELECT "threadId" FROM thread_messages WHERE "authorId" = $1)`,
   },
   { name: 'users', condition: 'id = $1' },
+  { name: 'videos', condition: '"ownerId" = $1', files: VIDEO_FILES },
   { name: 'weekly_scores', condition: '"userId" = $1' },
 ];

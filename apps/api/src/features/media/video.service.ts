@@ -12,7 +12,7 @@ import { assertSignedQuery, createSignedQuery, type SignedQuery } from './media-
 import { deleteMediaFilesJob } from './media.jobs';
 import { VideoEntity } from './video.entity';
 
-function getVideoKeys(videoId: string) {
+export function getVideoKeys(videoId: string) {
   const prefix = `videos/${videoId.slice(0, 2)}/${videoId}`;
   return { video: `${prefix}.mp4`, poster: `${prefix}-poster.jpg` };
 }
@@ -56,12 +56,6 @@ export function deleteVideo(context: AppContext, id: string): Promise<void> {
     await transaction.database.delete(VideoEntity, { id });
     await enqueueJob(transaction, deleteMediaFilesJob, { keys: Object.values(getVideoKeys(id)) });
   });
-}
-
-/** The store keys of all of a user's reels and reel posts. Read them before deleting the user. */
-export async function listVideoKeys({ database }: AppContext, ownerId: string): Promise<string[]> {
-  const videos = await database.findBy(VideoEntity, { ownerId });
-  return videos.flatMap(({ id }) => Object.values(getVideoKeys(id)));
 }
 
 export async function getSignedVideo(

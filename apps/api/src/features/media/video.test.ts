@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { createMember } from '../../../../../test/support/community-fixtures';
 import {
   addReadyReel,
+  listVideoKeys,
   renderWithStub,
   runEnqueuedJobs,
   STUB_VIDEO_CONTENT,
@@ -10,7 +11,7 @@ import {
 import { startSuiteServer } from '../../../../../test/support/suite-server';
 import { deleteMediaFilesJob } from './media.jobs';
 import { deleteUnusedVideosJob } from './video.jobs';
-import { copyVideo, listVideoKeys } from './video.service';
+import { copyVideo } from './video.service';
 
 const server = await startSuiteServer();
 const { video } = await addReadyReel(server, await server.createGardener());
@@ -60,7 +61,7 @@ describe('video files', () => {
     const member = await createMember(server);
     const reel = await addReadyReel(server, member);
     const post = await member.post(`/reels/${reel.id}/posts`, { text: '' });
-    return { member, reel, post, keys: await listVideoKeys(server.context, member.userId) };
+    return { member, reel, post, keys: await listVideoKeys(server, member.userId) };
   }
 
   /** Runs the pending deletions, and returns the video id of each of `keys` that remains. */
@@ -110,7 +111,7 @@ describe('video files', () => {
     const gardener = await server.createGardener();
     const reel = await addReadyReel(server, gardener);
     await copyVideo(server.context, gardener.userId, reel.video.id);
-    const keys = await listVideoKeys(server.context, gardener.userId);
+    const keys = await listVideoKeys(server, gardener.userId);
 
     server.clock.advanceBy(MS_PER_DAY);
     await deleteUnusedVideosJob.run(server.context, {});

@@ -29,6 +29,15 @@ export async function saveReelState(transaction: AppContext, reel: ReelEntity): 
   if (reel.state === 'queued') await enqueueJob(transaction, renderReelJob, { reelId: reel.id });
 }
 
+/** pg-boss has no method that selects jobs by payload. */
+export async function deleteRenderJobs({ database }: AppContext, ownerId: string): Promise<void> {
+  await database.query(
+    `DELETE FROM pgboss.job
+     WHERE name = $1 AND data->>'reelId' IN (SELECT id::text FROM reels WHERE "ownerId" = $2)`,
+    [renderReelJob.name, ownerId],
+  );
+}
+
 async function recoverStalledReels(transaction: AppContext): Promise<void> {
   const { database, clock } = transaction;
   const reels = await database.find(ReelEntity, {

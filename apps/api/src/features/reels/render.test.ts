@@ -5,11 +5,11 @@ import {
   addPlantPhotos,
   addReadyReel,
   addReel,
+  listVideoKeys,
   renderWithStub,
 } from '../../../../../test/support/reel-fixtures';
 import { startSuiteServer, SUITE_START_TIME } from '../../../../../test/support/suite-server';
 import { connectSocket } from '../../../../../test/support/test-socket';
-import { listVideoKeys } from '../media/video.service';
 import { recoverStalledReelsJob, renderReelJob } from './reel.jobs';
 
 const server = await startSuiteServer({ environment: { FFMPEG_PATH: 'missing-ffmpeg' } });
@@ -85,7 +85,7 @@ test('aborts the render of a deleted reel and stores nothing', async () => {
     Promise.all([once(signal, 'abort'), gardener.delete(`/reels/${reel.id}`)]),
   );
 
-  expect(await listVideoKeys(server.context, gardener.userId)).toEqual([]);
+  expect(await listVideoKeys(server, gardener.userId)).toEqual([]);
 });
 
 describe('a photo deleted mid-render', () => {

@@ -1,5 +1,5 @@
-export { default as assistant } from './assistant.json' with { type: 'json' };
 export { default as accountDeletion } from './account-deletion.json' with { type: 'json' };
+export { default as assistant } from './assistant.json' with { type: 'json' };
 export { default as care } from './care.json' with { type: 'json' };
 export { default as gardenPage } from './garden-page.json' with { type: 'json' };
 export { default as privacy } from './privacy.json' with { type: 'json' };
