@@ -7,7 +7,8 @@ import { PLURAL_SUFFIX } from './text-rules';
 const KEY_LITERAL = /(?<=['"`])(?:[\w.:-]|\${[^{}]*})+(?=['"`])/g;
 const SUBSTITUTION = /\${[^{}]*}/g;
 const NAMESPACE_ARGUMENTS = /(?<=\b(?:useTranslation|getTranslator|TFunction)[(<])[^)>]*/g;
-const TRANSLATE_CALL = /\b(t|translate)\(/;
+const TRANSLATE_CALL = /(?<![\w.])(t|translate)\(/;
+const TRANSLATE_DECLARATION = /useTranslation\(|translate = getTranslator\(|TFunction</;
 const DEFAULT_NAMESPACE = 'common';
 
 export function readSourceFiles(directory: string): string[] {
@@ -55,7 +56,7 @@ function parseSource(source: string) {
     (argumentList) => argumentList.match(/(?<=')\w+(?=')/g) ?? DEFAULT_NAMESPACE,
   );
   // A file that receives its translate function as a parameter can use any namespace.
-  const hasUnknownNamespace = namespaces.length === 0 && TRANSLATE_CALL.test(source);
+  const hasUnknownNamespace = TRANSLATE_CALL.test(source) && !TRANSLATE_DECLARATION.test(source);
   const usesNamespace = (namespace: string) =>
     hasUnknownNamespace || namespaces.includes(namespace);
   return { literals, patterns, usesNamespace };
