@@ -30,8 +30,12 @@ export const CREDIT_GROUPS: { titleKey: TranslationKey; credits: Credit[] }[] = 
     credits: [
       { name: 'Toxic and Non-Toxic Plants', attribution: 'ASPCA', url: 'https://www.aspca.org' },
       { name: 'Ecocrop', attribution: 'FAO', url: 'https://github.com/OpenCLIM/ecocrop' },
-      { name: 'OpenFarm', attribution: 'MIT', url: 'https://github.com/openfarmcc/OpenFarm' },
-      { name: 'ADEME', attribution: 'MIT', url: 'https://www.ademe.fr' },
+      {
+        name: 'OpenFarm',
+        attribution: 'MIT License',
+        url: 'https://github.com/openfarmcc/OpenFarm',
+      },
+      { name: 'ADEME', attribution: 'MIT License', url: 'https://www.ademe.fr' },
       { name: 'Open Food Facts', attribution: 'ODbL', url: 'https://world.openfoodfacts.org' },
     ],
   },
@@ -75,7 +79,7 @@ export const CREDIT_GROUPS: { titleKey: TranslationKey; credits: Credit[] }[] = 
       },
       {
         name: 'Grocery Store Dataset',
-        attribution: 'M. Klasson, C. Zhang, H. Kjellström · MIT',
+        attribution: 'M. Klasson, C. Zhang, H. Kjellström · MIT License',
         url: 'https://github.com/marcusklasson/GroceryStoreDataset',
       },
       {
@@ -98,7 +102,7 @@ export const CREDIT_GROUPS: { titleKey: TranslationKey; credits: Credit[] }[] = 
         attribution: 'The Inter Project Authors · SIL Open Font License 1.1',
         url: 'https://github.com/rsms/inter',
       },
-      { name: 'Ionicons', attribution: 'Ionic · MIT', url: 'https://ionic.io/ionicons' },
+      { name: 'Ionicons', attribution: 'Ionic · MIT License', url: 'https://ionic.io/ionicons' },
     ],
   },
 ];
