@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { MELBOURNE } from '../support/test-server';
-import { fillField, findText, pressButton, selectOption } from './support/actions';
+import { fillField, findText, pressButton } from './support/actions';
 import { startAppSuite } from './support/app-suite';
 import { signInThroughPopup, submitName, submitSoilAndGarden } from './support/onboarding-actions';
 
