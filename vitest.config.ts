@@ -26,6 +26,16 @@ export default defineConfig({
           testTimeout: 120_000,
         },
       },
+      {
+        extends: true,
+        test: {
+          // Needs the recognition weights, and labelled photos in `$DATA_DIR/plant-photos`.
+          name: 'real-model',
+          include: ['test/real-model/**/*.test.ts'],
+          globalSetup: 'test/e2e/global-setup.ts',
+          testTimeout: 180_000,
+        },
+      },
     ],
   },
 });

@@ -9,6 +9,7 @@ import { createDatabaseIfMissing, getDatabaseUrl } from './databases';
 import { startDevRecognizer } from './dev-recognizer';
 import { startDevStack } from './dev-stack';
 import { API_PORT, BUNDLER_PORT, STAND_IN_PORT } from './ports';
+import { SAMPLE_MODERATOR_EMAIL, seedCommunity } from './seed/seed-community';
 import { APP_REDIRECT_URI } from './sign-in-client';
 
 const DEV_DATABASE_NAME = 'plotling_dev';
@@ -37,6 +38,8 @@ await runProcess(async () => {
     ...startDevRecognizer(),
   });
   const bundler = startBundler(isPhone ? 'phone' : 'browser', stack.apiUrl);
+  // The sample gardeners sign in through the dev inbox, which a real mail server would bypass.
+  if (!process.env.SMTP_URL) seedCommunity(stack).catch(console.error);
 
   const standInNames = Object.entries(STAND_IN_NAMES_BY_SETTING)
     .filter(([setting]) => !process.env[setting])
@@ -46,6 +49,7 @@ Plotling is running.
   App         ${isPhone ? 'open the development build on a phone in this network' : browserUrl}
   Dev inbox   ${stack.standInUrl} (sign-in codes arrive here)
   API         ${stack.apiUrl}
+  Sign in     with any address, or ${SAMPLE_MODERATOR_EMAIL} for a sample moderator
   Stand-ins   ${standInNames.join(', ') || 'none'}
 `);
 
