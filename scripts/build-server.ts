@@ -5,6 +5,7 @@ await build({
   entryPoints: {
     main: 'apps/api/src/main.ts',
     'recognizer-worker': 'apps/api/src/adapters/recognizer/recognizer-worker.ts',
+    'render-process': 'apps/api/src/adapters/video/render-process.ts',
     'set-role': 'apps/api/src/set-role.ts',
   },
   outdir: 'apps/api/dist',

@@ -27,7 +27,8 @@ export function startDevRecognizer(): Pick<DevStackOptions, 'recognizer' | 'isRe
     getStatus: () => getActiveRecognizer().getStatus(),
     predictSpecies: (image, signal) => getActiveRecognizer().predictSpecies(image, signal),
     detectSpecies: (image, signal) => getActiveRecognizer().detectSpecies(image, signal),
-    predictProblem: (image, query, signal) => getActiveRecognizer().predictProblem(image, query, signal),
+    predictProblem: (image, query, signal) =>
+      getActiveRecognizer().predictProblem(image, query, signal),
     close: () => realRecognizer.close(),
   };
   return { recognizer, isRecognizerStandIn };

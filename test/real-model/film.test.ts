@@ -1,11 +1,10 @@
-import { readFile } from 'node:fs/promises';
 import { expect, test } from 'vitest';
-import { readLabeledPhotos } from '../../ai/photo-labels';
 import { findText, pressButton } from '../e2e/support/actions';
 import { startAppSuite } from '../e2e/support/app-suite';
 import { chooseVideo, openFilmGarden } from '../e2e/support/film-actions';
 import { loadRealRecognizer } from '../support/real-recognizer';
 import { createPanningVideo } from '../support/test-videos';
+import { readDevSplitPhoto } from './dev-split-photos';
 
 const FILMED_SPECIES = [
   'Rosa',
@@ -20,20 +19,11 @@ const FILMED_NAMES =
   /^Photo of (Rose|Daffodil|Sunflower|Petunia|Sweet corn|Flamingo flower|Passion flower) \1 /;
 const ANALYSIS_TIMEOUT_MS = 60_000;
 
-const dataDirectory = process.env.DATA_DIR;
-if (!dataDirectory) throw new Error('DATA_DIR must name the directory that holds plant-photos');
-
 const { server, openApp } = await startAppSuite({ recognizer: await loadRealRecognizer() });
 
 /** Pans across the first dev-split photo of each species. Most frames show two plants. */
 async function createGardenVideo() {
-  const devPhotos = await readLabeledPhotos(dataDirectory, 'dev');
-  const speciesPhotos = devPhotos.filter((photo) => photo.kind === 'species');
-  const photos = await Promise.all(
-    FILMED_SPECIES.map((name) =>
-      readFile(speciesPhotos.find(({ species }) => species === name).path),
-    ),
-  );
+  const photos = await Promise.all(FILMED_SPECIES.map(readDevSplitPhoto));
   return createPanningVideo(photos, { durationSeconds: 20, width: 960, height: 540 });
 }
 
