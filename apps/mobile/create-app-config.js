@@ -1,5 +1,6 @@
 const { readdirSync } = require('node:fs');
 const path = require('node:path');
+const { withStorageSize } = require('./plugins/with-storage-size');
 
 const PAGE_COLOR = '#FAFFF0';
 const SKY_COLOR = '#97C4E4';
@@ -49,6 +50,7 @@ function createAppConfig({ projectDirectory, apiUrl }) {
       blockedPermissions: BLOCKED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
     },
     plugins: [
+      withStorageSize,
       '@rnmapbox/maps',
       'expo-background-task',
       [

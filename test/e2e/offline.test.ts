@@ -4,6 +4,7 @@ import { addPlant, completeTask, listOpenWaterings, listTasks } from '../support
 import { MELBOURNE } from '../support/test-server';
 import { findText, openTab, setOffline } from './support/actions';
 import { startAppSuite } from './support/app-suite';
+import { waitForStoredQuery } from './support/query-cache';
 
 const { server, openApp } = await startAppSuite();
 
@@ -17,11 +18,9 @@ async function openAppWithPlants(plantNames, gardenOverrides?) {
   for (const commonName of plantNames) plants.push(await addPlant(gardener, { commonName }));
 
   const page = await openApp(gardener);
-  await page.waitForFunction(() =>
-    ['["home"]', '["agenda","tasks"]', '["plants","list"]'].every((queryKey) =>
-      localStorage.getItem('plotling.queries')?.includes(queryKey),
-    ),
-  );
+  for (const queryKey of [['home'], ['agenda', 'tasks'], ['plants', 'list']]) {
+    await waitForStoredQuery(page, queryKey);
+  }
   return { gardener, plants, page };
 }
 

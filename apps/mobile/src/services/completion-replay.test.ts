@@ -17,11 +17,11 @@ const TAPPED_AT = '2027-06-10T08:00:00.000Z';
 const SUCCESS = { data: { items: [], missingTaskIds: [] } };
 const post = jest.spyOn(apiClient, 'post');
 
-function enqueueAction(action, taskId) {
+function enqueueAction(action, ...taskIds) {
   enqueueItem({
     userId: 'robin',
     action,
-    taskIds: [taskId],
+    taskIds,
     tappedAt: TAPPED_AT,
     tappedOn: '2027-06-10',
   });
@@ -44,6 +44,14 @@ test('sends items in tap order', async () => {
   await replayQueue();
 
   expect(listRequests()).toEqual(['/tasks/undo a', '/tasks/complete b']);
+});
+
+test('splits a tap on more tasks than one request may hold', async () => {
+  enqueueAction('complete', ...Array.from({ length: 6000 }, (_, index) => `task-${index}`));
+
+  await replayQueue();
+
+  expect(post.mock.calls.map(([, body]) => body.taskIds.length)).toEqual([5000, 1000]);
 });
 
 test('concurrent replays send an item once', async () => {

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { addEventListener as addNetworkListener } from '@react-native-community/netinfo';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { focusManager, MutationCache, onlineManager, QueryClient } from '@tanstack/react-query';
@@ -6,6 +5,8 @@ import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-cl
 import { AppState } from 'react-native';
 import { showErrorToast } from '../utils/toasts';
 import { getErrorCode } from './api-error';
+import { chunkedStorage } from './chunked-storage';
+import { serializeCache } from './serialize-cache';
 
 /** Increment when a cached reply changes shape, so that the old cache is fetched again. */
 const CACHE_VERSION = '1';
@@ -47,7 +48,11 @@ export const queryClient: QueryClient = new QueryClient({
 });
 
 export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
-  persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'plotling.queries' }),
+  persister: createAsyncStoragePersister({
+    storage: chunkedStorage,
+    key: 'plotling.queries',
+    serialize: serializeCache,
+  }),
   buster: CACHE_VERSION,
   maxAge: Infinity,
   dehydrateOptions: {

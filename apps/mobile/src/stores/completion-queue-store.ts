@@ -1,3 +1,4 @@
+import { LIMITS } from '@plotling/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
@@ -40,11 +41,18 @@ export function listQueueItems(userId: string): QueueItem[] {
   return useCompletionQueueStore.getState().items.filter((item) => item.userId === userId);
 }
 
+/** A tap on more tasks than one request may hold becomes several items. */
+export function enqueueItem(input: Omit<QueueItem, 'id' | 'state'>): void {
+  for (let start = 0; start < input.taskIds.length; start += LIMITS.tasksPerBatch) {
+    appendItem({ ...input, taskIds: input.taskIds.slice(start, start + LIMITS.tasksPerBatch) });
+  }
+}
+
 /**
  * An undo withdraws unsynced completions, since the server would refuse to undo them on a later
  * day. It is still queued, because a completion may have arrived although its response was lost.
  */
-export function enqueueItem(input: Omit<QueueItem, 'id' | 'state'>): void {
+function appendItem(input: Omit<QueueItem, 'id' | 'state'>): void {
   useCompletionQueueStore.setState(({ nextId, items }) => ({
     nextId: nextId + 1,
     items: [

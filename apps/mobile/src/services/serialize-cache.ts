@@ -1,0 +1,20 @@
+import type { PersistedClient } from '@tanstack/react-query-persist-client';
+
+/**
+ * At most 30 MB in UTF-8, and 60 MB while it is being replaced. `plugins/with-storage-size.js`
+ * gives AsyncStorage more than that, so the completion queue always has room.
+ */
+const MAX_CACHE_LENGTH = 10_000_000;
+
+/** JSON of `client`, without the least recently updated queries that exceed `MAX_CACHE_LENGTH`. */
+export function serializeCache(client: PersistedClient): string {
+  const json = JSON.stringify(client);
+  let excessLength = json.length - MAX_CACHE_LENGTH;
+  if (excessLength <= 0) return json;
+
+  const queries = [...client.clientState.queries].sort(
+    (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+  );
+  while (excessLength > 0) excessLength -= JSON.stringify(queries.pop()).length;
+  return JSON.stringify({ ...client, clientState: { ...client.clientState, queries } });
+}
