@@ -102,6 +102,24 @@ describe('toxicity', () => {
     },
   );
 
+  it.each(['Camellia', 'Cucurbita', 'Dendrobium', 'Sedum', 'Viola'])(
+    'does not mark the genus %s, which has harmful members, safe for cats',
+    (genus) => {
+      expect(getSheet(genus)?.toxicity.cats).toBe('unknown');
+    },
+  );
+
+  it('flags a toxic lookalike for every crop of the hemlock family', () => {
+    expect(
+      listSpecies(
+        (sheet) =>
+          sheet.family === 'Apiaceae' &&
+          sheet.harvestWindows.length > 0 &&
+          !sheet.hasToxicLookalike,
+      ),
+    ).toEqual([]);
+  });
+
   it.each(['Amaryllidaceae', 'Araceae'])('marks all %s toxic to cats', (family) => {
     expect(
       listSpecies((sheet) => sheet.family === family && sheet.toxicity.cats !== 'toxic'),

@@ -69,6 +69,18 @@ export const toxicitySchema = z.strictObject({
 });
 export type Toxicity = z.infer<typeof toxicitySchema>;
 
+/** What the gardener does in a prune window. */
+export const pruneMethodSchema = z.enum([
+  'prune',
+  'trim',
+  'cutBack',
+  'deadhead',
+  'pinchTips',
+  'thinSideShoots',
+  'removeDeadLeaves',
+  'removeFlowerStalks',
+]);
+
 const monthSchema = z.int().min(1).max(12);
 
 /** Inclusive month range. `from > to` wraps over the end of the year. */
@@ -93,10 +105,13 @@ export const careSheetSchema = z.strictObject({
   /** Lowest air temperature that the plant takes without damage. */
   minTempC: z.int().min(-45).max(20),
   usualExposure: exposureSchema,
+  pruneMethod: pruneMethodSchema.default('prune'),
   pruneWindows: z.array(monthWindowSchema),
   harvestWindows: z.array(monthWindowSchema),
   bloomWindows: z.array(monthWindowSchema),
   toxicity: toxicitySchema,
+  /** A food plant that a photo cannot reliably tell from a poisonous plant. */
+  hasToxicLookalike: z.boolean().default(false),
   isWeed: z.boolean(),
   isInvasive: z.boolean(),
   growthForm: growthFormSchema,

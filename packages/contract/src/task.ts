@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { pruneMethodSchema } from './care-sheet';
 import { LIMITS } from './limits';
 import { bulkPageQuerySchema } from './pagination';
 import { plantSummarySchema } from './plant';
@@ -17,6 +18,10 @@ export const taskSchema = z.object({
   origin: z.enum(['interval', 'season', 'frost', 'inspection', 'diagnosis', 'user']),
   /** Set for `custom` tasks only. */
   title: z.string().nullable(),
+  /** Set for `prune` tasks only. */
+  pruneMethod: pruneMethodSchema.nullable(),
+  /** True for the `harvest` task of a species that resembles a poisonous plant. */
+  hasToxicLookalike: z.boolean(),
   dueOn: dateSchema,
   state: z.enum(['pending', 'done', 'snoozed', 'skipped']),
   skipReason: z.enum(['rain expected', 'ground frozen']).nullable(),

@@ -33,7 +33,7 @@ export async function loadPlannerInput(
 ): Promise<PlannerInput> {
   const plants = await queryRows<Omit<PlannerPlant, 'careSheet'> & { speciesName: string }>(
     database,
-    `SELECT id, "speciesName", exposure, "wateringEveryDays", "addedOn",
+    `SELECT id, "speciesName", exposure, "wateringEveryDays", "addedOn", "plantedOn",
        ${LAST_WATERED_ON} AS "lastWateredOn",
        (SELECT max("closedOn") FROM tasks
         WHERE "plantId" = plants.id AND type = 'water' AND state = 'skipped') AS "lastSkippedOn"

@@ -12,6 +12,7 @@ import { findCareSheet, localizeCareSheet, type SpeciesLocale } from '../species
 import { getSpeciesLocale } from '../species/species.service';
 import { analyzePhoto } from './analysis.service';
 import { IdentificationEntity } from './identification.entity';
+import { getPhotoToxicity } from './toxicity.rules';
 
 export async function createIdentification(
   context: AppContext,
@@ -48,7 +49,7 @@ export function toCandidate(
     species,
     confidence,
     isUncertain: confidence < MIN_CERTAIN_CONFIDENCE,
-    careSheet: localizeCareSheet(sheet, locale),
+    careSheet: { ...localizeCareSheet(sheet, locale), toxicity: getPhotoToxicity(sheet) },
   };
 }
 

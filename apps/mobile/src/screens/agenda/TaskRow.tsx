@@ -25,8 +25,8 @@ export const TaskRow = memo(function TaskRow({ task, today, onToggle }: TaskRowP
   const { isDone, canToggle, toggleCompletion } = useTaskCompletion([task], today);
   // The sheet keeps its own task, since the list may recycle this row while it is open.
   const [sheet, setSheet] = useState<{ task: Task; isVisible: boolean } | null>(null);
-  const diagnosedPlantId =
-    task.origin === 'diagnosis' && task.type === 'check' ? task.plantId : null;
+  // The plant's page has the treatment steps and the re-check button.
+  const diagnosedPlantId = task.origin === 'diagnosis' ? task.plantId : null;
 
   function openSheet() {
     setSheet({ task, isVisible: true });

@@ -51,3 +51,15 @@ test('a frost task lists each plant name once', () => {
 
   expect(getTaskText({ origin: 'frost', plant: null, frostPlants }).detail).toBe('Basil, Tomato');
 });
+
+test('a prune task names its method', () => {
+  expect(getTaskText({ type: 'prune', pruneMethod: 'pinchTips' }).action).toBe(
+    'Pinch out the tips',
+  );
+});
+
+test('a harvest task warns about a toxic lookalike', () => {
+  const { reasons } = getTaskText({ type: 'harvest', origin: 'season', hasToxicLookalike: true });
+
+  expect(reasons[1].text).toMatch(/^Poisonous plants look like this one/);
+});

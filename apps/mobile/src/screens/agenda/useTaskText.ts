@@ -67,13 +67,16 @@ export function useTaskText(task: Task, today: string) {
     }
     if (task.weatherTag)
       reasons.push({ text: appendForecast(t(`reasons.${task.weatherTag}`)), color: 'care' });
+    if (task.hasToxicLookalike) reasons.push({ text: t('care:toxicLookalike'), color: 'care' });
     return reasons;
   }
 
   const reasons = listReasons();
   if (isAwaitingSync) reasons.push({ text: t('states.awaitingSync'), color: 'care' });
 
-  const action = t(`taskTypes.${task.type}`);
+  const action = task.pruneMethod
+    ? t(`care:pruneMethods.${task.pruneMethod}`)
+    : t(`taskTypes.${task.type}`);
   const gardenSubject = task.origin === 'frost' ? t('protectFromFrost') : t('inspectGarden');
   const frostPlantNames = [...new Set(task.frostPlants.map((plant) => plant.commonName))];
   return {

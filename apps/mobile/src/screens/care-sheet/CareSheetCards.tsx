@@ -5,6 +5,7 @@ import { iconImages, soilImages } from '../../constants/art';
 import { useSpecies } from '../../hooks/queries/species';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useUnitFormatters } from '../../hooks/useUnitFormatters';
+import { LookalikeNotice } from './LookalikeNotice';
 import { ToxicityCard } from './ToxicityCard';
 
 const SEASONAL_FACTS = [
@@ -80,8 +81,14 @@ function SeasonsCard({ species }: { species: Species }) {
           tone={tone}
           label={t(field)}
           value={species[field].map(formatWindow).join(', ')}
+          detail={
+            field === 'pruneWindows' && species.pruneMethod !== 'prune'
+              ? t(`pruneMethods.${species.pruneMethod}`)
+              : undefined
+          }
         />
       ))}
+      <LookalikeNotice species={species} />
     </Card>
   );
 }

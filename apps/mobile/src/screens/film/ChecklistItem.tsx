@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, CachedPhoto, Icon, Tag, Touchable } from '../../components';
 import { useFormatters } from '../../hooks/useFormatters';
+import { LookalikeNotice } from '../care-sheet/LookalikeNotice';
 import { ToxicityGrid } from '../care-sheet/ToxicityGrid';
 import { styles as cardStyles } from '../scan/styles/CandidateCard.styles';
 import type { ChecklistRow } from './film-checklist';
@@ -51,6 +52,7 @@ export function ChecklistItem({ row, exposure, isChecked, onToggle }: ChecklistI
           color={isChecked ? 'primary' : 'controlBorder'}
         />
       </View>
+      <LookalikeNotice species={careSheet} />
       <ToxicityGrid toxicity={careSheet.toxicity} />
     </Touchable>
   );

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText, Icon, Tag, Touchable } from '../../components';
 import { useFormatters } from '../../hooks/useFormatters';
 import { CareSummary } from '../care-sheet/CareSummary';
+import { LookalikeNotice } from '../care-sheet/LookalikeNotice';
 import { SpeciesHeading } from '../care-sheet/SpeciesHeading';
 import { ToxicityGrid } from '../care-sheet/ToxicityGrid';
 import { styles } from './styles/CandidateCard.styles';
@@ -44,6 +45,7 @@ export function CandidateCard({ candidate, isSelected, onSelect }: CandidateCard
         commonName={careSheet.commonName}
         speciesName={careSheet.speciesName}
       />
+      <LookalikeNotice species={careSheet} />
       {isSelected && <CareSummary species={careSheet} />}
       <ToxicityGrid toxicity={careSheet.toxicity} />
     </Touchable>

@@ -215,6 +215,25 @@ describe('month windows', () => {
   });
 });
 
+describe('first pruning', () => {
+  const planPruning = (window, plantedOn = null) =>
+    planByOrigin('season', {
+      plant: { plantedOn, careSheet: createCareSheet({ pruneWindows: [window] }) },
+    })[0];
+
+  test('it is due 21 days after the plant was added', () => {
+    expect(planPruning({ from: 6, to: 8 }).dueOn).toBe('2027-07-01');
+  });
+
+  test('it moves to next year when the window ends sooner', () => {
+    expect(planPruning({ from: 6, to: 6 }).dueOn).toBe('2028-06-01');
+  });
+
+  test('it is due at once for a plant that was planted long ago', () => {
+    expect(planPruning({ from: 6, to: 6 }, '2020-04-01').dueOn).toBe(TODAY);
+  });
+});
+
 describe('frost', () => {
   const tenderPlant = { careSheet: createCareSheet({ minTempC: 2 }) };
   const weatherByDate = { '2027-06-14': { minC: -1 }, '2027-06-15': { minC: -3 } };

@@ -6,6 +6,7 @@ export interface PlannerPlant {
   exposure: Exposure;
   wateringEveryDays: number;
   addedOn: string;
+  plantedOn: string | null;
   lastWateredOn: string | null;
   /** The latest skipped watering that is in the past. */
   lastSkippedOn: string | null;

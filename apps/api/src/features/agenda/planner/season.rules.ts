@@ -13,35 +13,43 @@ interface WindowOccurrence {
   endsOn: string;
 }
 
+/** A new plant takes root before it is first pruned. */
+const MIN_DAYS_BEFORE_PRUNING = 21;
+
 /** One task for the current or next occurrence of each prune and harvest window. */
 export function planSeasonTasks(
   plant: PlannerPlant,
   { today, climate }: Pick<PlannerInput, 'today' | 'climate'>,
 ): PlannedTask[] {
-  const planWindows = (type: 'prune' | 'harvest', windows: MonthWindow[] = []) =>
+  const { addedOn, plantedOn, careSheet } = plant;
+  if (!careSheet) return [];
+  const shiftDays = SEASON_SHIFT_DAYS[climate.climateZone];
+
+  const planWindows = (type: 'prune' | 'harvest', windows: MonthWindow[], earliestDate: string) =>
     localizeWindows(windows, climate).map((window): PlannedTask => {
-      const occurrence = findOccurrence(window, today, SEASON_SHIFT_DAYS[climate.climateZone]);
+      const occurrence = findOccurrence(window, getLaterDate(today, earliestDate), shiftDays);
       return {
         ...PENDING_TASK_DEFAULTS,
         planKey: `${type}:${plant.id}:${occurrence.startYear}-${window.from}`,
         plantId: plant.id,
         type,
         origin: 'season',
-        dueOn: getLaterDate(occurrence.startsOn, plant.addedOn),
+        dueOn: getLaterDate(occurrence.startsOn, earliestDate),
         windowEndsOn: occurrence.endsOn,
       };
     });
 
+  const establishedOn = addDays(plantedOn ?? addedOn, MIN_DAYS_BEFORE_PRUNING);
   return [
-    ...planWindows('prune', plant.careSheet?.pruneWindows),
-    ...planWindows('harvest', plant.careSheet?.harvestWindows),
+    ...planWindows('prune', careSheet.pruneWindows, getLaterDate(addedOn, establishedOn)),
+    ...planWindows('harvest', careSheet.harvestWindows, addedOn),
   ];
 }
 
-/** The earliest occurrence that has not ended by `today`. */
-function findOccurrence(window: MonthWindow, today: string, shiftDays: number): WindowOccurrence {
-  let occurrence = getOccurrence(window, Number(today.slice(0, 4)) - 1, shiftDays);
-  while (occurrence.endsOn < today) {
+/** The earliest occurrence that has not ended by `date`. */
+function findOccurrence(window: MonthWindow, date: string, shiftDays: number): WindowOccurrence {
+  let occurrence = getOccurrence(window, Number(date.slice(0, 4)) - 1, shiftDays);
+  while (occurrence.endsOn < date) {
     occurrence = getOccurrence(window, occurrence.startYear + 1, shiftDays);
   }
   return occurrence;
