@@ -1,8 +1,11 @@
 import { beforeEach, expect, test } from 'vitest';
 import { createMildForecast } from '../../dev/server/stand-ins/weather-server';
+import { addDiagnosis } from '../support/diagnosis-fixtures';
 import { addPlant, listOpenWaterings, listTasks } from '../support/garden-fixtures';
 import { fillField, findText, openTab, pressButton } from './support/actions';
 import { startAppSuite } from './support/app-suite';
+
+const TASK_LIST_URL = /\/tasks(\?|$)/;
 
 const { server, openApp } = await startAppSuite();
 
@@ -66,4 +69,28 @@ test("a custom task's reminder appears under the bell at its time", async () => 
   await pressButton(page, 'Notifications, 2 unread');
 
   await expect(page.getByRole('button', { name: /Net the cherries.*5:30/ })).toBeVisible();
+});
+
+test("tapping a treat task shows the diagnosis's treatment steps", async () => {
+  const gardener = await server.createGardener();
+  const diagnosis = await addDiagnosis(gardener, (await addPlant(gardener)).id);
+  const page = await openAgenda(gardener);
+
+  await pressButton(page, /Treat.*Follows a diagnosis/);
+
+  await expect(findText(page, diagnosis.treatment[0])).toBeVisible();
+});
+
+test('retrying a failed load shows the empty agenda', async () => {
+  const page = await openApp(await server.createGardener());
+  await page.route(TASK_LIST_URL, (route) => route.abort());
+  await page.addInitScript(() => localStorage.removeItem('plotling.queries/index'));
+  await page.reload();
+  await openTab(page, 'Agenda');
+  await findText(page, 'Try again').waitFor();
+
+  await page.unroute(TASK_LIST_URL);
+  await pressButton(page, 'Try again');
+
+  await expect(findText(page, 'Nothing to do')).toBeVisible();
 });

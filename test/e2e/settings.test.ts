@@ -11,6 +11,10 @@ async function openSettings(gardener) {
   return page;
 }
 
+function waitForPatch(page) {
+  return page.waitForResponse((response) => response.request().method() === 'PATCH');
+}
+
 async function switchToGerman(page) {
   await pressButton(page, /^Language/);
   await selectOption(page, 'Deutsch');
@@ -56,12 +60,41 @@ test('saves a new visibility', async () => {
   const page = await openSettings(gardener);
 
   await pressButton(page, /^Visibility/);
-  await Promise.all([
-    page.waitForResponse((response) => response.request().method() === 'PATCH'),
-    selectOption(page, 'Public'),
-  ]);
+  await Promise.all([waitForPatch(page), selectOption(page, 'Public')]);
 
   expect(await gardener.get(`/gardens/${gardener.garden.id}`)).toMatchObject({
     visibility: 'public',
   });
+});
+
+test('saves the reminder hour and the units', async () => {
+  const gardener = await server.createGardener();
+  const page = await openSettings(gardener);
+
+  for (const [row, option] of [
+    [/^Time of day/, /^6:00\sPM/],
+    [/^Temperature/, 'Fahrenheit (°F)'],
+    [/^Measurements/, 'Imperial'],
+  ]) {
+    await pressButton(page, row);
+    await Promise.all([waitForPatch(page), selectOption(page, option)]);
+  }
+
+  expect(await gardener.get('/me')).toMatchObject({
+    reminderHour: 18,
+    temperatureUnit: 'fahrenheit',
+    measurementSystem: 'imperial',
+  });
+});
+
+test('turns reminders off', async () => {
+  const gardener = await server.createGardener();
+  const page = await openSettings(gardener);
+
+  await Promise.all([
+    waitForPatch(page),
+    page.getByRole('switch', { name: 'Send reminders' }).click(),
+  ]);
+
+  expect(await gardener.get('/me')).toMatchObject({ remindersEnabled: false });
 });
