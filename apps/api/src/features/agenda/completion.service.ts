@@ -1,4 +1,5 @@
 import {
+  LIVING_STATUSES,
   MS_PER_DAY,
   type CompleteTaskBatchInput,
   type Task,
@@ -58,7 +59,7 @@ export async function undoCompletions(
 ): Promise<TaskBatchResult> {
   const userToday = getLocalDate(context.clock.now(), actor.timeZone);
 
-  await runWithReplan(context, actor, async (transaction, { gardenId }) => {
+  await runWithReplan(context, actor, async (transaction, { gardenId, today }) => {
     const tasks = await findOwnTasks(transaction, actor, taskIds);
     const doneTasks = tasks.filter((task) => task.state === 'done');
     const expiredTask = doneTasks.find(
@@ -68,12 +69,10 @@ export async function undoCompletions(
       throw new ApiError('undoExpired', `task ${expiredTask.id} was done before ${userToday}`);
     }
 
+    const doneTaskIds = doneTasks.map((task) => task.id);
     await reopenTasks(transaction, gardenId, doneTasks);
-    await revokeTodaysPoints(
-      transaction,
-      actor,
-      doneTasks.map((task) => task.id),
-    );
+    await cancelObsoleteTasks(transaction, doneTaskIds, today);
+    await revokeTodaysPoints(transaction, actor, doneTaskIds);
   });
   return getTaskBatch(context, actor, taskIds);
 }
@@ -94,6 +93,17 @@ async function reopenTasks({ database }: AppContext, gardenId: string, tasks: Ta
     TaskEntity,
     { id: Any(tasks.map((task) => task.id)) },
     { state: 'pending', completedAt: null, closedOn: null },
+  );
+}
+
+/** A plant that is not living, and a resolved diagnosis, have no open tasks. */
+async function cancelObsoleteTasks({ database }: AppContext, taskIds: string[], today: string) {
+  await database.query(
+    `UPDATE tasks SET state = 'cancelled', "closedOn" = $2
+     WHERE id = ANY($1) AND (
+       EXISTS (SELECT FROM plants WHERE id = tasks."plantId" AND status <> ALL($3))
+       OR EXISTS (SELECT FROM diagnoses WHERE id = tasks."diagnosisId" AND state = 'resolved'))`,
+    [taskIds, today, LIVING_STATUSES],
   );
 }
 
