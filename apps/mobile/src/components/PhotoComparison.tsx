@@ -40,6 +40,7 @@ export function PhotoComparison({ before, after }: { before: Photo; after: Photo
       </View>
       <Slider
         accessibilityLabel={t('comparison.title')}
+        aria-valuenow={Math.round(position * 100)}
         value={INITIAL_POSITION}
         tapToSeek
         minimumTrackTintColor={colors.controlBorder}

@@ -40,8 +40,9 @@ export function DayCell({ day, forecast, isToday, isSelected, onPress }: DayCell
 
   return (
     <Touchable
+      role="radio"
       aria-label={labelParts.filter(Boolean).join(', ')}
-      aria-selected={isSelected}
+      aria-checked={isSelected}
       onPress={onPress}
       style={[
         styles.cell,

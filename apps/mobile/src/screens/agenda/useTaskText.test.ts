@@ -61,5 +61,5 @@ test('a prune task names its method', () => {
 test('a harvest task warns about a toxic lookalike', () => {
   const { reasons } = getTaskText({ type: 'harvest', origin: 'season', hasToxicLookalike: true });
 
-  expect(reasons[1].text).toMatch(/^Poisonous plants look like this one/);
+  expect(reasons[1].text).toBe('Beware of poisonous lookalikes');
 });

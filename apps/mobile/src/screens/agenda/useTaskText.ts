@@ -67,7 +67,7 @@ export function useTaskText(task: Task, today: string) {
     }
     if (task.weatherTag)
       reasons.push({ text: appendForecast(t(`reasons.${task.weatherTag}`)), color: 'care' });
-    if (task.hasToxicLookalike) reasons.push({ text: t('care:toxicLookalike'), color: 'care' });
+    if (task.hasToxicLookalike) reasons.push({ text: t('lookalikeWarning'), color: 'care' });
     return reasons;
   }
 
