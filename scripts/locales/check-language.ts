@@ -1,6 +1,6 @@
 import { DEFAULT_LANGUAGE, LANGUAGES, type Language } from '@plotling/contract';
 import { checkFontCoverage } from './font-coverage';
-import { checkTerms, joinTerms } from './lexicon-rules';
+import { checkMonthNames, checkTerms, joinTerms } from './lexicon-rules';
 import { LOCALE_DIRECTORIES, readLocale, type Locale } from './locale-files';
 import {
   checkKeys,
@@ -63,6 +63,7 @@ function checkLexicon(
   if (termErrors.length > 0) return termErrors;
   return [
     ...compareKeys(Object.keys(lexicon), Object.keys(english)),
+    ...checkMonthNames(lexicon, language),
     ...(language === DEFAULT_LANGUAGE
       ? []
       : checkTranslated(joinTerms(lexicon), joinTerms(english))),

@@ -1,4 +1,5 @@
-import { normalizeSearchText } from '@plotling/contract';
+import { normalizeSearchText, type Language } from '@plotling/contract';
+import { containsTerm, splitWords } from '../../apps/api/src/features/assistant/text/terms';
 import type { Locale } from './locale-files';
 
 export function checkTerms(lexicon: Locale<string[]>): string[] {
@@ -7,6 +8,17 @@ export function checkTerms(lexicon: Locale<string[]>): string[] {
     return terms
       .filter((term) => !normalizeSearchText(term) || /.\*./.test(term))
       .map((term) => `${key}: "${term}" must have letters, and "*" only at its start or end`);
+  });
+}
+
+/** The month's name may be part of a phrase, as in "in may". */
+export function checkMonthNames(lexicon: Locale<string[]>, language: Language): string[] {
+  const { format } = new Intl.DateTimeFormat(language, { month: 'long' });
+  const monthNames = Array.from({ length: 12 }, (_, index) => format(new Date(2000, index)));
+  return monthNames.flatMap((name, index) => {
+    const key = `months.${index}`;
+    const termWords = (lexicon[key] ?? []).flatMap((term) => term.split(' '));
+    return containsTerm(splitWords(name), termWords) ? [] : `${key}: no term matches "${name}"`;
   });
 }
 

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { checkFontCoverage } from './font-coverage';
-import { checkTerms } from './lexicon-rules';
+import { checkMonthNames, checkTerms } from './lexicon-rules';
 import {
   checkKeys,
   checkPlaceholders,
@@ -107,4 +107,10 @@ test('checkTreatmentSteps reports a dose', () => {
 
 test.each([[[]], [['*']], [['wa*er']]])('checkTerms rejects %j', (terms) => {
   expect(checkTerms({ days: terms })).toHaveLength(1);
+});
+
+test("checkMonthNames reports a list without the month's name", () => {
+  expect(checkMonthNames({ 'months.0': ['januar'] }, 'fi')).toContain(
+    'months.0: no term matches "tammikuu"',
+  );
 });
