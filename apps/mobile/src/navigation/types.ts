@@ -11,6 +11,7 @@ type RouteWithoutParams = {
 }[keyof RouteParams];
 
 export interface Destination<Icon = IconName> {
+  /** Open it with `CommonActions.navigate`: the types of `navigate` reject a union this large. */
   route: RouteWithoutParams;
   icon: Icon;
   labelKey: TranslationKey;

@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, View, type ViewStyle } from 'react-native';
@@ -28,7 +29,7 @@ export function HomeMenu() {
 
   function openDestination({ route }: Destination) {
     closeMenu();
-    navigation.navigate(route);
+    navigation.dispatch(CommonActions.navigate(route));
   }
 
   return (

@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GlassAction } from '../../components';
@@ -24,7 +25,7 @@ export function ShortcutBar() {
               icon={icon}
               label={i18n.t(labelKey)}
               size={isMain ? 'main' : 'regular'}
-              onPress={() => navigation.navigate(route)}
+              onPress={() => navigation.dispatch(CommonActions.navigate(route))}
             />
           </View>
         );
