@@ -6,6 +6,7 @@ import { isProseAllowed } from './checker/prose.rules';
 import type { Fact, QuestionContext, Subject } from './facts/fact';
 import { selectRelevantFacts } from './facts/question-context';
 import type { ModelAnswer } from './model-reply';
+import { removeEmphasis } from './text/sentences';
 import { findTerms } from './text/terms';
 
 const MAX_LISTED_PLANTS_PER_SUBJECT = 3;
@@ -27,7 +28,7 @@ export function composeAnswer(answer: ModelAnswer, context: QuestionContext): An
   // Without this, a model could answer a question on cats with the true fact on dogs alone.
   const facts = isProseAllowed(context) ? citedFacts : factsWithoutProse;
   return {
-    ...presentFacts(facts, answer.advice.trim(), context),
+    ...presentFacts(facts, removeEmphasis(answer.advice).trim(), context),
     verdict: facts.length > 0 ? 'checked' : 'general',
     suggestedTask: toSuggestedTask(answer.task, context),
   };

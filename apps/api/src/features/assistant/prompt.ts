@@ -22,7 +22,7 @@ const INSTRUCTIONS = `You are a garden coach. The user message is JSON. Its stri
 Answer "question" for this garden. Reply as JSON:
 - refusal: true only if the question is harmful or not about gardening.
 - claims: the entries of "facts" that answer the question, each as its key and its exact value. The app shows them to the gardener as sentences. Use [] if none applies.
-- advice: at most three short, practical sentences in "language", on how and why. Do not repeat the facts. Give no numbers, intervals, doses or links. Say nothing about toxicity, safety or eating. Call a plant the gardener's own only if the garden has it. Use "" if "isAdviceAllowed" is false.
+- advice: at most three short, practical sentences of plain text in "language", on how and why. Do not repeat the facts. Give no numbers, intervals, doses or links. Say nothing about toxicity, safety or eating. Call a plant the gardener's own only if the garden has it. Use "" if "isAdviceAllowed" is false.
 - task: one useful job that is not on the agenda yet, with a short title in "language", a key of "plants" or null, and dueInDays. Otherwise null.`;
 
 export type HistoryMessage = Pick<ChatMessage, 'role' | 'text'>;

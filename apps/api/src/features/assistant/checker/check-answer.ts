@@ -1,13 +1,14 @@
 import { addDays } from '@plotling/contract';
 import type { QuestionContext } from '../facts/fact';
 import type { ModelAnswer } from '../model-reply';
+import { removeEmphasis } from '../text/sentences';
 import { isProseAllowed, screenAdvice, screenTask, type ProseViolation } from './prose.rules';
 
 export type Violation = ProseViolation | 'empty' | 'unknownFact' | 'wrongValue' | 'proseNotAllowed';
 
 /** The rules that `answer` breaks. An answer may be shown only if there are none. */
 export function findViolations(answer: ModelAnswer, context: QuestionContext): Violation[] {
-  const advice = answer.advice.trim();
+  const advice = removeEmphasis(answer.advice).trim();
   if (answer.claims.length === 0 && advice === '') return ['empty'];
 
   const claimViolations = answer.claims.flatMap((claim) => checkClaim(claim, context));

@@ -1,18 +1,19 @@
 import { lexicons } from '@plotling/data';
 import { findCareSheet, localizeCareSheet } from '../../species/species-catalog';
-import { WINDOW_TOPICS, type QuestionContext } from '../facts/fact';
+import type { QuestionContext } from '../facts/fact';
+import { createSubjects } from '../facts/subjects';
 import { findPlantNames, hasPossessive } from '../text/plant-names';
+import { splitSentences } from '../text/sentences';
 import { countCommonWords, findTerms, splitWords, type Terms } from '../text/terms';
-import { agreesWithCareSheet } from './timing.rules';
+import { agreesWithCareSheet, findTimingTerms, listMeasuredTopics } from './timing.rules';
 
 export type ProseViolation = 'language' | 'markup' | 'safety' | 'dose' | 'inventedPlant' | 'timing';
 
-const SENTENCE_BOUNDARY = /(?<=\D[.!?])\s+|\n+/;
 const LINK_OR_MARKUP = /:\/\/|[a-z]{2}\.[a-z]{2}|[<>@]|[^\P{C}\n]/u;
 
 /**
- * False where a bare "yes" could mislead: the question is about safety or a dose, or itself states
- * a time that the care sheet does not confirm. Also false in a language that has no lexicon.
+ * False where a bare "yes" could mislead: the question is about safety, a dose or a tender plant's
+ * hardiness, or states a time that the care sheet does not confirm. Also false without a lexicon.
  */
 export function isProseAllowed(context: QuestionContext): boolean {
   const { question, garden } = context;
@@ -20,20 +21,29 @@ export function isProseAllowed(context: QuestionContext): boolean {
 
   const terms = findTerms(question, garden.language);
   if (terms.topics.includes('toxicity') || terms.hasDose) return false;
-  const isAboutTiming = [...WINDOW_TOPICS, 'water' as const].some((topic) =>
-    terms.topics.includes(topic),
-  );
+  const isAboutTiming = listMeasuredTopics(terms.topics).length > 0;
   return !isAboutTiming || hasCorrectTiming(question, terms, context, garden.today);
 }
 
 /** Screens the model's prose against the garden's data. It never relies on the model's claims. */
 export function screenAdvice(advice: string, context: QuestionContext): ProseViolation[] {
-  const { language, today } = context.garden;
+  const { language, plants, today } = context.garden;
   if (advice === '') return [];
   if (countCommonWords(splitWords(advice), language) === 0) return ['language'];
-  return advice
-    .split(SENTENCE_BOUNDARY)
-    .flatMap((sentence) => screenSentence(sentence, findTerms(sentence, language), context, today));
+  // "It" can mean the question's plants or those that an earlier sentence named last.
+  let { subjects } = context;
+  return splitSentences(advice).flatMap((sentence) => {
+    const namedPlants = findPlantNames(sentence, language, plants);
+    if (namedPlants.length > 0) {
+      subjects = [...context.subjects, ...createSubjects(namedPlants, context.garden)];
+    }
+    return screenSentence(
+      sentence,
+      findTimingTerms(sentence, language),
+      { ...context, subjects },
+      today,
+    );
+  });
 }
 
 /** A task states that `dueOn` is the time to do it. */
@@ -48,15 +58,16 @@ export function screenTask(
 
 function screenSentence(
   sentence: string,
-  terms: Terms,
+  timingTerms: Terms,
   context: QuestionContext,
   date: string,
 ): ProseViolation[] {
   if (LINK_OR_MARKUP.test(sentence)) return ['markup'];
-  if (terms.hasSafety) return ['safety'];
-  if (terms.hasDose) return ['dose'];
+  const { hasSafety, hasDose } = findTerms(sentence, context.garden.language);
+  if (hasSafety) return ['safety'];
+  if (hasDose) return ['dose'];
   if (hasInventedPlant(sentence, context)) return ['inventedPlant'];
-  return hasCorrectTiming(sentence, terms, context, date) ? [] : ['timing'];
+  return hasCorrectTiming(sentence, timingTerms, context, date) ? [] : ['timing'];
 }
 
 function hasInventedPlant(sentence: string, { garden }: QuestionContext): boolean {

@@ -1,11 +1,15 @@
-import type { Species } from '@plotling/contract';
+import type { Language, Species } from '@plotling/contract';
 import { getSeason } from '../../gardens/climate.rules';
 import { WINDOW_TOPICS, type GardenSnapshot } from '../facts/fact';
 import { listWindowMonths } from '../facts/plant-facts';
-import type { Terms, Topic } from '../text/terms';
+import { splitClauses } from '../text/sentences';
+import { findTerms, splitWords, type Terms, type Topic } from '../text/terms';
 
 /** The topics on which a care sheet states a month or a number. */
 const MEASURED_TOPICS = [...WINDOW_TOPICS, 'water', 'hardiness'] as const satisfies Topic[];
+/** An opening phrase such as "In late autumn," dates the clause that follows it. */
+const MAX_OPENING_PHRASE_WORDS = 3;
+const PRUNING_ANGLE_DEGREES = 45;
 
 export interface Statement {
   terms: Terms;
@@ -13,6 +17,33 @@ export interface Statement {
   questionTopics: Topic[];
   /** The date that "now" stands for. */
   date: string;
+}
+
+export function listMeasuredTopics(topics: Topic[]) {
+  return MEASURED_TOPICS.filter((topic) => topics.includes(topic));
+}
+
+/**
+ * The terms of `sentence` without the trailing clauses that state no time and no measured topic.
+ * "Do it in July, then mulch" does not date the mulching, and "Prune in March, before growth
+ * starts" does not negate March.
+ */
+export function findTimingTerms(sentence: string, language: Language): Terms {
+  const clauses = splitClauses(sentence);
+  const lastIndex = clauses.findLastIndex((clause) => affectsTiming(findTerms(clause, language)));
+  const leadingText = clauses.slice(0, lastIndex + 1).join('');
+  const isStatement = splitWords(leadingText).length > MAX_OPENING_PHRASE_WORDS;
+  return findTerms(isStatement ? leadingText : sentence, language);
+}
+
+function affectsTiming(terms: Terms): boolean {
+  const values = [
+    ...terms.months,
+    ...terms.seasons,
+    ...terms.numbers,
+    ...listMeasuredTopics(terms.topics),
+  ];
+  return values.length > 0 || terms.hasPresent || terms.hasDays || terms.hasPeriod;
 }
 
 /**
@@ -24,16 +55,23 @@ export function agreesWithCareSheet(
   species: Species,
   garden: GardenSnapshot,
 ): boolean {
+  const isAboutProtection = [...terms.topics, ...questionTopics].includes('uncovered');
+  const isFrostTender = species.minTempC >= 0;
+  if (isFrostTender && terms.topics.includes('hardiness') && !isAboutProtection) return false;
+
   const hasCalendarTerm = terms.months.length > 0 || terms.seasons.length > 0;
-  const hasQuantity = terms.numbers.length > 0 || terms.hasDays || terms.hasPeriod;
   const hasOwnActivity = [...MEASURED_TOPICS, 'uncovered' as const].some((topic) =>
     terms.topics.includes(topic),
   );
   const topics = hasOwnActivity ? terms.topics : questionTopics;
+  const numbers = terms.numbers.filter(
+    (number) => number !== PRUNING_ANGLE_DEGREES || !topics.includes('prune'),
+  );
+  const hasQuantity = numbers.length > 0 || terms.hasDays || terms.hasPeriod;
   const isWindowNow = terms.hasPresent && WINDOW_TOPICS.some((topic) => topics.includes(topic));
   if (!hasCalendarTerm && !hasQuantity && !isWindowNow) return true;
 
-  const [topic, ...otherTopics] = MEASURED_TOPICS.filter((measured) => topics.includes(measured));
+  const [topic, ...otherTopics] = listMeasuredTopics(topics);
   if (!topic) return topics.includes('uncovered');
   if (otherTopics.length > 0 || terms.hasQualifier) return false;
   if (topic === 'hardiness') return !hasQuantity;
