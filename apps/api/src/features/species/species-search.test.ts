@@ -11,6 +11,8 @@ test.each([
   ['SONNENBLUME', 'Helianthus annuus'],
   ['Moehre', 'Daucus carota'],
   ['lily', 'Lilium'],
+  ['lilies', 'Lilium'],
+  ['peace lilly', 'Spathiphyllum'],
 ])('searching "%s" puts %s first', (query, speciesName) => {
   expect(searchCareSheets(query, 'en')[0].speciesName).toBe(speciesName);
 });

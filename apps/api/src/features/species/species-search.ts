@@ -9,6 +9,8 @@ import { careSheets, commonNames } from '@plotling/data';
 
 const LATIN = 'la';
 const MIN_INFIX_LENGTH = 4;
+const MIN_STEM_LENGTH = 4;
+const MAX_ENDING_LENGTH = 3;
 
 interface IndexedName {
   sheet: CareSheet;
@@ -42,6 +44,7 @@ export function searchCareSheets(query: string, language: Language): CareSheet[]
     ...wordMatches.filter((name) => name.language === LATIN),
     ...infixMatches.filter(isInUserLanguage),
     ...wordMatches,
+    ...(wordMatches.some(isInUserLanguage) ? [] : findNamesByStem(text, language)),
     ...findNamesInside(text, language),
   ];
   return [...new Set(rankedNames.map((name) => name.sheet))];
@@ -66,6 +69,18 @@ function indexNames(sheet: CareSheet, language: string, names: string[]): Indexe
   return names.flatMap((name, index) =>
     getSearchSpellings(name).map((text) => ({ sheet, language, text, isPreferred: index === 0 })),
   );
+}
+
+/** Finds "strawberry" for "strawberries" and "lavender" for "lavendar", by the longest stem. */
+function findNamesByStem(text: string, language: Language): IndexedName[] {
+  const names = nameIndex.filter((name) => name.language === language || name.language === LATIN);
+  const minLength = Math.max(MIN_STEM_LENGTH, text.length - MAX_ENDING_LENGTH);
+
+  for (let length = text.length; length >= minLength; length -= 1) {
+    const matches = names.filter((name) => name.text.startsWith(text.slice(0, length)));
+    if (matches.length > 0) return matches.sort(compareNames);
+  }
+  return [];
 }
 
 /** Finds "tomato" in "cherry tomatoes" and "Rosa" in "Rosa gallica", longest name first. */

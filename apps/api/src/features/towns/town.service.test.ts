@@ -9,6 +9,11 @@ test.each([
   ['Lodz', 'Łódź', 'PL'],
   ['leipz', 'Leipzig', 'DE'],
   ['Melbourne, Florida', 'Melbourne', 'US'],
+  ['Melbourne Florida', 'Melbourne', 'US'],
+  ['Leipzig Germany', 'Leipzig', 'DE'],
+  ['Leipzig, Sachsen', 'Leipzig', 'DE'],
+  ['04109 Leipzig', 'Leipzig', 'DE'],
+  ['London, UK', 'London', 'GB'],
 ])('"%s" finds %s first', async (query, name, countryCode) => {
   const { items } = await searchTowns(query, 'en');
 

@@ -7,11 +7,13 @@ import {
   type Town,
 } from '@plotling/contract';
 import { createSinglePage } from '../../database/keyset';
-import { getDistanceKm } from '../../lib/distance';
+import { getDistanceKm, KM_PER_LATITUDE_DEGREE } from '../../lib/distance';
 import { NAME_SEPARATOR, TOWN_INDEX_PATH, type IndexedTown } from './town-index';
 
 const MAX_RESULTS = 12;
-const KM_PER_LATITUDE_DEGREE = 111;
+const MAX_AREA_CANDIDATES = 500;
+/** Each word can cost one scan of the index. */
+const MAX_NAME_WORDS = 5;
 
 let townIndex: Promise<IndexedTown[]> | undefined;
 
@@ -20,28 +22,20 @@ export function loadTownIndex(): Promise<IndexedTown[]> {
   return townIndex;
 }
 
-/** `query` is a town name or its prefix, optionally followed by a comma and a region or country. */
+/**
+ * `query` is a town name or its prefix, optionally followed by a region or country. Those only
+ * affect the order, because the index has regions in English alone. A postal code is ignored.
+ */
 export async function searchTowns(query: string, language: Language): Promise<Page<Town>> {
-  const [name = '', area = ''] = query.split(',').map(normalizeSearchText);
-  if (name.length < 2) return createSinglePage([]);
-
-  const prefix = NAME_SEPARATOR + name;
-  const matches = (await loadTownIndex()).filter((town) => town.searchNames.includes(prefix));
-  const rankedMatches = new Set([
-    ...matches.filter((town) => town.searchNames.includes(prefix + NAME_SEPARATOR)),
-    ...matches.filter((town) => town.searchNames.startsWith(prefix)),
-    ...matches,
-  ]);
-
+  const { matches, area } = matchLongestName(query, await loadTownIndex());
   const countryNames = new Intl.DisplayNames(language, { type: 'region' });
-  const towns: Town[] = [];
-  for (const match of rankedMatches) {
-    const countryName = countryNames.of(match.countryCode) ?? match.countryCode;
-    const town = { ...match, region: match.regionName, countryName };
-    if (isInArea(town, area)) towns.push(town);
-    if (towns.length === MAX_RESULTS) break;
-  }
-  return createSinglePage(towns);
+  const towns = matches.slice(0, area ? MAX_AREA_CANDIDATES : MAX_RESULTS).map((match) => ({
+    ...match,
+    region: match.regionName,
+    countryName: countryNames.of(match.countryCode) ?? match.countryCode,
+  }));
+  const rankedTowns = new Set([...towns.filter((town) => isInArea(town, area)), ...towns]);
+  return createSinglePage([...rankedTowns].slice(0, MAX_RESULTS));
 }
 
 export async function findNearestTown(location: Coordinates): Promise<IndexedTown> {
@@ -58,6 +52,37 @@ export async function findNearestTown(location: Coordinates): Promise<IndexedTow
   }
   if (!nearestTown) throw new Error(`town index ${TOWN_INDEX_PATH} is empty`);
   return nearestTown;
+}
+
+/** The towns that the most leading words of `query` name, and the remaining words as `area`. */
+function matchLongestName(query: string, index: IndexedTown[]) {
+  const words = splitQuery(query);
+  const [textBeforeComma = ''] = query.split(',');
+  const maxWordCount = Math.min(splitQuery(textBeforeComma).length, MAX_NAME_WORDS);
+
+  for (let wordCount = maxWordCount; wordCount > 0; wordCount -= 1) {
+    const matches = findTownsByName(words.slice(0, wordCount).join(' '), index);
+    if (matches.length > 0) return { matches, area: words.slice(wordCount).join(' ') };
+  }
+  return { matches: [], area: '' };
+}
+
+function splitQuery(text: string): string[] {
+  return normalizeSearchText(text)
+    .split(' ')
+    .filter((word) => /^[a-z]+$/.test(word));
+}
+
+function findTownsByName(name: string, index: IndexedTown[]): IndexedTown[] {
+  if (name.length < 2) return [];
+  const prefix = NAME_SEPARATOR + name;
+  const matches = index.filter((town) => town.searchNames.includes(prefix));
+  const rankedMatches = new Set([
+    ...matches.filter((town) => town.searchNames.includes(prefix + NAME_SEPARATOR)),
+    ...matches.filter((town) => town.searchNames.startsWith(prefix)),
+    ...matches,
+  ]);
+  return [...rankedMatches];
 }
 
 function isInArea(town: Town, area: string): boolean {
