@@ -1,6 +1,8 @@
+import { View } from 'react-native';
+import { MAX_CHROME_FONT_SCALE } from '../constants/theme';
+import { AppText } from './AppText';
 import { GlassSurface } from './GlassSurface';
 import { Icon, type IconName } from './Icon';
-import { SceneText } from './SceneText';
 import { Sprite } from './Sprite';
 import { styles } from './styles/GlassAction.styles';
 import { Touchable } from './Touchable';
@@ -16,6 +18,11 @@ interface GlassActionProps {
   size?: keyof typeof DIAMETERS;
   isLabelVisible?: boolean;
   isExpanded?: boolean;
+}
+
+/** Keeps a label narrow without a fixed width, which would split long words. */
+function breakAfterFirstWord(label: string): string {
+  return label.replace(' ', '\n');
 }
 
 /** The round button of scenes. */
@@ -44,9 +51,16 @@ export function GlassAction({
         )}
       </GlassSurface>
       {isLabelVisible && (
-        <SceneText variant="label" isCentered numberOfLines={2}>
-          {label}
-        </SceneText>
+        <View style={styles.label}>
+          <AppText
+            variant="iconLabel"
+            color="inverse"
+            isCentered
+            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+          >
+            {breakAfterFirstWord(label)}
+          </AppText>
+        </View>
       )}
     </Touchable>
   );

@@ -26,6 +26,7 @@ export function Page({ header, footer, isScrollable = true, children }: PageProp
       <OfflineNotice />
       {isScrollable ? (
         <ScrollView
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, !footer && bottomPadding]}
         >

@@ -63,6 +63,7 @@ export function Scene({
       {toolbar && <SceneToolbar {...toolbar} scrollOffset={scrollOffset} />}
 
       <Animated.ScrollView
+        tabIndex={0}
         onScroll={trackScroll}
         refreshControl={refreshControl}
         contentContainerStyle={[styles.content, { paddingTop: top }]}

@@ -11,8 +11,7 @@ const OUTLINE_DIRECTIONS = [
 ] as const;
 
 const PIXEL_WEIGHT = 0.75;
-const LABEL_PIXEL_WEIGHT = 1 / 3;
-const OUTLINE_WIDTHS = { wordmark: 5, display: 3, title: 2, heading: 1.5, label: 1 };
+const OUTLINE_WIDTHS = { wordmark: 5, display: 3, title: 2, heading: 1.5 };
 
 interface SceneTextProps extends Pick<
   AppTextProps,
@@ -33,8 +32,8 @@ export function SceneText({
   const sharedProps = {
     ...textProps,
     variant,
-    pixelWeight: variant === 'label' ? LABEL_PIXEL_WEIGHT : PIXEL_WEIGHT,
-    maxFontSizeMultiplier: MAX_CHROME_FONT_SCALE,
+    pixelWeight: PIXEL_WEIGHT,
+    maxFontSizeMultiplier: variant === 'wordmark' ? 1 : MAX_CHROME_FONT_SCALE,
   };
 
   return (

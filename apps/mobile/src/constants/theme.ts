@@ -65,6 +65,7 @@ export const typography = {
   bodyStrong: { fontFamily: fonts.semiBold, fontSize: 16, lineHeight: 22 },
   caption: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
   captionStrong: { fontFamily: fonts.semiBold, fontSize: 14, lineHeight: 20 },
+  iconLabel: { fontFamily: fonts.semiBold, fontSize: 11, lineHeight: 14 },
 } as const;
 export type TextVariant = keyof typeof typography;
 
@@ -101,5 +102,5 @@ export const shadows = {
 
 export const durationsMs = { enter: 260, exit: 230, stagger: 45, pulse: 800 } as const;
 
-/** Font scale limit for text in fixed chrome (dock, header, scenes). Other text has no limit. */
+/** Font scale limit for text in fixed chrome (dock, header, scenes). Body text has no limit. */
 export const MAX_CHROME_FONT_SCALE = 1.3;

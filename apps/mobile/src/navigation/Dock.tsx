@@ -56,7 +56,7 @@ function DockButton({ tab, isSelected, onPress }: DockButtonProps) {
     >
       <Icon name={tab.icon} size={21} color={color} />
       <AppText
-        variant="label"
+        variant="iconLabel"
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit

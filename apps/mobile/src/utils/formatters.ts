@@ -2,14 +2,9 @@ import { parseCalendarDate } from './dates';
 
 const TIME_OPTIONS = { hour: 'numeric', minute: '2-digit' } as const;
 
-/** The pixel font has no narrow no-break space. */
-function replaceNarrowSpaces(text: string): string {
-  return text.replaceAll('\u202F', '\u00A0');
-}
-
 function createInstantFormatter(language: string, options: Intl.DateTimeFormatOptions) {
   const formatter = new Intl.DateTimeFormat(language, options);
-  return (instant: Date) => replaceNarrowSpaces(formatter.format(instant));
+  return (instant: Date) => formatter.format(instant);
 }
 
 function createDateFormatter(language: string, options: Intl.DateTimeFormatOptions) {
@@ -19,7 +14,7 @@ function createDateFormatter(language: string, options: Intl.DateTimeFormatOptio
 
 function createNumberFormatter(language: string, options: Intl.NumberFormatOptions) {
   const formatter = new Intl.NumberFormat(language, options);
-  return (value: number) => replaceNarrowSpaces(formatter.format(value));
+  return (value: number) => formatter.format(value);
 }
 
 /** The date formatters take `YYYY-MM-DD`, those with a time a `Date`; `formatMonth` takes 1 to 12. */

@@ -1,6 +1,12 @@
 import { StyleSheet } from 'react-native';
-import { spacing } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
 
 export const styles = StyleSheet.create({
   action: { alignItems: 'center', gap: spacing.xs },
+  label: {
+    paddingVertical: spacing.xxs,
+    paddingHorizontal: spacing.xs,
+    borderRadius: spacing.xs,
+    backgroundColor: colors.primary,
+  },
 });

@@ -23,6 +23,7 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xxs,
+    paddingHorizontal: spacing.xxs,
     borderRadius: radii.round,
   },
   selectedTab: { backgroundColor: colors.selected },

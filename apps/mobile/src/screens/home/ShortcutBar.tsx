@@ -13,13 +13,13 @@ export function ShortcutBar() {
 
   return (
     <View style={styles.bar}>
-      <View style={[styles.slot, styles.menuSlot]}>
+      <View style={styles.regularSlot}>
         <HomeMenu />
       </View>
       {HOME_SHORTCUTS.map(({ route, icon, labelKey }, index) => {
         const isMain = index === HOME_SHORTCUTS.length - 1;
         return (
-          <View key={route} style={[styles.slot, isMain && styles.mainSlot]}>
+          <View key={route} style={!isMain && styles.regularSlot}>
             <GlassAction
               isLabelVisible
               icon={icon}

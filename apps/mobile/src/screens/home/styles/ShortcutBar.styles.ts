@@ -2,9 +2,13 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', marginHorizontal: -spacing.md },
-  // The margin leaves more width for labels; the padding aligns the circles' bottom edges.
-  slot: { flex: 1, maxWidth: 80, marginHorizontal: -3, paddingTop: spacing.xl },
-  menuSlot: { marginRight: 'auto' },
-  mainSlot: { minWidth: 76, maxWidth: 94, paddingTop: 0 },
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+    rowGap: spacing.sm,
+    marginHorizontal: -spacing.gutter,
+  },
+  // Aligns the circle's bottom edge with that of the larger main action.
+  regularSlot: { paddingTop: spacing.xl },
 });
