@@ -1,5 +1,6 @@
 import type { Channel, SocketEvent } from '@plotling/contract';
 import { useQueryClient, type QueryKey } from '@tanstack/react-query';
+import { restartQueries } from '../services/restart-queries';
 import { useSocketEvents } from './useSocketEvents';
 
 /** Subscribes to `channel`, and refetches `queryKey` after each event that `isAffectedBy` accepts. */
@@ -11,9 +12,6 @@ export function useLiveInvalidation(
   const queryClient = useQueryClient();
 
   useSocketEvents(channel, async (event) => {
-    if (!isAffectedBy(event)) return;
-    // Invalidation does not restart a first fetch, whose reply may predate the event.
-    await queryClient.cancelQueries({ queryKey });
-    await queryClient.invalidateQueries({ queryKey });
+    if (isAffectedBy(event)) await restartQueries(queryClient, queryKey);
   });
 }

@@ -6,6 +6,7 @@ import { AppState } from 'react-native';
 import { showErrorToast } from '../utils/toasts';
 import { getErrorCode } from './api-error';
 import { chunkedStorage } from './chunked-storage';
+import { restartQueries } from './restart-queries';
 import { serializeCache } from './serialize-cache';
 
 /** Increment when a cached reply changes shape, so that the old cache is fetched again. */
@@ -38,7 +39,7 @@ export const queryClient: QueryClient = new QueryClient({
   mutationCache: new MutationCache({
     onSuccess: (_data, _variables, _context, { meta }) => {
       for (const queryKey of meta?.invalidates ?? ALL_QUERY_KEYS) {
-        void queryClient.invalidateQueries({ queryKey });
+        void restartQueries(queryClient, queryKey);
       }
     },
     onError: (error, _variables, _context, { meta }) => {
