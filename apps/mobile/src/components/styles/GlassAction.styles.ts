@@ -6,7 +6,7 @@ export const styles = StyleSheet.create({
   label: {
     paddingVertical: spacing.xxs,
     paddingHorizontal: spacing.xs,
-    borderRadius: spacing.xs,
+    borderRadius: 6,
     backgroundColor: colors.primary,
   },
 });

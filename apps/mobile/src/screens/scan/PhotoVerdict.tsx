@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText, TapedPhoto } from '../../components';
 import type { LocalPhoto } from '../../utils/local-photo';
 import { styles } from './styles/PhotoVerdict.styles';
@@ -17,7 +17,10 @@ interface PhotoVerdictProps {
 /** The analyzed photo, with the result beside it. */
 export function PhotoVerdict({ photo, title, children }: PhotoVerdictProps) {
   const { t } = useTranslation('scan');
-  const fitsColumn = title.split(/[ -]/).every((word) => word.length <= MAX_COLUMN_WORD_LENGTH);
+  const { fontScale } = useWindowDimensions();
+  const fitsColumn = title
+    .split(/[ -]/)
+    .every((word) => word.length * fontScale <= MAX_COLUMN_WORD_LENGTH);
   const heading = (
     <AppText role="heading" variant="heading" color="primary" style={styles.title}>
       {title}
