@@ -28,9 +28,13 @@ export function createDatabaseIfMissing(databaseName: string): Promise<void> {
 
 export function dropDatabase(databaseName: string): Promise<void> {
   return runOnServer(async (client) => {
+    // `WITH (FORCE)` fails for an unprivileged role while an autovacuum worker is connected.
+    // A plain DROP stops that worker itself.
     await client.query(
-      `DROP DATABASE IF EXISTS ${client.escapeIdentifier(databaseName)} WITH (FORCE)`,
+      'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = user',
+      [databaseName],
     );
+    await client.query(`DROP DATABASE IF EXISTS ${client.escapeIdentifier(databaseName)}`);
   });
 }
 
