@@ -86,6 +86,12 @@ export function canSeeListing(viewer: string): string {
   ))`;
 }
 
+/** A listing moves with its garden, so after its expiry only the owner may read its position. */
+export function canReadListingAt(viewer: string, time: string): string {
+  return `(${canSeeListing(viewer)}
+    AND (listings."expiresAt" > ${time} OR listings."ownerId" = ${viewer}))`;
+}
+
 /** Only the two participants; a moderator sees just the messages that are reported. */
 export function canSeeThread(viewer: string): string {
   return `((listings."ownerId" = ${viewer} OR (threads."guestId" = ${viewer} AND NOT listings.hidden))

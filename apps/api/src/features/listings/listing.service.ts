@@ -13,7 +13,7 @@ import { runInUserTransaction } from '../../database/transaction';
 import { publishEvent } from '../../events/publish-event';
 import { createNotFoundError } from '../../lib/api-error';
 import { buildDistanceKmSql } from '../../lib/distance';
-import { canSeeListing, SHARED_POSITION } from '../access/access.conditions';
+import { canReadListingAt, SHARED_POSITION } from '../access/access.conditions';
 import { runCommunityWrite, runContentCreation } from '../access/community-write';
 import { deleteActivities } from '../activity/activity.service';
 import { awardBadges } from '../badges/badge.service';
@@ -23,11 +23,11 @@ import { ListingEntity, ThreadEntity } from './listing.entities';
 import { LISTING_COLUMNS, toListing, type ListingRow } from './listing.presenter';
 import { assertValidStart, getExpiryTime, getStartCutoff } from './listing.rules';
 
-/** `$1` is the viewer's user id and `$2` their garden's id. */
+/** `$1` is the viewer's user id, `$2` their garden's id and `$3` the current time. */
 const SELECT_VISIBLE_LISTINGS = `
   SELECT ${LISTING_COLUMNS},
     ${buildDistanceKmSql(SHARED_POSITION, { lat: 'listings.lat', lng: 'listings.lng' })} AS "distanceKm"
-  FROM listings JOIN gardens ON gardens.id = $2 WHERE ${canSeeListing('$1')}`;
+  FROM listings JOIN gardens ON gardens.id = $2 WHERE ${canReadListingAt('$1', '$3')}`;
 
 export async function getListing(
   context: AppContext,
@@ -36,8 +36,8 @@ export async function getListing(
 ): Promise<NearbyListing> {
   const [row] = await queryRows<ListingRow>(
     context.database,
-    `${SELECT_VISIBLE_LISTINGS} AND listings.id = $3`,
-    [actor.userId, requireGardenId(actor), id],
+    `${SELECT_VISIBLE_LISTINGS} AND listings.id = $4`,
+    [actor.userId, requireGardenId(actor), context.clock.now(), id],
   );
   if (!row) throw createNotFoundError('listing', id);
   return toListing(context, row);
@@ -51,7 +51,7 @@ export async function listOwnListings(
 ): Promise<Page<NearbyListing>> {
   const page = await queryTimePage<ListingRow>(context.database, query, {
     sql: `${SELECT_VISIBLE_LISTINGS} AND listings."ownerId" = $1`,
-    parameters: [actor.userId, requireGardenId(actor)],
+    parameters: [actor.userId, requireGardenId(actor), context.clock.now()],
     timeColumn: 'createdAt',
   });
   return { ...page, items: page.items.map((row) => toListing(context, row)) };

@@ -8,7 +8,7 @@ import {
   MIXED_TEXT,
 } from '../../../../../test/support/community-fixtures';
 import { uploadTestPhoto } from '../../../../../test/support/diagnosis-fixtures';
-import { addListing } from '../../../../../test/support/listing-fixtures';
+import { addListing, openThread } from '../../../../../test/support/listing-fixtures';
 import { startSuiteServer } from '../../../../../test/support/suite-server';
 import { ATHENS } from '../../../../../test/support/test-server';
 
@@ -51,7 +51,7 @@ describe('a listing', () => {
     expect(edited).toMatchObject({ title: 'Sage', direction: 'request', body: 'Rooted in water' });
   });
 
-  test.each(['taken', 'closed'])('is left to its owner when %s', async (state) => {
+  test.each(['taken', 'closed'])('is visible only to its owner when %s', async (state) => {
     const { id } = await addListing(owner);
 
     await owner.patch(`/listings/${id}`, { state });
@@ -70,6 +70,15 @@ describe('a listing', () => {
     server.clock.advanceBy(60_000);
     expect(await listNearby()).toEqual([]);
     expect(await listItems(owner, '/me/listings')).toMatchObject([{ isExpired: true }]);
+  });
+
+  test('does not reveal its position after its expiry, even to a guest', async () => {
+    const { id } = await addListing(owner);
+    await openThread(viewer, id);
+
+    server.clock.advanceBy(30 * MS_PER_DAY);
+
+    await expect(viewer.get(`/listings/${id}`)).rejects.toMatchObject({ code: 'notFound' });
   });
 
   test('is open for another 30 days after renewal', async () => {
