@@ -1,5 +1,7 @@
+import { MS_PER_DAY } from '@plotling/contract';
 import { expect, test } from 'vitest';
-import { createMember } from '../support/community-fixtures';
+import { createMember, createMembers } from '../support/community-fixtures';
+import { addListing, addMessage, openThread } from '../support/listing-fixtures';
 import { createSolidJpeg } from '../support/test-images';
 import {
   choosePhoto,
@@ -10,23 +12,19 @@ import {
   selectOption,
 } from './support/actions';
 import { startAppSuite } from './support/app-suite';
+import { findMessage, sendMessage } from './support/community-actions';
 
 const { server, openApp } = await startAppSuite();
 
-async function openNearby(overrides) {
-  const page = await openApp(await createMember(server, overrides));
+async function openNearby(member) {
+  const page = await openApp(member);
   await openTab(page, 'Community');
   await selectOption(page, 'Nearby');
   return page;
 }
 
-async function sendMessage(page, text) {
-  await fillField(page, 'Message', text);
-  await pressButton(page, 'Send');
-}
-
 test('a cutting is offered, found, discussed and marked as taken', async () => {
-  const ownerPage = await openNearby({ displayName: 'Rosa' });
+  const ownerPage = await openNearby(await createMember(server, { displayName: 'Rosa' }));
   await pressButton(ownerPage, 'New listing');
   await fillField(ownerPage, 'Title', 'Mint cuttings');
   await pressButton(ownerPage, 'Add photo');
@@ -35,16 +33,46 @@ test('a cutting is offered, found, discussed and marked as taken', async () => {
   await pressButton(ownerPage, 'Publish');
   await findText(ownerPage, 'Nobody has written yet.').waitFor();
 
-  const guestPage = await openNearby({ displayName: 'Basil', lat: 51.37 });
+  const guestPage = await openNearby(
+    await createMember(server, { displayName: 'Basil', lat: 51.37 }),
+  );
   await pressButton(guestPage, /Mint cuttings.*3.3\skm away/);
   await expect(guestPage.getByRole('img', { name: 'Mint cuttings' })).toBeVisible();
   await pressButton(guestPage, 'Write a message');
-  await sendMessage(guestPage, 'May I have one?');
+  await sendMessage(guestPage, 'Message', 'May I have one?');
 
   await pressButton(ownerPage, /Basil.*May I have one/);
-  await sendMessage(ownerPage, 'Come by at six');
-  await expect(findText(guestPage, 'Come by at six')).toBeVisible();
+  await sendMessage(ownerPage, 'Message', 'Come by at six');
+  await expect(findMessage(guestPage, 'Come by at six')).toBeVisible();
 
   await pressButton(ownerPage, 'Mark as taken');
   await expect(findText(guestPage, 'Taken')).toBeVisible();
+});
+
+test("a message's activity opens its thread", async () => {
+  const [owner, guest] = await createMembers(server, 2);
+  const listing = await addListing(owner, { title: 'Sage cuttings' });
+  const thread = await openThread(guest, listing.id);
+  await addMessage(guest, thread.id, 'May I have one?');
+  const page = await openApp(owner);
+  await pressButton(page, 'Notifications, 1 unread');
+
+  await pressButton(page, /May I have one/);
+
+  await expect(page.getByRole('button', { name: 'Sage cuttings' })).toBeVisible();
+  await expect(findText(page, 'May I have one?')).toBeVisible();
+});
+
+test('renewing an open garden that is over asks for its next date', async () => {
+  const owner = await createMember(server);
+  const startsAt = server.clock.now().toISOString();
+  await addListing(owner, { type: 'openGarden', title: 'Roses and cake', startsAt });
+  server.clock.advanceBy(2 * MS_PER_DAY);
+  const page = await openNearby(owner);
+  await pressButton(page, 'My listings');
+  await pressButton(page, /Roses and cake/);
+
+  await pressButton(page, 'List it again');
+
+  await expect(findText(page, 'Date')).toBeVisible();
 });

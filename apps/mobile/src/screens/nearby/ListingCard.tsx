@@ -1,20 +1,16 @@
 import type { NearbyListing } from '@plotling/contract';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, CachedPhoto, Card, Icon, Sprite, type IconName } from '../../components';
-import { useFormatters } from '../../hooks/useFormatters';
-import { getCalendarDate } from '../../utils/dates';
 import { Byline } from '../community/Byline';
-import { getListingStatus, LISTING_IMAGES } from './listing-appearance';
+import { LISTING_IMAGES } from './listing-appearance';
 import { ListingTags } from './ListingTags';
 import { styles } from './styles/Listing.styles';
 import { useDistanceText } from './useDistanceText';
+import { useExpiryText } from './useExpiryText';
 
 export function ListingCard({ listing, isOwn }: { listing: NearbyListing; isOwn: boolean }) {
-  const { t } = useTranslation('nearby');
-  const { formatDayAndMonth } = useFormatters();
   const distanceText = useDistanceText(listing.distanceKm);
-  const expiryDate = formatDayAndMonth(getCalendarDate(new Date(listing.expiresAt)));
+  const expiryText = useExpiryText(listing);
 
   return (
     <>
@@ -33,9 +29,7 @@ export function ListingCard({ listing, isOwn }: { listing: NearbyListing; isOwn:
         {listing.body !== '' && <AppText selectable>{listing.body}</AppText>}
         <View style={styles.facts}>
           {!isOwn && <Fact icon="location-outline" text={distanceText} />}
-          {getListingStatus(listing) === 'open' && listing.startsAt === null && (
-            <Fact icon="time-outline" text={t('listedUntil', { date: expiryDate })} />
-          )}
+          {expiryText && <Fact icon="time-outline" text={expiryText} />}
         </View>
         <Byline content={{ author: listing.owner, createdAt: listing.createdAt }} />
       </Card>

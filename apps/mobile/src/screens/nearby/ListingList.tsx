@@ -5,9 +5,9 @@ import { Button, EmptyState, PagedList } from '../../components';
 import { spotImages } from '../../constants/art';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { PagedQuery } from '../../hooks/usePagedQuery';
-import { ListingRow } from './ListingRow';
+import { ListingRow, type ListingRowProps } from './ListingRow';
 
-interface ListingListProps {
+interface ListingListProps extends Pick<ListingRowProps, 'subtitleKind'> {
   query: PagedQuery<NearbyListing>;
   emptyTitle: string;
   emptyMessage: string;
@@ -15,7 +15,13 @@ interface ListingListProps {
   children?: ReactElement;
 }
 
-export function ListingList({ query, emptyTitle, emptyMessage, children }: ListingListProps) {
+export function ListingList({
+  query,
+  subtitleKind,
+  emptyTitle,
+  emptyMessage,
+  children,
+}: ListingListProps) {
   const { t } = useTranslation('nearby');
   const navigation = useAppNavigation();
 
@@ -23,7 +29,7 @@ export function ListingList({ query, emptyTitle, emptyMessage, children }: Listi
     <PagedList
       query={query}
       keyExtractor={(listing) => listing.id}
-      renderItem={({ item }) => <ListingRow listing={item} />}
+      renderItem={({ item }) => <ListingRow listing={item} subtitleKind={subtitleKind} />}
       ListHeaderComponent={children}
       emptyState={
         <EmptyState image={spotImages.signpost} title={emptyTitle} message={emptyMessage}>

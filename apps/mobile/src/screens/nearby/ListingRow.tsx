@@ -9,12 +9,19 @@ import { LISTING_IMAGES } from './listing-appearance';
 import { ListingTags } from './ListingTags';
 import { styles } from './styles/Listing.styles';
 import { useDistanceText } from './useDistanceText';
+import { useExpiryText } from './useExpiryText';
 
-export function ListingRow({ listing }: { listing: NearbyListing }) {
+export interface ListingRowProps {
+  listing: NearbyListing;
+  subtitleKind: 'owner' | 'expiry';
+}
+
+export function ListingRow({ listing, subtitleKind }: ListingRowProps) {
   const { t } = useTranslation('nearby');
   const navigation = useAppNavigation();
   const isOwn = useUser().data?.id === listing.ownerId;
   const details = joinDetails(useDistanceText(listing.distanceKm), listing.owner.displayName);
+  const subtitles = { owner: isOwn ? t('own.label') : details, expiry: useExpiryText(listing) };
 
   const picture = listing.photo ? (
     <CachedPhoto
@@ -33,7 +40,7 @@ export function ListingRow({ listing }: { listing: NearbyListing }) {
     <ListItem
       leading={picture}
       title={listing.title}
-      subtitle={isOwn ? t('own.label') : details}
+      subtitle={subtitles[subtitleKind]}
       onPress={() => navigation.navigate('Listing', { listingId: listing.id })}
     >
       <ListingTags listing={listing} />

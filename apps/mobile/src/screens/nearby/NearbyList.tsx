@@ -14,7 +14,12 @@ export function NearbyList() {
   const query = useNearbyListings(filter);
 
   return (
-    <ListingList query={query} emptyTitle={t('empty.title')} emptyMessage={t('empty.message')}>
+    <ListingList
+      query={query}
+      subtitleKind="owner"
+      emptyTitle={t('empty.title')}
+      emptyMessage={t('empty.message')}
+    >
       <View style={styles.header}>
         <NearbyLinks />
         <NearbyFilters

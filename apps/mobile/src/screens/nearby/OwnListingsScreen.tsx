@@ -19,6 +19,7 @@ export function OwnListingsScreen() {
     >
       <ListingList
         query={query}
+        subtitleKind="expiry"
         emptyTitle={t('own.emptyTitle')}
         emptyMessage={t('own.emptyMessage')}
       />
