@@ -1,4 +1,5 @@
 import {
+  Atmosphere,
   Camera,
   MapView,
   MarkerView,
@@ -7,14 +8,18 @@ import {
   StyleURL,
 } from '@rnmapbox/maps';
 import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { spacing } from '../constants/theme';
+import { colors, spacing } from '../constants/theme';
 import type { MapCamera, MapViewProps } from '../types/map-view';
 
 const ANCHORS = { center: { x: 0.5, y: 0.5 }, bottom: { x: 0.5, y: 1 } };
 const CAMERA_DURATION_MS = 600;
 const LOGO_WIDTH = 92;
+/** The app's languages in which Mapbox Streets has place names. Its SDKs reject the others. */
+const LABEL_LANGUAGES = ['de', 'en', 'es', 'fr', 'it', 'pt'];
+const ATMOSPHERE_STYLE = { highColor: colors.sky, spaceColor: colors.waterTint, starIntensity: 0 };
 
 function toCameraStop({ lat, lng, zoom }: MapCamera) {
   return { centerCoordinate: [lng, lat], zoomLevel: zoom };
@@ -25,11 +30,13 @@ function useMapboxSetup(accessToken: string | null): boolean {
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
-    // On Android, `setTelemetryEnabled` creates a map view, which requires the token.
-    void Promise.resolve(setAccessToken(accessToken)).then(() => {
+    async function configureMapbox() {
+      // On Android, `setTelemetryEnabled` creates a map view, which requires the token.
+      await setAccessToken(accessToken);
       setTelemetryEnabled(false);
       setIsReady(true);
-    });
+    }
+    void configureMapbox();
   }, [accessToken]);
 
   return isReady;
@@ -43,12 +50,17 @@ export function MapboxView({
   bottomInset,
   onCameraIdle,
 }: MapViewProps) {
+  const { language } = useTranslation().i18n;
   const isReady = useMapboxSetup(accessToken);
   const cameraRef = useRef<Camera>(null);
   const animationDuration = useReducedMotion() ? 0 : CAMERA_DURATION_MS;
 
   useEffect(() => {
-    cameraRef.current?.setCamera({ ...toCameraStop(targetCamera), animationDuration });
+    cameraRef.current?.setCamera({
+      ...toCameraStop(targetCamera),
+      animationMode: 'easeTo',
+      animationDuration,
+    });
   }, [animationDuration, targetCamera]);
 
   if (!isReady) return null;
@@ -57,6 +69,9 @@ export function MapboxView({
       style={StyleSheet.absoluteFill}
       styleURL={StyleURL.Outdoors}
       projection="globe"
+      localizeLabels={{ locale: LABEL_LANGUAGES.includes(language) ? language : 'en' }}
+      // On Android, a surface view does not fade with its screen during a transition.
+      surfaceView={false}
       rotateEnabled={false}
       pitchEnabled={false}
       scaleBarEnabled={false}
@@ -68,6 +83,7 @@ export function MapboxView({
       }}
     >
       <Camera ref={cameraRef} defaultSettings={toCameraStop(targetCamera)} maxZoomLevel={maxZoom} />
+      <Atmosphere style={ATMOSPHERE_STYLE} />
       {markers.map(({ key, lat, lng, anchor, content }) => (
         <MarkerView key={key} coordinate={[lng, lat]} anchor={ANCHORS[anchor]} allowOverlap>
           {content}
