@@ -17,11 +17,14 @@ export function LeaderboardRow({ entry, isOwn }: { entry: LeaderboardEntry; isOw
 
   return (
     <Touchable
-      aria-label={t('leaderboard.entry', { rank, name: displayName, count: points })}
       onPress={() => navigation.navigate('GardenPage', { gardenId })}
       style={[styles.row, isOwn && styles.ownRow]}
     >
-      <View style={[styles.rank, points > 0 && TOP_RANK_STYLES[rank - 1]]}>
+      <View
+        role="img"
+        aria-label={t('leaderboard.rank', { rank })}
+        style={[styles.rank, points > 0 && TOP_RANK_STYLES[rank - 1]]}
+      >
         <AppText variant="heading">{formatNumber(rank)}</AppText>
       </View>
       <View style={styles.names}>
@@ -32,7 +35,9 @@ export function LeaderboardRow({ entry, isOwn }: { entry: LeaderboardEntry; isOw
           {gardenName}
         </AppText>
       </View>
-      <AppText variant="heading">{formatNumber(points)}</AppText>
+      <View role="img" aria-label={t('leaderboard.points', { count: points })}>
+        <AppText variant="heading">{formatNumber(points)}</AppText>
+      </View>
       <Sprite source={iconImages.coin} size={20} />
     </Touchable>
   );
