@@ -45,7 +45,9 @@ export function VideoPlayer({ video }: { video: Video }) {
 function Playback({ url, onError }: { url: string; onError(): void }) {
   const player = useVideoPlayer(url);
 
-  useEffect(() => player.play(), [player]);
+  useEffect(() => {
+    player.play();
+  }, [player]);
   useEventListener(player, 'statusChange', ({ status }) => {
     if (status !== 'error') return;
     showErrorToast('network');
