@@ -28,18 +28,20 @@ const CHANNEL_TOLERANCE = 110;
 vi.setConfig({ hookTimeout: 300_000 });
 
 const server = await startSuiteServer();
+// The worker's heartbeats use the system clock, so the session must be valid at that time.
+server.clock.setTime(new Date());
 const temporaryDirectory = isolateTemporaryDirectory();
 const gardener = await server.createGardener({ name: GARDEN_NAME });
 const jpegs = await Promise.all(COLORS.map((color) => createSolidJpeg({ color })));
-const photos = await Promise.all(jpegs.map((jpeg) => gardener.uploadPhoto(jpeg)));
+const photos = await Promise.all(
+  jpegs.map((jpeg) => gardener.uploadPhoto(jpeg, { takenAt: '2020-06-10T08:00:00Z' })),
+);
 const reel = await addReel(gardener, { photoIds: photos.map(({ id }) => id), mood: 'playful' });
 const getReel = ({ id } = reel) => gardener.get(`/reels/${id}`);
 let secondReelState;
 
 beforeAll(async () => {
   const secondReel = await addReel(gardener);
-  // The worker's heartbeats use the system clock.
-  server.clock.setTime(new Date());
   const worker = fork(WORKER_URL, { execArgv: ['--import', 'tsx'] });
   const exit = once(worker, 'exit');
   worker.send(server.context.settings);
@@ -95,7 +97,7 @@ describe("a killed worker's reel, after recovery,", () => {
 
   test("shows the garden's name as typed", async () => {
     const card = await createTitleCard(
-      { title: GARDEN_NAME, subtitle: 'June 2027' },
+      { title: GARDEN_NAME, subtitle: 'June 2020' },
       { jpeg: jpegs.at(-1) },
     );
     const expectedFrame = await openBitmap(card.poster).removeAlpha().raw().toBuffer();
