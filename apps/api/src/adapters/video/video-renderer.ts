@@ -1,10 +1,11 @@
-import type { ReelTemplate } from '@plotling/contract';
+import type { LIMITS, REEL_LIMITS, ReelTemplate } from '@plotling/contract';
 import type { Mood } from '../music/moods';
 
+/** Checked against the contract by type, so that the render process does not load its schemas. */
 export const STORYBOARD_LIMITS = {
-  minPhotoCount: 3,
-  maxPhotoCount: 30,
-  maxPhotoEdgePx: 1024,
+  minPhotoCount: 3 satisfies typeof REEL_LIMITS.minPhotoCount,
+  maxPhotoCount: 30 satisfies typeof REEL_LIMITS.maxPhotoCount,
+  maxPhotoEdgePx: 1024 satisfies typeof LIMITS.photoLongEdgePx,
   maxFigureCount: 6,
 } as const;
 
