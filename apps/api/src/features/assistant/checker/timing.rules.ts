@@ -60,9 +60,10 @@ export function agreesWithCareSheet(
   if (isFrostTender && terms.topics.includes('hardiness') && !isAboutProtection) return false;
 
   const hasCalendarTerm = terms.months.length > 0 || terms.seasons.length > 0;
-  const hasOwnActivity = [...MEASURED_TOPICS, 'uncovered' as const].some((topic) =>
-    terms.topics.includes(topic),
-  );
+  const mayBeWateringInterval = terms.hasDays && questionTopics.includes('water');
+  const hasOwnActivity =
+    listMeasuredTopics(terms.topics).length > 0 ||
+    (terms.topics.includes('uncovered') && !mayBeWateringInterval);
   const topics = hasOwnActivity ? terms.topics : questionTopics;
   const numbers = terms.numbers.filter(
     (number) => number !== PRUNING_ANGLE_DEGREES || !topics.includes('prune'),

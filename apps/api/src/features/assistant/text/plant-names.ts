@@ -1,12 +1,14 @@
 import { getSearchSpellings, normalizeSearchText, type Language } from '@plotling/contract';
 import { careSheets, commonNames, lexicons } from '@plotling/data';
-import { containsTerm, detectLanguages, findTerms, splitWords } from './terms';
+import { containsTerm, countCommonWords, detectLanguages, findTerms, splitWords } from './terms';
 
 /** A shorter name from another language is too often an ordinary word in the user's. */
 const MIN_FOREIGN_NAME_LENGTH = { inGarden: 5, elsewhere: 7 };
 const MIN_STEM_LENGTH = 3;
 /** Leaves room for one adjective, as in "your young fig". */
 const POSSESSIVE_DISTANCE = 2;
+/** For "your lovely old fig". A common word, as in "your roses with lavender", rules it out. */
+const EXTENDED_POSSESSIVE_DISTANCE = 3;
 
 interface PlantName {
   speciesName: string;
@@ -80,7 +82,11 @@ export function hasPossessive(
   { startIndex }: NameMatch,
   language: Language,
 ): boolean {
-  const precedingWords = splitWords(text).slice(0, startIndex).slice(-POSSESSIVE_DISTANCE);
+  const words = splitWords(text).slice(0, startIndex);
+  const hasCommonWord = countCommonWords(words.slice(-POSSESSIVE_DISTANCE), language) > 0;
+  const precedingWords = words.slice(
+    -(hasCommonWord ? POSSESSIVE_DISTANCE : EXTENDED_POSSESSIVE_DISTANCE),
+  );
   return (
     precedingWords.length > 0 && containsTerm(precedingWords, lexicons[language]?.possessives ?? [])
   );
