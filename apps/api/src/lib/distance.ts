@@ -27,3 +27,17 @@ export function buildDistanceKmSql(from: SqlCoordinates, to: SqlCoordinates): st
     + cosd(${from.lat}) * cosd(${to.lat}) * sind((${to.lng} - ${from.lng}) / 2) ^ 2
   ))))`;
 }
+
+/** Spans all longitudes when the circle reaches a pole or the date line. */
+export function getEnclosingBox({ lat, lng }: Coordinates, radiusKm: number) {
+  const latitudeSpan = radiusKm / KM_PER_LATITUDE_DEGREE;
+  const polewardLatitude = Math.min(90, Math.abs(lat) + latitudeSpan);
+  const longitudeSpan = latitudeSpan / Math.cos(toRadians(polewardLatitude));
+  const wrapsAround = Math.abs(lng) + longitudeSpan >= 180;
+  return {
+    south: lat - latitudeSpan,
+    north: lat + latitudeSpan,
+    west: wrapsAround ? -180 : lng - longitudeSpan,
+    east: wrapsAround ? 180 : lng + longitudeSpan,
+  };
+}

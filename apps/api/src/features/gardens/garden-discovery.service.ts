@@ -9,7 +9,7 @@ import type { Actor, AppContext } from '../../context';
 import { queryRows } from '../../database/query';
 import { toPrefixQuery } from '../../database/text-search';
 import { queryTimePage } from '../../database/time-page';
-import { buildDistanceKmSql, getDistanceKm, KM_PER_LATITUDE_DEGREE } from '../../lib/distance';
+import { buildDistanceKmSql, getDistanceKm, getEnclosingBox } from '../../lib/distance';
 import { canFindGarden, IS_GARDEN_PUBLIC, SHARED_POSITION } from '../access/access.conditions';
 import { UNRATED_RANK } from './garden.entity';
 import {
@@ -63,13 +63,14 @@ export async function suggestGardens(
 async function listNearbyGardens(context: AppContext, actor: Actor) {
   const { roundedLat: lat, roundedLng: lng } = await getOwnGarden(context, actor);
   const distanceKm = buildDistanceKmSql({ lat: '$2', lng: '$3' }, SHARED_POSITION);
-  const latitudeSpan = NEARBY_RADIUS_KM / KM_PER_LATITUDE_DEGREE;
+  const { south, north, west, east } = getEnclosingBox({ lat, lng }, NEARBY_RADIUS_KM);
   const rows = await queryRows<GardenRow>(
     context.database,
     `${SELECT_SUGGESTIBLE_ROWS}
-       AND ${distanceKm} <= ${NEARBY_RADIUS_KM} AND ${SHARED_POSITION.lat} BETWEEN $4 AND $5
+       AND ${SHARED_POSITION.lat} BETWEEN $4 AND $5 AND ${SHARED_POSITION.lng} BETWEEN $6 AND $7
+       AND ${distanceKm} <= ${NEARBY_RADIUS_KM}
      ORDER BY ${distanceKm}, "postCount" DESC LIMIT ${SUGGESTION_LIMIT}`,
-    [actor.userId, lat, lng, lat - latitudeSpan, lat + latitudeSpan],
+    [actor.userId, lat, lng, south, north, west, east],
   );
   return rows
     .map((row) => toVisitedGarden(context, row))

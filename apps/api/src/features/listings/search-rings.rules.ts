@@ -1,5 +1,5 @@
 import { NEARBY_RADII_KM, type Coordinates } from '@plotling/contract';
-import { KM_PER_LATITUDE_DEGREE, toRadians } from '../../lib/distance';
+import { getEnclosingBox } from '../../lib/distance';
 
 const RING_RADII_KM = [1, 2, 3, ...NEARBY_RADII_KM];
 
@@ -17,18 +17,4 @@ export function listSearchRings(center: Coordinates, fromKm: number, toKm: numbe
     outerKm,
     ...getEnclosingBox(center, outerKm),
   })).filter(({ outerKm }) => outerKm >= fromKm && outerKm <= toKm);
-}
-
-/** Spans all longitudes when the circle reaches a pole or the date line. */
-function getEnclosingBox({ lat, lng }: Coordinates, radiusKm: number) {
-  const latitudeSpan = radiusKm / KM_PER_LATITUDE_DEGREE;
-  const polewardLatitude = Math.min(90, Math.abs(lat) + latitudeSpan);
-  const longitudeSpan = latitudeSpan / Math.cos(toRadians(polewardLatitude));
-  const wrapsAround = Math.abs(lng) + longitudeSpan >= 180;
-  return {
-    south: lat - latitudeSpan,
-    north: lat + latitudeSpan,
-    west: wrapsAround ? -180 : lng - longitudeSpan,
-    east: wrapsAround ? 180 : lng + longitudeSpan,
-  };
 }
