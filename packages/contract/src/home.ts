@@ -1,11 +1,9 @@
 import { z } from 'zod';
 import { gardenDateSchema } from './agenda';
 import { plantSummarySchema } from './plant';
-import { postSchema } from './post';
 import { taskSchema } from './task';
 import { dailyForecastSchema } from './weather';
 
-export const HOME_FEED_LIMIT = 5;
 export const HOME_PLANT_LIMIT = 7;
 export const HOME_TASK_LIMIT = 5;
 
@@ -24,8 +22,6 @@ export const homeSchema = gardenDateSchema.extend({
   dueTaskCount: z.int(),
   /** The first of those tasks. */
   tasks: z.array(taskSchema),
-  /** The newest posts of the Following feed. */
-  feed: z.array(postSchema),
   unreadActivityCount: z.int(),
   /** Set at the weekend, while the week has enough photos and no recap. */
   recapOffer: z.object({ photoCount: z.int() }).nullable(),

@@ -77,7 +77,8 @@ describe('posts', () => {
 
     await Promise.all([sendPost(), sendPost()]);
 
-    expect(await member.get('/home')).toMatchObject({ score: 3, feed: [{ text: 'Hi' }] });
+    expect(await member.get('/home')).toMatchObject({ score: 3 });
+    expect(await listItems(member, '/feed')).toMatchObject([{ text: 'Hi' }]);
   });
 
   test('deleting a post on the same day takes its points back', async () => {
@@ -192,9 +193,7 @@ describe('comments', () => {
 
     await owner.delete(`/comments/${comment.id}`);
 
-    expect(await owner.get('/home')).toMatchObject({
-      feed: [{ id: post.id, commentCount: 0 }],
-      unreadActivityCount: 0,
-    });
+    expect(await owner.get('/home')).toMatchObject({ unreadActivityCount: 0 });
+    expect(await owner.get(`/posts/${post.id}`)).toMatchObject({ commentCount: 0 });
   });
 });

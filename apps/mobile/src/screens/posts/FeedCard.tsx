@@ -1,4 +1,4 @@
-import type { Home, Post } from '@plotling/contract';
+import type { Post } from '@plotling/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -8,14 +8,54 @@ import {
   CachedPhoto,
   Card,
   ListItem,
+  QueryView,
+  Skeleton,
   VideoPoster,
 } from '../../components';
+import { useLatestPosts } from '../../hooks/queries/posts';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { styles as contentStyles } from '../community/styles/Content.styles';
 import { styles } from '../home/styles/TodayCard.styles';
 
 /** The newest posts of the Following feed, on Home. */
-export function FeedCard({ home }: { home: Home }) {
+export function FeedCard() {
+  const { t } = useTranslation('community');
+  const postsQuery = useLatestPosts();
+  const isUnavailableOffline = postsQuery.isPaused && !postsQuery.data;
+  if (isUnavailableOffline) return null;
+
+  return (
+    <Card style={styles.card}>
+      <AppText role="heading" variant="heading" style={styles.message}>
+        {t('feed.latest')}
+      </AppText>
+      <QueryView query={postsQuery} skeleton={<Skeleton rowCount={1} />}>
+        {(posts) => (posts.length > 0 ? <PostPreviews posts={posts} /> : <EmptyFeed />)}
+      </QueryView>
+    </Card>
+  );
+}
+
+function EmptyFeed() {
+  const { t } = useTranslation('community');
+  const navigation = useAppNavigation();
+
+  return (
+    <>
+      <AppText variant="caption" color="secondary" style={styles.message}>
+        {t('feed.emptyMessage')}
+      </AppText>
+      <Button
+        variant="outline"
+        icon="search"
+        label={t('find.title')}
+        onPress={() => navigation.navigate('FindGardens')}
+      />
+    </>
+  );
+}
+
+function PostPreviews({ posts }: { posts: Post[] }) {
   const { t } = useTranslation('community');
   const navigation = useAppNavigation();
 
@@ -24,29 +64,12 @@ export function FeedCard({ home }: { home: Home }) {
   }
 
   return (
-    <Card style={styles.card}>
-      <AppText role="heading" variant="heading" style={styles.message}>
-        {t('feed.latest')}
-      </AppText>
-      {home.feed.map((post) => (
+    <>
+      {posts.map((post) => (
         <PostPreview key={post.id} post={post} />
       ))}
-      {home.feed.length > 0 ? (
-        <Button variant="plain" label={t('feed.seeAll')} onPress={openFeed} />
-      ) : (
-        <>
-          <AppText variant="caption" color="secondary" style={styles.message}>
-            {t('feed.emptyMessage')}
-          </AppText>
-          <Button
-            variant="outline"
-            icon="search"
-            label={t('find.title')}
-            onPress={() => navigation.navigate('FindGardens')}
-          />
-        </>
-      )}
-    </Card>
+      <Button variant="plain" label={t('feed.seeAll')} onPress={openFeed} />
+    </>
   );
 }
 
