@@ -3,7 +3,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { addComment, addPost, addReply, addTopic } from '../support/community-fixtures';
 import { startSuiteServer } from '../support/suite-server';
 import { connectSocket } from '../support/test-socket';
-import { canFindGarden, canSeeGarden, isUnblocked, ROLES } from './expectation';
+import { canSeeGarden, isUnblocked, ROLES } from './expectation';
 import { findLeaks } from './leaks';
 import { createScenario } from './scenario';
 
@@ -96,9 +96,8 @@ describe.each(VISIBILITIES)('a %s garden', (visibility) => {
     const events = await client.readEvents();
     expect(findLeaks(JSON.stringify(events), scenario, role)).toEqual([]);
     expect(events.map((event) => event.type)).toEqual([
-      ...(canFindGarden(role, visibility) ? ['gardenChanged'] : []),
       ...(canSeeGarden(role, visibility)
-        ? ['postChanged', 'commentChanged', 'commentChanged']
+        ? ['gardenChanged', 'postChanged', 'commentChanged', 'commentChanged']
         : []),
       ...(isUnblocked(role, visibility) ? ['topicChanged', 'replyChanged'] : []),
     ]);

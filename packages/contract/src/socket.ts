@@ -33,6 +33,8 @@ export type ContentChange = 'created' | 'updated' | 'removed';
 
 /** Events carry no content; the app fetches what changed over REST. */
 export type SocketEvent =
+  /** The user may have gained or lost access to a garden. */
+  | { type: 'accessChanged' }
   | { type: 'activityChanged' }
   | { type: 'badgeEarned'; code: BadgeCode }
   | { type: 'mapChanged' }

@@ -1,12 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { getErrorCode, type ApiErrorCode } from '../services/api-error';
 import { ErrorState } from './ErrorState';
 import { NeedsConnection } from './NeedsConnection';
 import { Skeleton } from './Skeleton';
-
-/** After one of these, the cached copy is of something that the user can no longer see. */
-const REVOKING_ERROR_CODES: ApiErrorCode[] = ['notFound', 'forbidden'];
 
 /** What plain and infinite query results have in common. */
 export interface QueryState<Data> extends Pick<UseQueryResult, 'error' | 'isPaused'> {
@@ -29,8 +25,7 @@ export function QueryView<Data>({
   renderFrame = (state) => state,
   children,
 }: QueryViewProps<Data>) {
-  const isRevoked = REVOKING_ERROR_CODES.includes(getErrorCode(query.error));
-  if (query.data !== undefined && !isRevoked) return children(query.data);
+  if (query.data !== undefined) return children(query.data);
   if (query.isPaused) return renderFrame(<NeedsConnection />);
   if (query.error) return renderFrame(<ErrorState error={query.error} onRetry={query.refetch} />);
   return renderFrame(skeleton);

@@ -5,6 +5,7 @@ import { useSessionStore } from '../stores/session-store';
 import { userKeys } from './queries/user';
 import { useDeviceServices } from './useDeviceServices';
 import { useIsOnline } from './useIsOnline';
+import { useSocketEvents } from './useSocketEvents';
 
 /** Keeps the socket connected while the app is signed in, online and in the foreground. */
 export function useSocketConnection(): void {
@@ -13,6 +14,10 @@ export function useSocketConnection(): void {
   const token = useSessionStore((state) => state.token);
   const isOnline = useIsOnline();
   const isForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+
+  useSocketEvents(null, (event) => {
+    if (event.type === 'accessChanged') void queryClient.invalidateQueries();
+  });
 
   useEffect(() => {
     if (!token || !isOnline || !isForeground) return;

@@ -1,10 +1,16 @@
 import { addEventListener as addNetworkListener } from '@react-native-community/netinfo';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { focusManager, MutationCache, onlineManager, QueryClient } from '@tanstack/react-query';
+import {
+  focusManager,
+  MutationCache,
+  onlineManager,
+  QueryCache,
+  QueryClient,
+} from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import { AppState } from 'react-native';
 import { showErrorToast } from '../utils/toasts';
-import { getErrorCode } from './api-error';
+import { getErrorCode, type ApiErrorCode } from './api-error';
 import { chunkedStorage } from './chunked-storage';
 import { restartQueries } from './restart-queries';
 import { serializeCache } from './serialize-cache';
@@ -13,6 +19,9 @@ import { serializeCache } from './serialize-cache';
 const CACHE_VERSION = '1';
 const STALE_TIME_MS = 30_000;
 const TRANSIENT_GC_TIME_MS = 60_000;
+
+/** After one of these, the cached copy is of something that the user may no longer see. */
+const REVOKING_ERROR_CODES: ApiErrorCode[] = ['notFound', 'forbidden'];
 
 /** The empty key is a prefix of every query key. */
 const ALL_QUERY_KEYS = [[]];
@@ -36,6 +45,11 @@ export const queryClient: QueryClient = new QueryClient({
     // Offline, a save fails at once and keeps its form, instead of waiting unseen.
     mutations: { networkMode: 'always' },
   },
+  queryCache: new QueryCache({
+    onError: (error, query) => {
+      if (REVOKING_ERROR_CODES.includes(getErrorCode(error))) query.setState({ data: undefined });
+    },
+  }),
   mutationCache: new MutationCache({
     onSuccess: (_data, _variables, _context, { meta }) => {
       for (const queryKey of meta?.invalidates ?? ALL_QUERY_KEYS) {

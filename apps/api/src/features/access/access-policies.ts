@@ -1,5 +1,6 @@
 import {
   canFindGarden,
+  canSeeComment,
   canSeeContent,
   canSeeGarden,
   canSeeListing,
@@ -47,7 +48,7 @@ export const ACCESS_POLICIES = {
     getConditions: (viewer) => [
       canSeeGarden(viewer),
       `(posts.id IS NULL OR ${canSeePost(viewer)})`,
-      canSeeContent(viewer, 'comments'),
+      canSeeComment(viewer),
     ],
   },
   topic: {

@@ -66,6 +66,15 @@ export function canSeeContent(
   return `(${author} = ${viewer} OR (NOT ${table}.hidden AND ${isNotBlocked(viewer, author)}))`;
 }
 
+/**
+ * Given that the viewer may see the comment's garden and post. A block between its author and the
+ * garden's owner hides it from everyone, since the owner can no longer see it to delete it.
+ */
+export function canSeeComment(viewer: string): string {
+  return `(${canSeeContent(viewer, 'comments')}
+    AND ${isNotBlocked('gardens."ownerId"', 'comments."authorId"')})`;
+}
+
 /** Given that the viewer may see the post's garden. */
 export function canSeePost(viewer: string): string {
   return `(NOT posts.hidden OR gardens."ownerId" = ${viewer})`;

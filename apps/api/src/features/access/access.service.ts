@@ -16,15 +16,23 @@ export interface AccessRequirement {
   authorId?: string;
 }
 
-/** Throws `notFound` unless the actor may see the record. */
-export async function assertVisible(
+export async function isVisible(
   { database }: AppContext,
   actor: Actor,
   { type, id }: RecordReference,
-): Promise<void> {
+): Promise<boolean> {
   const sql = `SELECT ${buildVisibleSource(type, '$1', '$2')}`;
   const rows = await queryRows(database, sql, [actor.userId, id]);
-  if (rows.length === 0) throw createNotFoundError(type, id);
+  return rows.length > 0;
+}
+
+/** Throws `notFound` unless the actor may see the record. */
+export async function assertVisible(
+  context: AppContext,
+  actor: Actor,
+  record: RecordReference,
+): Promise<void> {
+  if (!(await isVisible(context, actor, record))) throw createNotFoundError(record.type, record.id);
 }
 
 /** As `assertVisible`, but returns the record's row, locked until the transaction ends. */

@@ -28,6 +28,15 @@ describe.each(['viewer', 'author'])('a block by the %s', (blockerRole) => {
     expect(await listItems(viewer, `/comments?gardenId=${host.garden.id}`)).toEqual([]);
   });
 
+  test("hides the author's comments in the viewer's garden from everyone", async () => {
+    const [viewer, author, visitor] = await createMembers(server, 3);
+    await addComment(author, { gardenId: viewer.garden.id });
+
+    await addBlock(viewer, author);
+
+    expect(await listItems(visitor, `/comments?gardenId=${viewer.garden.id}`)).toEqual([]);
+  });
+
   test('removes the follow and the activity', async () => {
     const [viewer, author] = await createMembers(server, 2);
     await author.put(`/follows/${viewer.garden.id}`);

@@ -14,7 +14,7 @@ import { queryTimePage } from '../../database/time-page';
 import { runInTransaction } from '../../database/transaction';
 import { publishEvent } from '../../events/publish-event';
 import { ApiError, createNotFoundError } from '../../lib/api-error';
-import { canSeeContent, selectAuthor } from '../access/access.conditions';
+import { canSeeComment, selectAuthor } from '../access/access.conditions';
 import { assertVisible, lockVisible } from '../access/access.service';
 import { runCommunityWrite, runContentCreation } from '../access/community-write';
 import {
@@ -28,7 +28,9 @@ import { CommentEntity } from './comment.entity';
 
 type CommentRow = CommentEntity & Pick<Comment, 'author'>;
 
-const SELECT_COMMENT_ROWS = `SELECT *, ${selectAuthor('$1', '"authorId"')} AS author FROM comments`;
+const SELECT_COMMENT_ROWS = `
+  SELECT comments.*, ${selectAuthor('$1', '"authorId"')} AS author
+  FROM comments JOIN gardens ON gardens.id = comments."gardenId"`;
 
 /** Newest first. */
 export async function listComments(
@@ -41,7 +43,7 @@ export async function listComments(
   const parentCondition =
     parent.type === 'post' ? '"postId" = $2' : '"gardenId" = $2 AND "postId" IS NULL';
   const page = await queryTimePage<CommentRow>(context.database, query, {
-    sql: `${SELECT_COMMENT_ROWS} WHERE ${parentCondition} AND ${canSeeContent('$1', 'comments')}`,
+    sql: `${SELECT_COMMENT_ROWS} WHERE ${parentCondition} AND ${canSeeComment('$1')}`,
     parameters: [actor.userId, parent.id],
     timeColumn: 'createdAt',
   });
@@ -148,7 +150,7 @@ function parseParent({ postId, gardenId }: CommentParent) {
 }
 
 async function getOwnComment({ database }: AppContext, actor: Actor, id: string): Promise<Comment> {
-  const sql = `${SELECT_COMMENT_ROWS} WHERE "authorId" = $1 AND id = $2`;
+  const sql = `${SELECT_COMMENT_ROWS} WHERE "authorId" = $1 AND comments.id = $2`;
   const [row] = await queryRows<CommentRow>(database, sql, [actor.userId, id]);
   if (!row) throw createNotFoundError('comment', id);
   return formatTimestamps(row);

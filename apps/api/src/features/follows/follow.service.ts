@@ -3,6 +3,7 @@ import { In } from 'typeorm';
 import type { Actor, AppContext } from '../../context';
 import { queryTimePage } from '../../database/time-page';
 import { runInUserTransaction } from '../../database/transaction';
+import { publishEvent } from '../../events/publish-event';
 import { ApiError, createNotFoundError } from '../../lib/api-error';
 import { IS_FOLLOW_ACTIVE, selectAuthor } from '../access/access.conditions';
 import { lockVisible } from '../access/access.service';
@@ -71,7 +72,7 @@ export function approveFollower(
       subjectId: gardenId,
     });
     await awardBadges(transaction, actor.userId, ['followerCount']);
-    await publishGardenChange(transaction, { id: gardenId });
+    await publishFollowChange(transaction, { followerId, gardenId });
   });
 }
 
@@ -91,7 +92,7 @@ export function deleteFollow(
       subjectId,
     });
     await deleteActivities(transaction, { kind: 'followApproved', userId: followerId, subjectId });
-    await publishGardenChange(transaction, { id: gardenId });
+    await publishFollowChange(transaction, { followerId, gardenId });
   });
 }
 
@@ -113,4 +114,9 @@ export async function listFollowers(
   );
   const items = page.items.map((row) => ({ ...row.user, createdAt: row.createdAt.toISOString() }));
   return { ...page, items };
+}
+
+async function publishFollowChange(context: AppContext, { followerId, gardenId }: FollowKey) {
+  await publishGardenChange(context, { id: gardenId });
+  await publishEvent(context, { type: 'accessChanged' }, { channels: [`user:${followerId}`] });
 }

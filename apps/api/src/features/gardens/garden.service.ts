@@ -10,7 +10,7 @@ import { refreshForecast } from '../weather/weather.service';
 import { resolveGardenLocation } from './garden-location';
 import { getOwnGardenPage } from './garden-page.service';
 import { GardenEntity } from './garden.entity';
-import { propagateGardenChange } from './garden.events';
+import { propagateGardenChange, publishVisibilityChange } from './garden.events';
 
 export function requireGardenId(actor: Actor): string {
   if (!actor.gardenId) throw new ApiError('gardenRequired', 'create a garden with POST /gardens');
@@ -65,7 +65,7 @@ export async function updateGarden(
   changes: UpdateGardenInput,
 ): Promise<Garden> {
   const garden = await getOwnGarden(context, actor, id);
-  const { lat = garden.lat, lng = garden.lng } = changes;
+  const { lat = garden.lat, lng = garden.lng, visibility = garden.visibility } = changes;
   const hasMoved = lat !== garden.lat || lng !== garden.lng;
   const location = hasMoved ? await resolveGardenLocation({ lat, lng }) : undefined;
   if (location) await refreshForecast(context, location.weatherCell);
@@ -84,6 +84,7 @@ export async function updateGarden(
       await updateUser(transaction, actor.userId, { timeZone: location.timeZone });
     }
     await propagateGardenChange(transaction, garden);
+    if (visibility !== garden.visibility) await publishVisibilityChange(transaction, garden);
     return getOwnGardenPage(transaction, actor, id);
   });
 }

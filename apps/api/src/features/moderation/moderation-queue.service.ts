@@ -3,6 +3,7 @@ import type {
   ModerationItem,
   ModerationQuery,
   Page,
+  ReportState,
   ReportTargetType,
 } from '@plotling/contract';
 import { Any } from 'typeorm';
@@ -13,12 +14,14 @@ import { assertModerator } from '../access/access.service';
 import { getPhotosById } from '../media/photo.service';
 import { toVideo } from '../media/video.service';
 import { ReportEntity, type ReportedContent } from './moderation.entities';
-import { findTargets } from './target.queries';
+import { getOriginalText, restrictToTitle } from './reported-content';
+import { findTargets, type TargetRow } from './target.queries';
 
 /** A target's id with the time and content of its first report. */
 interface QueueRow {
   id: string;
   targetType: ReportTargetType;
+  state: ReportState;
   createdAt: Date;
   author: Author;
   content: ReportedContent;
@@ -33,60 +36,69 @@ export async function listReportedItems(
   assertModerator(actor);
   const page = await queryTimePage<QueueRow>(context.database, query, {
     sql: `SELECT *, ${selectAuthor('$1', '"authorId"')} AS author FROM (
-        SELECT DISTINCT ON ("targetId") "targetId" AS id, "targetType", "createdAt", "authorId", content
+        SELECT DISTINCT ON ("targetId") "targetId" AS id,
+          "targetType", state, "createdAt", "authorId", content
         FROM reports WHERE state = $2 ORDER BY "targetId", "createdAt"
       ) first_reports`,
     parameters: [actor.userId, query.state],
     timeColumn: 'createdAt',
   });
-  const targets = await addCurrentContent(context, page.items);
   const reports = await context.database.find(ReportEntity, {
-    where: { targetId: Any(targets.map((target) => target.id)), state: query.state },
+    where: { targetId: Any(page.items.map((row) => row.id)), state: query.state },
     order: { createdAt: 'ASC' },
   });
+  const currentTargets = await findCurrentTargets(context, page.items);
+  const entries = page.items.map((row) =>
+    toQueueEntry(
+      row,
+      currentTargets.find((target) => target.id === row.id),
+      reports.filter((report) => report.targetId === row.id),
+    ),
+  );
   const photosById = await getPhotosById(
     context,
-    targets.flatMap((target) => target.content.photoIds),
+    entries.flatMap((entry) => entry.photoIds),
   );
 
-  const items = targets.map(({ id, content, ...target }) => ({
-    ...target,
-    ...content,
-    targetId: id,
-    photos: content.photoIds.flatMap((photoId) => photosById.get(photoId) ?? []),
-    video: content.videoId ? toVideo(context, content.videoId) : null,
-    reports: reports
-      .filter((report) => report.targetId === id)
-      .map((report) => toReport(report, content)),
+  const items = entries.map((entry) => ({
+    ...entry,
+    photos: entry.photoIds.flatMap((photoId) => photosById.get(photoId) ?? []),
+    video: entry.videoId ? toVideo(context, entry.videoId) : null,
   }));
   return { ...page, items };
 }
 
-/** A deleted target keeps the content of its first report. */
-async function addCurrentContent(context: AppContext, rows: QueueRow[]) {
+async function findCurrentTargets(context: AppContext, rows: QueueRow[]): Promise<TargetRow[]> {
   const ids = rows.map((row) => row.id);
   const targetTypes = [...new Set(rows.map((row) => row.targetType))];
   const targetLists = await Promise.all(targetTypes.map((type) => findTargets(context, type, ids)));
-  const targetsById = new Map(targetLists.flat().map((target) => [target.id, target]));
-  return rows.map((row) => ({
-    ...row,
-    hidden: false,
-    contextTitle: null,
-    contextText: null,
-    ...targetsById.get(row.id),
-    isDeleted: !targetsById.has(row.id),
-  }));
+  return targetLists.flat();
+}
+
+/** `target` is undefined once the record is deleted. */
+function toQueueEntry(row: QueueRow, target: TargetRow | undefined, reports: ReportEntity[]) {
+  // A dismissal ends the moderator's access to later versions of the record.
+  const readableTarget = row.state === 'dismissed' ? undefined : target;
+  const latestContent = readableTarget?.content ?? row.content;
+  const isTitleOnly = reports.every((report) => report.content.isTitleOnly);
+  const content = isTitleOnly ? restrictToTitle(latestContent) : latestContent;
+  return {
+    ...content,
+    targetType: row.targetType,
+    targetId: row.id,
+    author: row.author,
+    hidden: target?.hidden ?? false,
+    isDeleted: !target,
+    contextTitle: readableTarget?.contextTitle ?? null,
+    contextText: readableTarget?.contextText ?? null,
+    reports: reports.map((report) => toReport(report, content)),
+  };
 }
 
 function toReport(
   { id, reason, note, content, createdAt }: ReportEntity,
   currentContent: ReportedContent,
 ) {
-  const reportedText = joinTitleAndText(content);
-  const originalText = reportedText === joinTitleAndText(currentContent) ? null : reportedText;
+  const originalText = getOriginalText(content, currentContent);
   return { id, reason, note, originalText, createdAt: createdAt.toISOString() };
-}
-
-function joinTitleAndText({ title, text }: ReportedContent): string {
-  return title === null ? text : `${title}\n${text}`;
 }

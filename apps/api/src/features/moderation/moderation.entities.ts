@@ -11,6 +11,8 @@ import { TimestampColumn } from '../../database/columns';
 export interface ReportedContent extends Pick<ModerationItem, 'title' | 'text'> {
   photoIds: string[];
   videoId: string | null;
+  /** The reporter could see only the title, so the other fields are empty. */
+  isTitleOnly?: true;
 }
 
 /** `targetId` has no foreign key, so deleting a record does not erase its reports or history. */

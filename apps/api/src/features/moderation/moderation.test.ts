@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import {
+  addApprovedFollower,
   addComment,
   addPost,
   addReply,
@@ -134,6 +135,47 @@ test('the queue keeps a post that was deleted after its report', async () => {
 
   expect(await listForTarget('/reports', target)).toMatchObject([
     { isDeleted: true, text: 'First shoots' },
+  ]);
+});
+
+describe('a reported followers garden', () => {
+  async function createReportedGarden() {
+    const owner = await createMember(server, { visibility: 'followers' });
+    await owner.patch(`/gardens/${owner.garden.id}`, { description: 'Roses' });
+    const target = { targetType: 'garden', targetId: owner.garden.id };
+    await addReports([moderator], target);
+    return { owner, target };
+  }
+
+  test('shows only its name when no reporter is a follower', async () => {
+    const { target } = await createReportedGarden();
+
+    expect(await listForTarget('/reports', target)).toMatchObject([
+      { title: 'Back garden', text: '', reports: [{ originalText: null }] },
+    ]);
+  });
+
+  test('shows its description once a follower reports it', async () => {
+    const { owner, target } = await createReportedGarden();
+    await addApprovedFollower(owner, reader);
+
+    await addReports([reader], target);
+
+    expect(await listForTarget('/reports', target)).toMatchObject([
+      { text: 'Roses', reports: [{ originalText: null }, { originalText: null }] },
+    ]);
+  });
+});
+
+test('a dismissed report does not show later edits', async () => {
+  const { author, target } = await createTarget();
+  await addReports([reader], target);
+  await restoreTarget(target);
+
+  await author.patch(`/posts/${target.targetId}`, { text: 'Edited' });
+
+  expect(await listForTarget('/reports?state=dismissed', target)).toMatchObject([
+    { text: 'First shoots' },
   ]);
 });
 

@@ -4,7 +4,8 @@ import type { RecordType } from '../access/access-policies';
 import { publishCommentChange } from '../comments/comment.service';
 import { publishReplyChange } from '../forum/reply.service';
 import { publishTopicChange } from '../forum/topic.service';
-import { propagateGardenChange } from '../gardens/garden.events';
+import type { GardenEntity } from '../gardens/garden.entity';
+import { propagateGardenChange, publishVisibilityChange } from '../gardens/garden.events';
 import { publishListingChange } from '../listings/listing.service';
 import { publishMessageChange } from '../listings/message.service';
 import { propagatePostChange } from '../posts/post.service';
@@ -42,7 +43,10 @@ export const REPORT_TARGETS: Record<ReportTargetType, TargetDefinition> = {
       text: 'gardens.description',
       photoIds: 'ARRAY[gardens."coverPhotoId"]',
     },
-    publishChange: propagateGardenChange,
+    async publishChange(context, garden: GardenEntity) {
+      await propagateGardenChange(context, garden);
+      await publishVisibilityChange(context, garden);
+    },
   },
   post: {
     recordType: 'post',

@@ -3,11 +3,12 @@ import { isDeepStrictEqual } from 'node:util';
 import type { CreateReportInput } from '@plotling/contract';
 import type { Actor, AppContext } from '../../context';
 import { ApiError, createNotFoundError } from '../../lib/api-error';
-import { assertVisible } from '../access/access.service';
+import { assertVisible, isVisible } from '../access/access.service';
 import { runCommunityWrite } from '../access/community-write';
 import { hidePendingReview } from './moderation-action.service';
 import { ReportEntity, type ReportedContent } from './moderation.entities';
 import { REPORT_TARGETS } from './report-targets';
+import { restrictToTitle } from './reported-content';
 import { findTargets, lockTarget } from './target.queries';
 
 const HIDING_REPORT_COUNT = 3;
@@ -28,10 +29,16 @@ export function createReport(
     await assertVisible(transaction, actor, { type: recordType, id: targetId });
     const [target] = await findTargets(transaction, targetType, [targetId]);
     if (!target) throw createNotFoundError(targetType, targetId);
-    const { authorId, content } = target;
+    const { authorId } = target;
     if (authorId === reporterId && !isReportableByAuthor) {
       throw new ApiError('forbidden', `a user cannot report their own ${targetType}`);
     }
+
+    // A report must not show a moderator more than its reporter may see.
+    const isLockedGarden =
+      targetType === 'garden' &&
+      !(await isVisible(transaction, actor, { type: 'garden', id: targetId }));
+    const content = isLockedGarden ? restrictToTitle(target.content) : target.content;
 
     const ownReports = await database.findBy(ReportEntity, { targetType, targetId, reporterId });
     if (ownReports.some((report) => coversContent(report, content))) return;

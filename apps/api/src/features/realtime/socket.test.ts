@@ -2,8 +2,10 @@ import { SOCKET_CLOSE_CODES } from '@plotling/contract';
 import getPort from 'get-port';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import {
+  addApprovedFollower,
   addComment,
   addReply,
+  addReports,
   addTopic,
   createMember,
   createMembers,
@@ -46,13 +48,34 @@ test('activity reaches its user without a subscription', async () => {
   expect(await client.readEvents()).toEqual([{ type: 'activityChanged' }]);
 });
 
-test('an open subscription gets nothing once the garden is private', async () => {
+test('a viewer gets only accessChanged once the garden is private', async () => {
   const { owner, gardenId, client } = await createViewedGarden();
 
   await owner.patch(`/gardens/${gardenId}`, { visibility: 'private' });
   await addComment(owner, { gardenId });
 
-  expect(await client.readEvents()).toEqual([]);
+  expect(await client.readEvents()).toEqual([{ type: 'accessChanged' }]);
+});
+
+test('a viewer gets accessChanged when reports hide the garden', async () => {
+  const { gardenId, client } = await createViewedGarden();
+
+  await addReports(await createMembers(server, 3), { targetType: 'garden', targetId: gardenId });
+
+  expect(await client.readEvents()).toEqual([{ type: 'accessChanged' }]);
+});
+
+test('a removed follower gets only accessChanged', async () => {
+  const owner = await createMember(server, { visibility: 'followers' });
+  const follower = await createMember(server);
+  await addApprovedFollower(owner, follower);
+  const client = await connectSocket(server, follower, [`garden:${owner.garden.id}`]);
+  await client.readEvents();
+
+  await owner.delete(`/followers/${follower.userId}`);
+  await owner.patch(`/gardens/${owner.garden.id}`, { description: 'Roses' });
+
+  expect(await client.readEvents()).toEqual([{ type: 'accessChanged' }]);
 });
 
 test("a blocked user's comment on a third garden is not delivered", async () => {
