@@ -13,11 +13,12 @@ import {
 import { AxiosError } from 'axios';
 import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
+import { Linking } from 'react-native';
 import { App } from './App';
 import { deviceServices } from './device';
 import { apiClient } from './services/api-client';
 import { clearQueryCache } from './services/query-client';
-import { endSession } from './services/session';
+import { endSession, startSession } from './services/session';
 
 jest.mock('expo-secure-store');
 jest.mock('expo-constants', () => ({
@@ -30,11 +31,17 @@ configure({ asyncUtilTimeout: 10_000 });
 
 const GARDEN_DATE = { today: '2027-06-10', utcOffsetMinutes: 120 };
 const EMPTY_PAGE = { items: [], nextCursor: null };
+const LINKED_GARDEN_ID = '5f0c1d52-7a3e-4b8a-9c11-2d6e8f4a7b90';
 const MAP_PIN = { id: 'post-1', type: 'bloom', lat: 51.34, lng: 12.37, gardenId: 'garden-2' };
 const PIN_PREVIEW = { ...MAP_PIN, gardenName: 'Rose yard', createdAt: '2027-06-10T08:00:00Z' };
 const REPLIES = {
   '/map': { ...EMPTY_PAGE, items: [MAP_PIN], clusters: [] },
   '/map/previews': { ...EMPTY_PAGE, items: [PIN_PREVIEW] },
+  [`/gardens/${LINKED_GARDEN_ID}`]: {
+    access: 'locked',
+    name: 'Linked garden',
+    followState: 'none',
+  },
   '/me': { language: 'en', gardenId: 'garden-1' },
   '/agenda': { ...GARDEN_DATE, forecast: [] },
   '/agenda/reminders': { due: [], upcoming: [] },
@@ -48,7 +55,6 @@ const REPLIES = {
     plants: [],
     dueTaskCount: 0,
     tasks: [],
-    feed: [],
     unreadActivityCount: 0,
   },
 };
@@ -155,6 +161,17 @@ test('opens the agenda when a reminder is tapped over another screen', async () 
   await act(async () => handleTap({}));
 
   expect(await screen.findByText('Nothing to do')).toBeOnTheScreen();
+});
+
+test('opens a garden link that arrived while signed out after the sign-in', async () => {
+  renderApp(null);
+  await screen.findByRole('button', { name: 'Continue with e-mail' });
+  const [, handleLink] = Linking.addEventListener.mock.lastCall;
+
+  handleLink({ url: `plotling://gardens/${LINKED_GARDEN_ID}` });
+  await act(() => startSession(deviceServices.tokenStore, 'new-token'));
+
+  expect(await screen.findByText('Linked garden')).toBeOnTheScreen();
 });
 
 test('cancels the scheduled reminders when the session ends', async () => {

@@ -5,12 +5,15 @@ import { activateLanguage } from '../locales/i18n';
 import { subscribeToDeviceState } from '../services/query-client';
 import { restoreSession } from '../services/session';
 import { restoreCompletionQueue } from '../stores/completion-queue-store';
+import { subscribeToGardenLinks } from '../stores/garden-link-store';
 import { restorePreferences, usePreferencesStore } from '../stores/preferences-store';
 import type { DeviceServices } from '../types/device-services';
 
 /** Loads what the first screen needs, and returns true once it can render. */
 export function useAppStartup(services: DeviceServices): boolean {
   const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => subscribeToGardenLinks(), []);
 
   useEffect(() => {
     subscribeToDeviceState();
