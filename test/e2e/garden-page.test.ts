@@ -71,7 +71,7 @@ test('a followers garden opens once its owner approves the request from the bell
   await pressButton(visitorPage, 'Ask to follow');
   await pressButton(ownerPage, 'Notifications, 1 unread');
   await pressButton(ownerPage, /^Kim asked to follow you/);
-  await pressButton(ownerPage, 'Approve Kim');
+  await pressButton(ownerPage, 'Approve');
 
   await expect(findText(visitorPage, 'Achievements')).toBeVisible();
 });

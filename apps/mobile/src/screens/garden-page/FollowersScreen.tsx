@@ -1,29 +1,14 @@
-import type { Follower } from '@plotling/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  Card,
-  Dialog,
-  EmptyState,
-  Header,
-  IconButton,
-  Page,
-  PagedList,
-  Segments,
-} from '../../components';
+import { EmptyState, Header, IconButton, Page, PagedList, Segments } from '../../components';
 import { spotImages } from '../../constants/art';
-import {
-  useApproveFollower,
-  useFollowers,
-  useRemoveFollower,
-} from '../../hooks/queries/garden-pages';
+import { useFollowers } from '../../hooks/queries/garden-pages';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useDisclosure } from '../../hooks/useDisclosure';
 import type { FollowerState } from '../../services/garden-pages';
-import { Byline } from '../community/Byline';
 import { styles } from '../community/styles/Content.styles';
+import { FollowerCard } from './FollowerCard';
 
 const FOLLOWER_STATES: FollowerState[] = ['following', 'requested'];
 
@@ -52,15 +37,7 @@ export function FollowersScreen({ route }: StaticScreenProps<{ followState: Foll
         query={followersQuery}
         keyExtractor={(follower) => follower.id}
         renderItem={({ item }) => (
-          <Card style={styles.card}>
-            <Byline content={{ author: item, createdAt: item.createdAt }}>
-              {state === 'requested' ? (
-                <RequestButtons follower={item} />
-              ) : (
-                <RemoveButton key={item.id} follower={item} />
-              )}
-            </Byline>
-          </Card>
+          <FollowerCard key={item.id} follower={item} isRequest={state === 'requested'} />
         )}
         emptyState={
           <EmptyState
@@ -71,59 +48,5 @@ export function FollowersScreen({ route }: StaticScreenProps<{ followState: Foll
         }
       />
     </Page>
-  );
-}
-
-function RequestButtons({ follower }: { follower: Follower }) {
-  const { t } = useTranslation('gardenPage');
-  const approveFollower = useApproveFollower();
-  const removeFollower = useRemoveFollower();
-  const name = follower.displayName;
-
-  return (
-    <View style={styles.inline}>
-      <IconButton
-        icon="close"
-        label={t('followers.decline', { name })}
-        onPress={() => removeFollower.mutate(follower.id)}
-      />
-      <IconButton
-        icon="checkmark"
-        variant="filled"
-        label={t('followers.approve', { name })}
-        onPress={() => approveFollower.mutate(follower.id)}
-      />
-    </View>
-  );
-}
-
-function RemoveButton({ follower }: { follower: Follower }) {
-  const { t } = useTranslation('gardenPage');
-  const removeFollower = useRemoveFollower();
-  const dialog = useDisclosure();
-
-  function confirmRemoval() {
-    dialog.close();
-    removeFollower.mutate(follower.id);
-  }
-
-  return (
-    <>
-      <IconButton
-        icon="person-remove-outline"
-        color="secondary"
-        label={t('followers.remove')}
-        onPress={dialog.open}
-      />
-      <Dialog
-        isVisible={dialog.isOpen}
-        isDestructive
-        title={follower.displayName}
-        message={t('followers.removeMessage')}
-        confirmLabel={t('followers.remove')}
-        onConfirm={confirmRemoval}
-        onCancel={dialog.close}
-      />
-    </>
   );
 }

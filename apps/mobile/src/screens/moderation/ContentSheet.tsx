@@ -1,19 +1,18 @@
-import { createReportSchema, type Author, type ReportTarget } from '@plotling/contract';
+import { createReportSchema, type ReportTarget } from '@plotling/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon, ListItem, Sheet } from '../../components';
-import { useBlockUser } from '../../hooks/queries/moderation';
 import { useUser } from '../../hooks/queries/user';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { BlockStep, type BlockableUser } from './BlockStep';
 import { ConfirmationStep, type ConfirmationStepProps } from './ConfirmationStep';
 import { ReportForm } from './ReportForm';
 
 type Step = 'menu' | 'report' | 'block' | 'delete';
-type ContentAuthor = Pick<Author, 'id' | 'displayName'>;
 
 export interface ContentActions extends ReportTarget {
   /** Omit for content that no user wrote; nobody can then be blocked. */
-  author?: ContentAuthor;
+  author?: BlockableUser;
   /** Offers "Edit" to the author. */
   onEdit?(): void;
   /** Offers "Delete" to the author, and to anyone else if `canDelete` is set. */
@@ -99,7 +98,7 @@ export function ContentSheet({
       )}
       {step === 'report' && <ReportForm form={reportForm} onReported={onClose} />}
       {step === 'block' && author && (
-        <BlockStep author={author} onSuccess={finishRemoval} onCancel={onClose} />
+        <BlockStep user={author} onSuccess={finishRemoval} onCancel={onClose} />
       )}
       {step === 'delete' && deletion && (
         <ConfirmationStep
@@ -111,23 +110,5 @@ export function ContentSheet({
         />
       )}
     </Sheet>
-  );
-}
-
-interface BlockStepProps extends Pick<ConfirmationStepProps, 'onSuccess' | 'onCancel'> {
-  author: ContentAuthor;
-}
-
-function BlockStep({ author, ...stepProps }: BlockStepProps) {
-  const { t } = useTranslation('moderation');
-  const blockUser = useBlockUser(author.id);
-
-  return (
-    <ConfirmationStep
-      {...stepProps}
-      message={t('block.message', { name: author.displayName })}
-      confirmLabel={t('block.confirm')}
-      mutation={blockUser}
-    />
   );
 }

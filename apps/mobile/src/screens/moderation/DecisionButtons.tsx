@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button, OptionSheet } from '../../components';
 import { useSubmitDecision } from '../../hooks/queries/moderation';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { styles } from './styles/ReportedItemCard.styles';
+import { styles } from '../community/styles/Content.styles';
 import { useReasonOptions } from './useReasonOptions';
 
 export function DecisionButtons({ item, isOpen }: { item: ModerationItem; isOpen: boolean }) {
@@ -17,8 +17,8 @@ export function DecisionButtons({ item, isOpen }: { item: ModerationItem; isOpen
   if (item.isDeleted && !isOpen) return null;
 
   return (
-    <View style={styles.buttons}>
-      <View style={styles.button}>
+    <View style={styles.buttonRow}>
+      <View style={styles.buttonCell}>
         <Button
           variant="outline"
           label={item.hidden ? t('queue.restore') : t('queue.dismiss')}
@@ -27,7 +27,7 @@ export function DecisionButtons({ item, isOpen }: { item: ModerationItem; isOpen
         />
       </View>
       {isOpen && (
-        <View style={styles.button}>
+        <View style={styles.buttonCell}>
           <Button
             variant="danger"
             label={item.hidden ? t('queue.keepHidden') : t('queue.hide')}

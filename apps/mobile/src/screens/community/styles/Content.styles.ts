@@ -14,6 +14,8 @@ export const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   inline: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  buttonRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.lg },
+  buttonCell: { flexGrow: 1 },
   photo: { width: '100%', borderRadius: radii.photo },
   thumbnail: {
     width: 60,

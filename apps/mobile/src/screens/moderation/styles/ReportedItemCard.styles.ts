@@ -11,6 +11,4 @@ export const styles = StyleSheet.create({
     borderTopColor: colors.divider,
   },
   report: { gap: spacing.xs },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.lg },
-  button: { flexGrow: 1 },
 });
