@@ -111,15 +111,15 @@ describe('posts', () => {
 });
 
 describe('feed', () => {
-  test('Home has the newest 5 posts of followed gardens', async () => {
+  test('limit=5 gives the newest 5 posts of followed gardens', async () => {
     const [reader, followed, other] = await createMembers(server, 3);
     await reader.put(`/follows/${followed.garden.id}`);
     for (const text of '123456') await addPost(followed, { text });
     await addPost(other);
 
-    const { feed } = await reader.get('/home');
+    const { items } = await reader.get('/feed?limit=5');
 
-    expect(feed.map((post) => post.text)).toEqual([...'65432']);
+    expect(items.map((post) => post.text)).toEqual([...'65432']);
   });
 
   test('paging returns each of 1,000 posts once, in order, despite equal timestamps', async () => {

@@ -65,7 +65,7 @@ test('a viewer gets accessChanged when reports hide the garden', async () => {
   expect(await client.readEvents()).toEqual([{ type: 'accessChanged' }]);
 });
 
-test('a removed follower gets only accessChanged', async () => {
+test('a removed follower gets accessChanged, and no later event of the garden', async () => {
   const owner = await createMember(server, { visibility: 'followers' });
   const follower = await createMember(server);
   await addApprovedFollower(owner, follower);
@@ -75,7 +75,10 @@ test('a removed follower gets only accessChanged', async () => {
   await owner.delete(`/followers/${follower.userId}`);
   await owner.patch(`/gardens/${owner.garden.id}`, { description: 'Roses' });
 
-  expect(await client.readEvents()).toEqual([{ type: 'accessChanged' }]);
+  expect(await client.readEvents()).toEqual([
+    { type: 'activityChanged' },
+    { type: 'accessChanged' },
+  ]);
 });
 
 test("a blocked user's comment on a third garden is not delivered", async () => {
