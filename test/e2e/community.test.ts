@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import {
   addPost,
   addReports,
@@ -7,6 +7,7 @@ import {
   createModerator,
   MIXED_TEXT,
 } from '../support/community-fixtures';
+import { SUITE_START_TIME } from '../support/suite-server';
 import { createSolidJpeg } from '../support/test-images';
 import {
   choosePhoto,
@@ -15,31 +16,18 @@ import {
   openMenuItem,
   openTab,
   pressButton,
+  returnToDock,
   selectOption,
 } from './support/actions';
 import { startAppSuite } from './support/app-suite';
 import { findMessage, sendMessage } from './support/community-actions';
 
-const { server, openApp } = await startAppSuite();
-
-async function openCommunity(user) {
-  const page = await openApp(user);
-  await openTab(page, 'Community');
-  return page;
-}
-
-async function openFollowedPostOptions() {
-  const [author, reader] = await createMembers(server, 2);
-  const post = await addPost(author);
-  await reader.put(`/follows/${author.garden.id}`);
-  const page = await openCommunity(reader);
-  await pressButton(page, 'Options');
-  return { page, post };
-}
+const { server, openApp, openSharedApp } = await startAppSuite();
 
 test('the first post offers the visibility choice and asks for the rules', async () => {
   const gardener = await server.createGardener();
-  const page = await openCommunity(gardener);
+  const page = await openApp(gardener);
+  await openTab(page, 'Community');
 
   await pressButton(page, 'New post');
   await pressButton(page, 'Add photo');
@@ -57,51 +45,75 @@ test('the first post offers the visibility choice and asks for the rules', async
   });
 });
 
-test('starts a topic and replies to it', async () => {
-  const page = await openCommunity(await createMember(server));
-  await selectOption(page, 'Forum');
+describe('a moderator who has accepted the rules', () => {
+  let user, page;
+  beforeAll(async () => {
+    server.clock.setTime(SUITE_START_TIME);
+    user = await createModerator(server);
+    page = await openSharedApp(user);
+  });
+  beforeEach(() => returnToDock(page));
 
-  await pressButton(page, 'New topic');
-  await fillField(page, 'Title', 'Slugs');
-  await fillField(page, 'Text', 'What helps?');
-  await pressButton(page, 'Publish');
-  await sendMessage(page, 'Write a reply', MIXED_TEXT);
+  async function openForum() {
+    await openTab(page, 'Community');
+    await selectOption(page, 'Forum');
+  }
 
-  await expect(findMessage(page, MIXED_TEXT)).toBeVisible();
-});
+  async function openFollowedPostOptions() {
+    await openForum();
+    const author = await createMember(server);
+    const post = await addPost(author);
+    await user.put(`/follows/${author.garden.id}`);
+    await selectOption(page, 'Following');
+    await pressButton(page, 'Options');
+    return post;
+  }
 
-test('the third report removes a post from the feed', async () => {
-  const { page, post } = await openFollowedPostOptions();
-  await addReports(await createMembers(server, 2), { targetType: 'post', targetId: post.id });
+  test('starts a topic and replies to it', async () => {
+    await openForum();
 
-  await pressButton(page, 'Report');
-  await selectOption(page, 'Spam');
-  await pressButton(page, 'Send report');
+    await pressButton(page, 'New topic');
+    await fillField(page, 'Title', 'Slugs');
+    await fillField(page, 'Text', 'What helps?');
+    await pressButton(page, 'Publish');
+    await sendMessage(page, 'Write a reply', MIXED_TEXT);
 
-  await expect(findText(page, 'No posts yet')).toBeVisible();
-});
+    await expect(findMessage(page, MIXED_TEXT)).toBeVisible();
+  });
 
-test('blocking an author removes their posts from the feed', async () => {
-  const { page } = await openFollowedPostOptions();
+  test('the third report removes a post from the feed', async () => {
+    const post = await openFollowedPostOptions();
+    await addReports(await createMembers(server, 2), { targetType: 'post', targetId: post.id });
 
-  await pressButton(page, 'Block Robin');
-  await pressButton(page, 'Block');
+    await pressButton(page, 'Report');
+    await selectOption(page, 'Spam');
+    await pressButton(page, 'Send report');
 
-  await expect(findText(page, 'No posts yet')).toBeVisible();
-});
+    await expect(findText(page, 'No posts yet')).toBeVisible();
+  });
 
-test('a moderator restores a hidden post, and the history records it', async () => {
-  const [author, ...reporters] = await createMembers(server, 4);
-  const post = await addPost(author, { text: 'Prize marrow' });
-  await addReports(reporters, { targetType: 'post', targetId: post.id });
-  const page = await openApp(await createModerator(server));
-  await openMenuItem(page, 'Settings');
-  await pressButton(page, 'Moderation');
+  test('blocking an author removes their posts from the feed', async () => {
+    await openFollowedPostOptions();
 
-  await pressButton(findText(page, 'Prize marrow').locator('..'), 'Restore');
-  await expect(findText(page, 'Prize marrow')).toBeHidden();
-  await selectOption(page, 'History');
+    await pressButton(page, 'Block Robin');
+    await pressButton(page, 'Block');
 
-  await expect(findText(page, /^Decided by Robin/)).toBeVisible();
-  expect(await author.get(`/posts/${post.id}`)).toMatchObject({ hidden: false });
+    await expect(findText(page, 'No posts yet')).toBeVisible();
+  });
+
+  test('a moderator restores a hidden post, and the history records it', async () => {
+    const [author, ...reporters] = await createMembers(server, 4);
+    const post = await addPost(author, { text: 'Prize marrow' });
+    await addReports(reporters, { targetType: 'post', targetId: post.id });
+    await openTab(page, 'Home');
+    await openMenuItem(page, 'Settings');
+    await pressButton(page, 'Moderation');
+
+    await pressButton(findText(page, 'Prize marrow').locator('..'), 'Restore');
+    await expect(findText(page, 'Prize marrow')).toBeHidden();
+    await selectOption(page, 'History');
+
+    await expect(findText(page, /^Decided by Robin/)).toBeVisible();
+    expect(await author.get(`/posts/${post.id}`)).toMatchObject({ hidden: false });
+  });
 });

@@ -1,20 +1,40 @@
 import { LIMITS } from '@plotling/contract';
-import { expect, onTestFinished, test } from 'vitest';
-import { createMember, createMembers, MIXED_TEXT } from '../support/community-fixtures';
+import { beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest';
+import { createMember, MIXED_TEXT } from '../support/community-fixtures';
 import { startServerProcess } from '../support/server-process';
-import { fillField, findText, openMenuItem, pressButton, selectOption } from './support/actions';
+import { SUITE_START_TIME } from '../support/suite-server';
+import {
+  fillField,
+  findText,
+  openMenuItem,
+  openTab,
+  pressButton,
+  returnToDock,
+  selectOption,
+} from './support/actions';
 import { startAppSuite } from './support/app-suite';
 import { findMessage, sendMessage } from './support/community-actions';
 
-const { server, openApp } = await startAppSuite();
+const { server, openApp, openSharedApp } = await startAppSuite();
 
-function openGarden(viewer, owner, options = {}) {
-  return openApp(viewer, { ...options, linkPath: `/gardens/${owner.garden.id}` });
+let page;
+beforeAll(async () => {
+  server.clock.setTime(SUITE_START_TIME);
+  page = await openSharedApp(await createMember(server, { displayName: 'Kim' }));
+});
+beforeEach(() => returnToDock(page));
+
+/** Finds the garden by its name, which must be unique in this file. */
+async function openGarden({ name }) {
+  await openTab(page, 'Community');
+  await pressButton(page, /^Find gardens/);
+  await fillField(page, 'Search by name', name);
+  await pressButton(page, new RegExp(name));
 }
 
 test('acceptance check 6: changing a rating keeps the count at 1 and updates the average', async () => {
-  const [owner, visitor] = await createMembers(server, 2);
-  const page = await openGarden(visitor, owner);
+  const { garden } = await createMember(server, { name: 'Orchard' });
+  await openGarden(garden);
 
   await selectOption(page, '4 stars');
   await expect(findText(page, '4 · 1 rating')).toBeVisible();
@@ -24,7 +44,7 @@ test('acceptance check 6: changing a rating keeps the count at 1 and updates the
 });
 
 test('acceptance check 7: the owner sees no rating control', async () => {
-  const page = await openApp(await createMember(server));
+  await openTab(page, 'Home');
 
   await openMenuItem(page, 'My page');
 
@@ -35,26 +55,30 @@ test('acceptance check 7: the owner sees no rating control', async () => {
 test('a comment appears live and as typed in a browser on a second server process', async () => {
   const secondServer = await startServerProcess(server);
   onTestFinished(() => secondServer.close());
-  const [owner, writer, reader] = await createMembers(server, 3);
-  const readerPage = await openGarden(reader, owner, { apiUrl: secondServer.apiUrl });
-  const writerPage = await openGarden(writer, owner);
+  const { garden } = await createMember(server, { name: 'Meadow' });
+  const readerPage = await openApp(await createMember(server), {
+    apiUrl: secondServer.apiUrl,
+    linkPath: `/gardens/${garden.id}`,
+  });
+  await openGarden(garden);
+  await selectOption(page, 'Comments');
   await selectOption(readerPage, 'Comments');
-  await selectOption(writerPage, 'Comments');
   await findText(readerPage, "It's quiet here").waitFor();
 
-  await sendMessage(writerPage, 'Write a comment', MIXED_TEXT);
+  await sendMessage(page, 'Write a comment', MIXED_TEXT);
 
   await expect(findMessage(readerPage, MIXED_TEXT)).toBeVisible();
 });
 
 test('refuses a comment past the limit, and keeps the draft through a restart', async () => {
-  const [owner, visitor] = await createMembers(server, 2);
+  const { garden } = await createMember(server, { name: 'Rockery' });
   const draft = 'a'.repeat(LIMITS.commentLength + 1);
-  const page = await openGarden(visitor, owner);
+  await openGarden(garden);
   await selectOption(page, 'Comments');
 
   await fillField(page, 'Write a comment', draft);
   await page.reload();
+  await openGarden(garden);
   await selectOption(page, 'Comments');
 
   await expect(findText(page, 'Too long. The character limit is 1,000.')).toBeVisible();
@@ -63,15 +87,15 @@ test('refuses a comment past the limit, and keeps the draft through a restart', 
 });
 
 test('a followers garden opens once its owner approves the request from the bell', async () => {
-  const owner = await createMember(server, { visibility: 'followers' });
-  const visitorPage = await openGarden(await createMember(server, { displayName: 'Kim' }), owner);
+  const owner = await createMember(server, { name: 'Courtyard', visibility: 'followers' });
+  await openGarden(owner.garden);
   const ownerPage = await openApp(owner);
   await ownerPage.getByRole('heading', { name: 'Latest posts' }).waitFor();
 
-  await pressButton(visitorPage, 'Ask to follow');
+  await pressButton(page, 'Ask to follow');
   await pressButton(ownerPage, 'Notifications, 1 unread');
   await pressButton(ownerPage, /^Kim asked to follow you/);
   await pressButton(ownerPage, 'Approve');
 
-  await expect(findText(visitorPage, 'Achievements')).toBeVisible();
+  await expect(findText(page, 'Achievements')).toBeVisible();
 });

@@ -70,3 +70,9 @@ export async function saveScreenshot(page: Page, outputPath: string): Promise<vo
   await page.waitForTimeout(PAINT_DELAY_MS);
   await page.screenshot({ path: outputPath });
 }
+
+/** Closes the screens that cover the dock. */
+export async function returnToDock(page: Page): Promise<void> {
+  const backButton = page.getByRole('button', { name: 'Back', exact: true });
+  while (await backButton.isVisible()) await backButton.click();
+}

@@ -1,7 +1,12 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { OAUTH_REDIRECT_PATH } from '@plotling/contract';
-import { chromium, type BrowserContextOptions, type Page } from 'playwright-core';
+import {
+  chromium,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from 'playwright-core';
 import { API_URL_KEY, TOKEN_KEY } from '../../../dev/browser/storage-keys';
 import { APP_REDIRECT_URI } from '../../../dev/server/sign-in-client';
 import { startTestServer } from '../../support/test-server';
@@ -38,6 +43,7 @@ export async function startAppDriver(appUrl: string, serverOptions: ServerOption
   const browser = await chromium.launch({ executablePath: findChromium() });
   const server = await startTestServer({ ...serverOptions, environment });
   const uncaughtErrors: Error[] = [];
+  const sharedContexts = new Set<BrowserContext>();
 
   /** Opens the app as a phone with its own storage; signed out when `user` is null. */
   async function openApp(
@@ -67,9 +73,16 @@ export async function startAppDriver(appUrl: string, serverOptions: ServerOption
   return {
     server,
     openApp,
-    /** Closes every page and returns the errors that they threw. */
+    /** As `openApp`, but `closePages` keeps it open. A launch costs more CPU than most tests. */
+    async openSharedApp(user: { token: string }): Promise<Page> {
+      const page = await openApp(user);
+      sharedContexts.add(page.context());
+      return page;
+    },
+    /** Closes the pages of `openApp`, and returns the errors that any page threw. */
     async closePages(): Promise<Error[]> {
-      await Promise.all(browser.contexts().map((context) => context.close()));
+      const contexts = browser.contexts().filter((context) => !sharedContexts.has(context));
+      await Promise.all(contexts.map((context) => context.close()));
       return uncaughtErrors.splice(0);
     },
     async close() {
