@@ -4,6 +4,7 @@ import { AppText, TapedPhoto, Touchable } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getCalendarDate } from '../../utils/dates';
+import { joinDetails } from '../community/details';
 import { styles } from './styles/StoryStrip.styles';
 import { useStories } from './useStories';
 
@@ -27,10 +28,11 @@ export function StoryStrip({ gardenId }: { gardenId: string }) {
       >
         {stories.map(({ key, post, photo }, index) => {
           const label = t('stories.position', { position: index + 1, total: stories.length });
+          const caption = formatDayAndMonth(getCalendarDate(new Date(post.createdAt)));
           return (
             <Touchable
               key={key}
-              aria-label={label}
+              aria-label={joinDetails(caption, label)}
               onPress={() => navigation.navigate('StoryViewer', { gardenId, storyKey: key })}
             >
               <View style={index % 2 === 0 ? styles.tiltedLeft : styles.tiltedRight}>
@@ -39,7 +41,7 @@ export function StoryStrip({ gardenId }: { gardenId: string }) {
                   size="thumbnail"
                   width={124}
                   label={label}
-                  caption={formatDayAndMonth(getCalendarDate(new Date(post.createdAt)))}
+                  caption={caption}
                 />
               </View>
             </Touchable>
