@@ -166,9 +166,10 @@ test('opens the agenda when a reminder is tapped over another screen', async () 
 test('opens a garden link that arrived while signed out after the sign-in', async () => {
   renderApp(null);
   await screen.findByRole('button', { name: 'Continue with e-mail' });
-  const [, handleLink] = Linking.addEventListener.mock.lastCall;
 
-  handleLink({ url: `plotling://gardens/${LINKED_GARDEN_ID}` });
+  for (const [, handleLink] of Linking.addEventListener.mock.calls) {
+    handleLink({ url: `plotling://gardens/${LINKED_GARDEN_ID}` });
+  }
   await act(() => startSession(deviceServices.tokenStore, 'new-token'));
 
   expect(await screen.findByText('Linked garden')).toBeOnTheScreen();
