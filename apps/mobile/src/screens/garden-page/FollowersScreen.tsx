@@ -2,7 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { EmptyState, Header, IconButton, Page, PagedList, Segments } from '../../components';
+import { EmptyState, Header, Page, PagedList, Segments } from '../../components';
 import { spotImages } from '../../constants/art';
 import { useFollowers } from '../../hooks/queries/garden-pages';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
