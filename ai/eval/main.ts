@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 import { evaluateAssistant } from './assistant';
 import { evaluateCareSheets } from './care-sheets';
+import { evaluateFao56 } from './fao56';
 import { evaluateForecasts } from './forecasts';
 import { evaluateFrames } from './frames';
 import { evaluateHeldOutHosts } from './held-out-hosts';
@@ -8,11 +9,14 @@ import type { EvaluationSuite } from './measurement';
 import { evaluatePhonePhotos } from './phone-photos';
 import { evaluateProblems } from './problems';
 import { formatMeasurement } from './report';
+import { evaluateSoilReplay } from './soil-replay';
 import { evaluateSpecies } from './species';
 
 const SUITES: Record<string, EvaluationSuite> = {
   'care-sheets': evaluateCareSheets,
   forecasts: evaluateForecasts,
+  fao56: evaluateFao56,
+  'soil-replay': evaluateSoilReplay,
   'phone-photos': evaluatePhonePhotos,
   species: evaluateSpecies,
   problems: evaluateProblems,

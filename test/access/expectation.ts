@@ -76,6 +76,8 @@ export interface Expectation {
   contains?: { text: string; audience: Audience };
   /** The request changes follows or blocks, which are then reset. */
   changesRelations?: boolean;
+  /** The route ignores the session, and `prepareRequest` gives each role its own credential. */
+  hasOwnCredential?: boolean;
 }
 
 /** By method and OpenAPI path, such as `GET /plants/{id}`. */

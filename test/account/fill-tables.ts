@@ -2,7 +2,8 @@ import { createSignInFlow, readEmailCode } from '../../dev/server/sign-in-client
 import { askAssistant } from '../support/assistant-fixtures';
 import { addComment, addPost, addReply, addReports, addTopic } from '../support/community-fixtures';
 import { addDiagnosis, addRecoveryCheck, uploadTestPhoto } from '../support/diagnosis-fixtures';
-import { addPlant } from '../support/garden-fixtures';
+import { addPlant, listOpenWaterings } from '../support/garden-fixtures';
+import { addHolidayLink, submitRoundForm } from '../support/holiday-fixtures';
 import { addListing, addMessage, openThread } from '../support/listing-fixtures';
 import { addReadyReel } from '../support/reel-fixtures';
 import type { TestGardener, TestServer } from '../support/test-server';
@@ -15,6 +16,7 @@ export async function addOwnRecords(server: TestServer, user: TestGardener, text
   const plant = await addPlant(user, { zone: text, photoId });
   const diagnosis = await addDiagnosis(user, plant.id);
   await addRecoveryCheck(user, diagnosis.id, 3);
+  await submitRoundForm(await addHolidayLink(user), 'complete', await listOpenWaterings(user));
   await askAssistant(user, text);
   const reel = await addReadyReel(server, user);
   await user.post(`/reels/${reel.id}/posts`, { text });

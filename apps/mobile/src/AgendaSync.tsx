@@ -1,6 +1,7 @@
 import { useIsRestoring } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useHolidayRoundSync } from './hooks/queries/holiday';
 import { useNotificationPermission, useUpcomingReminders } from './hooks/queries/reminders';
 import { useUser } from './hooks/queries/user';
 import { useCompletionSync } from './hooks/useCompletionSync';
@@ -28,6 +29,7 @@ function GardenSync({ userId }: { userId: string }) {
   const { permission } = useNotificationPermission();
   const { data: reminders } = useUpcomingReminders();
   useCompletionSync(userId);
+  useHolidayRoundSync();
 
   useEffect(() => {
     if (reminders && permission) scheduleReminders(notifications, reminders).catch(console.error);

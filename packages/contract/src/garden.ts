@@ -87,6 +87,8 @@ export const gardenSchema = showcaseSchema.extend({
   climateZone: climateZoneSchema,
   timeZone: z.string(),
   showOnMap: z.boolean(),
+  /** Postpones waterings in open ground while the soil is estimated to be moist. */
+  soilAwareWatering: z.boolean(),
   followRequestCount: z.int(),
   /** Hidden from everyone else by reports or a moderator. */
   hidden: z.boolean(),
@@ -134,6 +136,7 @@ export type CreateGardenInput = z.infer<typeof createGardenSchema>;
 export const updateGardenSchema = createGardenSchema
   .extend({
     climateZone: climateZoneSchema,
+    soilAwareWatering: z.boolean(),
     description: createOptionalTextSchema(LIMITS.gardenDescriptionLength),
     coverPhotoId: idSchema.nullable(),
   })

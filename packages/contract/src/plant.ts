@@ -42,6 +42,7 @@ export const plantSchema = plantSummarySchema.extend({
   /** False for a plant that was added as free text. */
   hasCareSheet: z.boolean(),
   exposure: exposureSchema,
+  isInGround: z.boolean(),
   plantedOn: dateSchema.nullable(),
   lastWateredOn: dateSchema.nullable(),
   /** Due date of the open watering; null when it is skipped or the plant is not living. */
@@ -59,6 +60,8 @@ export const createPlantSchema = z.object({
   commonName: createOptionalTextSchema(LIMITS.nameLength).nullish(),
   wateringEveryDays: wateringIntervalSchema.optional(),
   exposure: exposureSchema.optional(),
+  /** False by default, since a pot that is taken for a bed would be watered too late. */
+  isInGround: z.boolean().optional(),
   lastWateredOn: dateSchema.nullish(),
   plantedOn: dateSchema.nullish(),
   zone: createOptionalTextSchema(LIMITS.nameLength).nullish(),

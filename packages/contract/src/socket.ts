@@ -37,6 +37,7 @@ export type SocketEvent =
   | { type: 'accessChanged' }
   | { type: 'activityChanged' }
   | { type: 'badgeEarned'; code: BadgeCode }
+  | { type: 'holidayRoundChanged' }
   | { type: 'mapChanged' }
   | { type: 'listingChanged'; listingId: string }
   | { type: 'threadChanged'; threadId: string }

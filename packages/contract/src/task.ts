@@ -28,6 +28,10 @@ export const taskSchema = z.object({
   weatherTag: z.enum(['moved for heat', 'weather unavailable']).nullable(),
   /** The forecast behind a skip, a move or a frost task: mm for rain, otherwise °C. */
   forecastValue: z.number().nullable(),
+  /** Set when the soil is estimated to stay moist past a watering's interval. */
+  moistUntil: dateSchema.nullable(),
+  /** Set for a watering that returned because the rain behind its skip did not come. */
+  missedRain: z.object({ forecastMm: z.number(), fallenMm: z.number() }).nullable(),
   /** Last day of the prune or harvest window, or of the cold spell. */
   windowEndsOn: dateSchema.nullable(),
   /** The plants that a frost task asks to protect. */

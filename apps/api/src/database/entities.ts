@@ -12,6 +12,7 @@ import { DiagnosisEntity, RecoveryCheckEntity } from '../features/diagnoses/diag
 import { FollowEntity } from '../features/follows/follow.entity';
 import { ForumReplyEntity, ForumTopicEntity } from '../features/forum/forum.entities';
 import { GardenEntity } from '../features/gardens/garden.entity';
+import { HolidayCompletionEntity, HolidayLinkEntity } from '../features/holiday/holiday.entities';
 import { IdentificationEntity } from '../features/identification/identification.entity';
 import {
   WeeklyScoreCountEntity,
@@ -55,6 +56,8 @@ export const entities = [
   ForumReplyEntity,
   ForumTopicEntity,
   GardenEntity,
+  HolidayCompletionEntity,
+  HolidayLinkEntity,
   IdentificationEntity,
   ListingEntity,
   MapCellEntity,

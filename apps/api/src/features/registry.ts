@@ -20,6 +20,8 @@ import { registerFollowRoutes } from './follows/follow.routes';
 import { registerReplyRoutes } from './forum/reply.routes';
 import { registerTopicRoutes } from './forum/topic.routes';
 import { registerGardenRoutes } from './gardens/garden.routes';
+import { registerHolidayLinkRoutes } from './holiday/holiday-link.routes';
+import { registerRoundRoutes } from './holiday/round.routes';
 import { registerHomeRoutes } from './home/home.routes';
 import { registerIdentificationRoutes } from './identification/identification.routes';
 import { compactLeaderboardsJob } from './leaderboards/leaderboard.jobs';
@@ -42,6 +44,7 @@ import { registerRatingRoutes } from './ratings/rating.routes';
 import { registerSocketRoutes } from './realtime/socket.routes';
 import { recoverStalledReelsJob, renderReelJob } from './reels/reel.jobs';
 import { registerReelRoutes } from './reels/reel.routes';
+import { registerSoilRoutes } from './soil/soil.routes';
 import { registerSpeciesRoutes } from './species/species.routes';
 import { deleteExpiredRateLimitsJob } from './system/system.jobs';
 import { registerSystemRoutes } from './system/system.routes';
@@ -62,6 +65,7 @@ export const routeModules: RouteModule[] = [
   registerDiagnosisRoutes,
   registerFollowRoutes,
   registerGardenRoutes,
+  registerHolidayLinkRoutes,
   registerHomeRoutes,
   registerIdentificationRoutes,
   registerLeaderboardRoutes,
@@ -77,9 +81,11 @@ export const routeModules: RouteModule[] = [
   registerRatingRoutes,
   registerReelRoutes,
   registerReplyRoutes,
+  registerRoundRoutes,
   registerSessionRoutes,
   registerSignInRoutes,
   registerSocketRoutes,
+  registerSoilRoutes,
   registerSpeciesRoutes,
   registerSystemRoutes,
   registerTaskRoutes,

@@ -5,6 +5,7 @@ import { bellRoutes } from '../screens/bell/routes';
 import { communityRoutes } from '../screens/community/routes';
 import { diagnoseRoutes } from '../screens/diagnose/routes';
 import { filmRoutes } from '../screens/film/routes';
+import { holidayRoutes } from '../screens/holiday/routes';
 import { nearbyRoutes } from '../screens/nearby/routes';
 import { plantRoutes } from '../screens/plants/routes';
 import { progressRoutes } from '../screens/progress/routes';
@@ -22,6 +23,7 @@ export const ROUTES = {
   ...communityRoutes,
   ...diagnoseRoutes,
   ...filmRoutes,
+  ...holidayRoutes,
   ...nearbyRoutes,
   ...plantRoutes,
   ...progressRoutes,

@@ -8,6 +8,7 @@ import { GardenSection } from '../screens/settings/GardenSection';
 import { ProfileSection } from '../screens/settings/ProfileSection';
 import { RemindersSection } from '../screens/settings/RemindersSection';
 import { UnitsSection } from '../screens/settings/UnitsSection';
+import { WateringSection } from '../screens/settings/WateringSection';
 
 /** The cards of Settings, from top to bottom. */
 export const SETTINGS_SECTIONS: Record<string, ComponentType<{ user: User }>> = {
@@ -15,6 +16,7 @@ export const SETTINGS_SECTIONS: Record<string, ComponentType<{ user: User }>> = 
   reminders: RemindersSection,
   units: UnitsSection,
   garden: GardenSection,
+  watering: WateringSection,
   community: CommunitySection,
   account: AccountSection,
   data: DataSection,

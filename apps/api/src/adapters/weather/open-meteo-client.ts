@@ -5,6 +5,7 @@ import type { LocalForecast, WeatherClient } from './weather-client';
 
 const DEFAULT_TIMEOUT_MS = 8000;
 const FORECAST_DAYS = 16;
+const PAST_DAYS = 60;
 
 const seriesSchema = z.array(z.number().nullable()).default([]);
 
@@ -15,6 +16,7 @@ const locationSchema = z.object({
     precipitation_sum: seriesSchema,
     temperature_2m_max: seriesSchema,
     temperature_2m_min: seriesSchema,
+    et0_fao_evapotranspiration: seriesSchema,
   }),
 });
 
@@ -48,8 +50,9 @@ function buildForecastUrl(baseUrl: string, { lat, lng }: Coordinates): string {
   const query = new URLSearchParams({
     latitude: String(lat),
     longitude: String(lng),
-    daily: 'precipitation_sum,temperature_2m_max,temperature_2m_min',
+    daily: 'precipitation_sum,temperature_2m_max,temperature_2m_min,et0_fao_evapotranspiration',
     timezone: 'auto',
+    past_days: String(PAST_DAYS),
     forecast_days: String(FORECAST_DAYS),
   });
   return `${baseUrl}/v1/forecast?${query.toString()}`;
@@ -62,6 +65,7 @@ function parseForecast(reply: unknown): LocalForecast {
     precipMm: daily.precipitation_sum[index] ?? null,
     maxC: daily.temperature_2m_max[index] ?? null,
     minC: daily.temperature_2m_min[index] ?? null,
+    et0Mm: daily.et0_fao_evapotranspiration[index] ?? undefined,
   }));
   return { utcOffsetSeconds, days };
 }

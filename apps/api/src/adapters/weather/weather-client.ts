@@ -1,9 +1,14 @@
 import type { Coordinates, DailyForecast } from '@plotling/contract';
 
+export interface WeatherDay extends DailyForecast {
+  /** FAO reference evapotranspiration, if the weather server has it. */
+  et0Mm?: number;
+}
+
 export interface LocalForecast {
   utcOffsetSeconds: number;
-  /** Dated in the location's own time zone. */
-  days: DailyForecast[];
+  /** Past days, then the forecast, dated in the location's own time zone. */
+  days: WeatherDay[];
 }
 
 export interface WeatherClient {

@@ -6,6 +6,7 @@ import { CreateNearbyMapProgressTables } from './1799437205787-create-nearby-map
 import { CreateNearbyMapProgressTriggers } from './1799437205788-create-nearby-map-progress-triggers';
 import { CreateChatMessages } from './1799437789411-create-chat-messages';
 import { CreateReels } from './1799437998924-create-reels';
+import { AddSoilAndHoliday } from './1799440229664-add-soil-and-holiday';
 
 export const migrations = [
   CreateCoreTables,
@@ -16,4 +17,5 @@ export const migrations = [
   CreateNearbyMapProgressTriggers,
   CreateChatMessages,
   CreateReels,
+  AddSoilAndHoliday,
 ];

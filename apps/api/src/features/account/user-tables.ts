@@ -60,6 +60,11 @@ export const USER_TABLES: UserTable[] = [
   { name: 'forum_topics', condition: '"authorId" = $1', omittedColumns: ['searchVector'] },
   { name: 'gardens', condition: '"ownerId" = $1', omittedColumns: ['searchVector'] },
   {
+    name: 'holiday_completions',
+    condition: `"linkId" IN (SELECT id FROM holiday_links WHERE ${IS_IN_GARDEN})`,
+  },
+  { name: 'holiday_links', condition: IS_IN_GARDEN, omittedColumns: ['tokenHash'] },
+  {
     name: 'identifications',
     condition: '"photoId" IN (SELECT id FROM photos WHERE "ownerId" = $1)',
   },

@@ -10,6 +10,7 @@ import type { Actor, AppContext } from '../../context';
 import { ApiError, createNotFoundError } from '../../lib/api-error';
 import { getLocalDate } from '../../lib/local-time';
 import { awardPoints, revokeTodaysPoints } from '../score/score.service';
+import type { GardenDay } from './garden-day';
 import { runWithReplan } from './planning.service';
 import { findOwnTasks, getTaskBatch } from './task-list.service';
 import { TaskEntity } from './task.entity';
@@ -29,15 +30,39 @@ export async function completeTasks(
     const subjectIds = tasks.filter((task) => task.state !== 'done').map((task) => task.id);
     if (subjectIds.length === 0) return;
 
-    const closedOn = getLocalDate(completedAt, day.timeZone);
-    await transaction.database.update(
-      TaskEntity,
-      { id: Any(subjectIds) },
-      { state: 'done', completedAt, closedOn, skipReason: null },
-    );
+    await markTasksDone(transaction, day, subjectIds, completedAt);
     await awardPoints(transaction, actor, { action: 'task', subjectIds, earnedAt: completedAt });
   });
   return getTaskBatch(context, actor, input.taskIds);
+}
+
+/** Awards no points. Call it inside `runWithReplan`. */
+export async function markTasksDone(
+  { database }: AppContext,
+  day: GardenDay,
+  taskIds: string[],
+  completedAt: Date,
+): Promise<void> {
+  const closedOn = getLocalDate(completedAt, day.timeZone);
+  await database.update(
+    TaskEntity,
+    { id: Any(taskIds) },
+    { state: 'done', completedAt, closedOn, skipReason: null },
+  );
+}
+
+/** Takes no points back. Call it inside `runWithReplan`. */
+export async function markTasksOpen(
+  context: AppContext,
+  day: GardenDay,
+  doneTasks: TaskEntity[],
+): Promise<void> {
+  await reopenTasks(context, day.gardenId, doneTasks);
+  await cancelObsoleteTasks(
+    context,
+    doneTasks.map((task) => task.id),
+    day.today,
+  );
 }
 
 export async function completeTask(
@@ -59,7 +84,7 @@ export async function undoCompletions(
 ): Promise<TaskBatchResult> {
   const userToday = getLocalDate(context.clock.now(), actor.timeZone);
 
-  await runWithReplan(context, actor, async (transaction, { gardenId, today }) => {
+  await runWithReplan(context, actor, async (transaction, day) => {
     const tasks = await findOwnTasks(transaction, actor, taskIds);
     const doneTasks = tasks.filter((task) => task.state === 'done');
     const expiredTask = doneTasks.find(
@@ -70,8 +95,7 @@ export async function undoCompletions(
     }
 
     const doneTaskIds = doneTasks.map((task) => task.id);
-    await reopenTasks(transaction, gardenId, doneTasks);
-    await cancelObsoleteTasks(transaction, doneTaskIds, today);
+    await markTasksOpen(transaction, day, doneTasks);
     await revokeTodaysPoints(transaction, actor, doneTaskIds);
   });
   return getTaskBatch(context, actor, taskIds);

@@ -1,4 +1,4 @@
-import { MS_PER_DAY, type DailyForecast, type GardenDate } from '@plotling/contract';
+import { MS_PER_DAY, type DailyForecast, type GardenDate, type SoilType } from '@plotling/contract';
 import type { AppContext } from '../../context';
 import { queryRows } from '../../database/query';
 import { createNotFoundError } from '../../lib/api-error';
@@ -23,13 +23,16 @@ export interface GardenPlanRow extends GardenClimate {
   id: string;
   timeZone: string;
   weatherCell: string;
+  soilType: SoilType;
+  soilAwareWatering: boolean;
   forecastRevision: string | null;
   forecastExpiresAt: Date | null;
   plannedFingerprint: string | null;
 }
 
 export const GARDEN_PLAN_COLUMNS = `gardens.id, gardens."timeZone", gardens."weatherCell",
-  gardens.lat, gardens."climateZone", forecasts.revision AS "forecastRevision",
+  gardens.lat, gardens."climateZone", gardens."soilType", gardens."soilAwareWatering",
+  forecasts.revision AS "forecastRevision",
   forecasts."expiresAt" AS "forecastExpiresAt", agenda_plans.fingerprint AS "plannedFingerprint"`;
 
 export const GARDEN_PLAN_TABLES = `gardens
@@ -70,5 +73,12 @@ export async function getGardenDay(context: AppContext, gardenId: string): Promi
 /** Covers the planner inputs that change without a write to a plant or a task. */
 export function getPlanFingerprint(garden: GardenPlanRow, today: string): string {
   const hemisphere = garden.lat >= 0 ? 'north' : 'south';
-  return [today, garden.forecastRevision, garden.climateZone, hemisphere].join(' ');
+  return [
+    today,
+    garden.forecastRevision,
+    garden.climateZone,
+    hemisphere,
+    garden.soilType,
+    garden.soilAwareWatering,
+  ].join(' ');
 }

@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { LIVING_STATUSES } from '@plotling/contract';
 import { Any, type EntityManager } from 'typeorm';
 import { queryRows } from '../../database/query';
+import { createNotFoundError } from '../../lib/api-error';
 import { findCareSheet } from '../species/species-catalog';
 import type { GardenDay } from './garden-day';
 import type { PlanChanges } from './planner/diff-plan';
-import type { PlannerInput, PlannerPlant, StoredTask } from './planner/planner-types';
+import type { GardenSoil, PlannerInput, PlannerPlant, StoredTask } from './planner/planner-types';
 import { TaskEntity } from './task.entity';
 
 /** SQL for the last watering date of a row of `plants`. */
@@ -27,19 +28,49 @@ export async function advanceTaskStates(database: EntityManager, day: GardenDay)
   );
 }
 
-export async function loadPlannerInput(
+/** The garden's living plants, or only the one with `plantId`. */
+export async function loadPlannerPlants(
   database: EntityManager,
-  { gardenId, today, climate, forecast }: GardenDay,
-): Promise<PlannerInput> {
+  gardenId: string,
+  plantId?: string,
+): Promise<PlannerPlant[]> {
   const plants = await queryRows<Omit<PlannerPlant, 'careSheet'> & { speciesName: string }>(
     database,
-    `SELECT id, "speciesName", exposure, "wateringEveryDays", "addedOn", "plantedOn",
-       ${LAST_WATERED_ON} AS "lastWateredOn",
-       (SELECT max("closedOn") FROM tasks
-        WHERE "plantId" = plants.id AND type = 'water' AND state = 'skipped') AS "lastSkippedOn"
-     FROM plants WHERE "gardenId" = $1 AND status = ANY($2)`,
-    [gardenId, LIVING_STATUSES],
+    `SELECT id, "speciesName", exposure, "isInGround", "wateringEveryDays", "addedOn", "plantedOn",
+       ${LAST_WATERED_ON} AS "lastWateredOn", last_skip.*
+     FROM plants LEFT JOIN LATERAL (
+       SELECT "closedOn" AS "lastSkippedOn",
+         CASE WHEN "skipReason" = 'rain expected' THEN "forecastValue" END AS "lastSkipForecastMm"
+       FROM tasks
+       WHERE "plantId" = plants.id AND type = 'water' AND state = 'skipped' AND "closedOn" IS NOT NULL
+       ORDER BY "closedOn" DESC LIMIT 1
+     ) last_skip ON true
+     WHERE "gardenId" = $1 AND status = ANY($2) AND ($3::uuid IS NULL OR id = $3)`,
+    [gardenId, LIVING_STATUSES, plantId],
   );
+  return plants.map((plant) => ({ ...plant, careSheet: findCareSheet(plant.speciesName) }));
+}
+
+export async function loadGardenSoil(
+  database: EntityManager,
+  { gardenId, forecast }: GardenDay,
+): Promise<GardenSoil> {
+  const [soil] = await queryRows<GardenSoil>(
+    database,
+    `SELECT "soilType", "soilAwareWatering", coalesce("weatherSeries", '[]') AS "weatherSeries"
+     FROM gardens LEFT JOIN forecasts ON forecasts.cell = gardens."weatherCell" WHERE id = $1`,
+    [gardenId],
+  );
+  if (!soil) throw createNotFoundError('garden', gardenId);
+  // In an outdated series, forecast rain would be read as rain that fell.
+  return forecast.length > 0 ? soil : { ...soil, weatherSeries: [] };
+}
+
+export async function loadPlannerInput(
+  database: EntityManager,
+  day: GardenDay,
+): Promise<PlannerInput> {
+  const { gardenId, today, climate, forecast } = day;
   const tasks = await queryRows<StoredTask>(
     database,
     `SELECT * FROM tasks WHERE "gardenId" = $1 AND "closedOn" IS NULL
@@ -54,7 +85,8 @@ export async function loadPlannerInput(
     today,
     climate,
     forecast,
-    plants: plants.map((plant) => ({ ...plant, careSheet: findCareSheet(plant.speciesName) })),
+    soil: await loadGardenSoil(database, day),
+    plants: await loadPlannerPlants(database, gardenId),
     openTasks: tasks.filter((task) => task.closedOn === null),
     doneTasks: tasks.filter((task) => task.state === 'done'),
   };
@@ -84,6 +116,10 @@ export async function savePlanChanges(
        "skipReason" = EXCLUDED."skipReason",
        "weatherTag" = EXCLUDED."weatherTag",
        "forecastValue" = EXCLUDED."forecastValue",
+       "missedRain" = EXCLUDED."missedRain",
+       "moistUntil" = EXCLUDED."moistUntil",
+       "intervalDueOn" = EXCLUDED."intervalDueOn",
+       "intervalDays" = EXCLUDED."intervalDays",
        "windowEndsOn" = EXCLUDED."windowEndsOn",
        "frostPlantIds" = EXCLUDED."frostPlantIds"`,
     [JSON.stringify(rows)],

@@ -10,7 +10,7 @@ import { advanceTaskStates, loadPlannerInput, savePlanChanges } from './planning
 /** Runs a write to the actor's plants or tasks and replans the agenda, in one transaction. */
 export function runWithReplan<Result>(
   context: AppContext,
-  actor: Actor,
+  actor: Pick<Actor, 'userId' | 'gardenId'>,
   write: (transaction: AppContext, day: GardenDay) => Promise<Result>,
 ): Promise<Result> {
   return runInUserTransaction(context, actor.userId, async (transaction) => {

@@ -73,6 +73,20 @@ export class TaskEntity {
   @Column('double precision', { nullable: true })
   forecastValue!: number | null;
 
+  @Column('jsonb', { nullable: true })
+  missedRain!: Task['missedRain'];
+
+  @Column('date', { nullable: true })
+  moistUntil!: string | null;
+
+  /** Set with `moistUntil`: the due date without the soil estimate, for counting saved waterings. */
+  @Column('date', { nullable: true })
+  intervalDueOn!: string | null;
+
+  /** Set with `moistUntil`: the plant's interval at that time. */
+  @Column('smallint', { nullable: true })
+  intervalDays!: number | null;
+
   @Column('date', { nullable: true })
   windowEndsOn!: string | null;
 

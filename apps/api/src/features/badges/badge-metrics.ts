@@ -5,8 +5,10 @@ const IN_OWN_GARDEN = '"gardenId" = (SELECT id FROM gardens WHERE "ownerId" = $1
 
 const countAwards = (action: ScoredAction) =>
   `SELECT count(*) FROM score_awards WHERE "userId" = $1 AND action = '${action}'`;
+// A task that was completed through a holiday link has no award, and so does not count.
 const countDoneTasks = (type: string) =>
-  `SELECT count(*) FROM tasks WHERE ${IN_OWN_GARDEN} AND type = '${type}' AND state = 'done'`;
+  `SELECT count(*) FROM tasks JOIN score_awards ON "subjectId" = tasks.id
+   WHERE ${IN_OWN_GARDEN} AND type = '${type}' AND state = 'done'`;
 const countPosts = (kind: string) =>
   `SELECT count(*) FROM posts WHERE ${IN_OWN_GARDEN} AND kind = '${kind}' AND NOT hidden`;
 

@@ -36,6 +36,9 @@ export class GardenEntity {
   @Column('text')
   soilType!: SoilType;
 
+  @Column('boolean', { default: false })
+  soilAwareWatering!: boolean;
+
   @Column('text')
   climateZone!: ClimateZone;
 

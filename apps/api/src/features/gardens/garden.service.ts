@@ -12,7 +12,7 @@ import { getOwnGardenPage } from './garden-page.service';
 import { GardenEntity } from './garden.entity';
 import { propagateGardenChange, publishVisibilityChange } from './garden.events';
 
-export function requireGardenId(actor: Actor): string {
+export function requireGardenId(actor: Pick<Actor, 'gardenId'>): string {
   if (!actor.gardenId) throw new ApiError('gardenRequired', 'create a garden with POST /gardens');
   return actor.gardenId;
 }

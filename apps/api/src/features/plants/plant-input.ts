@@ -21,6 +21,7 @@ export function toPlantColumns(
     customName: input.commonName === '' ? null : input.commonName,
     zone: typeof input.zone === 'string' ? matchZone(input.zone, garden.zones) : input.zone,
     exposure: input.exposure,
+    isInGround: input.isInGround,
     wateringEveryDays: input.wateringEveryDays,
     reportedWateredOn: input.lastWateredOn,
     plantedOn: input.plantedOn,

@@ -29,6 +29,10 @@ export class PlantEntity {
   @Column('text', { default: 'open' })
   exposure!: Exposure;
 
+  /** False for a pot, and while the gardener has not said. */
+  @Column('boolean', { default: false })
+  isInGround!: boolean;
+
   @Column('smallint')
   wateringEveryDays!: number;
 

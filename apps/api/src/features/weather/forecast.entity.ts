@@ -1,5 +1,6 @@
 import type { DailyForecast } from '@plotling/contract';
 import { Column, Entity, PrimaryColumn } from 'typeorm';
+import type { WeatherDay } from '../../adapters/weather/weather-client';
 import { TimestampColumn } from '../../database/columns';
 
 @Entity('forecasts')
@@ -14,6 +15,14 @@ export class ForecastEntity {
   /** Empty when the last fetch failed. */
   @Column('jsonb')
   days!: DailyForecast[];
+
+  /** Past and forecast days for the soil water balance. Hot reads load only `days`. */
+  @Column('jsonb', { default: [] })
+  weatherSeries!: WeatherDay[];
+
+  /** The cell's date at the fetch; null when it failed. */
+  @Column('date', { nullable: true })
+  fetchedOn!: string | null;
 
   @TimestampColumn()
   expiresAt!: Date;

@@ -1,7 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { MS_PER_DAY, type Coordinates, type DailyForecast, type Page } from '@plotling/contract';
+import {
+  addDays,
+  MS_PER_DAY,
+  type Coordinates,
+  type DailyForecast,
+  type Page,
+} from '@plotling/contract';
 import type { Actor, AppContext } from '../../context';
 import { createSinglePage } from '../../database/keyset';
+import { getLocalDate } from '../../lib/local-time';
 import { enforceRateLimit, type RateLimit } from '../../lib/rate-limit';
 import { ForecastEntity } from './forecast.entity';
 import { getCellCenter, getWeatherCell } from './weather-cell';
@@ -15,8 +22,8 @@ export async function getForecast(
   location: Coordinates,
 ): Promise<Page<DailyForecast>> {
   await enforceRateLimit(context, WEATHER_LIMIT, actor.userId);
-  const forecast = await refreshForecast(context, getWeatherCell(location));
-  return createSinglePage(forecast.days);
+  const { days, fetchedOn } = await refreshForecast(context, getWeatherCell(location));
+  return createSinglePage(days.filter((day) => fetchedOn === null || day.date >= fetchedOn));
 }
 
 /** Fetches the cell's forecast unless it is cached. It may wait, so call it outside transactions. */
@@ -32,13 +39,30 @@ export async function refreshForecast(context: AppContext, cell: string): Promis
 async function fetchForecastDays(
   { adapters, clock, logger }: AppContext,
   cell: string,
-): Promise<Pick<ForecastEntity, 'days' | 'expiresAt'>> {
+): Promise<Omit<ForecastEntity, 'cell' | 'revision'>> {
   try {
     const { days, utcOffsetSeconds } = await adapters.weather.fetchForecast(getCellCenter(cell));
-    return { days, expiresAt: getNextLocalMidnight(clock.now(), utcOffsetSeconds * 1000) };
+    const now = clock.now();
+    const utcOffsetMs = utcOffsetSeconds * 1000;
+    const fetchedOn = getLocalDate(new Date(now.getTime() + utcOffsetMs), 'UTC');
+    // A garden's time zone can be behind that of its cell's center.
+    const firstDate = addDays(fetchedOn, -1);
+    return {
+      days: days
+        .filter((day) => day.date >= firstDate)
+        .map(({ date, precipMm, maxC, minC }) => ({ date, precipMm, maxC, minC })),
+      weatherSeries: days,
+      fetchedOn,
+      expiresAt: getNextLocalMidnight(now, utcOffsetMs),
+    };
   } catch (error) {
     logger.warn({ err: error }, 'fetching a forecast failed');
-    return { days: [], expiresAt: new Date(clock.now().getTime() + FAILURE_CACHE_MS) };
+    return {
+      days: [],
+      weatherSeries: [],
+      fetchedOn: null,
+      expiresAt: new Date(clock.now().getTime() + FAILURE_CACHE_MS),
+    };
   }
 }
 

@@ -67,10 +67,10 @@ export function useCreateTask() {
   return useMutation({ mutationFn: (input: CreateTaskInput) => createTask(input, idempotencyKey) });
 }
 
-export function useSnoozeTask(taskId: string) {
+export function useSnoozeTask(taskId: string, meta = { hasInlineError: true }) {
   return useMutation({
     mutationFn: (until: string) => snoozeTask(taskId, until),
-    meta: { hasInlineError: true },
+    meta,
   });
 }
 

@@ -31,6 +31,11 @@ export const CREDIT_GROUPS: { titleKey: TranslationKey; credits: Credit[] }[] = 
       { name: 'Toxic and Non-Toxic Plants', attribution: 'ASPCA', url: 'https://www.aspca.org' },
       { name: 'Ecocrop', attribution: 'FAO', url: 'https://github.com/OpenCLIM/ecocrop' },
       {
+        name: 'Irrigation and Drainage Paper 56',
+        attribution: 'FAO · Allen et al. (1998)',
+        url: 'https://www.fao.org/4/x0490e/x0490e00.htm',
+      },
+      {
         name: 'OpenFarm',
         attribution: 'MIT License',
         url: 'https://github.com/openfarmcc/OpenFarm',

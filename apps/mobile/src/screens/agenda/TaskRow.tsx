@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Icon, IconButton, Touchable } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { isTaskOpen } from '../../utils/task-state';
+import { MoistSnoozeButton } from '../soil/MoistSnoozeButton';
 import { styles } from './styles/TaskRow.styles';
 import { TaskSheet } from './TaskSheet';
 import { TaskSummary } from './TaskSummary';
@@ -44,31 +45,34 @@ export const TaskRow = memo(function TaskRow({ task, today, onToggle }: TaskRowP
 
   return (
     <View style={[styles.row, !isTaskOpen(task) && styles.mutedRow]}>
-      <Touchable onPress={openTask} style={styles.summary}>
-        <TaskSummary task={task} text={text} today={today} maxDetailLines={3} />
-      </Touchable>
-      {diagnosedPlantId !== null && !isDone && (
-        <View style={styles.snooze}>
-          <IconButton
-            icon="alarm-outline"
-            color="secondary"
-            label={t('snooze.title')}
-            onPress={openSheet}
-          />
-        </View>
-      )}
-      <Touchable
-        role="checkbox"
-        aria-label={`${text.action}: ${text.subject}`}
-        aria-checked={isDone}
-        disabled={!canToggle}
-        onPress={toggleTask}
-        style={styles.checkTarget}
-      >
-        <View style={[styles.checkbox, isDone && styles.checkedBox]}>
-          {isDone && <Icon name="checkmark" size={20} color="inverse" />}
-        </View>
-      </Touchable>
+      <View style={styles.controls}>
+        <Touchable onPress={openTask} style={styles.summary}>
+          <TaskSummary task={task} text={text} today={today} maxDetailLines={3} />
+        </Touchable>
+        {diagnosedPlantId !== null && !isDone && (
+          <View style={styles.snooze}>
+            <IconButton
+              icon="alarm-outline"
+              color="secondary"
+              label={t('snooze.title')}
+              onPress={openSheet}
+            />
+          </View>
+        )}
+        <Touchable
+          role="checkbox"
+          aria-label={`${text.action}: ${text.subject}`}
+          aria-checked={isDone}
+          disabled={!canToggle}
+          onPress={toggleTask}
+          style={styles.checkTarget}
+        >
+          <View style={[styles.checkbox, isDone && styles.checkedBox]}>
+            {isDone && <Icon name="checkmark" size={20} color="inverse" />}
+          </View>
+        </Touchable>
+      </View>
+      {task.moistUntil && <MoistSnoozeButton task={task} today={today} />}
       {sheet && (
         <TaskSheet
           {...sheet}

@@ -5,6 +5,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUnitFormatters } from '../../hooks/useUnitFormatters';
 import { useCompletionQueueStore } from '../../stores/completion-queue-store';
+import { useStillMoistText } from '../soil/useStillMoistText';
 
 export interface TaskReason {
   text: string;
@@ -25,10 +26,11 @@ function useIsAwaitingSync(taskId: string): boolean {
 
 /** What to do, to which plant, and why it is due, moved or skipped. */
 export function useTaskText(task: Task, today: string) {
-  const { t } = useTranslation(['agenda', 'care']);
+  const { t } = useTranslation(['agenda', 'care', 'soil']);
   const { formatDayAndMonth, formatTime } = useFormatters();
   const { formatRainfall, formatTemperature } = useUnitFormatters();
   const isAwaitingSync = useIsAwaitingSync(task.id);
+  const stillMoistText = useStillMoistText(task.moistUntil, today);
 
   function appendForecast(text: string): string {
     if (task.forecastValue === null) return text;
@@ -67,6 +69,14 @@ export function useTaskText(task: Task, today: string) {
     }
     if (task.weatherTag)
       reasons.push({ text: appendForecast(t(`reasons.${task.weatherTag}`)), color: 'care' });
+    // A watering that is due shows this text in its `MoistSnoozeButton`.
+    if (stillMoistText && task.dueOn > today)
+      reasons.push({ text: stillMoistText, color: 'waterText' });
+    if (task.missedRain) {
+      const forecast = formatRainfall(task.missedRain.forecastMm);
+      const fallen = formatRainfall(task.missedRain.fallenMm);
+      reasons.push({ text: t('soil:missedRain', { forecast, fallen }), color: 'care' });
+    }
     if (task.hasToxicLookalike) reasons.push({ text: t('lookalikeWarning'), color: 'care' });
     return reasons;
   }

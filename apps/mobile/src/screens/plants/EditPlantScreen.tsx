@@ -43,6 +43,7 @@ function PlantEditor({ plant }: { plant: Plant }) {
     commonName: plant.customName ?? '',
     zone: plant.zone ?? '',
     exposure: plant.exposure,
+    isInGround: plant.isInGround,
     wateringEveryDays: plant.wateringEveryDays,
     lastWateredOn: plant.lastWateredOn,
     plantedOn: plant.plantedOn,

@@ -32,6 +32,7 @@ export function NewPlantScreen({ route }: Props) {
     commonName: '',
     zone: '',
     exposure: species?.usualExposure ?? 'open',
+    isInGround: species?.usualExposure === 'open',
     wateringEveryDays: species?.wateringDays[species.season] ?? INTERVAL_DAYS_WITHOUT_SHEET,
     lastWateredOn: null,
     plantedOn: null,

@@ -8,6 +8,7 @@ import { ToxicityCard } from '../care-sheet/ToxicityCard';
 import { isCurrentDiagnosis } from '../recovery/diagnosis-state';
 import { DiagnosisCard } from '../recovery/DiagnosisCard';
 import { PastDiagnosesCard } from '../recovery/PastDiagnosesCard';
+import { MoistureCard } from '../soil/MoistureCard';
 import { PlantHistoryCard } from './PlantHistoryCard';
 import { PlantPhotoCards } from './PlantPhotoCards';
 import { PlantSummaryCard } from './PlantSummaryCard';
@@ -40,6 +41,9 @@ export function PlantCards({ plant, today, onAddPhoto }: PlantCardsProps) {
         }
       </QueryView>
       <PlantSummaryCard plant={plant} today={today} />
+      {isLiving(plant.status) && plant.exposure === 'open' && (
+        <MoistureCard plantId={plant.id} today={today} />
+      )}
       {isLiving(plant.status) && <AskAboutPlantRow plantId={plant.id} />}
       <PlantPhotoCards plant={plant} onAddPhoto={onAddPhoto} />
       {plant.hasCareSheet ? <CareSheetCards speciesName={plant.speciesName} /> : <ToxicityCard />}

@@ -3,6 +3,7 @@ import { Controller, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateField, Field, Segments, Stepper, TextField } from '../../components';
 import { useGardenToday } from '../../hooks/useGardenToday';
+import { InGroundField } from '../soil/InGroundField';
 import { ZoneField } from './ZoneField';
 
 const DATE_FIELDS = ['lastWateredOn', 'plantedOn'] as const;
@@ -37,6 +38,7 @@ export function PlantFields({ control, namePlaceholder }: PlantFieldsProps) {
           </Field>
         )}
       />
+      <InGroundField control={control} />
       <Controller
         control={control}
         name="wateringEveryDays"

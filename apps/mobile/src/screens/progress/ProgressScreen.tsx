@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Header, Page, QueryView, Segments } from '../../components';
 import { useProgress } from '../../hooks/queries/progress';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { SavingsCard } from '../soil/SavingsCard';
 import { BadgeGrid } from './BadgeGrid';
 import { Leaderboards } from './Leaderboards';
 import { TodayScoreCard, TotalScoreCard } from './ScoreCards';
@@ -33,6 +34,7 @@ export function ProgressScreen() {
               <>
                 <TodayScoreCard breakdown={progress.breakdowns.today} />
                 <StreakCalendar today={progress.today} activeDates={progress.activeDates} />
+                <SavingsCard />
                 <TotalScoreCard breakdown={progress.breakdowns.total} />
               </>
             )}

@@ -1,7 +1,8 @@
 import { planFrostTasks } from './frost.rules';
 import { PENDING_TASK_DEFAULTS, type PlannedTask, type PlannerInput } from './planner-types';
 import { planSeasonTasks } from './season.rules';
-import { adjustForWeather, planWatering } from './watering.rules';
+import { createWateringPlanner } from './soil/soil-watering.rules';
+import { adjustForWeather } from './watering.rules';
 
 /** Every open task that the planner manages. The same input always gives the same tasks. */
 export function planAgenda(input: PlannerInput): PlannedTask[] {
@@ -12,6 +13,7 @@ export function planAgenda(input: PlannerInput): PlannedTask[] {
     moveToSnoozeDate(task, snoozeDatesByKey.get(task.planKey) ?? null, input.today);
   const doneKeys = new Set(input.doneTasks.map((task) => task.planKey));
 
+  const planWatering = createWateringPlanner(input);
   const waterings = input.plants.map((plant) =>
     adjustForWeather(applySnooze(planWatering(plant)), plant, input),
   );

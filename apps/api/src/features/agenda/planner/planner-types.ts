@@ -1,16 +1,22 @@
-import type { CareSheet, DailyForecast, Exposure, Task } from '@plotling/contract';
+import type { CareSheet, DailyForecast, Exposure, SoilType, Task } from '@plotling/contract';
+import type { WeatherDay } from '../../../adapters/weather/weather-client';
 import type { GardenClimate } from '../../gardens/climate.rules';
 
 export interface PlannerPlant {
   id: string;
   exposure: Exposure;
+  isInGround: boolean;
   wateringEveryDays: number;
   addedOn: string;
   plantedOn: string | null;
   lastWateredOn: string | null;
   /** The latest skipped watering that is in the past. */
   lastSkippedOn: string | null;
-  careSheet: Pick<CareSheet, 'minTempC' | 'pruneWindows' | 'harvestWindows'> | undefined;
+  /** The rain that was forecast for `lastSkippedOn`; null for a skip with another reason. */
+  lastSkipForecastMm: number | null;
+  careSheet:
+    | Pick<CareSheet, 'speciesName' | 'growthForm' | 'minTempC' | 'pruneWindows' | 'harvestWindows'>
+    | undefined;
 }
 
 export interface PlannedTask extends Pick<
@@ -23,10 +29,14 @@ export interface PlannedTask extends Pick<
   | 'skipReason'
   | 'weatherTag'
   | 'forecastValue'
+  | 'moistUntil'
+  | 'missedRain'
   | 'windowEndsOn'
 > {
   planKey: string | null;
   frostPlantIds: string[] | null;
+  intervalDueOn: string | null;
+  intervalDays: number | null;
 }
 
 export interface StoredTask extends PlannedTask {
@@ -35,10 +45,19 @@ export interface StoredTask extends PlannedTask {
   closedOn: string | null;
 }
 
+export interface GardenSoil {
+  soilType: SoilType;
+  soilAwareWatering: boolean;
+  /** Past days, then the forecast, in date order. */
+  weatherSeries: WeatherDay[];
+}
+
 export interface PlannerInput {
   today: string;
   climate: GardenClimate;
   forecast: DailyForecast[];
+  /** Without it, waterings follow only their interval and the forecast. */
+  soil?: GardenSoil;
   /** Living plants only. */
   plants: PlannerPlant[];
   openTasks: StoredTask[];
@@ -52,6 +71,10 @@ export const PENDING_TASK_DEFAULTS = {
   skipReason: null,
   weatherTag: null,
   forecastValue: null,
+  moistUntil: null,
+  missedRain: null,
+  intervalDueOn: null,
+  intervalDays: null,
   windowEndsOn: null,
   frostPlantIds: null,
 } satisfies Partial<PlannedTask>;

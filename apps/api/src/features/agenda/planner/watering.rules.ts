@@ -48,7 +48,10 @@ export function adjustForWeather(
   }
 
   const previousDate = addDays(watering.dueOn, -1);
-  const isMovable = watering.state !== 'snoozed' && canWaterOn(previousDate, plant, weather);
+  // The soil water balance already includes the heat.
+  const isDueBySoil = watering.dueOn === watering.moistUntil;
+  const isMovable =
+    watering.state !== 'snoozed' && !isDueBySoil && canWaterOn(previousDate, plant, weather);
   if (day.maxC >= HEAT_SHIFT_C && isMovable) {
     return {
       ...watering,
@@ -89,7 +92,10 @@ function getForecastDay({ forecast }: Weather, date: string): DailyForecast {
   return forecast.find((day) => day.date === date) ?? unknownDay;
 }
 
-function findSkip(plant: PlannerPlant, { precipMm, maxC }: DailyForecast): Skip | null {
+export function findSkip(
+  plant: Pick<PlannerPlant, 'exposure'>,
+  { precipMm, maxC }: DailyForecast,
+): Skip | null {
   if (plant.exposure === 'open' && precipMm !== null && precipMm >= RAIN_SKIP_MM) {
     return { skipReason: 'rain expected', forecastValue: precipMm };
   }

@@ -3,13 +3,13 @@ import { colors, radii, sizes, spacing } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
     borderRadius: radii.row,
     borderWidth: sizes.border,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
   mutedRow: { borderColor: colors.divider, backgroundColor: colors.muted },
+  controls: { flexDirection: 'row' },
   summary: { flex: 1, justifyContent: 'center', padding: spacing.md, paddingRight: 0 },
   snooze: { justifyContent: 'center' },
   checkTarget: { width: 56, alignItems: 'center', justifyContent: 'center' },

@@ -1,0 +1,57 @@
+import { addDays, getLaterDate, RAIN_SKIP_MM } from '@plotling/contract';
+import type { GardenSoil, PlannedTask, PlannerInput, PlannerPlant } from '../planner-types';
+import { planWatering } from '../watering.rules';
+import { estimateMoisture, getSoilConditions } from './moisture.rules';
+
+/** Returns a function that plans a plant's watering from its interval and the past weather. */
+export function createWateringPlanner({
+  today,
+  climate,
+  soil,
+}: PlannerInput): (plant: PlannerPlant) => PlannedTask {
+  if (!soil) return planWatering;
+  const conditions = getSoilConditions({ today, climate, soil });
+
+  return (plant) => {
+    const watering = { ...planWatering(plant), ...findMissedRain(plant, soil) };
+    const estimate = estimateMoisture(plant, conditions);
+    if (estimate.status !== 'estimated') return watering;
+
+    const { moistUntil } = estimate;
+    // The balance already counts the rain behind a skip, so the skip restarts no interval.
+    const dueOn = soil.soilAwareWatering
+      ? getLaterDate(getEarliestDueDate(plant), moistUntil)
+      : watering.dueOn;
+    if (moistUntil <= watering.dueOn) return { ...watering, dueOn };
+
+    return {
+      ...watering,
+      dueOn,
+      moistUntil,
+      intervalDueOn: watering.dueOn,
+      intervalDays: plant.wateringEveryDays,
+    };
+  };
+}
+
+/** One interval after the last watering, and after the last skip. */
+function getEarliestDueDate(plant: PlannerPlant): string {
+  const { dueOn } = planWatering({ ...plant, lastSkippedOn: null });
+  return plant.lastSkippedOn ? getLaterDate(dueOn, addDays(plant.lastSkippedOn, 1)) : dueOn;
+}
+
+/** A watering that was skipped for rain returns the next day if too little fell for a skip. */
+function findMissedRain(
+  { exposure, lastSkippedOn, lastSkipForecastMm, lastWateredOn }: PlannerPlant,
+  { weatherSeries }: GardenSoil,
+): Pick<PlannedTask, 'dueOn' | 'missedRain'> | null {
+  if (exposure !== 'open' || lastSkippedOn === null || lastSkipForecastMm === null) return null;
+  if (lastWateredOn !== null && lastWateredOn >= lastSkippedOn) return null;
+
+  const fallenMm = weatherSeries.find((day) => day.date === lastSkippedOn)?.precipMm ?? null;
+  if (fallenMm === null || fallenMm >= RAIN_SKIP_MM) return null;
+  return {
+    dueOn: addDays(lastSkippedOn, 1),
+    missedRain: { forecastMm: lastSkipForecastMm, fallenMm },
+  };
+}

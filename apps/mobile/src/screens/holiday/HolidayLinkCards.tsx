@@ -1,0 +1,97 @@
+import type { HolidayLink, Task } from '@plotling/contract';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, Button, Card, Dialog, FactRow } from '../../components';
+import { iconImages } from '../../constants/art';
+import { useRevokeHolidayLink } from '../../hooks/queries/holiday';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDeviceServices } from '../../hooks/useDeviceServices';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useGardenToday } from '../../hooks/useGardenToday';
+import { TaskSummary } from '../agenda/TaskSummary';
+import { useTaskText } from '../agenda/useTaskText';
+
+export function HolidayLinkCards({ link }: { link: HolidayLink }) {
+  const { t } = useTranslation('holiday');
+  const navigation = useAppNavigation();
+  const { shareLink } = useDeviceServices();
+  const { formatDayAndMonth } = useFormatters();
+  const today = useGardenToday();
+  const { url, startsOn, endsOn, completedTasks } = link;
+
+  return (
+    <>
+      <Card>
+        <FactRow
+          image={iconImages.sun}
+          tone="care"
+          label={t('dates.title')}
+          value={t('dates.range', {
+            start: formatDayAndMonth(startsOn),
+            end: formatDayAndMonth(endsOn),
+          })}
+          detail={t('expiry')}
+        />
+        <Button icon="share-outline" label={t('share')} onPress={() => shareLink(url)} />
+        <Button
+          variant="outline"
+          icon="calendar-outline"
+          label={t('dates.change')}
+          onPress={() => navigation.navigate('HolidayDates', { savedDates: { startsOn, endsOn } })}
+        />
+      </Card>
+      <Card title={t('completed.title')}>
+        {completedTasks.length === 0 && <AppText color="secondary">{t('completed.empty')}</AppText>}
+        {completedTasks.map((task) => (
+          <CompletedTaskRow key={task.id} task={task} today={today} />
+        ))}
+      </Card>
+      <RevokeButton />
+    </>
+  );
+}
+
+function CompletedTaskRow({ task, today }: { task: Task; today: string }) {
+  const { formatDayAndTime } = useFormatters();
+  const text = useTaskText(task, today);
+  const reasons = task.completedAt ? [{ text: formatDayAndTime(new Date(task.completedAt)) }] : [];
+
+  return (
+    <View accessible>
+      <TaskSummary task={task} text={{ ...text, reasons }} today={today} />
+    </View>
+  );
+}
+
+function RevokeButton() {
+  const { t } = useTranslation('holiday');
+  const dialog = useDisclosure();
+  const revocation = useRevokeHolidayLink();
+
+  function confirmRevocation() {
+    dialog.close();
+    revocation.mutate();
+  }
+
+  return (
+    <>
+      <Button
+        variant="danger"
+        icon="close-circle-outline"
+        label={t('revoke.action')}
+        isLoading={revocation.isPending}
+        onPress={dialog.open}
+      />
+      <Dialog
+        isDestructive
+        isVisible={dialog.isOpen}
+        title={t('revoke.title')}
+        message={t('revoke.message')}
+        confirmLabel={t('revoke.action')}
+        onConfirm={confirmRevocation}
+        onCancel={dialog.close}
+      />
+    </>
+  );
+}
