@@ -15,7 +15,7 @@ async function openHolidayScreen(owner) {
 }
 
 async function openAsVisitor(url) {
-  const page = await openApp();
+  const page = await openApp(null);
   await page.goto(url);
   return page;
 }

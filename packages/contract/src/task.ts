@@ -28,7 +28,7 @@ export const taskSchema = z.object({
   weatherTag: z.enum(['moved for heat', 'weather unavailable']).nullable(),
   /** The forecast behind a skip, a move or a frost task: mm for rain, otherwise °C. */
   forecastValue: z.number().nullable(),
-  /** Set when the soil is estimated to stay moist past a watering's interval. */
+  /** The day on which a watering's soil is estimated to dry, if that affects the task. */
   moistUntil: dateSchema.nullable(),
   /** Set for a watering that returned because the rain behind its skip did not come. */
   missedRain: z.object({ forecastMm: z.number(), fallenMm: z.number() }).nullable(),

@@ -20,7 +20,7 @@ export async function getSoilMoisture(
   return estimateMoisture(plant, getSoilConditions({ ...day, soil }));
 }
 
-/** Each whole interval by which past waterings were postponed on moist soil is one saved watering. */
+/** The intervals by which the soil postponed past waterings, less those by which it advanced them. */
 export async function getWateringSavings(
   { database }: AppContext,
   actor: Actor,
@@ -28,11 +28,14 @@ export async function getWateringSavings(
   const [row] = await queryRows<{ intervalCount: number | null }>(
     database,
     `SELECT round(sum(
-       GREATEST(0, LEAST("closedOn", "dueOn", "moistUntil") - "intervalDueOn")::numeric / "intervalDays"
+       CASE WHEN "moistUntil" > "intervalDueOn"
+         THEN GREATEST(0, LEAST("closedOn", "dueOn", "moistUntil") - "intervalDueOn")
+         ELSE LEAST(0, GREATEST("closedOn", "dueOn") - "intervalDueOn")
+       END::numeric / "intervalDays"
      ), 6)::float8 AS "intervalCount"
      FROM tasks
      WHERE "gardenId" = $1 AND "closedOn" IS NOT NULL AND state <> 'cancelled' AND "moistUntil" IS NOT NULL`,
     [requireGardenId(actor)],
   );
-  return { savedWateringCount: Math.floor(row?.intervalCount ?? 0) };
+  return { savedWateringCount: Math.max(0, Math.floor(row?.intervalCount ?? 0)) };
 }

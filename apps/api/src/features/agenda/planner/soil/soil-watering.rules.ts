@@ -2,6 +2,7 @@ import { addDays, getLaterDate, RAIN_SKIP_MM } from '@plotling/contract';
 import type { GardenSoil, PlannedTask, PlannerInput, PlannerPlant } from '../planner-types';
 import { planWatering } from '../watering.rules';
 import { estimateMoisture, getSoilConditions } from './moisture.rules';
+import { isListedCrop } from './water-properties';
 
 /** Returns a function that plans a plant's watering from its interval and the past weather. */
 export function createWateringPlanner({
@@ -18,15 +19,13 @@ export function createWateringPlanner({
     if (estimate.status !== 'estimated') return watering;
 
     const { moistUntil } = estimate;
-    // The balance already counts the rain behind a skip, so the skip restarts no interval.
-    const dueOn = soil.soilAwareWatering
-      ? getLaterDate(getEarliestDueDate(plant), moistUntil)
-      : watering.dueOn;
-    if (moistUntil <= watering.dueOn) return { ...watering, dueOn };
+    if (!soil.soilAwareWatering && moistUntil <= watering.dueOn) return watering;
 
     return {
       ...watering,
-      dueOn,
+      dueOn: soil.soilAwareWatering
+        ? getLaterDate(getEarliestDueDate(plant), moistUntil)
+        : watering.dueOn,
       moistUntil,
       intervalDueOn: watering.dueOn,
       intervalDays: plant.wateringEveryDays,
@@ -34,9 +33,11 @@ export function createWateringPlanner({
   };
 }
 
-/** One interval after the last watering, and after the last skip. */
+/** Default crop figures would overwater a drought-tolerant plant, so its interval is a minimum. */
 function getEarliestDueDate(plant: PlannerPlant): string {
-  const { dueOn } = planWatering({ ...plant, lastSkippedOn: null });
+  const wateringEveryDays = isListedCrop(plant.careSheet) ? 1 : plant.wateringEveryDays;
+  // The balance already counts the rain behind a skip, so the skip restarts no interval.
+  const { dueOn } = planWatering({ ...plant, wateringEveryDays, lastSkippedOn: null });
   return plant.lastSkippedOn ? getLaterDate(dueOn, addDays(plant.lastSkippedOn, 1)) : dueOn;
 }
 

@@ -65,6 +65,10 @@ export function isWoody(sheet: CropIdentity | undefined): boolean {
   return sheet !== undefined && WOODY_FORMS.includes(sheet.growthForm);
 }
 
+export function isListedCrop(sheet: CropIdentity | undefined): boolean {
+  return sheet !== undefined && sheet.speciesName in CROPS_BY_SPECIES;
+}
+
 export function getCropProperties(sheet: CropIdentity | undefined): CropProperties {
   const listedCrop = sheet && CROPS_BY_SPECIES[sheet.speciesName];
   return listedCrop ?? (isWoody(sheet) ? DEFAULT_WOODY_CROP : DEFAULT_CROP);
