@@ -1,4 +1,4 @@
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { Language } from '@plotling/contract';
 
@@ -22,20 +22,8 @@ export function readLocale<Value = string>(
   directory: string,
   language: Language,
 ): Locale<Value> | null {
-  const basePath = path.join(ROOT_DIRECTORY, directory, language);
-  if (existsSync(basePath)) return Object.fromEntries(listEntries<Value>(readNamespaces(basePath)));
-  const filePath = `${basePath}.json`;
+  const filePath = path.join(ROOT_DIRECTORY, directory, `${language}.json`);
   return existsSync(filePath) ? Object.fromEntries(listEntries<Value>(readJson(filePath))) : null;
-}
-
-function readNamespaces(directory: string): object {
-  const fileNames = readdirSync(directory).filter((name) => name.endsWith('.json'));
-  return Object.fromEntries(
-    fileNames.map((name) => [
-      path.basename(name, '.json').replace(/-(\w)/g, (_, letter: string) => letter.toUpperCase()),
-      readJson(path.join(directory, name)),
-    ]),
-  );
 }
 
 function readJson(filePath: string): object {

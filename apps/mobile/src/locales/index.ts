@@ -1,7 +1,7 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- `require` defers evaluation until a language is used. */
 import { DEFAULT_LANGUAGE, type Language } from '@plotling/contract';
 import { getLocales } from 'expo-localization';
-import type * as english from './en';
+import type english from './en.json';
 
 export type Translations = typeof english;
 
@@ -12,8 +12,8 @@ interface Locale {
 
 /** In the order of the language picker. */
 export const LOCALES = {
-  de: { nativeName: 'Deutsch', loadTranslations: () => require('./de') },
-  en: { nativeName: 'English', loadTranslations: () => require('./en') },
+  de: { nativeName: 'Deutsch', loadTranslations: () => require('./de.json') },
+  en: { nativeName: 'English', loadTranslations: () => require('./en.json') },
 } satisfies Partial<Record<Language, Locale>>;
 
 export type AppLanguage = keyof typeof LOCALES;
