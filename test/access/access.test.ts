@@ -5,38 +5,15 @@ import { startSuiteServer } from '../support/suite-server';
 import { connectSocket } from '../support/test-socket';
 import { canSeeGarden, isUnblocked, ROLES } from './expectation';
 import { findLeaks } from './leaks';
+import { expectations, fetchRoute, getOperationsByRoute } from './routes';
 import { createScenario } from './scenario';
 
 const server = await startSuiteServer();
 
-const expectationFiles = import.meta.glob('./expectations/*.ts', {
-  eager: true,
-  import: 'expectations',
-});
-const expectations = Object.assign({}, ...Object.values(expectationFiles));
+const operationsByRoute = await getOperationsByRoute(server);
 
-const { paths } = await server.anonymous.get('/openapi.json');
-const operationsByRoute = Object.fromEntries(
-  Object.entries(paths).flatMap(([path, operations]) =>
-    Object.entries(operations).map(([method, operation]) => [
-      `${method.toUpperCase()} ${path}`,
-      operation,
-    ]),
-  ),
-);
-
-async function sendRequest(route, { params, query, body, token }) {
-  const [method, pattern] = route.split(' ');
-  const path = pattern.replace(/{(\w+)}/g, (_, name) => encodeURIComponent(params[name]));
-  const isJson = body?.constructor === Object;
-  const headers = new Headers(isJson ? { 'content-type': 'application/json' } : {});
-  if (token) headers.set('authorization', `Bearer ${token}`);
-
-  const response = await fetch(`${server.apiUrl}${path}?${new URLSearchParams(query)}`, {
-    method,
-    headers,
-    body: isJson ? JSON.stringify(body) : body,
-  });
+async function sendRequest(route, request) {
+  const response = await fetchRoute(server, route, request);
   return { status: response.ok ? 'success' : response.status, text: await response.text() };
 }
 

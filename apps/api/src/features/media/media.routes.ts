@@ -7,6 +7,7 @@ import {
   uploadPhotoFieldsSchema,
 } from '@plotling/contract';
 import { z } from 'zod';
+import { parseMultipartBody } from '../../http/multipart-body';
 import { createRecordId } from '../../http/record-id';
 import type { RouteModule } from '../../http/route-module';
 import { signedQuerySchema } from './media-links';
@@ -21,13 +22,15 @@ const fileParamsSchema = idParamsSchema.extend({ variant: z.enum(PHOTO_VARIANTS)
 export const registerMediaRoutes: RouteModule = async (router, context) => {
   const response = { 200: photoSchema };
   await router.register(multipart, {
-    attachFieldsToBody: 'keyValues',
     limits: { fileSize: LIMITS.photoBytes, files: 1, fields: 5, fieldSize: 200 },
   });
 
   router.post(
     '/media',
-    { schema: { consumes: ['multipart/form-data'], body: uploadSchema, response } },
+    {
+      preValidation: parseMultipartBody,
+      schema: { consumes: ['multipart/form-data'], body: uploadSchema, response },
+    },
     (request) => uploadPhoto(context, request.actor, createRecordId(request), request.body),
   );
 
