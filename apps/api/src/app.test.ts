@@ -1,10 +1,11 @@
 import { once } from 'node:events';
-import { connect, createServer } from 'node:net';
+import http from 'node:http';
 import getPort from 'get-port';
 import pg from 'pg';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createApiClient } from '../../../dev/server/api-client';
 import { startSuiteServer } from '../../../test/support/suite-server';
+import { startTcpProxy } from '../../../test/support/tcp-proxy';
 import { connectSocket } from '../../../test/support/test-socket';
 import { startServer } from './server';
 
@@ -16,29 +17,28 @@ async function startProxiedServer() {
     server.context.settings.DATABASE_URL,
   );
   const target = host.startsWith('/') ? { path: `${host}/.s.PGSQL.${port}` } : { host, port };
-  const sockets = [];
-  const proxy = createServer((client) => {
-    const upstream = connect(target);
-    for (const socket of [client, upstream]) sockets.push(socket.on('error', () => {}));
-    client.pipe(upstream).pipe(client);
-  });
-  const proxyPort = await getPort();
-  const startProxy = () => once(proxy.listen(proxyPort, '127.0.0.1'), 'listening');
-  const stopProxy = () => {
-    proxy.close();
-    for (const socket of sockets) socket.destroy();
-  };
-  await startProxy();
+  const proxy = await startTcpProxy(target);
 
   const credentials = `${user}:${encodeURIComponent(password ?? '')}`;
   const settings = {
     ...server.context.settings,
-    DATABASE_URL: `postgres://${credentials}@127.0.0.1:${proxyPort}/${database}`,
+    DATABASE_URL: `postgres://${credentials}@127.0.0.1:${proxy.port}/${database}`,
     PORT: await getPort(),
   };
   const proxiedServer = await startServer({ ...server.context, settings });
-  onTestFinished(() => proxiedServer.close().then(stopProxy));
-  return { apiUrl: `http://127.0.0.1:${settings.PORT}`, startProxy, stopProxy };
+  onTestFinished(() => proxiedServer.close().then(proxy.stop));
+  return {
+    apiUrl: `http://127.0.0.1:${settings.PORT}`,
+    startProxy: proxy.start,
+    stopProxy: proxy.stop,
+  };
+}
+
+function isListening(port) {
+  return fetch(`http://127.0.0.1:${port}/health`).then(
+    () => true,
+    () => false,
+  );
 }
 
 test('the health check needs no session', async () => {
@@ -107,6 +107,30 @@ test('an open socket gets events again after a database outage', async () => {
   await gardener.patch(`/gardens/${gardenId}`, { name: 'Renamed' });
 
   expect(await client.readEvents()).toEqual([{ type: 'gardenChanged', gardenId }]);
+});
+
+test('shutdown finishes a running request and then closes its keep-alive connection', async () => {
+  const { token } = await server.signIn();
+  const settings = { ...server.context.settings, PORT: await getPort() };
+  const closingServer = await startServer({ ...server.context, settings });
+  const request = http.request(`http://127.0.0.1:${settings.PORT}/me`, {
+    method: 'PATCH',
+    agent: new http.Agent({ keepAlive: true }),
+    headers: {
+      authorization: `Bearer ${token}`,
+      'content-type': 'application/json',
+      expect: '100-continue',
+    },
+  });
+  await once(request, 'continue');
+
+  const shutdown = closingServer.close();
+  await expect.poll(() => isListening(settings.PORT), { timeout: 10_000 }).toBe(false);
+  const [response] = await once(request.end('{"displayName":"Robin"}'), 'response');
+  response.resume();
+  await shutdown;
+
+  expect(response.statusCode).toBe(200);
 });
 
 test('startup names an unreachable database', async () => {

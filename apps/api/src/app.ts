@@ -17,6 +17,8 @@ import { registerAuthentication } from './features/auth/authentication';
 import { routeModules } from './features/registry';
 import { registerErrorHandlers } from './http/error-handlers';
 
+const IDLE_CHECK_INTERVAL_MS = 100;
+
 export async function buildApp(context: AppContext): Promise<FastifyInstance> {
   const { settings } = context;
   const app = Fastify({
@@ -59,6 +61,20 @@ export async function buildApp(context: AppContext): Promise<FastifyInstance> {
     }
   });
   return app;
+}
+
+/** Stops accepting requests and waits for the running ones, at most `requestTimeoutMs`. */
+export async function closeApp(app: FastifyInstance): Promise<void> {
+  // Node closes only the connections that are idle at the start, so a keep-alive connection whose
+  // request finishes later would delay the shutdown until its keep-alive timeout.
+  const idleTimer = setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  const deadlineTimer = setTimeout(() => app.server.closeAllConnections(), LIMITS.requestTimeoutMs);
+  try {
+    await app.close();
+  } finally {
+    clearInterval(idleTimer);
+    clearTimeout(deadlineTimer);
+  }
 }
 
 function getWebOrigins(redirectUris: string[]): string[] {

@@ -1,9 +1,13 @@
 import type { FastifyBaseLogger, FastifyRequest } from 'fastify';
-import { pino } from 'pino';
+import { pino, type DestinationStream } from 'pino';
 import type { Settings } from './settings';
 
-export function createLogger(level: Settings['LOG_LEVEL']): FastifyBaseLogger {
-  return pino({
+/** Writes JSON lines to `destination`, by default to standard output. */
+export function createLogger(
+  level: Settings['LOG_LEVEL'],
+  destination?: DestinationStream,
+): FastifyBaseLogger {
+  const options = {
     level,
     // URLs and database errors can carry tokens, codes and coordinates, so only the route
     // pattern and the error's own text are logged.
@@ -17,5 +21,6 @@ export function createLogger(level: Settings['LOG_LEVEL']): FastifyBaseLogger {
         return { type, message, stack };
       },
     },
-  });
+  };
+  return pino(options, destination);
 }

@@ -1,4 +1,4 @@
-import { buildApp } from './app';
+import { buildApp, closeApp } from './app';
 import type { AppContext } from './context';
 import { connectDatabase } from './database/data-source';
 import { jobDefinitions } from './features/registry';
@@ -30,7 +30,7 @@ export async function startServer(dependencies: ServerDependencies): Promise<Run
   return {
     context,
     async close() {
-      await app.close();
+      await closeApp(app);
       await jobQueue.stop();
       await dataSource.destroy();
     },
