@@ -1,3 +1,5 @@
+import { QueryRunnerAlreadyReleasedError, QueryRunnerProviderAlreadyReleasedError } from 'typeorm';
+
 // SQLSTATE classes 08 (connection exception) and 57P (operator intervention), and socket errors.
 const CONNECTION_ERROR_CODE = /^(08|57P|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND)/;
 // pg sets no code on these, and a stopped local server leaves no socket file.
@@ -6,6 +8,10 @@ const CONNECTION_ERROR_MESSAGE =
 
 export function isConnectionError(error: Error & { code?: string }): boolean {
   return (
-    CONNECTION_ERROR_CODE.test(error.code ?? '') || CONNECTION_ERROR_MESSAGE.test(error.message)
+    // TypeORM releases a transaction's query runner as soon as its connection breaks.
+    error instanceof QueryRunnerAlreadyReleasedError ||
+    error instanceof QueryRunnerProviderAlreadyReleasedError ||
+    CONNECTION_ERROR_CODE.test(error.code ?? '') ||
+    CONNECTION_ERROR_MESSAGE.test(error.message)
   );
 }

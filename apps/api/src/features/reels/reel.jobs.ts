@@ -19,6 +19,8 @@ export const renderReelJob: JobDefinition<{ reelId: string }> = {
 export const recoverStalledReelsJob: JobDefinition = {
   name: 'recover-stalled-reels',
   cron: '* * * * *',
+  // A run that loses its worker blocks the following runs until it expires.
+  queueOptions: { expireInMinutes: 1 },
   run: (context) => runInTransaction(context, recoverStalledReels),
 };
 

@@ -6,7 +6,7 @@ import { runInTransaction } from '../../database/transaction';
 import { deleteVideo, storeVideo } from '../media/video.service';
 import { ReelEntity } from './reel.entities';
 import { publishReelChange } from './reel.events';
-import { getFailureCode, RenderFailure } from './render-failure';
+import { getFailureCode, isOutageError, RenderFailure } from './render-failure';
 import { buildStoryboard, requireReelPhotos } from './storyboard.service';
 
 const HEARTBEAT_INTERVAL_MS = 500;
@@ -26,6 +26,11 @@ export async function renderReel(context: AppContext, reelId: string): Promise<v
     await requireReelPhotos(context, attempt);
     await completeAttempt(context, attempt, rendered);
   } catch (error) {
+    if (isOutageError(error)) {
+      // Its heartbeat stops, so `recoverStalledReelsJob` queues the reel again.
+      context.logger.warn({ err: error, reelId }, 'render interrupted by an outage');
+      return;
+    }
     const failureCode = getFailureCode(error);
     const isCurrent = await updateAttempt(context, attempt, { state: 'failed', failureCode });
     if (isCurrent) context.logger.error({ err: error, reelId }, `render failed: ${failureCode}`);

@@ -127,6 +127,17 @@ describe('recovery', () => {
     expect((await getReel()).state).toBe('ready');
   });
 
+  test('renders a reel again after a media store outage', async () => {
+    const { reel, getReel } = await addQueuedReel();
+    vi.spyOn(server.context.adapters.mediaStore, 'writeFile').mockRejectedValueOnce(new Error());
+    await renderWithStub(server, reel);
+
+    await runRecovery(60_000);
+    await renderWithStub(server, reel);
+
+    expect((await getReel()).state).toBe('ready');
+  });
+
   test('fails a reel that stalls twice', async () => {
     const { reel, getReel } = await addQueuedReel();
 
