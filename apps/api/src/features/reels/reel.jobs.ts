@@ -8,7 +8,7 @@ import { getHeartbeatDeadline } from './reel.rules';
 import { renderReel } from './render.service';
 
 /** Stops a reel that crashes its worker from doing so forever. */
-const MAX_ATTEMPT_COUNT = 2;
+const MAX_ATTEMPT_COUNT = 3;
 
 /** A worker process runs one of these at a time. */
 export const renderReelJob: JobDefinition<{ reelId: string }> = {

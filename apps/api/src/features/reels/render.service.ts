@@ -27,8 +27,10 @@ export async function renderReel(context: AppContext, reelId: string): Promise<v
     await completeAttempt(context, attempt, rendered);
   } catch (error) {
     if (isOutageError(error)) {
-      // Its heartbeat stops, so `recoverStalledReelsJob` queues the reel again.
       context.logger.warn({ err: error, reelId }, 'render interrupted by an outage');
+      // The heartbeat stops, so `recoverStalledReelsJob` queues the reel again. The attempt does
+      // not count, unless the database is down and this update fails too.
+      await updateAttempt(context, attempt, { attemptCount: attempt.attemptCount - 1 });
       return;
     }
     const failureCode = getFailureCode(error);

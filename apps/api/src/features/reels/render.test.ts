@@ -127,22 +127,26 @@ describe('recovery', () => {
     expect((await getReel()).state).toBe('ready');
   });
 
-  test('renders a reel again after a media store outage', async () => {
+  test('renders a reel after a media store outage that spans several attempts', async () => {
     const { reel, getReel } = await addQueuedReel();
-    vi.spyOn(server.context.adapters.mediaStore, 'writeFile').mockRejectedValueOnce(new Error());
-    await renderWithStub(server, reel);
+    const writeFile = vi.spyOn(server.context.adapters.mediaStore, 'writeFile');
+    for (let attemptIndex = 0; attemptIndex < 3; attemptIndex++) {
+      writeFile.mockRejectedValueOnce(new Error('simulated outage'));
+      await renderWithStub(server, reel);
+      await runRecovery(60_000);
+    }
 
-    await runRecovery(60_000);
     await renderWithStub(server, reel);
 
     expect((await getReel()).state).toBe('ready');
   });
 
-  test('fails a reel that stalls twice', async () => {
+  test('fails a reel that stalls three times', async () => {
     const { reel, getReel } = await addQueuedReel();
 
-    await renderWithStub(server, reel, () => runRecovery(60_000));
-    await renderWithStub(server, reel, () => runRecovery(60_000));
+    for (let attemptIndex = 0; attemptIndex < 3; attemptIndex++) {
+      await renderWithStub(server, reel, () => runRecovery(60_000));
+    }
 
     expect(await getReel()).toMatchObject({ state: 'failed', failureCode: 'interrupted' });
   });
