@@ -8,11 +8,14 @@ export const standInForecastSchema = z
   .nullable();
 export type StandInForecast = z.infer<typeof standInForecastSchema>;
 
-/** Dry, mild days that trigger no weather rule. It starts a day early to cover all time zones. */
+const PAST_DAYS = 30;
+const FORECAST_DAYS = 17;
+
+/** Dry, mild days that trigger no weather rule, with enough past days for a soil estimate. */
 export function createMildForecast(now: Date): StandInForecast {
   const today = now.toISOString().slice(0, 10);
-  return Array.from({ length: 18 }, (_, index) => ({
-    date: addDays(today, index - 1),
+  return Array.from({ length: PAST_DAYS + FORECAST_DAYS }, (_, index) => ({
+    date: addDays(today, index - PAST_DAYS),
     precipMm: 0,
     maxC: 24,
     minC: 16,

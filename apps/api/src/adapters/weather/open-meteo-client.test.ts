@@ -42,6 +42,21 @@ test('the request asks for days in the local time zone', async () => {
   expect(requestedUrl).toMatch(/^\/v1\/forecast\?latitude=51.3&longitude=12.4&.*timezone=auto/);
 });
 
+test('the request asks for past days and evapotranspiration', async () => {
+  let requestedUrl;
+  const client = await createClientFor((request, response) => {
+    requestedUrl = request.url;
+    response.end(
+      JSON.stringify({ daily: { time: ['2027-06-10'], et0_fao_evapotranspiration: [4.2] } }),
+    );
+  });
+
+  const { days } = await client.fetchForecast(location);
+
+  expect(requestedUrl).toMatch(/et0_fao_evapotranspiration.*past_days=60/);
+  expect(days).toMatchObject([{ et0Mm: 4.2 }]);
+});
+
 test('requests are sent one at a time', async () => {
   const events = [];
   const client = await createClientFor((_request, response) => {

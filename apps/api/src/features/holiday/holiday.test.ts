@@ -1,14 +1,17 @@
 import { MS_PER_DAY } from '@plotling/contract';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { uploadTestPhoto } from '../../../../../test/support/diagnosis-fixtures';
 import {
   addPlant,
   completeTask,
   listOpenWaterings,
+  listTasks,
 } from '../../../../../test/support/garden-fixtures';
 import { addHolidayLink, submitRoundForm } from '../../../../../test/support/holiday-fixtures';
 import { createWeatherSeries } from '../../../../../test/support/soil-fixtures';
 import { startSuiteServer } from '../../../../../test/support/suite-server';
+import { buildApp } from '../../app';
+import { createLogger } from '../../logger';
 
 const server = await startSuiteServer();
 
@@ -31,6 +34,17 @@ test("a visitor's completion earns no points and no streak", async () => {
 
   expect(await getState()).toBe('done');
   expect(await owner.get('/me')).toMatchObject({ score, streakDays: 0 });
+});
+
+test("a visitor's harvest does not count for a badge", async () => {
+  const { owner, link, getState } = await createHoliday({ speciesName: 'Lactuca sativa' });
+  const harvest = (await listTasks(owner)).find((task) => task.type === 'harvest');
+
+  await submitRoundForm(link, 'complete', [harvest]);
+
+  const { badges } = await owner.get('/progress');
+  expect(await getState(harvest)).toBe('done');
+  expect(badges.find((badge) => badge.code === 'firstHarvest').value).toBe(0);
 });
 
 test('a visitor can undo their completion', async () => {
@@ -88,6 +102,20 @@ test('the page shows nothing else of the account', async () => {
   const page = await fetchText(link.url);
 
   expect(secrets.filter((secret) => page.includes(secret))).toEqual([]);
+});
+
+test('the request log omits the token', async () => {
+  const { link } = await createHoliday();
+  const { pathname } = new URL(link.url);
+  const logLines = [];
+  const logger = createLogger('trace', { write: (line) => logLines.push(line) });
+  const app = await buildApp({ ...server.context, logger });
+  onTestFinished(() => app.close());
+
+  await app.inject(pathname);
+
+  expect(logLines.join('')).toContain('/h/:token');
+  expect(logLines.join('')).not.toContain(pathname.split('/').at(-1));
 });
 
 test('the page sends no referrer and is not cached', async () => {

@@ -1,5 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { fetchHolidayLinkStatus, revokeHolidayLink, saveHolidayLink } from '../../services/holiday';
+import { restartQueries } from '../../services/restart-queries';
 import { useSocketEvents } from '../useSocketEvents';
 
 const holidayKeys = { status: ['holiday-link'] as const };
@@ -29,6 +30,6 @@ export function useHolidayRoundSync(): void {
   const queryClient = useQueryClient();
 
   useSocketEvents(null, async (event) => {
-    if (event.type === 'holidayRoundChanged') await queryClient.invalidateQueries();
+    if (event.type === 'holidayRoundChanged') await restartQueries(queryClient, []);
   });
 }
