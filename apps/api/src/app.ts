@@ -7,7 +7,6 @@ import { LIMITS } from '@plotling/contract';
 import Fastify, { type FastifyInstance } from 'fastify';
 import {
   jsonSchemaTransform,
-  serializerCompiler,
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
@@ -16,6 +15,7 @@ import type { AppContext } from './context';
 import { registerAuthentication } from './features/auth/authentication';
 import { routeModules } from './features/registry';
 import { registerErrorHandlers } from './http/error-handlers';
+import { compileReplySerializer } from './http/reply-serializer';
 
 const IDLE_CHECK_INTERVAL_MS = 100;
 
@@ -27,7 +27,7 @@ export async function buildApp(context: AppContext): Promise<FastifyInstance> {
     trustProxy: settings.TRUSTED_PROXIES,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileReplySerializer);
   registerErrorHandlers(app);
 
   await app.register(helmet, {
