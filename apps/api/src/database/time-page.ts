@@ -2,6 +2,7 @@ import { dateTimeSchema, idSchema, type Page, type PageQuery } from '@plotling/c
 import type { EntityManager } from 'typeorm';
 import { z } from 'zod';
 import { createPage, decodeCursor } from './keyset';
+import { queryPreparedRows } from './prepared-query';
 import { queryRows } from './query';
 
 const sortKeySchema = z.tuple([dateTimeSchema.transform((time) => new Date(time)), idSchema]);
@@ -17,27 +18,31 @@ interface TimePageSource<TimeColumn> {
   parameters: unknown[];
   timeColumn: TimeColumn;
   order?: 'ASC' | 'DESC';
+  /** Runs `sql` through `queryPreparedRows`. */
+  isPrepared?: boolean;
 }
 
 /** One keyset page, sorted by a timestamp and the id. The default order is newest first. */
 export async function queryTimePage<Row extends { id: string }>(
   database: EntityManager,
   query: PageQuery,
-  { sql, parameters, timeColumn, order = 'DESC' }: TimePageSource<keyof Row & string>,
+  { sql, parameters, timeColumn, order = 'DESC', isPrepared }: TimePageSource<keyof Row & string>,
 ): Promise<Page<Row>> {
   const sortKey = decodeCursor(query.cursor, sortKeySchema);
+  const limitIndex = parameters.length + 1;
   const operator = order === 'DESC' ? '<' : '>';
   const cursorCondition = sortKey
-    ? `("${timeColumn}", id) ${operator} ($${parameters.length + 1}, $${parameters.length + 2})`
+    ? `("${timeColumn}", id) ${operator} ($${limitIndex + 1}, $${limitIndex + 2})`
     : 'true';
   const limitToPage = (subquery: string) =>
     `SELECT * FROM (${subquery}) listed WHERE ${cursorCondition}
-     ORDER BY "${timeColumn}" ${order}, id ${order} LIMIT ${query.limit + 1}`;
+     ORDER BY "${timeColumn}" ${order}, id ${order} LIMIT $${limitIndex}`;
 
-  const rows = await queryRows<Row>(
+  const runQuery = isPrepared ? queryPreparedRows : queryRows;
+  const rows = await runQuery<Row>(
     database,
     limitToPage(typeof sql === 'string' ? sql : sql(limitToPage)),
-    [...parameters, ...(sortKey ?? [])],
+    [...parameters, query.limit + 1, ...(sortKey ?? [])],
   );
   return createPage(rows, query.limit, (row) => [(row[timeColumn] as Date).toISOString(), row.id]);
 }

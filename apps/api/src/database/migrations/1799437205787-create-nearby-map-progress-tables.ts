@@ -71,7 +71,7 @@ export class CreateNearbyMapProgressTables implements MigrationInterface {
       CREATE INDEX "IDX_4de9fe20327f744f4dfa5f899b" ON "listings" ("ownerId", "createdAt", "id")
     `);
     await queryRunner.query(`
-      CREATE INDEX "IDX_f69301b660975a17236123dad7" ON "listings" ("lat", "lng", "expiresAt")
+      CREATE INDEX "IDX_f074408f25c65165f1570f63b4" ON "listings" ("type", "direction", "lat", "lng", "expiresAt")
       WHERE
         state = 'open'
         AND NOT hidden
@@ -283,7 +283,7 @@ export class CreateNearbyMapProgressTables implements MigrationInterface {
       DROP TABLE "threads"
     `);
     await queryRunner.query(`
-      DROP INDEX "public"."IDX_f69301b660975a17236123dad7"
+      DROP INDEX "public"."IDX_f074408f25c65165f1570f63b4"
     `);
     await queryRunner.query(`
       DROP INDEX "public"."IDX_4de9fe20327f744f4dfa5f899b"

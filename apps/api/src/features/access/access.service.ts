@@ -1,4 +1,5 @@
 import type { Actor, AppContext } from '../../context';
+import { queryPreparedRows } from '../../database/prepared-query';
 import { queryRows } from '../../database/query';
 import { ApiError, createNotFoundError } from '../../lib/api-error';
 import { ACCESS_POLICIES, type RecordType } from './access-policies';
@@ -22,7 +23,7 @@ export async function isVisible(
   { type, id }: RecordReference,
 ): Promise<boolean> {
   const sql = `SELECT ${buildVisibleSource(type, '$1', '$2')}`;
-  const rows = await queryRows(database, sql, [actor.userId, id]);
+  const rows = await queryPreparedRows(database, sql, [actor.userId, id]);
   return rows.length > 0;
 }
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Activity, ActivityPage, PageQuery, UnreadCount } from '@plotling/contract';
 import { LessThanOrEqual, type FindOptionsWhere } from 'typeorm';
 import type { Actor, AppContext } from '../../context';
-import { queryRows } from '../../database/query';
+import { queryPreparedRows } from '../../database/prepared-query';
 import { queryTimePage } from '../../database/time-page';
 import { publishEvent } from '../../events/publish-event';
 import { createExcerpt } from '../../lib/excerpt';
@@ -69,7 +69,7 @@ export async function listActivities(
 }
 
 export async function countUnreadActivities(context: AppContext, actor: Actor): Promise<number> {
-  const [row] = await queryRows<{ count: number }>(
+  const [row] = await queryPreparedRows<{ count: number }>(
     context.database,
     'SELECT count(*)::int FROM activities WHERE "userId" = $1 AND NOT "isRead"',
     [actor.userId],

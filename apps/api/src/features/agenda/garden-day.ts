@@ -1,6 +1,6 @@
 import { MS_PER_DAY, type DailyForecast, type GardenDate, type SoilType } from '@plotling/contract';
 import type { AppContext } from '../../context';
-import { queryRows } from '../../database/query';
+import { queryPreparedRows } from '../../database/prepared-query';
 import { createNotFoundError } from '../../lib/api-error';
 import { getDateAndOffset } from '../../lib/local-time';
 import type { GardenClimate } from '../gardens/climate.rules';
@@ -40,7 +40,7 @@ export const GARDEN_PLAN_TABLES = `gardens
   LEFT JOIN agenda_plans ON agenda_plans."gardenId" = gardens.id`;
 
 export async function getGardenDay(context: AppContext, gardenId: string): Promise<GardenDay> {
-  const [row] = await queryRows<
+  const [row] = await queryPreparedRows<
     GardenPlanRow & { name: string; ownerId: string; days: DailyForecast[] | null }
   >(
     context.database,

@@ -12,6 +12,7 @@ import { Any } from 'typeorm';
 import { z } from 'zod';
 import type { Actor, AppContext } from '../../context';
 import { createPage, decodeCursor } from '../../database/keyset';
+import { queryPreparedRows } from '../../database/prepared-query';
 import { queryRows } from '../../database/query';
 import { createNotFoundError } from '../../lib/api-error';
 import { requireGardenId } from '../gardens/garden.service';
@@ -34,7 +35,7 @@ export async function listTasks(
   const closedFrom = query.from ?? today;
   const to = query.to ?? addDays(closedFrom, DEFAULT_RANGE_DAYS);
 
-  const rows = await queryRows<TaskEntity>(
+  const rows = await queryPreparedRows<TaskEntity>(
     context.database,
     `SELECT * FROM (
        SELECT * FROM tasks WHERE "gardenId" = $1 AND "closedOn" IS NULL AND "dueOn" BETWEEN $2 AND $4
@@ -56,10 +57,11 @@ export async function listDueTasks(
   day: GardenDay,
   limit: number,
 ): Promise<{ tasks: Task[]; dueTaskCount: number }> {
-  const rows = await queryRows<TaskEntity & { dueTaskCount: number }>(
+  const dueTasks = `tasks
+    WHERE "gardenId" = $1 AND "closedOn" IS NULL AND "dueOn" <= $2 AND state <> 'skipped'`;
+  const rows = await queryPreparedRows<TaskEntity & { dueTaskCount: number }>(
     context.database,
-    `SELECT *, count(*) OVER ()::int AS "dueTaskCount" FROM tasks
-     WHERE "gardenId" = $1 AND "closedOn" IS NULL AND "dueOn" <= $2 AND state <> 'skipped'
+    `SELECT *, (SELECT count(*)::int FROM ${dueTasks}) AS "dueTaskCount" FROM ${dueTasks}
      ORDER BY origin = 'frost' DESC, origin = 'season', "dueOn", id LIMIT $3`,
     [day.gardenId, day.today, limit],
   );

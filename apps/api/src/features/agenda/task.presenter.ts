@@ -1,6 +1,6 @@
 import type { Language, Task } from '@plotling/contract';
 import type { AppContext } from '../../context';
-import { queryRows } from '../../database/query';
+import { queryPreparedRows } from '../../database/prepared-query';
 import {
   PLANT_SUMMARY_COLUMNS,
   toPlantSummary,
@@ -16,7 +16,7 @@ export async function presentTasks(
 ): Promise<Task[]> {
   if (tasks.length === 0) return [];
   const plantIds = new Set(tasks.flatMap((task) => task.frostPlantIds ?? task.plantId ?? []));
-  const plants = await queryRows<PlantSummaryRow>(
+  const plants = await queryPreparedRows<PlantSummaryRow>(
     context.database,
     `SELECT ${PLANT_SUMMARY_COLUMNS} FROM plants WHERE id = ANY($1)`,
     [[...plantIds]],
@@ -33,8 +33,21 @@ function toTask(
   const plant = plantsById.get(task.plantId);
   const sheet = plant && findCareSheet(plant.speciesName);
   const frostPlants = (task.frostPlantIds ?? []).flatMap((id) => plantsById.get(id) ?? []);
+  // Spreading `task` and then adding fields is slow in V8, and a list has up to 2,000 tasks.
   return {
-    ...task,
+    id: task.id,
+    gardenId: task.gardenId,
+    plantId: task.plantId,
+    type: task.type,
+    origin: task.origin,
+    title: task.title,
+    dueOn: task.dueOn,
+    skipReason: task.skipReason,
+    weatherTag: task.weatherTag,
+    forecastValue: task.forecastValue,
+    moistUntil: task.moistUntil,
+    missedRain: task.missedRain,
+    windowEndsOn: task.windowEndsOn,
     state: task.state === 'cancelled' ? 'skipped' : task.state,
     plant: plant ? toPlantSummary(plant, language) : null,
     pruneMethod: task.type === 'prune' && sheet ? sheet.pruneMethod : null,

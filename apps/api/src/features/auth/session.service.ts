@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MS_PER_DAY, type CreateSessionInput, type Session } from '@plotling/contract';
 import type { Actor, AppContext } from '../../context';
-import { queryRows } from '../../database/query';
+import { queryPreparedRows } from '../../database/prepared-query';
 import { ApiError } from '../../lib/api-error';
 import { generateToken, hashToken } from '../../lib/secrets';
 import { getUser } from '../users/user.service';
@@ -32,7 +32,7 @@ export async function createSession(
 /** Throws `unauthorized` unless `token` is a live session. A session in use is renewed weekly. */
 export async function authenticateToken(context: AppContext, token: string): Promise<Actor> {
   const now = context.clock.now();
-  const [row] = await queryRows<Actor & { expiresAt: Date }>(
+  const [row] = await queryPreparedRows<Actor & { expiresAt: Date }>(
     context.database,
     `SELECT sessions.id AS "sessionId", sessions."expiresAt", sessions."userId",
        users.language, users."timeZone", users.role, gardens.id AS "gardenId"

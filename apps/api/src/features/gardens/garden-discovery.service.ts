@@ -6,11 +6,17 @@ import type {
   PageQuery,
 } from '@plotling/contract';
 import type { Actor, AppContext } from '../../context';
-import { queryRows } from '../../database/query';
+import { queryPreparedRows } from '../../database/prepared-query';
 import { toPrefixQuery } from '../../database/text-search';
 import { queryTimePage } from '../../database/time-page';
-import { buildDistanceKmSql, getDistanceKm, getEnclosingBox } from '../../lib/distance';
-import { canFindGarden, IS_GARDEN_PUBLIC, SHARED_POSITION } from '../access/access.conditions';
+import { buildDistanceKmSql, getDistanceKm } from '../../lib/distance';
+import { buildRingSource, listSearchRings } from '../../lib/search-rings';
+import {
+  canFindGarden,
+  IS_GARDEN_PUBLIC,
+  selectBlockedUserIds,
+  SHARED_POSITION,
+} from '../access/access.conditions';
 import { UNRATED_RANK } from './garden.entity';
 import {
   SELECT_GARDEN_ROWS,
@@ -23,9 +29,23 @@ import { getOwnGarden } from './garden.service';
 const SUGGESTION_LIMIT = 6;
 const NEARBY_RADIUS_KM = 50;
 
-const SELECT_SUGGESTIBLE_ROWS = `${SELECT_GARDEN_ROWS}
-  WHERE ${IS_GARDEN_PUBLIC} AND ${canFindGarden('$1')} AND "ownerId" <> $1
-    AND id NOT IN (SELECT "gardenId" FROM follows WHERE "followerId" = $1)`;
+const IS_SUGGESTIBLE = `${IS_GARDEN_PUBLIC} AND "ownerId" <> $1
+  AND "ownerId" <> ALL(${selectBlockedUserIds('$1')})
+  AND id NOT IN (SELECT "gardenId" FROM follows WHERE "followerId" = $1)`;
+
+// The rings arrive in order, so PostgreSQL sorts incrementally and stops at the limit.
+const SELECT_NEAREST_IDS = `
+  SELECT id FROM ${buildRingSource('$2')}, LATERAL (
+    SELECT * FROM (
+      SELECT id, "postCount", ${buildDistanceKmSql({ lat: '$3', lng: '$4' }, SHARED_POSITION)} AS "distanceKm"
+      FROM gardens
+      WHERE ${SHARED_POSITION.lat} BETWEEN south AND north
+        AND ${SHARED_POSITION.lng} BETWEEN west AND east AND ${IS_SUGGESTIBLE}
+    ) candidates
+    WHERE "distanceKm" > "innerKm" AND "distanceKm" <= "outerKm"
+    ORDER BY "distanceKm", "postCount" DESC LIMIT ${SUGGESTION_LIMIT}
+  ) nearest
+  ORDER BY ring.ordinality, "distanceKm", "postCount" DESC LIMIT ${SUGGESTION_LIMIT}`;
 
 export function searchGardens(
   context: AppContext,
@@ -51,9 +71,10 @@ export async function suggestGardens(
   actor: Actor,
 ): Promise<GardenSuggestions> {
   const nearby = await listNearbyGardens(context, actor);
-  const topRatedRows = await queryRows<GardenRow>(
+  const topRatedRows = await queryPreparedRows<GardenRow>(
     context.database,
-    `${SELECT_SUGGESTIBLE_ROWS} AND id <> ALL($2) AND "ratingRank" >= ${UNRATED_RANK}
+    `${SELECT_GARDEN_ROWS}
+     WHERE ${IS_SUGGESTIBLE} AND id <> ALL($2) AND "ratingRank" >= ${UNRATED_RANK}
      ORDER BY "ratingRank" DESC, "postCount" DESC LIMIT ${SUGGESTION_LIMIT}`,
     [actor.userId, nearby.map((garden) => garden.id)],
   );
@@ -62,15 +83,13 @@ export async function suggestGardens(
 
 async function listNearbyGardens(context: AppContext, actor: Actor) {
   const { roundedLat: lat, roundedLng: lng } = await getOwnGarden(context, actor);
-  const distanceKm = buildDistanceKmSql({ lat: '$2', lng: '$3' }, SHARED_POSITION);
-  const { south, north, west, east } = getEnclosingBox({ lat, lng }, NEARBY_RADIUS_KM);
-  const rows = await queryRows<GardenRow>(
+  const rings = listSearchRings({ lat, lng }, 0, NEARBY_RADIUS_KM);
+  const rows = await queryPreparedRows<GardenRow>(
     context.database,
-    `${SELECT_SUGGESTIBLE_ROWS}
-       AND ${SHARED_POSITION.lat} BETWEEN $4 AND $5 AND ${SHARED_POSITION.lng} BETWEEN $6 AND $7
-       AND ${distanceKm} <= ${NEARBY_RADIUS_KM}
-     ORDER BY ${distanceKm}, "postCount" DESC LIMIT ${SUGGESTION_LIMIT}`,
-    [actor.userId, lat, lng, south, north, west, east],
+    `${SELECT_GARDEN_ROWS}
+     JOIN unnest(ARRAY(${SELECT_NEAREST_IDS})) WITH ORDINALITY suggestions (id) USING (id)
+     ORDER BY suggestions.ordinality`,
+    [actor.userId, JSON.stringify(rings), lat, lng],
   );
   return rows
     .map((row) => toVisitedGarden(context, row))

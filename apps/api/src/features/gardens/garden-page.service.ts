@@ -1,6 +1,6 @@
 import type { Garden, GardenPage, VisitedGarden } from '@plotling/contract';
 import type { Actor, AppContext } from '../../context';
-import { queryRows } from '../../database/query';
+import { queryPreparedRows } from '../../database/prepared-query';
 import { createNotFoundError } from '../../lib/api-error';
 import { canFindGarden, IS_GARDEN_PUBLIC } from '../access/access.conditions';
 import {
@@ -40,7 +40,7 @@ async function getGardenRow(
   accessCondition: string,
 ): Promise<GardenRow> {
   const sql = `${SELECT_GARDEN_ROWS} WHERE gardens.id = $2 AND ${accessCondition}`;
-  const [row] = await queryRows<GardenRow>(database, sql, [viewerId, id]);
+  const [row] = await queryPreparedRows<GardenRow>(database, sql, [viewerId, id]);
   if (!row) throw createNotFoundError('garden', id);
   return row;
 }

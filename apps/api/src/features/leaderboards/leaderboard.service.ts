@@ -7,7 +7,7 @@ import {
 } from '@plotling/contract';
 import type { Actor, AppContext } from '../../context';
 import { createSinglePage } from '../../database/keyset';
-import { queryRows } from '../../database/query';
+import { queryPreparedRows } from '../../database/prepared-query';
 import { ApiError } from '../../lib/api-error';
 import { getLocalDate } from '../../lib/local-time';
 import {
@@ -60,7 +60,7 @@ export async function getLeaderboard(
 
 async function getViewer({ database, clock }: AppContext, actor: Actor): Promise<Viewer> {
   const weekStartsOn = getWeekStart(getLocalDate(clock.now(), actor.timeZone));
-  const [row] = await queryRows<Omit<Viewer, 'weekStartsOn'>>(
+  const [row] = await queryPreparedRows<Omit<Viewer, 'weekStartsOn'>>(
     database,
     `SELECT ${OWNER_COLUMNS}, ${OWNER_POINTS} AS points, "regionCode", "regionName",
        ${IS_GARDEN_PUBLIC} AS "isPublic", ${IS_GARDEN_SHARED} AS "isShared"
@@ -73,7 +73,7 @@ async function getViewer({ database, clock }: AppContext, actor: Actor): Promise
 
 /** Friends follow each other; a follow request that is not approved does not count. */
 function rankFriends({ database }: AppContext, viewer: Viewer): Promise<RankedRow[]> {
-  return queryRows<RankedRow>(
+  return queryPreparedRows<RankedRow>(
     database,
     `WITH friends AS MATERIALIZED (
        SELECT ${OWNER_COLUMNS}, ${OWNER_POINTS} AS points FROM gardens
@@ -98,14 +98,15 @@ function rankPublicGardens(
   viewer: Viewer,
   regionCode: string | null,
 ): Promise<RankedRow[]> {
-  const scores = `weekly_scores WHERE "weekStartsOn" = $2 AND ($4::text IS NULL OR "regionCode" = $4)`;
+  const isInScope = regionCode === null ? '$4::text IS NULL' : '"regionCode" = $4';
+  const scores = `weekly_scores WHERE "weekStartsOn" = $2 AND ${isInScope}`;
   const isBlocked = `"userId" = ANY(${selectBlockedUserIds('$1')})`;
   const countRowsAhead = `SELECT count(*) FROM ${scores} AND points > $3`;
   const sumHistogramAhead = `SELECT coalesce(sum("userCount"), 0) FROM weekly_score_counts
     WHERE "weekStartsOn" = $2 AND points > $3`;
   const countAhead = regionCode === null ? sumHistogramAhead : countRowsAhead;
 
-  return queryRows<RankedRow>(
+  return queryPreparedRows<RankedRow>(
     database,
     `SELECT ${OWNER_COLUMNS}, points, rank() OVER (ORDER BY points DESC)::int,
        ((${countAhead}) - (${countRowsAhead} AND ${isBlocked}))::int AS "aheadCount"

@@ -5,7 +5,7 @@ import { ContentColumns } from '../../database/content-columns';
 import { PhotoReference } from '../media/photo.entity';
 
 @Entity('listings')
-@Index(['lat', 'lng', 'expiresAt'], { where: `state = 'open' AND NOT hidden` })
+@Index(['type', 'direction', 'lat', 'lng', 'expiresAt'], { where: `state = 'open' AND NOT hidden` })
 @Index(['ownerId', 'createdAt', 'id'])
 @Check('"startsAt" < "expiresAt"')
 export class ListingEntity extends ContentColumns {

@@ -11,6 +11,7 @@ import {
 import { z } from 'zod';
 import type { Actor, AppContext } from '../../context';
 import { createPage, decodeCursor } from '../../database/keyset';
+import { queryPreparedRows } from '../../database/prepared-query';
 import { queryRows } from '../../database/query';
 import { createNotFoundError } from '../../lib/api-error';
 import type { GardenDay } from '../agenda/garden-day';
@@ -54,7 +55,7 @@ export async function listPlants(
 ): Promise<Page<Plant>> {
   const { gardenId } = await getPlannedGardenDay(context, requireGardenId(actor));
   const [beforeTime, beforeId] = decodeCursor(query.cursor, sortKeySchema) ?? [];
-  const rows = await queryRows<PlantRow>(
+  const rows = await queryPreparedRows<PlantRow>(
     context.database,
     `${SELECT_PLANT_ROWS}
      WHERE "gardenId" = $1 AND ($2::timestamptz IS NULL OR ("createdAt", id) < ($2, $3::uuid))
@@ -113,7 +114,9 @@ export async function listNewestPlants(
   day: GardenDay,
   limit: number,
 ): Promise<Pick<Home, 'plants' | 'plantCount'>> {
-  const rows = await queryRows<PlantSummaryRow & { isThirsty: boolean; plantCount: number }>(
+  const rows = await queryPreparedRows<
+    PlantSummaryRow & { isThirsty: boolean; plantCount: number }
+  >(
     context.database,
     `SELECT ${PLANT_SUMMARY_COLUMNS}, coalesce(${NEXT_WATERING_ON} <= $3, false) AS "isThirsty",
        (SELECT count(*)::int FROM plants WHERE "gardenId" = $1 AND status = ANY($2)) AS "plantCount"
@@ -140,7 +143,14 @@ async function presentPlants(
     rows.map((row) => row.photoId),
   );
   return rows.map((row) => ({
-    ...row,
+    gardenId: row.gardenId,
+    speciesName: row.speciesName,
+    customName: row.customName,
+    exposure: row.exposure,
+    isInGround: row.isInGround,
+    plantedOn: row.plantedOn,
+    lastWateredOn: row.lastWateredOn,
+    nextWateringOn: row.nextWateringOn,
     ...toPlantSummary(row, actor.language),
     hasCareSheet: findCareSheet(row.speciesName) !== undefined,
     photo: photosById.get(row.photoId) ?? null,

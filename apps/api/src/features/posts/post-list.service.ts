@@ -67,6 +67,7 @@ async function listPosts(
     sql,
     parameters,
     timeColumn: 'createdAt',
+    isPrepared: true,
   });
   return { ...page, items: page.items.map((row) => toPost(context, row)) };
 }

@@ -1,5 +1,6 @@
 import type { Page, PageQuery, StudioPhoto } from '@plotling/contract';
 import type { Actor, AppContext } from '../../context';
+import { queryPreparedRows } from '../../database/prepared-query';
 import { queryRows } from '../../database/query';
 import { queryTimePage } from '../../database/time-page';
 import { toPhoto, type PhotoRow } from '../media/media-links';
@@ -53,7 +54,7 @@ export async function countGardenPhotos(
   ownerId: string,
   week: Week,
 ): Promise<number> {
-  const [row] = await queryRows<{ photoCount: number }>(
+  const [row] = await queryPreparedRows<{ photoCount: number }>(
     database,
     `SELECT count(*)::int AS "photoCount" FROM photos
      WHERE "ownerId" = $1 AND "takenAt" >= $2 AND "takenAt" < $3 AND ${IS_IN_GARDEN}`,

@@ -1,7 +1,7 @@
 import { POINTS_BY_ACTION, type ScoredAction } from '@plotling/contract';
 import { Any } from 'typeorm';
 import type { Actor, AppContext } from '../../context';
-import { queryRows } from '../../database/query';
+import { queryPreparedRows } from '../../database/prepared-query';
 import { getLocalDate } from '../../lib/local-time';
 import { METRICS_BY_ACTION } from '../badges/badge-metrics';
 import { awardBadges } from '../badges/badge.service';
@@ -25,7 +25,7 @@ export async function getScoreSummary(
   user: ScoredUser,
 ): Promise<ScoreSummary> {
   const today = getLocalDate(context.clock.now(), user.timeZone);
-  const [row] = await queryRows<ScoreTotal & { pointsToday: number | null }>(
+  const [row] = await queryPreparedRows<ScoreTotal & { pointsToday: number | null }>(
     context.database,
     `SELECT total.*, day.points AS "pointsToday"
      FROM score_totals total

@@ -1,5 +1,5 @@
 import { NEARBY_RADII_KM, type Coordinates } from '@plotling/contract';
-import { getEnclosingBox } from '../../lib/distance';
+import { getEnclosingBox } from './distance';
 
 const RING_RADII_KM = [1, 2, 3, ...NEARBY_RADII_KM];
 
@@ -17,4 +17,11 @@ export function listSearchRings(center: Coordinates, fromKm: number, toKm: numbe
     outerKm,
     ...getEnclosingBox(center, outerKm),
   })).filter(({ outerKm }) => outerKm >= fromKm && outerKm <= toKm);
+}
+
+/** An SQL source named `ring`, for a parameter that holds `SearchRing[]` as JSON. */
+export function buildRingSource(parameter: string): string {
+  return `ROWS FROM (json_to_recordset(${parameter}) AS (
+    "innerKm" float8, "outerKm" float8, south float8, north float8, west float8, east float8
+  )) WITH ORDINALITY ring`;
 }
