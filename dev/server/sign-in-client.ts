@@ -44,6 +44,7 @@ export function createSignInFlow(
   }
 
   return {
+    codeVerifier,
     pageUrl: `${apiUrl}/auth/authorize?${query}`,
     async submitEmail(email: string) {
       const result = await submitForm('/auth/authorize', { email });

@@ -24,12 +24,17 @@ export const MARKERS = {
   privateData: 'MarkedPrivateData',
 };
 
-export type Scenario = Awaited<ReturnType<typeof createScenario>>;
+export type Scenario = Awaited<ReturnType<typeof addScenario>>;
 
-/** Replaces all users with one for each signed-in role, and gives the owner a record of each kind. */
+/** Replaces all users with those of a new scenario. */
 export async function createScenario(server: TestServer, visibility: Visibility) {
+  await server.context.database.query('DELETE FROM users');
+  return addScenario(server, visibility);
+}
+
+/** Adds a user for each signed-in role, and gives the owner a record of each kind. */
+export async function addScenario(server: TestServer, visibility: Visibility) {
   const { database } = server.context;
-  await database.query('DELETE FROM users');
   const [owner, follower, stranger, blocked, moderator] = await Promise.all([
     createMember(server, {
       name: MARKERS.gardenName,
@@ -42,10 +47,13 @@ export async function createScenario(server: TestServer, visibility: Visibility)
     createMember(server, { lat: 51.36571, lng: 12.41294 }),
     createModerator(server),
   ]);
+  const users = { owner, follower, stranger, blocked, moderator };
+  const userIds = Object.values(users).map((user) => user.userId);
   const gardenId = owner.garden.id;
 
   async function resetRelations(): Promise<void> {
-    await database.query('DELETE FROM follows; DELETE FROM blocks');
+    await database.query('DELETE FROM follows WHERE "followerId" = ANY($1)', [userIds]);
+    await database.query('DELETE FROM blocks WHERE "blockerId" = ANY($1)', [userIds]);
     await owner.patch(`/gardens/${gardenId}`, { visibility: 'followers' });
     await addApprovedFollower(owner, follower);
     await owner.put(`/blocks/${blocked.userId}`);
@@ -63,7 +71,6 @@ export async function createScenario(server: TestServer, visibility: Visibility)
   const thread = await openThread(follower, listing.id);
   await addMessage(follower, thread.id, MARKERS.threadContent);
   const reel = await addReadyReel(server, owner);
-  const users = { owner, follower, stranger, blocked, moderator };
 
   return {
     ...users,

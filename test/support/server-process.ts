@@ -4,23 +4,38 @@ import path from 'node:path';
 import getPort from 'get-port';
 import type { TestServer } from './test-server';
 
+const DEFAULT_ENTRY_PATH = path.join(import.meta.dirname, 'server-process-main.ts');
+
 /** Starts another server on the database of `server`, in a process of its own. */
-export async function startServerProcess(server: TestServer) {
+export async function startServerProcess(
+  server: TestServer,
+  { entryPath = DEFAULT_ENTRY_PATH, environment = {} } = {},
+) {
   const port = await getPort({ host: '127.0.0.1' });
   const options = {
     settings: { ...server.context.settings, PORT: port },
     startTime: server.clock.now(),
   };
-  const entryPath = path.join(import.meta.dirname, 'server-process-main.ts');
-  const child = fork(entryPath, [JSON.stringify(options)], { execArgv: ['--import=tsx'] });
+  const child = fork(entryPath, [JSON.stringify(options)], {
+    execArgv: ['--import=tsx'],
+    env: { ...process.env, ...environment },
+  });
   const exitPromise = once(child, 'exit');
 
-  await Promise.race([once(child, 'message'), exitPromise]);
-  if (!child.connected) throw new Error(`server process exited with code ${child.exitCode}`);
+  async function readMessage<Message>(): Promise<Message> {
+    const [message] = await Promise.race([once(child, 'message'), exitPromise]);
+    if (!child.connected) throw new Error(`server process exited with code ${child.exitCode}`);
+    return message as Message;
+  }
+  await readMessage();
 
   return {
     apiUrl: `http://127.0.0.1:${port}`,
-    async close() {
+    sendCommand: <Reply>(command: string) => {
+      child.send(command);
+      return readMessage<Reply>();
+    },
+    close: async () => {
       child.disconnect();
       await exitPromise;
     },
