@@ -293,6 +293,9 @@ export class CreateCommunityTables implements MigrationInterface {
         "coverPhotoId" IS NOT NULL
     `);
     await queryRunner.query(`
+      CREATE INDEX "IDX_5354fe4cf5d86b507a0ded37a3" ON "gardens" ("createdAt", "id")
+    `);
+    await queryRunner.query(`
       CREATE INDEX "IDX_6ecae8007af3ed48c4c8a574b0" ON "gardens" ("ratingRank", "postCount")
       WHERE
         visibility = 'public'
@@ -496,6 +499,9 @@ export class CreateCommunityTables implements MigrationInterface {
     `);
     await queryRunner.query(`
       DROP INDEX "public"."IDX_0c72ed3d27a3123328370e01fb"
+    `);
+    await queryRunner.query(`
+      DROP INDEX "public"."IDX_5354fe4cf5d86b507a0ded37a3"
     `);
     await queryRunner.query(`
       DROP INDEX "public"."IDX_6ecae8007af3ed48c4c8a574b0"

@@ -7,6 +7,7 @@ export const UNRATED_RANK = 3;
 const PUBLIC_ROWS = `visibility = 'public' AND NOT hidden`;
 
 @Entity('gardens')
+@Index(['createdAt', 'id'])
 @Index(['roundedLat', 'roundedLng'], { where: PUBLIC_ROWS })
 @Index(['ratingRank', 'postCount'], { where: PUBLIC_ROWS })
 export class GardenEntity {
