@@ -15,14 +15,20 @@ const routeCases = Object.entries(await getOperationsByRoute(server)).map(
   ([route, operation], index) => [route, operation, RUN_OPTIONS.seed * 1000 + index],
 );
 
-const resetRateLimits = () => server.context.database.query('DELETE FROM rate_limits');
+/** Accepted mutations would otherwise exhaust the rate limits and the limit on queued reels. */
+async function resetLimits() {
+  await server.context.database.query(
+    `DELETE FROM rate_limits;
+     UPDATE reels SET state = 'failed', "failureCode" = 'interrupted' WHERE state = 'queued'`,
+  );
+}
 
 /** Sent by a role that may call the route, so that mutations get past the access checks. */
 async function prepareValidRequest(route) {
   const { status, prepareRequest, changesRelations } = expectations[route];
   const role = ROLES.find((candidate) => status(candidate, scenario.visibility) === 'success');
   const caller = scenario.users[role ?? 'owner'];
-  await resetRateLimits();
+  await resetLimits();
   if (changesRelations) await scenario.resetRelations();
   return { token: caller.token, ...(await prepareRequest?.(scenario, caller)) };
 }
