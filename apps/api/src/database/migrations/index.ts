@@ -7,6 +7,7 @@ import { CreateNearbyMapProgressTriggers } from './1799437205788-create-nearby-m
 import { CreateChatMessages } from './1799437789411-create-chat-messages';
 import { CreateReels } from './1799437998924-create-reels';
 import { AddSoilAndHoliday } from './1799440229664-add-soil-and-holiday';
+import { AddRegionHistograms } from './1799441668820-add-region-histograms';
 
 export const migrations = [
   CreateCoreTables,
@@ -18,4 +19,5 @@ export const migrations = [
   CreateChatMessages,
   CreateReels,
   AddSoilAndHoliday,
+  AddRegionHistograms,
 ];

@@ -13,7 +13,7 @@ export const compactLeaderboardsJob: JobDefinition = {
     ]);
     await compactCounters<WeeklyScoreCountEntity>(database, {
       table: 'weekly_score_counts',
-      keyColumns: ['weekStartsOn', 'points'],
+      keyColumns: ['weekStartsOn', 'regionCode', 'points'],
       countColumn: 'userCount',
     });
   },

@@ -17,6 +17,7 @@ import {
   IS_GARDEN_SHARED,
   selectBlockedUserIds,
 } from '../access/access.conditions';
+import { WORLD_REGION_CODE } from './leaderboard.entities';
 
 type UnrankedEntry = Omit<LeaderboardEntry, 'rank'>;
 
@@ -48,7 +49,11 @@ export async function getLeaderboard(
   const rows =
     scope === 'friends'
       ? await rankFriends(context, viewer)
-      : await rankPublicGardens(context, viewer, scope === 'region' ? viewer.regionCode : null);
+      : await rankPublicGardens(
+          context,
+          viewer,
+          scope === 'region' ? viewer.regionCode : WORLD_REGION_CODE,
+        );
   return {
     ...createSinglePage(rows),
     weekStartsOn: viewer.weekStartsOn,
@@ -92,24 +97,22 @@ function rankFriends({ database }: AppContext, viewer: Viewer): Promise<RankedRo
   );
 }
 
-/** A `regionCode` of null ranks the whole world. */
 function rankPublicGardens(
   { database }: AppContext,
   viewer: Viewer,
-  regionCode: string | null,
+  regionCode: string,
 ): Promise<RankedRow[]> {
-  const isInScope = regionCode === null ? '$4::text IS NULL' : '"regionCode" = $4';
+  const isInScope = regionCode === WORLD_REGION_CODE ? 'true' : '"regionCode" = $4';
   const scores = `weekly_scores WHERE "weekStartsOn" = $2 AND ${isInScope}`;
   const isBlocked = `"userId" = ANY(${selectBlockedUserIds('$1')})`;
-  const countRowsAhead = `SELECT count(*) FROM ${scores} AND points > $3`;
-  const sumHistogramAhead = `SELECT coalesce(sum("userCount"), 0) FROM weekly_score_counts
-    WHERE "weekStartsOn" = $2 AND points > $3`;
-  const countAhead = regionCode === null ? sumHistogramAhead : countRowsAhead;
+  const countBlockedAhead = `SELECT count(*) FROM ${scores} AND points > $3 AND ${isBlocked}`;
+  const countAhead = `SELECT coalesce(sum("userCount"), 0) FROM weekly_score_counts
+    WHERE "weekStartsOn" = $2 AND "regionCode" = $4 AND points > $3`;
 
   return queryPreparedRows<RankedRow>(
     database,
     `SELECT ${OWNER_COLUMNS}, points, rank() OVER (ORDER BY points DESC)::int,
-       ((${countAhead}) - (${countRowsAhead} AND ${isBlocked}))::int AS "aheadCount"
+       ((${countAhead}) - (${countBlockedAhead}))::int AS "aheadCount"
      FROM (
        SELECT "userId", points FROM ${scores} AND NOT ${isBlocked}
        ORDER BY points DESC, "userId" DESC LIMIT ${LEADERBOARD_SIZE}
