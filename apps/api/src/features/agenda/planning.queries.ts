@@ -57,12 +57,13 @@ export async function loadGardenSoil(
 ): Promise<GardenSoil> {
   const [soil] = await queryRows<GardenSoil>(
     database,
-    `SELECT "soilType", "soilAwareWatering", coalesce("weatherSeries", '[]') AS "weatherSeries"
+    `SELECT "soilType", "soilAwareWatering", "fetchedOn",
+       coalesce("weatherSeries", '[]') AS "weatherSeries"
      FROM gardens LEFT JOIN forecasts ON forecasts.cell = gardens."weatherCell" WHERE id = $1`,
     [gardenId],
   );
   if (!soil) throw createNotFoundError('garden', gardenId);
-  // In an outdated series, forecast rain would be read as rain that fell.
+  // The series expires together with the forecast.
   return forecast.length > 0 ? soil : { ...soil, weatherSeries: [] };
 }
 

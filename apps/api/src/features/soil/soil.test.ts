@@ -97,6 +97,28 @@ test('rain that is only forecast does not extend the wait', async () => {
   expect(await getMoisture()).toMatchObject({ moistUntil: gardener.getDate(4) });
 });
 
+test("yesterday's forecast rain does not count before the weather is refreshed", async () => {
+  const { gardener, getMoisture } = await createBed({}, { 0: 30 });
+
+  server.clock.advanceBy(MS_PER_DAY);
+
+  expect(await getMoisture()).toMatchObject({ moistUntil: gardener.getDate(3) });
+});
+
+test('with the switch on, a rain skip restarts the interval of an unlisted plant', async () => {
+  const { gardener, getWatering, updateGarden } = await createBed(
+    { speciesName: 'Lavandula' },
+    { 0: 5 },
+  );
+  await updateGarden({ soilAwareWatering: true, soilType: 'sandy' });
+  expect(await getWatering()).toMatchObject({ state: 'skipped' });
+
+  server.clock.advanceBy(MS_PER_DAY);
+  await server.setForecast(createWeatherSeries(gardener, { [-1]: 5 }));
+
+  expect(await getWatering()).toMatchObject({ dueOn: gardener.getDate(2) });
+});
+
 async function skipWateringForRain(fallenMm) {
   const gardener = await server.createGardener();
   await server.setForecast(createWeatherSeries(gardener, { 0: 8 }));

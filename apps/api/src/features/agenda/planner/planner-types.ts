@@ -50,6 +50,8 @@ export interface GardenSoil {
   soilAwareWatering: boolean;
   /** Past days, then the forecast, in date order. */
   weatherSeries: WeatherDay[];
+  /** The first date of `weatherSeries` that is a forecast. Null if there is no series. */
+  fetchedOn: string | null;
 }
 
 export interface PlannerInput {

@@ -33,7 +33,7 @@ export interface BalanceDay {
 export interface SoilConditions {
   today: string;
   soilType: SoilType;
-  /** Consecutive days that include today, or none. */
+  /** Consecutive days that include today, or none. Rain that is only forecast is 0. */
   days: BalanceDay[];
 }
 
@@ -49,7 +49,12 @@ export function getSoilConditions({
     todayIndex === -1
       ? []
       : knownDays.filter((day, index) => countDaysBetween(today, day.date) === index - todayIndex);
-  return { today, soilType: soil.soilType, days };
+  const isObserved = (date: string) => date < today && date < (soil.fetchedOn ?? today);
+  return {
+    today,
+    soilType: soil.soilType,
+    days: days.map((day) => (isObserved(day.date) ? day : { ...day, rainMm: 0 })),
+  };
 }
 
 /** Null if the day's rain or evapotranspiration is unknown. */
@@ -84,7 +89,7 @@ function hasEnoughHistory(
   return includesWatering || countDaysBetween(firstDate, today) >= MIN_HISTORY_DAYS;
 }
 
-/** The soil starts dry, a watering fills it, and rain counts only once it has fallen. */
+/** The soil starts dry, and a watering fills it. */
 function runWaterBalance(
   plant: PlannerPlant,
   { today, soilType, days }: SoilConditions,
@@ -101,7 +106,7 @@ function runWaterBalance(
     if (date === today) todayDepletionMm = depletionMm;
     if (depletionMm <= allowedDepletionMm) drySince = null;
     depletionMm = advanceDepletion(depletionMm, zone, {
-      rainMm: date < today ? rainMm : 0,
+      rainMm,
       cropEtMm: crop.cropCoefficient * et0Mm,
     });
     if (depletionMm > allowedDepletionMm) drySince ??= date;

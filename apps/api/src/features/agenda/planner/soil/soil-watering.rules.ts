@@ -24,7 +24,7 @@ export function createWateringPlanner({
     return {
       ...watering,
       dueOn: soil.soilAwareWatering
-        ? getLaterDate(getEarliestDueDate(plant), moistUntil)
+        ? getLaterDate(getEarliestDueDate(plant, watering.dueOn), moistUntil)
         : watering.dueOn,
       moistUntil,
       intervalDueOn: watering.dueOn,
@@ -34,11 +34,10 @@ export function createWateringPlanner({
 }
 
 /** Default crop figures would overwater a drought-tolerant plant, so its interval is a minimum. */
-function getEarliestDueDate(plant: PlannerPlant): string {
-  const wateringEveryDays = isListedCrop(plant.careSheet) ? 1 : plant.wateringEveryDays;
-  // The balance already counts the rain behind a skip, so the skip restarts no interval.
-  const { dueOn } = planWatering({ ...plant, wateringEveryDays, lastSkippedOn: null });
-  return plant.lastSkippedOn ? getLaterDate(dueOn, addDays(plant.lastSkippedOn, 1)) : dueOn;
+function getEarliestDueDate(plant: PlannerPlant, intervalDueOn: string): string {
+  return isListedCrop(plant.careSheet)
+    ? planWatering({ ...plant, wateringEveryDays: 1 }).dueOn
+    : intervalDueOn;
 }
 
 /** A watering that was skipped for rain returns the next day if too little fell for a skip. */
