@@ -4,7 +4,7 @@ import { parse } from 'csv-parse/sync';
 import type { WeatherDay } from '../../apps/api/src/adapters/weather/weather-client';
 import type { Measurement } from './measurement';
 import {
-  countDryDays,
+  listDryDates,
   listFixedWateringDates,
   listPlannedWateringDates,
   type CropSeason,
@@ -22,71 +22,92 @@ const BED_SPECIES = [
 ];
 
 type WeatherRow = Record<'date' | 'precip_mm' | 'tmax_c' | 'tmin_c', string>;
-type SeasonResult = ReturnType<typeof simulateSeason>;
+
+/** How one crop fares under one watering schedule. */
+interface ScheduleResult {
+  wateringCount: number;
+  dryDates: string[];
+}
+
+type Schedule = 'planned' | 'fixed';
+
+/** The bed at one site in one year. */
+interface SeasonResult {
+  site: string;
+  crops: ({ speciesName: string } & Record<Schedule, ScheduleResult>)[];
+}
 
 /** Simulates a vegetable bed on loam under recorded weather, with soil-aware watering on. */
 export async function evaluateSoilReplay(dataDirectory: string): Promise<Measurement[]> {
-  const results: SeasonResult[] = [];
+  const seasons: SeasonResult[] = [];
   for (const [site, lat] of Object.entries(LATITUDES_BY_SITE)) {
     for (const days of await readSeasons(path.join(dataDirectory, 'weather', `${site}.csv`))) {
-      results.push(
-        ...BED_SPECIES.map((speciesName) => simulateSeason(site, { speciesName, lat, days })),
-      );
+      const crops = BED_SPECIES.map((speciesName) => simulateCrop({ speciesName, lat, days }));
+      seasons.push({ site, crops });
     }
   }
 
-  const label = `simulated bed, ${results.length / BED_SPECIES.length} seasons`;
-  const groups = [...Object.keys(LATITUDES_BY_SITE), ...BED_SPECIES];
+  const label = `simulated bed, ${seasons.length} seasons`;
   return [
-    { ...measureWaterings(label, results), target: { comparison: 'atMost', value: 50 } },
+    { ...measureWaterings(label, seasons), target: { comparison: 'atMost', value: 50 } },
+    { ...measureDryDays(label, seasons, 'planned'), target: { comparison: 'atMost', value: 2 } },
     {
-      ...measureDryDays(label, results, 'dryDayCount'),
-      target: { comparison: 'atMost', value: 2 },
+      name: `${label}: too-dry days in the worst season`,
+      value: Math.max(...seasons.map((season) => countDryDays(season, 'planned'))),
+      unit: 'count',
     },
-    measureDryDays('fixed 3-day reminder', results, 'fixedDryDayCount'),
-    ...groups.flatMap((group) => {
-      const groupResults = results.filter(({ site, speciesName }) =>
-        [site, speciesName].includes(group),
-      );
-      return [
-        measureWaterings(group, groupResults),
-        measureDryDays(group, groupResults, 'dryDayCount'),
-      ];
+    measureDryDays('fixed 3-day reminder', seasons, 'fixed'),
+    ...Object.keys(LATITUDES_BY_SITE).flatMap((site) => {
+      const siteSeasons = seasons.filter((season) => season.site === site);
+      return [measureWaterings(site, siteSeasons), measureDryDays(site, siteSeasons, 'planned')];
     }),
+    ...BED_SPECIES.map((speciesName) =>
+      measureWaterings(speciesName, selectCrop(seasons, speciesName)),
+    ),
   ];
 }
 
-function simulateSeason(site: string, season: CropSeason) {
-  const plannedDates = listPlannedWateringDates(season);
-  const fixedDates = listFixedWateringDates(season);
+function simulateCrop(season: CropSeason): SeasonResult['crops'][number] {
+  const simulateSchedule = (wateringDates: string[]) => ({
+    wateringCount: wateringDates.length,
+    dryDates: listDryDates(season, wateringDates),
+  });
   return {
-    site,
     speciesName: season.speciesName,
-    wateringCount: plannedDates.length,
-    dryDayCount: countDryDays(season, plannedDates),
-    fixedWateringCount: fixedDates.length,
-    fixedDryDayCount: countDryDays(season, fixedDates),
+    planned: simulateSchedule(listPlannedWateringDates(season)),
+    fixed: simulateSchedule(listFixedWateringDates(season)),
   };
 }
 
-type CountField = Exclude<keyof SeasonResult, 'site' | 'speciesName'>;
-
-function computeMean(results: SeasonResult[], field: CountField): number {
-  return results.reduce((sum, result) => sum + result[field], 0) / results.length;
+function selectCrop(seasons: SeasonResult[], speciesName: string): SeasonResult[] {
+  return seasons.map(({ site, crops }) => ({
+    site,
+    crops: crops.filter((crop) => crop.speciesName === speciesName),
+  }));
 }
 
-function measureWaterings(label: string, results: SeasonResult[]): Measurement {
-  const ratio = computeMean(results, 'wateringCount') / computeMean(results, 'fixedWateringCount');
+function countWaterings(seasons: SeasonResult[], schedule: Schedule): number {
+  const crops = seasons.flatMap((season) => season.crops);
+  return crops.reduce((sum, crop) => sum + crop[schedule].wateringCount, 0);
+}
+
+/** Days on which at least one crop of the bed is too dry. */
+function countDryDays({ crops }: SeasonResult, schedule: Schedule): number {
+  return new Set(crops.flatMap((crop) => crop[schedule].dryDates)).size;
+}
+
+function measureWaterings(label: string, seasons: SeasonResult[]): Measurement {
   return {
     name: `${label}: waterings, of a fixed 3-day reminder's`,
-    value: 100 * ratio,
+    value: (100 * countWaterings(seasons, 'planned')) / countWaterings(seasons, 'fixed'),
     unit: 'percent',
   };
 }
 
-function measureDryDays(label: string, results: SeasonResult[], field: CountField): Measurement {
-  const value = Number(computeMean(results, field).toFixed(2));
-  return { name: `${label}: too-dry days a plant and season`, value, unit: 'count' };
+function measureDryDays(label: string, seasons: SeasonResult[], schedule: Schedule): Measurement {
+  const dayCount = seasons.reduce((sum, season) => sum + countDryDays(season, schedule), 0);
+  const value = Number((dayCount / seasons.length).toFixed(2));
+  return { name: `${label}: mean too-dry days a season`, value, unit: 'count' };
 }
 
 /** April to October of each year. */

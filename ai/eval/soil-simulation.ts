@@ -50,7 +50,7 @@ export function listPlannedWateringDates({ speciesName, lat, days }: CropSeason)
       today,
       climate: { lat, climateZone: 'oceanic' },
       forecast: days.slice(index, index + FORECAST_DAYS),
-      soil: { soilType: 'loam', soilAwareWatering: true, weatherSeries },
+      soil: { soilType: 'loam', soilAwareWatering: true, weatherSeries, fetchedOn: today },
       plants: [{ ...plant, lastWateredOn: wateringDates.at(-1) ?? null }],
       openTasks: [],
       doneTasks: [],
@@ -67,15 +67,15 @@ export function listPlannedWateringDates({ speciesName, lat, days }: CropSeason)
   return wateringDates;
 }
 
-/** Days that end with more than the readily available water gone from the simulated soil. */
-export function countDryDays(
+/** Dates that end with more than the readily available water gone from the simulated soil. */
+export function listDryDates(
   { speciesName, lat, days }: CropSeason,
   wateringDates: string[],
-): number {
+): string[] {
   const crop = getCropProperties(findCareSheet(speciesName));
   const zone = computeRootZone(AVAILABLE_WATER_BY_SOIL.loam, crop);
   let depletionMm = 0;
-  let dryDayCount = 0;
+  const dryDates: string[] = [];
   for (const weatherDay of days) {
     const day = toBalanceDay(weatherDay, lat);
     if (!day) throw new Error(`the weather series lacks a value on ${weatherDay.date}`);
@@ -83,7 +83,7 @@ export function countDryDays(
     if (wateringDates.includes(day.date)) depletionMm = 0;
     const cropEtMm = DRYING_FACTOR * crop.cropCoefficient * day.et0Mm;
     depletionMm = advanceDepletion(depletionMm, zone, { rainMm: day.rainMm, cropEtMm });
-    if (depletionMm > zone.readilyAvailableMm) dryDayCount += 1;
+    if (depletionMm > zone.readilyAvailableMm) dryDates.push(day.date);
   }
-  return dryDayCount;
+  return dryDates;
 }
