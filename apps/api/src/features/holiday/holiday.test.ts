@@ -13,6 +13,8 @@ import { startSuiteServer } from '../../../../../test/support/suite-server';
 import { buildApp } from '../../app';
 import { createLogger } from '../../logger';
 
+const DISABLED_CHECKBOX = /role="checkbox"[^>]*disabled/;
+
 const server = await startSuiteServer();
 
 async function createHoliday(plantOverrides = {}, startOffset = 0) {
@@ -63,6 +65,43 @@ test("a visitor cannot undo the owner's completion", async () => {
   await submitRoundForm(link, 'undo', [watering]);
 
   expect(await getState()).toBe('done');
+});
+
+test("the page disables the checkbox of the owner's completion", async () => {
+  const { owner, link, watering } = await createHoliday();
+
+  await completeTask(owner, watering);
+
+  expect(await fetchText(link.url)).toMatch(DISABLED_CHECKBOX);
+});
+
+test("the page keeps the checkbox of a visitor's completion enabled", async () => {
+  const { link, watering } = await createHoliday();
+
+  await submitRoundForm(link, 'complete', [watering]);
+
+  expect(await fetchText(link.url)).not.toMatch(DISABLED_CHECKBOX);
+});
+
+test('a link cannot complete a custom task', async () => {
+  const { owner, plant, link, getState } = await createHoliday();
+  const task = await owner.post('/tasks', {
+    title: 'Repot',
+    dueOn: owner.getDate(),
+    plantId: plant.id,
+  });
+
+  await submitRoundForm(link, 'complete', [task]);
+
+  expect(await getState(task)).toBe('pending');
+});
+
+test("a link cannot open another garden's photo", async () => {
+  const { link } = await createHoliday();
+  const otherOwner = await server.createGardener();
+  const plant = await addPlant(otherOwner, { photoId: (await uploadTestPhoto(otherOwner)).id });
+
+  expect(await fetchStatus(`${link.url}/plants/${plant.id}/photo`)).toBe(404);
 });
 
 test('nothing can be completed before the first day', async () => {

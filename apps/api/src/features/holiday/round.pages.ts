@@ -114,10 +114,12 @@ function renderItem(item: RoundItem, anchor: string, view: RoundView): Html {
   const action = translate(`actions.${item.action}`);
   const isDone = item.state === 'done';
   const canToggle = view.date === view.today && item.state !== 'skipped';
+  const isDisabled = isDone && !view.undoableTaskIds.some((id) => id === item.taskId);
   const checkbox = html`<button
     role="checkbox"
     aria-checked="${String(isDone)}"
     aria-label="${action}: ${names}"
+    ${isDisabled ? 'disabled' : null}
   ></button>`;
   const picture = plant?.photoId
     ? html`<img src="${view.path}/plants/${plant.id}/photo" alt="${plant.name}" loading="lazy" />`

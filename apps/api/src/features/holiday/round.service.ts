@@ -34,6 +34,7 @@ export interface Round {
   /** The remaining days of the holiday. */
   dates: string[];
   items: RoundItem[];
+  undoableTaskIds: string[];
 }
 
 export interface RoundUpdate {
@@ -65,6 +66,7 @@ export async function getRound(
     date,
     dates,
     items: await listRoundItems(context, day, date, language),
+    undoableTaskIds: (await listUndoableTasks(context, day, link.id)).map((task) => task.id),
   };
 }
 
@@ -153,17 +155,26 @@ async function completeRoundTasks(
   await context.database.upsert(HolidayCompletionEntity, completions, ['taskId']);
 }
 
-/** Reopens only what was completed today through this link. */
 async function undoRoundTasks(
   context: AppContext,
   day: GardenDay,
   linkId: string,
   requestedIds: string[],
 ): Promise<void> {
-  const tasks = await queryRows<TaskEntity>(
-    context.database,
-    `${SELECT_COMPLETED_TASKS} AND tasks."closedOn" = $2 AND tasks.id = ANY($3) ORDER BY tasks."dueOn"`,
-    [linkId, day.today, requestedIds],
+  const tasks = await listUndoableTasks(context, day, linkId);
+  const requestedTasks = tasks.filter((task) => requestedIds.includes(task.id));
+  await markTasksOpen(context, day, requestedTasks);
+}
+
+/** The tasks that were completed today through this link. */
+function listUndoableTasks(
+  { database }: AppContext,
+  day: GardenDay,
+  linkId: string,
+): Promise<TaskEntity[]> {
+  return queryRows<TaskEntity>(
+    database,
+    `${SELECT_COMPLETED_TASKS} AND tasks."closedOn" = $2 ORDER BY tasks."dueOn"`,
+    [linkId, day.today],
   );
-  await markTasksOpen(context, day, tasks);
 }
