@@ -1,12 +1,12 @@
 import { addDays, getLaterDate, type Task } from '@plotling/contract';
 import { useTranslation } from 'react-i18next';
-import { Button, Dialog, Notice, Sheet } from '../../components';
+import { Button, Dialog, ErrorNotice, Sheet } from '../../components';
 import { useDeleteTask, useSnoozeTask } from '../../hooks/queries/agenda';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useConfirmation } from '../../hooks/useConfirmation';
 import { useDeviceServices } from '../../hooks/useDeviceServices';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useFormatters } from '../../hooks/useFormatters';
-import { getErrorCode } from '../../services/api-error';
 import { getCalendarDate, parseCalendarDate } from '../../utils/dates';
 import { isTaskOpen } from '../../utils/task-state';
 import { showToast } from '../../utils/toasts';
@@ -49,7 +49,7 @@ export function TaskSheet({ isVisible, ...actionProps }: TaskActionProps & { isV
 }
 
 function SnoozeButtons({ task, today, onClose }: TaskActionProps) {
-  const { t } = useTranslation(['agenda', 'errors']);
+  const { t } = useTranslation('agenda');
   const { formatDayAndMonth } = useFormatters();
   const { DatePicker } = useDeviceServices();
   const picker = useDisclosure();
@@ -68,9 +68,7 @@ function SnoozeButtons({ task, today, onClose }: TaskActionProps) {
 
   return (
     <>
-      {snooze.isError && (
-        <Notice tone="danger" message={t(`errors:${getErrorCode(snooze.error)}`)} />
-      )}
+      <ErrorNotice error={snooze.error} />
       <Button
         icon="alarm-outline"
         label={t('snooze.oneDay')}
@@ -98,35 +96,26 @@ function SnoozeButtons({ task, today, onClose }: TaskActionProps) {
 }
 
 function DeleteButton({ task, onClose }: TaskActionProps) {
-  const { t } = useTranslation(['agenda', 'errors']);
-  const dialog = useDisclosure();
+  const { t } = useTranslation('agenda');
   const deletion = useDeleteTask(task.id);
-
-  function confirmDeletion() {
-    dialog.close();
-    deletion.mutate(undefined, { onSuccess: onClose });
-  }
+  const confirmation = useConfirmation(() => deletion.mutate(undefined, { onSuccess: onClose }));
 
   return (
     <>
-      {deletion.isError && (
-        <Notice tone="danger" message={t(`errors:${getErrorCode(deletion.error)}`)} />
-      )}
+      <ErrorNotice error={deletion.error} />
       <Button
         variant="danger"
         icon="trash-outline"
         label={t('delete.action')}
         isLoading={deletion.isPending}
-        onPress={dialog.open}
+        onPress={confirmation.open}
       />
       <Dialog
+        {...confirmation.dialogProps}
         isDestructive
-        isVisible={dialog.isOpen}
         title={t('delete.title')}
         message={task.title ?? ''}
         confirmLabel={t('delete.action')}
-        onConfirm={confirmDeletion}
-        onCancel={dialog.close}
       />
     </>
   );

@@ -1,29 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { Dialog, IconButton } from '../../components';
 import { useClearChat } from '../../hooks/queries/assistant';
-import { useDisclosure } from '../../hooks/useDisclosure';
+import { useConfirmation } from '../../hooks/useConfirmation';
 
 export function ClearChatButton() {
   const { t } = useTranslation('assistant');
-  const dialog = useDisclosure();
   const clearChat = useClearChat();
-
-  function confirmClearing() {
-    dialog.close();
-    clearChat.mutate();
-  }
+  const confirmation = useConfirmation(() => clearChat.mutate());
 
   return (
     <>
-      <IconButton icon="trash-outline" label={t('clear.confirm')} onPress={dialog.open} />
+      <IconButton icon="trash-outline" label={t('clear.confirm')} onPress={confirmation.open} />
       <Dialog
+        {...confirmation.dialogProps}
         isDestructive
-        isVisible={dialog.isOpen}
         title={t('clear.title')}
         message={t('clear.message')}
         confirmLabel={t('clear.confirm')}
-        onConfirm={confirmClearing}
-        onCancel={dialog.close}
       />
     </>
   );

@@ -2,20 +2,15 @@ import type { LockedGarden, VisitedGarden } from '@plotling/contract';
 import { useTranslation } from 'react-i18next';
 import { Button, Dialog } from '../../components';
 import { useFollowGarden, useUnfollowGarden } from '../../hooks/queries/garden-pages';
-import { useDisclosure } from '../../hooks/useDisclosure';
+import { useConfirmation } from '../../hooks/useConfirmation';
 
 export function FollowButton({ garden }: { garden: VisitedGarden | LockedGarden }) {
   const { t } = useTranslation('gardenPage');
   const followGarden = useFollowGarden(garden.id);
   const unfollowGarden = useUnfollowGarden(garden.id);
-  const dialog = useDisclosure();
+  const confirmation = useConfirmation(() => unfollowGarden.mutate());
   const needsApproval = garden.visibility === 'followers';
   const isFollowing = garden.followState === 'following';
-
-  function stopFollowing() {
-    dialog.close();
-    unfollowGarden.mutate();
-  }
 
   if (garden.followState === 'none') {
     return (
@@ -34,16 +29,14 @@ export function FollowButton({ garden }: { garden: VisitedGarden | LockedGarden 
         variant="outline"
         label={isFollowing ? t('follow.stop') : t('follow.withdraw')}
         isLoading={unfollowGarden.isPending}
-        onPress={isFollowing && needsApproval ? dialog.open : stopFollowing}
+        onPress={isFollowing && needsApproval ? confirmation.open : unfollowGarden.mutate}
       />
       <Dialog
-        isVisible={dialog.isOpen}
+        {...confirmation.dialogProps}
         isDestructive
         title={garden.name}
         message={t('follow.stopWarning')}
         confirmLabel={t('follow.stop')}
-        onConfirm={stopFollowing}
-        onCancel={dialog.close}
       />
     </>
   );

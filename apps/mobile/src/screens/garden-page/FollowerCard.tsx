@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, Dialog, IconButton } from '../../components';
 import { useApproveFollower, useRemoveFollower } from '../../hooks/queries/garden-pages';
-import { useDisclosure } from '../../hooks/useDisclosure';
+import { useConfirmation } from '../../hooks/useConfirmation';
 import { Byline } from '../community/Byline';
 import { styles } from '../community/styles/Content.styles';
 import { BlockButton } from '../moderation/BlockButton';
@@ -49,12 +49,7 @@ function RequestButtons({ followerId }: { followerId: string }) {
 function RemoveButton({ follower }: { follower: Follower }) {
   const { t } = useTranslation('gardenPage');
   const removeFollower = useRemoveFollower();
-  const dialog = useDisclosure();
-
-  function confirmRemoval() {
-    dialog.close();
-    removeFollower.mutate(follower.id);
-  }
+  const confirmation = useConfirmation(() => removeFollower.mutate(follower.id));
 
   return (
     <>
@@ -62,16 +57,14 @@ function RemoveButton({ follower }: { follower: Follower }) {
         icon="person-remove-outline"
         color="secondary"
         label={t('followers.remove')}
-        onPress={dialog.open}
+        onPress={confirmation.open}
       />
       <Dialog
-        isVisible={dialog.isOpen}
+        {...confirmation.dialogProps}
         isDestructive
         title={follower.displayName}
         message={t('followers.removeMessage')}
         confirmLabel={t('followers.remove')}
-        onConfirm={confirmRemoval}
-        onCancel={dialog.close}
       />
     </>
   );

@@ -5,8 +5,8 @@ import { AppText, Button, Card, Dialog, FactRow } from '../../components';
 import { iconImages } from '../../constants/art';
 import { useRevokeHolidayLink } from '../../hooks/queries/holiday';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useConfirmation } from '../../hooks/useConfirmation';
 import { useDeviceServices } from '../../hooks/useDeviceServices';
-import { useDisclosure } from '../../hooks/useDisclosure';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useGardenToday } from '../../hooks/useGardenToday';
 import { TaskSummary } from '../agenda/TaskSummary';
@@ -66,13 +66,8 @@ function CompletedTaskRow({ task, today }: { task: Task; today: string }) {
 
 function RevokeButton() {
   const { t } = useTranslation('holiday');
-  const dialog = useDisclosure();
   const revocation = useRevokeHolidayLink();
-
-  function confirmRevocation() {
-    dialog.close();
-    revocation.mutate();
-  }
+  const confirmation = useConfirmation(() => revocation.mutate());
 
   return (
     <>
@@ -81,16 +76,14 @@ function RevokeButton() {
         icon="close-circle-outline"
         label={t('revoke.action')}
         isLoading={revocation.isPending}
-        onPress={dialog.open}
+        onPress={confirmation.open}
       />
       <Dialog
+        {...confirmation.dialogProps}
         isDestructive
-        isVisible={dialog.isOpen}
         title={t('revoke.title')}
         message={t('revoke.message')}
         confirmLabel={t('revoke.action')}
-        onConfirm={confirmRevocation}
-        onCancel={dialog.close}
       />
     </>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DateField, Dialog, IconButton } from '../../components';
 import { useRemovePlantPhoto, useUpdateCaptureTime } from '../../hooks/queries/plant-photos';
-import { useDisclosure } from '../../hooks/useDisclosure';
+import { useConfirmation } from '../../hooks/useConfirmation';
 import { useGardenToday } from '../../hooks/useGardenToday';
 import { getCalendarDate, parseCalendarDate } from '../../utils/dates';
 import { styles } from './styles/PhotoEditor.styles';
@@ -20,16 +20,11 @@ export function PhotoEditor({ plantId, photo, onEdit }: PhotoEditorProps) {
   const today = useGardenToday();
   const updateCaptureTime = useUpdateCaptureTime();
   const removePhoto = useRemovePlantPhoto(plantId);
-  const dialog = useDisclosure();
+  const confirmation = useConfirmation(() => removePhoto.mutate(photo.id));
 
   function changeCaptureDate(date: string) {
     onEdit(photo.id);
     updateCaptureTime.mutate({ id: photo.id, takenAt: parseCalendarDate(date).toISOString() });
-  }
-
-  function confirmRemoval() {
-    dialog.close();
-    removePhoto.mutate(photo.id);
   }
 
   return (
@@ -49,17 +44,15 @@ export function PhotoEditor({ plantId, photo, onEdit }: PhotoEditorProps) {
           color="danger"
           label={t('photos.remove')}
           isDisabled={removePhoto.isPending}
-          onPress={dialog.open}
+          onPress={confirmation.open}
         />
       </View>
       <Dialog
-        isVisible={dialog.isOpen}
+        {...confirmation.dialogProps}
         isDestructive
         title={t('photos.removeTitle')}
         message={t('photos.removeMessage')}
         confirmLabel={t('photos.remove')}
-        onConfirm={confirmRemoval}
-        onCancel={dialog.close}
       />
     </View>
   );

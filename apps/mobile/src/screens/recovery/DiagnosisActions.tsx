@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Dialog } from '../../components';
 import { useCloseDiagnosis, useDeleteDiagnosis } from '../../hooks/queries/diagnoses';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useDisclosure } from '../../hooks/useDisclosure';
+import { useConfirmation } from '../../hooks/useConfirmation';
 import { showToast } from '../../utils/toasts';
 
 export function DiagnosisActions({ diagnosis }: { diagnosis: Diagnosis }) {
@@ -11,23 +11,17 @@ export function DiagnosisActions({ diagnosis }: { diagnosis: Diagnosis }) {
   const navigation = useAppNavigation();
   const closeDiagnosis = useCloseDiagnosis(diagnosis.id);
   const deleteDiagnosis = useDeleteDiagnosis(diagnosis.id);
-  const closeDialog = useDisclosure();
-  const deleteDialog = useDisclosure();
-
-  function confirmClosing() {
-    closeDialog.close();
+  const closeConfirmation = useConfirmation(() =>
     closeDiagnosis.mutate(undefined, {
       onSuccess: () => {
         showToast(t('resolved'));
         navigation.goBack();
       },
-    });
-  }
-
-  function confirmDeletion() {
-    deleteDialog.close();
-    deleteDiagnosis.mutate(undefined, { onSuccess: () => navigation.goBack() });
-  }
+    }),
+  );
+  const deleteConfirmation = useConfirmation(() =>
+    deleteDiagnosis.mutate(undefined, { onSuccess: () => navigation.goBack() }),
+  );
 
   return (
     <>
@@ -37,7 +31,7 @@ export function DiagnosisActions({ diagnosis }: { diagnosis: Diagnosis }) {
           icon="checkmark"
           label={t('close.action')}
           isLoading={closeDiagnosis.isPending}
-          onPress={closeDialog.open}
+          onPress={closeConfirmation.open}
         />
       )}
       <Button
@@ -45,24 +39,20 @@ export function DiagnosisActions({ diagnosis }: { diagnosis: Diagnosis }) {
         icon="trash-outline"
         label={t('delete.action')}
         isLoading={deleteDiagnosis.isPending}
-        onPress={deleteDialog.open}
+        onPress={deleteConfirmation.open}
       />
       <Dialog
-        isVisible={closeDialog.isOpen}
+        {...closeConfirmation.dialogProps}
         title={t('close.title')}
         message={t('close.message')}
         confirmLabel={t('close.action')}
-        onConfirm={confirmClosing}
-        onCancel={closeDialog.close}
       />
       <Dialog
-        isVisible={deleteDialog.isOpen}
+        {...deleteConfirmation.dialogProps}
         isDestructive
         title={t('delete.title')}
         message={t('delete.message')}
         confirmLabel={t('plants:delete.confirm')}
-        onConfirm={confirmDeletion}
-        onCancel={deleteDialog.close}
       />
     </>
   );

@@ -2,18 +2,13 @@ import type { User } from '@plotling/contract';
 import { useTranslation } from 'react-i18next';
 import { Dialog, LinkRow, RowGroup } from '../../components';
 import { useDeleteAccount, useShareExport } from '../../hooks/queries/account';
-import { useDisclosure } from '../../hooks/useDisclosure';
+import { useConfirmation } from '../../hooks/useConfirmation';
 
 export function DataSection({ user }: { user: User }) {
   const { t } = useTranslation('account');
   const shareExport = useShareExport();
   const deleteAccount = useDeleteAccount(user.id);
-  const deletionDialog = useDisclosure();
-
-  function confirmDeletion() {
-    deletionDialog.close();
-    deleteAccount.mutate();
-  }
+  const deleteConfirmation = useConfirmation(() => deleteAccount.mutate());
 
   return (
     <RowGroup icon="archive-outline" title={t('title')} hint={t('export.hint')}>
@@ -30,16 +25,14 @@ export function DataSection({ user }: { user: User }) {
         isLoading={deleteAccount.isPending}
         // Deleting now would leave the running export incomplete.
         isDisabled={shareExport.isPending}
-        onPress={deletionDialog.open}
+        onPress={deleteConfirmation.open}
       />
       <Dialog
+        {...deleteConfirmation.dialogProps}
         isDestructive
-        isVisible={deletionDialog.isOpen}
         title={t('deletion.title')}
         message={t('deletion.message')}
         confirmLabel={t('deletion.confirm')}
-        onConfirm={confirmDeletion}
-        onCancel={deletionDialog.close}
       />
     </RowGroup>
   );

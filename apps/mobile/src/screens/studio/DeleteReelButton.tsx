@@ -1,17 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { Dialog, IconButton } from '../../components';
 import { useDeleteReel } from '../../hooks/queries/reels';
-import { useDisclosure } from '../../hooks/useDisclosure';
+import { useConfirmation } from '../../hooks/useConfirmation';
 
 export function DeleteReelButton({ reelId, onDeleted }: { reelId: string; onDeleted(): void }) {
   const { t } = useTranslation('studio');
   const deleteReel = useDeleteReel(reelId);
-  const dialog = useDisclosure();
-
-  function confirmDeletion() {
-    dialog.close();
-    deleteReel.mutate(undefined, { onSuccess: () => onDeleted() });
-  }
+  const confirmation = useConfirmation(() =>
+    deleteReel.mutate(undefined, { onSuccess: () => onDeleted() }),
+  );
 
   return (
     <>
@@ -19,16 +16,14 @@ export function DeleteReelButton({ reelId, onDeleted }: { reelId: string; onDele
         icon="trash-outline"
         label={t('delete.action')}
         isDisabled={deleteReel.isPending}
-        onPress={dialog.open}
+        onPress={confirmation.open}
       />
       <Dialog
-        isVisible={dialog.isOpen}
+        {...confirmation.dialogProps}
         isDestructive
         title={t('delete.title')}
         message={t('delete.message')}
         confirmLabel={t('delete.confirm')}
-        onConfirm={confirmDeletion}
-        onCancel={dialog.close}
       />
     </>
   );
