@@ -1,3 +1,4 @@
+import { FORECAST_DAYS, PAST_DAYS } from '../../apps/api/src/adapters/weather/open-meteo-client';
 import type { WeatherDay } from '../../apps/api/src/adapters/weather/weather-client';
 import { planAgenda } from '../../apps/api/src/features/agenda/planner/plan-agenda';
 import type { PlannerPlant } from '../../apps/api/src/features/agenda/planner/planner-types';
@@ -13,8 +14,6 @@ import {
 import { findCareSheet } from '../../apps/api/src/features/species/species-catalog';
 
 const INTERVAL_DAYS = 3;
-const PAST_DAYS = 60;
-const FORECAST_DAYS = 16;
 /** The simulated soil's evapotranspiration, relative to the planner's. */
 const DRYING_FACTOR = 1.1;
 

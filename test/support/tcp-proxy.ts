@@ -12,15 +12,15 @@ export async function startTcpProxy(target: NetConnectOpts) {
   });
   const port = await getPort({ host: '127.0.0.1' });
 
-  async function start(): Promise<void> {
+  async function startListening(): Promise<void> {
     await once(proxy.listen(port, '127.0.0.1'), 'listening');
   }
 
-  async function stop(): Promise<void> {
+  async function stopListening(): Promise<void> {
     for (const socket of sockets.splice(0)) socket.destroy();
     await once(proxy.close(), 'close');
   }
 
-  await start();
-  return { port, start, stop };
+  await startListening();
+  return { port, start: startListening, stop: stopListening };
 }

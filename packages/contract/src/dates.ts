@@ -1,4 +1,5 @@
 // Arithmetic on `YYYY-MM-DD` calendar dates. They have no time zone, so UTC is exact for them.
+export const MS_PER_MINUTE = 60_000;
 export const MS_PER_DAY = 86_400_000;
 
 export function addDays(date: string, dayCount: number): string {

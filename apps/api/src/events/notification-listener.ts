@@ -25,7 +25,7 @@ export async function startNotificationListener(
   async function maintainConnection(): Promise<void> {
     while (!signal.aborted) {
       try {
-        await connection.monitor(signal);
+        await connection.waitUntilClosed(signal);
         await sleep(RECONNECT_DELAY_MS, undefined, { signal });
         connection = await openConnection(context, options);
         options.onReconnect();
@@ -63,7 +63,7 @@ async function openConnection({ settings, logger }: AppContext, { handlers }: Li
   }
 
   /** Resolves when the connection is lost or `stopSignal` aborts. */
-  async function monitor(stopSignal: AbortSignal): Promise<void> {
+  async function waitUntilClosed(stopSignal: AbortSignal): Promise<void> {
     const signal = AbortSignal.any([stopSignal, failureController.signal]);
     try {
       while (!signal.aborted) {
@@ -78,5 +78,5 @@ async function openConnection({ settings, logger }: AppContext, { handlers }: Li
     await client.end();
   }
 
-  return { monitor, close: () => client.end() };
+  return { waitUntilClosed, close: () => client.end() };
 }

@@ -1,7 +1,5 @@
-import type { GardenDate } from '@plotling/contract';
+import { MS_PER_MINUTE, type GardenDate } from '@plotling/contract';
 import { DateTime, IANAZone } from 'luxon';
-
-const MS_PER_MINUTE = 60_000;
 
 export function getDateAndOffset(instant: Date, timeZone: string): GardenDate {
   const utcOffsetMinutes = IANAZone.create(timeZone).offset(instant.getTime());

@@ -1,9 +1,8 @@
+import { MS_PER_MINUTE } from '@plotling/contract';
 import { useTranslation } from 'react-i18next';
 import { getCalendarDate } from '../utils/dates';
 import { useFormatters } from './useFormatters';
 import { useNow } from './useNow';
-
-const MS_PER_MINUTE = 60_000;
 
 /** The age of the ISO `timestamp` during its first day, and its date afterwards. */
 export function useRelativeTime(timestamp: string): string {

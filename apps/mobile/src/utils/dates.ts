@@ -1,6 +1,4 @@
-import { addDays, countDaysBetween, type GardenDate } from '@plotling/contract';
-
-const MS_PER_MINUTE = 60_000;
+import { addDays, countDaysBetween, MS_PER_MINUTE, type GardenDate } from '@plotling/contract';
 
 /** A Date whose UTC fields read as the wall clock at `utcOffsetMinutes`. */
 function shiftToOffset(timestampMs: number, utcOffsetMinutes: number): Date {

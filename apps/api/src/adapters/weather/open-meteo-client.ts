@@ -4,8 +4,8 @@ import { z } from 'zod';
 import type { LocalForecast, WeatherClient } from './weather-client';
 
 const DEFAULT_TIMEOUT_MS = 8000;
-const FORECAST_DAYS = 16;
-const PAST_DAYS = 60;
+export const FORECAST_DAYS = 16;
+export const PAST_DAYS = 60;
 
 const seriesSchema = z.array(z.number().nullable()).default([]);
 

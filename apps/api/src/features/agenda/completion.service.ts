@@ -8,6 +8,7 @@ import {
 import { Any, IsNull } from 'typeorm';
 import type { Actor, AppContext } from '../../context';
 import { ApiError, createNotFoundError } from '../../lib/api-error';
+import { clamp } from '../../lib/clamp';
 import { getLocalDate } from '../../lib/local-time';
 import { awardPoints, revokeTodaysPoints } from '../score/score.service';
 import type { GardenDay } from './garden-day';
@@ -134,5 +135,5 @@ async function cancelObsoleteTasks({ database }: AppContext, taskIds: string[], 
 function clampCompletionTime(completedAt: string | undefined, now: Date): Date {
   if (completedAt === undefined) return now;
   const earliestMs = now.getTime() - MAX_BACKDATING_MS;
-  return new Date(Math.min(Math.max(Date.parse(completedAt), earliestMs), now.getTime()));
+  return new Date(clamp(Date.parse(completedAt), earliestMs, now.getTime()));
 }

@@ -16,10 +16,6 @@ export interface Rectangle extends Size {
 export const FRAME: Rectangle = { left: 0, top: 0, width: 720, height: 1280 };
 export const FRAME_RATE = 30;
 
-export function clamp(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
-
 export function interpolate(start: number, end: number, progress: number): number {
   return start + (end - start) * progress;
 }

@@ -1,5 +1,6 @@
+import { clamp } from '../../../lib/clamp';
 import type { Bitmap, PositionedBitmap } from '../graphics/bitmap';
-import { clamp, type Point, type Rectangle } from './geometry';
+import type { Point, Rectangle } from './geometry';
 import { createResampler } from './resample';
 import { convertToYuv, extractAlphaMask, type Plane, type YuvImage } from './yuv-image';
 

@@ -1,4 +1,5 @@
-import { clamp, type Rectangle } from './geometry';
+import { clamp } from '../../../lib/clamp';
+import type { Rectangle } from './geometry';
 import type { Plane, YuvImage } from './yuv-image';
 
 /**

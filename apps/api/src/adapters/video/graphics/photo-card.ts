@@ -1,4 +1,5 @@
-import { clamp, FRAME, roundToEven, type Rectangle, type Size } from '../frames/geometry';
+import { clamp } from '../../../lib/clamp';
+import { FRAME, roundToEven, type Rectangle, type Size } from '../frames/geometry';
 import { rasterizeSvg, type PositionedBitmap } from './bitmap';
 import { renderPanel } from './panels';
 import { COLORS } from './theme';

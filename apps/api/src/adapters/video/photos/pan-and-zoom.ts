@@ -1,5 +1,6 @@
 import sharp from 'sharp';
-import { clamp, interpolate, type Point, type Rectangle, type Size } from '../frames/geometry';
+import { clamp } from '../../../lib/clamp';
+import { interpolate, type Point, type Rectangle, type Size } from '../frames/geometry';
 import { createCameraLayer, type Layer } from '../frames/layers';
 import { readBitmap } from '../graphics/bitmap';
 import type { Photo } from './photo';

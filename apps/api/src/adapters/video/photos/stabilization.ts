@@ -1,5 +1,6 @@
 import sharp, { type Sharp } from 'sharp';
-import { clamp, type Point, type Size } from '../frames/geometry';
+import { clamp } from '../../../lib/clamp';
+import type { Point, Size } from '../frames/geometry';
 import { openBitmap, readBitmap, type Bitmap } from '../graphics/bitmap';
 import type { Photo } from './photo';
 import { estimateShift, THUMBNAIL_SIZE } from './registration';

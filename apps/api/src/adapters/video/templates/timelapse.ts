@@ -1,5 +1,5 @@
+import { clamp } from '../../../lib/clamp';
 import { BEATS_PER_BAR } from '../../music/moods';
-import { clamp } from '../frames/geometry';
 import { createBackgroundLayer, createOverlayLayer, type Animation } from '../frames/layers';
 import type { Scene } from '../frames/timeline';
 import { renderMeadow } from '../graphics/backgrounds';

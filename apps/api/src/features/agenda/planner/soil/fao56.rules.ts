@@ -1,4 +1,7 @@
 // Equations of FAO Irrigation and Drainage Paper 56 (Allen et al., 1998), by their numbers.
+import { clamp } from '../../../../lib/clamp';
+import { toRadians } from '../../../../lib/distance';
+
 const SOLAR_CONSTANT_MJ_PER_MINUTE = 0.082;
 const MINUTES_PER_DAY = 24 * 60;
 export const EVAPORATION_MM_PER_MJ = 0.408;
@@ -12,7 +15,7 @@ export interface RootZone {
 
 /** Ra in MJ/m² a day (equations 21 to 25). */
 export function computeExtraterrestrialRadiation(lat: number, dayOfYear: number): number {
-  const latitude = (lat * Math.PI) / 180;
+  const latitude = toRadians(lat);
   const yearAngle = (2 * Math.PI * dayOfYear) / 365;
   const inverseSunDistance = 1 + 0.033 * Math.cos(yearAngle);
   const declination = 0.409 * Math.sin(yearAngle - 1.39);
@@ -59,8 +62,4 @@ export function advanceDepletion(
 ): number {
   const actualEtMm = computeStressCoefficient(depletionMm, zone) * day.cropEtMm;
   return clamp(depletionMm - day.rainMm + actualEtMm, 0, zone.totalWaterMm);
-}
-
-function clamp(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
 }
