@@ -5,7 +5,7 @@ import { createPageSchema } from './pagination';
 import { dateTimeSchema, idSchema } from './primitives';
 
 /** Each comment names the record that the kind's `subjectId` identifies. */
-export const ACTIVITY_KINDS = [
+const ACTIVITY_KINDS = [
   'follow', // garden
   'followRequest', // garden
   'followApproved', // garden
@@ -18,7 +18,7 @@ export const ACTIVITY_KINDS = [
 ] as const;
 export type ActivityKind = (typeof ACTIVITY_KINDS)[number];
 
-export const activitySchema = z.object({
+const activitySchema = z.object({
   id: idSchema,
   kind: z.enum(ACTIVITY_KINDS),
   /** Null for a moderation notice. */

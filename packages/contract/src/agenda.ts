@@ -30,7 +30,7 @@ export const wateringProjectionSchema = z.object({
 });
 export type WateringProjection = z.infer<typeof wateringProjectionSchema>;
 
-export const reminderSchema = z.object({
+const reminderSchema = z.object({
   /** Stable across refreshes: `digest-<date>` or `task-<task id>`. */
   id: z.string(),
   kind: z.enum(['digest', 'task']),

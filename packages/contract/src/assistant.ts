@@ -19,7 +19,7 @@ export const assistantOverviewSchema = z.object({
 });
 export type AssistantOverview = z.infer<typeof assistantOverviewSchema>;
 
-export const answerContentSchema = z.object({
+const answerContentSchema = z.object({
   /** `general` cites no fact; `replaced` failed the check, so only facts are left. */
   verdict: z.enum(['checked', 'general', 'replaced']),
   /** Sentences that the server rendered from its own data. */

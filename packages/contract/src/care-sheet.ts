@@ -13,7 +13,7 @@ export const SEASONS = ['spring', 'summer', 'autumn', 'winter'] as const;
 export const seasonSchema = z.enum(SEASONS);
 export type Season = z.infer<typeof seasonSchema>;
 
-export const LIGHT_LEVELS = ['fullSun', 'partShade', 'shade', 'brightIndirect'] as const;
+const LIGHT_LEVELS = ['fullSun', 'partShade', 'shade', 'brightIndirect'] as const;
 export type LightLevel = (typeof LIGHT_LEVELS)[number];
 
 export const GROWTH_FORMS = [
@@ -62,7 +62,7 @@ export type AccentColor = z.infer<typeof accentColorSchema>;
 const toxicityLevelSchema = z.enum(['toxic', 'safe', 'unknown']);
 export type ToxicityLevel = z.infer<typeof toxicityLevelSchema>;
 
-export const toxicitySchema = z.strictObject({
+const toxicitySchema = z.strictObject({
   cats: toxicityLevelSchema,
   dogs: toxicityLevelSchema,
   people: toxicityLevelSchema,
@@ -84,7 +84,7 @@ export const pruneMethodSchema = z.enum([
 const monthSchema = z.int().min(1).max(12);
 
 /** Inclusive month range. `from > to` wraps over the end of the year. */
-export const monthWindowSchema = z.strictObject({ from: monthSchema, to: monthSchema });
+const monthWindowSchema = z.strictObject({ from: monthSchema, to: monthSchema });
 export type MonthWindow = z.infer<typeof monthWindowSchema>;
 
 export const MAX_WATERING_INTERVAL_DAYS = 120;

@@ -4,7 +4,7 @@ import { photoSchema } from './photo';
 import { createOptionalTextSchema, dateSchema, dateTimeSchema, idSchema } from './primitives';
 
 export const SEVERITIES = [1, 2, 3, 4, 5] as const;
-export const severitySchema = z.literal(SEVERITIES);
+const severitySchema = z.literal(SEVERITIES);
 export type Severity = z.infer<typeof severitySchema>;
 
 /** A check at this severity resolves its diagnosis. */
@@ -86,7 +86,6 @@ const recoveryCheckSchema = z.object({
   checkedAt: dateTimeSchema,
   checkedOn: dateSchema,
 });
-export type RecoveryCheck = z.infer<typeof recoveryCheckSchema>;
 
 export const diagnosisSchema = localizedProblemSchema.extend({
   id: idSchema,

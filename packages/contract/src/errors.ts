@@ -51,4 +51,3 @@ export const errorResponseSchema = z.object({
   code: z.enum(Object.keys(ERROR_STATUS_BY_CODE) as ErrorCode[]),
   message: z.string(),
 });
-export type ErrorResponse = z.infer<typeof errorResponseSchema>;

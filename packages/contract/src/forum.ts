@@ -14,7 +14,7 @@ export const FORUM_CATEGORIES = [
   'problems',
   'soil',
 ] as const;
-export const forumCategorySchema = z.enum(FORUM_CATEGORIES);
+const forumCategorySchema = z.enum(FORUM_CATEGORIES);
 export type ForumCategory = z.infer<typeof forumCategorySchema>;
 
 const forumEntrySchema = z.object({

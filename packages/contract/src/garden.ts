@@ -25,11 +25,11 @@ export const CLIMATE_ZONES = [
   'subarctic',
   'alpine',
 ] as const;
-export const climateZoneSchema = z.enum(CLIMATE_ZONES);
+const climateZoneSchema = z.enum(CLIMATE_ZONES);
 export type ClimateZone = z.infer<typeof climateZoneSchema>;
 
 export const VISIBILITIES = ['private', 'followers', 'public'] as const;
-export const visibilitySchema = z.enum(VISIBILITIES);
+const visibilitySchema = z.enum(VISIBILITIES);
 export type Visibility = z.infer<typeof visibilitySchema>;
 
 export const townSchema = z.object({
@@ -121,7 +121,6 @@ export const gardenSuggestionsSchema = z.object({
 export type GardenSuggestions = z.infer<typeof gardenSuggestionsSchema>;
 
 export const ratingInputSchema = z.object({ stars: z.int().min(1).max(5) });
-export type RatingInput = z.infer<typeof ratingInputSchema>;
 
 export const createGardenSchema = z.object({
   name: createTextSchema(LIMITS.nameLength),

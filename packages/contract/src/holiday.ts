@@ -15,7 +15,7 @@ export const holidayDatesSchema = z
   );
 export type HolidayDates = z.infer<typeof holidayDatesSchema>;
 
-export const holidayLinkSchema = z.object({
+const holidayLinkSchema = z.object({
   url: z.string(),
   startsOn: dateSchema,
   endsOn: dateSchema,

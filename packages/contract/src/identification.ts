@@ -5,7 +5,6 @@ import { speciesSchema } from './species';
 export const MIN_CERTAIN_CONFIDENCE = 0.4;
 
 export const identifySchema = z.object({ photoId: idSchema });
-export type IdentifyInput = z.infer<typeof identifySchema>;
 
 export const candidateSchema = z.object({
   species: z.string(),

@@ -17,7 +17,6 @@ const listingStateSchema = z.enum(['open', 'taken', 'closed']);
 export type ListingState = z.infer<typeof listingStateSchema>;
 
 export const NEARBY_RADII_KM = [5, 10, 25, 50] as const;
-export type NearbyRadiusKm = (typeof NEARBY_RADII_KM)[number];
 export const DEFAULT_NEARBY_RADIUS_KM = 10;
 export const LISTING_LIFETIME_DAYS = 30;
 

@@ -10,7 +10,7 @@ export type PinType = z.infer<typeof pinTypeSchema>;
 export const MAP_WINDOWS = ['24h', '7d'] as const;
 export type MapWindow = (typeof MAP_WINDOWS)[number];
 
-export const MAX_MAP_ZOOM = 22;
+const MAX_MAP_ZOOM = 22;
 
 /** In degrees. A box with `west` greater than `east` crosses the date line. */
 export type BoundingBox = [west: number, south: number, east: number, north: number];

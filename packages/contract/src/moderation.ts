@@ -6,7 +6,7 @@ import { photoSchema } from './photo';
 import { createOptionalTextSchema, dateTimeSchema, idSchema } from './primitives';
 import { videoSchema } from './video';
 
-export const REPORT_TARGET_TYPES = [
+const REPORT_TARGET_TYPES = [
   'answer',
   'garden',
   'post',
@@ -23,10 +23,10 @@ export const REPORT_REASONS = ['spam', 'abuse', 'inappropriate', 'dangerous', 'o
 export const reportReasonSchema = z.enum(REPORT_REASONS);
 export type ReportReason = z.infer<typeof reportReasonSchema>;
 
-export const reportStateSchema = z.enum(['open', 'actioned', 'dismissed']);
+const reportStateSchema = z.enum(['open', 'actioned', 'dismissed']);
 export type ReportState = z.infer<typeof reportStateSchema>;
 
-export const reportTargetSchema = z.object({
+const reportTargetSchema = z.object({
   targetType: reportTargetTypeSchema,
   targetId: idSchema,
 });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { dateTimeSchema, idSchema } from './primitives';
 
-export const photoKindSchema = z.enum(['plant', 'garden', 'story']);
+const photoKindSchema = z.enum(['plant', 'garden', 'story']);
 export type PhotoKind = z.infer<typeof photoKindSchema>;
 
 /** The URLs are signed and expire, so clients cache the image by `id`. */

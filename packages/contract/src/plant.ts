@@ -16,7 +16,7 @@ import {
   idSchema,
 } from './primitives';
 
-export const plantStatusSchema = z.enum(['healthy', 'sick', 'recovering', 'dead', 'removed']);
+const plantStatusSchema = z.enum(['healthy', 'sick', 'recovering', 'dead', 'removed']);
 export type PlantStatus = z.infer<typeof plantStatusSchema>;
 
 export const LIVING_STATUSES: PlantStatus[] = ['healthy', 'sick', 'recovering'];
@@ -92,4 +92,3 @@ export type SeasonalIntervals = z.infer<typeof seasonalIntervalsSchema>;
 export const applySeasonalIntervalsSchema = z.object({
   plantIds: z.array(idSchema).max(LIMITS.plantsPerGarden),
 });
-export type ApplySeasonalIntervalsInput = z.infer<typeof applySeasonalIntervalsSchema>;

@@ -7,8 +7,8 @@ import { createOptionalTextSchema, dateTimeSchema, idSchema } from './primitives
 import { videoSchema } from './video';
 
 /** The kinds that `POST /posts` accepts. A `reel` post comes from `POST /reels/:id/posts`. */
-export const POST_KINDS = ['story', 'bloom', 'harvest', 'beforeAfter'] as const;
-export const postKindSchema = z.enum([...POST_KINDS, 'reel']);
+const POST_KINDS = ['story', 'bloom', 'harvest', 'beforeAfter'] as const;
+const postKindSchema = z.enum([...POST_KINDS, 'reel']);
 export type PostKind = z.infer<typeof postKindSchema>;
 
 export const postSchema = z.object({

@@ -15,7 +15,7 @@ export const SOCKET_CLOSE_CODES = {
 } as const;
 
 /** What a screen is showing. Events for the user personally need no subscription. */
-export const channelSchema = z.union([
+const channelSchema = z.union([
   z.enum(['forum', 'map']),
   z.templateLiteral([z.enum(['garden', 'post', 'topic', 'listing', 'thread']), ':', idSchema]),
 ]);

@@ -5,7 +5,7 @@ import { bulkPageQuerySchema } from './pagination';
 import { plantSummarySchema } from './plant';
 import { createTextSchema, dateSchema, dateTimeSchema, idSchema } from './primitives';
 
-export const taskTypeSchema = z.enum(['water', 'prune', 'harvest', 'treat', 'check', 'custom']);
+const taskTypeSchema = z.enum(['water', 'prune', 'harvest', 'treat', 'check', 'custom']);
 export type TaskType = z.infer<typeof taskTypeSchema>;
 
 export const taskSchema = z.object({
@@ -69,7 +69,6 @@ export const completeTaskSchema = z.object({
 export const taskBatchSchema = z.object({
   taskIds: z.array(idSchema).min(1).max(LIMITS.tasksPerBatch),
 });
-export type TaskBatchInput = z.infer<typeof taskBatchSchema>;
 
 export const completeTaskBatchSchema = taskBatchSchema.extend(completeTaskSchema.shape);
 export type CompleteTaskBatchInput = z.infer<typeof completeTaskBatchSchema>;
@@ -83,4 +82,3 @@ export type TaskBatchResult = z.infer<typeof taskBatchResultSchema>;
 
 /** `until` defaults to the day after the due date, or tomorrow for an overdue task. */
 export const snoozeTaskSchema = z.object({ until: dateSchema.optional() });
-export type SnoozeTaskInput = z.infer<typeof snoozeTaskSchema>;

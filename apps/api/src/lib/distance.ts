@@ -1,6 +1,6 @@
 import type { Coordinates } from '@plotling/contract';
 
-export const EARTH_RADIUS_KM = 6371.0088;
+const EARTH_RADIUS_KM = 6371.0088;
 
 /** Great-circle distance by the haversine formula. */
 export function getDistanceKm(from: Coordinates, to: Coordinates): number {

@@ -1,6 +1,6 @@
 import { countSamples, type StereoAudio } from './audio';
 
-export const TARGET_LOUDNESS_LUFS = -16;
+const TARGET_LOUDNESS_LUFS = -16;
 /** Leaves headroom for inter-sample peaks and for the AAC encoder's overshoot. */
 const PEAK_CEILING_DBFS = -2;
 

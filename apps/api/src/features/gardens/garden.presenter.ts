@@ -90,7 +90,7 @@ export function toVisitedGarden(context: AppContext, row: GardenRow): VisitedGar
   };
 }
 
-export function getShareUrl({ settings }: AppContext, gardenId: string): string {
+function getShareUrl({ settings }: AppContext, gardenId: string): string {
   return `${settings.PUBLIC_URL}/g/${gardenId}`;
 }
 

@@ -84,7 +84,7 @@ export async function propagatePostChange(
   await publishPostChange(transaction, post, change);
 }
 
-export function publishPostChange(
+function publishPostChange(
   context: AppContext,
   { id, gardenId }: Pick<PostEntity, 'id' | 'gardenId'>,
   change: ContentChange,

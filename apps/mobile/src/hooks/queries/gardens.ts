@@ -12,7 +12,7 @@ import { updateUser } from '../../services/user';
 import { useIdempotencyKey } from '../useIdempotencyKey';
 import { userKeys, useUser } from './user';
 
-export const gardenKeys = {
+const gardenKeys = {
   own: ['gardens', 'own'] as const,
   townSearch: (searchText: string) => ['towns', searchText] as const,
 };

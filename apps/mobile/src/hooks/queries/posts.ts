@@ -26,7 +26,7 @@ interface PostDraft extends Pick<CreatePostInput, 'kind' | 'text'> {
   audience?: Audience;
 }
 
-export const postKeys = {
+const postKeys = {
   feed: ['posts', 'feed'] as const,
   latest: ['posts', 'latest'] as const,
   list: (filter: PostFilter) => ['posts', 'list', filter] as const,

@@ -2,7 +2,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { TRANSIENT_QUERY_OPTIONS } from '../../services/query-client';
 import { fetchSpecies, searchSpecies } from '../../services/species';
 
-export const speciesKeys = {
+const speciesKeys = {
   detail: (speciesName: string) => ['species', 'detail', speciesName] as const,
   search: (searchText: string) => ['species', 'search', searchText] as const,
 };
