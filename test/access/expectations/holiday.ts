@@ -34,6 +34,7 @@ export const expectations: Expectations = {
   },
   'POST /h/{token}': {
     ...roundExpectation,
+    status: (role) => (role === 'owner' ? 303 : 404),
     prepareRequest: async (scenario, caller) => ({
       ...(await prepareRoundRequest(scenario, caller)),
       body: { action: 'undo', taskIds: scenario.plant.id },
