@@ -1,4 +1,4 @@
-import type { Language } from '@plotling/contract';
+import { getLocaleTag, type Language } from '@plotling/contract';
 import type { Locale } from './locale-files';
 
 export const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
@@ -24,7 +24,7 @@ export function compareKeys(actualKeys: string[], expectedKeys: string[]): strin
 
 /** A plural key of `english` needs one form for each plural category of `language`. */
 export function checkKeys(texts: Locale, english: Locale, language: Language): string[] {
-  const { pluralCategories } = new Intl.PluralRules(language).resolvedOptions();
+  const { pluralCategories } = new Intl.PluralRules(getLocaleTag(language)).resolvedOptions();
   const expectedKeys = Object.keys(english).flatMap((key) =>
     PLURAL_SUFFIX.test(key)
       ? pluralCategories.map((category) => key.replace(PLURAL_SUFFIX, `_${category}`))
@@ -40,7 +40,7 @@ export function checkValues(values: Locale<unknown>): string[] {
 }
 
 export function checkPlaceholders(texts: Locale, english: Locale, language: Language): string[] {
-  const pluralRules = new Intl.PluralRules(language);
+  const pluralRules = new Intl.PluralRules(getLocaleTag(language));
   return Object.entries(texts).flatMap(([key, text]) => {
     const original = getOriginal(english, key);
     if (original === undefined) return [];

@@ -10,3 +10,8 @@ export const languageSchema = z.enum(LANGUAGES);
 export type Language = z.infer<typeof languageSchema>;
 
 export const DEFAULT_LANGUAGE = 'en' satisfies Language;
+
+/** The tag for `Intl` formats and plural rules. Plain `pt` is Brazilian, in which 0 is singular. */
+export function getLocaleTag(language: Language): string {
+  return language === 'pt' ? 'pt-PT' : language;
+}

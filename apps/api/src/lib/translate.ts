@@ -1,4 +1,4 @@
-import { DEFAULT_LANGUAGE, type Language } from '@plotling/contract';
+import { DEFAULT_LANGUAGE, getLocaleTag, LANGUAGES, type Language } from '@plotling/contract';
 import { createInstance } from 'i18next';
 import { resources } from '../locales';
 
@@ -6,7 +6,9 @@ export type Translate = (key: string, values?: Record<string, string | number>) 
 
 const i18n = createInstance();
 await i18n.init({
-  resources,
+  resources: Object.fromEntries(
+    LANGUAGES.map((language) => [getLocaleTag(language), resources[language]]),
+  ),
   fallbackLng: DEFAULT_LANGUAGE,
   // The `html` tag escapes where the text becomes markup.
   interpolation: { escapeValue: false },
@@ -16,5 +18,5 @@ export function getTranslator(
   language: Language,
   namespace: keyof (typeof resources)[typeof DEFAULT_LANGUAGE],
 ): Translate {
-  return (key, values) => i18n.t(key, { ...values, lng: language, ns: namespace });
+  return (key, values) => i18n.t(key, { ...values, lng: getLocaleTag(language), ns: namespace });
 }

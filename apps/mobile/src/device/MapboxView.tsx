@@ -8,10 +8,10 @@ import {
   StyleURL,
 } from '@rnmapbox/maps';
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { colors, spacing } from '../constants/theme';
+import { usePreferencesStore } from '../stores/preferences-store';
 import type { MapCamera, MapViewProps } from '../types/map-view';
 
 const ANCHORS = { center: { x: 0.5, y: 0.5 }, bottom: { x: 0.5, y: 1 } };
@@ -50,7 +50,7 @@ export function MapboxView({
   bottomInset,
   onCameraIdle,
 }: MapViewProps) {
-  const { language } = useTranslation().i18n;
+  const language = usePreferencesStore((state) => state.language);
   const isReady = useMapboxSetup(accessToken);
   const cameraRef = useRef<Camera>(null);
   const animationDuration = useReducedMotion() ? 0 : CAMERA_DURATION_MS;

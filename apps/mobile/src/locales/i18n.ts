@@ -1,5 +1,6 @@
 // Hermes has no Intl.PluralRules.
 import 'intl-pluralrules';
+import { getLocaleTag } from '@plotling/contract';
 import { createInstance, type ParseKeys } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { LOCALES, type AppLanguage, type Translations } from '.';
@@ -21,9 +22,10 @@ void i18n.use(initReactI18next).init({
 });
 
 export async function activateLanguage(language: AppLanguage): Promise<void> {
+  const localeTag = getLocaleTag(language);
   const translations: Translations = LOCALES[language].loadTranslations();
   for (const [namespace, resources] of Object.entries(translations)) {
-    i18n.addResourceBundle(language, namespace, resources);
+    i18n.addResourceBundle(localeTag, namespace, resources);
   }
-  await i18n.changeLanguage(language);
+  await i18n.changeLanguage(localeTag);
 }

@@ -1,4 +1,4 @@
-import type { Language } from '@plotling/contract';
+import { getLocaleTag, type Language } from '@plotling/contract';
 import type { WebPage } from '../../http/web-page';
 import { html, type Html } from '../../lib/html';
 import { getTranslator, type Translate } from '../../lib/translate';
@@ -81,7 +81,7 @@ function joinPlantNames({ plants }: RoundItem): string {
 
 function renderDayLink(date: string, view: RoundView): Html {
   const formatDate = (options: Intl.DateTimeFormatOptions) =>
-    new Date(date).toLocaleDateString(view.language, { ...options, timeZone: 'UTC' });
+    new Date(date).toLocaleDateString(getLocaleTag(view.language), { ...options, timeZone: 'UTC' });
   const weekday = date === view.today ? view.translate('today') : formatDate({ weekday: 'short' });
   return html`<a
     id="day-${date}"

@@ -1,4 +1,10 @@
-import { APP_SCHEME, type Language, type Post, type VisitedGarden } from '@plotling/contract';
+import {
+  APP_SCHEME,
+  getLocaleTag,
+  type Language,
+  type Post,
+  type VisitedGarden,
+} from '@plotling/contract';
 import type { WebPage } from '../../http/web-page';
 import { html, type Html } from '../../lib/html';
 import { getTranslator } from '../../lib/translate';
@@ -58,7 +64,7 @@ function renderHead({ garden, previewImageUrl }: PublicGardenView): Html {
 
 function renderPost(post: Post, { language, timeZone }: PublicGardenView): Html {
   const kindLabel = getTranslator(language, 'gardenPage')(`kind.${post.kind}`);
-  const date = new Date(post.createdAt).toLocaleDateString(language, {
+  const date = new Date(post.createdAt).toLocaleDateString(getLocaleTag(language), {
     dateStyle: 'medium',
     timeZone,
   });

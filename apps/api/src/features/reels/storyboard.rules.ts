@@ -1,6 +1,7 @@
 import {
   countDaysBetween,
   getLaterDate,
+  getLocaleTag,
   type ReelTemplate,
   type StudioPhoto,
 } from '@plotling/contract';
@@ -32,7 +33,7 @@ export function composeStoryboardText(
   const translate = getTranslator(language, 'studio');
   // Calendar dates parse as UTC.
   const createDateFormat = (options: Intl.DateTimeFormatOptions) =>
-    new Intl.DateTimeFormat(language, { ...options, timeZone: 'UTC' });
+    new Intl.DateTimeFormat(getLocaleTag(language), { ...options, timeZone: 'UTC' });
   const plantNames = photos.map((photo) => photo.plants[0]?.commonName);
   const dates = photos.map((photo) => getLocalDate(new Date(photo.takenAt), timeZone));
   const firstDate = dates.reduce((earliest, date) => (date < earliest ? date : earliest));
@@ -63,7 +64,7 @@ export function composeStoryboardText(
         subtitle: translate('week', { dateRange }),
         captions: plantNames,
         figures: figures.map(({ name, count }) => ({
-          value: count.toLocaleString(language),
+          value: count.toLocaleString(getLocaleTag(language)),
           label: translate(`figures.${name}`, { count }),
         })),
       };

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import {
+  getLocaleTag,
   normalizeSearchText,
   type Coordinates,
   type Language,
@@ -28,7 +29,7 @@ export function loadTownIndex(): Promise<IndexedTown[]> {
  */
 export async function searchTowns(query: string, language: Language): Promise<Page<Town>> {
   const { matches, area } = matchLongestName(query, await loadTownIndex());
-  const countryNames = new Intl.DisplayNames(language, { type: 'region' });
+  const countryNames = new Intl.DisplayNames(getLocaleTag(language), { type: 'region' });
   const towns = matches.slice(0, area ? MAX_AREA_CANDIDATES : MAX_RESULTS).map((match) => ({
     ...match,
     region: match.regionName,

@@ -1,4 +1,9 @@
-import { convertToFahrenheit, convertToInches, type MonthWindow } from '@plotling/contract';
+import {
+  convertToFahrenheit,
+  convertToInches,
+  getLocaleTag,
+  type MonthWindow,
+} from '@plotling/contract';
 import { getTranslator } from '../../../lib/translate';
 import type { GardenSnapshot } from './fact';
 
@@ -7,12 +12,13 @@ export function createFactFormatters({
   temperatureUnit,
   measurementSystem,
 }: GardenSnapshot) {
+  const localeTag = getLocaleTag(language);
   const formatDate = (date: Date, options: Intl.DateTimeFormatOptions) =>
-    date.toLocaleDateString(language, { ...options, timeZone: 'UTC' });
+    date.toLocaleDateString(localeTag, { ...options, timeZone: 'UTC' });
   const formatMonth = (month: number) =>
     formatDate(new Date(Date.UTC(2000, month - 1)), { month: 'long' });
   const formatUnit = (value: number, unit: string, maximumFractionDigits: number) =>
-    value.toLocaleString(language, {
+    value.toLocaleString(localeTag, {
       style: 'unit',
       unit,
       maximumFractionDigits,
@@ -21,7 +27,7 @@ export function createFactFormatters({
 
   return {
     translate: getTranslator(language, 'assistant'),
-    formatList: (items: string[]) => new Intl.ListFormat(language).format(items),
+    formatList: (items: string[]) => new Intl.ListFormat(localeTag).format(items),
     formatDay: (date: string) => formatDate(new Date(date), { day: 'numeric', month: 'long' }),
     formatWindow: ({ from, to }: MonthWindow) =>
       [...new Set([from, to])].map(formatMonth).join('–'),
