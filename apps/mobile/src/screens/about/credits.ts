@@ -64,7 +64,7 @@ export const CREDIT_GROUPS: { titleKey: TranslationKey; credits: Credit[] }[] = 
       },
       {
         name: 'TensorFlow flower photos',
-        attribution: 'CC BY 2.0',
+        attribution: 'TensorFlow · CC BY 2.0',
         url: 'https://www.tensorflow.org/datasets/catalog/tf_flowers',
       },
       {
@@ -79,8 +79,13 @@ export const CREDIT_GROUPS: { titleKey: TranslationKey; credits: Credit[] }[] = 
       },
       {
         name: 'Strawberry Disease Detection Dataset',
-        attribution: 'U. Afzaal et al.',
+        attribution: 'U. Afzaal et al. · CC BY 4.0',
         url: 'https://github.com/BrunoKreiner/strawberry_diseases',
+      },
+      {
+        name: 'iBean',
+        attribution: 'Makerere AI Lab, NaCRRI · MIT License',
+        url: 'https://github.com/AI-Lab-Makerere/ibean',
       },
       {
         name: 'Grocery Store Dataset',
