@@ -49,28 +49,28 @@ export const TaskRow = memo(function TaskRow({ task, today, onToggle }: TaskRowP
         <Touchable onPress={openTask} style={styles.summary}>
           <TaskSummary task={task} text={text} today={today} maxDetailLines={3} />
         </Touchable>
-        {diagnosedPlantId !== null && !isDone && (
-          <View style={styles.snooze}>
+        <View style={styles.actions}>
+          <Touchable
+            role="checkbox"
+            aria-label={`${text.action}: ${text.subject}`}
+            aria-checked={isDone}
+            disabled={!canToggle}
+            onPress={toggleTask}
+            style={styles.checkTarget}
+          >
+            <View style={[styles.checkbox, isDone && styles.checkedBox]}>
+              {isDone && <Icon name="checkmark" size={20} color="inverse" />}
+            </View>
+          </Touchable>
+          {diagnosedPlantId !== null && !isDone && (
             <IconButton
               icon="alarm-outline"
               color="secondary"
               label={t('snooze.title')}
               onPress={openSheet}
             />
-          </View>
-        )}
-        <Touchable
-          role="checkbox"
-          aria-label={`${text.action}: ${text.subject}`}
-          aria-checked={isDone}
-          disabled={!canToggle}
-          onPress={toggleTask}
-          style={styles.checkTarget}
-        >
-          <View style={[styles.checkbox, isDone && styles.checkedBox]}>
-            {isDone && <Icon name="checkmark" size={20} color="inverse" />}
-          </View>
-        </Touchable>
+          )}
+        </View>
       </View>
       {task.moistUntil && <MoistSnoozeButton task={task} today={today} />}
       {sheet && (

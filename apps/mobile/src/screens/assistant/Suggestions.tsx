@@ -44,7 +44,7 @@ export function SuggestionChips({
           key={question.text}
           disabled={isDisabled}
           onPress={() => onSelect(question)}
-          style={chipStyles.chip}
+          style={[chipStyles.chip, styles.chip]}
         >
           <AppText variant="caption" color={isDisabled ? 'placeholder' : 'primary'}>
             {question.text}

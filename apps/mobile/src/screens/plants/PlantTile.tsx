@@ -1,27 +1,23 @@
 import type { Plant } from '@plotling/contract';
-import { useWindowDimensions } from 'react-native';
 import { AppText, PlantSprite, Tag, Touchable } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { styles } from './styles/PlantTile.styles';
 import { usePlantState } from './usePlantState';
 
-const MIN_REGULAR_SCREEN_WIDTH = 360;
-
 export function PlantTile({ plant, today }: { plant: Plant; today: string }) {
   const navigation = useAppNavigation();
-  const isCompact = useWindowDimensions().width < MIN_REGULAR_SCREEN_WIDTH;
   const { mood, label, tone } = usePlantState(plant, today);
+  const visibleZone = mood === 'content' ? plant.zone : null;
 
   return (
     <Touchable
-      aria-label={`${plant.commonName}, ${label}`}
+      aria-label={[plant.commonName, visibleZone, label].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('PlantDetail', { plantId: plant.id })}
       style={styles.tile}
     >
-      <PlantSprite plant={plant} mood={mood} size={isCompact ? 80 : 96} />
+      <PlantSprite plant={plant} mood={mood} size={96} />
       <AppText
-        variant={isCompact ? 'label' : 'captionStrong'}
-        pixelWeight={0.5}
+        variant="captionStrong"
         color="primary"
         isCentered
         numberOfLines={2}
@@ -37,7 +33,7 @@ export function PlantTile({ plant, today }: { plant: Plant; today: string }) {
           numberOfLines={1}
           style={[styles.text, styles.zone]}
         >
-          {plant.zone ?? label}
+          {visibleZone ?? label}
         </AppText>
       ) : (
         <Tag tone={tone} label={label} />

@@ -22,13 +22,17 @@ import { filterPlants, listZones, type PlantFilter } from './plant-filter';
 import { PlantTile } from './PlantTile';
 import { styles } from './styles/PlantsScreen.styles';
 
+/** In a narrower tile, a long plant name breaks in the middle of a word. */
+const MIN_THREE_COLUMN_WIDTH = 360;
 const MAX_THREE_COLUMN_FONT_SCALE = 1.3;
 const EMPTY_FILTER: PlantFilter = { searchText: '', zone: null };
 
 export function PlantsScreen() {
   const { t } = useTranslation('plants');
   const today = useGardenToday();
-  const columnCount = useWindowDimensions().fontScale > MAX_THREE_COLUMN_FONT_SCALE ? 2 : 3;
+  const { width, fontScale } = useWindowDimensions();
+  const columnCount =
+    width < MIN_THREE_COLUMN_WIDTH || fontScale > MAX_THREE_COLUMN_FONT_SCALE ? 2 : 3;
   const addSheet = useDisclosure();
   const [filter, setFilter] = useState(EMPTY_FILTER);
 

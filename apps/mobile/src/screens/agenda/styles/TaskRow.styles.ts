@@ -11,8 +11,14 @@ export const styles = StyleSheet.create({
   mutedRow: { borderColor: colors.divider, backgroundColor: colors.muted },
   controls: { flexDirection: 'row' },
   summary: { flex: 1, justifyContent: 'center', padding: spacing.md, paddingRight: 0 },
-  snooze: { justifyContent: 'center' },
-  checkTarget: { width: 56, alignItems: 'center', justifyContent: 'center' },
+  actions: { alignItems: 'center' },
+  checkTarget: {
+    flexGrow: 1,
+    width: 56,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   checkbox: {
     width: 30,
     height: 30,
