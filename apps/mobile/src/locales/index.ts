@@ -1,4 +1,3 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- `require` defers evaluation until a language is used. */
 import { DEFAULT_LANGUAGE, type Language } from '@plotling/contract';
 import { getLocales } from 'expo-localization';
 import type english from './en.json';
