@@ -90,6 +90,13 @@ async function openThread(questionCount) {
   return page;
 }
 
+/** The thread is virtualized, and keeps its scroll position when earlier messages are added. */
+async function scrollUpUntilRendered(locator) {
+  const { mouse } = locator.page();
+  await mouse.move(195, 400);
+  await vi.waitUntil(() => mouse.wheel(0, -600).then(() => locator.isVisible()), 20_000);
+}
+
 test('reports an answer', async () => {
   const page = await openThread(1);
 
@@ -103,8 +110,11 @@ test('reports an answer', async () => {
 
 test('clears a thread of several pages', async () => {
   const page = await openThread(11);
-  await pressButton(page, 'Show earlier messages');
-  await findText(page, 'Question 1').waitFor();
+  const loadEarlierButton = page.getByRole('button', { name: 'Show earlier messages' });
+  await scrollUpUntilRendered(loadEarlierButton);
+  // Unlike a click, a key press cannot miss while the list is still scrolling.
+  await loadEarlierButton.press('Enter');
+  await scrollUpUntilRendered(findText(page, 'Question 1'));
 
   await pressButton(page, 'Clear chat');
   await pressButton(page.getByRole('dialog'), 'Clear chat');
