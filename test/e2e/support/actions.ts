@@ -60,7 +60,8 @@ export async function setOffline(page: Page, isOffline: boolean): Promise<void> 
     await waitForImages(page);
   } else {
     // A document that was served by a route cannot reach the API on loopback.
-    await page.unroute(assetPattern);
+    // Requests in flight then go to the network, so their handlers' `fulfill` rejects.
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
   }
   await page.context().setOffline(isOffline);
 }
