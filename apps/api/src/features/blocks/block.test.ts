@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import {
   addComment,
   addReply,
+  addReports,
   addTopic,
   createMembers,
   listItems,
@@ -28,6 +29,18 @@ describe.each(['viewer', 'author'])('a block by the %s', (blockerRole) => {
     expect(await listItems(viewer, `/comments?gardenId=${host.garden.id}`)).toEqual([]);
   });
 
+  test("leaves the author's replies out of the viewer's reply count only", async () => {
+    const [viewer, author, host] = await createMembers(server, 3);
+    const topic = await addTopic(host);
+    await addReply(author, topic.id);
+    await addReply(host, topic.id);
+
+    await addBlock(viewer, author);
+
+    expect(await viewer.get(`/forum/${topic.id}`)).toMatchObject({ replyCount: 1 });
+    expect(await host.get(`/forum/${topic.id}`)).toMatchObject({ replyCount: 2 });
+  });
+
   test("hides the author's comments in the viewer's garden from everyone", async () => {
     const [viewer, author, visitor] = await createMembers(server, 3);
     await addComment(author, { gardenId: viewer.garden.id });
@@ -47,6 +60,18 @@ describe.each(['viewer', 'author'])('a block by the %s', (blockerRole) => {
     expect(await listItems(viewer, '/followers')).toEqual([]);
     expect(await listItems(viewer, '/activity')).toEqual([]);
   });
+});
+
+test('a reply that is both hidden and blocked is subtracted from the count once', async () => {
+  const [viewer, author, ...reporters] = await createMembers(server, 5);
+  const topic = await addTopic(viewer, { category: 'soil' });
+  await addReply(viewer, topic.id);
+  const reply = await addReply(author, topic.id);
+  await addReports(reporters, { targetType: 'reply', targetId: reply.id });
+
+  await viewer.put(`/blocks/${author.userId}`);
+
+  expect(await listItems(viewer, '/forum?category=soil')).toMatchObject([{ replyCount: 1 }]);
 });
 
 test('only the blocker can lift a block', async () => {

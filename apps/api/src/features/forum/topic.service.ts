@@ -17,6 +17,7 @@ import { publishEvent } from '../../events/publish-event';
 import { createNotFoundError } from '../../lib/api-error';
 import { canSeeContent, selectAuthor } from '../access/access.conditions';
 import { runCommunityWrite, runContentCreation } from '../access/community-write';
+import { selectReplyCount } from '../access/visible-counts';
 import { deleteActivities } from '../activity/activity.service';
 import { selectPhoto, signSelectedPhoto, type SelectedPhoto } from '../media/photo-selection';
 import { assertOwnPhotos } from '../media/photo.service';
@@ -28,8 +29,8 @@ interface TopicRow extends Omit<ForumTopicEntity, 'searchVector' | 'photoId'> {
 }
 
 const SELECT_VISIBLE_TOPICS = `
-  SELECT id, "authorId", category, title, body, "replyCount", hidden,
-    "createdAt", "editedAt", "lastActiveAt",
+  SELECT id, "authorId", category, title, body, hidden, "createdAt", "editedAt", "lastActiveAt",
+    ${selectReplyCount('$1')} AS "replyCount",
     ${selectAuthor('$1', '"authorId"')} AS author, ${selectPhoto('"photoId"')} AS photo
   FROM forum_topics WHERE ${canSeeContent('$1', 'forum_topics')}`;
 
@@ -40,9 +41,7 @@ export async function listTopics(
   query: TopicQuery,
 ): Promise<Page<ForumTopic>> {
   const page = await queryTimePage<TopicRow>(context.database, query, {
-    sql: `${SELECT_VISIBLE_TOPICS}
-      AND ($2::text IS NULL OR category = $2) AND ($3::tsquery IS NULL OR "searchVector" @@ $3)`,
-    parameters: [actor.userId, query.category, query.q ? toPrefixQuery(query.q) : null],
+    ...buildListSource(actor, query),
     timeColumn: 'lastActiveAt',
   });
   return { ...page, items: page.items.map((row) => toTopic(context, row)) };
@@ -124,6 +123,17 @@ export function publishTopicChange(
       authorId,
     },
   );
+}
+
+/** A filtered list is not prepared, since its best index depends on `category` and `q`. */
+function buildListSource({ userId }: Actor, { category, q }: TopicQuery) {
+  if (!category && !q)
+    return { sql: SELECT_VISIBLE_TOPICS, parameters: [userId], isPrepared: true };
+  return {
+    sql: `${SELECT_VISIBLE_TOPICS}
+      AND ($2::text IS NULL OR category = $2) AND ($3::tsquery IS NULL OR "searchVector" @@ $3)`,
+    parameters: [userId, category, q ? toPrefixQuery(q) : null],
+  };
 }
 
 async function getOwnTopic({ database }: AppContext, actor: Actor, id: string) {
