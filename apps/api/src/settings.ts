@@ -14,6 +14,7 @@ const settingsSchema = z.object({
   CONTACT_EMAIL: z.email(),
   WEATHER_URL: httpUrlSchema,
 
+  OPERATOR_IDENTITY: z.string().trim().optional(),
   REDIRECT_URIS: listSchema.default([`${APP_SCHEME}://${OAUTH_REDIRECT_PATH}`]),
   CHAT_URL: httpUrlSchema.optional(),
   CHAT_MODEL: z.string().optional(),
