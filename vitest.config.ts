@@ -15,6 +15,7 @@ export default defineConfig({
           name: 'server',
           include: ['{ai,apps/api,art,data,dev/server,packages,scripts,test}/**/*.test.ts'],
           exclude: ['test/e2e/**', 'test/real-model/**', '**/node_modules/**'],
+          globalSetup: 'test/support/global-setup.ts',
         },
       },
       {

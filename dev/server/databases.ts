@@ -38,11 +38,21 @@ export function dropDatabase(databaseName: string): Promise<void> {
   });
 }
 
-async function runOnServer(run: (client: pg.Client) => Promise<void>): Promise<void> {
+/** The names of this role's databases to which no client is connected. */
+export function listIdleDatabases(): Promise<string[]> {
+  return runOnServer(async (client) => {
+    const { rows } = await client.query<{ datname: string }>(`
+      SELECT datname FROM pg_database WHERE pg_get_userbyid(datdba) = user
+      EXCEPT SELECT datname FROM pg_stat_activity WHERE usename IS NOT NULL`);
+    return rows.map((row) => row.datname);
+  });
+}
+
+async function runOnServer<Result>(run: (client: pg.Client) => Promise<Result>): Promise<Result> {
   const client = new pg.Client(getDatabaseUrl('postgres'));
   try {
     await client.connect();
-    await run(client);
+    return await run(client);
   } catch (error) {
     throw new StartupError(
       error instanceof pg.DatabaseError

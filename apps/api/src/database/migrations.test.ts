@@ -1,18 +1,12 @@
-import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, test } from 'vitest';
-import {
-  createDatabaseIfMissing,
-  dropDatabase,
-  getDatabaseUrl,
-} from '../../../../dev/server/databases';
+import { createTestDatabase } from '../../../../test/support/test-databases';
 import { connectDatabase, createDataSource } from './data-source';
 import { migrations } from './migrations';
 
 async function createEmptyDatabase() {
-  const name = `plotling_test_${randomUUID().replaceAll('-', '')}`;
-  await createDatabaseIfMissing(name);
-  onTestFinished(() => dropDatabase(name));
-  return getDatabaseUrl(name);
+  const database = await createTestDatabase();
+  onTestFinished(database.drop);
+  return database.url;
 }
 
 /** Reads the catalog, because TypeORM's own comparison ignores index predicates and checks. */

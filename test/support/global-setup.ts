@@ -1,0 +1,1 @@
+export { dropStaleTestDatabases as setup } from './test-databases';
