@@ -1,32 +1,20 @@
-import { View } from 'react-native';
 import { AppText } from './AppText';
 import type { SelectionProps } from './option';
+import { RadioGroup } from './RadioGroup';
 import { styles } from './styles/Segments.styles';
-import { Touchable } from './Touchable';
 
-export function Segments<Value>({ label, options, value, onChange }: SelectionProps<Value>) {
+export function Segments<Value>(selection: SelectionProps<Value>) {
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.label}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
-          >
-            <AppText
-              variant="captionStrong"
-              color={isSelected ? 'primary' : 'secondary'}
-              isCentered
-            >
-              {option.label}
-            </AppText>
-          </Touchable>
-        );
-      })}
-    </View>
+    <RadioGroup
+      {...selection}
+      style={styles.track}
+      optionStyle={styles.segment}
+      selectedOptionStyle={styles.selectedSegment}
+      renderOption={({ label }, isSelected) => (
+        <AppText variant="captionStrong" color={isSelected ? 'primary' : 'secondary'} isCentered>
+          {label}
+        </AppText>
+      )}
+    />
   );
 }
