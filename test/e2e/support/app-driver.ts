@@ -55,7 +55,7 @@ export async function startAppDriver(appUrl: string, serverOptions: ServerOption
 
     const context = await browser.newContext({
       viewport: { width: 390, height: 844 },
-      locale: 'en-GB',
+      locale: 'en-US',
       timezoneId: 'Europe/Berlin',
       reducedMotion: 'reduce',
       storageState: { cookies: [], origins: [{ origin: appUrl, localStorage }] },

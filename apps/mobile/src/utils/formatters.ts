@@ -1,33 +1,36 @@
+import { getDateLocale } from './date-locale';
 import { parseCalendarDate } from './dates';
 
 const TIME_OPTIONS = { hour: 'numeric', minute: '2-digit' } as const;
 
-function createInstantFormatter(language: string, options: Intl.DateTimeFormatOptions) {
-  const formatter = new Intl.DateTimeFormat(language, options);
+function createInstantFormatter(locale: string, options: Intl.DateTimeFormatOptions) {
+  const formatter = new Intl.DateTimeFormat(locale, options);
   return (instant: Date) => formatter.format(instant);
 }
 
-function createDateFormatter(language: string, options: Intl.DateTimeFormatOptions) {
-  const formatInstant = createInstantFormatter(language, options);
+function createDateFormatter(locale: string, options: Intl.DateTimeFormatOptions) {
+  const formatInstant = createInstantFormatter(locale, options);
   return (date: string) => formatInstant(parseCalendarDate(date));
 }
 
-function createNumberFormatter(language: string, options: Intl.NumberFormatOptions) {
-  const formatter = new Intl.NumberFormat(language, options);
+function createNumberFormatter(locale: string, options: Intl.NumberFormatOptions) {
+  const formatter = new Intl.NumberFormat(locale, options);
   return (value: number) => formatter.format(value);
 }
 
 /** The date formatters take `YYYY-MM-DD`, those with a time a `Date`; `formatMonth` takes 1 to 12. */
 export function createFormatters(language: string) {
-  const formatMonthOfDate = createDateFormatter(language, { month: 'long' });
+  // Numbers keep the format of `language`, as they do inside translated texts.
+  const dateLocale = getDateLocale(language);
+  const formatMonthOfDate = createDateFormatter(dateLocale, { month: 'long' });
   return {
-    formatDate: createDateFormatter(language, { day: 'numeric', month: 'long', year: 'numeric' }),
-    formatDayAndMonth: createDateFormatter(language, { day: 'numeric', month: 'long' }),
-    formatWeekday: createDateFormatter(language, { weekday: 'long' }),
-    formatWeekdayInitial: createDateFormatter(language, { weekday: 'narrow' }),
-    formatMonthAndYear: createDateFormatter(language, { month: 'long', year: 'numeric' }),
-    formatTime: createInstantFormatter(language, TIME_OPTIONS),
-    formatDayAndTime: createInstantFormatter(language, {
+    formatDate: createDateFormatter(dateLocale, { day: 'numeric', month: 'long', year: 'numeric' }),
+    formatDayAndMonth: createDateFormatter(dateLocale, { day: 'numeric', month: 'long' }),
+    formatWeekday: createDateFormatter(dateLocale, { weekday: 'long' }),
+    formatWeekdayInitial: createDateFormatter(dateLocale, { weekday: 'narrow' }),
+    formatMonthAndYear: createDateFormatter(dateLocale, { month: 'long', year: 'numeric' }),
+    formatTime: createInstantFormatter(dateLocale, TIME_OPTIONS),
+    formatDayAndTime: createInstantFormatter(dateLocale, {
       day: 'numeric',
       month: 'long',
       ...TIME_OPTIONS,

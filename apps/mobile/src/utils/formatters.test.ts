@@ -1,0 +1,36 @@
+import { expect, jest, test } from '@jest/globals';
+import { getLocales } from 'expo-localization';
+import { createFormatters } from './formatters';
+
+jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
+
+function setPhoneLocale(localeTag) {
+  const [languageCode, regionCode = null] = localeTag.split('-');
+  getLocales.mockReturnValue([{ languageCode, regionCode }]);
+}
+
+test.each([
+  ['en', 'en-US', 'January 6, 2027'],
+  ['en', 'en-IE', '6 January 2027'],
+  ['en', 'en-GR', '6 January 2027'],
+  ['en', 'en', '6 January 2027'],
+  ['en', 'es-US', '6 January 2027'],
+  ['de', 'de-AT', '6. Jänner 2027'],
+  ['de', 'en-US', '6. Januar 2027'],
+])('formats a date in %s on a phone set to %s as %s', (language, phoneLocale, expectedDate) => {
+  setPhoneLocale(phoneLocale);
+
+  expect(createFormatters(language).formatDate('2027-01-06')).toBe(expectedDate);
+});
+
+test('English uses the 24-hour clock on a German phone', () => {
+  setPhoneLocale('de-DE');
+
+  expect(createFormatters('en').formatTime(new Date(2027, 0, 6, 18))).toBe('18:00');
+});
+
+test("a number does not follow the phone's region", () => {
+  setPhoneLocale('en-DE');
+
+  expect(createFormatters('en').formatNumber(1.5)).toBe('1.5');
+});
