@@ -1,14 +1,9 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  StyleSheet,
-  useWindowDimensions,
-} from 'react-native';
+import { KeyboardAvoidingView, Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { durationsMs } from '../constants/theme';
+import { QueuedModal, useIsInsideModal } from './QueuedModal';
 import { styles } from './styles/Overlay.styles';
 
 interface OverlayProps {
@@ -21,23 +16,40 @@ interface OverlayProps {
 
 /** The modal, scrim and transition that `Sheet` and `Dialog` share. */
 export function Overlay({ isVisible, placement, label, onClose, children }: OverlayProps) {
+  // A nested overlay closes at once: iOS freezes if its parent unmounts while it is still closing.
+  const unmountDelayMs = useIsInsideModal() ? 0 : durationsMs.exit;
+  const [isMounted, setIsMounted] = useState(isVisible);
+  if (isVisible && !isMounted) setIsMounted(true);
+  const isClosing = isMounted && !isVisible;
+
+  useEffect(() => {
+    if (!isClosing) return;
+    const timer = setTimeout(() => setIsMounted(false), unmountDelayMs);
+    return () => clearTimeout(timer);
+  }, [isClosing, unmountDelayMs]);
+
+  function requestClose() {
+    if (!isClosing) onClose();
+  }
+
+  if (!isMounted) return null;
+  return (
+    <QueuedModal label={label} onClose={requestClose}>
+      <OverlayContent isVisible={isVisible} placement={placement} onClose={requestClose}>
+        {children}
+      </OverlayContent>
+    </QueuedModal>
+  );
+}
+
+function OverlayContent({ isVisible, placement, onClose, children }: Omit<OverlayProps, 'label'>) {
   const { height } = useWindowDimensions();
   const progress = useSharedValue(0);
 
-  // The modal stays mounted until the exit transition ends.
-  const [isMounted, setIsMounted] = useState(isVisible);
-  if (isVisible && !isMounted) setIsMounted(true);
-
   useEffect(() => {
-    if (!isMounted) return;
-    if (isVisible) {
-      progress.set(withTiming(1, { duration: durationsMs.enter }));
-      return;
-    }
-    progress.set(withTiming(0, { duration: durationsMs.exit }));
-    const timer = setTimeout(() => setIsMounted(false), durationsMs.exit);
-    return () => clearTimeout(timer);
-  }, [isMounted, isVisible, progress]);
+    const duration = isVisible ? durationsMs.enter : durationsMs.exit;
+    progress.set(withTiming(isVisible ? 1 : 0, { duration }));
+  }, [isVisible, progress]);
 
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const panelStyle = useAnimatedStyle(() =>
@@ -45,26 +57,20 @@ export function Overlay({ isVisible, placement, label, onClose, children }: Over
       ? { transform: [{ translateY: (1 - progress.get()) * height }] }
       : { opacity: progress.get() },
   );
-  if (!isMounted) return null;
 
   return (
-    <Modal
-      aria-label={label}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
-      <GestureHandlerRootView>
-        <Animated.View aria-hidden style={[styles.scrim, scrimStyle]}>
-          <Pressable tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+    <GestureHandlerRootView>
+      <Animated.View aria-hidden style={[styles.scrim, scrimStyle]}>
+        <Pressable tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      </Animated.View>
+      <KeyboardAvoidingView behavior="padding" style={[styles.container, styles[placement]]}>
+        <Animated.View
+          onAccessibilityEscape={onClose}
+          style={[styles.panel, !isVisible && styles.closingPanel, panelStyle]}
+        >
+          {children}
         </Animated.View>
-        <KeyboardAvoidingView behavior="padding" style={[styles.container, styles[placement]]}>
-          <Animated.View onAccessibilityEscape={onClose} style={[styles.panel, panelStyle]}>
-            {children}
-          </Animated.View>
-        </KeyboardAvoidingView>
-      </GestureHandlerRootView>
-    </Modal>
+      </KeyboardAvoidingView>
+    </GestureHandlerRootView>
   );
 }

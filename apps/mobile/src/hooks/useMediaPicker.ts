@@ -1,8 +1,17 @@
 import * as ImagePicker from 'expo-image-picker';
 import { useState } from 'react';
+import { Platform } from 'react-native';
+
+const IOS_DISMISSAL_DURATION_MS = 500;
 
 type MediaSource = 'camera' | 'library';
 type PickerFailure = 'cameraDenied' | 'unreadable';
+
+/** On iOS the picker resolves while it still slides away. Closing a sheet then freezes the app. */
+async function waitForPickerDismissal(): Promise<void> {
+  if (Platform.OS !== 'ios') return;
+  await new Promise((resolve) => setTimeout(resolve, IOS_DISMISSAL_DURATION_MS));
+}
 
 /** Captures or picks assets. If `readAsset` throws, `failure` becomes `unreadable`. */
 export function useMediaPicker(
@@ -25,6 +34,7 @@ export function useMediaPicker(
         source === 'camera'
           ? await ImagePicker.launchCameraAsync(options)
           : await ImagePicker.launchImageLibraryAsync(options);
+      await waitForPickerDismissal();
       for (const asset of result.assets ?? []) await readAsset(asset);
     } catch {
       setFailure('unreadable');

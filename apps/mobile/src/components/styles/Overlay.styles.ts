@@ -7,4 +7,6 @@ export const styles = StyleSheet.create({
   bottom: { justifyContent: 'flex-end' },
   center: { justifyContent: 'center', paddingHorizontal: spacing.gutter },
   panel: { width: '100%', maxWidth: 520, maxHeight: '88%' },
+  // The second tap of a double tap must not repeat the action.
+  closingPanel: { pointerEvents: 'none' },
 });
