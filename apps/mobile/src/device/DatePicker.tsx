@@ -1,10 +1,11 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Button, Sheet } from '../components';
 import { colors } from '../constants/theme';
 import type { DatePickerProps } from '../types/device-services';
+import { getDateLocale } from '../utils/date-locale';
 
 /** Android's picker is a system dialog; the iOS picker is a view that needs a sheet around it. */
 export function DatePicker(props: DatePickerProps) {
@@ -17,6 +18,7 @@ export function DatePicker(props: DatePickerProps) {
   );
 }
 
+/** Opens once. The library's component reopens on each render, which resets the selection. */
 function DialogPicker({
   mode,
   value,
@@ -25,16 +27,23 @@ function DialogPicker({
   onConfirm,
   onCancel,
 }: DatePickerProps) {
-  return (
-    <DateTimePicker
-      mode={mode}
-      value={value}
-      minimumDate={minimumDate}
-      maximumDate={maximumDate}
-      onValueChange={(_event, date) => onConfirm(date)}
-      onDismiss={onCancel}
-    />
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode,
+      value,
+      minimumDate,
+      maximumDate,
+      onValueChange: (_event, date) => onConfirm(date),
+      onDismiss: onCancel,
+    }),
   );
+
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+
+  return null;
 }
 
 function InlinePicker({ mode, value, minimumDate, maximumDate, onConfirm }: DatePickerProps) {
@@ -49,7 +58,7 @@ function InlinePicker({ mode, value, minimumDate, maximumDate, onConfirm }: Date
         value={draft}
         minimumDate={minimumDate}
         maximumDate={maximumDate}
-        locale={i18n.language}
+        locale={getDateLocale(i18n.language)}
         accentColor={colors.primary}
         themeVariant="light"
         onValueChange={(_event, date) => setDraft(date)}
