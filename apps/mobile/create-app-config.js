@@ -3,6 +3,7 @@ const path = require('node:path');
 const { withStorageSize } = require('./plugins/with-storage-size');
 
 const PAGE_COLOR = '#FAFFF0';
+const PRIMARY_COLOR = '#1F5D01';
 const SKY_COLOR = '#97C4E4';
 
 const LANGUAGES = readdirSync(path.join(__dirname, 'permission-prompts'))
@@ -60,6 +61,10 @@ function createAppConfig({ projectDirectory, apiUrl }) {
           imageWidth: 192,
           backgroundColor: PAGE_COLOR,
         },
+      ],
+      [
+        'expo-notifications',
+        { icon: resolveFile('./assets/notification-icon.png'), color: PRIMARY_COLOR },
       ],
       ['expo-secure-store', { faceIDPermission: false }],
       [
