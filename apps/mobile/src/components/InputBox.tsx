@@ -24,6 +24,8 @@ export function InputBox({ icon, trailing, isInvalid, ...inputProps }: InputBoxP
       <TextInput
         placeholderTextColor={colors.placeholder}
         cursorColor={colors.primary}
+        // iOS keeps the caret of a multiline input above the keyboard only if the input grows.
+        scrollEnabled={!inputProps.multiline}
         {...inputProps}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

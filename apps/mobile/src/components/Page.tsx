@@ -17,11 +17,16 @@ interface PageProps {
 
 /** The frame of every screen that is not a scene. */
 export function Page({ header, footer, isScrollable = true, children }: PageProps) {
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const bottomPadding = { paddingBottom: useBottomInset() };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: top }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home bar, for which the content is already padded.
+      keyboardVerticalOffset={-bottom}
+      style={[styles.page, { paddingTop: top }]}
+    >
       {header}
       <OfflineNotice />
       {isScrollable ? (

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useDeviceServices } from '../hooks/useDeviceServices';
 import { useDisclosure } from '../hooks/useDisclosure';
 import type { DatePickerProps } from '../types/device-services';
@@ -35,6 +35,11 @@ export function PickerField({
   const { DatePicker } = useDeviceServices();
   const disclosure = useDisclosure();
 
+  function openPicker() {
+    Keyboard.dismiss();
+    disclosure.open();
+  }
+
   function confirmValue(value: Date) {
     disclosure.close();
     onChange(value);
@@ -45,7 +50,7 @@ export function PickerField({
       <View style={[styles.box, fieldProps.error !== undefined && styles.invalidBox]}>
         <Touchable
           aria-label={`${fieldProps.label}, ${text ?? placeholder}`}
-          onPress={disclosure.open}
+          onPress={openPicker}
           style={styles.pickerButton}
         >
           <Icon name={MODE_ICONS[picker.mode]} size={20} color="secondary" />

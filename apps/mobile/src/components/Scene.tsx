@@ -64,6 +64,8 @@ export function Scene({
 
       <Animated.ScrollView
         tabIndex={0}
+        // Also applies to the buttons of a sheet that a child renders.
+        keyboardShouldPersistTaps="handled"
         onScroll={trackScroll}
         refreshControl={refreshControl}
         contentContainerStyle={[styles.content, { paddingTop: top }]}
