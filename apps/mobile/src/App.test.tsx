@@ -31,6 +31,7 @@ configure({ asyncUtilTimeout: 10_000 });
 
 const GARDEN_DATE = { today: '2027-06-10', utcOffsetMinutes: 120 };
 const EMPTY_PAGE = { items: [], nextCursor: null };
+const EMPTY_CHANGES = { items: [], changedPlantIds: null, syncToken: '1' };
 const LINKED_GARDEN_ID = '5f0c1d52-7a3e-4b8a-9c11-2d6e8f4a7b90';
 const MAP_PIN = { id: 'post-1', type: 'bloom', lat: 51.34, lng: 12.37, gardenId: 'garden-2' };
 const PIN_PREVIEW = { ...MAP_PIN, gardenName: 'Rose yard', createdAt: '2027-06-10T08:00:00Z' };
@@ -45,6 +46,8 @@ const REPLIES = {
   '/me': { language: 'en', gardenId: 'garden-1' },
   '/agenda': { ...GARDEN_DATE, forecast: [] },
   '/agenda/reminders': { due: [], upcoming: [] },
+  '/tasks/changes': EMPTY_CHANGES,
+  '/plants/changes': EMPTY_CHANGES,
   '/home': {
     ...GARDEN_DATE,
     gardenName: 'Balcony',
@@ -55,6 +58,7 @@ const REPLIES = {
     plants: [],
     dueTaskCount: 0,
     tasks: [],
+    feed: [],
     unreadActivityCount: 0,
   },
 };

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { spotImages } from '../constants/art';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { getErrorCode } from '../services/api-error';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): void }) {
   const { t } = useTranslation(['common', 'errors']);
+  useAnnouncement(t('loadFailed'));
 
   return (
     <EmptyState

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from './AppText';
+import { FieldError } from './FieldError';
 import { styles } from './styles/Field.styles';
 
 export interface FieldProps {
@@ -15,11 +16,7 @@ export function Field({ label, hint, error, children }: FieldProps & { children:
     <View style={styles.field}>
       <AppText variant="captionStrong">{label}</AppText>
       {children}
-      {error !== undefined && (
-        <AppText role="alert" aria-live="polite" variant="caption" color="danger">
-          {error}
-        </AppText>
-      )}
+      {error !== undefined && <FieldError fieldLabel={label} message={error} />}
       {error === undefined && hint !== undefined && (
         <AppText variant="caption" color="secondary">
           {hint}

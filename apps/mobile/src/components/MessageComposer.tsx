@@ -4,7 +4,7 @@ import { ActivityIndicator, TextInput, View } from 'react-native';
 import { colors } from '../constants/theme';
 import { useIdempotencyKey } from '../hooks/useIdempotencyKey';
 import { removeSentText, saveDraft, useDraftStore } from '../stores/draft-store';
-import { AppText } from './AppText';
+import { FieldError } from './FieldError';
 import { Icon } from './Icon';
 import { styles } from './styles/MessageComposer.styles';
 import { Touchable } from './Touchable';
@@ -60,9 +60,7 @@ export function MessageComposer({
   return (
     <View style={styles.composer}>
       {isTooLong && (
-        <AppText role="alert" aria-live="polite" variant="caption" color="danger">
-          {t('validation.tooLong', { limit: maxLength })}
-        </AppText>
+        <FieldError fieldLabel={label} message={t('validation.tooLong', { limit: maxLength })} />
       )}
       <View style={styles.row}>
         <TextInput

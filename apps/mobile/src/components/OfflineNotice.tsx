@@ -11,7 +11,7 @@ export function OfflineNotice() {
   if (isOnline) return null;
 
   return (
-    <View role="status" aria-live="polite" style={styles.notice}>
+    <View role="status" style={styles.notice}>
       <Tag tone="care" icon="cloud-offline-outline" label={t('offline.notice')} />
     </View>
   );

@@ -8,9 +8,9 @@ import {
   type CarouselRef,
 } from 'react-native-reanimated-carousel';
 import { useLayoutWidth } from '../hooks/useLayoutWidth';
-import { AppText } from './AppText';
 import { CachedPhoto } from './CachedPhoto';
 import { IconButton } from './IconButton';
+import { LiveText } from './LiveText';
 import { styles } from './styles/PhotoPager.styles';
 
 const MIN_SWIPE_DISTANCE = 10;
@@ -63,9 +63,9 @@ export function PhotoPager({ photos, label, shownIndex, onIndexChange }: PhotoPa
           isDisabled={shownIndex === 0}
           onPress={() => carouselRef.current?.prev()}
         />
-        <AppText aria-live="polite" variant="label" color="secondary">
+        <LiveText variant="label" color="secondary">
           {t('pager.position', { position: shownIndex + 1, total: photos.length })}
-        </AppText>
+        </LiveText>
         <IconButton
           icon="chevron-forward"
           label={t('pager.next')}

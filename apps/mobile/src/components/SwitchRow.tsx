@@ -23,7 +23,8 @@ export function SwitchRow({ label, hint, value, isDisabled, onChange }: SwitchRo
         )}
       </View>
       <Switch
-        aria-label={label}
+        // The native switch ignores `aria-label`.
+        accessibilityLabel={label}
         value={value}
         disabled={isDisabled}
         onValueChange={onChange}

@@ -27,6 +27,7 @@ export function TextField<Input extends FieldValues, Output>({
         {...inputProps}
         ref={ref}
         aria-label={label}
+        accessibilityHint={fieldState.error?.message}
         value={value ?? ''}
         isInvalid={fieldState.invalid}
         onChangeText={onChange}

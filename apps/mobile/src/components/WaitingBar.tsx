@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { ProgressBar } from './ProgressBar';
 import { styles } from './styles/ProgressBar.styles';
@@ -14,6 +15,8 @@ const MAX_PROGRESS = 0.94;
 export function WaitingBar({ captions }: { captions: string[] }) {
   const { t } = useTranslation();
   const [tickCount, setTickCount] = useState(0);
+  const caption = captions[Math.min(tickCount, captions.length - 1)] ?? null;
+  useAnnouncement(caption);
 
   useEffect(() => {
     const timer = setInterval(() => setTickCount((count) => count + 1), CAPTION_INTERVAL_MS);
@@ -23,8 +26,8 @@ export function WaitingBar({ captions }: { captions: string[] }) {
   return (
     <View style={styles.captioned}>
       <ProgressBar label={t('loading')} progress={MAX_PROGRESS} transitionMs={FILL_DURATION_MS} />
-      <AppText aria-live="polite" variant="heading" color="selected" isCentered>
-        {captions[Math.min(tickCount, captions.length - 1)]}
+      <AppText variant="heading" color="selected" isCentered>
+        {caption}
       </AppText>
     </View>
   );

@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useIsRestoring } from '@tanstack/react-query';
 import { colors } from '../constants/theme';
 import { useLanguageSync } from '../hooks/useLanguageSync';
+import { useOfflineAnnouncement } from '../hooks/useOfflineAnnouncement';
 import { useSocketConnection } from '../hooks/useSocketConnection';
 import { DOCK_TABS } from '../registries/dock-tabs';
 import { ROUTES } from '../registries/routes';
@@ -48,6 +49,7 @@ export function RootNavigator({ onReady }: { onReady(): void }) {
   const isRestoringCache = useIsRestoring();
   const hasGarden = useHasGarden();
   useLanguageSync();
+  useOfflineAnnouncement();
   useSocketConnection();
 
   if (isRestoringCache) return null;

@@ -1,26 +1,32 @@
 import { toast } from '@backpackapp-io/react-native-toast';
-import { colors } from '../constants/theme';
+import { colors, type ColorName } from '../constants/theme';
 import { i18n } from '../locales/i18n';
 import type { ApiErrorCode } from '../services/api-error';
 
 const ERROR_DURATION_MS = 5000;
 
+function createToastOptions(message: string, indicatorColor: ColorName) {
+  // The library announces a toast only if it has this option, which it spells this way.
+  return {
+    accessabilityMessage: message,
+    styles: { indicator: { backgroundColor: colors[indicatorColor] } },
+  };
+}
+
 export function showToast(message: string): void {
-  toast.success(message, { styles: { indicator: { backgroundColor: colors.selected } } });
+  toast.success(message, createToastOptions(message, 'selected'));
 }
 
 export function showWarningToast(message: string): void {
-  toast(message, {
-    duration: ERROR_DURATION_MS,
-    styles: { indicator: { backgroundColor: colors.reward } },
-  });
+  toast.error(message, { ...createToastOptions(message, 'reward'), duration: ERROR_DURATION_MS });
 }
 
 /** Repeats of one `code` share a toast. */
 export function showErrorToast(code: ApiErrorCode): void {
-  toast.error(i18n.t(`errors:${code}`), {
+  const message = i18n.t(`errors:${code}`);
+  toast.error(message, {
+    ...createToastOptions(message, 'danger'),
     id: code,
     duration: ERROR_DURATION_MS,
-    styles: { indicator: { backgroundColor: colors.danger } },
   });
 }
