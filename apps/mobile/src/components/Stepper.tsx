@@ -1,12 +1,14 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
+import { MAX_CHROME_FONT_SCALE } from '../constants/theme';
 import { AppText } from './AppText';
 import { Field, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
 import { styles } from './styles/Field.styles';
 
 interface StepperProps extends FieldProps {
-  /** A whole number, or NaN while the input is empty. */
+  /** NaN while the input is not a number. The form's schema rejects a fraction. */
   value: number;
   min: number;
   max: number;
@@ -14,12 +16,24 @@ interface StepperProps extends FieldProps {
   onChange(value: number): void;
 }
 
+function parseNumber(text: string): number {
+  return text.trim() === '' ? NaN : Number(text.replace(',', '.'));
+}
+
 export function Stepper({ value, min, max, unit, onChange, ...fieldProps }: StepperProps) {
   const { t } = useTranslation();
-  const isEmpty = Number.isNaN(value);
+  // Shown while it equals `value`, so that a typed decimal separator does not disappear.
+  const [typedText, setTypedText] = useState('');
+  const text = Object.is(parseNumber(typedText), value) ? typedText : String(value);
+
+  function changeText(newText: string) {
+    setTypedText(newText);
+    onChange(parseNumber(newText));
+  }
 
   function stepValue(delta: number) {
-    onChange(isEmpty ? min : Math.min(max, Math.max(min, value + delta)));
+    const steppedValue = delta > 0 ? Math.floor(value + delta) : Math.ceil(value + delta);
+    onChange(Number.isNaN(value) ? min : Math.min(max, Math.max(min, steppedValue)));
   }
 
   return (
@@ -36,9 +50,9 @@ export function Stepper({ value, min, max, unit, onChange, ...fieldProps }: Step
             aria-label={fieldProps.label}
             inputMode="numeric"
             selectTextOnFocus
-            maxLength={String(max).length}
-            value={isEmpty ? '' : String(value)}
-            onChangeText={(text) => onChange(Number.parseInt(text, 10))}
+            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+            value={text}
+            onChangeText={changeText}
             style={[styles.input, styles.stepperInput]}
           />
           <AppText color="secondary" style={styles.stepperUnit}>

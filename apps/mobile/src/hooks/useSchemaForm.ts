@@ -15,6 +15,9 @@ function translateIssue(issue: z.core.$ZodRawIssue): string {
       ? i18n.t('validation.required')
       : i18n.t('validation.tooSmall', { limit: Number(issue.minimum) });
   }
+  if (issue.code === 'invalid_type' && issue.expected === 'int') {
+    return i18n.t('validation.wholeNumber');
+  }
   return issue.input === undefined ? i18n.t('validation.choose') : i18n.t('validation.invalid');
 }
 
