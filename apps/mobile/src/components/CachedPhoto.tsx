@@ -1,7 +1,11 @@
 import type { Photo } from '@plotling/contract';
+import { onlineManager } from '@tanstack/react-query';
 import { Image, type ImageProps } from 'expo-image';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
 import { durationsMs } from '../constants/theme';
 import type { LocalPhoto } from '../utils/local-photo';
+import { Icon } from './Icon';
 import { styles } from './styles/CachedPhoto.styles';
 
 export interface CachedPhotoProps extends Pick<ImageProps, 'style' | 'contentFit'> {
@@ -16,6 +20,26 @@ export function CachedPhoto({ photo, label, size = 'full', style, contentFit }: 
     'id' in photo
       ? { uri: size === 'full' ? photo.url : photo.thumbnailUrl, cacheKey: `${photo.id}-${size}` }
       : { uri: photo.uri, cacheKey: undefined };
+  const [failedUri, setFailedUri] = useState<string | null>(null);
+  const hasFailed = failedUri === source.uri;
+
+  // Loads the photo again when the connection returns.
+  useEffect(() => {
+    if (hasFailed) return onlineManager.subscribe(() => setFailedUri(null));
+  }, [hasFailed]);
+
+  if (hasFailed) {
+    return (
+      <View
+        accessible
+        role="img"
+        aria-label={label}
+        style={[styles.photo, styles.missingPhoto, style]}
+      >
+        <Icon name="image-outline" size={28} color="controlBorder" />
+      </View>
+    );
+  }
 
   return (
     <Image
@@ -26,6 +50,7 @@ export function CachedPhoto({ photo, label, size = 'full', style, contentFit }: 
       cachePolicy="memory-disk"
       contentFit={contentFit}
       transition={durationsMs.enter}
+      onError={() => setFailedUri(source.uri)}
       style={[styles.photo, style]}
     />
   );

@@ -3,4 +3,5 @@ import { colors } from '../../constants/theme';
 
 export const styles = StyleSheet.create({
   photo: { backgroundColor: colors.track },
+  missingPhoto: { alignItems: 'center', justifyContent: 'center' },
 });
