@@ -7,7 +7,7 @@ import { styles } from './styles/EmptyState.styles';
 interface EmptyStateProps {
   image: number;
   title: string;
-  message: string;
+  message?: string;
   /** The buttons that resolve the state. */
   children?: ReactNode;
 }
@@ -19,9 +19,11 @@ export function EmptyState({ image, title, message, children }: EmptyStateProps)
       <AppText role="heading" variant="heading" isCentered>
         {title}
       </AppText>
-      <AppText color="secondary" isCentered>
-        {message}
-      </AppText>
+      {message !== undefined && (
+        <AppText color="secondary" isCentered>
+          {message}
+        </AppText>
+      )}
       {children && <View style={styles.actions}>{children}</View>}
     </View>
   );

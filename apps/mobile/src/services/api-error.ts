@@ -33,3 +33,9 @@ export function throwAnalysisError(error: unknown): never {
 export function getErrorCode(error: unknown): ApiErrorCode {
   return error instanceof ApiError ? error.code : 'unknown';
 }
+
+/** The resource was deleted, or the user may no longer see it, so a retry cannot succeed. */
+export function isUnavailableError(error: unknown): boolean {
+  const code = getErrorCode(error);
+  return code === 'notFound' || code === 'forbidden';
+}
