@@ -4,6 +4,7 @@ import { i18n } from '../locales/i18n';
 import type { ApiErrorCode } from '../services/api-error';
 
 const ERROR_DURATION_MS = 5000;
+const ERROR_TOAST_ID = 'error';
 
 function createToastOptions(message: string, indicatorColor: ColorName) {
   // The library announces a toast only if it has this option, which it spells this way.
@@ -21,12 +22,17 @@ export function showWarningToast(message: string): void {
   toast.error(message, { ...createToastOptions(message, 'reward'), duration: ERROR_DURATION_MS });
 }
 
-/** Repeats of one `code` share a toast. */
+/** Replaces the previous error toast. */
 export function showErrorToast(code: ApiErrorCode): void {
   const message = i18n.t(`errors:${code}`);
+  removeErrorToast();
   toast.error(message, {
     ...createToastOptions(message, 'danger'),
-    id: code,
+    id: ERROR_TOAST_ID,
     duration: ERROR_DURATION_MS,
   });
+}
+
+export function removeErrorToast(): void {
+  toast.remove(ERROR_TOAST_ID);
 }
