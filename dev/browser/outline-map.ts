@@ -15,7 +15,7 @@ export const LAND_PATTERN = 'land';
 
 declare const maplibregl: typeof MapLibre;
 
-export interface OutlineMap {
+interface OutlineMap {
   library: typeof MapLibre;
   style: MapLibre.StyleSpecification;
 }

@@ -32,7 +32,7 @@ export const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingHorizontal: spacing.md,
+    padding: spacing.md,
   },
   pickerText: { flex: 1 },
   stepperValue: { flex: 1, flexDirection: 'row', alignItems: 'center' },

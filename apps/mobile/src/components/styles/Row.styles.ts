@@ -19,6 +19,6 @@ export const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.lg,
   },
-  value: { flexShrink: 1 },
+  value: { maxWidth: '100%' },
   labelAndHint: { flex: 1 },
 });
