@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { DEFAULT_GRAPH_DIRECTORY } from '../../apps/api/src/adapters/recognizer/onnx-recognizer';
+import { GRAPH_DIRECTORY } from '../../apps/api/src/adapters/recognizer/onnx-recognizer';
 import type { Recognizer } from '../../apps/api/src/adapters/recognizer/recognizer';
 import folds from '../model/host-folds/folds.json' with { type: 'json' };
 import { type LabeledPhoto, readLabeledPhotos } from '../photo-labels';
@@ -27,7 +27,7 @@ export async function evaluateHeldOutHosts(dataDirectory: string): Promise<Measu
     const foldPhotos = photos.filter(
       ({ kind, species }) => kind === 'problem' && species && excludedHosts.includes(species),
     );
-    const headPath = join(DEFAULT_GRAPH_DIRECTORY, 'host-folds', fileName);
+    const headPath = join(GRAPH_DIRECTORY, 'host-folds', fileName);
     results.push(...(await runRecognizer(foldPhotos, predictWithoutHost, headPath)));
   }
 

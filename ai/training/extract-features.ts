@@ -3,7 +3,7 @@ import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { loadEncoder } from '../../apps/api/src/adapters/recognizer/encoder';
-import { DEFAULT_GRAPH_DIRECTORY } from '../../apps/api/src/adapters/recognizer/onnx-recognizer';
+import { GRAPH_DIRECTORY } from '../../apps/api/src/adapters/recognizer/onnx-recognizer';
 import {
   decodePhoto,
   renderView,
@@ -11,11 +11,12 @@ import {
   PHOTO_VIEWS,
 } from '../../apps/api/src/adapters/recognizer/preprocessing';
 import { readLabeledPhotos } from '../photo-labels';
+import { getWeightsDirectory } from '../weights/download-weights';
 
 const PROGRESS_INTERVAL = 1000;
 
 async function* generateFeatures(dataDirectory: string, weightsDirectory: string, view: View) {
-  const encoder = await loadEncoder(DEFAULT_GRAPH_DIRECTORY, weightsDirectory);
+  const encoder = await loadEncoder(GRAPH_DIRECTORY, weightsDirectory);
   const labeledPhotos = await readLabeledPhotos(dataDirectory, 'train');
   for (const [index, { path }] of labeledPhotos.entries()) {
     if (index % PROGRESS_INTERVAL === 0) console.log(`${index} of ${labeledPhotos.length} photos`);
@@ -27,7 +28,7 @@ async function* generateFeatures(dataDirectory: string, weightsDirectory: string
 const { values: options } = parseArgs({
   options: {
     data: { type: 'string' },
-    weights: { type: 'string', default: '.local/models' },
+    weights: { type: 'string', default: getWeightsDirectory() },
     output: { type: 'string', default: '.local/features' },
     view: { type: 'string', multiple: true, default: Object.keys(PHOTO_VIEWS) },
   },

@@ -1,35 +1,34 @@
-import { downloadWeights, getWeightsDirectory } from '../../ai/weights/download-weights';
-import { createOnnxRecognizer } from '../../apps/api/src/adapters/recognizer/onnx-recognizer';
+import { loadRealRecognizer } from '../../ai/real-recognizer';
 import type { Recognizer } from '../../apps/api/src/adapters/recognizer/recognizer';
 import type { DevStackOptions } from './dev-stack';
 import { createScriptedRecognizer } from './stand-ins/scripted-recognizer';
 
-/** Downloads the weights in the background. The stand-in answers only if they cannot be had. */
+/** Loads the real recognizer in the background. The stand-in answers only if that fails. */
 export function startDevRecognizer(): Pick<DevStackOptions, 'recognizer' | 'isRecognizerStandIn'> {
-  const weightsDirectory = getWeightsDirectory();
-  const realRecognizer = createOnnxRecognizer({
-    weightsDirectory,
-    weightsDownload: downloadWeights(weightsDirectory),
-    logger: {
-      error(...details: unknown[]) {
-        console.error(...details);
-        if (isRecognizerStandIn()) {
-          console.warn('The recogniser is a stand-in: it gives the same answer for every photo.');
-        }
-      },
-    },
-  });
   const standIn = createScriptedRecognizer();
-  const isRecognizerStandIn = () => realRecognizer.getStatus() === 'unavailable';
-  const getActiveRecognizer = () => (isRecognizerStandIn() ? standIn : realRecognizer);
+  // The server requests no prediction while the status is `loading`.
+  let activeRecognizer: Recognizer = { ...standIn, getStatus: () => 'loading' };
+
+  async function loadRecognizer(): Promise<void> {
+    try {
+      activeRecognizer = await loadRealRecognizer();
+    } catch (error) {
+      activeRecognizer = standIn;
+      console.warn((error as Error).message);
+      console.warn('The recogniser is a stand-in: it gives the same answer for every photo.');
+    }
+  }
+  const loading = loadRecognizer();
 
   const recognizer: Recognizer = {
-    getStatus: () => getActiveRecognizer().getStatus(),
-    predictSpecies: (image, signal) => getActiveRecognizer().predictSpecies(image, signal),
-    detectSpecies: (image, signal) => getActiveRecognizer().detectSpecies(image, signal),
-    predictProblem: (image, query, signal) =>
-      getActiveRecognizer().predictProblem(image, query, signal),
-    close: () => realRecognizer.close(),
+    getStatus: () => activeRecognizer.getStatus(),
+    predictSpecies: (image, signal) => activeRecognizer.predictSpecies(image, signal),
+    detectSpecies: (image, signal) => activeRecognizer.detectSpecies(image, signal),
+    predictProblem: (image, query, signal) => activeRecognizer.predictProblem(image, query, signal),
+    async close() {
+      await loading;
+      await activeRecognizer.close();
+    },
   };
-  return { recognizer, isRecognizerStandIn };
+  return { recognizer, isRecognizerStandIn: () => activeRecognizer === standIn };
 }

@@ -1,3 +1,4 @@
+import { spawnSync } from 'node:child_process';
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 import { OAUTH_REDIRECT_PATH } from '@plotling/contract';
@@ -52,6 +53,7 @@ Plotling is running.
   Sign in     with any address, or ${SAMPLE_MODERATOR_EMAIL} for a sample moderator
   Stand-ins   ${standInNames.join(', ') || 'none'}
 `);
+  warnIfFfmpegMissing(stack.context.settings.FFMPEG_PATH);
 
   return async () => {
     bundler.kill();
@@ -67,6 +69,14 @@ async function assertPortsFree(): Promise<void> {
   }
 }
 
+function warnIfFfmpegMissing(ffmpegPath: string): void {
+  if (spawnSync(ffmpegPath, ['-version']).error) {
+    console.warn(
+      'ffmpeg is missing: install it, or set FFMPEG_PATH, to render videos in the Studio.',
+    );
+  }
+}
+
 async function createDevDatabase(): Promise<string> {
   await createDatabaseIfMissing(DEV_DATABASE_NAME);
   return getDatabaseUrl(DEV_DATABASE_NAME);
@@ -76,7 +86,8 @@ function findLanAddress(): string {
   const lanInterface = Object.values(networkInterfaces())
     .flat()
     .find((candidate) => candidate?.family === 'IPv4' && !candidate.internal);
-  if (!lanInterface)
+  if (!lanInterface) {
     throw new StartupError('No LAN address: join the network that the phone is on.');
+  }
   return lanInterface.address;
 }

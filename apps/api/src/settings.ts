@@ -1,6 +1,8 @@
 import { APP_SCHEME, OAUTH_REDIRECT_PATH } from '@plotling/contract';
 import { z } from 'zod';
 
+export const DEFAULT_MODEL_DIRECTORY = '.local/models';
+
 const httpUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ''));
 
 const listSchema = z.string().transform((list) => list.split(',').map((item) => item.trim()));
@@ -19,7 +21,7 @@ const settingsSchema = z.object({
   CHAT_URL: httpUrlSchema.optional(),
   CHAT_MODEL: z.string().optional(),
   CHAT_VISION: z.stringbool().default(false),
-  MODEL_DIR: z.string().default('.local/models'),
+  MODEL_DIR: z.string().default(DEFAULT_MODEL_DIRECTORY),
   // Just under the app's 30 s, so the server never saves a result that the app has given up on.
   ANALYSIS_TIMEOUT_MS: z.coerce.number().int().positive().default(29_000),
   MEDIA_DIR: z.string().default('.local/media'),

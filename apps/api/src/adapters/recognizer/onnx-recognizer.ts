@@ -21,17 +21,12 @@ import { buildSpeciesDetections, buildSpeciesPrediction } from './species-predic
 import { readVerifiedWeights } from './weights';
 import { createWorkerPool, type WorkerPool } from './worker-pool';
 
-export interface OnnxRecognizerOptions {
+interface OnnxRecognizerOptions {
   /** Holds the encoder's checkpoint. */
   weightsDirectory: string;
   logger: Pick<FastifyBaseLogger, 'error'>;
-  /** Holds the encoder graph, the heads and the manifest. Default: `ai/model`. */
-  graphDirectory?: string;
-  /** A download into `weightsDirectory`. The status stays `loading` until it settles. */
-  weightsDownload?: Promise<unknown>;
-  /** Replaces the condition head of `graphDirectory`. */
+  /** Replaces the condition head in `GRAPH_DIRECTORY`. */
   conditionHeadPath?: string;
-  workerCount?: number;
 }
 
 interface LoadedModel {
@@ -39,9 +34,9 @@ interface LoadedModel {
   pool: WorkerPool<Sample[], HeadProbabilities[]>;
 }
 
-/** Relative to the working directory. */
-export const DEFAULT_GRAPH_DIRECTORY = 'ai/model';
-const DEFAULT_WORKER_COUNT = Math.min(2, availableParallelism());
+/** Holds the encoder graph, the heads and the manifest. Relative to the working directory. */
+export const GRAPH_DIRECTORY = 'ai/model';
+const WORKER_COUNT = Math.min(2, availableParallelism());
 // The worker is `.ts` beside this source file and `.js` beside the server bundle.
 const WORKER_URL = new URL(`./recognizer-worker${extname(import.meta.url)}`, import.meta.url);
 
@@ -107,24 +102,24 @@ export function createOnnxRecognizer(options: OnnxRecognizerOptions): Recognizer
 async function loadModel({
   weightsDirectory,
   logger,
-  graphDirectory = DEFAULT_GRAPH_DIRECTORY,
-  weightsDownload,
   conditionHeadPath,
-  workerCount = DEFAULT_WORKER_COUNT,
 }: OnnxRecognizerOptions): Promise<LoadedModel> {
-  await weightsDownload;
   await readVerifiedWeights(weightsDirectory);
-  const manifest = await readModelManifest(graphDirectory);
+  const manifest = await readModelManifest(GRAPH_DIRECTORY);
 
-  const workerData: RecognizerWorkerData = { graphDirectory, weightsDirectory, conditionHeadPath };
+  const workerData: RecognizerWorkerData = {
+    graphDirectory: GRAPH_DIRECTORY,
+    weightsDirectory,
+    conditionHeadPath,
+  };
   const pool: LoadedModel['pool'] = createWorkerPool({
     workerUrl: WORKER_URL,
-    workerCount,
+    workerCount: WORKER_COUNT,
     workerData,
     onIdleWorkerError: (error) => logger.error({ err: error }, 'An idle recognizer worker crashed'),
   });
   // An empty task makes a worker load the model.
-  const warmUpTasks = Array.from({ length: workerCount }, () => pool.runTask([]));
+  const warmUpTasks = Array.from({ length: WORKER_COUNT }, () => pool.runTask([]));
   try {
     await Promise.all(warmUpTasks);
   } catch (error) {
