@@ -8,14 +8,11 @@ import { compareCropNames, compareHarvestMonths } from './care-sheets-crops';
 import type { Comparison } from './care-sheets-reference';
 import { compareCatSafety, compareToxicity } from './care-sheets-toxicity';
 import type { Measurement } from './measurement';
+import { measureRate } from './report';
 
 function measureAgreement(name: string, comparisons: Comparison[]): Measurement {
-  const matchCount = comparisons.filter((comparison) => comparison.isMatch).length;
-  return {
-    name: `${name} (n=${comparisons.length})`,
-    value: (100 * matchCount) / comparisons.length,
-    unit: 'percent',
-  };
+  const matches = comparisons.map((comparison) => comparison.isMatch);
+  return measureRate(name, matches);
 }
 
 /** Compares the care sheets and common names with the CSV files in `<dataDirectory>/plants`. */

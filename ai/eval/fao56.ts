@@ -9,6 +9,7 @@ import {
   EVAPORATION_MM_PER_MJ,
 } from '../../apps/api/src/features/agenda/planner/soil/fao56.rules';
 import type { Measurement } from './measurement';
+import { measurePassCount } from './report';
 
 interface WorkedExamples {
   example8: Record<'lat' | 'doy' | 'Ra_MJ' | 'Ra_mm', number>;
@@ -23,9 +24,18 @@ export async function evaluateFao56(dataDirectory: string): Promise<Measurement[
   const json = await readFile(path.join(dataDirectory, 'fao56', 'worked-examples.json'), 'utf8');
   const examples = JSON.parse(json) as WorkedExamples;
   return [
-    measureMatches('example 8, radiation', compareRadiation(examples.example8)),
-    measureMatches('example 20, Hargreaves', compareHargreaves(examples.example20)),
-    measureMatches('example 37, water stress', compareWaterBalance(examples.example37)),
+    measurePassCount(
+      'example 8, radiation: figures reproduced',
+      compareRadiation(examples.example8),
+    ),
+    measurePassCount(
+      'example 20, Hargreaves: figures reproduced',
+      compareHargreaves(examples.example20),
+    ),
+    measurePassCount(
+      'example 37, water stress: figures reproduced',
+      compareWaterBalance(examples.example37),
+    ),
   ];
 }
 
@@ -69,13 +79,4 @@ function compareWaterBalance(example: WorkedExamples['example37']): boolean[] {
 
 function isEqualRounded(actual: number, expected: number | undefined, digitCount: number): boolean {
   return actual.toFixed(digitCount) === expected?.toFixed(digitCount);
-}
-
-function measureMatches(name: string, matches: boolean[]): Measurement {
-  return {
-    name: `${name}: figures reproduced`,
-    value: matches.filter(Boolean).length,
-    unit: 'count',
-    target: { comparison: 'atLeast', value: matches.length },
-  };
 }

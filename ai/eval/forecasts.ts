@@ -7,6 +7,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { DailyForecast } from '@plotling/contract';
 import { createOpenMeteoClient } from '../../apps/api/src/adapters/weather/open-meteo-client';
 import type { Measurement } from './measurement';
+import { measurePassCount } from './report';
 
 const FIELDS_BY_SERIES = {
   time: 'date',
@@ -18,20 +19,12 @@ const FIELDS_BY_SERIES = {
 /** Serves recorded Open-Meteo replies to the real client. */
 export async function evaluateForecasts(dataDirectory: string): Promise<Measurement[]> {
   const directory = path.join(dataDirectory, 'forecasts');
-  const fileNames = await readdir(directory);
-  let correctCount = 0;
-  for (const fileName of fileNames) {
+  const matches: boolean[] = [];
+  for (const fileName of await readdir(directory)) {
     const reply = await readFile(path.join(directory, fileName), 'utf8');
-    if (matchesReply(await fetchThroughClient(reply), reply)) correctCount += 1;
+    matches.push(matchesReply(await fetchThroughClient(reply), reply));
   }
-  return [
-    {
-      name: 'recorded forecasts read exactly',
-      value: correctCount,
-      unit: 'count',
-      target: { comparison: 'atLeast', value: fileNames.length },
-    },
-  ];
+  return [measurePassCount('recorded forecasts read exactly', matches)];
 }
 
 async function fetchThroughClient(reply: string): Promise<DailyForecast[]> {

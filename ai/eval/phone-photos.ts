@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import { encodePhoto } from '../../apps/api/src/features/media/photo-encoding';
 import { ApiError } from '../../apps/api/src/lib/api-error';
 import type { Measurement } from './measurement';
+import { measurePassCount } from './report';
 
 const UPRIGHT_FILE_NAME = 'orientation-1.jpg';
 // The eight files show one scene with a different digit each; any flip differs by far more.
@@ -49,9 +50,7 @@ async function measureFiles(
   fileNames: string[],
   checkFile: (fileName: string) => Promise<boolean>,
 ): Promise<Measurement> {
-  const results = await Promise.all(fileNames.map(checkFile));
-  const value = results.filter(Boolean).length;
-  return { name, value, unit: 'count', target: { comparison: 'atLeast', value: fileNames.length } };
+  return measurePassCount(name, await Promise.all(fileNames.map(checkFile)));
 }
 
 /** Mean absolute difference of 16×16 grayscale reductions, from 0 to 255. */

@@ -10,6 +10,12 @@ export function measureRate(
   return { name: `${name} (n=${outcomes.length})`, value, unit: 'percent', target };
 }
 
+/** Counts the true `outcomes`, with the target that all are true. */
+export function measurePassCount(name: string, outcomes: boolean[]): Measurement {
+  const value = outcomes.filter(Boolean).length;
+  return { name, value, unit: 'count', target: { comparison: 'atLeast', value: outcomes.length } };
+}
+
 export function formatMeasurement({ name, value, unit, target }: Measurement): string {
   const suffix = unit === 'percent' ? '%' : '';
   const formattedValue = unit === 'percent' ? value.toFixed(1) : String(value);
