@@ -22,7 +22,7 @@ const PROFILES = {
   blade: (t: number) => Math.sin(Math.PI * (0.16 + 0.84 * t)) ** 0.7,
 };
 
-export interface LeafStyle {
+interface LeafStyle {
   width: number;
   ramp: Ramp;
   profile?: keyof typeof PROFILES;
@@ -91,7 +91,7 @@ export function createShoot(tipX: number, tipY: number, arch = 0): Curve {
   return [32 + (tipX - 32) * 0.18, 44.5, tipX, tipY, arch];
 }
 
-export interface FrondStyle {
+interface FrondStyle {
   ramp: Ramp;
   pairCount: number;
   leafletLength: number;

@@ -6,7 +6,7 @@ import { drawSprite, parseSprite } from '../raster/sprite';
 
 export const PLANT_GRID_SIZE = 64;
 export const MOODS = ['content', 'thirsty', 'sick', 'recovering', 'dead'] as const;
-export type Mood = (typeof MOODS)[number];
+type Mood = (typeof MOODS)[number];
 
 const FACE_LEFT = 23;
 const FACE_TOP = 53;

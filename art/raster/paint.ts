@@ -3,7 +3,7 @@ import type { Bitmap, Color } from './bitmap';
 import { createEllipse, createHitTest, getNeighbors, subtractShape, type Shape } from './shapes';
 
 /** Returning `undefined` leaves the pixel unchanged. */
-export type Shader = (x: number, y: number) => Color | undefined;
+type Shader = (x: number, y: number) => Color | undefined;
 
 export function fillShape(bitmap: Bitmap, shape: Shape, fill: Color | Shader): void {
   for (const [x, y] of shape) {

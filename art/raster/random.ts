@@ -1,5 +1,5 @@
 /** Returns a number in [`min`, `max`). */
-export type Random = (min?: number, max?: number) => number;
+type Random = (min?: number, max?: number) => number;
 
 /** Hashes integer coordinates to a number in [0, 1). */
 export function hashPoint(x: number, y: number): number {

@@ -4,9 +4,9 @@ import { connectDatabase } from './database/data-source';
 import { jobDefinitions } from './features/registry';
 import { startJobQueue, startJobWorkers } from './jobs/job-queue';
 
-export type ServerDependencies = Pick<AppContext, 'settings' | 'adapters' | 'clock' | 'logger'>;
+type ServerDependencies = Pick<AppContext, 'settings' | 'adapters' | 'clock' | 'logger'>;
 
-export interface RunningServer {
+interface RunningServer {
   context: AppContext;
   /** Finishes running requests and jobs, then disconnects. The caller closes the adapters. */
   close(): Promise<void>;

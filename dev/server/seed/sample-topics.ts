@@ -1,6 +1,6 @@
 import type { CreateTopicInput } from '@plotling/contract';
 
-export interface SampleTopic extends CreateTopicInput {
+interface SampleTopic extends CreateTopicInput {
   sprite?: string;
   replies: string[];
 }

@@ -18,7 +18,7 @@ import { SAMPLE_TOPICS } from './sample-topics';
 
 export const SAMPLE_MODERATOR_EMAIL = 'rosa@plotling.example';
 
-export interface SampleMember {
+interface SampleMember {
   client: ApiClient;
   garden: Garden;
   sample: SampleGardener;

@@ -4,7 +4,7 @@ import { getEnclosingBox } from './distance';
 const RING_RADII_KM = [1, 2, 3, ...NEARBY_RADII_KM];
 
 /** The positions whose distance is above `innerKm` and at most `outerKm`, with a box around them. */
-export interface SearchRing extends Record<'south' | 'north' | 'west' | 'east', number> {
+interface SearchRing extends Record<'south' | 'north' | 'west' | 'east', number> {
   innerKm: number;
   outerKm: number;
 }

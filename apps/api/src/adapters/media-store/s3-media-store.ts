@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import { AwsClient } from 'aws4fetch';
 import type { MediaStore } from './media-store';
 
-export interface S3Options {
+interface S3Options {
   /** Path-style (`https://host/bucket`) or virtual-hosted (`https://bucket.host`). */
   bucketUrl: string;
   region: string;
