@@ -1,7 +1,7 @@
 // Exports the iOS and Android bundles, and fails if they hold development code.
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { APP_DIRECTORY, runExpo } from './expo-cli';
+import { APP_DIRECTORY, runExpo } from './run-expo';
 
 const PLATFORMS = ['ios', 'android'];
 

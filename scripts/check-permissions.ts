@@ -2,7 +2,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import appPackage from '../apps/mobile/package.json' with { type: 'json' };
-import { runExpo } from './expo-cli';
+import { runExpo } from './run-expo';
 
 const MODULES_DIRECTORY = path.resolve(import.meta.dirname, '../node_modules');
 

@@ -1,20 +1,19 @@
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
+import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from '../dev/server/expo-cli';
 
 export const APP_DIRECTORY = path.resolve(import.meta.dirname, '../apps/mobile');
 
 /** Runs Expo's CLI in the app's directory, and returns its standard output. */
 export function runExpo(args: string[]): string {
-  return execFileSync('npx', ['expo', ...args], {
+  return execFileSync(process.execPath, [EXPO_CLI_PATH, ...args], {
     cwd: APP_DIRECTORY,
     encoding: 'utf8',
     env: {
       // The address goes into the native build, not the bundles, so any value serves here.
       PUBLIC_URL: 'https://api.plotling.invalid',
       ...process.env,
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-      EXPO_UNSTABLE_HEADLESS: '1',
+      ...EXPO_ENVIRONMENT,
     },
   });
 }

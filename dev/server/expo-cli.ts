@@ -1,0 +1,10 @@
+import { createRequire } from 'node:module';
+
+export const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
+
+/** Keeps the CLI from contacting Expo's servers and from opening windows. */
+export const EXPO_ENVIRONMENT = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+};
