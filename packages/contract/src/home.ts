@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import { gardenDateSchema } from './agenda';
 import { plantSummarySchema } from './plant';
+import { postSchema } from './post';
 import { taskSchema } from './task';
 import { dailyForecastSchema } from './weather';
 
+export const HOME_FEED_LIMIT = 5;
 export const HOME_PLANT_LIMIT = 7;
 export const HOME_TASK_LIMIT = 5;
 
@@ -27,3 +29,9 @@ export const homeSchema = gardenDateSchema.extend({
   recapOffer: z.object({ photoCount: z.int() }).nullable(),
 });
 export type Home = z.infer<typeof homeSchema>;
+
+export const homeWithFeedSchema = homeSchema.extend({
+  /** The newest posts of `GET /feed`. */
+  feed: z.array(postSchema),
+});
+export type HomeWithFeed = z.infer<typeof homeWithFeedSchema>;

@@ -1,6 +1,7 @@
 export * from './about';
 export * from './activity';
 export * from './agenda';
+export * from './apply-changes';
 export * from './assistant';
 export * from './auth';
 export * from './author';
@@ -19,6 +20,7 @@ export * from './home';
 export * from './identification';
 export * from './languages';
 export * from './limits';
+export * from './list-changes';
 export * from './listing';
 export * from './map';
 export * from './moderation';

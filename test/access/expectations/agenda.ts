@@ -34,6 +34,7 @@ export const expectations: Expectations = {
   })),
   'GET /agenda/reminders': expectAnyUser(),
   'GET /tasks': expectAnyUser(),
+  'GET /tasks/changes': expectAnyUser(),
   'POST /tasks': expectOwnerOnly((scenario) => ({ body: createTaskInput(scenario) })),
   'GET /tasks/{id}': expectOwnTask(),
   'DELETE /tasks/{id}': expectOwnTask(),

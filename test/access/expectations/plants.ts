@@ -6,13 +6,18 @@ const createPlantInput = ({ sharedPhoto }: Scenario) => ({
   speciesName: 'Rosa',
   photoId: sharedPhoto.id,
 });
+const plantListRead = {
+  ...expectAnyUser(),
+  contains: { text: MARKERS.privateData, audience: isOwner },
+};
 const plantRead = expectOwnerOnly(({ plant }) => ({ params: { id: plant.id } }));
 const photoLinkChange = expectOwnerOnly(({ plant, sharedPhoto }) => ({
   params: { id: plant.id, photoId: sharedPhoto.id },
 }));
 
 export const expectations: Expectations = {
-  'GET /plants': { ...expectAnyUser(), contains: { text: MARKERS.privateData, audience: isOwner } },
+  'GET /plants': plantListRead,
+  'GET /plants/changes': plantListRead,
   'POST /plants': expectOwnerOnly((scenario) => ({ body: createPlantInput(scenario) })),
   'POST /plants/batch': expectOwnerOnly((scenario) => ({
     body: { plants: [createPlantInput(scenario)] },

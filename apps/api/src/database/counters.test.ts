@@ -6,6 +6,7 @@ import {
   addTopic,
   createMembers,
 } from '../../../../test/support/community-fixtures';
+import { addPlant } from '../../../../test/support/garden-fixtures';
 import { startSuiteServer } from '../../../../test/support/suite-server';
 
 const server = await startSuiteServer();
@@ -47,4 +48,15 @@ test('deleting users corrects the counts and the average', async () => {
   await server.context.database.query('DELETE FROM users WHERE id = ANY($1)', [deletedIds]);
 
   expect(await readCounters()).toEqual({ ratingAvg: 2, counts: [25, 25, 25, 25] });
+});
+
+test('the plant count omits dead and deleted plants', async () => {
+  const gardener = await server.createGardener();
+  await addPlant(gardener);
+  await gardener.patch(`/plants/${(await addPlant(gardener)).id}`, { status: 'dead' });
+  await gardener.delete(`/plants/${(await addPlant(gardener)).id}`);
+
+  const { achievements } = await gardener.get(`/gardens/${gardener.garden.id}`);
+
+  expect(achievements.plantCount).toBe(1);
 });

@@ -1,5 +1,6 @@
 import { ActivityEntity } from '../features/activity/activity.entity';
 import { AgendaPlanEntity } from '../features/agenda/agenda-plan.entity';
+import { PlantRevisionEntity } from '../features/agenda/plant-revision.entity';
 import { TaskEntity } from '../features/agenda/task.entity';
 import { ChatMessageEntity } from '../features/assistant/chat-message.entity';
 import { AuthorizationCodeEntity } from '../features/auth/authorization-code.entity';
@@ -66,6 +67,7 @@ export const entities = [
   PhotoEntity,
   PlantEntity,
   PlantPhotoEntity,
+  PlantRevisionEntity,
   PostEntity,
   PostPhotoEntity,
   RateLimitEntity,

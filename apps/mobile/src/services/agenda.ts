@@ -1,6 +1,7 @@
 import type {
   AgendaOverview,
   CreateTaskInput,
+  ListChanges,
   ProjectionQuery,
   SeasonalIntervals,
   Task,
@@ -13,7 +14,11 @@ export async function fetchAgendaOverview(): Promise<AgendaOverview> {
   return (await apiClient.get<AgendaOverview>('/agenda')).data;
 }
 
-export function fetchTasks(range?: ProjectionQuery): Promise<Task[]> {
+export async function fetchTaskChanges(syncToken?: string): Promise<ListChanges<Task>> {
+  return (await apiClient.get<ListChanges<Task>>('/tasks/changes', { params: { syncToken } })).data;
+}
+
+export function fetchTasks(range: ProjectionQuery): Promise<Task[]> {
   return fetchAllPages<Task>('/tasks', range);
 }
 

@@ -1,6 +1,6 @@
-import type { Home } from '@plotling/contract';
+import type { HomeWithFeed } from '@plotling/contract';
 import { apiClient } from './api-client';
 
-export async function fetchHome(): Promise<Home> {
-  return (await apiClient.get<Home>('/home')).data;
+export async function fetchHome(): Promise<HomeWithFeed> {
+  return (await apiClient.get<HomeWithFeed>('/home')).data;
 }

@@ -1,17 +1,19 @@
 import type {
   CreatePlantBatchInput,
   CreatePlantInput,
+  ListChanges,
   Page,
   Plant,
   Task,
   UpdatePlantInput,
 } from '@plotling/contract';
-import { apiClient, createIdempotentConfig, fetchAllPages } from './api-client';
+import { apiClient, createIdempotentConfig } from './api-client';
 
 const HISTORY_PAGE_SIZE = 6;
 
-export function fetchPlants(): Promise<Plant[]> {
-  return fetchAllPages<Plant>('/plants');
+export async function fetchPlantChanges(syncToken?: string): Promise<ListChanges<Plant>> {
+  const params = { syncToken };
+  return (await apiClient.get<ListChanges<Plant>>('/plants/changes', { params })).data;
 }
 
 export async function fetchPlant(plantId: string): Promise<Plant> {

@@ -3,8 +3,8 @@ import { apiClient, createIdempotentConfig, fetchPage, type Cursor } from './api
 
 export type PostFilter = Pick<PostQuery, 'gardenId' | 'kind'>;
 
-export function fetchFeed(cursor: Cursor, limit?: number): Promise<Page<Post>> {
-  return fetchPage('/feed', { cursor, limit });
+export function fetchFeed(cursor: Cursor): Promise<Page<Post>> {
+  return fetchPage('/feed', { cursor });
 }
 
 export function fetchGardenPosts(filter: PostFilter, cursor: Cursor): Promise<Page<Post>> {

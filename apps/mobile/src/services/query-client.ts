@@ -16,7 +16,7 @@ import { restartQueries } from './restart-queries';
 import { serializeCache } from './serialize-cache';
 
 /** Increment when a cached reply changes shape, so that the old cache is fetched again. */
-const CACHE_VERSION = '2';
+const CACHE_VERSION = '3';
 const STALE_TIME_MS = 30_000;
 const TRANSIENT_GC_TIME_MS = 60_000;
 

@@ -16,3 +16,11 @@ test('keeps every query within the size limit', () => {
 test('drops the least recently updated query past the size limit', () => {
   expect(listStoredUpdateTimes(4_000_000)).toEqual([2, 3]);
 });
+
+test('omits the transient field of a query', () => {
+  const query = { meta: { transientField: 'feed' }, state: { data: { score: 5, feed: ['post'] } } };
+
+  const { clientState } = JSON.parse(serializeCache({ clientState: { queries: [query] } }));
+
+  expect(clientState.queries[0].state.data).toEqual({ score: 5 });
+});

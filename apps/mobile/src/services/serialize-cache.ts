@@ -6,15 +6,27 @@ import type { PersistedClient } from '@tanstack/react-query-persist-client';
  */
 const MAX_CACHE_LENGTH = 10_000_000;
 
+type PersistedQuery = PersistedClient['clientState']['queries'][number];
+
 /** JSON of `client`, without the least recently updated queries that exceed `MAX_CACHE_LENGTH`. */
 export function serializeCache(client: PersistedClient): string {
-  const json = JSON.stringify(client);
+  const queries = client.clientState.queries
+    .map(omitTransientField)
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);
+  const storedClient = { ...client, clientState: { ...client.clientState, queries } };
+
+  const json = JSON.stringify(storedClient);
   let excessLength = json.length - MAX_CACHE_LENGTH;
   if (excessLength <= 0) return json;
 
-  const queries = [...client.clientState.queries].sort(
-    (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
-  );
   while (excessLength > 0) excessLength -= JSON.stringify(queries.pop()).length;
-  return JSON.stringify({ ...client, clientState: { ...client.clientState, queries } });
+  return JSON.stringify(storedClient);
+}
+
+function omitTransientField(query: PersistedQuery): PersistedQuery {
+  const fieldName = query.meta?.transientField;
+  if (!fieldName) return query;
+
+  const data = { ...(query.state.data as object), [fieldName]: undefined };
+  return { ...query, state: { ...query.state, data } };
 }

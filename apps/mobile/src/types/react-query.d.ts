@@ -5,6 +5,8 @@ declare module '@tanstack/react-query' {
     queryMeta: {
       /** Keeps the result out of the offline cache. */
       isTransient?: boolean;
+      /** Keeps one field of the result out of the offline cache. */
+      transientField?: string;
     };
     mutationMeta: {
       /** Query keys to invalidate on success. The default is every query. */

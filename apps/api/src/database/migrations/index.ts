@@ -8,6 +8,8 @@ import { CreateChatMessages } from './1799437789411-create-chat-messages';
 import { CreateReels } from './1799437998924-create-reels';
 import { AddSoilAndHoliday } from './1799440229664-add-soil-and-holiday';
 import { AddRegionHistograms } from './1799441668820-add-region-histograms';
+import { AddPlantRevisions } from './1799446525483-add-plant-revisions';
+import { AddPlantCount } from './1799446990000-add-plant-count';
 
 export const migrations = [
   CreateCoreTables,
@@ -20,4 +22,6 @@ export const migrations = [
   CreateReels,
   AddSoilAndHoliday,
   AddRegionHistograms,
+  AddPlantRevisions,
+  AddPlantCount,
 ];

@@ -73,6 +73,7 @@ export const USER_TABLES: UserTable[] = [
   { name: 'moderation_actions', condition: '"authorId" = $1', omittedColumns: ['moderatorId'] },
   { name: 'photos', condition: '"ownerId" = $1', files: PHOTO_FILES },
   { name: 'plant_photos', condition: IS_OF_PLANT },
+  { name: 'plant_revisions', condition: IS_IN_GARDEN },
   { name: 'plants', condition: IS_IN_GARDEN },
   { name: 'post_photos', condition: `"postId" IN (SELECT id FROM posts WHERE ${IS_IN_GARDEN})` },
   { name: 'posts', condition: IS_IN_GARDEN },

@@ -2,6 +2,8 @@ import {
   addDays,
   dateSchema,
   idSchema,
+  type ChangesQuery,
+  type ListChanges,
   type Page,
   type PageQuery,
   type Task,
@@ -18,36 +20,69 @@ import { createNotFoundError } from '../../lib/api-error';
 import { requireGardenId } from '../gardens/garden.service';
 import type { GardenDay } from './garden-day';
 import { getPlannedGardenDay } from './planning.service';
+import { findChangedPlants } from './plant-revision.service';
 import { TaskEntity } from './task.entity';
-import { presentTasks } from './task.presenter';
+import { presentTasks, TASK_ROW_COLUMNS, type TaskRow } from './task.presenter';
 
 const sortKeySchema = z.tuple([dateSchema, idSchema]);
 const DEFAULT_RANGE_DAYS = 14;
+
+/** `$1` is the garden. Open tasks are due from `$2` to `$4`; the others closed from `$3` to `$4`. */
+const SELECT_TASKS_IN_RANGE = `
+  SELECT ${TASK_ROW_COLUMNS} FROM (
+    SELECT * FROM tasks WHERE "gardenId" = $1 AND "closedOn" IS NULL AND "dueOn" BETWEEN $2 AND $4
+    UNION ALL
+    SELECT * FROM tasks WHERE "gardenId" = $1 AND "closedOn" BETWEEN $3 AND $4 AND state <> 'cancelled'
+  ) tasks`;
+
+const DUE_ORDER = `origin = 'frost' DESC, origin = 'season', "dueOn", id`;
+
+// One scan of narrow rows serves both the count and the sort.
+const SELECT_FIRST_DUE_TASKS = `
+  WITH due AS (
+    SELECT id, origin, "dueOn" FROM tasks
+    WHERE "gardenId" = $1 AND "closedOn" IS NULL AND "dueOn" <= $2 AND state <> 'skipped'
+  )
+  SELECT ${TASK_ROW_COLUMNS}, (SELECT count(*)::int FROM due) AS "dueTaskCount" FROM tasks
+  WHERE id IN (SELECT id FROM due ORDER BY ${DUE_ORDER} LIMIT $3) ORDER BY ${DUE_ORDER}`;
 
 export async function listTasks(
   context: AppContext,
   actor: Actor,
   query: TaskQuery,
 ): Promise<Page<Task>> {
-  const { gardenId, today } = await getPlannedGardenDay(context, requireGardenId(actor));
+  const day = await getPlannedGardenDay(context, requireGardenId(actor));
   const [afterDate, afterId] = decodeCursor(query.cursor, sortKeySchema) ?? [];
-  const openFrom = query.from ?? '-infinity';
-  const closedFrom = query.from ?? today;
-  const to = query.to ?? addDays(closedFrom, DEFAULT_RANGE_DAYS);
-
-  const rows = await queryPreparedRows<TaskEntity>(
+  const rows = await queryPreparedRows<TaskRow>(
     context.database,
-    `SELECT * FROM (
-       SELECT * FROM tasks WHERE "gardenId" = $1 AND "closedOn" IS NULL AND "dueOn" BETWEEN $2 AND $4
-       UNION ALL
-       SELECT * FROM tasks WHERE "gardenId" = $1 AND "closedOn" BETWEEN $3 AND $4 AND state <> 'cancelled'
-     ) tasks
-     WHERE $5::date IS NULL OR ("dueOn", id) > ($5, $6::uuid)
+    `${SELECT_TASKS_IN_RANGE} WHERE $5::date IS NULL OR ("dueOn", id) > ($5, $6::uuid)
      ORDER BY "dueOn", id LIMIT $7`,
-    [gardenId, openFrom, closedFrom, to, afterDate, afterId, query.limit + 1],
+    [...getRangeParameters(day, query), afterDate, afterId, query.limit + 1],
   );
   const page = createPage(rows, query.limit, (task) => [task.dueOn, task.id]);
   return { ...page, items: await presentTasks(context, page.items, actor.language) };
+}
+
+/** The changes to `listTasks` without dates. Its range moves daily, so a token lasts for the day. */
+export async function listTaskChanges(
+  context: AppContext,
+  actor: Actor,
+  { syncToken }: ChangesQuery,
+): Promise<ListChanges<Task>> {
+  const day = await getPlannedGardenDay(context, requireGardenId(actor));
+  const changes = await findChangedPlants(context, actor, syncToken, day.today);
+  const rows = await queryPreparedRows<TaskRow>(
+    context.database,
+    `${SELECT_TASKS_IN_RANGE} WHERE $5::uuid[] IS NULL OR "plantId" IS NULL OR "plantId" = ANY($5)`,
+    [...getRangeParameters(day, {}), changes.changedPlantIds],
+  );
+  return { ...changes, items: await presentTasks(context, rows, actor.language) };
+}
+
+function getRangeParameters(day: GardenDay, { from, to }: Pick<TaskQuery, 'from' | 'to'>) {
+  const openFrom = from ?? '-infinity';
+  const closedFrom = from ?? day.today;
+  return [day.gardenId, openFrom, closedFrom, to ?? addDays(closedFrom, DEFAULT_RANGE_DAYS)];
 }
 
 /** The first `limit` tasks to do by today, a frost warning first, and how many there are. */
@@ -57,12 +92,9 @@ export async function listDueTasks(
   day: GardenDay,
   limit: number,
 ): Promise<{ tasks: Task[]; dueTaskCount: number }> {
-  const dueTasks = `tasks
-    WHERE "gardenId" = $1 AND "closedOn" IS NULL AND "dueOn" <= $2 AND state <> 'skipped'`;
-  const rows = await queryPreparedRows<TaskEntity & { dueTaskCount: number }>(
+  const rows = await queryPreparedRows<TaskRow & { dueTaskCount: number }>(
     context.database,
-    `SELECT *, (SELECT count(*)::int FROM ${dueTasks}) AS "dueTaskCount" FROM ${dueTasks}
-     ORDER BY origin = 'frost' DESC, origin = 'season', "dueOn", id LIMIT $3`,
+    SELECT_FIRST_DUE_TASKS,
     [day.gardenId, day.today, limit],
   );
   const tasks = await presentTasks(context, rows, actor.language);
@@ -77,9 +109,9 @@ export async function listClosedTasks(
   query: PageQuery,
 ): Promise<Page<Task>> {
   const [beforeDate, beforeId] = decodeCursor(query.cursor, sortKeySchema) ?? [];
-  const rows = await queryRows<TaskEntity & { closedOn: string }>(
+  const rows = await queryRows<TaskRow & { closedOn: string }>(
     context.database,
-    `SELECT * FROM tasks
+    `SELECT ${TASK_ROW_COLUMNS} FROM tasks
      WHERE "gardenId" = $1 AND "plantId" = $2 AND "closedOn" IS NOT NULL AND state <> 'cancelled'
        AND ($3::date IS NULL OR ("closedOn", id) < ($3, $4::uuid))
      ORDER BY "closedOn" DESC, id DESC LIMIT $5`,
@@ -105,7 +137,11 @@ export async function getTaskBatch(
   actor: Actor,
   taskIds: string[],
 ): Promise<TaskBatchResult> {
-  const tasks = await findOwnTasks(context, actor, taskIds);
+  const tasks = await queryRows<TaskRow>(
+    context.database,
+    `SELECT ${TASK_ROW_COLUMNS} FROM tasks WHERE "gardenId" = $1 AND id = ANY($2) ORDER BY "dueOn", id`,
+    [requireGardenId(actor), taskIds],
+  );
   const foundIds = new Set(tasks.map((task) => task.id));
   return {
     items: await presentTasks(context, tasks, actor.language),

@@ -1,4 +1,4 @@
-import type { Language, Task } from '@plotling/contract';
+import type { Language, PlantSummary, Task } from '@plotling/contract';
 import type { AppContext } from '../../context';
 import { queryPreparedRows } from '../../database/prepared-query';
 import {
@@ -9,30 +9,43 @@ import {
 import { findCareSheet } from '../species/species-catalog';
 import type { TaskEntity } from './task.entity';
 
+export interface TaskRow extends TaskEntity {
+  plant: PlantSummaryRow | null;
+}
+
+/** The columns that make a `TaskRow` from a row of `tasks`. */
+export const TASK_ROW_COLUMNS = `tasks.*, (
+  SELECT to_json(plant) FROM (SELECT ${PLANT_SUMMARY_COLUMNS} FROM plants WHERE id = tasks."plantId") plant
+) AS plant`;
+
 export async function presentTasks(
   context: AppContext,
-  tasks: TaskEntity[],
+  tasks: TaskRow[],
   language: Language,
 ): Promise<Task[]> {
-  if (tasks.length === 0) return [];
-  const plantIds = new Set(tasks.flatMap((task) => task.frostPlantIds ?? task.plantId ?? []));
-  const plants = await queryPreparedRows<PlantSummaryRow>(
-    context.database,
-    `SELECT ${PLANT_SUMMARY_COLUMNS} FROM plants WHERE id = ANY($1)`,
-    [[...plantIds]],
-  );
-  const plantsById = new Map(plants.map((plant) => [plant.id, plant]));
-  return tasks.map((task) => toTask(task, plantsById, language));
+  const frostPlantsById = await getFrostPlantsById(context, tasks, language);
+  return tasks.map((task) => toTask(task, frostPlantsById, language));
+}
+
+async function getFrostPlantsById(
+  { database }: AppContext,
+  tasks: TaskRow[],
+  language: Language,
+): Promise<Map<string, PlantSummary>> {
+  const plantIds = tasks.flatMap((task) => task.frostPlantIds ?? []);
+  if (plantIds.length === 0) return new Map();
+
+  const sql = `SELECT ${PLANT_SUMMARY_COLUMNS} FROM plants WHERE id = ANY($1)`;
+  const plants = await queryPreparedRows<PlantSummaryRow>(database, sql, [plantIds]);
+  return new Map(plants.map((plant) => [plant.id, toPlantSummary(plant, language)]));
 }
 
 function toTask(
-  task: TaskEntity,
-  plantsById: Map<string | null, PlantSummaryRow>,
+  task: TaskRow,
+  frostPlantsById: Map<string, PlantSummary>,
   language: Language,
 ): Task {
-  const plant = plantsById.get(task.plantId);
-  const sheet = plant && findCareSheet(plant.speciesName);
-  const frostPlants = (task.frostPlantIds ?? []).flatMap((id) => plantsById.get(id) ?? []);
+  const sheet = task.plant && findCareSheet(task.plant.speciesName);
   // Spreading `task` and then adding fields is slow in V8, and a list has up to 2,000 tasks.
   return {
     id: task.id,
@@ -49,10 +62,10 @@ function toTask(
     missedRain: task.missedRain,
     windowEndsOn: task.windowEndsOn,
     state: task.state === 'cancelled' ? 'skipped' : task.state,
-    plant: plant ? toPlantSummary(plant, language) : null,
+    plant: task.plant && toPlantSummary(task.plant, language),
     pruneMethod: task.type === 'prune' && sheet ? sheet.pruneMethod : null,
     hasToxicLookalike: task.type === 'harvest' && sheet?.hasToxicLookalike === true,
-    frostPlants: frostPlants.map((frostPlant) => toPlantSummary(frostPlant, language)),
+    frostPlants: task.frostPlantIds?.flatMap((id) => frostPlantsById.get(id) ?? []) ?? [],
     remindAt: task.remindAt?.toISOString() ?? null,
     completedAt: task.completedAt?.toISOString() ?? null,
     completedOn: task.state === 'done' ? task.closedOn : null,

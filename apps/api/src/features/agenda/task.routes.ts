@@ -1,6 +1,8 @@
 import {
+  changesQuerySchema,
   completeTaskBatchSchema,
   completeTaskSchema,
+  createListChangesSchema,
   createPageSchema,
   createTaskSchema,
   idParamsSchema,
@@ -14,7 +16,7 @@ import {
 import { createRecordId } from '../../http/record-id';
 import type { RouteModule } from '../../http/route-module';
 import { completeTask, completeTasks, undoCompletions } from './completion.service';
-import { getTask, listTasks } from './task-list.service';
+import { getTask, listTaskChanges, listTasks } from './task-list.service';
 import { createCustomTask, deleteCustomTask, snoozeTask } from './task.service';
 
 export const registerTaskRoutes: RouteModule = (router, context) => {
@@ -26,6 +28,17 @@ export const registerTaskRoutes: RouteModule = (router, context) => {
     '/tasks',
     { schema: { querystring: taskQuerySchema, response: { 200: createPageSchema(taskSchema) } } },
     (request) => listTasks(context, request.actor, request.query),
+  );
+
+  router.get(
+    '/tasks/changes',
+    {
+      schema: {
+        querystring: changesQuerySchema,
+        response: { 200: createListChangesSchema(taskSchema) },
+      },
+    },
+    (request) => listTaskChanges(context, request.actor, request.query),
   );
 
   router.post('/tasks', { schema: { body: createTaskSchema, response } }, (request) =>

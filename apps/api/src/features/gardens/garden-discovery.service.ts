@@ -93,7 +93,7 @@ async function listNearbyGardens(context: AppContext, actor: Actor) {
   );
   return rows
     .map((row) => toVisitedGarden(context, row))
-    .map((garden) => ({ ...garden, distanceKm: getDistanceKm({ lat, lng }, garden) }));
+    .map((garden) => ({ distanceKm: getDistanceKm({ lat, lng }, garden), ...garden }));
 }
 
 async function listGardens(

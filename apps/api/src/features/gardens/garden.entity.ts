@@ -96,6 +96,10 @@ export class GardenEntity {
   @Column('integer', { default: 0 })
   postCount!: number;
 
+  /** Living plants only. */
+  @Column('integer', { default: 0 })
+  plantCount!: number;
+
   @Column('integer', { default: 0 })
   ratingCount!: number;
 

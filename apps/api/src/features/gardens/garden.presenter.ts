@@ -1,11 +1,4 @@
-import {
-  LIVING_STATUSES,
-  type BadgeCode,
-  type FollowState,
-  type Garden,
-  type GardenPage,
-  type VisitedGarden,
-} from '@plotling/contract';
+import type { BadgeCode, FollowState, Garden, GardenPage, VisitedGarden } from '@plotling/contract';
 import type { Actor, AppContext } from '../../context';
 import { getLocalDate } from '../../lib/local-time';
 import { canSeeGarden, IS_FOLLOW_ACTIVE, IS_GARDEN_PUBLIC } from '../access/access.conditions';
@@ -17,7 +10,6 @@ export interface GardenRow extends GardenEntity {
   owner: { displayName: string; timeZone: string };
   cover: SelectedPhoto | null;
   scoreTotal: ScoreTotal | null;
-  plantCount: number;
   badges: BadgeCode[];
   myRating: number | null;
   followState: FollowState;
@@ -32,8 +24,6 @@ export const SELECT_GARDEN_ROWS = `
     (SELECT json_build_object('displayName', "displayName", 'timeZone', users."timeZone")
      FROM users WHERE users.id = gardens."ownerId") AS owner,
     (SELECT to_json(score_totals) FROM score_totals WHERE "userId" = gardens."ownerId") AS "scoreTotal",
-    (SELECT count(*)::int FROM plants
-     WHERE "gardenId" = gardens.id AND status = ANY('{${LIVING_STATUSES.join()}}')) AS "plantCount",
     ARRAY(SELECT code FROM badges WHERE "userId" = gardens."ownerId" ORDER BY "earnedAt", code) AS badges,
     (SELECT stars FROM ratings WHERE "gardenId" = gardens.id AND "raterId" = $1) AS "myRating",
     coalesce((
@@ -65,8 +55,9 @@ export function toVisitedGarden(context: AppContext, row: GardenRow): VisitedGar
   const scoreTotal = row.scoreTotal ?? summarizeDays([]);
   const today = getLocalDate(context.clock.now(), row.owner.timeZone);
   return {
-    ...toIdentity(row),
     access: 'visitor',
+    // A literal that begins with a spread is slow in V8.
+    ...toIdentity(row),
     description: row.description,
     cover,
     coverUrl: cover?.url ?? null,

@@ -1,6 +1,6 @@
 import type { CreateGardenInput, Garden, UpdateGardenInput } from '@plotling/contract';
 import type { Actor, AppContext } from '../../context';
-import { queryRows } from '../../database/query';
+import { queryPreparedRows } from '../../database/prepared-query';
 import { toSearchVector } from '../../database/text-search';
 import { runInUserTransaction } from '../../database/transaction';
 import { ApiError, createNotFoundError } from '../../lib/api-error';
@@ -22,7 +22,7 @@ export async function getOwnGarden(
   actor: Actor,
   gardenId = requireGardenId(actor),
 ): Promise<GardenEntity> {
-  const [garden] = await queryRows<GardenEntity>(
+  const [garden] = await queryPreparedRows<GardenEntity>(
     context.database,
     'SELECT * FROM gardens WHERE id = $1 AND "ownerId" = $2',
     [gardenId, actor.userId],

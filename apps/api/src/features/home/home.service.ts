@@ -1,19 +1,26 @@
-import { HOME_PLANT_LIMIT, HOME_TASK_LIMIT, type Home } from '@plotling/contract';
+import {
+  HOME_FEED_LIMIT,
+  HOME_PLANT_LIMIT,
+  HOME_TASK_LIMIT,
+  type HomeWithFeed,
+} from '@plotling/contract';
 import type { Actor, AppContext } from '../../context';
 import { countUnreadActivities } from '../activity/activity.service';
 import { getPlannedGardenDay } from '../agenda/planning.service';
 import { listDueTasks } from '../agenda/task-list.service';
 import { requireGardenId } from '../gardens/garden.service';
 import { listNewestPlants } from '../plants/plant-list.service';
+import { listFeed } from '../posts/post-list.service';
 import { getRecapOffer } from '../reels/weekly-recap.service';
 import { getScoreSummary } from '../score/score.service';
 
-export async function getHome(context: AppContext, actor: Actor): Promise<Home> {
+export async function getHome(context: AppContext, actor: Actor): Promise<HomeWithFeed> {
   const day = await getPlannedGardenDay(context, requireGardenId(actor));
-  const [scoreSummary, newestPlants, dueTasks, unreadActivityCount] = await Promise.all([
+  const [scoreSummary, newestPlants, dueTasks, feed, unreadActivityCount] = await Promise.all([
     getScoreSummary(context, actor),
     listNewestPlants(context, actor, day, HOME_PLANT_LIMIT),
     listDueTasks(context, actor, day, HOME_TASK_LIMIT),
+    listFeed(context, actor, { limit: HOME_FEED_LIMIT }),
     countUnreadActivities(context, actor),
   ]);
   return {
@@ -24,6 +31,7 @@ export async function getHome(context: AppContext, actor: Actor): Promise<Home> 
     ...scoreSummary,
     ...newestPlants,
     ...dueTasks,
+    feed: feed.items,
     unreadActivityCount,
     recapOffer: await getRecapOffer(context, actor),
   };

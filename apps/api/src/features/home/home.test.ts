@@ -1,4 +1,5 @@
 import { expect, test, vi } from 'vitest';
+import { addPost, createMember } from '../../../../../test/support/community-fixtures';
 import { addPlant, addPlants } from '../../../../../test/support/garden-fixtures';
 import { startSuiteServer } from '../../../../../test/support/suite-server';
 
@@ -29,7 +30,28 @@ test('only a plant whose watering is due is thirsty', async () => {
   ]);
 });
 
-test.each(['/home', '/tasks', '/plants'])(
+test('the feed has the 5 newest posts', async () => {
+  const member = await createMember(server);
+  for (const text of ['1', '2', '3', '4', '5', '6']) {
+    server.clock.advanceBy(1000);
+    await addPost(member, { text });
+  }
+
+  const { feed } = await member.get('/home');
+
+  expect(feed.map((post) => post.text)).toEqual(['6', '5', '4', '3', '2']);
+});
+
+test('all due tasks are counted and 5 are listed', async () => {
+  const gardener = await server.createGardener();
+  await addPlants(gardener, 8);
+
+  const { dueTaskCount, tasks } = await gardener.get('/home');
+
+  expect([dueTaskCount, tasks.length]).toEqual([8, 5]);
+});
+
+test.each(['/home', '/tasks', '/tasks/changes', '/plants', '/plants/changes'])(
   'the query count of %s does not grow with plants',
   async (path) => {
     const smallGardenCount = await countQueries(12, path);

@@ -2,7 +2,9 @@ import {
   dateTimeSchema,
   idSchema,
   LIVING_STATUSES,
+  type ChangesQuery,
   type Home,
+  type ListChanges,
   type Page,
   type PageQuery,
   type Plant,
@@ -17,6 +19,7 @@ import { createNotFoundError } from '../../lib/api-error';
 import type { GardenDay } from '../agenda/garden-day';
 import { LAST_WATERED_ON } from '../agenda/planning.queries';
 import { getPlannedGardenDay } from '../agenda/planning.service';
+import { findChangedPlants } from '../agenda/plant-revision.service';
 import { listClosedTasks } from '../agenda/task-list.service';
 import { requireGardenId } from '../gardens/garden.service';
 import { getPhotosById } from '../media/photo.service';
@@ -64,6 +67,23 @@ export async function listPlants(
   );
   const page = createPage(rows, query.limit, (row) => [row.createdAt.toISOString(), row.id]);
   return { ...page, items: await presentPlants(context, actor, page.items) };
+}
+
+/** The changes to `listPlants`. Photo links are signed per clock hour, so a token lasts as long. */
+export async function listPlantChanges(
+  context: AppContext,
+  actor: Actor,
+  { syncToken }: ChangesQuery,
+): Promise<ListChanges<Plant>> {
+  const { gardenId } = await getPlannedGardenDay(context, requireGardenId(actor));
+  const utcHour = context.clock.now().toISOString().slice(0, 'YYYY-MM-DDTHH'.length);
+  const changes = await findChangedPlants(context, actor, syncToken, utcHour);
+  const [condition, parameter] = changes.changedPlantIds
+    ? ['id = ANY($1)', changes.changedPlantIds]
+    : ['"gardenId" = $1', gardenId];
+  const sql = `${SELECT_PLANT_ROWS} WHERE ${condition}`;
+  const rows = await queryPreparedRows<PlantRow>(context.database, sql, [parameter]);
+  return { ...changes, items: await presentPlants(context, actor, rows) };
 }
 
 /** In the order of `plantIds`; ids that are not the actor's plants are left out. */
@@ -119,7 +139,7 @@ export async function listNewestPlants(
   >(
     context.database,
     `SELECT ${PLANT_SUMMARY_COLUMNS}, coalesce(${NEXT_WATERING_ON} <= $3, false) AS "isThirsty",
-       (SELECT count(*)::int FROM plants WHERE "gardenId" = $1 AND status = ANY($2)) AS "plantCount"
+       (SELECT "plantCount" FROM gardens WHERE id = $1)
      FROM plants WHERE "gardenId" = $1 AND status = ANY($2)
      ORDER BY "createdAt" DESC, id DESC LIMIT $4`,
     [day.gardenId, LIVING_STATUSES, day.today, limit],

@@ -55,12 +55,14 @@ export function addPlantPhoto(
 }
 
 /** The photo itself is deleted later, if nothing else uses it. */
-export async function removePlantPhoto(
+export function removePlantPhoto(
   context: AppContext,
   actor: Actor,
   plantId: string,
   photoId: string,
 ): Promise<void> {
-  const plant = await getOwnPlantEntity(context, actor, plantId);
-  await context.database.delete(PlantPhotoEntity, { plantId: plant.id, photoId });
+  return runInUserTransaction(context, actor.userId, async (transaction) => {
+    const plant = await getOwnPlantEntity(transaction, actor, plantId);
+    await transaction.database.delete(PlantPhotoEntity, { plantId: plant.id, photoId });
+  });
 }

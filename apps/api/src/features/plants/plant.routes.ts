@@ -1,6 +1,8 @@
 import {
   applySeasonalIntervalsSchema,
   bulkPageQuerySchema,
+  changesQuerySchema,
+  createListChangesSchema,
   createPageSchema,
   createPlantBatchSchema,
   createPlantSchema,
@@ -14,7 +16,7 @@ import {
 } from '@plotling/contract';
 import { createRecordId } from '../../http/record-id';
 import type { RouteModule } from '../../http/route-module';
-import { getPlant, listPlantHistory, listPlants } from './plant-list.service';
+import { getPlant, listPlantChanges, listPlantHistory, listPlants } from './plant-list.service';
 import { createPlant, createPlantBatch, deletePlant, updatePlant } from './plant.service';
 import { applySeasonalIntervals, getSeasonalIntervals } from './seasonal-interval.service';
 
@@ -28,6 +30,17 @@ export const registerPlantRoutes: RouteModule = (router, context) => {
     '/plants',
     { schema: { querystring: bulkPageQuerySchema, response: pageResponse } },
     (request) => listPlants(context, request.actor, request.query),
+  );
+
+  router.get(
+    '/plants/changes',
+    {
+      schema: {
+        querystring: changesQuerySchema,
+        response: { 200: createListChangesSchema(plantSchema) },
+      },
+    },
+    (request) => listPlantChanges(context, request.actor, request.query),
   );
 
   router.post('/plants', { schema: { body: createPlantSchema, response } }, (request) =>

@@ -1,4 +1,10 @@
-import type { CreateTaskInput, ProjectionQuery, Task } from '@plotling/contract';
+import {
+  applyTaskChanges,
+  type CreateTaskInput,
+  type ProjectionQuery,
+  type SyncedList,
+  type Task,
+} from '@plotling/contract';
 import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import {
@@ -8,6 +14,7 @@ import {
   fetchAgendaOverview,
   fetchProjections,
   fetchSeasonalIntervals,
+  fetchTaskChanges,
   fetchTasks,
   snoozeTask,
 } from '../../services/agenda';
@@ -27,7 +34,12 @@ export const agendaKeys = {
 /** The server's tasks. Screens read them through `useTasks`, which applies the queue. */
 export const tasksQueryOptions = queryOptions({
   queryKey: agendaKeys.tasks,
-  queryFn: () => fetchTasks(),
+  queryFn: async ({ client, queryKey }) => {
+    const cachedList = client.getQueryData<SyncedList<Task>>(queryKey);
+    const changes = await fetchTaskChanges(cachedList?.syncToken);
+    return applyTaskChanges(cachedList?.items ?? [], changes);
+  },
+  select: (list) => list.items,
 });
 
 export function useAgendaOverview() {
@@ -37,7 +49,10 @@ export function useAgendaOverview() {
 /** Tasks that are overdue, done today or due within 14 days. */
 export function useTasks() {
   const queue = useCompletionQueue();
-  const select = useCallback((tasks: Task[]) => applyQueueToTasks(tasks, queue), [queue]);
+  const select = useCallback(
+    (list: SyncedList<Task>) => applyQueueToTasks(list.items, queue),
+    [queue],
+  );
   return useQuery({ ...tasksQueryOptions, select });
 }
 

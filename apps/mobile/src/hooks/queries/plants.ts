@@ -1,8 +1,10 @@
-import type {
-  CreatePlantBatchInput,
-  CreatePlantInput,
-  Plant,
-  UpdatePlantInput,
+import {
+  applyPlantChanges,
+  type CreatePlantBatchInput,
+  type CreatePlantInput,
+  type Plant,
+  type SyncedList,
+  type UpdatePlantInput,
 } from '@plotling/contract';
 import {
   queryOptions,
@@ -17,8 +19,8 @@ import {
   createPlantBatch,
   deletePlant,
   fetchPlant,
+  fetchPlantChanges,
   fetchPlantHistory,
-  fetchPlants,
   updatePlant,
 } from '../../services/plants';
 import { applyWateringToPlant } from '../../utils/queued-tasks';
@@ -34,21 +36,22 @@ export const plantKeys = {
 
 export const plantsQueryOptions = queryOptions({
   queryKey: plantKeys.list,
-  queryFn: async ({ client }) => {
-    const plants = await fetchPlants();
+  queryFn: async ({ client, queryKey }) => {
+    const cachedList = client.getQueryData<SyncedList<Plant>>(queryKey);
+    const changes = await fetchPlantChanges(cachedList?.syncToken);
     // A visited plant page is not refetched while closed, and may next be opened offline.
-    for (const plant of plants) {
+    for (const plant of changes.items) {
       client.setQueryData<Plant>(plantKeys.detail(plant.id), (cached) => cached && plant);
     }
-    return plants;
+    return applyPlantChanges(cachedList?.items ?? [], changes);
   },
 });
 
 export function usePlants() {
   const waterings = useQueuedWaterings();
   const select = useCallback(
-    (plants: Plant[]) =>
-      plants.map((plant) => applyWateringToPlant(plant, waterings.get(plant.id))),
+    (list: SyncedList<Plant>) =>
+      list.items.map((plant) => applyWateringToPlant(plant, waterings.get(plant.id))),
     [waterings],
   );
   return useQuery({ ...plantsQueryOptions, select });
@@ -56,12 +59,12 @@ export function usePlants() {
 
 /** Starts from the inventory's copy, so that every listed plant opens at once and offline. */
 export function usePlant(plantId: string) {
-  const listState = useQueryClient().getQueryState<Plant[]>(plantKeys.list);
+  const cachedList = useQueryClient().getQueryData<SyncedList<Plant>>(plantKeys.list);
   const watering = useQueuedWaterings().get(plantId);
   return useQuery({
     queryKey: plantKeys.detail(plantId),
     queryFn: () => fetchPlant(plantId),
-    initialData: () => listState?.data?.find((plant) => plant.id === plantId),
+    initialData: () => cachedList?.items.find((plant) => plant.id === plantId),
     initialDataUpdatedAt: 0,
     select: (plant) => applyWateringToPlant(plant, watering),
   });

@@ -16,8 +16,6 @@ import { useLiveInvalidation } from '../useLiveInvalidation';
 import { usePagedQuery } from '../usePagedQuery';
 import { usePhotoIdResolver } from '../usePhotoIdResolver';
 
-const LATEST_POST_COUNT = 5;
-
 export type Audience = Pick<Garden, 'visibility' | 'showOnMap'>;
 
 interface PostDraft extends Pick<CreatePostInput, 'kind' | 'text'> {
@@ -28,22 +26,12 @@ interface PostDraft extends Pick<CreatePostInput, 'kind' | 'text'> {
 
 const postKeys = {
   feed: ['posts', 'feed'] as const,
-  latest: ['posts', 'latest'] as const,
   list: (filter: PostFilter) => ['posts', 'list', filter] as const,
   detail: (postId: string) => ['posts', 'detail', postId] as const,
 };
 
 export function useFeed() {
   return usePagedQuery(postKeys.feed, fetchFeed);
-}
-
-/** Not part of Home's query, which is stored on the device and would outlive the user's access. */
-export function useLatestPosts() {
-  return useQuery({
-    queryKey: postKeys.latest,
-    queryFn: async () => (await fetchFeed(null, LATEST_POST_COUNT)).items,
-    ...LIVE_QUERY_OPTIONS,
-  });
 }
 
 export function useGardenPosts(filter: PostFilter) {

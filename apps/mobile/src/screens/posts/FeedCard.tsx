@@ -8,11 +8,10 @@ import {
   CachedPhoto,
   Card,
   ListItem,
-  QueryView,
   Skeleton,
   VideoPoster,
 } from '../../components';
-import { useLatestPosts } from '../../hooks/queries/posts';
+import { useHome } from '../../hooks/queries/home';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { styles as contentStyles } from '../community/styles/Content.styles';
 import { styles } from '../home/styles/TodayCard.styles';
@@ -20,18 +19,15 @@ import { styles } from '../home/styles/TodayCard.styles';
 /** The newest posts of the Following feed, on Home. */
 export function FeedCard() {
   const { t } = useTranslation('community');
-  const postsQuery = useLatestPosts();
-  const isUnavailableOffline = postsQuery.isPaused && !postsQuery.data;
-  if (isUnavailableOffline) return null;
+  const { data: home, isFetching } = useHome();
+  if (!home?.feed) return isFetching ? <Skeleton rowCount={1} /> : null;
 
   return (
     <Card style={styles.card}>
       <AppText role="heading" variant="heading" style={styles.message}>
         {t('feed.latest')}
       </AppText>
-      <QueryView query={postsQuery} skeleton={<Skeleton rowCount={1} />}>
-        {(posts) => (posts.length > 0 ? <PostPreviews posts={posts} /> : <EmptyFeed />)}
-      </QueryView>
+      {home.feed.length > 0 ? <PostPreviews posts={home.feed} /> : <EmptyFeed />}
     </Card>
   );
 }
