@@ -34,8 +34,8 @@ export function listPublicPosts(
   gardenId: string,
   query: PageQuery,
 ): Promise<Page<Post>> {
-  const sql = `${SELECT_POST_ROWS} WHERE gardens.id = $1 AND ${IS_POST_PUBLIC}`;
-  return listPosts(context, query, sql, [gardenId]);
+  const sql = `${SELECT_POST_ROWS} WHERE gardens.id = $2 AND ${IS_POST_PUBLIC}`;
+  return listPosts(context, query, sql, [null, gardenId]);
 }
 
 /**
