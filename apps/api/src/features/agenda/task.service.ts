@@ -70,6 +70,9 @@ export async function snoozeTask(
     const [task] = await findOwnTasks(transaction, actor, [id]);
     if (!task) throw createNotFoundError('task', id);
     if (task.closedOn) throw new ApiError('taskClosed', `task ${id} closed on ${task.closedOn}`);
+    if (task.origin === 'frost') {
+      throw new ApiError('invalidRequest', `task ${id} has origin frost and cannot be snoozed`);
+    }
 
     const earliestDate = addDays(getLaterDate(task.dueOn, day.today), 1);
     const dueOn = until ?? earliestDate;

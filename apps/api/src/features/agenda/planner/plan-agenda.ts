@@ -21,7 +21,7 @@ export function planAgenda(input: PlannerInput): PlannedTask[] {
     .flatMap((plant) => planSeasonTasks(plant, input))
     .filter((task) => !doneKeys.has(task.planKey))
     .map(applySnooze);
-  const careTasks = [...waterings, ...seasonTasks, ...planFrostTasks(input).map(applySnooze)];
+  const careTasks = [...waterings, ...seasonTasks, ...planFrostTasks(input)];
 
   return needsInspection(careTasks, input)
     ? [...careTasks, applySnooze(planInspection(input.today))]
