@@ -12,7 +12,7 @@ export abstract class DeltaCounterColumns {
   isCompacted!: boolean;
 }
 
-export interface DeltaCounterTable<Row> {
+interface DeltaCounterTable<Row> {
   table: string;
   keyColumns: (keyof Row & string)[];
   countColumn: keyof Row & string;

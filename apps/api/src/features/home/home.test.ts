@@ -1,6 +1,7 @@
 import { expect, test, vi } from 'vitest';
 import { addPost, createMember } from '../../../../../test/support/community-fixtures';
 import { addPlant, addPlants } from '../../../../../test/support/garden-fixtures';
+import { addBedPlant, createWeatherSeries } from '../../../../../test/support/soil-fixtures';
 import { startSuiteServer } from '../../../../../test/support/suite-server';
 
 const server = await startSuiteServer();
@@ -28,6 +29,17 @@ test('only a plant whose watering is due is thirsty', async () => {
     { commonName: 'Watered', isThirsty: false },
     { commonName: 'Due', isThirsty: true },
   ]);
+});
+
+test('a due plant in moist soil is not thirsty', async () => {
+  const gardener = await server.createGardener();
+  await addBedPlant(gardener);
+  await server.setForecast(createWeatherSeries(gardener, { [-1]: 30 }));
+
+  const { plants, tasks } = await gardener.get('/home');
+
+  expect(tasks).toContainEqual(expect.objectContaining({ type: 'water' }));
+  expect(plants).toMatchObject([{ isThirsty: false }]);
 });
 
 test('the feed has the 5 newest posts', async () => {

@@ -39,13 +39,12 @@ interface PlantRow extends PlantEntity {
 
 const sortKeySchema = z.tuple([dateTimeSchema, idSchema]);
 
-const NEXT_WATERING_ON = `(
+const SELECT_NEXT_WATERING = `
   SELECT "dueOn" FROM tasks
-  WHERE "plantId" = plants.id AND type = 'water' AND "closedOn" IS NULL AND state <> 'skipped'
-)`;
+  WHERE "plantId" = plants.id AND type = 'water' AND "closedOn" IS NULL AND state <> 'skipped'`;
 
 const SELECT_PLANT_ROWS = `
-  SELECT plants.*, ${LAST_WATERED_ON} AS "lastWateredOn", ${NEXT_WATERING_ON} AS "nextWateringOn",
+  SELECT plants.*, ${LAST_WATERED_ON} AS "lastWateredOn", (${SELECT_NEXT_WATERING}) AS "nextWateringOn",
     (SELECT photos.id FROM plant_photos JOIN photos ON photos.id = plant_photos."photoId"
      WHERE plant_photos."plantId" = plants.id ORDER BY photos."takenAt" DESC LIMIT 1) AS "photoId"
   FROM plants`;
@@ -138,7 +137,8 @@ export async function listNewestPlants(
     PlantSummaryRow & { isThirsty: boolean; plantCount: number }
   >(
     context.database,
-    `SELECT ${PLANT_SUMMARY_COLUMNS}, coalesce(${NEXT_WATERING_ON} <= $3, false) AS "isThirsty",
+    `SELECT ${PLANT_SUMMARY_COLUMNS},
+       EXISTS (${SELECT_NEXT_WATERING} AND GREATEST("dueOn", "moistUntil") <= $3) AS "isThirsty",
        (SELECT "plantCount" FROM gardens WHERE id = $1)
      FROM plants WHERE "gardenId" = $1 AND status = ANY($2)
      ORDER BY "createdAt" DESC, id DESC LIMIT $4`,

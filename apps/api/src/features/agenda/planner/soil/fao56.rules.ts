@@ -6,7 +6,7 @@ const SOLAR_CONSTANT_MJ_PER_MINUTE = 0.082;
 const MINUTES_PER_DAY = 24 * 60;
 export const EVAPORATION_MM_PER_MJ = 0.408;
 
-export interface RootZone {
+interface RootZone {
   /** TAW: the water between field capacity and the wilting point. */
   totalWaterMm: number;
   /** RAW: the depletion up to which the plant suffers no stress. */

@@ -24,13 +24,13 @@ const ALLOWED_DEPLETION_SHARE = 0.8;
 /** Rain below this share of ET0 evaporates before it reaches the roots. */
 const MIN_EFFECTIVE_RAIN_SHARE = 0.2;
 
-export interface BalanceDay {
+interface BalanceDay {
   date: string;
   rainMm: number;
   et0Mm: number;
 }
 
-export interface SoilConditions {
+interface SoilConditions {
   today: string;
   soilType: SoilType;
   /** Consecutive days that include today, or none. Rain that is only forecast is 0. */

@@ -1,7 +1,7 @@
 // Figures from FAO Irrigation and Drainage Paper 56 (Allen et al., 1998), tables 12, 19 and 22.
 import type { CareSheet, GrowthForm, SoilType } from '@plotling/contract';
 
-export interface CropProperties {
+interface CropProperties {
   /** The mid-season Kc, which is the year's highest. */
   cropCoefficient: number;
   /** The low end of the table's range. */
