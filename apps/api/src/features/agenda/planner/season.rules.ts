@@ -61,12 +61,14 @@ function getOccurrence(
   shiftDays: number,
 ): WindowOccurrence {
   const endYear = window.to < window.from ? startYear + 1 : startYear;
-  const firstDay = getMonthStart(startYear, window.from);
-  const lastDay = addDays(getMonthStart(endYear, window.to + 1), -1);
-  return { startYear, startsOn: addDays(firstDay, shiftDays), endsOn: addDays(lastDay, shiftDays) };
+  return {
+    startYear,
+    startsOn: addDaysToMonthStart(startYear, window.from, shiftDays),
+    endsOn: addDaysToMonthStart(endYear, window.to + 1, shiftDays - 1),
+  };
 }
 
 /** Month 13 is January of the next year. */
-function getMonthStart(year: number, month: number): string {
-  return new Date(Date.UTC(year, month - 1)).toISOString().slice(0, 10);
+function addDaysToMonthStart(year: number, month: number, dayCount: number): string {
+  return new Date(Date.UTC(year, month - 1, 1 + dayCount)).toISOString().slice(0, 10);
 }
