@@ -40,7 +40,17 @@ export function Page({ header, footer, isScrollable = true, children }: PageProp
       ) : (
         <View style={styles.body}>{children}</View>
       )}
-      {footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
+      {footer && (
+        <ScrollView
+          alwaysBounceVertical={false}
+          scrollsToTop={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.footer}
+          contentContainerStyle={[styles.footerContent, bottomPadding]}
+        >
+          {footer}
+        </ScrollView>
+      )}
     </KeyboardAvoidingView>
   );
 }
