@@ -77,7 +77,7 @@ async function pressButton(name) {
 async function openMap(mapboxToken) {
   REPLIES['/map/config'] = { mapboxToken };
   renderApp('stored-token');
-  await fireEventAsync.press(await screen.findByRole('tab', { name: 'Map' }));
+  await pressButton('Map');
 }
 
 beforeEach(() => {
@@ -129,7 +129,7 @@ test('deletes the token from secure storage after a 401', async () => {
 
 test('fills a date field from the native date picker', async () => {
   renderApp('stored-token');
-  await fireEventAsync.press(await screen.findByRole('tab', { name: 'Plants' }));
+  await pressButton('Plants');
   await pressButton('Add by name');
   fireEvent.changeText(await screen.findByLabelText('Plant name'), 'Bean');
   await pressButton(/Add “Bean”/);
@@ -191,7 +191,7 @@ test('cancels the scheduled reminders when the session ends', async () => {
   );
 });
 
-test('draws the pins with Mapbox, with its telemetry off', async () => {
+test('draws the pins with Mapbox', async () => {
   await openMap('pk.test');
 
   await screen.findByRole('button', { name: 'Whole world' });
@@ -203,8 +203,18 @@ test('draws the pins with Mapbox, with its telemetry off', async () => {
 
   expect(await screen.findByRole('button', { name: 'Bloom' })).toBeOnTheScreen();
   expect(screen.UNSAFE_getAllByType(MarkerView).at(-1).props.coordinate).toEqual([12.37, 51.34]);
-  expect(setAccessToken).toHaveBeenCalledWith('pk.test');
-  expect(setTelemetryEnabled).toHaveBeenCalledWith(false);
+});
+
+test("gives Mapbox the server's token", async () => {
+  await openMap('pk.test');
+
+  await waitFor(() => expect(setAccessToken).toHaveBeenCalledWith('pk.test'));
+});
+
+test("turns Mapbox's telemetry off", async () => {
+  await openMap('pk.test');
+
+  await waitFor(() => expect(setTelemetryEnabled).toHaveBeenCalledWith(false));
 });
 
 test('lists the pins when the server has no Mapbox token', async () => {

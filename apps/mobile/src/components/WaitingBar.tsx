@@ -25,7 +25,12 @@ export function WaitingBar({ captions }: { captions: string[] }) {
 
   return (
     <View style={styles.captioned}>
-      <ProgressBar label={t('loading')} progress={MAX_PROGRESS} transitionMs={FILL_DURATION_MS} />
+      <ProgressBar
+        isIndeterminate
+        label={t('loading')}
+        progress={MAX_PROGRESS}
+        transitionMs={FILL_DURATION_MS}
+      />
       <AppText variant="heading" color="selected" isCentered>
         {caption}
       </AppText>

@@ -1,11 +1,14 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { AppText, GlassSurface, Icon, Touchable, type IconName } from '../components';
 import { MAX_CHROME_FONT_SCALE } from '../constants/theme';
 import type { TranslationKey } from '../locales/i18n';
 import { styles } from './styles/Dock.styles';
+
+/** iOS has no trait for `tab`, so VoiceOver would not say that it can be pressed. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export interface DockTab {
   screen: ComponentType<never>;
@@ -49,7 +52,7 @@ function DockButton({ tab, isSelected, onPress }: DockButtonProps) {
 
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-selected={isSelected}
       onPress={onPress}
       style={[styles.tab, isSelected && styles.selectedTab]}
