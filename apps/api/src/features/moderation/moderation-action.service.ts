@@ -15,8 +15,9 @@ import { createNotFoundError } from '../../lib/api-error';
 import { createExcerpt } from '../../lib/excerpt';
 import { selectAuthor } from '../access/access.conditions';
 import { assertModerator } from '../access/access.service';
-import { recordActivity } from '../activity/activity.service';
+import { deleteActivities, recordActivity } from '../activity/activity.service';
 import { ModerationActionEntity, ReportEntity } from './moderation.entities';
+import { getDisplayedAuthor } from './reported-content';
 import { lockTarget, setTargetHidden } from './target.queries';
 
 type ActionRow = ModerationActionEntity & Pick<ModerationAction, 'author' | 'moderator'>;
@@ -25,6 +26,8 @@ interface NewAction extends ReportTarget, Pick<ModerationAction, 'action'> {
   moderatorId?: string;
   reason?: ReportReason;
 }
+
+type TargetSummary = Pick<ModerationActionEntity, 'authorId' | 'excerpt'>;
 
 /** A moderator can act only on what was reported. Repeating a decision changes nothing. */
 export function applyDecision(
@@ -39,11 +42,12 @@ export function applyDecision(
   return runInTransaction(context, async (transaction) => {
     const { database } = transaction;
     await lockTarget(transaction, target);
-    const report = await database.findOne(ReportEntity, {
-      where: target,
-      order: { createdAt: 'DESC' },
-    });
-    if (!report) throw createNotFoundError(`report on ${target.targetType}`, target.targetId);
+    const latestOptions = { where: target, order: { createdAt: 'DESC' } } as const;
+    const latestReport = await database.findOne(ReportEntity, latestOptions);
+    const latestAction = await database.findOne(ModerationActionEntity, latestOptions);
+    // Reports are deleted with their reporters' accounts, so a hidden record may have none left.
+    const summary = latestReport ? summarizeReport(latestReport) : latestAction;
+    if (!summary) throw createNotFoundError(`report on ${target.targetType}`, target.targetId);
 
     const hasChanged = await setTargetHidden(transaction, target, hidden);
     // Hiding overrules earlier dismissals too, which keeps the record listed under `actioned`.
@@ -53,12 +57,12 @@ export function applyDecision(
       { ...target, state: Not(state) },
       { state },
     );
-    if (!hasChanged && !affected) return;
+    if (!affected && latestAction?.action === decision.action) return;
 
     const action = { ...decision, moderatorId: actor.userId };
-    await recordAction(transaction, action, report);
+    await recordAction(transaction, action, summary);
     // An author is not told of reports that were dismissed without ever hiding anything.
-    if (hasChanged || hidden) await notifyAuthor(transaction, action, report);
+    if (hasChanged || hidden) await notifyAuthor(transaction, action, summary);
   });
 }
 
@@ -70,8 +74,9 @@ export async function hidePendingReview(
   const { targetType, targetId, reason } = report;
   if (!(await setTargetHidden(transaction, report, true))) return;
   const action: NewAction = { targetType, targetId, reason, action: 'autoHide' };
-  await recordAction(transaction, action, report);
-  await notifyAuthor(transaction, action, report);
+  const summary = summarizeReport(report);
+  await recordAction(transaction, action, summary);
+  await notifyAuthor(transaction, action, summary);
 }
 
 export async function listActions(
@@ -87,34 +92,45 @@ export async function listActions(
     parameters: [actor.userId],
     timeColumn: 'createdAt',
   });
-  const items = page.items.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
+  const items = page.items.map((row) => ({
+    ...row,
+    author: getDisplayedAuthor(row),
+    createdAt: row.createdAt.toISOString(),
+  }));
   return { ...page, items };
+}
+
+function summarizeReport({ authorId, content }: ReportEntity): TargetSummary {
+  return { authorId, excerpt: createExcerpt(content.title ?? content.text) };
 }
 
 async function recordAction(
   transaction: AppContext,
   action: NewAction,
-  { authorId, content }: ReportEntity,
+  { authorId, excerpt }: TargetSummary,
 ) {
   await transaction.database.insert(ModerationActionEntity, {
     ...action,
     id: randomUUID(),
     authorId,
-    excerpt: createExcerpt(content.title ?? content.text),
+    excerpt,
     createdAt: transaction.clock.now(),
   });
 }
 
+/** Replaces an earlier notice of the same kind, as when a moderator confirms an `autoHide`. */
 async function notifyAuthor(
   transaction: AppContext,
   { action, targetType, targetId, reason }: NewAction,
-  { authorId, content }: ReportEntity,
+  { authorId, excerpt }: TargetSummary,
 ) {
+  const kind = action === 'restore' ? 'contentRestored' : 'contentHidden';
+  await deleteActivities(transaction, { kind, subjectId: targetId });
   await recordActivity(transaction, {
     userId: authorId,
-    kind: action === 'restore' ? 'contentRestored' : 'contentHidden',
+    kind,
     subjectId: targetId,
-    text: content.title ?? content.text,
+    text: excerpt,
     details: { targetType, reason },
   });
 }

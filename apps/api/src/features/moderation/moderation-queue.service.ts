@@ -14,10 +14,10 @@ import { assertModerator } from '../access/access.service';
 import { getPhotosById } from '../media/photo.service';
 import { toVideo } from '../media/video.service';
 import { ReportEntity, type ReportedContent } from './moderation.entities';
-import { getOriginalText, restrictToTitle } from './reported-content';
+import { getDisplayedAuthor, getOriginalText, restrictToTitle } from './reported-content';
 import { findTargets, type TargetRow } from './target.queries';
 
-/** A target's id with the time and content of its first report. */
+/** `id` is the target's id. */
 interface QueueRow {
   id: string;
   targetType: ReportTargetType;
@@ -27,6 +27,22 @@ interface QueueRow {
   content: ReportedContent;
 }
 
+/** The first report on each target. `$2` is the reports' state. */
+const SELECT_FIRST_REPORTS = `
+  SELECT DISTINCT ON ("targetId") "targetId" AS id,
+    "targetType", state, "createdAt", "authorId", content
+  FROM reports WHERE state = $2 ORDER BY "targetId", "createdAt"`;
+
+/** Hidden targets whose reporters have all deleted their accounts, with the same columns. */
+const SELECT_ORPHANED_TARGETS = `
+  SELECT "targetId", "targetType", $2, "createdAt", "authorId",
+    jsonb_build_object('title', NULL, 'text', excerpt, 'photoIds', '[]'::jsonb, 'videoId', NULL)
+  FROM (
+    SELECT DISTINCT ON ("targetId") * FROM moderation_actions ORDER BY "targetId", "createdAt" DESC
+  ) latest_actions
+  WHERE (action, $2) IN (('autoHide', 'open'), ('hide', 'actioned'))
+    AND NOT EXISTS (SELECT FROM reports WHERE "targetId" = latest_actions."targetId" AND state = $2)`;
+
 /** Reported records, newest first. Only here does a moderator see more than a member does. */
 export async function listReportedItems(
   context: AppContext,
@@ -35,11 +51,8 @@ export async function listReportedItems(
 ): Promise<Page<ModerationItem>> {
   assertModerator(actor);
   const page = await queryTimePage<QueueRow>(context.database, query, {
-    sql: `SELECT *, ${selectAuthor('$1', '"authorId"')} AS author FROM (
-        SELECT DISTINCT ON ("targetId") "targetId" AS id,
-          "targetType", state, "createdAt", "authorId", content
-        FROM reports WHERE state = $2 ORDER BY "targetId", "createdAt"
-      ) first_reports`,
+    sql: `SELECT *, ${selectAuthor('$1', '"authorId"')} AS author
+      FROM ((${SELECT_FIRST_REPORTS}) UNION ALL (${SELECT_ORPHANED_TARGETS})) queue`,
     parameters: [actor.userId, query.state],
     timeColumn: 'createdAt',
   });
@@ -80,13 +93,14 @@ function toQueueEntry(row: QueueRow, target: TargetRow | undefined, reports: Rep
   // A dismissal ends the moderator's access to later versions of the record.
   const readableTarget = row.state === 'dismissed' ? undefined : target;
   const latestContent = readableTarget?.content ?? row.content;
-  const isTitleOnly = reports.every((report) => report.content.isTitleOnly);
+  const isTitleOnly =
+    row.targetType === 'garden' && reports.every((report) => report.content.isTitleOnly);
   const content = isTitleOnly ? restrictToTitle(latestContent) : latestContent;
   return {
     ...content,
     targetType: row.targetType,
     targetId: row.id,
-    author: row.author,
+    author: getDisplayedAuthor(row),
     hidden: target?.hidden ?? false,
     isDeleted: !target,
     contextTitle: readableTarget?.contextTitle ?? null,

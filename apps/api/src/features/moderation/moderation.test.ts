@@ -49,12 +49,19 @@ const restoreTarget = (target) =>
   moderator.post('/moderation/actions', { ...target, action: 'restore' });
 
 describe.each(Object.keys(TARGET_FACTORIES))('a %s', (targetType) => {
-  test('is hidden by three simultaneous reports, and its author is told why', async () => {
-    const { author, target, isVisible } = await createTarget(targetType);
+  test('is hidden by three simultaneous reports', async () => {
+    const { target, isVisible } = await createTarget(targetType);
 
     await addReports(reporters, target);
 
     expect(await isVisible()).toBe(false);
+  });
+
+  test('that reports hide gives its author a notice with the reason', async () => {
+    const { author, target } = await createTarget(targetType);
+
+    await addReports(reporters, target);
+
     expect(await listItems(author, '/activity')).toMatchObject([
       { kind: 'contentHidden', actor: null, details: { targetType, reason: 'spam' } },
     ]);
@@ -110,6 +117,66 @@ test('a post that a moderator hid stays visible to its author only', async () =>
   expect(await isVisible()).toBe(false);
   expect(await author.get(`/posts/${target.targetId}`)).toMatchObject({ hidden: true });
 });
+
+test('confirming an automatic hide leaves the author one notice, with the final reason', async () => {
+  const { author, target } = await createTarget();
+  await addReports(reporters, target);
+
+  await hideTarget(target);
+
+  expect(await listItems(author, '/activity')).toMatchObject([{ details: { reason: 'abuse' } }]);
+});
+
+describe('a hidden post whose reporters have deleted their accounts', () => {
+  async function createOrphanedTarget() {
+    const { target, isVisible } = await createTarget();
+    const temporaryReporters = await createMembers(server, 3);
+    await addReports(temporaryReporters, target);
+    await Promise.all(temporaryReporters.map((reporter) => reporter.delete('/me')));
+    return { target, isVisible };
+  }
+
+  test('stays in the queue', async () => {
+    const { target } = await createOrphanedTarget();
+
+    expect(await listForTarget('/reports', target)).toMatchObject([
+      { text: 'First shoots', hidden: true, reports: [] },
+    ]);
+  });
+
+  test('can be restored', async () => {
+    const { target, isVisible } = await createOrphanedTarget();
+
+    await restoreTarget(target);
+
+    expect(await isVisible()).toBe(true);
+  });
+
+  test('moves from open to actioned when a moderator keeps it hidden', async () => {
+    const { target } = await createOrphanedTarget();
+
+    await hideTarget(target);
+
+    expect(await listForTarget('/reports', target)).toEqual([]);
+    expect(await listForTarget('/reports?state=actioned', target)).toHaveLength(1);
+  });
+});
+
+test.each(['/reports?state=actioned', '/moderation/actions'])(
+  '%s does not name the user who reported an assistant answer',
+  async (path) => {
+    const reporter = await createMember(server);
+    const answer = await reporter.post('/assistant', { text: 'When do I prune roses?' });
+    const target = { targetType: 'answer', targetId: answer.id };
+    await addReports([reporter], target);
+
+    await hideTarget(target);
+
+    expect(await listForTarget(path, target)).toMatchObject([
+      { author: { displayName: 'Plotling', gardenId: null } },
+    ]);
+  },
+);
 
 test('the queue shows a comment in context, with its text before an edit', async () => {
   const { author, target } = await createTarget('comment');

@@ -41,7 +41,7 @@ export function createReport(
     const content = isLockedGarden ? restrictToTitle(target.content) : target.content;
 
     const ownReports = await database.findBy(ReportEntity, { targetType, targetId, reporterId });
-    if (ownReports.some((report) => coversContent(report, content))) return;
+    if (ownReports.some((report) => isDuplicateReport(report, content))) return;
     await database.insert(ReportEntity, {
       ...input,
       id: randomUUID(),
@@ -57,17 +57,17 @@ export function createReport(
       state: 'open',
     });
     if (openReports.length >= HIDING_REPORT_COUNT) {
-      await hidePendingReview(transaction, pickByCommonestReason(openReports));
+      await hidePendingReview(transaction, findReportWithMostFrequentReason(openReports));
     }
   });
 }
 
 /** After a dismissal, the same account can report again only if the content has changed. */
-function coversContent(report: ReportEntity, content: ReportedContent): boolean {
+function isDuplicateReport(report: ReportEntity, content: ReportedContent): boolean {
   return report.state === 'open' || isDeepStrictEqual(report.content, content);
 }
 
-function pickByCommonestReason(reports: ReportEntity[]): ReportEntity {
+function findReportWithMostFrequentReason(reports: ReportEntity[]): ReportEntity {
   const countReason = ({ reason }: ReportEntity) =>
     reports.filter((report) => report.reason === reason).length;
   return reports.reduce((best, report) =>

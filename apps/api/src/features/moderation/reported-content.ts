@@ -1,4 +1,16 @@
+import type { Author, ModerationItem } from '@plotling/contract';
 import type { ReportedContent } from './moderation.entities';
+
+const ASSISTANT_AUTHOR: Author = {
+  id: '00000000-0000-0000-0000-000000000000',
+  displayName: 'Plotling',
+  gardenId: null,
+};
+
+/** An answer is stored under the user who asked. That user is its reporter, and stays anonymous. */
+export function getDisplayedAuthor(item: Pick<ModerationItem, 'targetType' | 'author'>): Author {
+  return item.targetType === 'answer' ? ASSISTANT_AUTHOR : item.author;
+}
 
 export function restrictToTitle({ title }: ReportedContent): ReportedContent {
   return { title, text: '', photoIds: [], videoId: null, isTitleOnly: true };
