@@ -8,7 +8,7 @@ import {
   canSeeThread,
 } from './access.conditions';
 
-export interface AccessPolicy {
+interface AccessPolicy {
   table: string;
   /** Joins the records that contain this one. */
   joins: string;

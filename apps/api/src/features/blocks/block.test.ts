@@ -50,14 +50,21 @@ describe.each(['viewer', 'author'])('a block by the %s', (blockerRole) => {
     expect(await listItems(visitor, `/comments?gardenId=${viewer.garden.id}`)).toEqual([]);
   });
 
-  test('removes the follow and the activity', async () => {
+  test("removes the author's follow", async () => {
     const [viewer, author] = await createMembers(server, 2);
     await author.put(`/follows/${viewer.garden.id}`);
-    await addComment(author, { gardenId: viewer.garden.id });
 
     await addBlock(viewer, author);
 
     expect(await listItems(viewer, '/followers')).toEqual([]);
+  });
+
+  test("removes the author from the viewer's activity", async () => {
+    const [viewer, author] = await createMembers(server, 2);
+    await addComment(author, { gardenId: viewer.garden.id });
+
+    await addBlock(viewer, author);
+
     expect(await listItems(viewer, '/activity')).toEqual([]);
   });
 });
@@ -74,7 +81,7 @@ test('a reply that is both hidden and blocked is subtracted from the count once'
   expect(await listItems(viewer, '/forum?category=soil')).toMatchObject([{ replyCount: 1 }]);
 });
 
-test('only the blocker can lift a block', async () => {
+test('only the blocker can remove a block', async () => {
   const [blocker, blocked] = await createMembers(server, 2);
   const getGarden = () => blocked.get(`/gardens/${blocker.garden.id}`);
   await blocker.put(`/blocks/${blocked.userId}`);

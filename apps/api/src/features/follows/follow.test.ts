@@ -33,7 +33,7 @@ test('a follow request reveals only the names', async () => {
   expect(await listItems(follower, '/feed')).toEqual([]);
 });
 
-test('the owner is told of a repeated request once', async () => {
+test('a repeated request notifies the owner once', async () => {
   const { owner, follower } = await createFollowRequest();
 
   await follower.put(`/follows/${owner.garden.id}`);
@@ -44,12 +44,19 @@ test('the owner is told of a repeated request once', async () => {
   expect(await listItems(owner, '/activity')).toMatchObject([{ kind: 'followRequest' }]);
 });
 
-test('approval opens the feed and notifies the follower', async () => {
+test("approval adds the garden's posts to the feed", async () => {
   const { owner, follower, post } = await createFollowRequest();
 
   await owner.put(`/followers/${follower.userId}`);
 
   expect(await listItems(follower, '/feed')).toEqual([post]);
+});
+
+test('approval notifies the follower', async () => {
+  const { owner, follower } = await createFollowRequest();
+
+  await owner.put(`/followers/${follower.userId}`);
+
   expect(await listItems(follower, '/activity')).toMatchObject([{ kind: 'followApproved' }]);
 });
 

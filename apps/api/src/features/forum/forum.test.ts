@@ -53,7 +53,7 @@ test('a reply moves its topic to the top of the category', async () => {
   ]);
 });
 
-test("the topic's author is told of a reply, in its edited form", async () => {
+test("editing a reply updates its excerpt in the topic author's activity", async () => {
   const [author, replier] = await createMembers(server, 2);
   const topic = await addTopic(author);
   const reply = await addReply(replier, topic.id);

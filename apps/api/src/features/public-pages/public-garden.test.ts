@@ -58,10 +58,10 @@ test('a hidden post is not on the page', async () => {
 });
 
 test("the page is in the owner's language", async () => {
-  const [owner, first, second] = await createMembers(server, 3);
+  const [owner, firstRater, secondRater] = await createMembers(server, 3);
   await owner.patch('/me', { language: 'de' });
-  await first.put(`/ratings/${owner.garden.id}`, { stars: 4 });
-  await second.put(`/ratings/${owner.garden.id}`, { stars: 5 });
+  await firstRater.put(`/ratings/${owner.garden.id}`, { stars: 4 });
+  await secondRater.put(`/ratings/${owner.garden.id}`, { stars: 5 });
 
   expect(await fetchPage(owner)).toContain('4,5 (2 Bewertungen)');
 });
