@@ -28,7 +28,7 @@ beforeEach(() => returnToDock(page));
 async function openGarden({ name }) {
   await openTab(page, 'Community');
   await pressButton(page, /^Find gardens/);
-  await fillField(page, 'Search by name', name);
+  await fillField(page, 'Garden name', name);
   await pressButton(page, new RegExp(name));
 }
 

@@ -20,6 +20,11 @@ import { useLiveInvalidation } from '../useLiveInvalidation';
 import { usePagedQuery } from '../usePagedQuery';
 import { usePhotoIdResolver } from '../usePhotoIdResolver';
 
+interface GardenPageChanges extends UpdateGardenInput {
+  /** One photo sets the cover, an empty array removes it, and undefined keeps it. */
+  coverPhotos: DraftPhoto[] | undefined;
+}
+
 export const gardenPageKeys = {
   all: ['gardenPages'] as const,
   detail: (gardenId: string) => ['gardenPages', 'detail', gardenId] as const,
@@ -64,8 +69,9 @@ export function useFollowers(state: FollowerState) {
 export function useUpdateGardenPage(gardenId: string) {
   const resolvePhotoIds = usePhotoIdResolver('garden');
   return useMutation({
-    mutationFn: async ({ photos, ...input }: UpdateGardenInput & { photos: DraftPhoto[] }) => {
-      const [coverPhotoId = null] = await resolvePhotoIds(photos);
+    mutationFn: async ({ coverPhotos, ...input }: GardenPageChanges) => {
+      if (!coverPhotos) return updateGarden(gardenId, input);
+      const [coverPhotoId = null] = await resolvePhotoIds(coverPhotos);
       return updateGarden(gardenId, { ...input, coverPhotoId });
     },
   });

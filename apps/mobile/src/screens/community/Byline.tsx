@@ -10,12 +10,14 @@ import { styles } from './styles/Byline.styles';
 
 interface BylineProps {
   content: { author: Author; createdAt: string; editedAt?: string | null; gardenName?: string };
+  /** Set on the author's garden page, which the byline would otherwise open again. */
+  isOnGardenPage?: boolean;
   /** A `ContentMenu`. */
   children?: ReactNode;
 }
 
 /** Who wrote `content`, and when. It opens the author's garden if the user may see that. */
-export function Byline({ content, children }: BylineProps) {
+export function Byline({ content, isOnGardenPage, children }: BylineProps) {
   const { t } = useTranslation('community');
   const navigation = useAppNavigation();
   const { author, createdAt, editedAt, gardenName } = content;
@@ -25,7 +27,7 @@ export function Byline({ content, children }: BylineProps) {
   return (
     <View style={styles.byline}>
       <Touchable
-        disabled={!gardenId}
+        disabled={!gardenId || isOnGardenPage}
         onPress={() => gardenId && navigation.push('GardenPage', { gardenId })}
         style={styles.author}
       >

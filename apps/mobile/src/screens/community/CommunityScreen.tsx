@@ -1,22 +1,16 @@
-import {
-  useNavigation,
-  type NavigationProp,
-  type StaticScreenProps,
-} from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Header, Page, Segments } from '../../components';
 import { COMMUNITY_SEGMENTS, type CommunitySegmentName } from '../../registries/community-segments';
 import { styles } from './styles/Content.styles';
-
-type CommunityParams = { segment: CommunitySegmentName } | undefined;
+import { useCommunityParams, type CommunityParams } from './useCommunityParams';
 
 const SEGMENT_NAMES = Object.keys(COMMUNITY_SEGMENTS) as CommunitySegmentName[];
 
-export function CommunityScreen({ route }: StaticScreenProps<CommunityParams>) {
+export function CommunityScreen(_props: StaticScreenProps<CommunityParams>) {
   const { t, i18n } = useTranslation('community');
-  const navigation = useNavigation<NavigationProp<{ Community: CommunityParams }>>();
-  const selectedName = route.params?.segment ?? 'following';
+  const { segment: selectedName, setParams } = useCommunityParams();
   const { Content, HeaderAction } = COMMUNITY_SEGMENTS[selectedName];
   const options = SEGMENT_NAMES.map((value) => ({
     value,
@@ -33,7 +27,7 @@ export function CommunityScreen({ route }: StaticScreenProps<CommunityParams>) {
           label={t('title')}
           options={options}
           value={selectedName}
-          onChange={(segment) => navigation.setParams({ segment })}
+          onChange={(segment) => setParams({ segment })}
         />
       </View>
       <Content />

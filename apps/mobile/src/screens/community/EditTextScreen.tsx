@@ -8,19 +8,26 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { FormPage } from './FormPage';
 
-const TEXT_SCHEMAS = {
-  post: updatePostSchema,
+const REQUIRED_TEXT_SCHEMAS = {
+  post: z.object({ text: updatePostSchema.shape.text.min(1) }),
   comment: updateCommentSchema,
   reply: z.object({ text: replyInputSchema.shape.body }),
 };
 
-export function EditTextScreen({
-  route,
-}: StaticScreenProps<{ type: EditableType; id: string; text: string }>) {
+type EditTextParams = {
+  type: EditableType;
+  id: string;
+  text: string;
+  /** Set for a post with photos or a video, whose text may be empty. */
+  hasMedia?: boolean;
+};
+
+export function EditTextScreen({ route }: StaticScreenProps<EditTextParams>) {
   const { t } = useTranslation(['community', 'common', 'moderation']);
-  const { type, id, text } = route.params;
+  const { type, id, text, hasMedia } = route.params;
+  const schema = hasMedia ? updatePostSchema : REQUIRED_TEXT_SCHEMAS[type];
   const updateText = useUpdateText(type, id);
-  const { control, formState, handleSubmit } = useSchemaForm(TEXT_SCHEMAS[type], { text });
+  const { control, formState, handleSubmit } = useSchemaForm(schema, { text });
   const guard = useDiscardGuard(formState.isDirty);
 
   return (

@@ -1,4 +1,3 @@
-import type { ForumCategory } from '@plotling/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,6 +16,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { NoMatches } from '../community/NoMatches';
 import { styles } from '../community/styles/Content.styles';
+import { useCommunityParams } from '../community/useCommunityParams';
 import { TopicRow } from './TopicRow';
 import { useCategoryOptions } from './useCategoryOptions';
 
@@ -24,7 +24,7 @@ export function TopicList() {
   const { t } = useTranslation('forum');
   const navigation = useAppNavigation();
   const categoryOptions = useCategoryOptions();
-  const [category, setCategory] = useState<ForumCategory>();
+  const { forumCategory: category, setParams } = useCommunityParams();
   const [inputText, setInputText] = useState('');
   const searchText = useDebouncedValue(inputText.trim());
   const topicsQuery = useTopics({ category, q: searchText || undefined });
@@ -44,7 +44,7 @@ export function TopicList() {
               label={t('category')}
               options={[{ value: undefined, label: t('allCategories') }, ...categoryOptions]}
               value={category}
-              onChange={setCategory}
+              onChange={(forumCategory) => setParams({ forumCategory })}
             />
           </View>
         </View>
@@ -68,13 +68,14 @@ export function TopicList() {
 export function NewTopicButton() {
   const { t } = useTranslation('forum');
   const navigation = useAppNavigation();
+  const { forumCategory: category } = useCommunityParams();
 
   return (
     <IconButton
       icon="add"
       variant="filled"
       label={t('new')}
-      onPress={() => navigation.navigate('NewTopic', {})}
+      onPress={() => navigation.navigate('NewTopic', { category })}
     />
   );
 }

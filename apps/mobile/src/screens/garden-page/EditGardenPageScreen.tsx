@@ -38,7 +38,11 @@ function GardenPageEditor({ garden }: { garden: Garden }) {
 
   const submitForm = handleSubmit((values) =>
     updatePage.mutate(
-      { ...pickDirtyValues(values, dirtyFields), ...audience, photos },
+      {
+        ...pickDirtyValues(values, dirtyFields),
+        ...audience,
+        coverPhotos: isPhotoChanged ? photos : undefined,
+      },
       { onSuccess: guard.leaveScreen },
     ),
   );

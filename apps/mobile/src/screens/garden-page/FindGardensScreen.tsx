@@ -12,7 +12,7 @@ import { GardenRow } from './GardenRow';
 import { GardenSuggestions } from './GardenSuggestions';
 
 export function FindGardensScreen() {
-  const { t } = useTranslation('community');
+  const { t } = useTranslation(['community', 'garden']);
   const navigation = useAppNavigation();
   const [inputText, setInputText] = useState('');
   const searchText = useDebouncedValue(inputText.trim());
@@ -23,7 +23,7 @@ export function FindGardensScreen() {
       header={<Header title={t('find.title')} onBack={navigation.goBack} />}
     >
       <View style={styles.filterBar}>
-        <SearchField label={t('find.search')} value={inputText} onChange={setInputText} />
+        <SearchField label={t('garden:name')} value={inputText} onChange={setInputText} />
       </View>
       {searchText ? <SearchResults searchText={searchText} /> : <GardenDirectory />}
     </Page>

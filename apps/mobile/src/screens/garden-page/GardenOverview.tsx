@@ -13,9 +13,10 @@ import { RatingCard } from './RatingCard';
 import type { Showcase } from './showcase';
 import { StoryStrip } from './StoryStrip';
 import { styles } from './styles/GardenShowcase.styles';
+import type { Story } from './useStories';
 
 /** Everything above the life feed. */
-export function GardenOverview({ garden }: { garden: Showcase }) {
+export function GardenOverview({ garden, stories }: { garden: Showcase; stories: Story[] }) {
   const { t } = useTranslation(['gardenPage', 'community']);
   const navigation = useAppNavigation();
   const { shareLink } = useDeviceServices();
@@ -58,7 +59,7 @@ export function GardenOverview({ garden }: { garden: Showcase }) {
         )}
       </View>
       {garden.access === 'owner' ? <OwnerStatus garden={garden} /> : <RatingCard garden={garden} />}
-      <StoryStrip gardenId={garden.id} />
+      <StoryStrip gardenId={garden.id} stories={stories} />
       <AchievementsCard garden={garden} />
     </>
   );

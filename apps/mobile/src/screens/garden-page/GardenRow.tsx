@@ -37,7 +37,10 @@ export function GardenRow({ garden }: { garden: GardenPage }) {
         <RatingSummary garden={showcase} color="secondary" />
       ) : (
         <View style={styles.inline}>
-          <Tag tone="neutral" label={t('locked.title')} />
+          <Tag
+            tone="neutral"
+            label={t(garden.followState === 'requested' ? 'locked.requested' : 'locked.title')}
+          />
         </View>
       )}
     </ListItem>

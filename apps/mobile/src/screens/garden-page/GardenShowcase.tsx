@@ -1,7 +1,7 @@
 import type { Comment, Post } from '@plotling/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
@@ -20,6 +20,7 @@ import { GardenOverview } from './GardenOverview';
 import { GardenToolbar } from './GardenToolbar';
 import type { Showcase } from './showcase';
 import { styles } from './styles/GardenShowcase.styles';
+import { useStories } from './useStories';
 
 export type ShowcaseSegment = 'posts' | 'comments';
 
@@ -39,6 +40,14 @@ export function GardenShowcase({ garden, initialSegment }: GardenShowcaseProps) 
   const thread: CommentThread = { type: 'garden', id: garden.id };
   const postsQuery = useGardenPosts({ gardenId: garden.id });
   const commentsQuery = useComments(thread);
+  const { stories, isLoading: areStoriesLoading } = useStories(garden.id);
+
+  // The comments start below the first screen, at an offset that depends on the stories.
+  const shouldScrollToComments =
+    segment === 'comments' && commentsQuery.data !== undefined && !areStoriesLoading;
+  useEffect(() => {
+    if (shouldScrollToComments) scrollToFirstItem();
+  }, [shouldScrollToComments, scrollToFirstItem]);
 
   const emptyFeed = (
     <EmptyState
@@ -58,13 +67,13 @@ export function GardenShowcase({ garden, initialSegment }: GardenShowcaseProps) 
         keyExtractor={(item) => item.id}
         getItemType={(item) => ('kind' in item ? getPostLayoutType(item) : 'comment')}
         renderItem={({ item }) =>
-          'kind' in item ? <PostCard post={item} /> : <CommentCard comment={item} />
+          'kind' in item ? <PostCard post={item} screen="garden" /> : <CommentCard comment={item} />
         }
         onScroll={({ nativeEvent }) => scrollOffset.set(nativeEvent.contentOffset.y)}
         emptyState={segment === 'posts' ? emptyFeed : <EmptyThread />}
         ListHeaderComponent={
           <View style={styles.header}>
-            <GardenOverview garden={garden} />
+            <GardenOverview garden={garden} stories={stories} />
             <Segments<ShowcaseSegment>
               label={garden.name}
               options={[

@@ -6,13 +6,12 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { getCalendarDate } from '../../utils/dates';
 import { joinDetails } from '../community/details';
 import { styles } from './styles/StoryStrip.styles';
-import { useStories } from './useStories';
+import type { Story } from './useStories';
 
-export function StoryStrip({ gardenId }: { gardenId: string }) {
+export function StoryStrip({ gardenId, stories }: { gardenId: string; stories: Story[] }) {
   const { t } = useTranslation('gardenPage');
   const navigation = useAppNavigation();
   const { formatDayAndMonth } = useFormatters();
-  const stories = useStories(gardenId);
   if (stories.length === 0) return null;
 
   return (

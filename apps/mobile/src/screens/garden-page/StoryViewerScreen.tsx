@@ -28,7 +28,7 @@ export function StoryViewerScreen({
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
   const insets = { paddingTop: useSafeAreaInsets().top, paddingBottom: useBottomInset() };
-  const stories = useStories(route.params.gardenId);
+  const { stories } = useStories(route.params.gardenId);
   const [storyKey, setStoryKey] = useState(route.params.storyKey);
 
   // Falls back to the first story if the shown one is deleted.

@@ -10,10 +10,10 @@ export interface Story {
 }
 
 /** One story for each photo of the garden's newest bloom posts. */
-export function useStories(gardenId: string): Story[] {
-  return useGardenPosts({ gardenId, kind: 'bloom' })
-    .items.flatMap((post) =>
-      post.photos.map((photo) => ({ key: `${post.id}:${photo.id}`, post, photo })),
-    )
+export function useStories(gardenId: string) {
+  const { items, data, error } = useGardenPosts({ gardenId, kind: 'bloom' });
+  const stories: Story[] = items
+    .flatMap((post) => post.photos.map((photo) => ({ key: `${post.id}:${photo.id}`, post, photo })))
     .slice(0, MAX_STORY_COUNT);
+  return { stories, isLoading: !data && !error };
 }

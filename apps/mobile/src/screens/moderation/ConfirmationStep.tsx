@@ -1,4 +1,5 @@
 import type { UseMutationResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, ErrorNotice } from '../../components';
 
@@ -20,17 +21,22 @@ export function ConfirmationStep({
   onCancel,
 }: ConfirmationStepProps) {
   const { t } = useTranslation();
+  const { mutateAsync, reset, error, isPending } = mutation;
+
+  // The mutation outlives this step, so its error would otherwise show at the next confirmation.
+  useEffect(() => () => reset(), [reset]);
+
+  // A live update can unmount this step before the reply arrives, which drops `mutate`'s callbacks.
+  async function confirmAction() {
+    const [result] = await Promise.allSettled([mutateAsync()]);
+    if (result.status === 'fulfilled') onSuccess();
+  }
 
   return (
     <>
       <AppText color="secondary">{message}</AppText>
-      <ErrorNotice error={mutation.error} />
-      <Button
-        variant="danger"
-        label={confirmLabel}
-        isLoading={mutation.isPending}
-        onPress={() => mutation.mutate(undefined, { onSuccess })}
-      />
+      <ErrorNotice error={error} />
+      <Button variant="danger" label={confirmLabel} isLoading={isPending} onPress={confirmAction} />
       <Button label={t('actions.cancel')} onPress={onCancel} />
     </>
   );

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon, ListItem, Sheet } from '../../components';
 import { useUser } from '../../hooks/queries/user';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { BlockStep, type BlockableUser } from './BlockStep';
 import { ConfirmationStep, type ConfirmationStepProps } from './ConfirmationStep';
@@ -18,7 +19,7 @@ export interface ContentActions extends ReportTarget {
   /** Offers "Delete" to the author, and to anyone else if `canDelete` is set. */
   deletion?: ConfirmationStepProps['mutation'];
   canDelete?: boolean;
-  /** Called when the content was deleted or its author was blocked. */
+  /** Called when the content was deleted or its author was blocked, unless the screen was left. */
   onRemoved?(): void;
 }
 
@@ -40,6 +41,7 @@ export function ContentSheet({
   onClose,
 }: ContentSheetProps) {
   const { t } = useTranslation('moderation');
+  const navigation = useAppNavigation();
   const userId = useUser().data?.id;
   const isOwn = author !== undefined && author.id === userId;
   // The form lives here so that a typed note survives closing the sheet.
@@ -59,7 +61,7 @@ export function ContentSheet({
 
   function finishRemoval() {
     onClose();
-    onRemoved?.();
+    if (navigation.isFocused()) onRemoved?.();
   }
 
   return (

@@ -7,14 +7,20 @@ import { useDisclosure } from '../../hooks/useDisclosure';
 import { styles } from '../community/styles/Content.styles';
 import { useReasonOptions } from './useReasonOptions';
 
-export function DecisionButtons({ item, isOpen }: { item: ModerationItem; isOpen: boolean }) {
+export function DecisionButtons({
+  item,
+  hasOpenReports,
+}: {
+  item: ModerationItem;
+  hasOpenReports: boolean;
+}) {
   const { t } = useTranslation('moderation');
   const { mutate: submitDecision, isPending, variables } = useSubmitDecision();
   const reasonOptions = useReasonOptions();
   const reasonSheet = useDisclosure();
   const target = { targetType: item.targetType, targetId: item.targetId };
   const pendingAction = isPending ? variables.action : null;
-  if (item.isDeleted && !isOpen) return null;
+  if (item.isDeleted && !hasOpenReports) return null;
 
   return (
     <View style={styles.buttonRow}>
@@ -26,7 +32,7 @@ export function DecisionButtons({ item, isOpen }: { item: ModerationItem; isOpen
           onPress={() => submitDecision({ ...target, action: 'restore' })}
         />
       </View>
-      {isOpen && (
+      {hasOpenReports && (
         <View style={styles.buttonCell}>
           <Button
             variant="danger"

@@ -42,7 +42,7 @@ function ReportedItemList({ state }: { state: ReportState }) {
     <PagedList
       query={itemsQuery}
       keyExtractor={(item) => item.targetId}
-      renderItem={({ item }) => <ReportedItemCard item={item} isOpen={state === 'open'} />}
+      renderItem={({ item }) => <ReportedItemCard item={item} hasOpenReports={state === 'open'} />}
       emptyState={<EmptyQueue />}
     />
   );

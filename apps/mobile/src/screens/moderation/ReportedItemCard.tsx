@@ -8,7 +8,13 @@ import { styles as contentStyles } from '../community/styles/Content.styles';
 import { DecisionButtons } from './DecisionButtons';
 import { styles } from './styles/ReportedItemCard.styles';
 
-export function ReportedItemCard({ item, isOpen }: { item: ModerationItem; isOpen: boolean }) {
+export function ReportedItemCard({
+  item,
+  hasOpenReports,
+}: {
+  item: ModerationItem;
+  hasOpenReports: boolean;
+}) {
   const { t } = useTranslation(['moderation', 'community']);
   const name = item.author.displayName;
 
@@ -56,7 +62,7 @@ export function ReportedItemCard({ item, isOpen }: { item: ModerationItem; isOpe
           <ReportRow key={report.id} report={report} />
         ))}
       </View>
-      <DecisionButtons key={item.targetId} item={item} isOpen={isOpen} />
+      <DecisionButtons key={item.targetId} item={item} hasOpenReports={hasOpenReports} />
     </Card>
   );
 }

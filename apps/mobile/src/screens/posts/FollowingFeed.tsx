@@ -19,7 +19,7 @@ export function FollowingFeed() {
       query={feedQuery}
       keyExtractor={(post) => post.id}
       getItemType={getPostLayoutType}
-      renderItem={({ item }) => <PostCard post={item} />}
+      renderItem={({ item }) => <PostCard post={item} screen="feed" />}
       skeleton={<Skeleton rowCount={2} rowHeight={300} />}
       ListHeaderComponent={
         <View style={styles.listHeader}>

@@ -1,4 +1,10 @@
-import { createPostSchema, LIMITS, updatePostSchema, type Garden } from '@plotling/contract';
+import {
+  createPostSchema,
+  LIMITS,
+  updatePostSchema,
+  type CreatePostInput,
+  type Garden,
+} from '@plotling/contract';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +20,8 @@ import { RulesSheet } from '../moderation/RulesSheet';
 import { useRulesGate } from '../moderation/useRulesGate';
 import { AudienceField, shouldOfferAudience } from './AudienceField';
 
-const PHOTO_POST_KINDS = ['story', 'bloom', 'harvest', 'beforeAfter'] as const;
+const POST_KINDS = createPostSchema.shape.kind.options;
+const COMPARISON_PHOTO_COUNT = 2;
 
 export function NewPostScreen() {
   const { t } = useTranslation('community');
@@ -31,7 +38,7 @@ function PostEditor({ garden }: { garden: Garden }) {
   const { t } = useTranslation(['community', 'plants']);
   const createPost = useCreatePost(garden.id);
   const rulesGate = useRulesGate();
-  const [kind, setKind] = useState<(typeof PHOTO_POST_KINDS)[number]>('story');
+  const [kind, setKind] = useState<CreatePostInput['kind']>('story');
   const [photos, setPhotos] = useState<DraftPhoto[]>([]);
   const [audience, setAudience] = useState<Audience>();
   const { control, formState, handleSubmit } = useSchemaForm(updatePostSchema, { text: '' });
@@ -44,7 +51,9 @@ function PostEditor({ garden }: { garden: Garden }) {
     text,
     photoIds: photos.map(getPhotoKey),
   }).success;
-  const requirement = isComparison ? t('post.needsTwoPhotos') : t('post.needsContent');
+  const comparisonRequirement =
+    photos.length > COMPARISON_PHOTO_COUNT ? t('post.keepTwoPhotos') : t('post.needsTwoPhotos');
+  const requirement = isComparison ? comparisonRequirement : t('post.needsContent');
 
   const submitForm = handleSubmit(async (values) => {
     if (!isComplete || !(await rulesGate.confirmRules())) return;
@@ -62,7 +71,7 @@ function PostEditor({ garden }: { garden: Garden }) {
       <Field label={t('post.kind')}>
         <ChipGroup
           label={t('post.kind')}
-          options={PHOTO_POST_KINDS.map((value) => ({ value, label: t(`post.kinds.${value}`) }))}
+          options={POST_KINDS.map((value) => ({ value, label: t(`post.kinds.${value}`) }))}
           value={kind}
           onChange={setKind}
         />
@@ -74,7 +83,7 @@ function PostEditor({ garden }: { garden: Garden }) {
           formState.isSubmitted && !isComplete && !formState.errors.text ? requirement : undefined
         }
         photos={photos}
-        maxCount={isComparison ? 2 : LIMITS.photosPerPost}
+        maxCount={isComparison ? COMPARISON_PHOTO_COUNT : LIMITS.photosPerPost}
         onChange={setPhotos}
       />
       <TextField

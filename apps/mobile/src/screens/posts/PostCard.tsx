@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Card, Icon, Tag, Touchable } from '../../components';
 import { useDeletePost } from '../../hooks/queries/posts';
+import { useUser } from '../../hooks/queries/user';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { Byline } from '../community/Byline';
 import { HiddenNotice } from '../community/HiddenNotice';
@@ -15,38 +16,51 @@ const PREVIEW_LINE_COUNT = 5;
 
 interface PostCardProps {
   post: Post;
-  /** Set on the post's own screen, which shows the whole text. */
-  isExpanded?: boolean;
+  /** `post` is the post's own screen, which shows the whole text. */
+  screen: 'feed' | 'garden' | 'post';
 }
 
-export function PostCard({ post, isExpanded }: PostCardProps) {
+export function PostCard({ post, screen }: PostCardProps) {
   const { t } = useTranslation('community');
   const navigation = useAppNavigation();
   const deletePost = useDeletePost(post.id);
+  const isOwn = useUser().data?.id === post.author.id;
   const { id, kind, text } = post;
+  const isExpanded = screen === 'post';
+  // A visitor can remove a post only by blocking its author, which also removes their garden.
+  const isScreenRemovedWithPost = isExpanded || (screen === 'garden' && !isOwn);
   const kindTag = <Tag {...POST_KIND_TAGS[kind]} label={t(`post.kinds.${kind}`)} />;
+
+  const openPost = () => navigation.push('Post', { postId: id });
+  const openEditor = () =>
+    navigation.navigate('EditText', {
+      type: 'post',
+      id,
+      text,
+      hasMedia: post.mediaUrls.length > 0,
+    });
 
   return (
     <Card style={styles.card}>
-      <Byline content={post}>
+      <Byline content={post} isOnGardenPage={screen === 'garden'}>
         <ContentMenu
           targetType="post"
           targetId={id}
           author={post.author}
           deletion={deletePost}
-          onEdit={() => navigation.navigate('EditText', { type: 'post', id, text })}
-          onRemoved={isExpanded ? navigation.goBack : undefined}
+          onEdit={openEditor}
+          onRemoved={isScreenRemovedWithPost ? navigation.goBack : undefined}
         />
       </Byline>
       {post.hidden && <HiddenNotice />}
-      <PostMedia post={post} />
+      <PostMedia post={post} onPhotoPress={isExpanded ? undefined : openPost} />
       {isExpanded ? (
         <View style={styles.stack}>
           {text !== '' && <AppText selectable>{text}</AppText>}
           <View style={styles.inline}>{kindTag}</View>
         </View>
       ) : (
-        <Touchable onPress={() => navigation.push('Post', { postId: id })} style={styles.stack}>
+        <Touchable onPress={openPost} style={styles.stack}>
           {text !== '' && <AppText numberOfLines={PREVIEW_LINE_COUNT}>{text}</AppText>}
           <View style={styles.footer}>
             {kindTag}

@@ -36,7 +36,7 @@ export function PostScreen({ route }: StaticScreenProps<{ postId: string }>) {
             emptyState={<EmptyThread />}
             ListHeaderComponent={
               <>
-                <PostCard isExpanded post={post} />
+                <PostCard post={post} screen="post" />
                 <SectionHeading>{t('comments.title')}</SectionHeading>
               </>
             }
