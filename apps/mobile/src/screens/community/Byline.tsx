@@ -33,7 +33,7 @@ export function Byline({ content, isOnGardenPage, children }: BylineProps) {
       >
         <Avatar user={author} />
         <View style={styles.texts}>
-          <AppText variant="bodyStrong" numberOfLines={1}>
+          <AppText variant="bodyStrong" numberOfLines={2}>
             {author.displayName}
           </AppText>
           <AppText variant="caption" color="secondary">

@@ -5,6 +5,7 @@ import { Button, Card, Dialog, IconButton } from '../../components';
 import { useApproveFollower, useRemoveFollower } from '../../hooks/queries/garden-pages';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { Byline } from '../community/Byline';
+import { joinDetails } from '../community/details';
 import { styles } from '../community/styles/Content.styles';
 import { BlockButton } from '../moderation/BlockButton';
 
@@ -56,7 +57,7 @@ function RemoveButton({ follower }: { follower: Follower }) {
       <IconButton
         icon="person-remove-outline"
         color="secondary"
-        label={t('followers.remove')}
+        label={joinDetails(t('followers.remove'), follower.displayName)}
         onPress={confirmation.open}
       />
       <Dialog

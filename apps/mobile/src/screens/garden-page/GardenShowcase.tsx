@@ -5,6 +5,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState, PagedList, Segments } from '../../components';
 import { spotImages } from '../../constants/art';
 import { useComments, type CommentThread } from '../../hooks/queries/comments';
@@ -33,6 +34,7 @@ export function GardenShowcase({ garden, initialSegment }: GardenShowcaseProps) 
   const { t } = useTranslation(['gardenPage', 'community']);
   const isFocused = useIsFocused();
   const bottomInset = useBottomInset();
+  const homeBarHeight = useSafeAreaInsets().bottom;
   const scrollOffset = useSharedValue(0);
   const { listRef, scrollToFirstItem } = useListScroll<Post | Comment>();
   const [segment, setSegment] = useState(initialSegment);
@@ -58,7 +60,7 @@ export function GardenShowcase({ garden, initialSegment }: GardenShowcaseProps) 
   );
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-homeBarHeight} style={styles.page}>
       {isFocused && <StatusBar style="light" />}
       <GardenToolbar garden={garden} scrollOffset={scrollOffset} />
       <PagedList<Post | Comment>
