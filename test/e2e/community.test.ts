@@ -2,6 +2,7 @@ import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import {
   addPost,
   addReports,
+  addTopic,
   createMember,
   createMembers,
   createModerator,
@@ -57,6 +58,7 @@ describe('a moderator who has accepted the rules', () => {
   async function openForum() {
     await openTab(page, 'Community');
     await selectOption(page, 'Forum');
+    await selectOption(page, 'All');
   }
 
   async function openFollowedPostOptions() {
@@ -79,6 +81,34 @@ describe('a moderator who has accepted the rules', () => {
     await sendMessage(page, 'Write a reply', MIXED_TEXT);
 
     await expect(findMessage(page, MIXED_TEXT)).toBeVisible();
+  });
+
+  test('a new topic starts in the selected category', async () => {
+    await openForum();
+    await selectOption(page, 'Fruit');
+
+    await pressButton(page, 'New topic');
+
+    await findText(page, 'Photo (optional)').waitFor();
+    await expect(page.getByRole('radio', { name: 'Fruit', checked: true })).toBeVisible();
+  });
+
+  test('deleting a topic closes its screen when the live update precedes the reply', async () => {
+    const topic = await addTopic(user, { title: 'Moles' });
+    await openForum();
+    await pressButton(page, /^Moles/);
+    await pressButton(page, 'Options');
+    await pressButton(page, 'Delete');
+    await page.route(`**/forum/${topic.id}`, async (route) => {
+      if (route.request().method() !== 'DELETE') return route.continue();
+      const response = await route.fetch();
+      await findText(page, 'This is no longer here.').waitFor();
+      await route.fulfill({ response });
+    });
+
+    await pressButton(page, 'Delete');
+
+    await expect(page.getByRole('searchbox', { name: 'Search the forum' })).toBeVisible();
   });
 
   test('the third report removes a post from the feed', async () => {

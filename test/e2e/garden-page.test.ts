@@ -1,6 +1,6 @@
 import { LIMITS } from '@plotling/contract';
 import { beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest';
-import { createMember, MIXED_TEXT } from '../support/community-fixtures';
+import { addComment, createMember, MIXED_TEXT } from '../support/community-fixtures';
 import { startServerProcess } from '../support/server-process';
 import { SUITE_START_TIME } from '../support/suite-server';
 import {
@@ -17,10 +17,11 @@ import { findMessage, sendMessage } from './support/community-actions';
 
 const { server, openApp, openSharedApp } = await startAppSuite();
 
-let page;
+let user, page;
 beforeAll(async () => {
   server.clock.setTime(SUITE_START_TIME);
-  page = await openSharedApp(await createMember(server, { displayName: 'Kim' }));
+  user = await createMember(server, { displayName: 'Kim' });
+  page = await openSharedApp(user);
 });
 beforeEach(() => returnToDock(page));
 
@@ -84,6 +85,18 @@ test('refuses a comment past the limit, and keeps the draft through a restart', 
   await expect(findText(page, 'Too long. The character limit is 1,000.')).toBeVisible();
   expect(await page.getByRole('button', { name: 'Send' }).isDisabled()).toBe(true);
   expect(await page.getByRole('textbox').inputValue()).toBe(draft);
+});
+
+test('a garden comment that is opened from the bell scrolls into view', async () => {
+  await addComment(await createMember(server), { gardenId: user.garden.id }, 'Fine beans');
+  await openTab(page, 'Home');
+
+  await pressButton(page, /^Notifications/);
+  await pressButton(page, /^Robin commented on your garden/);
+
+  const composerBox = await page.getByRole('textbox').boundingBox();
+  const getCommentTop = async () => (await findText(page, 'Fine beans').boundingBox()).y;
+  await expect.poll(getCommentTop, { timeout: 10_000 }).toBeLessThan(composerBox.y);
 });
 
 test('a followers garden opens once its owner approves the request from the bell', async () => {

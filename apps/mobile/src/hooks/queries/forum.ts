@@ -20,6 +20,7 @@ import { usePagedQuery } from '../usePagedQuery';
 import { usePhotoIdResolver } from '../usePhotoIdResolver';
 
 const forumKeys = {
+  all: ['forum'] as const,
   topics: (filter: TopicFilter) => ['forum', 'topics', filter] as const,
   topic: (topicId: string) => ['forum', 'topic', topicId] as const,
   replies: (topicId: string) => ['forum', 'topic', topicId, 'replies'] as const,
@@ -34,12 +35,12 @@ export function useTopics(filter: TopicFilter) {
   return query;
 }
 
-/** Its key is a prefix of the replies' key, so both stay live. */
+/** Also keeps the topic's replies and its row in the topic lists up to date. */
 export function useTopic(topicId: string) {
   const queryKey = forumKeys.topic(topicId);
   useLiveInvalidation(
     `topic:${topicId}`,
-    queryKey,
+    forumKeys.all,
     (event) => 'topicId' in event && event.topicId === topicId,
   );
   return useQuery({ queryKey, queryFn: () => fetchTopic(topicId), ...LIVE_QUERY_OPTIONS });

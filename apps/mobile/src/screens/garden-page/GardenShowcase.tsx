@@ -60,7 +60,11 @@ export function GardenShowcase({ garden, initialSegment }: GardenShowcaseProps) 
   );
 
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-homeBarHeight} style={styles.page}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-homeBarHeight}
+      style={styles.page}
+    >
       {isFocused && <StatusBar style="light" />}
       <GardenToolbar garden={garden} scrollOffset={scrollOffset} />
       <PagedList<Post | Comment>

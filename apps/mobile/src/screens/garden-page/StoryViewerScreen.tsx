@@ -1,6 +1,6 @@
 import { useIsFocused, type StaticScreenProps } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -28,7 +28,7 @@ export function StoryViewerScreen({
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
   const insets = { paddingTop: useSafeAreaInsets().top, paddingBottom: useBottomInset() };
-  const { stories } = useStories(route.params.gardenId);
+  const { stories, isLoading } = useStories(route.params.gardenId);
   const [storyKey, setStoryKey] = useState(route.params.storyKey);
 
   // Falls back to the first story if the shown one is deleted.
@@ -37,6 +37,12 @@ export function StoryViewerScreen({
     stories.findIndex(({ key }) => key === storyKey),
   );
   const story = stories[shownIndex];
+
+  // The last story was deleted, or the user lost access to the garden.
+  const shouldClose = isFocused && !isLoading && !story;
+  useEffect(() => {
+    if (shouldClose) navigation.goBack();
+  }, [navigation, shouldClose]);
 
   function showStory(index: number) {
     const nextStory = stories[index];
