@@ -1,16 +1,28 @@
 import { expect, test } from 'vitest';
 import { listOpenWaterings } from '../support/garden-fixtures';
 import { addBedPlant, createWeatherSeries } from '../support/soil-fixtures';
-import { openTab, pressButton } from './support/actions';
+import { findText, openTab, pressButton } from './support/actions';
 import { startAppSuite } from './support/app-suite';
 
 const { server, openApp } = await startAppSuite();
 
-test('one tap snoozes a watering until the soil dries', async () => {
+async function openGardenWithMoistBed() {
   const gardener = await server.createGardener({ soilType: 'loam' });
   await server.setForecast(createWeatherSeries(gardener));
   await addBedPlant(gardener);
-  const page = await openApp(gardener);
+  return { gardener, page: await openApp(gardener) };
+}
+
+test('a plant whose due watering can wait is not thirsty', async () => {
+  const { page } = await openGardenWithMoistBed();
+
+  await openTab(page, 'Plants');
+
+  await expect(findText(page, 'Healthy')).toBeVisible();
+});
+
+test('one tap snoozes a watering until the soil dries', async () => {
+  const { gardener, page } = await openGardenWithMoistBed();
   await openTab(page, 'Agenda');
 
   await pressButton(page, /Still moist: can wait until Monday/);

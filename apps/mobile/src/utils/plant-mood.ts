@@ -1,4 +1,5 @@
-import { LIVING_STATUSES, type Plant, type PlantStatus } from '@plotling/contract';
+import { LIVING_STATUSES, type Plant, type PlantStatus, type Task } from '@plotling/contract';
+import { isTaskDue } from './task-state';
 
 export type PlantMood = 'content' | 'thirsty' | 'sick' | 'recovering' | 'dead';
 
@@ -8,6 +9,15 @@ export function isLiving(status: PlantStatus): boolean {
 
 export function isWateringDue({ nextWateringOn }: Plant, today: string): boolean {
   return nextWateringOn !== null && nextWateringOn <= today;
+}
+
+/** A watering can be due by its interval while the soil estimate says that it can wait. */
+export function isSoilMoist({ moistUntil }: Task, today: string): boolean {
+  return moistUntil !== null && moistUntil > today;
+}
+
+export function indicatesThirst(task: Task, today: string): boolean {
+  return task.type === 'water' && isTaskDue(task, today) && !isSoilMoist(task, today);
 }
 
 /** The face on the pot. Illness takes priority over thirst. */

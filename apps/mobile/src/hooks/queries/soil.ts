@@ -1,6 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { TRANSIENT_QUERY_OPTIONS } from '../../services/query-client';
 import { fetchSoilMoisture, fetchWateringSavings } from '../../services/soil';
+import { isSoilMoist } from '../../utils/plant-mood';
+import { tasksQueryOptions } from './agenda';
 
 const soilKeys = {
   moisture: (plantId: string) => ['soil', 'moisture', plantId] as const,
@@ -14,6 +16,14 @@ export function useSoilMoisture(plantId: string) {
     queryKey: soilKeys.moisture(plantId),
     queryFn: () => fetchSoilMoisture(plantId),
   });
+}
+
+/** Whether the plant's due watering can wait for the soil to dry. Reads the cached task list. */
+export function useCanWateringWait(plantId: string, today: string): boolean {
+  const { data: tasks = [] } = useQuery(tasksQueryOptions);
+  return tasks.some(
+    (task) => task.plantId === plantId && task.dueOn <= today && isSoilMoist(task, today),
+  );
 }
 
 export function useWateringSavings() {

@@ -2,8 +2,8 @@ import type { Task, TaskType } from '@plotling/contract';
 import { View } from 'react-native';
 import { AppText, PlantSprite, Sprite } from '../../components';
 import { iconImages, spotImages } from '../../constants/art';
-import { getPlantMood } from '../../utils/plant-mood';
-import { isTaskDue, isTaskOpen } from '../../utils/task-state';
+import { getPlantMood, indicatesThirst } from '../../utils/plant-mood';
+import { isTaskOpen } from '../../utils/task-state';
 import { styles } from './styles/TaskSummary.styles';
 import type { TaskText } from './useTaskText';
 
@@ -33,7 +33,6 @@ interface TaskSummaryProps {
 export function TaskSummary({ task, text, today, maxDetailLines }: TaskSummaryProps) {
   const { plant } = task;
   const isOpen = isTaskOpen(task);
-  const isThirsty = task.type === 'water' && isTaskDue(task, today);
 
   return (
     <View style={styles.summary}>
@@ -41,7 +40,7 @@ export function TaskSummary({ task, text, today, maxDetailLines }: TaskSummaryPr
         {plant ? (
           <PlantSprite
             plant={plant}
-            mood={getPlantMood(plant.status, isThirsty)}
+            mood={getPlantMood(plant.status, indicatesThirst(task, today))}
             size={SPRITE_SIZE}
           />
         ) : (

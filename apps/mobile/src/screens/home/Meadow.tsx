@@ -6,8 +6,7 @@ import { spotImages } from '../../constants/art';
 import { useTasks } from '../../hooks/queries/agenda';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useGardenToday } from '../../hooks/useGardenToday';
-import { getPlantMood } from '../../utils/plant-mood';
-import { isTaskDue } from '../../utils/task-state';
+import { getPlantMood, indicatesThirst } from '../../utils/plant-mood';
 import { styles } from './styles/Meadow.styles';
 
 const GRID_WIDTH = 195;
@@ -29,9 +28,10 @@ export function Meadow({ plants }: Pick<Home, 'plants'>) {
   const navigation = useAppNavigation();
   const scale = useWindowDimensions().width / GRID_WIDTH;
   const today = useGardenToday();
-  const dueWaterings = useTasks().data?.filter(
-    (task) => task.type === 'water' && isTaskDue(task, today),
-  );
+  const { data: tasks } = useTasks();
+  const thirstyPlantIds = tasks
+    ?.filter((task) => indicatesThirst(task, today))
+    .map((task) => task.plantId);
 
   if (plants.length === 0) {
     return (
@@ -46,7 +46,7 @@ export function Meadow({ plants }: Pick<Home, 'plants'>) {
     const plant = plants[index];
     if (!plant) return null;
 
-    const isThirsty = dueWaterings?.some((task) => task.plantId === plant.id) ?? plant.isThirsty;
+    const isThirsty = thirstyPlantIds?.includes(plant.id) ?? plant.isThirsty;
     const mood = getPlantMood(plant.status, isThirsty);
     const position = { left: (x - size / 2) * scale, bottom: (GRID_HEIGHT - y) * scale, zIndex: y };
     return (
