@@ -1,10 +1,12 @@
-import type { DailyForecast, Home } from '@plotling/contract';
+import type { Home } from '@plotling/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SceneText, Sprite } from '../../components';
 import { iconImages } from '../../constants/art';
 import { WEATHER_IMAGES } from '../../constants/weather-images';
+import { useAgendaOverview } from '../../hooks/queries/agenda';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useGardenToday } from '../../hooks/useGardenToday';
 import { useUnitFormatters } from '../../hooks/useUnitFormatters';
 import { getWeatherKind } from '../../utils/sky';
 import { styles } from './styles/GardenStatus.styles';
@@ -29,16 +31,20 @@ export function GardenStatus({ home }: { home: Home }) {
           value={formatNumber(home.score)}
           label={t('score', { count: home.score })}
         />
-        {home.weather && <Temperature forecast={home.weather} />}
+        <Temperature home={home} />
       </View>
     </View>
   );
 }
 
-function Temperature({ forecast }: { forecast: DailyForecast }) {
+function Temperature({ home }: { home: Home }) {
   const { t } = useTranslation('home');
   const { formatTemperature } = useUnitFormatters();
-  if (forecast.maxC === null) return null;
+  const today = useGardenToday();
+  const comingDays = useAgendaOverview().data?.forecast ?? [];
+  // Offline, `home.weather` can be that of an earlier day.
+  const forecast = [home.weather, ...comingDays].find((day) => day?.date === today);
+  if (!forecast || forecast.maxC === null) return null;
 
   const weatherKind = getWeatherKind(forecast);
   const temperature = formatTemperature(forecast.maxC);
