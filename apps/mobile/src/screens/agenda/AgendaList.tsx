@@ -1,10 +1,12 @@
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, EmptyState, QueryList } from '../../components';
 import type { QueryState } from '../../components/QueryView';
 import { spotImages } from '../../constants/art';
+import { useTasks } from '../../hooks/queries/agenda';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { findLockedTaskIds } from '../../utils/task-state';
 import type { AgendaRow } from './agenda-rows';
 import { DayHeading } from './DayHeading';
 import { styles } from './styles/AgendaScreen.styles';
@@ -20,18 +22,29 @@ interface AgendaListProps {
 }
 
 export function AgendaList({ query, rows, today, header, footer }: AgendaListProps) {
+  const { data: upcomingTasks } = useTasks();
+  const lockedIds = useMemo(
+    () => findLockedTaskIds(upcomingTasks ?? [], today),
+    [today, upcomingTasks],
+  );
+
   const renderRow = useCallback(
     ({ item: row }: { item: AgendaRow }) => {
-      if (row.type === 'day') return <DayHeading date={row.date} tasks={row.tasks} today={today} />;
-      if (row.type === 'zone')
-        return <ZoneHeading zone={row.zone} tasks={row.tasks} today={today} />;
-      return (
-        <View style={styles.row}>
-          <TaskRow task={row.task} today={today} />
-        </View>
+      if (row.type === 'task') {
+        return (
+          <View style={styles.row}>
+            <TaskRow task={row.task} today={today} isLocked={lockedIds.has(row.task.id)} />
+          </View>
+        );
+      }
+      const tasks = row.tasks.filter((task) => !lockedIds.has(task.id));
+      return row.type === 'day' ? (
+        <DayHeading date={row.date} tasks={tasks} today={today} />
+      ) : (
+        <ZoneHeading zone={row.zone} tasks={tasks} today={today} />
       );
     },
-    [today],
+    [lockedIds, today],
   );
 
   return (

@@ -16,10 +16,12 @@ interface TaskRowProps {
   /** From `useTasks`, so that it includes the completion queue. */
   task: Task;
   today: string;
+  /** Hides the checkbox. */
+  isLocked?: boolean;
   onToggle?(taskId: string): void;
 }
 
-export const TaskRow = memo(function TaskRow({ task, today, onToggle }: TaskRowProps) {
+export const TaskRow = memo(function TaskRow({ task, today, isLocked, onToggle }: TaskRowProps) {
   const { t } = useTranslation('agenda');
   const navigation = useAppNavigation();
   const text = useTaskText(task, today);
@@ -50,18 +52,20 @@ export const TaskRow = memo(function TaskRow({ task, today, onToggle }: TaskRowP
           <TaskSummary task={task} text={text} today={today} maxDetailLines={3} />
         </Touchable>
         <View style={styles.actions}>
-          <Touchable
-            role="checkbox"
-            aria-label={`${text.action}: ${text.subject}`}
-            aria-checked={isDone}
-            disabled={!canToggle}
-            onPress={toggleTask}
-            style={styles.checkTarget}
-          >
-            <View style={[styles.checkbox, isDone && styles.checkedBox]}>
-              {isDone && <Icon name="checkmark" size={20} color="inverse" />}
-            </View>
-          </Touchable>
+          {!isLocked && (
+            <Touchable
+              role="checkbox"
+              aria-label={`${text.action}: ${text.subject}`}
+              aria-checked={isDone}
+              disabled={!canToggle}
+              onPress={toggleTask}
+              style={styles.checkTarget}
+            >
+              <View style={[styles.checkbox, isDone && styles.checkedBox]}>
+                {isDone && <Icon name="checkmark" size={20} color="inverse" />}
+              </View>
+            </Touchable>
+          )}
           {diagnosedPlantId !== null && !isDone && (
             <IconButton
               icon="alarm-outline"

@@ -8,7 +8,7 @@ import { useDeviceServices } from '../../hooks/useDeviceServices';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getCalendarDate, parseCalendarDate } from '../../utils/dates';
-import { isTaskOpen } from '../../utils/task-state';
+import { canSnoozeTask } from '../../utils/task-state';
 import { showToast } from '../../utils/toasts';
 import { TaskSummary } from './TaskSummary';
 import { useTaskText } from './useTaskText';
@@ -34,7 +34,7 @@ export function TaskSheet({ isVisible, ...actionProps }: TaskActionProps & { isV
   return (
     <Sheet isVisible={isVisible} title={text.action} onClose={onClose}>
       <TaskSummary task={task} text={text} today={today} />
-      {isTaskOpen(task) && <SnoozeButtons {...actionProps} />}
+      {canSnoozeTask(task) && <SnoozeButtons {...actionProps} />}
       {plantId !== null && (
         <Button
           variant="outline"

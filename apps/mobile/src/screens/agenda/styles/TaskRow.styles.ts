@@ -11,7 +11,7 @@ export const styles = StyleSheet.create({
   mutedRow: { borderColor: colors.divider, backgroundColor: colors.muted },
   controls: { flexDirection: 'row' },
   summary: { flex: 1, justifyContent: 'center', padding: spacing.md, paddingRight: 0 },
-  actions: { alignItems: 'center' },
+  actions: { minWidth: spacing.md, alignItems: 'center' },
   checkTarget: {
     flexGrow: 1,
     width: 56,
