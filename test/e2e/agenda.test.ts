@@ -71,6 +71,19 @@ test("a custom task's reminder appears under the bell at its time", async () => 
   await expect(page.getByRole('button', { name: /Net the cherries.*5:30/ })).toBeVisible();
 });
 
+test("a new task beyond the list's range is shown in the calendar", async () => {
+  const page = await openAgenda(await server.createGardener());
+  await pressButton(page, 'New task');
+  await fillField(page, 'What needs doing?', 'Order bulbs');
+  await pressButton(page, /2027/);
+  await page.locator('input[type=date]').fill('2027-09-01');
+  await pressButton(page, 'Done');
+
+  await pressButton(page, 'Add task');
+
+  await expect(page.getByRole('checkbox', { name: 'Order bulbs' })).toBeVisible();
+});
+
 test("tapping a treat task shows the diagnosis's treatment steps", async () => {
   const gardener = await server.createGardener();
   const diagnosis = await addDiagnosis(gardener, (await addPlant(gardener)).id);

@@ -1,3 +1,4 @@
+import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,12 +11,24 @@ import { UpcomingView } from './UpcomingView';
 
 const VIEWS = ['list', 'calendar'] as const;
 
-export function AgendaScreen() {
+export type AgendaView = (typeof VIEWS)[number];
+
+/** `date` is the calendar's selected date, today by default. */
+type AgendaParams = { view: AgendaView; date?: string } | undefined;
+
+/** The view is state, since the dock navigates here without params. New params replace it. */
+export function AgendaScreen({ route }: StaticScreenProps<AgendaParams>) {
   const { t } = useTranslation('agenda');
   const navigation = useAppNavigation();
   const today = useGardenToday();
-  const [view, setView] = useState<(typeof VIEWS)[number]>('list');
-  const [calendarDate, setCalendarDate] = useState<string | null>(null);
+  const [view, setView] = useState<AgendaView>('list');
+  const [calendarDate, setCalendarDate] = useState<string>();
+  const [appliedParams, setAppliedParams] = useState<AgendaParams>();
+  if (route.params && route.params !== appliedParams) {
+    setAppliedParams(route.params);
+    setView(route.params.view);
+    setCalendarDate(route.params.date);
+  }
   const selectedDate = view === 'calendar' && calendarDate ? calendarDate : today;
 
   const addButton = (
@@ -23,7 +36,7 @@ export function AgendaScreen() {
       variant="filled"
       icon="add"
       label={t('form.title')}
-      onPress={() => navigation.navigate('NewTask', { date: selectedDate })}
+      onPress={() => navigation.navigate('NewTask', { date: selectedDate, view })}
     />
   );
 

@@ -1,4 +1,4 @@
-import { createTaskSchema, getLaterDate } from '@plotling/contract';
+import { addDays, createTaskSchema, getLaterDate } from '@plotling/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -21,8 +21,10 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useGardenToday } from '../../hooks/useGardenToday';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { showToast } from '../../utils/toasts';
+import type { AgendaView } from './AgendaScreen';
 
 const INITIAL_TIME = '18:00';
+const LIST_RANGE_DAYS = 14;
 
 /** `time` is `HH:mm` on the device's clock. */
 const formSchema = createTaskSchema
@@ -33,7 +35,7 @@ function parseLocalTime(date: string, time: string): Date {
   return new Date(`${date}T${time}:00`);
 }
 
-export function NewTaskScreen({ route }: StaticScreenProps<{ date: string }>) {
+export function NewTaskScreen({ route }: StaticScreenProps<{ date: string; view: AgendaView }>) {
   const { t } = useTranslation(['agenda', 'reminders']);
   const navigation = useAppNavigation();
   const { formatTime } = useFormatters();
@@ -60,7 +62,9 @@ export function NewTaskScreen({ route }: StaticScreenProps<{ date: string }>) {
     if (remindAt && !isInAppOnly && permission === 'requestable') requestPermission();
     guard.allowLeaving();
     showToast(t('form.added'));
-    navigation.goBack();
+    const isInList = route.params.view === 'list' && dueOn <= addDays(today, LIST_RANGE_DAYS);
+    if (isInList) navigation.goBack();
+    else navigation.popTo('Dock', { screen: 'Agenda', params: { view: 'calendar', date: dueOn } });
   }
 
   const submitForm = handleSubmit(({ title }) => {

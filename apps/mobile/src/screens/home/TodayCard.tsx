@@ -53,7 +53,9 @@ export function TodayCard({ home }: { home: Home }) {
         <Button
           variant="plain"
           label={t('openAgenda')}
-          onPress={() => navigation.navigate('Dock', { screen: 'Agenda' })}
+          onPress={() =>
+            navigation.navigate('Dock', { screen: 'Agenda', params: { view: 'list' } })
+          }
         />
       )}
       <WeatherCredit />

@@ -51,7 +51,7 @@ function ReminderList({ reminders }: { reminders: Reminder[] }) {
       }
       title={taskTitle ?? t('digestTitle')}
       subtitle={formatDayAndTime(new Date(remindAt))}
-      onPress={() => navigation.popTo('Dock', { screen: 'Agenda' })}
+      onPress={() => navigation.popTo('Dock', { screen: 'Agenda', params: { view: 'list' } })}
     />
   ));
 }

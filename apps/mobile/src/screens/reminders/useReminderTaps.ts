@@ -8,7 +8,10 @@ export function useReminderTaps(): void {
   const navigation = useAppNavigation();
 
   useEffect(
-    () => notifications.subscribeToTaps(() => navigation.popTo('Dock', { screen: 'Agenda' })),
+    () =>
+      notifications.subscribeToTaps(() =>
+        navigation.popTo('Dock', { screen: 'Agenda', params: { view: 'list' } }),
+      ),
     [navigation, notifications],
   );
 }
