@@ -7,7 +7,7 @@ import { notifications } from '../device/notifications';
 import { activateLanguage } from '../locales/i18n';
 import { createQueueIndex } from '../utils/queued-tasks';
 import { apiClient } from './api-client';
-import { omitCompletedReminders, scheduleReminders } from './reminders';
+import { listDueReminders, omitCompletedReminders, scheduleReminders } from './reminders';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-background-task', () => ({
@@ -71,6 +71,13 @@ test('omits the reminder of a task whose completion is queued', () => {
   const queue = createQueueIndex([{ action: 'complete', taskIds: ['a'] }]);
 
   expect(omitCompletedReminders([DIGEST, { id: 'task-a' }], queue)).toEqual([DIGEST]);
+});
+
+test('a digest that became due offline replaces the earlier one', () => {
+  const earlierDigest = { ...DIGEST, remindAt: '2099-03-26T07:00:00.000Z' };
+  const reminders = { due: [earlierDigest], upcoming: [DIGEST] };
+
+  expect(listDueReminders(reminders, Date.parse(DIGEST.remindAt))).toEqual([DIGEST]);
 });
 
 test('the background task schedules the reminders from the server', async () => {

@@ -9,6 +9,14 @@ export async function fetchReminders(): Promise<Reminders> {
   return (await apiClient.get<Reminders>('/agenda/reminders')).data;
 }
 
+/** Newest first, including those that became due after the fetch. Only the newest digest is kept. */
+export function listDueReminders({ due, upcoming }: Reminders, nowMs: number): Reminder[] {
+  const elapsed = upcoming.filter((reminder) => Date.parse(reminder.remindAt) <= nowMs);
+  const reminders = [...elapsed.reverse(), ...due];
+  const newestDigest = reminders.find((reminder) => reminder.kind === 'digest');
+  return reminders.filter((reminder) => reminder.kind !== 'digest' || reminder === newestDigest);
+}
+
 /** Leaves out the reminders of tasks whose completion is still in the queue. */
 export function omitCompletedReminders(reminders: Reminder[], queue: QueueIndex): Reminder[] {
   return reminders.filter(({ id }) => queue.get(id.replace('task-', ''))?.action !== 'complete');

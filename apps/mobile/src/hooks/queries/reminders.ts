@@ -1,7 +1,6 @@
-import type { Reminder, Reminders } from '@plotling/contract';
 import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 import { TRANSIENT_QUERY_OPTIONS } from '../../services/query-client';
-import { fetchReminders, omitCompletedReminders } from '../../services/reminders';
+import { fetchReminders, listDueReminders, omitCompletedReminders } from '../../services/reminders';
 import { useCompletionQueue } from '../useCompletionQueue';
 import { useDeviceServices } from '../useDeviceServices';
 import { useNow } from '../useNow';
@@ -13,12 +12,6 @@ const remindersQueryOptions = queryOptions({
   queryKey: agendaKeys.reminders,
   queryFn: fetchReminders,
 });
-
-/** Newest first, including those whose time has come since the fetch. */
-function listDueReminders({ due, upcoming }: Reminders, nowMs: number): Reminder[] {
-  const elapsed = upcoming.filter((reminder) => Date.parse(reminder.remindAt) <= nowMs);
-  return [...elapsed.reverse(), ...due];
-}
 
 export function useDueReminders() {
   const nowMs = useNow();
