@@ -2,7 +2,7 @@ import type { ChatMessage } from '@plotling/contract';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
 import { Button, WaitingBar } from '../../components';
 import type { PagedQuery } from '../../hooks/usePagedQuery';
 import { AnswerBody } from './AnswerBody';
@@ -32,6 +32,14 @@ export function ChatThread({ query, pendingQuestion }: ChatThreadProps) {
     listRef.current?.scrollToEnd({ animated: false });
   }, [newestRowId]);
 
+  const listHeightRef = useRef(0);
+
+  /** The keyboard or an error notice shrinks the list, which would hide the end of the thread. */
+  function scrollToEndIfShrunk({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (layout.height < listHeightRef.current) listRef.current?.scrollToEnd({ animated: false });
+    listHeightRef.current = layout.height;
+  }
+
   return (
     <FlashList
       ref={listRef}
@@ -39,6 +47,7 @@ export function ChatThread({ query, pendingQuestion }: ChatThreadProps) {
       keyExtractor={(row) => row.id}
       getItemType={(row) => row.role}
       renderItem={({ item }) => <ThreadRowView row={item} />}
+      onLayout={scrollToEndIfShrunk}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
