@@ -1,7 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import type { TestServer } from '../support/test-server';
 
-export type RowsByTable = Record<string, Record<string, unknown>[]>;
+type RowsByTable = Record<string, Record<string, unknown>[]>;
 
 /** Every row of every table that PostgreSQL's catalog lists. */
 export async function readAllTables({ context }: TestServer): Promise<RowsByTable> {

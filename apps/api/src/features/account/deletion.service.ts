@@ -11,7 +11,7 @@ import { deleteAccountFilesJob } from './account.jobs';
 import { readRowBatches } from './user-rows.queries';
 import { USER_TABLES } from './user-tables';
 
-export type DeletionResult =
+type DeletionResult =
   { status: 'deleted' | 'noAccount'; email: string } | { status: 'wrongCode' | 'expiredCode' };
 
 /**

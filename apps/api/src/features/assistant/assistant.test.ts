@@ -1,4 +1,4 @@
-import { describe, expect, test, vi } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import {
   askAssistant,
   listChatMessages,
@@ -105,16 +105,26 @@ describe('answers', () => {
     });
     expect(await listChatMessages(gardener)).toEqual([]);
   });
+});
 
-  test('is not configured without CHAT_URL', async () => {
-    const gardener = await server.createGardener();
+describe('without CHAT_URL', () => {
+  beforeEach(() => {
     const { chatModel } = createAdapters(
       { ...server.context.settings, CHAT_URL: undefined },
       server.recognizer,
     );
     vi.spyOn(server.context.adapters, 'chatModel', 'get').mockReturnValue(chatModel);
+  });
+
+  test('the overview reports that the assistant is not configured', async () => {
+    const gardener = await server.createGardener();
 
     expect(await gardener.get('/assistant')).toMatchObject({ isConfigured: false });
+  });
+
+  test('a question is refused', async () => {
+    const gardener = await server.createGardener();
+
     await expect(askAssistant(gardener, PRUNING_QUESTION)).rejects.toMatchObject({
       code: 'assistantNotConfigured',
     });

@@ -48,7 +48,7 @@ export async function getHolidayLinkStatus(
   return { link: { url, startsOn: link.startsOn, endsOn: link.endsOn, completedTasks } };
 }
 
-/** A valid link keeps its address. An expired one is replaced, so it never works again. */
+/** A valid link keeps its URL. An expired one is replaced, so it never works again. */
 export function saveHolidayLink(
   context: AppContext,
   actor: Actor,

@@ -180,22 +180,26 @@ test("the owner's text is escaped", async () => {
   expect(await fetchText(link.url)).not.toContain('<b>');
 });
 
-test('a projected watering follows the forecast', async () => {
+test.each([
+  ['dry', 2, 'Water this plant'],
+  ['rainy', 4, 'rain is expected'],
+])('a projected watering follows the forecast of a %s day', async (_name, dayOffset, expected) => {
   const { owner, link } = await createHoliday({ wateringEveryDays: 2 });
 
   await server.setForecast(createWeatherSeries(owner, { 4: 8 }));
 
-  expect(await fetchText(`${link.url}?date=${owner.getDate(2)}`)).toContain('Water this plant');
-  expect(await fetchText(`${link.url}?date=${owner.getDate(4)}`)).toContain('rain is expected');
+  expect(await fetchText(`${link.url}?date=${owner.getDate(dayOffset)}`)).toContain(expected);
 });
 
-test('a link works until its last day ends', async () => {
+test.each([
+  ['works on its last day', 6, 200],
+  ['expires after its last day', 7, 404],
+])('a link %s', async (_name, elapsedDays, expectedStatus) => {
   const { link } = await createHoliday();
 
-  server.clock.advanceBy(6 * MS_PER_DAY);
-  expect(await fetchStatus(link.url)).toBe(200);
-  server.clock.advanceBy(MS_PER_DAY);
-  expect(await fetchStatus(link.url)).toBe(404);
+  server.clock.advanceBy(elapsedDays * MS_PER_DAY);
+
+  expect(await fetchStatus(link.url)).toBe(expectedStatus);
 });
 
 test('a new holiday does not revive an expired link', async () => {
@@ -207,7 +211,7 @@ test('a new holiday does not revive an expired link', async () => {
   expect(await fetchStatus(link.url)).toBe(404);
 });
 
-test('changing the dates keeps the address', async () => {
+test('changing the dates keeps the URL', async () => {
   const { owner, link } = await createHoliday();
 
   expect(await addHolidayLink(owner, 0, 10)).toMatchObject({

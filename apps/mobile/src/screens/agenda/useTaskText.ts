@@ -7,7 +7,7 @@ import { useUnitFormatters } from '../../hooks/useUnitFormatters';
 import { useCompletionQueueStore } from '../../stores/completion-queue-store';
 import { useStillMoistText } from '../soil/useStillMoistText';
 
-export interface TaskReason {
+interface TaskReason {
   text: string;
   color?: ColorName;
 }

@@ -4,7 +4,7 @@ import type { ModelAnswer } from '../model-reply';
 import { removeEmphasis } from '../text/sentences';
 import { isProseAllowed, screenAdvice, screenTask, type ProseViolation } from './prose.rules';
 
-export type Violation = ProseViolation | 'empty' | 'unknownFact' | 'wrongValue' | 'proseNotAllowed';
+type Violation = ProseViolation | 'empty' | 'unknownFact' | 'wrongValue' | 'proseNotAllowed';
 
 /** The rules that `answer` breaks. An answer may be shown only if there are none. */
 export function findViolations(answer: ModelAnswer, context: QuestionContext): Violation[] {

@@ -11,7 +11,7 @@ const MEASURED_TOPICS = [...WINDOW_TOPICS, 'water', 'hardiness'] as const satisf
 const MAX_OPENING_PHRASE_WORDS = 3;
 const PRUNING_ANGLE_DEGREES = 45;
 
-export interface Statement {
+interface Statement {
   terms: Terms;
   /** Used when the statement names no activity of its own. */
   questionTopics: Topic[];

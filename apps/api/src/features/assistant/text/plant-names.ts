@@ -18,7 +18,7 @@ interface PlantName {
   stemsByWord: string[][];
 }
 
-export interface NameMatch extends Omit<PlantName, 'stemsByWord'> {
+interface NameMatch extends Omit<PlantName, 'stemsByWord'> {
   startIndex: number;
   endIndex: number;
 }
