@@ -5,7 +5,7 @@ import { addPlant, listOpenWaterings, listTasks } from '../support/garden-fixtur
 import { fillField, findText, openTab, pressButton } from './support/actions';
 import { startAppSuite } from './support/app-suite';
 
-const TASK_LIST_URL = /\/tasks(\?|$)/;
+const TASK_LIST_URL = /\/tasks(\/changes)?(\?|$)/;
 
 const { server, openApp } = await startAppSuite();
 

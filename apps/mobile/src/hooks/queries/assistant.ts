@@ -1,4 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { AccessibilityInfo } from 'react-native';
 import {
   addSuggestedTask,
   deleteChatMessages,
@@ -35,7 +36,10 @@ export function useChatMessages() {
 export function useSendQuestion() {
   return useMutation({
     mutationFn: sendQuestion,
-    onSuccess: refetchMessages,
+    onSuccess: async (answer) => {
+      await refetchMessages();
+      AccessibilityInfo.announceForAccessibility(answer.text);
+    },
     meta: { hasInlineError: true, invalidates: [] },
   });
 }

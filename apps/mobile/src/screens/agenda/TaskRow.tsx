@@ -70,7 +70,7 @@ export const TaskRow = memo(function TaskRow({ task, today, isLocked, onToggle }
             <IconButton
               icon="alarm-outline"
               color="secondary"
-              label={t('snooze.title')}
+              label={`${t('snooze.title')}: ${text.subject}`}
               onPress={openSheet}
             />
           )}

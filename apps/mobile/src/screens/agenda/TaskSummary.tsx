@@ -1,5 +1,5 @@
 import type { Task, TaskType } from '@plotling/contract';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText, PlantSprite, Sprite } from '../../components';
 import { iconImages, spotImages } from '../../constants/art';
 import { getPlantMood, indicatesThirst } from '../../utils/plant-mood';
@@ -22,6 +22,8 @@ const ORIGIN_IMAGES: Partial<Record<Task['origin'], number>> = {
 };
 
 const SPRITE_SIZE = 48;
+/** Larger text needs the sprite's width, or a long name breaks within a word. */
+const MAX_FONT_SCALE_WITH_SPRITE = 1.5;
 
 interface TaskSummaryProps {
   task: Task;
@@ -31,22 +33,12 @@ interface TaskSummaryProps {
 }
 
 export function TaskSummary({ task, text, today, maxDetailLines }: TaskSummaryProps) {
-  const { plant } = task;
+  const { fontScale } = useWindowDimensions();
   const isOpen = isTaskOpen(task);
 
   return (
     <View style={styles.summary}>
-      <View style={!isOpen && styles.mutedSprite}>
-        {plant ? (
-          <PlantSprite
-            plant={plant}
-            mood={getPlantMood(plant.status, indicatesThirst(task, today))}
-            size={SPRITE_SIZE}
-          />
-        ) : (
-          <Sprite source={ORIGIN_IMAGES[task.origin] ?? spotImages.signpost} size={SPRITE_SIZE} />
-        )}
-      </View>
+      {fontScale <= MAX_FONT_SCALE_WITH_SPRITE && <TaskSprite task={task} today={today} />}
       <View style={styles.texts}>
         <AppText
           variant="bodyStrong"
@@ -74,6 +66,24 @@ export function TaskSummary({ task, text, today, maxDetailLines }: TaskSummaryPr
           ))}
         </View>
       </View>
+    </View>
+  );
+}
+
+function TaskSprite({ task, today }: Pick<TaskSummaryProps, 'task' | 'today'>) {
+  const { plant } = task;
+
+  return (
+    <View style={!isTaskOpen(task) && styles.mutedSprite}>
+      {plant ? (
+        <PlantSprite
+          plant={plant}
+          mood={getPlantMood(plant.status, indicatesThirst(task, today))}
+          size={SPRITE_SIZE}
+        />
+      ) : (
+        <Sprite source={ORIGIN_IMAGES[task.origin] ?? spotImages.signpost} size={SPRITE_SIZE} />
+      )}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { AnswerContent } from '@plotling/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Icon, IconButton } from '../../components';
+import { AppText, Icon, IconButton, LiveText } from '../../components';
 import { useAddSuggestedTask } from '../../hooks/queries/assistant';
 import { useFormatters } from '../../hooks/useFormatters';
 import { styles } from './styles/SuggestedTaskCard.styles';
@@ -21,9 +21,9 @@ export function SuggestedTaskCard({ answerId, task, isAdded }: SuggestedTaskCard
     <View style={styles.card}>
       <View style={styles.texts}>
         <AppText variant="bodyStrong">{task.title}</AppText>
-        <AppText aria-live="polite" variant="caption" color="secondary">
+        <LiveText variant="caption" color="secondary">
           {isAdded ? t('task.added') : t('task.suggested', { date: formatDayAndMonth(task.dueOn) })}
-        </AppText>
+        </LiveText>
       </View>
       {isAdded ? (
         <Icon name="checkmark-circle" size={28} color="primary" />

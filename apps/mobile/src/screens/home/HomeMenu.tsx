@@ -1,9 +1,9 @@
 import { CommonActions } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, View, type ViewStyle } from 'react-native';
+import { Pressable, View, type ViewStyle } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
-import { GlassAction, GlassPill } from '../../components';
+import { GlassAction, GlassPill, QueuedModal } from '../../components';
 import { durationsMs } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { Destination } from '../../navigation/types';
@@ -42,15 +42,9 @@ export function HomeMenu() {
         onPress={openMenu}
       />
       {menuFrame && (
-        <Modal
-          aria-label={t('menu')}
-          transparent
-          statusBarTranslucent
-          navigationBarTranslucent
-          onRequestClose={closeMenu}
-        >
+        <QueuedModal label={t('menu')} onClose={closeMenu}>
           <Pressable aria-hidden tabIndex={-1} onPress={closeMenu} style={styles.scrim} />
-          <View style={[styles.menu, menuFrame]}>
+          <View onAccessibilityEscape={closeMenu} style={[styles.menu, menuFrame]}>
             {MENU_ITEMS.map((item, index) => (
               <Animated.View
                 key={item.route}
@@ -73,7 +67,7 @@ export function HomeMenu() {
               onPress={closeMenu}
             />
           </View>
-        </Modal>
+        </QueuedModal>
       )}
     </View>
   );
