@@ -8,6 +8,9 @@ import { createTextSchema, dateSchema, dateTimeSchema, idSchema } from './primit
 const taskTypeSchema = z.enum(['water', 'prune', 'harvest', 'treat', 'check', 'custom']);
 export type TaskType = z.infer<typeof taskTypeSchema>;
 
+/** How far `GET /tasks` looks ahead by default. */
+export const TASK_LIST_DAYS = 14;
+
 export const taskSchema = z.object({
   id: idSchema,
   gardenId: idSchema,

@@ -10,6 +10,7 @@ import { AddSoilAndHoliday } from './1799440229664-add-soil-and-holiday';
 import { AddRegionHistograms } from './1799441668820-add-region-histograms';
 import { AddPlantRevisions } from './1799446525483-add-plant-revisions';
 import { AddPlantCount } from './1799446990000-add-plant-count';
+import { AddDueTaskSummary } from './1799447827418-add-due-task-summary';
 
 export const migrations = [
   CreateCoreTables,
@@ -24,4 +25,5 @@ export const migrations = [
   AddRegionHistograms,
   AddPlantRevisions,
   AddPlantCount,
+  AddDueTaskSummary,
 ];

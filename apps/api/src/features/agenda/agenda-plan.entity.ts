@@ -9,4 +9,12 @@ export class AgendaPlanEntity {
   /** The date, forecast and climate that the garden's tasks were last planned for. */
   @Column('text')
   fingerprint!: string;
+
+  /** Tasks to do by that date. Every replan stores it, so Home does not scan a large garden. */
+  @Column('integer', { default: 0 })
+  dueTaskCount!: number;
+
+  /** Those that Home shows, in its order. */
+  @Column('uuid', { array: true, default: '{}' })
+  firstDueTaskIds!: string[];
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { LIVING_STATUSES } from '@plotling/contract';
+import { HOME_TASK_LIMIT, LIVING_STATUSES } from '@plotling/contract';
 import { Any, type EntityManager } from 'typeorm';
 import { queryRows } from '../../database/query';
 import { createNotFoundError } from '../../lib/api-error';
@@ -124,5 +124,20 @@ export async function savePlanChanges(
        "windowEndsOn" = EXCLUDED."windowEndsOn",
        "frostPlantIds" = EXCLUDED."frostPlantIds"`,
     [JSON.stringify(rows)],
+  );
+}
+
+/** Marks the garden as planned for `day`. A frost warning is the first of its due tasks. */
+export async function savePlanSummary(database: EntityManager, day: GardenDay): Promise<void> {
+  await database.query(
+    `INSERT INTO agenda_plans ("gardenId", fingerprint, "dueTaskCount", "firstDueTaskIds")
+     SELECT $1, $2, count(*), coalesce(
+       (array_agg(id ORDER BY origin = 'frost' DESC, origin = 'season', "dueOn", id))[1:$4], '{}')
+     FROM tasks WHERE "gardenId" = $1 AND "closedOn" IS NULL AND "dueOn" <= $3 AND state <> 'skipped'
+     ON CONFLICT ("gardenId") DO UPDATE SET
+       fingerprint = EXCLUDED.fingerprint,
+       "dueTaskCount" = EXCLUDED."dueTaskCount",
+       "firstDueTaskIds" = EXCLUDED."firstDueTaskIds"`,
+    [day.gardenId, day.fingerprint, day.today, HOME_TASK_LIMIT],
   );
 }

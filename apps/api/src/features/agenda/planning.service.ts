@@ -1,11 +1,15 @@
 import type { Actor, AppContext } from '../../context';
 import { runInUserTransaction } from '../../database/transaction';
 import { requireGardenId } from '../gardens/garden.service';
-import { AgendaPlanEntity } from './agenda-plan.entity';
 import { getGardenDay, type GardenDay } from './garden-day';
 import { diffPlan } from './planner/diff-plan';
 import { planAgenda } from './planner/plan-agenda';
-import { advanceTaskStates, loadPlannerInput, savePlanChanges } from './planning.queries';
+import {
+  advanceTaskStates,
+  loadPlannerInput,
+  savePlanChanges,
+  savePlanSummary,
+} from './planning.queries';
 
 /** Runs a write to the actor's plants or tasks and replans the agenda, in one transaction. */
 export function runWithReplan<Result>(
@@ -37,8 +41,6 @@ export async function getPlannedGardenDay(
 
     await advanceTaskStates(transaction.database, day);
     await replanGarden(transaction, day);
-    const plan = { gardenId, fingerprint: day.fingerprint };
-    await transaction.database.upsert(AgendaPlanEntity, plan, ['gardenId']);
     return { ...day, isPlanned: true };
   });
 }
@@ -46,4 +48,5 @@ export async function getPlannedGardenDay(
 async function replanGarden({ database }: AppContext, day: GardenDay): Promise<void> {
   const input = await loadPlannerInput(database, day);
   await savePlanChanges(database, day, diffPlan(input.openTasks, planAgenda(input)));
+  await savePlanSummary(database, day);
 }

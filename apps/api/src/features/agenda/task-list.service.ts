@@ -2,6 +2,7 @@ import {
   addDays,
   dateSchema,
   idSchema,
+  TASK_LIST_DAYS,
   type ChangesQuery,
   type ListChanges,
   type Page,
@@ -22,29 +23,16 @@ import type { GardenDay } from './garden-day';
 import { getPlannedGardenDay } from './planning.service';
 import { findChangedPlants } from './plant-revision.service';
 import { TaskEntity } from './task.entity';
-import { presentTasks, TASK_ROW_COLUMNS, type TaskRow } from './task.presenter';
+import { presentTasks, selectTaskRows, type TaskRow } from './task.presenter';
 
 const sortKeySchema = z.tuple([dateSchema, idSchema]);
-const DEFAULT_RANGE_DAYS = 14;
 
 /** `$1` is the garden. Open tasks are due from `$2` to `$4`; the others closed from `$3` to `$4`. */
-const SELECT_TASKS_IN_RANGE = `
-  SELECT ${TASK_ROW_COLUMNS} FROM (
-    SELECT * FROM tasks WHERE "gardenId" = $1 AND "closedOn" IS NULL AND "dueOn" BETWEEN $2 AND $4
-    UNION ALL
-    SELECT * FROM tasks WHERE "gardenId" = $1 AND "closedOn" BETWEEN $3 AND $4 AND state <> 'cancelled'
-  ) tasks`;
-
-const DUE_ORDER = `origin = 'frost' DESC, origin = 'season', "dueOn", id`;
-
-// One scan of narrow rows serves both the count and the sort.
-const SELECT_FIRST_DUE_TASKS = `
-  WITH due AS (
-    SELECT id, origin, "dueOn" FROM tasks
-    WHERE "gardenId" = $1 AND "closedOn" IS NULL AND "dueOn" <= $2 AND state <> 'skipped'
-  )
-  SELECT ${TASK_ROW_COLUMNS}, (SELECT count(*)::int FROM due) AS "dueTaskCount" FROM tasks
-  WHERE id IN (SELECT id FROM due ORDER BY ${DUE_ORDER} LIMIT $3) ORDER BY ${DUE_ORDER}`;
+const SELECT_TASKS_IN_RANGE = selectTaskRows(`(
+  SELECT * FROM tasks WHERE "gardenId" = $1 AND "closedOn" IS NULL AND "dueOn" BETWEEN $2 AND $4
+  UNION ALL
+  SELECT * FROM tasks WHERE "gardenId" = $1 AND "closedOn" BETWEEN $3 AND $4 AND state <> 'cancelled'
+)`);
 
 export async function listTasks(
   context: AppContext,
@@ -55,8 +43,8 @@ export async function listTasks(
   const [afterDate, afterId] = decodeCursor(query.cursor, sortKeySchema) ?? [];
   const rows = await queryPreparedRows<TaskRow>(
     context.database,
-    `${SELECT_TASKS_IN_RANGE} WHERE $5::date IS NULL OR ("dueOn", id) > ($5, $6::uuid)
-     ORDER BY "dueOn", id LIMIT $7`,
+    `${SELECT_TASKS_IN_RANGE}
+     WHERE $5::date IS NULL OR ("dueOn", tasks.id) > ($5, $6::uuid) ORDER BY "dueOn", id LIMIT $7`,
     [...getRangeParameters(day, query), afterDate, afterId, query.limit + 1],
   );
   const page = createPage(rows, query.limit, (task) => [task.dueOn, task.id]);
@@ -73,7 +61,8 @@ export async function listTaskChanges(
   const changes = await findChangedPlants(context, actor, syncToken, day.today);
   const rows = await queryPreparedRows<TaskRow>(
     context.database,
-    `${SELECT_TASKS_IN_RANGE} WHERE $5::uuid[] IS NULL OR "plantId" IS NULL OR "plantId" = ANY($5)`,
+    `${SELECT_TASKS_IN_RANGE}
+     WHERE $5::uuid[] IS NULL OR "plantId" IS NULL OR "plantId" = ANY($5)`,
     [...getRangeParameters(day, {}), changes.changedPlantIds],
   );
   return { ...changes, items: await presentTasks(context, rows, actor.language) };
@@ -82,20 +71,21 @@ export async function listTaskChanges(
 function getRangeParameters(day: GardenDay, { from, to }: Pick<TaskQuery, 'from' | 'to'>) {
   const openFrom = from ?? '-infinity';
   const closedFrom = from ?? day.today;
-  return [day.gardenId, openFrom, closedFrom, to ?? addDays(closedFrom, DEFAULT_RANGE_DAYS)];
+  return [day.gardenId, openFrom, closedFrom, to ?? addDays(closedFrom, TASK_LIST_DAYS)];
 }
 
-/** The first `limit` tasks to do by today, a frost warning first, and how many there are. */
+/** The first tasks to do by today, and how many there are. */
 export async function listDueTasks(
   context: AppContext,
   actor: Actor,
   day: GardenDay,
-  limit: number,
 ): Promise<{ tasks: Task[]; dueTaskCount: number }> {
   const rows = await queryPreparedRows<TaskRow & { dueTaskCount: number }>(
     context.database,
-    SELECT_FIRST_DUE_TASKS,
-    [day.gardenId, day.today, limit],
+    `SELECT due.*, "dueTaskCount"
+     FROM agenda_plans JOIN (${selectTaskRows('tasks')}) due ON due.id = ANY("firstDueTaskIds")
+     WHERE agenda_plans."gardenId" = $1 ORDER BY array_position("firstDueTaskIds", due.id)`,
+    [day.gardenId],
   );
   const tasks = await presentTasks(context, rows, actor.language);
   return { tasks, dueTaskCount: rows[0]?.dueTaskCount ?? 0 };
@@ -111,9 +101,9 @@ export async function listClosedTasks(
   const [beforeDate, beforeId] = decodeCursor(query.cursor, sortKeySchema) ?? [];
   const rows = await queryRows<TaskRow & { closedOn: string }>(
     context.database,
-    `SELECT ${TASK_ROW_COLUMNS} FROM tasks
-     WHERE "gardenId" = $1 AND "plantId" = $2 AND "closedOn" IS NOT NULL AND state <> 'cancelled'
-       AND ($3::date IS NULL OR ("closedOn", id) < ($3, $4::uuid))
+    `${selectTaskRows('tasks')}
+     WHERE tasks."gardenId" = $1 AND "plantId" = $2 AND "closedOn" IS NOT NULL AND state <> 'cancelled'
+       AND ($3::date IS NULL OR ("closedOn", tasks.id) < ($3, $4::uuid))
      ORDER BY "closedOn" DESC, id DESC LIMIT $5`,
     [requireGardenId(actor), plantId, beforeDate, beforeId, query.limit + 1],
   );
@@ -139,7 +129,8 @@ export async function getTaskBatch(
 ): Promise<TaskBatchResult> {
   const tasks = await queryRows<TaskRow>(
     context.database,
-    `SELECT ${TASK_ROW_COLUMNS} FROM tasks WHERE "gardenId" = $1 AND id = ANY($2) ORDER BY "dueOn", id`,
+    `${selectTaskRows('tasks')}
+     WHERE tasks."gardenId" = $1 AND tasks.id = ANY($2) ORDER BY "dueOn", id`,
     [requireGardenId(actor), taskIds],
   );
   const foundIds = new Set(tasks.map((task) => task.id));

@@ -9,14 +9,20 @@ import {
 import { findCareSheet } from '../species/species-catalog';
 import type { TaskEntity } from './task.entity';
 
-export interface TaskRow extends TaskEntity {
-  plant: PlantSummaryRow | null;
-}
+type InternalColumn = 'diagnosisId' | 'planKey' | 'snoozedUntil' | 'intervalDueOn' | 'intervalDays';
 
-/** The columns that make a `TaskRow` from a row of `tasks`. */
-export const TASK_ROW_COLUMNS = `tasks.*, (
-  SELECT to_json(plant) FROM (SELECT ${PLANT_SUMMARY_COLUMNS} FROM plants WHERE id = tasks."plantId") plant
-) AS plant`;
+/** The plant's columns are null if `plantId` is. */
+export type TaskRow = Omit<TaskEntity, InternalColumn> & Omit<PlantSummaryRow, 'id'>;
+
+/** Selects a `TaskRow` for each row of `source`: the table `tasks`, or a subquery of it. */
+export function selectTaskRows(source: string): string {
+  return `
+    SELECT tasks.id, tasks."gardenId", "plantId", type, origin, title, "dueOn", state, "closedOn",
+      "skipReason", "weatherTag", "forecastValue", "missedRain", "moistUntil", "windowEndsOn",
+      "frostPlantIds", "remindAt", "completedAt",
+      "speciesName", "customName", zone, status, "wateringEveryDays"
+    FROM ${source} tasks LEFT JOIN plants ON plants.id = "plantId"`;
+}
 
 export async function presentTasks(
   context: AppContext,
@@ -45,7 +51,7 @@ function toTask(
   frostPlantsById: Map<string, PlantSummary>,
   language: Language,
 ): Task {
-  const sheet = task.plant && findCareSheet(task.plant.speciesName);
+  const sheet = task.plantId ? findCareSheet(task.speciesName) : undefined;
   // Spreading `task` and then adding fields is slow in V8, and a list has up to 2,000 tasks.
   return {
     id: task.id,
@@ -62,7 +68,7 @@ function toTask(
     missedRain: task.missedRain,
     windowEndsOn: task.windowEndsOn,
     state: task.state === 'cancelled' ? 'skipped' : task.state,
-    plant: task.plant && toPlantSummary(task.plant, language),
+    plant: task.plantId ? toPlantSummary({ ...task, id: task.plantId }, language) : null,
     pruneMethod: task.type === 'prune' && sheet ? sheet.pruneMethod : null,
     hasToxicLookalike: task.type === 'harvest' && sheet?.hasToxicLookalike === true,
     frostPlants: task.frostPlantIds?.flatMap((id) => frostPlantsById.get(id) ?? []) ?? [],

@@ -1,9 +1,4 @@
-import {
-  HOME_FEED_LIMIT,
-  HOME_PLANT_LIMIT,
-  HOME_TASK_LIMIT,
-  type HomeWithFeed,
-} from '@plotling/contract';
+import { HOME_FEED_LIMIT, HOME_PLANT_LIMIT, type HomeWithFeed } from '@plotling/contract';
 import type { Actor, AppContext } from '../../context';
 import { countUnreadActivities } from '../activity/activity.service';
 import { getPlannedGardenDay } from '../agenda/planning.service';
@@ -19,7 +14,7 @@ export async function getHome(context: AppContext, actor: Actor): Promise<HomeWi
   const [scoreSummary, newestPlants, dueTasks, feed, unreadActivityCount] = await Promise.all([
     getScoreSummary(context, actor),
     listNewestPlants(context, actor, day, HOME_PLANT_LIMIT),
-    listDueTasks(context, actor, day, HOME_TASK_LIMIT),
+    listDueTasks(context, actor, day),
     listFeed(context, actor, { limit: HOME_FEED_LIMIT }),
     countUnreadActivities(context, actor),
   ]);

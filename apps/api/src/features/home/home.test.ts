@@ -1,6 +1,11 @@
 import { expect, test, vi } from 'vitest';
 import { addPost, createMember } from '../../../../../test/support/community-fixtures';
-import { addPlant, addPlants } from '../../../../../test/support/garden-fixtures';
+import {
+  addPlant,
+  addPlants,
+  completeTask,
+  listOpenWaterings,
+} from '../../../../../test/support/garden-fixtures';
 import { addBedPlant, createWeatherSeries } from '../../../../../test/support/soil-fixtures';
 import { startSuiteServer } from '../../../../../test/support/suite-server';
 
@@ -61,6 +66,16 @@ test('all due tasks are counted and 5 are listed', async () => {
   const { dueTaskCount, tasks } = await gardener.get('/home');
 
   expect([dueTaskCount, tasks.length]).toEqual([8, 5]);
+});
+
+test('a completed task leaves Home', async () => {
+  const gardener = await server.createGardener();
+  await addPlants(gardener, 2);
+  const [doneTask, dueTask] = await listOpenWaterings(gardener);
+
+  await completeTask(gardener, doneTask);
+
+  expect(await gardener.get('/home')).toMatchObject({ dueTaskCount: 1, tasks: [dueTask] });
 });
 
 test.each(['/home', '/tasks', '/tasks/changes', '/plants', '/plants/changes'])(
