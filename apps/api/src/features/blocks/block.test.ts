@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import {
   addComment,
+  addPost,
   addReply,
   addReports,
   addTopic,
@@ -39,6 +40,28 @@ describe.each(['viewer', 'author'])('a block by the %s', (blockerRole) => {
 
     expect(await viewer.get(`/forum/${topic.id}`)).toMatchObject({ replyCount: 1 });
     expect(await host.get(`/forum/${topic.id}`)).toMatchObject({ replyCount: 2 });
+  });
+
+  test("leaves the author's comments out of the viewer's comment count only", async () => {
+    const [viewer, author, host] = await createMembers(server, 3);
+    const post = await addPost(host);
+    await addComment(author, { postId: post.id });
+    await addComment(host, { postId: post.id });
+
+    await addBlock(viewer, author);
+
+    expect(await viewer.get(`/posts/${post.id}`)).toMatchObject({ commentCount: 1 });
+    expect(await host.get(`/posts/${post.id}`)).toMatchObject({ commentCount: 2 });
+  });
+
+  test("leaves the author's comments on the viewer's post out of everyone's count", async () => {
+    const [viewer, author, visitor] = await createMembers(server, 3);
+    const post = await addPost(viewer);
+    await addComment(author, { postId: post.id });
+
+    await addBlock(viewer, author);
+
+    expect(await visitor.get(`/posts/${post.id}`)).toMatchObject({ commentCount: 0 });
   });
 
   test("hides the author's comments in the viewer's garden from everyone", async () => {
