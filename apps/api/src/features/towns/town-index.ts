@@ -8,6 +8,8 @@ export const NAME_SEPARATOR = '|';
 
 export interface IndexedTown {
   name: string;
+  /** Set for a district of a city. */
+  cityName?: string;
   /** Normalized names, each between two `NAME_SEPARATOR`s; the first is `name`. */
   searchNames: string;
   countryCode: string;

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { searchTowns } from './town.service';
+import { findNearestTown, searchTowns } from './town.service';
 
 test.each([
   ['München', 'Munich', 'DE'],
@@ -14,6 +14,7 @@ test.each([
   ['Leipzig, Sachsen', 'Leipzig', 'DE'],
   ['04109 Leipzig', 'Leipzig', 'DE'],
   ['London, UK', 'London', 'GB'],
+  ['Gohlis', 'Gohlis', 'DE'],
 ])('"%s" finds %s first', async (query, name, countryCode) => {
   const { items } = await searchTowns(query, 'en');
 
@@ -30,6 +31,16 @@ test('the country name is in the requested language', async () => {
   const { items } = await searchTowns('Leipzig', 'de');
 
   expect(items[0].countryName).toBe('Deutschland');
+});
+
+test.each([
+  ['Gohlis', 'Leipzig', 51.37, 12.35],
+  ['Kreuzberg', 'Berlin', 52.5, 13.4],
+  ['Mokotów', 'Warsaw', 52.19, 21.03],
+  ['Markkleeberg', 'Markkleeberg', 51.28, 12.37],
+  ['Amstelveen', 'Amstelveen', 52.3, 4.86],
+])('the nearest town of a location in %s is %s', async (_name, expectedName, lat, lng) => {
+  expect((await findNearestTown({ lat, lng })).name).toBe(expectedName);
 });
 
 test('a query of punctuation finds nothing', async () => {

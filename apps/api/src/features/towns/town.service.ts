@@ -39,6 +39,7 @@ export async function searchTowns(query: string, language: Language): Promise<Pa
   return createSinglePage([...rankedTowns].slice(0, MAX_RESULTS));
 }
 
+/** A district is returned under the name of its city. */
 export async function findNearestTown(location: Coordinates): Promise<IndexedTown> {
   let nearestTown: IndexedTown | undefined;
   let nearestDistanceKm = Infinity;
@@ -52,7 +53,7 @@ export async function findNearestTown(location: Coordinates): Promise<IndexedTow
     }
   }
   if (!nearestTown) throw new Error(`town index ${TOWN_INDEX_PATH} is empty`);
-  return nearestTown;
+  return { ...nearestTown, name: nearestTown.cityName ?? nearestTown.name };
 }
 
 /** The towns that the most leading words of `query` name, and the remaining words as `area`. */
