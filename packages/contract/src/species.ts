@@ -14,3 +14,9 @@ export const speciesSchema = z.object({
   season: seasonSchema,
 });
 export type Species = z.infer<typeof speciesSchema>;
+
+export const speciesMatchSchema = speciesSchema.extend({
+  /** True if `POST /plants` would resolve the search text to this species. */
+  isExactMatch: z.boolean(),
+});
+export type SpeciesMatch = z.infer<typeof speciesMatchSchema>;

@@ -13,12 +13,19 @@ test.each([
   ['lily', 'Lilium'],
   ['lilies', 'Lilium'],
   ['peace lilly', 'Spathiphyllum'],
+  ['fuschia', 'Fuchsia'],
+  ['sun flower', 'Helianthus annuus'],
+  ['snakeplant', 'Dracaena trifasciata'],
 ])('searching "%s" puts %s first', (query, speciesName) => {
   expect(searchCareSheets(query, 'en')[0].speciesName).toBe(speciesName);
 });
 
-test('an empty query finds nothing', () => {
-  expect(searchCareSheets('  ', 'en')).toEqual([]);
+test('an inflected name outranks a shorter name inside it', () => {
+  expect(searchCareSheets('pommes de terre', 'fr')[0].speciesName).toBe('Solanum tuberosum');
+});
+
+test.each(['  ', 'qwertz'])('searching "%s" finds nothing', (query) => {
+  expect(searchCareSheets(query, 'en')).toEqual([]);
 });
 
 test.each([

@@ -6,11 +6,15 @@ import {
   type Language,
 } from '@plotling/contract';
 import { careSheets, commonNames } from '@plotling/data';
+import { getSimilarity } from './text-similarity';
 
 const LATIN = 'la';
 const MIN_INFIX_LENGTH = 4;
 const MIN_STEM_LENGTH = 4;
 const MAX_ENDING_LENGTH = 3;
+const MIN_CONTAINED_NAME_LENGTH = 3;
+const MIN_CLOSE_SIMILARITY = 0.8;
+const MIN_FALLBACK_SIMILARITY = 0.6;
 
 interface IndexedName {
   sheet: CareSheet;
@@ -36,6 +40,7 @@ export function searchCareSheets(query: string, language: Language): CareSheet[]
   const wordMatches = names.filter((name) => ` ${name.text}`.includes(` ${text}`));
   const infixMatches = text.length >= MIN_INFIX_LENGTH ? names : [];
   const isInUserLanguage = (name: IndexedName) => name.language === language;
+  const userNames = nameIndex.filter((name) => isInUserLanguage(name) || name.language === LATIN);
 
   const rankedNames = [
     ...exactMatches.filter(isInUserLanguage),
@@ -44,10 +49,14 @@ export function searchCareSheets(query: string, language: Language): CareSheet[]
     ...wordMatches.filter((name) => name.language === LATIN),
     ...infixMatches.filter(isInUserLanguage),
     ...wordMatches,
-    ...(wordMatches.some(isInUserLanguage) ? [] : findNamesByStem(text, language)),
-    ...findNamesInside(text, language),
+    ...(wordMatches.some(isInUserLanguage) ? [] : findNameVariants(text, userNames)),
+    ...findNamesInside(text, userNames),
   ];
-  return [...new Set(rankedNames.map((name) => name.sheet))];
+  const matches =
+    rankedNames.length > 0
+      ? rankedNames
+      : findSimilarNames(text, userNames, MIN_FALLBACK_SIMILARITY);
+  return [...new Set(matches.map((name) => name.sheet))];
 }
 
 /**
@@ -71,9 +80,25 @@ function indexNames(sheet: CareSheet, language: string, names: string[]): Indexe
   );
 }
 
+function findNameVariants(text: string, names: IndexedName[]): IndexedName[] {
+  return [...findNamesByStem(text, names), ...findSimilarNames(text, names, MIN_CLOSE_SIMILARITY)];
+}
+
+/** Finds "fuchsia" for "fuschia" and "sunflower" for "sun flower", most similar first. */
+function findSimilarNames(
+  text: string,
+  names: IndexedName[],
+  minSimilarity: number,
+): IndexedName[] {
+  return names
+    .map((name) => ({ name, similarity: getSimilarity(text, name.text) }))
+    .filter(({ similarity }) => similarity >= minSimilarity)
+    .sort((first, second) => second.similarity - first.similarity)
+    .map(({ name }) => name);
+}
+
 /** Finds "strawberry" for "strawberries" and "lavender" for "lavendar", by the longest stem. */
-function findNamesByStem(text: string, language: Language): IndexedName[] {
-  const names = nameIndex.filter((name) => name.language === language || name.language === LATIN);
+function findNamesByStem(text: string, names: IndexedName[]): IndexedName[] {
   const minLength = Math.max(MIN_STEM_LENGTH, text.length - MAX_ENDING_LENGTH);
 
   for (let length = text.length; length >= minLength; length -= 1) {
@@ -84,10 +109,12 @@ function findNamesByStem(text: string, language: Language): IndexedName[] {
 }
 
 /** Finds "tomato" in "cherry tomatoes" and "Rosa" in "Rosa gallica", longest name first. */
-function findNamesInside(text: string, language: Language): IndexedName[] {
-  return nameIndex
-    .filter((name) => name.language === language || name.language === LATIN)
-    .filter((name) => name.text.length >= 3 && ` ${text}`.includes(` ${name.text}`))
+function findNamesInside(text: string, names: IndexedName[]): IndexedName[] {
+  return names
+    .filter(
+      (name) =>
+        name.text.length >= MIN_CONTAINED_NAME_LENGTH && ` ${text}`.includes(` ${name.text}`),
+    )
     .sort((first, second) => second.text.length - first.text.length);
 }
 

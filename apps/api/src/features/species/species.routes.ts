@@ -1,4 +1,9 @@
-import { createPageSchema, searchQuerySchema, speciesSchema } from '@plotling/contract';
+import {
+  createPageSchema,
+  searchQuerySchema,
+  speciesMatchSchema,
+  speciesSchema,
+} from '@plotling/contract';
 import { z } from 'zod';
 import type { RouteModule } from '../../http/route-module';
 import { getSpecies, searchSpecies } from './species.service';
@@ -9,7 +14,7 @@ export const registerSpeciesRoutes: RouteModule = (router, context) => {
     {
       schema: {
         querystring: searchQuerySchema,
-        response: { 200: createPageSchema(speciesSchema) },
+        response: { 200: createPageSchema(speciesMatchSchema) },
       },
     },
     (request) => searchSpecies(context, request.actor, request.query.q),

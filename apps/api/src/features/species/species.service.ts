@@ -1,11 +1,11 @@
-import type { Page, Species } from '@plotling/contract';
+import type { Page, Species, SpeciesMatch } from '@plotling/contract';
 import type { Actor, AppContext } from '../../context';
 import { createSinglePage } from '../../database/keyset';
 import { createNotFoundError } from '../../lib/api-error';
 import { getLocalDate } from '../../lib/local-time';
 import { getOwnGarden } from '../gardens/garden.service';
 import { findCareSheet, localizeCareSheet, type SpeciesLocale } from './species-catalog';
-import { searchCareSheets } from './species-search';
+import { resolveCareSheet, searchCareSheets } from './species-search';
 
 const MAX_RESULTS = 20;
 
@@ -13,10 +13,16 @@ export async function searchSpecies(
   context: AppContext,
   actor: Actor,
   query: string,
-): Promise<Page<Species>> {
+): Promise<Page<SpeciesMatch>> {
   const locale = await getSpeciesLocale(context, actor);
   const sheets = searchCareSheets(query, actor.language).slice(0, MAX_RESULTS);
-  return createSinglePage(sheets.map((sheet) => localizeCareSheet(sheet, locale)));
+  const exactSheet = resolveCareSheet(query, actor.language);
+  return createSinglePage(
+    sheets.map((sheet) => ({
+      ...localizeCareSheet(sheet, locale),
+      isExactMatch: sheet === exactSheet,
+    })),
+  );
 }
 
 export async function getSpecies(
