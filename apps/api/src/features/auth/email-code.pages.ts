@@ -4,6 +4,8 @@ import { html, type Html } from '../../lib/html';
 import { getTranslator } from '../../lib/translate';
 import type { CodePurpose } from './email-code.service';
 
+const SUBMIT_ONCE_SCRIPT = html`<script src="/assets/submit-once.js" defer></script>`;
+
 /** Two forms: one asks for an e-mail address, the next for the code that was sent there. */
 export interface EmailCodeFlow {
   purpose: CodePurpose;
@@ -26,6 +28,7 @@ export function renderEmailPage(flow: EmailCodeFlow, form: FormState): WebPage {
   return {
     language,
     title: translatePurpose('emailTitle'),
+    head: SUBMIT_ONCE_SCRIPT,
     content: html`<p>${translatePurpose('emailIntro')}</p>
       <form method="post" action="${flow.emailFormUrl}" novalidate>
         <label for="email">${translate('emailLabel')}</label>
@@ -54,6 +57,7 @@ export function renderCodePage(flow: EmailCodeFlow, form: FormState & { codeId: 
   return {
     language,
     title: translate('codeTitle'),
+    head: SUBMIT_ONCE_SCRIPT,
     content: html`<p>${translate('codeIntro', { email: form.email })}</p>
       <form method="post" action="${flow.codeFormUrl}">
         <input type="hidden" name="codeId" value="${form.codeId}" />
@@ -72,7 +76,11 @@ export function renderCodePage(flow: EmailCodeFlow, form: FormState & { codeId: 
         ${renderError(language, form)}
         <button class="${buttonClass}">${translatePurpose('confirmCode')}</button>
       </form>
-      <a class="button secondary" href="${flow.emailFormUrl}">${translate('requestNewCode')}</a>`,
+      <form method="post" action="${flow.emailFormUrl}">
+        <input type="hidden" name="email" value="${form.email}" />
+        <button class="button secondary">${translate('requestNewCode')}</button>
+      </form>
+      <a class="link" href="${flow.emailFormUrl}">${translate('changeEmail')}</a>`,
   };
 }
 

@@ -22,11 +22,11 @@ const emailSchema = z.string().trim().toLowerCase().pipe(z.email().max(254));
 /** A code is valid only for the purpose that its e-mail states. Each purpose is a text namespace. */
 export type CodePurpose = 'signIn' | 'accountDeletion';
 
-export type SendCodeResult =
+type SendCodeResult =
   | { status: 'sent'; codeId: string; email: string }
   | { status: 'invalidEmail' | 'rateLimited' | 'mailUnavailable' };
 
-export type VerifyCodeResult =
+type VerifyCodeResult =
   { status: 'verified'; email: string } | { status: 'wrongCode' | 'expiredCode' };
 
 export async function sendEmailCode(
