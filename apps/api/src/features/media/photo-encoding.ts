@@ -5,7 +5,7 @@ import { ApiError } from '../../lib/api-error';
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const THUMBNAIL_LONG_EDGE_PX = 360;
 
-export interface EncodedPhoto {
+interface EncodedPhoto {
   full: Buffer;
   thumbnail: Buffer;
   width: number;

@@ -4,6 +4,7 @@ import type { Photo, UpdatePhotoInput, UploadPhotoFields } from '@plotling/contr
 import { Any } from 'typeorm';
 import type { Actor, AppContext } from '../../context';
 import { queryRows } from '../../database/query';
+import { runInUserTransaction } from '../../database/transaction';
 import { enqueueJob } from '../../jobs/job';
 import { createNotFoundError } from '../../lib/api-error';
 import { enforceRateLimit, type RateLimit } from '../../lib/rate-limit';
@@ -64,7 +65,9 @@ export async function updatePhoto(
 ): Promise<Photo> {
   await assertOwnPhotos(context, actor, [id]);
   const takenAt = clampToNow(context, changes.takenAt);
-  await context.database.update(PhotoEntity, { id }, { takenAt });
+  await runInUserTransaction(context, actor.userId, ({ database }) =>
+    database.update(PhotoEntity, { id }, { takenAt }),
+  );
   return toPhoto(context, await context.database.findOneByOrFail(PhotoEntity, { id }));
 }
 

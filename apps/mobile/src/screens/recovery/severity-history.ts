@@ -9,7 +9,7 @@ export const SEVERITY_TONES: Record<Severity, Tone> = {
   5: 'danger',
 };
 
-export interface SeverityRecord {
+interface SeverityRecord {
   id: string;
   date: string;
   severity: Severity;
