@@ -13,6 +13,7 @@ test.each([
   ['lily', 'Lilium'],
   ['lilies', 'Lilium'],
   ['peace lilly', 'Spathiphyllum'],
+  ['red rose', 'Rosa'],
   ['fuschia', 'Fuchsia'],
   ['sun flower', 'Helianthus annuus'],
   ['snakeplant', 'Dracaena trifasciata'],

@@ -6,11 +6,12 @@ import {
   type Language,
 } from '@plotling/contract';
 import { careSheets, commonNames } from '@plotling/data';
-import { getSimilarity } from './text-similarity';
+import { getSimilarity, listBigrams } from './text-similarity';
 
 const LATIN = 'la';
 const MIN_INFIX_LENGTH = 4;
 const MIN_STEM_LENGTH = 4;
+const MIN_LAST_WORD_STEM_LENGTH = 3;
 const MAX_ENDING_LENGTH = 3;
 const MIN_CONTAINED_NAME_LENGTH = 3;
 const MIN_CLOSE_SIMILARITY = 0.8;
@@ -20,6 +21,7 @@ interface IndexedName {
   sheet: CareSheet;
   language: string;
   text: string;
+  bigrams: string[];
   isPreferred: boolean;
 }
 
@@ -76,7 +78,13 @@ export function resolveCareSheet(name: string, language: Language): CareSheet | 
 
 function indexNames(sheet: CareSheet, language: string, names: string[]): IndexedName[] {
   return names.flatMap((name, index) =>
-    getSearchSpellings(name).map((text) => ({ sheet, language, text, isPreferred: index === 0 })),
+    getSearchSpellings(name).map((text) => ({
+      sheet,
+      language,
+      text,
+      bigrams: listBigrams(text),
+      isPreferred: index === 0,
+    })),
   );
 }
 
@@ -90,8 +98,9 @@ function findSimilarNames(
   names: IndexedName[],
   minSimilarity: number,
 ): IndexedName[] {
+  const bigrams = new Set(listBigrams(text));
   return names
-    .map((name) => ({ name, similarity: getSimilarity(text, name.text) }))
+    .map((name) => ({ name, similarity: getSimilarity(bigrams, name.bigrams) }))
     .filter(({ similarity }) => similarity >= minSimilarity)
     .sort((first, second) => second.similarity - first.similarity)
     .map(({ name }) => name);
@@ -99,7 +108,12 @@ function findSimilarNames(
 
 /** Finds "strawberry" for "strawberries" and "lavender" for "lavendar", by the longest stem. */
 function findNamesByStem(text: string, names: IndexedName[]): IndexedName[] {
-  const minLength = Math.max(MIN_STEM_LENGTH, text.length - MAX_ENDING_LENGTH);
+  const lastWordIndex = text.lastIndexOf(' ') + 1;
+  const minLength = Math.max(
+    MIN_STEM_LENGTH,
+    lastWordIndex + MIN_LAST_WORD_STEM_LENGTH,
+    text.length - MAX_ENDING_LENGTH,
+  );
 
   for (let length = text.length; length >= minLength; length -= 1) {
     const matches = names.filter((name) => name.text.startsWith(text.slice(0, length)));
