@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText, Button, Card, GlassPill, PlantSprite, Scene, SceneText } from '../../components';
 import { meadowImage } from '../../constants/art';
 import { useSignIn } from '../../hooks/queries/auth';
@@ -9,11 +9,15 @@ import { usePreferencesStore } from '../../stores/preferences-store';
 import { LanguageSheet } from '../settings/LanguageSheet';
 import { styles } from './styles/LandingScreen.styles';
 
+/** In a shorter window, the summary pushes the sign-in button out of view. */
+const MIN_SUMMARY_WINDOW_HEIGHT = 700;
+
 export function LandingScreen() {
   const { t } = useTranslation('landing');
   const { nativeName } = LOCALES[usePreferencesStore((state) => state.language)];
   const languageSheet = useDisclosure();
   const signIn = useSignIn();
+  const isSummaryVisible = useWindowDimensions().height >= MIN_SUMMARY_WINDOW_HEIGHT;
 
   return (
     <Scene
@@ -47,7 +51,7 @@ export function LandingScreen() {
       }
     >
       <Card style={styles.card}>
-        <AppText isCentered>{t('summary')}</AppText>
+        {isSummaryVisible && <AppText isCentered>{t('summary')}</AppText>}
         <Button label={t('signIn')} isLoading={signIn.isPending} onPress={signIn.mutate} />
         <AppText variant="caption" color="secondary" isCentered>
           {t('signInHint')}

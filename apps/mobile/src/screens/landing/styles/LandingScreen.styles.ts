@@ -8,7 +8,7 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: spacing.xs,
-    paddingVertical: spacing.xl,
+    paddingVertical: spacing.xs,
   },
   plants: {
     position: 'absolute',
