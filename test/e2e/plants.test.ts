@@ -5,6 +5,15 @@ import { startAppSuite } from './support/app-suite';
 
 const { server, openApp } = await startAppSuite();
 
+async function searchByName(plantName: string) {
+  const gardener = await server.createGardener();
+  const page = await openApp(gardener);
+  await openTab(page, 'Plants');
+  await pressButton(page, 'Add by name');
+  await fillField(page, 'Plant name', plantName);
+  return { gardener, page };
+}
+
 async function openPlantEditor() {
   const gardener = await server.createGardener();
   await addPlant(gardener);
@@ -15,12 +24,8 @@ async function openPlantEditor() {
 }
 
 test('adds a plant as free text, with its interval and last watering', async () => {
-  const gardener = await server.createGardener();
-  const page = await openApp(gardener);
+  const { gardener, page } = await searchByName("Gran's bean");
 
-  await openTab(page, 'Plants');
-  await pressButton(page, 'Add by name');
-  await fillField(page, 'Plant name', "Gran's bean");
   await pressButton(page, /^Add “Gran's bean”/);
   await pressButton(page, 'Increase');
   await pressButton(page, /^Last watered/);
@@ -35,14 +40,19 @@ test('adds a plant as free text, with its interval and last watering', async () 
 });
 
 test("preselects the care sheet's exposure", async () => {
-  const page = await openApp(await server.createGardener());
+  const { page } = await searchByName('Sansevieria trifasciata');
 
-  await openTab(page, 'Plants');
-  await pressButton(page, 'Add by name');
-  await fillField(page, 'Plant name', 'Sansevieria trifasciata');
   await pressButton(page, /Dracaena trifasciata/);
 
   await expect(page.getByRole('radio', { name: 'Indoors', checked: true })).toBeVisible();
+});
+
+test('offers no free text for the exact name of a care sheet', async () => {
+  const { page } = await searchByName('lily');
+
+  await findText(page, 'Lilium').waitFor();
+
+  await expect(findText(page, 'Add “lily”')).toBeHidden();
 });
 
 test('filters the inventory by zone', async () => {

@@ -1,8 +1,9 @@
-import type { Page, Species } from '@plotling/contract';
+import type { Page, Species, SpeciesMatch } from '@plotling/contract';
 import { apiClient } from './api-client';
 
-export async function searchSpecies(searchText: string): Promise<Species[]> {
-  return (await apiClient.get<Page<Species>>('/species', { params: { q: searchText } })).data.items;
+export async function searchSpecies(searchText: string): Promise<SpeciesMatch[]> {
+  const params = { q: searchText };
+  return (await apiClient.get<Page<SpeciesMatch>>('/species', { params })).data.items;
 }
 
 export async function fetchSpecies(speciesName: string): Promise<Species> {

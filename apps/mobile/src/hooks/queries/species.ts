@@ -14,10 +14,11 @@ export function useSpecies(speciesName: string) {
   });
 }
 
+/** The data names its own `searchText`, since it is the previous one while a search is pending. */
 export function useSpeciesSearch(searchText: string) {
   return useQuery({
     queryKey: speciesKeys.search(searchText),
-    queryFn: () => searchSpecies(searchText),
+    queryFn: async () => ({ searchText, matches: await searchSpecies(searchText) }),
     placeholderData: keepPreviousData,
     ...TRANSIENT_QUERY_OPTIONS,
   });

@@ -47,45 +47,44 @@ export function SpeciesSearchScreen({ route }: Props) {
           message={t('speciesSearch.message')}
         />
       ) : (
-        <View style={styles.results}>
-          <SpeciesResults
-            searchText={searchText}
-            onSelect={(species) => openForm(species.speciesName, species)}
-          />
-          <ListItem
-            leading={<Sprite source={spotImages.seedling} size={48} />}
-            title={t('speciesSearch.addAsTyped', { name: typedName })}
-            subtitle={t('speciesSearch.addAsTypedHint')}
-            onPress={() => openForm(typedName)}
-          />
-        </View>
+        <SpeciesResults searchText={searchText} onSelect={openForm} />
       )}
     </Page>
   );
 }
 
-function SpeciesResults({
-  searchText,
-  onSelect,
-}: {
+interface SpeciesResultsProps {
   searchText: string;
-  onSelect(species: Species): void;
-}) {
-  const speciesQuery = useSpeciesSearch(searchText);
+  onSelect(speciesName: string, species?: Species): void;
+}
+
+function SpeciesResults({ searchText, onSelect }: SpeciesResultsProps) {
+  const { t } = useTranslation('plants');
+  const searchQuery = useSpeciesSearch(searchText);
 
   return (
-    <QueryView query={speciesQuery}>
-      {(results) =>
-        results.map((species) => (
-          <ListItem
-            key={species.speciesName}
-            leading={<PlantSprite plant={species} size={48} />}
-            title={species.commonName}
-            subtitle={species.speciesName}
-            onPress={() => onSelect(species)}
-          />
-        ))
-      }
+    <QueryView query={searchQuery}>
+      {(result) => (
+        <View style={styles.results}>
+          {result.matches.map((species) => (
+            <ListItem
+              key={species.speciesName}
+              leading={<PlantSprite plant={species} size={48} />}
+              title={species.commonName}
+              subtitle={species.speciesName}
+              onPress={() => onSelect(species.speciesName, species)}
+            />
+          ))}
+          {!result.matches.some((species) => species.isExactMatch) && (
+            <ListItem
+              leading={<Sprite source={spotImages.seedling} size={48} />}
+              title={t('speciesSearch.addAsTyped', { name: result.searchText })}
+              subtitle={t('speciesSearch.addAsTypedHint')}
+              onPress={() => onSelect(result.searchText)}
+            />
+          )}
+        </View>
+      )}
     </QueryView>
   );
 }
