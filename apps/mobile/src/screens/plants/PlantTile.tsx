@@ -4,6 +4,9 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { styles } from './styles/PlantTile.styles';
 import { usePlantState } from './usePlantState';
 
+/** At a larger scale, a long name breaks inside a word. */
+const MAX_NAME_FONT_SCALE = 1.6;
+
 export function PlantTile({ plant, today }: { plant: Plant; today: string }) {
   const navigation = useAppNavigation();
   const { mood, label, tone } = usePlantState(plant, today);
@@ -21,6 +24,7 @@ export function PlantTile({ plant, today }: { plant: Plant; today: string }) {
         color="primary"
         isCentered
         numberOfLines={2}
+        maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
         style={styles.text}
       >
         {plant.commonName}

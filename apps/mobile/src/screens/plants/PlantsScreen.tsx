@@ -39,8 +39,16 @@ export function PlantsScreen() {
   const plantsQuery = usePlants();
   const plants = plantsQuery.data;
   const zones = useMemo(() => listZones(plants ?? []), [plants]);
+  // The selected zone disappears when its last plant is moved or deleted.
+  if (filter.zone !== null && !zones.includes(filter.zone)) setFilter({ ...filter, zone: null });
   const matchingPlants = useMemo(() => filterPlants(plants ?? [], filter), [plants, filter]);
   const hasPlants = Boolean(plants?.length);
+
+  // A filter would hide the plant that is about to be added.
+  function startAddingPlant() {
+    addSheet.close();
+    setFilter(EMPTY_FILTER);
+  }
 
   const emptyState = hasPlants ? (
     <EmptyState
@@ -110,7 +118,7 @@ export function PlantsScreen() {
         emptyState={emptyState}
       />
       <Sheet isVisible={addSheet.isOpen} title={t('add.title')} onClose={addSheet.close}>
-        <NewPlantButtons onNavigate={addSheet.close} />
+        <NewPlantButtons onNavigate={startAddingPlant} />
       </Sheet>
     </Page>
   );

@@ -11,7 +11,7 @@ const CARROT = {
 const MINT = { commonName: 'Mint', speciesName: 'Mentha', zone: null, status: 'sick' };
 const PLANTS = [ROSE, CARROT, MINT];
 
-test.each([' MOHRE ', 'moehre', 'daucus'])('finds a plant by %p', (searchText) => {
+test.each([' MOHRE ', 'moehre', 'daucus', 'front möhre'])('finds a plant by %p', (searchText) => {
   expect(filterPlants(PLANTS, { searchText, zone: null })).toEqual([CARROT]);
 });
 

@@ -18,12 +18,12 @@ export function listZones(plants: Plant[]): string[] {
 
 /** The matching plants, with dead and removed ones last. */
 export function filterPlants(plants: Plant[], { searchText, zone }: PlantFilter): Plant[] {
-  const query = normalizeSearchText(searchText);
+  const searchWords = normalizeSearchText(searchText).split(' ');
   const matches = plants
     .filter((plant) => zone === null || plant.zone?.toLowerCase() === zone.toLowerCase())
     .filter((plant) =>
-      getSearchSpellings(`${plant.commonName} ${plant.speciesName}`).some((spelling) =>
-        spelling.includes(query),
+      getSearchSpellings(`${plant.commonName} ${plant.speciesName} ${plant.zone ?? ''}`).some(
+        (spelling) => searchWords.every((word) => spelling.includes(word)),
       ),
     );
 
