@@ -9,13 +9,14 @@ import { styles } from './styles/PlantSummaryCard.styles';
 import { usePlantState } from './usePlantState';
 
 export function PlantSummaryCard({ plant, today }: { plant: Plant; today: string }) {
-  const { t } = useTranslation(['plants', 'care']);
+  const { t } = useTranslation(['plants', 'care', 'agenda']);
   const { formatDate } = useFormatters();
   const { label, tone } = usePlantState(plant, today);
 
   function describeNextWatering(): string {
     if (!plant.nextWateringOn) return t('detail.wateringSkipped');
     const dayCount = countDaysBetween(today, plant.nextWateringOn);
+    if (dayCount < 0) return t('agenda:overdue', { count: -dayCount });
     return dayCount > 0 ? t('detail.wateringIn', { count: dayCount }) : t('detail.wateringDue');
   }
 
