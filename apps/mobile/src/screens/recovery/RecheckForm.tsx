@@ -10,7 +10,6 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, DiscardDialog, Notice, Page, Tag, TextField } from '../../components';
 import { useCreateRecoveryCheck } from '../../hooks/queries/diagnoses';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { AnalyzedPhoto } from '../../hooks/usePhotoAnalysis';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -28,29 +27,38 @@ interface RecheckFormProps {
   header: ReactNode;
   diagnosis: Diagnosis;
   analyzed: AnalyzedPhoto<CheckProposal>;
-  onRetake(): void;
+  initialNote: string;
+  onRetake(typedNote: string): void;
 }
 
-export function RecheckForm({ header, diagnosis, analyzed, onRetake }: RecheckFormProps) {
+export function RecheckForm({
+  header,
+  diagnosis,
+  analyzed,
+  initialNote,
+  onRetake,
+}: RecheckFormProps) {
   const { localPhoto, photo, result: proposal } = analyzed;
   const { t } = useTranslation(['recovery', 'scan']);
-  const navigation = useAppNavigation();
   const createCheck = useCreateRecoveryCheck();
 
-  const { control, formState, handleSubmit } = useSchemaForm(createRecoveryCheckSchema, {
+  const { control, formState, getValues, handleSubmit } = useSchemaForm(createRecoveryCheckSchema, {
     photoId: photo.id,
     severity: proposal.severity,
-    note: '',
+    note: initialNote,
   });
   const { field: severity } = useController({ control, name: 'severity' });
-  const guard = useDiscardGuard(formState.isDirty);
+  const guard = useDiscardGuard(formState.isDirty || initialNote !== '');
   const previousSeverity = (diagnosis.checks.at(-1) ?? diagnosis).severity;
   const trend = compareSeverities(previousSeverity, severity.value);
 
+  function retakePhoto() {
+    onRetake(getValues('note') ?? '');
+  }
+
   function leaveForm({ state }: Diagnosis) {
-    guard.allowLeaving();
     showToast(state === 'resolved' ? t('resolved') : t('recheck.saved'));
-    navigation.goBack();
+    guard.leaveScreen();
   }
 
   const submitForm = handleSubmit((values) =>
@@ -72,11 +80,18 @@ export function RecheckForm({ header, diagnosis, analyzed, onRetake }: RecheckFo
       </PhotoVerdict>
       {proposal.outcome === 'notPlant' && (
         <Notice tone="care" message={t('scan:notPlant.title')}>
-          <Button icon="camera" label={t('scan:retake')} onPress={onRetake} />
+          <Button icon="camera" label={t('scan:retake')} onPress={retakePhoto} />
         </Notice>
       )}
       {proposal.outcome === 'uncertain' && (
-        <Notice tone="care" icon="help-circle" message={t('recheck.uncertain')} />
+        <Notice tone="care" icon="help-circle" message={t('recheck.uncertain')}>
+          <Button
+            variant="plain"
+            icon="camera-outline"
+            label={t('scan:retake')}
+            onPress={retakePhoto}
+          />
+        </Notice>
       )}
       <SeverityPicker value={severity.value} onChange={severity.onChange} />
       {severity.value === RESOLVED_SEVERITY && (

@@ -1,5 +1,6 @@
 import type { Diagnosis } from '@plotling/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StepHeader } from '../../components';
 import { useAssessPhoto } from '../../hooks/queries/diagnoses';
@@ -12,9 +13,15 @@ export function RecheckScreen({ route }: StaticScreenProps<{ diagnosis: Diagnosi
   const { t } = useTranslation(['recovery', 'diagnose']);
   const navigation = useAppNavigation();
   const analysis = useAssessPhoto(diagnosis.id);
+  const [draftNote, setDraftNote] = useState('');
   const header = (
     <StepHeader stepNumber={analysis.isSuccess ? 2 : 1} stepCount={2} onBack={navigation.goBack} />
   );
+
+  function retakePhoto(typedNote: string) {
+    setDraftNote(typedNote);
+    analysis.reset();
+  }
 
   if (analysis.isSuccess) {
     return (
@@ -22,7 +29,8 @@ export function RecheckScreen({ route }: StaticScreenProps<{ diagnosis: Diagnosi
         header={header}
         diagnosis={diagnosis}
         analyzed={analysis.data}
-        onRetake={analysis.reset}
+        initialNote={draftNote}
+        onRetake={retakePhoto}
       />
     );
   }

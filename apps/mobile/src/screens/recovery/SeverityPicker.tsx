@@ -40,7 +40,7 @@ export function SeverityPicker({ value, onChange }: SeverityPickerProps) {
           );
         })}
       </View>
-      <View aria-live="polite">
+      <View>
         <AppText variant="bodyStrong" color={tones[SEVERITY_TONES[value]].text}>
           {t(`severity.names.${value}`)}
         </AppText>
