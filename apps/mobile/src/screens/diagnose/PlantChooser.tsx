@@ -1,3 +1,4 @@
+import type { Plant } from '@plotling/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,7 +19,6 @@ import { usePlants } from '../../hooks/queries/plants';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getPlantMood, isLiving } from '../../utils/plant-mood';
-import { NewPlantButtons } from '../plants/NewPlantButtons';
 import { filterPlants } from '../plants/plant-filter';
 import type { SickScan } from './DiagnoseScreen';
 import { styles } from './styles/PlantChooser.styles';
@@ -30,6 +30,14 @@ interface PlantChooserProps {
   onChoose(plantId: string): void;
 }
 
+function sortScannedFirst(plants: Plant[], scan?: SickScan): Plant[] {
+  const isScannedSpecies = (plant: Plant) => plant.speciesName === scan?.species.speciesName;
+  return [
+    ...plants.filter(isScannedSpecies),
+    ...plants.filter((plant) => !isScannedSpecies(plant)),
+  ];
+}
+
 export function PlantChooser({ scan, onChoose }: PlantChooserProps) {
   const { t } = useTranslation(['diagnose', 'plants']);
   const navigation = useAppNavigation();
@@ -39,9 +47,10 @@ export function PlantChooser({ scan, onChoose }: PlantChooserProps) {
   const plants = (plantsQuery.data ?? []).filter((plant) => isLiving(plant.status));
   const header = <Header title={t('title')} onBack={navigation.goBack} />;
 
-  function addScannedPlant({ species, photo }: SickScan) {
-    const { speciesName } = species;
-    navigation.navigate('NewPlant', { speciesName, species, photo, isForDiagnosis: true });
+  function addPlant() {
+    if (!scan) return navigation.navigate('SpeciesSearch');
+    const { species, photo } = scan;
+    navigation.navigate('NewPlant', { speciesName: species.speciesName, species, photo });
   }
 
   if (!isOnline) {
@@ -57,9 +66,7 @@ export function PlantChooser({ scan, onChoose }: PlantChooserProps) {
       image={spotImages.stethoscope}
       title={plants.length > 0 ? t('plants:noMatches.title') : t('plants:empty.title')}
       message={t('chooser.empty')}
-    >
-      {!scan && <NewPlantButtons />}
-    </EmptyState>
+    />
   );
 
   return (
@@ -67,9 +74,21 @@ export function PlantChooser({ scan, onChoose }: PlantChooserProps) {
       isScrollable={false}
       header={header}
       footer={
-        scan && (
-          <Button icon="add" label={t('chooser.addNew')} onPress={() => addScannedPlant(scan)} />
-        )
+        <>
+          {!scan && plants.length === 0 && (
+            <Button
+              icon="camera"
+              label={t('plants:add.scan')}
+              onPress={() => navigation.navigate('Scan')}
+            />
+          )}
+          <Button
+            variant="outline"
+            icon="add"
+            label={scan ? t('chooser.addNew') : t('plants:add.byName')}
+            onPress={addPlant}
+          />
+        </>
       }
     >
       {plants.length > 0 && (
@@ -84,7 +103,7 @@ export function PlantChooser({ scan, onChoose }: PlantChooserProps) {
       )}
       <QueryList
         query={plantsQuery}
-        items={filterPlants(plants, { searchText, zone: null })}
+        items={sortScannedFirst(filterPlants(plants, { searchText, zone: null }), scan)}
         keyExtractor={(plant) => plant.id}
         emptyState={emptyState}
         renderItem={({ item: plant }) => (

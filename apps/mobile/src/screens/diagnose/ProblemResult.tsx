@@ -1,13 +1,14 @@
 import type { ProblemCandidate } from '@plotling/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Button, Card, FactRow, Notice, Page, Tag } from '../../components';
+import { AppText, Button, Card, DiscardDialog, FactRow, Notice, Page, Tag } from '../../components';
 import { iconImages } from '../../constants/art';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { LocalPhoto } from '../../utils/local-photo';
 import { SeverityPicker } from '../recovery/SeverityPicker';
 import { TreatmentCard } from '../recovery/TreatmentCard';
 import { PhotoVerdict } from '../scan/PhotoVerdict';
+import { useConfidenceLabel } from '../scan/useConfidenceLabel';
 import { DiagnoseHeader } from './DiagnoseHeader';
 import { useSaveDiagnosis } from './useSaveDiagnosis';
 
@@ -30,12 +31,13 @@ export function ProblemResult({
   onBack,
   onReject,
 }: ProblemResultProps) {
-  const { t } = useTranslation(['diagnose', 'scan']);
-  const { formatDayAndMonth, formatPercent } = useFormatters();
+  const { t } = useTranslation('diagnose');
+  const { formatDayAndMonth } = useFormatters();
+  const getConfidenceLabel = useConfidenceLabel();
   const [severity, setSeverity] = useState(candidate.severity);
   const { problemCode, confidence } = candidate;
   const input = { plantId, photoId, problemCode, severity };
-  const { saveDiagnosis, isSaving, isAlreadyOpen } = useSaveDiagnosis(input);
+  const { saveDiagnosis, isSaving, isAlreadyOpen, guard } = useSaveDiagnosis(input);
 
   return (
     <Page
@@ -49,9 +51,7 @@ export function ProblemResult({
     >
       <PhotoVerdict photo={localPhoto} title={candidate.problem}>
         <AppText variant="caption" color="secondary">
-          {isFromAnswers || confidence === null
-            ? t('fromAnswers')
-            : t('scan:confidence', { percent: formatPercent(confidence) })}
+          {isFromAnswers || confidence === null ? t('fromAnswers') : getConfidenceLabel(confidence)}
         </AppText>
         <Tag tone="care" label={t(`kinds.${candidate.kind}`)} />
       </PhotoVerdict>
@@ -73,6 +73,7 @@ export function ProblemResult({
       <AppText variant="caption" color="secondary" isCentered>
         {t('disclaimer')}
       </AppText>
+      <DiscardDialog guard={guard} />
     </Page>
   );
 }

@@ -6,6 +6,7 @@ import {
   useDiagnoses,
 } from '../../hooks/queries/diagnoses';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { showToast } from '../../utils/toasts';
 
 /** A problem that the plant is already being treated for is saved as a re-check of it. */
@@ -15,11 +16,14 @@ export function useSaveDiagnosis(input: CreateDiagnosisInput) {
   const navigation = useAppNavigation();
   const createDiagnosis = useCreateDiagnosis();
   const createCheck = useCreateRecoveryCheck();
+  // The system's back gesture leaves the whole flow, with its photo and answers.
+  const guard = useDiscardGuard(true);
   const openDiagnosis = useDiagnoses(plantId).data?.find(
     (diagnosis) => diagnosis.problemCode === problemCode && diagnosis.state !== 'resolved',
   );
 
   function showPlant() {
+    guard.allowLeaving();
     showToast(t('saved'));
     navigation.popTo('PlantDetail', { plantId });
   }
@@ -34,6 +38,7 @@ export function useSaveDiagnosis(input: CreateDiagnosisInput) {
   }
 
   return {
+    guard,
     saveDiagnosis,
     isSaving: createDiagnosis.isPending || createCheck.isPending,
     isAlreadyOpen: openDiagnosis !== undefined,

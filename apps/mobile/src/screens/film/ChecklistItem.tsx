@@ -2,12 +2,16 @@ import type { Exposure } from '@plotling/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, CachedPhoto, Icon, Tag, Touchable } from '../../components';
-import { useFormatters } from '../../hooks/useFormatters';
 import { LookalikeNotice } from '../care-sheet/LookalikeNotice';
 import { ToxicityGrid } from '../care-sheet/ToxicityGrid';
 import { styles as cardStyles } from '../scan/styles/CandidateCard.styles';
+import { useConfidenceLabel } from '../scan/useConfidenceLabel';
+import { useFitsColumn } from '../scan/useFitsColumn';
 import type { ChecklistRow } from './film-checklist';
 import { styles } from './styles/ChecklistItem.styles';
+
+/** The photo, the checkbox, the card's padding and the page's gutters. */
+const RESERVED_WIDTH = 200;
 
 interface ChecklistItemProps {
   row: ChecklistRow;
@@ -17,9 +21,11 @@ interface ChecklistItemProps {
 }
 
 export function ChecklistItem({ row, exposure, isChecked, onToggle }: ChecklistItemProps) {
-  const { t } = useTranslation(['film', 'scan', 'plants']);
-  const { formatPercent } = useFormatters();
+  const { t } = useTranslation(['film', 'plants']);
+  const getConfidenceLabel = useConfidenceLabel();
   const { careSheet, confidence } = row.candidate;
+  const fitsColumn = useFitsColumn(careSheet.commonName, RESERVED_WIDTH);
+  const heading = <AppText variant="heading">{careSheet.commonName}</AppText>;
 
   return (
     <Touchable
@@ -28,6 +34,7 @@ export function ChecklistItem({ row, exposure, isChecked, onToggle }: ChecklistI
       onPress={onToggle}
       style={[cardStyles.card, isChecked && styles.checkedCard]}
     >
+      {!fitsColumn && heading}
       <View style={styles.summary}>
         <CachedPhoto
           photo={row.photo}
@@ -36,9 +43,9 @@ export function ChecklistItem({ row, exposure, isChecked, onToggle }: ChecklistI
           style={styles.photo}
         />
         <View style={styles.texts}>
-          <AppText variant="heading">{careSheet.commonName}</AppText>
+          {fitsColumn && heading}
           <AppText variant="caption" color="secondary">
-            {t('scan:confidence', { percent: formatPercent(confidence) })}
+            {getConfidenceLabel(confidence)}
           </AppText>
           {row.isInGarden ? (
             <Tag tone="water" label={t('alreadyInGarden')} />

@@ -8,6 +8,7 @@ import {
   DiscardDialog,
   EmptyState,
   Field,
+  LiveText,
   Page,
   Skeleton,
 } from '../../components';
@@ -50,9 +51,9 @@ export function FilmChecklist({ header, film }: { header: ReactNode; film: FilmA
     <Page header={header} footer={renderFooter()}>
       <FilmProgress film={film} />
       {rows.length > 0 && (
-        <AppText role="heading" aria-live="polite" variant="heading" color="primary">
+        <LiveText role="heading" variant="heading" color="primary">
           {t('found', { count: rows.length })}
-        </AppText>
+        </LiveText>
       )}
       {rows.map((row) => (
         <ChecklistItem

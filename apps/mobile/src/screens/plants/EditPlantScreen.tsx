@@ -57,18 +57,13 @@ function PlantEditor({ plant }: { plant: Plant }) {
   }));
   const guard = useDiscardGuard(isDirty);
 
-  function showPlant() {
-    guard.allowLeaving();
-    navigation.goBack();
-  }
-
   function showDock() {
     guard.allowLeaving();
     navigation.popToTop();
   }
 
   const submitForm = handleSubmit((values) =>
-    updatePlant.mutate(pickDirtyValues(values, dirtyFields), { onSuccess: showPlant }),
+    updatePlant.mutate(pickDirtyValues(values, dirtyFields), { onSuccess: guard.leaveScreen }),
   );
 
   return (

@@ -18,12 +18,10 @@ type Props = StaticScreenProps<{
   /** Undefined when `speciesName` is free text. */
   species?: Species;
   photo?: Photo;
-  /** Returns to Diagnose with the new plant, instead of opening the inventory. */
-  isForDiagnosis?: boolean;
 }>;
 
 export function NewPlantScreen({ route }: Props) {
-  const { speciesName, species, photo, isForDiagnosis } = route.params;
+  const { speciesName, species, photo } = route.params;
   const { t } = useTranslation('plants');
   const navigation = useAppNavigation();
   const createPlant = useCreatePlant();
@@ -42,6 +40,7 @@ export function NewPlantScreen({ route }: Props) {
   function leaveForm(plant: Plant) {
     guard.allowLeaving();
     showToast(t('added', { name: plant.commonName }));
+    const isForDiagnosis = navigation.getState().routes.some(({ name }) => name === 'Diagnose');
     if (isForDiagnosis) navigation.popTo('Diagnose', { plantId: plant.id }, { merge: true });
     else navigation.popTo('Dock', { screen: 'Plants' });
   }

@@ -2,12 +2,12 @@ import type { Candidate } from '@plotling/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Icon, Tag, Touchable } from '../../components';
-import { useFormatters } from '../../hooks/useFormatters';
 import { CareSummary } from '../care-sheet/CareSummary';
 import { LookalikeNotice } from '../care-sheet/LookalikeNotice';
 import { SpeciesHeading } from '../care-sheet/SpeciesHeading';
 import { ToxicityGrid } from '../care-sheet/ToxicityGrid';
 import { styles } from './styles/CandidateCard.styles';
+import { useConfidenceLabel } from './useConfidenceLabel';
 
 interface CandidateCardProps {
   candidate: Candidate;
@@ -17,7 +17,7 @@ interface CandidateCardProps {
 
 export function CandidateCard({ candidate, isSelected, onSelect }: CandidateCardProps) {
   const { t } = useTranslation('scan');
-  const { formatPercent } = useFormatters();
+  const getConfidenceLabel = useConfidenceLabel();
   const { careSheet, confidence, isUncertain } = candidate;
 
   return (
@@ -30,7 +30,7 @@ export function CandidateCard({ candidate, isSelected, onSelect }: CandidateCard
       <View style={styles.header}>
         <View style={styles.confidence}>
           <AppText variant="captionStrong" color={isUncertain ? 'care' : 'primary'}>
-            {t('confidence', { percent: formatPercent(confidence) })}
+            {getConfidenceLabel(confidence)}
           </AppText>
           {isUncertain && <Tag tone="care" label={t('uncertain.tag')} />}
         </View>

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText, TapedPhoto } from '../../components';
 import type { LocalPhoto } from '../../utils/local-photo';
 import { styles } from './styles/PhotoVerdict.styles';
+import { useFitsColumn } from './useFitsColumn';
 
-/** A longer word breaks in the column beside the photo on a 320-point screen. */
-const MAX_COLUMN_WORD_LENGTH = 12;
+/** The photo, the gap beside it and the page's gutters. */
+const RESERVED_WIDTH = 200;
 
 interface PhotoVerdictProps {
   photo: LocalPhoto;
@@ -17,10 +18,7 @@ interface PhotoVerdictProps {
 /** The analyzed photo, with the result beside it. */
 export function PhotoVerdict({ photo, title, children }: PhotoVerdictProps) {
   const { t } = useTranslation('scan');
-  const { fontScale } = useWindowDimensions();
-  const fitsColumn = title
-    .split(/[ -]/)
-    .every((word) => word.length * fontScale <= MAX_COLUMN_WORD_LENGTH);
+  const fitsColumn = useFitsColumn(title, RESERVED_WIDTH);
   const heading = (
     <AppText role="heading" variant="heading" color="primary" style={styles.title}>
       {title}

@@ -1,12 +1,11 @@
 import type { Candidate, Identification, Photo } from '@plotling/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { AppText, Button, Notice, Page, Tag, TapedPhoto } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { LocalPhoto } from '../../utils/local-photo';
 import { SecondOpinionCard } from '../assistant/SecondOpinionCard';
-import { CandidateCard } from './CandidateCard';
+import { CandidateList } from './CandidateList';
 import { PhotoVerdict } from './PhotoVerdict';
 import { styles } from './styles/ScanResult.styles';
 
@@ -30,7 +29,7 @@ export function ScanResult({
   const { t } = useTranslation(['scan', 'plants']);
   const navigation = useAppNavigation();
   const { candidates, conditionLabel } = identification;
-  const [selected, setSelected] = useState(candidates[0]);
+  const [selectedCandidate, setSelectedCandidate] = useState(candidates[0]);
   const isUncertain = candidates.every((candidate) => candidate.isUncertain);
 
   function openSearch() {
@@ -42,12 +41,12 @@ export function ScanResult({
   }
 
   function openDiagnose({ careSheet }: Candidate) {
-    navigation.replace('Diagnose', { scan: { localPhoto, photo, species: careSheet } });
+    navigation.popTo('Diagnose', { scan: { localPhoto, photo, species: careSheet } });
   }
 
   const retakeButton = <Button icon="camera" label={t('retake')} onPress={onRetake} />;
 
-  if (!selected) {
+  if (!selectedCandidate) {
     return (
       <Page
         header={header}
@@ -72,7 +71,7 @@ export function ScanResult({
           <Button
             variant={isUncertain ? 'outline' : 'primary'}
             label={t('plants:add.submit')}
-            onPress={() => openForm(selected)}
+            onPress={() => openForm(selectedCandidate)}
           />
           <Button variant="plain" label={t('reject')} onPress={openSearch} />
         </>
@@ -90,7 +89,7 @@ export function ScanResult({
           variant="outline"
           icon="medkit-outline"
           label={t('diagnose')}
-          onPress={() => openDiagnose(selected)}
+          onPress={() => openDiagnose(selectedCandidate)}
         />
       )}
       {isUncertain && (
@@ -99,16 +98,11 @@ export function ScanResult({
         </Notice>
       )}
 
-      <View role="radiogroup" aria-label={t('candidates')} style={styles.candidates}>
-        {candidates.map((candidate) => (
-          <CandidateCard
-            key={candidate.species}
-            candidate={candidate}
-            isSelected={candidate === selected}
-            onSelect={() => setSelected(candidate)}
-          />
-        ))}
-      </View>
+      <CandidateList
+        candidates={candidates}
+        selectedCandidate={selectedCandidate}
+        onSelect={setSelectedCandidate}
+      />
       {isUncertain && <SecondOpinionCard photo={photo} />}
       <AppText variant="caption" color="secondary" isCentered>
         {t('safetyNote')}

@@ -3,5 +3,4 @@ import { spacing } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
   conditionLabel: { marginTop: spacing.sm },
-  candidates: { gap: spacing.md },
 });

@@ -1,0 +1,6 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../../constants/theme';
+
+export const styles = StyleSheet.create({
+  list: { gap: spacing.md },
+});
