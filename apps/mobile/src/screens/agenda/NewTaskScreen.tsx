@@ -1,4 +1,4 @@
-import { addDays, createTaskSchema, getLaterDate } from '@plotling/contract';
+import { addDays, createTaskSchema, getLaterDate, TASK_LIST_DAYS } from '@plotling/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +24,6 @@ import { showToast } from '../../utils/toasts';
 import type { AgendaView } from './AgendaScreen';
 
 const INITIAL_TIME = '18:00';
-const LIST_RANGE_DAYS = 14;
 
 /** `time` is `HH:mm` on the device's clock. */
 const formSchema = createTaskSchema
@@ -62,7 +61,7 @@ export function NewTaskScreen({ route }: StaticScreenProps<{ date: string; view:
     if (remindAt && !isInAppOnly && permission === 'requestable') requestPermission();
     guard.allowLeaving();
     showToast(t('form.added'));
-    const isInList = route.params.view === 'list' && dueOn <= addDays(today, LIST_RANGE_DAYS);
+    const isInList = route.params.view === 'list' && dueOn <= addDays(today, TASK_LIST_DAYS);
     if (isInList) navigation.goBack();
     else navigation.popTo('Dock', { screen: 'Agenda', params: { view: 'calendar', date: dueOn } });
   }

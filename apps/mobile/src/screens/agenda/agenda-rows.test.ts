@@ -27,6 +27,15 @@ test('groups a day by zone, after the tasks without one', () => {
   expect(listRowKeys(tasks)).toEqual([TODAY, 'b', `${TODAY}/Bed`, 'a', 'c']);
 });
 
+test('sorts an accented name with its base letter', () => {
+  const tasks = [
+    { id: 'a', dueOn: TODAY, title: 'Zucchini' },
+    { id: 'b', dueOn: TODAY, title: 'Épinard' },
+  ];
+
+  expect(listRowKeys(tasks)).toEqual([TODAY, 'b', 'a']);
+});
+
 test('lists an overdue task under today', () => {
   expect(listRowKeys([{ id: 'a', dueOn: '2027-06-01' }])).toEqual([TODAY, 'a']);
 });

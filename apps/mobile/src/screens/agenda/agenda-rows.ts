@@ -22,10 +22,9 @@ function sortTasks(tasks: Task[]): Task[] {
   return tasks
     .map((task) => {
       const name = task.title ?? task.plant?.commonName;
-      return {
-        task,
-        sortKey: [task.plant?.zone, getTaskRank(task), name, task.id].join('\n').toLowerCase(),
-      };
+      const sortKey = [task.plant?.zone, getTaskRank(task), name, task.id].join('\n');
+      // NFD sorts an accented letter with its base letter.
+      return { task, sortKey: sortKey.toLowerCase().normalize('NFD') };
     })
     .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
     .map(({ task }) => task);
