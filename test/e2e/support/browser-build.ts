@@ -1,14 +1,13 @@
 import { execFile } from 'node:child_process';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import fastifyStatic from '@fastify/static';
 import Fastify from 'fastify';
+import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from '../../../dev/server/expo-cli';
 
 async function exportBrowserBuild(outputDirectory: string): Promise<void> {
-  const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
   const cliArguments = [
     'export',
     '--platform=web',
@@ -16,15 +15,9 @@ async function exportBrowserBuild(outputDirectory: string): Promise<void> {
     `--output-dir=${outputDirectory}`,
   ];
 
-  await promisify(execFile)(process.execPath, [expoCli, ...cliArguments], {
+  await promisify(execFile)(process.execPath, [EXPO_CLI_PATH, ...cliArguments], {
     cwd: path.resolve(import.meta.dirname, '../../../dev/browser'),
-    env: {
-      ...process.env,
-      NODE_ENV: 'production',
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-      EXPO_UNSTABLE_HEADLESS: '1',
-    },
+    env: { ...process.env, ...EXPO_ENVIRONMENT, NODE_ENV: 'production' },
   });
 }
 
