@@ -25,6 +25,7 @@ interface PostDraft extends Pick<CreatePostInput, 'kind' | 'text'> {
 }
 
 const postKeys = {
+  all: ['posts'] as const,
   feed: ['posts', 'feed'] as const,
   list: (filter: PostFilter) => ['posts', 'list', filter] as const,
   detail: (postId: string) => ['posts', 'detail', postId] as const,
@@ -44,11 +45,12 @@ export function useGardenPosts(filter: PostFilter) {
   return usePagedQuery(queryKey, (cursor) => fetchGardenPosts(filter, cursor));
 }
 
+/** Also keeps the post's card in the lists up to date. */
 export function usePost(postId: string) {
   const queryKey = postKeys.detail(postId);
   useLiveInvalidation(
     `post:${postId}`,
-    queryKey,
+    postKeys.all,
     (event) => 'postId' in event && event.postId === postId,
   );
   return useQuery({ queryKey, queryFn: () => fetchPost(postId), ...LIVE_QUERY_OPTIONS });
