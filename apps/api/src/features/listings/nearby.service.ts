@@ -19,8 +19,10 @@ import { getStartCutoff } from './listing.rules';
 
 const sortKeySchema = z.tuple([z.coerce.number(), idSchema]);
 
-// The rings arrive in order, so PostgreSQL sorts incrementally and stops once the page is full.
+// The lateral join returns the rings in order, each one sorted, and stops once the page is full.
 // The cost therefore depends on the page size, and not on the number of listings in the radius.
+// Sorting the join by distance too would read one more ring, to find the end of the last one.
+// OFFSET 0 keeps the subquery from being inlined, so that each distance is computed once.
 function buildNearbySql({ type, direction }: NearbyQuery): string {
   // The index starts with these two columns. As array parameters they would prevent plan reuse.
   const types = type ?? LISTING_TYPES.join();
@@ -35,12 +37,13 @@ function buildNearbySql({ type, direction }: NearbyQuery): string {
         WHERE lat BETWEEN south AND north AND lng BETWEEN west AND east AND ${canFindListing('$1')}
           AND "expiresAt" > $5 AND ("startsAt" IS NULL OR "startsAt" > $6)
           AND type = ANY('{${types}}') AND direction = ANY('{${directions}}')
+        OFFSET 0
       ) candidates
       WHERE "distanceKm" > "innerKm" AND "distanceKm" <= "outerKm"
         AND ($7::float8 IS NULL OR ("distanceKm", id) > ($7, $8))
       ORDER BY "distanceKm", id LIMIT $9
     ) nearest
-    ORDER BY ring.ordinality, "distanceKm", id LIMIT $9
+    ORDER BY ring.ordinality LIMIT $9
   ) listings ORDER BY "distanceKm", id`;
 }
 
