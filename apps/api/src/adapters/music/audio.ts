@@ -12,14 +12,24 @@ export function createSilence(durationSeconds: number): StereoAudio {
   return [new Float32Array(sampleCount), new Float32Array(sampleCount)];
 }
 
-/** Encodes `audio` as headerless, interleaved, signed 16-bit little-endian PCM. */
-export function encodePcm([left, right]: StereoAudio): Buffer {
-  const view = new DataView(new ArrayBuffer(left.length * 4));
-  for (let index = 0; index < left.length; index++) {
-    view.setInt16(index * 4, left[index]! * 0x7fff, true);
-    view.setInt16(index * 4 + 2, right[index]! * 0x7fff, true);
+/** Returns views of `samples`, of which the last may be shorter than `blockLength`. */
+export function splitBlocks(samples: Float32Array, blockLength: number): Float32Array[] {
+  return Array.from({ length: Math.ceil(samples.length / blockLength) }, (_, index) =>
+    samples.subarray(index * blockLength, (index + 1) * blockLength),
+  );
+}
+
+/** Yields `audio` second by second, as headerless, interleaved, signed 16-bit little-endian PCM. */
+export function* encodePcm([left, right]: StereoAudio): Generator<Buffer> {
+  for (let start = 0; start < left.length; start += SAMPLE_RATE) {
+    const sampleCount = Math.min(SAMPLE_RATE, left.length - start);
+    const view = new DataView(new ArrayBuffer(sampleCount * 4));
+    for (let index = 0; index < sampleCount; index++) {
+      view.setInt16(index * 4, left[start + index]! * 0x7fff, true);
+      view.setInt16(index * 4 + 2, right[start + index]! * 0x7fff, true);
+    }
+    yield Buffer.from(view.buffer);
   }
-  return Buffer.from(view.buffer);
 }
 
 /** Applies a linear fade-in and fade-out in place. */

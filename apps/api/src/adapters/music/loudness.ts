@@ -1,4 +1,4 @@
-import { countSamples, type StereoAudio } from './audio';
+import { countSamples, splitBlocks, type StereoAudio } from './audio';
 
 const TARGET_LOUDNESS_LUFS = -16;
 /** Leaves headroom for inter-sample peaks and for the AAC encoder's overshoot. */
@@ -36,29 +36,34 @@ function measureLoudness([left, right]: StereoAudio): number {
 }
 
 function measureHopPowers(channel: Float32Array): number[] {
-  const weighted = channel.slice();
-  applyBiquad(weighted, HIGH_SHELF);
-  applyBiquad(weighted, HIGH_PASS);
-  const powers = [];
-  for (let start = 0; start + HOP_LENGTH <= weighted.length; start += HOP_LENGTH) {
-    let energy = 0;
-    for (let index = start; index < start + HOP_LENGTH; index++)
-      energy += weighted[index]! * weighted[index]!;
-    powers.push(energy / HOP_LENGTH);
-  }
-  return powers;
+  const filters = [HIGH_SHELF, HIGH_PASS].map(createBiquadFilter);
+  const weightedHop = new Float32Array(HOP_LENGTH);
+  const hops = splitBlocks(channel, HOP_LENGTH).filter((hop) => hop.length === HOP_LENGTH);
+  return hops.map((hop) => {
+    weightedHop.set(hop);
+    for (const applyFilter of filters) applyFilter(weightedHop);
+    return measurePower(weightedHop);
+  });
 }
 
-function applyBiquad(samples: Float32Array, [b0, b1, b2, a1, a2]: Biquad): void {
-  let firstState = 0;
-  let secondState = 0;
-  for (let index = 0; index < samples.length; index++) {
-    const input = samples[index]!;
-    const output = b0 * input + firstState;
-    firstState = b1 * input - a1 * output + secondState;
-    secondState = b2 * input - a2 * output;
-    samples[index] = output;
-  }
+/** The returned function filters consecutive blocks of one channel in place. */
+function createBiquadFilter([b0, b1, b2, a1, a2]: Biquad): (samples: Float32Array) => void {
+  const state = { first: 0, second: 0 };
+  return (samples) => {
+    for (let index = 0; index < samples.length; index++) {
+      const input = samples[index]!;
+      const output = b0 * input + state.first;
+      state.first = b1 * input - a1 * output + state.second;
+      state.second = b2 * input - a2 * output;
+      samples[index] = output;
+    }
+  };
+}
+
+function measurePower(samples: Float32Array): number {
+  let energy = 0;
+  for (let index = 0; index < samples.length; index++) energy += samples[index]! * samples[index]!;
+  return energy / samples.length;
 }
 
 function measurePeak(channel: Float32Array): number {

@@ -9,7 +9,7 @@ import { synthesizeMusic } from './synthesize-music';
 function measureLevels(audio: StereoAudio) {
   const options = '-f s16le -ar 48000 -ac 2 -i - -af ebur128=peak=true:framelog=verbose -f null -';
   const { stderr } = spawnSync('ffmpeg', options.split(' '), {
-    input: encodePcm(audio),
+    input: Buffer.concat([...encodePcm(audio)]),
     encoding: 'utf8',
   });
   const summary = stderr.slice(stderr.lastIndexOf('Summary'));

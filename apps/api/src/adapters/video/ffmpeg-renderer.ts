@@ -75,8 +75,13 @@ function runRenderProcess(
   signal.throwIfAborted();
   const child = fork(RENDER_PROCESS_URL, {
     execArgv: NODE_ARGUMENTS,
-    // Pango's default backend on macOS ignores font files that are not installed.
-    env: { ...process.env, PANGOCAIRO_BACKEND: 'fontconfig' },
+    env: {
+      ...process.env,
+      // Pango's default backend on macOS ignores font files that are not installed.
+      PANGOCAIRO_BACKEND: 'fontconfig',
+      // sharp's operations run one at a time, and each further thread keeps its own malloc arena.
+      UV_THREADPOOL_SIZE: '1',
+    },
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
     signal,

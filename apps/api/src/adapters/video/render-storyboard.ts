@@ -1,9 +1,8 @@
-import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { createSilence, encodePcm } from '../music/audio';
+import { createSilence, type StereoAudio } from '../music/audio';
 import { BEATS_PER_BAR, getBeatSeconds } from '../music/moods';
 import { synthesizeMusic } from '../music/synthesize-music';
-import { encodeVideo } from './ffmpeg-encoder';
+import { addSoundtrack, encodeFrames } from './ffmpeg-encoder';
 import { FRAME_RATE } from './frames/geometry';
 import { generateFrames, type Scene } from './frames/timeline';
 import { openBitmap } from './graphics/bitmap';
@@ -14,6 +13,10 @@ import { createEndScene, createTitleCard } from './templates/title-cards';
 import { createWeeklyScenes } from './templates/weekly';
 import { POSTER_FILE_NAME, VIDEO_FILE_NAME, type RenderRequest } from './render-protocol';
 import type { RenderOptions, Storyboard } from './video-renderer';
+
+const SILENT_VIDEO_FILE_NAME = 'silent.mp4';
+/** The rest is for the soundtrack. */
+const LAST_FRAME_PERCENT = 95;
 
 /** Writes the video and its poster into `outputDirectory`; returns the duration in seconds. */
 export async function renderStoryboard(
@@ -36,16 +39,19 @@ export async function renderStoryboard(
   const frameCount = scenes.reduce((sum, scene) => sum + scene.beatCount * framesPerBeat, 0);
   const durationSeconds = frameCount / FRAME_RATE;
 
-  signal.throwIfAborted();
-  const audioPath = join(outputDirectory, 'audio.pcm');
-  await writeFile(audioPath, createSoundtrack(mood, durationSeconds));
-
-  await encodeVideo({
+  const silentVideoPath = join(outputDirectory, SILENT_VIDEO_FILE_NAME);
+  const frames = reportProgress(generateFrames(scenes, framesPerBeat), frameCount, onProgress);
+  await encodeFrames(frames, {
     ffmpegPath,
     encoderSettings,
-    frames: reportProgress(generateFrames(scenes, framesPerBeat), frameCount, onProgress),
     keyframeInterval: BEATS_PER_BAR * framesPerBeat,
-    audioPath,
+    outputPath: silentVideoPath,
+    signal,
+  });
+  // A second step, so that the samples and x264's frames are never in memory together.
+  await addSoundtrack(createSoundtrack(mood, durationSeconds), {
+    ffmpegPath,
+    inputPath: silentVideoPath,
     outputPath: join(outputDirectory, VIDEO_FILE_NAME),
     signal,
   });
@@ -63,13 +69,10 @@ async function createTemplateScenes(storyboard: Storyboard, photos: Photo[]): Pr
   }
 }
 
-function createSoundtrack(mood: Storyboard['mood'], durationSeconds: number): Buffer {
-  return encodePcm(
-    mood === 'mute' ? createSilence(durationSeconds) : synthesizeMusic(mood, durationSeconds),
-  );
+function createSoundtrack(mood: Storyboard['mood'], durationSeconds: number): StereoAudio {
+  return mood === 'mute' ? createSilence(durationSeconds) : synthesizeMusic(mood, durationSeconds);
 }
 
-/** Stops at 99, because ffmpeg still has to finish the file after the last frame. */
 async function* reportProgress(
   frames: AsyncIterable<Uint8Array>,
   frameCount: number,
@@ -80,7 +83,7 @@ async function* reportProgress(
   for await (const frame of frames) {
     yield frame;
     writtenCount++;
-    const percent = Math.floor((99 * writtenCount) / frameCount);
+    const percent = Math.floor((LAST_FRAME_PERCENT * writtenCount) / frameCount);
     if (percent > reportedPercent) onProgress(percent);
     reportedPercent = percent;
   }

@@ -11,7 +11,7 @@ import { getCurrentStreak, summarizeAwards, summarizeDays, type ScoreTotal } fro
 
 type ScoredUser = Pick<Actor, 'userId' | 'timeZone'>;
 
-export interface ScoreSummary {
+interface ScoreSummary {
   score: number;
   pointsToday: number;
   streakDays: number;

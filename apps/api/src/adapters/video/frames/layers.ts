@@ -1,7 +1,6 @@
 import { clamp } from '../../../lib/clamp';
 import type { Bitmap, PositionedBitmap } from '../graphics/bitmap';
-import type { Point, Rectangle } from './geometry';
-import { createResampler } from './resample';
+import type { Point } from './geometry';
 import { convertToYuv, extractAlphaMask, type Plane, type YuvImage } from './yuv-image';
 
 export interface SceneTime {
@@ -24,15 +23,6 @@ export type Animation = (time: SceneTime) => {
 export function createBackgroundLayer(bitmap: Bitmap): Layer {
   const { bytes } = convertToYuv(bitmap);
   return (frame) => frame.bytes.set(bytes);
-}
-
-export function createCameraLayer(
-  bitmap: Bitmap,
-  viewport: Rectangle,
-  getCrop: (progress: number) => Rectangle,
-): Layer {
-  const resample = createResampler(convertToYuv(bitmap));
-  return (frame, { progress }) => resample(getCrop(progress), frame, viewport);
 }
 
 export function createOverlayLayer(

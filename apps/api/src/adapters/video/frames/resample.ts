@@ -1,46 +1,62 @@
 import { clamp } from '../../../lib/clamp';
-import type { Rectangle } from './geometry';
+import type { Rectangle, Size } from './geometry';
 import type { Plane, YuvImage } from './yuv-image';
 
-/**
- * Scales `crop` of its image onto `viewport` of `target` with bilinear interpolation.
- * `crop` is resolved to 1/256 pixel; rounding it to whole pixels would make slow motion jitter.
- */
-export type Resampler = (crop: Rectangle, target: YuvImage, viewport: Rectangle) => void;
+/** Holds one image at a time, in buffers that it reuses, so the scenes of a video share one. */
+export interface Resampler {
+  setImage(image: YuvImage): void;
+  /**
+   * Scales `crop` of the image onto `viewport` of `target` with bilinear interpolation.
+   * `crop` is resolved to 1/256 pixel; rounding it to whole pixels would make slow motion jitter.
+   */
+  drawCrop(crop: Rectangle, target: YuvImage, viewport: Rectangle): void;
+}
 
-export function createResampler(image: YuvImage): Resampler {
-  const sources = image.planes.map((plane) => ({
-    width: plane.width,
-    height: plane.height,
-    blocks: packBlocks(plane),
-  }));
-  return (crop, target, viewport) => {
-    target.planes.forEach((plane, planeIndex) => {
-      const { blocks, width, height } = sources[planeIndex]!;
-      const input = scaleRectangle(crop, plane.scale);
-      const output = scaleRectangle(viewport, plane.scale);
-      const columns = computePositions(input.left, input.width, output.width, width);
-      const rows = computePositions(input.top, input.height, output.height, height);
-      rows.forEach((row, rowIndex) => {
-        const outputOffset = (output.top + rowIndex) * plane.width + output.left;
-        resampleRow(blocks, (row >> 8) * width, row & 0xff, columns, plane.samples, outputOffset);
-      });
-    });
+interface PackedPlane extends Size {
+  blocks: Int32Array;
+}
+
+export function createResampler(): Resampler {
+  let sources: PackedPlane[] = [];
+  return {
+    setImage({ planes }) {
+      sources = planes.map((plane, index) => packPlane(plane, sources[index]?.blocks));
+    },
+    drawCrop(crop, { planes }, viewport) {
+      planes.forEach((plane, index) => resamplePlane(sources[index]!, crop, plane, viewport));
+    },
   };
 }
 
 /**
  * Packs the 2x2 block at each sample into one integer, in reading order from the low byte.
- * One read instead of four halves the cost of a frame.
+ * One read instead of four halves the cost of a frame. Overwrites `buffer` if it is long enough.
  */
-function packBlocks({ samples, width }: Plane): Int32Array {
-  const blocks = new Int32Array(samples.length - width - 1);
-  for (let index = 0; index < blocks.length; index++) {
+function packPlane({ samples, width, height }: Plane, buffer?: Int32Array): PackedPlane {
+  const blockCount = samples.length - width - 1;
+  const blocks = buffer && buffer.length >= blockCount ? buffer : new Int32Array(blockCount);
+  for (let index = 0; index < blockCount; index++) {
     const upperPair = samples[index]! | (samples[index + 1]! << 8);
     const lowerPair = samples[index + width]! | (samples[index + width + 1]! << 8);
     blocks[index] = upperPair | (lowerPair << 16);
   }
-  return blocks;
+  return { width, height, blocks };
+}
+
+function resamplePlane(
+  { blocks, width, height }: PackedPlane,
+  crop: Rectangle,
+  target: Plane,
+  viewport: Rectangle,
+): void {
+  const input = scaleRectangle(crop, target.scale);
+  const output = scaleRectangle(viewport, target.scale);
+  const columns = computePositions(input.left, input.width, output.width, width);
+  const rows = computePositions(input.top, input.height, output.height, height);
+  rows.forEach((row, rowIndex) => {
+    const outputOffset = (output.top + rowIndex) * target.width + output.left;
+    resampleRow(blocks, (row >> 8) * width, row & 0xff, columns, target.samples, outputOffset);
+  });
 }
 
 function scaleRectangle({ left, top, width, height }: Rectangle, scale: number): Rectangle {

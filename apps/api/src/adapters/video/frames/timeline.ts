@@ -1,5 +1,6 @@
 import { FRAME, FRAME_RATE } from './geometry';
 import type { Layer } from './layers';
+import { createResampler, type Resampler } from './resample';
 import { createYuvImage, type YuvImage } from './yuv-image';
 
 export interface Scene {
@@ -8,7 +9,7 @@ export interface Scene {
   /** How the scene replaces the previous one. */
   transition: 'cut' | 'tileWipe';
   /** Called when the scene starts, so that only one scene's images are in memory. */
-  loadLayers(): Promise<Layer[]>;
+  loadLayers(resampler: Resampler): Promise<Layer[]>;
 }
 
 const WIPE_FRAME_COUNT = 8;
@@ -24,8 +25,9 @@ export async function* generateFrames(
 ): AsyncGenerator<Uint8Array> {
   const frame = createYuvImage(FRAME);
   const previousSceneFrame = createYuvImage(FRAME);
+  const resampler = createResampler();
   for (const scene of scenes) {
-    const layers = await scene.loadLayers();
+    const layers = await scene.loadLayers(resampler);
     const frameCount = scene.beatCount * framesPerBeat;
     for (let frameIndex = 0; frameIndex < frameCount; frameIndex++) {
       const time = {

@@ -2,7 +2,7 @@ import type { Point } from '../frames/geometry';
 import { formatSvgRect, rasterizeSvg, type Bitmap } from './bitmap';
 import { ART_PIXEL_SIZE, COLORS } from './theme';
 
-export interface Sprite {
+interface Sprite {
   /** One character per pixel; characters that are not in `palette` are transparent. */
   rows: string[];
   palette: Record<string, string>;

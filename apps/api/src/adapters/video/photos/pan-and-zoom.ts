@@ -1,7 +1,9 @@
 import sharp from 'sharp';
 import { clamp } from '../../../lib/clamp';
 import { interpolate, type Point, type Rectangle, type Size } from '../frames/geometry';
-import { createCameraLayer, type Layer } from '../frames/layers';
+import type { Layer } from '../frames/layers';
+import type { Resampler } from '../frames/resample';
+import { convertToYuv } from '../frames/yuv-image';
 import { readBitmap } from '../graphics/bitmap';
 import type { Photo } from './photo';
 
@@ -10,7 +12,11 @@ const END_ZOOM = 1.15;
 const MAX_VIEWPORTS_PER_AXIS = 2;
 
 /** Scales the photo once, so that the last frame maps its pixels 1:1 onto `viewport`. */
-export async function loadPanAndZoomLayer(photo: Photo, viewport: Rectangle): Promise<Layer> {
+export async function loadPanAndZoomLayer(
+  photo: Photo,
+  viewport: Rectangle,
+  resampler: Resampler,
+): Promise<Layer> {
   const coverWidth = END_ZOOM * Math.max(viewport.width, viewport.height * photo.aspectRatio);
   const size = {
     width: Math.round(Math.min(coverWidth, MAX_VIEWPORTS_PER_AXIS * viewport.width)),
@@ -18,10 +24,9 @@ export async function loadPanAndZoomLayer(photo: Photo, viewport: Rectangle): Pr
       Math.min(coverWidth / photo.aspectRatio, MAX_VIEWPORTS_PER_AXIS * viewport.height),
     ),
   };
-  const bitmap = await readBitmap(sharp(photo.jpeg).resize(size));
-  return createCameraLayer(bitmap, viewport, (progress) =>
-    computeCrop(size, viewport, photo.subject, progress),
-  );
+  resampler.setImage(convertToYuv(await readBitmap(sharp(photo.jpeg).resize(size))));
+  return (frame, { progress }) =>
+    resampler.drawCrop(computeCrop(size, viewport, photo.subject, progress), frame, viewport);
 }
 
 /** Moves from a wide crop halfway between the center and `subject` to a close crop on `subject`. */

@@ -22,8 +22,8 @@ it('keeps the subject still when the camera shifts', async () => {
     const { info } = await openBitmap(bitmap)
       .trim({ threshold: 80 })
       .toBuffer({ resolveWithObject: true });
-    const errorX = info.width / 2 - info.trimOffsetLeft! - viewport.width / 2;
-    const errorY = info.height / 2 - info.trimOffsetTop! - viewport.height / 2;
+    const errorX = info.width / 2 - info.trimOffsetLeft - viewport.width / 2;
+    const errorY = info.height / 2 - info.trimOffsetTop - viewport.height / 2;
     expect(Math.hypot(errorX, errorY)).toBeLessThan(5);
   }
 });

@@ -6,7 +6,7 @@ import type { Photo } from './photo';
 import { estimateShift, THUMBNAIL_SIZE } from './registration';
 
 /** A photo with the corrections that match it to the rest of its series. */
-export interface StabilizedPhoto extends Photo {
+interface StabilizedPhoto extends Photo {
   /** Displacement of its content from the series' center, as fractions of its size. */
   offset: Point;
   /** The same for the whole series; leaves the margin that the offsets need. */

@@ -5,6 +5,7 @@ import {
   createSlideInAnimation,
   type Layer,
 } from '../frames/layers';
+import type { Resampler } from '../frames/resample';
 import { centerBitmap, compositeBitmaps, type Bitmap } from '../graphics/bitmap';
 import { renderCaption } from '../graphics/panels';
 import { renderPhotoCard, renderTape } from '../graphics/photo-card';
@@ -19,10 +20,11 @@ export async function loadTapedPhotoLayers(
   photo: Photo,
   viewport: Rectangle,
   background: Bitmap,
+  resampler: Resampler,
 ): Promise<Layer[]> {
   return [
     createBackgroundLayer(await compositeBitmaps(background, [await renderPhotoCard(viewport)])),
-    await loadPanAndZoomLayer(photo, viewport),
+    await loadPanAndZoomLayer(photo, viewport, resampler),
     createOverlayLayer(await renderTape(viewport)),
   ];
 }

@@ -1,6 +1,7 @@
 import { BEATS_PER_BAR } from '../../music/moods';
 import { FRAME } from '../frames/geometry';
 import type { Layer } from '../frames/layers';
+import type { Resampler } from '../frames/resample';
 import type { Scene } from '../frames/timeline';
 import { renderBlurredPhoto } from '../graphics/backgrounds';
 import { fitViewport } from '../graphics/photo-card';
@@ -20,17 +21,17 @@ export function createReelScenes(photos: Photo[]): Scene[] {
   return photos.map((photo, index) => ({
     beatCount: BEATS_PER_BAR,
     transition: index === 0 ? 'tileWipe' : 'cut',
-    loadLayers: async () => [
-      ...(await loadPhotoLayers(photo)),
+    loadLayers: async (resampler) => [
+      ...(await loadPhotoLayers(photo, resampler)),
       ...(await loadCaptionLayers(photo.caption, CAPTION_CENTER_Y)),
     ],
   }));
 }
 
-async function loadPhotoLayers(photo: Photo): Promise<Layer[]> {
+async function loadPhotoLayers(photo: Photo, resampler: Resampler): Promise<Layer[]> {
   if (photo.aspectRatio <= MAX_FULL_FRAME_ASPECT_RATIO) {
-    return [await loadPanAndZoomLayer(photo, FRAME)];
+    return [await loadPanAndZoomLayer(photo, FRAME, resampler)];
   }
   const viewport = fitViewport(photo.aspectRatio, MAX_VIEWPORT_SIZE, VIEWPORT_CENTER_Y);
-  return loadTapedPhotoLayers(photo, viewport, await renderBlurredPhoto(photo.jpeg));
+  return loadTapedPhotoLayers(photo, viewport, await renderBlurredPhoto(photo.jpeg), resampler);
 }

@@ -5,6 +5,7 @@ import {
   createSlideInAnimation,
   type Layer,
 } from '../frames/layers';
+import type { Resampler } from '../frames/resample';
 import type { Scene } from '../frames/timeline';
 import { renderMeadow, renderScrapbookPage } from '../graphics/backgrounds';
 import { centerBitmap, compositeBitmaps, type Bitmap } from '../graphics/bitmap';
@@ -38,7 +39,7 @@ export async function createWeeklyScenes(
   const scenes = photos.map((photo, index): Scene => ({
     beatCount: BEATS_PER_BAR,
     transition: index === 0 ? 'tileWipe' : 'cut',
-    loadLayers: () => loadPageLayers(page, photo, selectCard(index)),
+    loadLayers: (resampler) => loadPageLayers(page, photo, resampler, selectCard(index)),
   }));
   if (cards.length > 0) {
     scenes.push({
@@ -50,12 +51,17 @@ export async function createWeeklyScenes(
   return scenes;
 }
 
-async function loadPageLayers(page: Bitmap, photo: Photo, card?: Bitmap): Promise<Layer[]> {
+async function loadPageLayers(
+  page: Bitmap,
+  photo: Photo,
+  resampler: Resampler,
+  card?: Bitmap,
+): Promise<Layer[]> {
   const centerY = card ? VIEWPORT_CENTER_Y : VIEWPORT_CENTER_Y - FIGURE_CARD_SIZE.height;
   const viewport = fitViewport(photo.aspectRatio, MAX_VIEWPORT_SIZE, centerY);
   const captionCenterY = viewport.top + viewport.height + CAPTION_OFFSET_BELOW_VIEWPORT;
   const layers = [
-    ...(await loadTapedPhotoLayers(photo, viewport, page)),
+    ...(await loadTapedPhotoLayers(photo, viewport, page, resampler)),
     ...(await loadCaptionLayers(photo.caption, captionCenterY)),
   ];
   if (card) {
