@@ -6,7 +6,7 @@ import { spotImages } from '../../constants/art';
 import { useThreads } from '../../hooks/queries/threads';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { styles } from './styles/NearbyList.styles';
-import { UnreadCount } from './ThreadRow';
+import { UnreadCount } from './UnreadCount';
 
 export function NearbyLinks() {
   const { t } = useTranslation('nearby');

@@ -5,6 +5,7 @@ import { Button } from '../../components';
 import { useRenewListing, useSetListingState } from '../../hooks/queries/listings';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { showToast } from '../../utils/toasts';
+import { canBeTaken } from './listing-appearance';
 import { needsStartTime } from './listing-form';
 import { styles } from './styles/Listing.styles';
 
@@ -37,12 +38,14 @@ export function OwnerActions({ listing }: { listing: NearbyListing }) {
 
   return (
     <View style={styles.actions}>
-      <Button
-        icon="checkmark"
-        label={t('owner.markTaken')}
-        isLoading={pendingState === 'taken'}
-        onPress={() => stateChange.mutate('taken')}
-      />
+      {canBeTaken(listing) && (
+        <Button
+          icon="checkmark"
+          label={t('owner.markTaken')}
+          isLoading={pendingState === 'taken'}
+          onPress={() => stateChange.mutate('taken')}
+        />
+      )}
       <View style={styles.secondaryActions}>
         {renewButton}
         <Button

@@ -18,7 +18,7 @@ export function ThreadListScreen() {
       <PagedList
         query={query}
         keyExtractor={(thread) => thread.id}
-        renderItem={({ item }) => <ThreadRow thread={item} />}
+        renderItem={({ item }) => <ThreadRow thread={item} subtitle={item.listing.title} />}
         emptyState={
           <EmptyState
             image={spotImages.speech}

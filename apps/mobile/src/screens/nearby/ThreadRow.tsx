@@ -1,18 +1,19 @@
 import type { Thread } from '@plotling/contract';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Avatar, ListItem } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useRelativeTime } from '../../hooks/useRelativeTime';
 import { styles } from './styles/Thread.styles';
+import { UnreadCount } from './UnreadCount';
 
-export function ThreadRow({ thread }: { thread: Thread }) {
+export function ThreadRow({ thread, subtitle }: { thread: Thread; subtitle?: string }) {
   const navigation = useAppNavigation();
 
   return (
     <ListItem
       leading={<Avatar user={thread.partner} />}
       title={thread.partner.displayName}
-      subtitle={thread.listing.title}
+      subtitle={subtitle}
       onPress={() => navigation.navigate('Thread', { threadId: thread.id })}
     >
       <View style={styles.excerptRow}>
@@ -23,21 +24,17 @@ export function ThreadRow({ thread }: { thread: Thread }) {
         >
           {thread.excerpt}
         </AppText>
+        {thread.lastMessageAt && <MessageAge sentAt={thread.lastMessageAt} />}
         <UnreadCount count={thread.unreadCount} />
       </View>
     </ListItem>
   );
 }
 
-export function UnreadCount({ count }: { count: number }) {
-  const { t } = useTranslation('nearby');
-  if (count === 0) return null;
-
+function MessageAge({ sentAt }: { sentAt: string }) {
   return (
-    <View role="img" aria-label={t('threads.unread', { count })} style={styles.unreadCount}>
-      <AppText variant="label" color="inverse" isCentered>
-        {count}
-      </AppText>
-    </View>
+    <AppText variant="caption" color="secondary">
+      {useRelativeTime(sentAt)}
+    </AppText>
   );
 }

@@ -7,7 +7,7 @@ import { useSetListingState } from '../../hooks/queries/listings';
 import { useMarkThreadRead, useSendThreadMessage, useThread } from '../../hooks/queries/threads';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { CommunityComposer } from '../community/CommunityComposer';
-import { LISTING_IMAGES } from './listing-appearance';
+import { canBeTaken, LISTING_IMAGES } from './listing-appearance';
 import { styles } from './styles/Thread.styles';
 import { ThreadMessages } from './ThreadMessages';
 
@@ -51,7 +51,7 @@ function ThreadPage({ thread }: { thread: Thread }) {
           subtitle={listing.state === 'open' ? undefined : t(`statuses.${listing.state}`)}
           onPress={() => navigation.navigate('Listing', { listingId: listing.id }, { pop: true })}
         />
-        {isOwner && listing.state === 'open' && (
+        {isOwner && canBeTaken(listing) && (
           <Button
             variant="plain"
             icon="checkmark"

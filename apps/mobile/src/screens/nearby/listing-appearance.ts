@@ -7,9 +7,14 @@ export const LISTING_IMAGES: Record<ListingType, number> = {
   openGarden: spotImages.signpost,
 };
 
-export type ListingStatus = ListingState | 'expired' | 'hidden';
+type ListingStatus = ListingState | 'expired' | 'hidden';
 
 export function getListingStatus({ state, isExpired, hidden }: NearbyListing): ListingStatus {
   if (hidden) return 'hidden';
   return state === 'open' && isExpired ? 'expired' : state;
+}
+
+/** An open garden has any number of visitors, so its owner can only close it. */
+export function canBeTaken({ type, state }: Pick<NearbyListing, 'type' | 'state'>): boolean {
+  return state === 'open' && type !== 'openGarden';
 }

@@ -2,8 +2,13 @@ import { StyleSheet } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
-  excerptRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  excerpt: { flex: 1 },
+  excerptRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  excerpt: { flexGrow: 1, flexBasis: '40%' },
   unreadCount: {
     minWidth: 20,
     paddingVertical: spacing.xxs,
