@@ -44,7 +44,8 @@ export function MapScene({
 
   const [targetCamera, setTargetCamera] = useState(() => createHomeCamera(home));
   const [camera, setCamera] = useState(targetCamera);
-  const pageQuery = useMapPage({ ...filter, ...getVisibleArea(camera, useWindowDimensions()) });
+  const visibleArea = getVisibleArea(camera, useWindowDimensions());
+  const pageQuery = useMapPage({ ...filter, ...visibleArea });
   const { items: pins = [], clusters = [] } = pageQuery.data ?? {};
 
   const [selectedPinId, setSelectedPinId] = useState<string | null>(null);
@@ -83,7 +84,7 @@ export function MapScene({
           <GlassSegments {...typeSelection} />
           <GlassSegments {...windowSelection} />
         </View>
-        <MapStatus query={pageQuery} />
+        <MapStatus query={pageQuery} isWholeWorld={!visibleArea.bbox} />
         {selectedPin ? (
           <SelectedPinCard
             filter={{ ...filter, bbox: createPointBox(selectedPin) }}

@@ -7,8 +7,13 @@ import { colors } from '../../constants/theme';
 import { getErrorCode } from '../../services/api-error';
 import { styles } from './styles/MapScene.styles';
 
+interface MapStatusProps {
+  query: UseQueryResult<MapPage>;
+  isWholeWorld: boolean;
+}
+
 /** The loading, error or empty state, drawn over the map. */
-export function MapStatus({ query }: { query: UseQueryResult<MapPage> }) {
+export function MapStatus({ query, isWholeWorld }: MapStatusProps) {
   const { t } = useTranslation(['map', 'common', 'errors']);
   const { data: page, error, isPlaceholderData, refetch } = query;
 
@@ -22,7 +27,7 @@ export function MapStatus({ query }: { query: UseQueryResult<MapPage> }) {
   if (!page || isPlaceholderData) {
     return (
       <GlassSurface style={styles.spinner}>
-        <ActivityIndicator aria-label={t('common:loading')} color={colors.primary} />
+        <ActivityIndicator accessibilityLabel={t('common:loading')} color={colors.primary} />
       </GlassSurface>
     );
   }
@@ -32,7 +37,7 @@ export function MapStatus({ query }: { query: UseQueryResult<MapPage> }) {
       tone="leaf"
       icon="flower-outline"
       title={t('empty.title')}
-      message={t('empty.message')}
+      message={t(isWholeWorld ? 'empty.worldMessage' : 'empty.message')}
     />
   );
 }

@@ -68,7 +68,7 @@ export function PinListPage({
           <EmptyState
             image={spotImages.map}
             title={t('empty.title')}
-            message={t('empty.message')}
+            message={t(area === 'world' ? 'empty.worldMessage' : 'empty.message')}
           />
         }
       />
