@@ -1,4 +1,4 @@
-import type { Badge, LeaderboardScope } from '@plotling/contract';
+import type { Badge, BadgeCode, LeaderboardScope } from '@plotling/contract';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import {
   fetchLeaderboard,
@@ -45,14 +45,14 @@ export function useUnseenBadges() {
   });
 }
 
-/** A failure shows no error: the badge is then announced again later. */
-export function useMarkBadgeSeen() {
+/** A failure shows no error: the badges are then announced again later. */
+export function useMarkBadgesSeen() {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: markBadgeSeen,
-    onMutate: (code) =>
+    mutationFn: (codes: BadgeCode[]) => Promise.all(codes.map(markBadgeSeen)),
+    onMutate: (codes) =>
       queryClient.setQueryData<Badge[]>(progressKeys.unseenBadges, (badges) =>
-        badges?.filter((badge) => badge.code !== code),
+        badges?.filter((badge) => !codes.includes(badge.code)),
       ),
     meta: { invalidates: [progressKeys.unseenBadges], hasInlineError: true },
   });

@@ -28,7 +28,7 @@ export function LeaderboardRow({ entry, isOwn }: { entry: LeaderboardEntry; isOw
         <AppText variant="heading">{formatNumber(rank)}</AppText>
       </View>
       <View style={styles.names}>
-        <AppText variant="bodyStrong" numberOfLines={1}>
+        <AppText variant="bodyStrong" numberOfLines={2}>
           {displayName}
         </AppText>
         <AppText variant="caption" color="secondary" numberOfLines={1}>

@@ -6,9 +6,10 @@ import {
 } from '@plotling/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Card, ChipGroup, EmptyState, Notice, QueryView } from '../../components';
+import { AppText, Button, Card, ChipGroup, EmptyState, Notice, QueryView } from '../../components';
 import { spotImages } from '../../constants/art';
 import { useLeaderboard } from '../../hooks/queries/progress';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
 import { joinDetails } from '../community/details';
 import { LeaderboardRow } from './LeaderboardRow';
@@ -35,7 +36,8 @@ export function Leaderboards() {
 }
 
 function Standings({ scope, leaderboard }: { scope: LeaderboardScope; leaderboard: Leaderboard }) {
-  const { t } = useTranslation('progress');
+  const { t } = useTranslation(['progress', 'community', 'settings']);
+  const navigation = useAppNavigation();
   const { formatDayAndMonth } = useFormatters();
   const { items, ownEntry, isOwnEntryShared, weekStartsOn, regionName } = leaderboard;
   const week = t('leaderboard.week', {
@@ -52,7 +54,14 @@ function Standings({ scope, leaderboard }: { scope: LeaderboardScope; leaderboar
         <LeaderboardRow entry={ownEntry} isOwn />
       </Card>
       {!isOwnEntryShared && (
-        <Notice tone="neutral" icon="eye-off-outline" message={t('leaderboard.notShared')} />
+        <Notice tone="neutral" icon="eye-off-outline" message={t('leaderboard.notShared')}>
+          <Button
+            variant="plain"
+            icon="settings-outline"
+            label={t('settings:title')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </Notice>
       )}
       <AppText variant="captionStrong" color="secondary">
         {scope === 'region' ? joinDetails(regionName, week) : week}
@@ -72,7 +81,15 @@ function Standings({ scope, leaderboard }: { scope: LeaderboardScope; leaderboar
           image={spotImages.trophy}
           title={t('leaderboard.emptyTitle')}
           message={t(scope === 'friends' ? 'leaderboard.noFriends' : 'leaderboard.noOthers')}
-        />
+        >
+          {scope === 'friends' && (
+            <Button
+              icon="search"
+              label={t('community:find.title')}
+              onPress={() => navigation.navigate('FindGardens')}
+            />
+          )}
+        </EmptyState>
       )}
     </>
   );

@@ -96,10 +96,12 @@ function PointsRow({ image, label, calculation, points }: PointsRowProps) {
   return (
     <View accessible style={styles.row}>
       <Sprite source={image} size={32} />
-      <AppText style={styles.label}>{label}</AppText>
-      <AppText variant="caption" color="secondary">
-        {calculation}
-      </AppText>
+      <View style={styles.description}>
+        <AppText style={styles.actionName}>{label}</AppText>
+        <AppText variant="caption" color="secondary">
+          {calculation}
+        </AppText>
+      </View>
       <AppText variant="heading" color={points > 0 ? 'text' : 'secondary'} style={styles.points}>
         {formatNumber(points)}
       </AppText>

@@ -1,26 +1,27 @@
 import { StyleSheet } from 'react-native';
-import { colors, radii, shadows, spacing } from '../../../constants/theme';
+import { colors, radii, shadows, sizes, spacing } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
-  // Below the header and any toast, and above the keyboard.
+  // Below the header and any toast.
   layer: {
     position: 'absolute',
-    top: '24%',
+    marginTop: sizes.header + spacing.lg,
     left: spacing.gutter,
     right: spacing.gutter,
     alignItems: 'center',
     pointerEvents: 'none',
   },
   card: {
-    alignItems: 'center',
     gap: spacing.xs,
-    minWidth: 240,
-    padding: spacing.gutter,
+    maxWidth: '100%',
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.xl,
     borderRadius: radii.dialog,
     borderWidth: 3,
     borderColor: colors.reward,
     backgroundColor: colors.note,
     boxShadow: shadows.pixel,
   },
-  images: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, marginBottom: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });

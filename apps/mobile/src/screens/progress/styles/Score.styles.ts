@@ -14,5 +14,14 @@ export const styles = StyleSheet.create({
   dividedFigure: { borderLeftWidth: 1, borderLeftColor: colors.tape },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   label: { flex: 1 },
+  description: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  actionName: { flexShrink: 1 },
   points: { minWidth: 40, textAlign: 'right' },
 });
