@@ -100,6 +100,17 @@ test('sends garden and library photos in the chosen order, with the chosen mood'
   ]);
 });
 
+test('going back from the second step keeps the chosen photos', async () => {
+  const page = await openStudio((await createPhotographer(4)).gardener);
+  await pressButton(page, /^Timelapse/);
+  await page.getByRole('checkbox').first().click();
+  await pressButton(page, 'Next');
+
+  await pressButton(page, 'Back');
+
+  await expect(findText(page, 'Chosen: 3 of 30')).toBeVisible();
+});
+
 test("Home offers the recap on Sunday, with the week's photos preselected", async () => {
   server.clock.setTime('2027-06-13T10:00:00Z');
   const page = await openApp((await createPhotographer(4)).gardener);

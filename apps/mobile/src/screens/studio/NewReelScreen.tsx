@@ -1,5 +1,5 @@
 import type { ReelTemplate, StudioPhoto } from '@plotling/contract';
-import type { StaticScreenProps } from '@react-navigation/native';
+import { usePreventRemove, type StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, DiscardDialog, Page, QueryPage, Skeleton, StepHeader } from '../../components';
@@ -12,6 +12,8 @@ import { OfflinePage } from './OfflinePage';
 import { PhotoOrderEditor } from './PhotoOrderEditor';
 import { PhotoStep } from './PhotoStep';
 import { useReelDraft } from './useReelDraft';
+
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 export function NewReelScreen({ route }: StaticScreenProps<{ template: ReelTemplate }>) {
   const { template } = route.params;
@@ -39,9 +41,16 @@ function ReelEditor({ template, gardenPhotos }: ReelEditorProps) {
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const draft = useReelDraft(template, gardenPhotos);
-  const guard = useDiscardGuard(draft.isDirty);
   const createReel = useCreateReel();
   const [step, setStep] = useState<'photos' | 'order'>('photos');
+  const isOrdering = isOnline && step === 'order';
+  const guard = useDiscardGuard(draft.isDirty && !isOrdering);
+
+  // Android's back button and iOS's swipe return to the first step, as the header's button does.
+  usePreventRemove(isOrdering, ({ data: { action } }) => {
+    if (BACK_ACTION_TYPES.includes(action.type)) setStep('photos');
+    else navigation.dispatch(action);
+  });
 
   function submitDraft() {
     createReel.mutate(
@@ -65,9 +74,9 @@ function ReelEditor({ template, gardenPhotos }: ReelEditorProps) {
           onContinue={() => setStep('order')}
         />
       )}
-      {isOnline && step === 'order' && (
+      {isOrdering && (
         <Page
-          header={<StepHeader stepNumber={2} stepCount={2} onBack={() => setStep('photos')} />}
+          header={<StepHeader stepNumber={2} stepCount={2} onBack={navigation.goBack} />}
           footer={
             <Button
               icon="film-outline"

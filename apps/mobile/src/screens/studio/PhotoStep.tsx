@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Button, ChipGroup, EmptyState, Notice, Page } from '../../components';
+import { AppText, Button, ChipGroup, EmptyState, LiveText, Notice, Page } from '../../components';
 import { spotImages } from '../../constants/art';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { getPhotoKey } from '../../utils/local-photo';
@@ -22,11 +22,11 @@ export function PhotoStep({ header, draft, onContinue }: PhotoStepProps) {
 
   const footer = (
     <>
-      <AppText aria-live="polite" variant="caption" color="secondary" isCentered>
+      <LiveText variant="caption" color="secondary" isCentered>
         {draft.hasEnoughPhotos
           ? t('photos.selected', { ...REEL_LIMITS, selectedCount: draft.photos.length })
           : t('photos.range', REEL_LIMITS)}
-      </AppText>
+      </LiveText>
       <Button label={t('photos.next')} isDisabled={!draft.hasEnoughPhotos} onPress={onContinue} />
     </>
   );

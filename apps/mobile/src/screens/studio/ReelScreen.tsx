@@ -3,6 +3,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, Header, Page, QueryPage, Skeleton, VideoPlayer } from '../../components';
 import { useChangeReelMood, useReel } from '../../hooks/queries/reels';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { DeleteReelButton } from './DeleteReelButton';
@@ -34,6 +35,7 @@ function ReelPage({ reel }: { reel: Reel }) {
   const navigation = useAppNavigation();
   const changeMood = useChangeReelMood(reel.id);
   const { id: reelId, video } = reel;
+  useAnnouncement(t(`states.${reel.state}`));
   const header = (
     <Header
       title={t(`templates.${reel.template}`)}

@@ -44,6 +44,7 @@ export function useReelDraft(template: ReelTemplate, gardenPhotos: StudioPhoto[]
   }
 
   function selectPlant(newPlantId: string) {
+    if (newPlantId === plantId) return;
     setPlantId(newPlantId);
     setSelection(preselectPhotos(template, gardenPhotos, newPlantId));
   }
