@@ -2,13 +2,13 @@ import type { Reel } from '@plotling/contract';
 import type { AppContext } from '../../context';
 import { toVideo } from '../media/video.service';
 import type { ReelEntity } from './reel.entities';
-import { getProgress } from './reel.rules';
+import { getRenderProgress } from './reel.rules';
 
 export function toReel(context: AppContext, reel: ReelEntity): Reel {
   const video = reel.videoId ? toVideo(context, reel.videoId) : null;
   return {
     ...reel,
-    ...getProgress(reel, context.clock.now()),
+    ...getRenderProgress(reel, context.clock.now()),
     video,
     videoUrl: video?.url ?? null,
     createdAt: reel.createdAt.toISOString(),

@@ -41,7 +41,7 @@ export function getHeartbeatDeadline(now: Date): Date {
 }
 
 /** A stalled render reads as queued, also while no worker is running to recover it. */
-export function getProgress(
+export function getRenderProgress(
   { state, percent, heartbeatAt }: ReelEntity,
   now: Date,
 ): Pick<Reel, 'state' | 'percent'> {
