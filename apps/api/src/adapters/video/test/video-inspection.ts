@@ -37,7 +37,7 @@ export function readPixel(frame: Buffer, x = FRAME.width / 2, y = FRAME.height /
 
 export function classifyColor(pixel: number[]): string {
   const match = Object.entries(REFERENCE_COLORS).find(([, channels]) =>
-    channels.every((value, index) => Math.abs(value - pixel[index]) <= COLOR_TOLERANCE),
+    channels.every((value, index) => Math.abs(value - (pixel[index] ?? NaN)) <= COLOR_TOLERANCE),
   );
   return match?.[0] ?? 'other';
 }
