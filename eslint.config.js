@@ -62,7 +62,8 @@ export default defineConfig(
   },
   {
     // Sample and pixel code indexes within computed bounds, where a fallback value would hide a bug.
-    files: ['apps/api/src/adapters/{music,video}/**/*.ts', 'bench/reels/**/*.ts'],
+    files: ['apps/api/src/adapters/{music,video}/**/*.ts', 'bench/reels/video-quality.ts'],
+    ignores: TEST_FILES,
     rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
   },
 
