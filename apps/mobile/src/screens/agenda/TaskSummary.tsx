@@ -1,20 +1,12 @@
-import type { Task, TaskType } from '@plotling/contract';
+import type { Task } from '@plotling/contract';
 import { useWindowDimensions, View } from 'react-native';
 import { AppText, PlantSprite, Sprite } from '../../components';
 import { iconImages, spotImages } from '../../constants/art';
+import { TASK_TYPE_IMAGES } from '../../constants/task-images';
 import { getPlantMood, indicatesThirst } from '../../utils/plant-mood';
 import { isTaskOpen } from '../../utils/task-state';
 import { styles } from './styles/TaskSummary.styles';
 import type { TaskText } from './useTaskText';
-
-const TYPE_IMAGES: Record<TaskType, number> = {
-  water: iconImages.drop,
-  prune: iconImages.scissors,
-  harvest: iconImages.basket,
-  treat: iconImages.bottle,
-  check: iconImages.eye,
-  custom: iconImages.note,
-};
 
 const ORIGIN_IMAGES: Partial<Record<Task['origin'], number>> = {
   frost: iconImages.snowflake,
@@ -48,7 +40,7 @@ export function TaskSummary({ task, text, today, maxDetailLines }: TaskSummaryPr
           {text.subject}
         </AppText>
         <View style={styles.detail}>
-          {task.origin !== 'frost' && <Sprite source={TYPE_IMAGES[task.type]} size={16} />}
+          {task.origin !== 'frost' && <Sprite source={TASK_TYPE_IMAGES[task.type]} size={16} />}
           <AppText
             variant="caption"
             color="secondary"

@@ -3,18 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Button, Card, QueryView, Skeleton, Sprite } from '../../components';
 import { iconImages } from '../../constants/art';
+import { TASK_TYPE_IMAGES } from '../../constants/task-images';
 import { usePlantHistory } from '../../hooks/queries/plants';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getCalendarDate } from '../../utils/dates';
 import { styles } from './styles/PlantHistoryCard.styles';
 
 const ENTRY_IMAGES = {
-  water: iconImages.drop,
-  prune: iconImages.scissors,
-  harvest: iconImages.basket,
-  treat: iconImages.bottle,
-  check: iconImages.eye,
-  custom: iconImages.note,
+  ...TASK_TYPE_IMAGES,
   skipped: iconImages.cloud,
   added: iconImages.flower,
 };
