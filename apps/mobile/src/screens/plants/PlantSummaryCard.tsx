@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Card, FactRow, Tag } from '../../components';
 import { iconImages } from '../../constants/art';
+import { useCanWateringWait } from '../../hooks/queries/soil';
 import { useFormatters } from '../../hooks/useFormatters';
 import { isLiving } from '../../utils/plant-mood';
 import { styles } from './styles/PlantSummaryCard.styles';
@@ -12,9 +13,11 @@ export function PlantSummaryCard({ plant, today }: { plant: Plant; today: string
   const { t } = useTranslation(['plants', 'care', 'agenda']);
   const { formatDate } = useFormatters();
   const { label, tone } = usePlantState(plant, today);
+  const canWateringWait = useCanWateringWait(plant.id, today);
 
   function describeNextWatering(): string {
     if (!plant.nextWateringOn) return t('detail.wateringSkipped');
+    if (canWateringWait) return t('detail.wateringCanWait');
     const dayCount = countDaysBetween(today, plant.nextWateringOn);
     if (dayCount < 0) return t('agenda:overdue', { count: -dayCount });
     return dayCount > 0 ? t('detail.wateringIn', { count: dayCount }) : t('detail.wateringDue');
