@@ -1,13 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
-import { throwAnalysisError } from '../services/api-error';
+import { getErrorCode, isConnectionErrorCode, throwAnalysisError } from '../services/api-error';
 import type { LocalPhoto } from '../utils/local-photo';
 import { usePhotoUploader } from './usePhotoUploader';
+import { useRetryOnReconnect } from './useRetryOnReconnect';
 
 /** Uploads and analyzes a photo. After a failure, `variables` still holds it for a retry. */
 export function usePhotoAnalysis<Result>(analyzePhoto: (photoId: string) => Promise<Result>) {
   const uploadLocalPhoto = usePhotoUploader('plant');
 
-  return useMutation({
+  const analysis = useMutation({
     mutationFn: async (localPhoto: LocalPhoto) => {
       const photo = await uploadLocalPhoto(localPhoto);
       const result = await analyzePhoto(photo.id).catch(throwAnalysisError);
@@ -15,6 +16,12 @@ export function usePhotoAnalysis<Result>(analyzePhoto: (photoId: string) => Prom
     },
     meta: { invalidates: [], hasInlineError: true },
   });
+
+  useRetryOnReconnect(isConnectionErrorCode(getErrorCode(analysis.error)), () => {
+    if (analysis.variables) analysis.mutate(analysis.variables);
+  });
+
+  return analysis;
 }
 
 export type PhotoAnalysis<Result> = ReturnType<typeof usePhotoAnalysis<Result>>;

@@ -34,6 +34,11 @@ export function getErrorCode(error: unknown): ApiErrorCode {
   return error instanceof ApiError ? error.code : 'unknown';
 }
 
+/** No response arrived. */
+export function isConnectionErrorCode(code: string | undefined): boolean {
+  return code === 'network' || code === 'timeout';
+}
+
 /** The resource was deleted, or the user may no longer see it, so a retry cannot succeed. */
 export function isUnavailableError(error: unknown): boolean {
   const code = getErrorCode(error);

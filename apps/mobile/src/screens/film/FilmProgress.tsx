@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Button, CachedPhoto, Icon, Notice, ProgressBar } from '../../components';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { isConnectionErrorCode } from '../../services/api-error';
+import { ReconnectNotice } from '../scan/ReconnectNotice';
 import type { FilmFrame } from './film-checklist';
 import { styles } from './styles/FilmProgress.styles';
 import type { FilmAnalysis } from './useFilmAnalysis';
@@ -8,10 +11,12 @@ import type { FilmAnalysis } from './useFilmAnalysis';
 /** The strip of frames, with the progress so far and any frames that are missing. */
 export function FilmProgress({ film }: { film: FilmAnalysis }) {
   const { t } = useTranslation(['film', 'common', 'errors']);
+  const isOnline = useIsOnline();
   const { frames, isRunning } = film;
   const analyzedCount = frames.filter((frame) => frame.analysis).length;
   const errorCodes = frames.flatMap((frame) => frame.errorCode ?? []);
   const [errorCode] = errorCodes;
+  const isAwaitingConnection = !isOnline && errorCodes.some(isConnectionErrorCode);
   const progressText = t('progress', { analyzed: analyzedCount, total: frames.length });
 
   return (
@@ -28,7 +33,8 @@ export function FilmProgress({ film }: { film: FilmAnalysis }) {
           </AppText>
         </View>
       )}
-      {errorCode && (
+      {isAwaitingConnection && <ReconnectNotice />}
+      {errorCode && !isAwaitingConnection && (
         <Notice
           tone={analyzedCount > 0 ? 'care' : 'danger'}
           title={errorCode === 'unreadable' ? t('unreadableFrames') : t(`errors:${errorCode}`)}

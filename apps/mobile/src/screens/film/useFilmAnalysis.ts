@@ -2,7 +2,8 @@ import { listFrameTimes, processFrames } from '@plotling/contract';
 import { useEffect, useRef, useState } from 'react';
 import { useDeviceServices } from '../../hooks/useDeviceServices';
 import { usePhotoUploader } from '../../hooks/usePhotoUploader';
-import { ApiError, throwAnalysisError } from '../../services/api-error';
+import { useRetryOnReconnect } from '../../hooks/useRetryOnReconnect';
+import { ApiError, isConnectionErrorCode, throwAnalysisError } from '../../services/api-error';
 import { analyzeFrame } from '../../services/identifications';
 import { createLocalPhoto } from '../../utils/local-photo';
 import type { FilmFrame } from './film-checklist';
@@ -71,6 +72,12 @@ export function useFilmAnalysis() {
     cancelAnalysis();
     setVideo(null);
   }
+
+  const hasConnectionError = frames.some((frame) => isConnectionErrorCode(frame.errorCode));
+  useRetryOnReconnect(hasConnectionError && !isRunning, () => {
+    const wasCanceled = controllerRef.current?.signal.aborted;
+    if (!wasCanceled) resumeAnalysis();
+  });
 
   return { video, frames, isRunning, startAnalysis, resumeAnalysis, cancelAnalysis, discardVideo };
 }

@@ -9,7 +9,8 @@ import {
 } from '../../components';
 import { useAddPlantPhoto } from '../../hooks/queries/plant-photos';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
-import { getErrorCode } from '../../services/api-error';
+import { useRetryOnReconnect } from '../../hooks/useRetryOnReconnect';
+import { getErrorCode, isConnectionErrorCode } from '../../services/api-error';
 import type { LocalPhoto } from '../../utils/local-photo';
 import { showToast } from '../../utils/toasts';
 
@@ -35,6 +36,10 @@ export function AddPhotoSheet({ plantId, isVisible, onOpen, onClose }: AddPhotoS
       onError: onOpen,
     });
   }
+
+  useRetryOnReconnect(isConnectionErrorCode(getErrorCode(addPhoto.error)), () => {
+    if (isVisible && addPhoto.variables) savePhoto(addPhoto.variables);
+  });
 
   return (
     <Sheet isVisible={isVisible} title={t('photos.add')} onClose={onClose}>

@@ -12,8 +12,9 @@ import {
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { PhotoAnalysis } from '../../hooks/usePhotoAnalysis';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
-import { getErrorCode } from '../../services/api-error';
+import { getErrorCode, isConnectionErrorCode } from '../../services/api-error';
 import { PhotoGuide, type PhotoGuideProps } from './PhotoGuide';
+import { ReconnectNotice } from './ReconnectNotice';
 
 interface PhotoCaptureProps<Result> {
   header: ReactNode;
@@ -42,6 +43,8 @@ export function PhotoCapture<Result>({
     );
   }
 
+  const errorCode = getErrorCode(analysis.error);
+  const isAwaitingConnection = !isOnline && isConnectionErrorCode(errorCode);
   const footer = analysis.isError ? (
     <>
       <Button
@@ -57,12 +60,9 @@ export function PhotoCapture<Result>({
 
   return (
     <Page header={header} footer={footer}>
-      {analysis.isError && (
-        <Notice
-          tone="danger"
-          title={t(`errors:${getErrorCode(analysis.error)}`)}
-          message={t('photoKept')}
-        />
+      {isAwaitingConnection && <ReconnectNotice />}
+      {analysis.isError && !isAwaitingConnection && (
+        <Notice tone="danger" title={t(`errors:${errorCode}`)} message={t('photoKept')} />
       )}
       <TapedPhoto photo={localPhoto} width="86%" label={t('photo')} title={t('photo')} />
       {analysis.isPending && (
