@@ -1,27 +1,21 @@
 import { updatePlantSchema, type Plant } from '@plotling/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  Card,
-  DiscardDialog,
-  Field,
-  Header,
-  Page,
-  QueryPage,
-  Segments,
-} from '../../components';
+import { Button, DiscardDialog, Field, Header, Page, QueryPage, Segments } from '../../components';
 import { usePlant, useUpdatePlant } from '../../hooks/queries/plants';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { pickDirtyValues } from '../../utils/forms';
-import { SpeciesHeading } from '../care-sheet/SpeciesHeading';
 import { DeletePlantButton } from './DeletePlantButton';
+import { IntervalOffer } from './IntervalOffer';
 import { PlantFields } from './PlantFields';
+import { SpeciesCard, type SpeciesCorrection } from './SpeciesCard';
 
 const EDITABLE_STATUSES = updatePlantSchema.shape.status.unwrap().options;
+const USER_EDIT_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 export function EditPlantScreen({ route }: StaticScreenProps<{ plantId: string }>) {
   const { t } = useTranslation('plants');
@@ -38,8 +32,10 @@ function PlantEditor({ plant }: { plant: Plant }) {
   const { t } = useTranslation(['plants', 'common']);
   const navigation = useAppNavigation();
   const updatePlant = useUpdatePlant(plant.id);
+  const [correction, setCorrection] = useState<SpeciesCorrection | null>(null);
 
-  const { control, formState, handleSubmit } = useSchemaForm(updatePlantSchema, {
+  const { control, formState, handleSubmit, setValue } = useSchemaForm(updatePlantSchema, {
+    speciesName: plant.speciesName,
     commonName: plant.customName ?? '',
     zone: plant.zone ?? '',
     exposure: plant.exposure,
@@ -57,6 +53,11 @@ function PlantEditor({ plant }: { plant: Plant }) {
   }));
   const guard = useDiscardGuard(isDirty);
 
+  function correctSpecies(newCorrection: SpeciesCorrection | null) {
+    setCorrection(newCorrection);
+    setValue('speciesName', (newCorrection ?? plant).speciesName, USER_EDIT_OPTIONS);
+  }
+
   function showDock() {
     guard.allowLeaving();
     navigation.popToTop();
@@ -66,6 +67,7 @@ function PlantEditor({ plant }: { plant: Plant }) {
     updatePlant.mutate(pickDirtyValues(values, dirtyFields), { onSuccess: guard.leaveScreen }),
   );
 
+  const savedSpeciesLabel = plant.customName ? plant.speciesName : plant.commonName;
   return (
     <Page
       header={<Header title={t('form.editTitle')} onBack={navigation.goBack} />}
@@ -78,16 +80,20 @@ function PlantEditor({ plant }: { plant: Plant }) {
         />
       }
     >
-      <Card>
-        <SpeciesHeading
-          appearance={plant}
-          commonName={plant.commonName}
-          speciesName={plant.speciesName}
-        />
-      </Card>
+      <SpeciesCard plant={plant} correction={correction} onChange={correctSpecies}>
+        {correction?.species && (
+          <IntervalOffer
+            control={control}
+            species={correction.species}
+            onAccept={(intervalDays) =>
+              setValue('wateringEveryDays', intervalDays, USER_EDIT_OPTIONS)
+            }
+          />
+        )}
+      </SpeciesCard>
       <PlantFields
         control={control}
-        namePlaceholder={plant.customName ? plant.speciesName : plant.commonName}
+        namePlaceholder={correction?.commonName ?? savedSpeciesLabel}
       />
       <Field label={t('form.status')} hint={t('form.statusHint')}>
         <Segments

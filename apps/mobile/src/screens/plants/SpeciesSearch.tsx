@@ -1,0 +1,85 @@
+import type { Species } from '@plotling/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  EmptyState,
+  ListItem,
+  PlantSprite,
+  QueryView,
+  SearchField,
+  Sprite,
+} from '../../components';
+import { spotImages } from '../../constants/art';
+import { useSpeciesSearch } from '../../hooks/queries/species';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { styles } from './styles/SpeciesSearch.styles';
+
+interface SpeciesSearchProps {
+  /** Returns the title of the row that selects `typedName` without a care sheet. */
+  formatFreeText(typedName: string): string;
+  /** `species` is undefined when `speciesName` is free text. */
+  onSelect(speciesName: string, species?: Species): void;
+}
+
+export function SpeciesSearch(props: SpeciesSearchProps) {
+  const { t } = useTranslation('plants');
+  const [typedText, setTypedText] = useState('');
+  const typedName = typedText.trim();
+  const searchText = useDebouncedValue(typedName);
+
+  return (
+    <>
+      <SearchField
+        autoFocus
+        label={t('speciesSearch.label')}
+        value={typedText}
+        onChange={setTypedText}
+      />
+      {typedName === '' || searchText === '' ? (
+        <EmptyState
+          image={spotImages.magnifier}
+          title={t('speciesSearch.title')}
+          message={t('speciesSearch.message')}
+        />
+      ) : (
+        <SpeciesResults {...props} searchText={searchText} />
+      )}
+    </>
+  );
+}
+
+function SpeciesResults({
+  searchText,
+  formatFreeText,
+  onSelect,
+}: SpeciesSearchProps & { searchText: string }) {
+  const { t } = useTranslation('plants');
+  const searchQuery = useSpeciesSearch(searchText);
+
+  return (
+    <QueryView query={searchQuery}>
+      {(result) => (
+        <View style={styles.results}>
+          {result.matches.map((species) => (
+            <ListItem
+              key={species.speciesName}
+              leading={<PlantSprite plant={species} size={48} />}
+              title={species.commonName}
+              subtitle={species.speciesName}
+              onPress={() => onSelect(species.speciesName, species)}
+            />
+          ))}
+          {!result.matches.some((species) => species.isExactMatch) && (
+            <ListItem
+              leading={<Sprite source={spotImages.seedling} size={48} />}
+              title={formatFreeText(result.searchText)}
+              subtitle={t('speciesSearch.addAsTypedHint')}
+              onPress={() => onSelect(result.searchText)}
+            />
+          )}
+        </View>
+      )}
+    </QueryView>
+  );
+}
