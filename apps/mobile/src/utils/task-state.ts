@@ -13,6 +13,11 @@ export function canSnoozeTask(task: Task): boolean {
   return isTaskOpen(task) && task.origin !== 'frost';
 }
 
+/** Completing such a task closes its prune or harvest window for the rest of the season. */
+export function isInSeasonAfter({ origin, windowEndsOn }: Task, date: string): boolean {
+  return origin === 'season' && windowEndsOn !== null && windowEndsOn > date;
+}
+
 export function canUndoTask({ completedOn }: Task, today: string): boolean {
   return completedOn !== null && completedOn >= today;
 }

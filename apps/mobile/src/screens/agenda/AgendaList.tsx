@@ -41,7 +41,7 @@ export function AgendaList({ query, rows, today, header, footer }: AgendaListPro
       return row.type === 'day' ? (
         <DayHeading date={row.date} tasks={tasks} today={today} />
       ) : (
-        <ZoneHeading zone={row.zone} tasks={tasks} today={today} />
+        <ZoneHeading zone={row.zone} date={row.date} tasks={tasks} today={today} />
       );
     },
     [lockedIds, today],

@@ -25,7 +25,7 @@ export function DayHeading({ date, tasks, today }: { date: string; tasks: Task[]
             {formatDayAndMonth(date)}
           </AppText>
         </View>
-        <CompleteAllButton groupName={name} tasks={tasks} today={today} />
+        <CompleteAllButton groupName={name} date={date} tasks={tasks} today={today} />
       </View>
       {forecast && (
         <View style={styles.forecast}>

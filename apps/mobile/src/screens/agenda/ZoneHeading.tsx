@@ -4,15 +4,14 @@ import { AppText, Icon } from '../../components';
 import { CompleteAllButton } from './CompleteAllButton';
 import { styles } from './styles/Heading.styles';
 
-export function ZoneHeading({
-  zone,
-  tasks,
-  today,
-}: {
+interface ZoneHeadingProps {
   zone: string;
+  date: string;
   tasks: Task[];
   today: string;
-}) {
+}
+
+export function ZoneHeading({ zone, date, tasks, today }: ZoneHeadingProps) {
   return (
     <View style={styles.zone}>
       <View style={styles.zoneName}>
@@ -21,7 +20,7 @@ export function ZoneHeading({
           {zone}
         </AppText>
       </View>
-      <CompleteAllButton groupName={zone} tasks={tasks} today={today} />
+      <CompleteAllButton groupName={zone} date={date} tasks={tasks} today={today} />
     </View>
   );
 }

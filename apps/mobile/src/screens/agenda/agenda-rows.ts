@@ -2,7 +2,7 @@ import { getLaterDate, type Task } from '@plotling/contract';
 
 export type AgendaRow =
   | { type: 'day'; key: string; date: string; tasks: Task[] }
-  | { type: 'zone'; key: string; zone: string; tasks: Task[] }
+  | { type: 'zone'; key: string; date: string; zone: string; tasks: Task[] }
   | { type: 'task'; key: string; task: Task };
 
 /** Overdue tasks are listed under today. A task that was done today stays where it was ticked. */
@@ -49,7 +49,7 @@ export function groupTasksByDate(tasks: Task[], today: string): Map<string, Task
 export function buildDayRows(date: string, tasks: Task[]): AgendaRow[] {
   const rows: AgendaRow[] = [{ type: 'day', key: date, date, tasks }];
   for (const [zone, zoneTasks] of groupTasks(sortTasks(tasks), (task) => task.plant?.zone ?? '')) {
-    if (zone) rows.push({ type: 'zone', key: `${date}/${zone}`, zone, tasks: zoneTasks });
+    if (zone) rows.push({ type: 'zone', key: `${date}/${zone}`, date, zone, tasks: zoneTasks });
     for (const task of zoneTasks) rows.push({ type: 'task', key: task.id, task });
   }
   return rows;
