@@ -1,6 +1,5 @@
 import {
   applyTaskChanges,
-  type CreateTaskInput,
   type ProjectionQuery,
   type SyncedList,
   type Task,
@@ -21,7 +20,7 @@ import {
 import { TRANSIENT_QUERY_OPTIONS } from '../../services/query-client';
 import { applyQueueToTasks } from '../../utils/queued-tasks';
 import { useCompletionQueue } from '../useCompletionQueue';
-import { useIdempotencyKey } from '../useIdempotencyKey';
+import { useIdempotentRequest } from '../useIdempotentRequest';
 
 export const agendaKeys = {
   overview: ['agenda', 'overview'] as const,
@@ -78,8 +77,7 @@ export function useAgendaRange(range: ProjectionQuery) {
 }
 
 export function useCreateTask() {
-  const { idempotencyKey } = useIdempotencyKey();
-  return useMutation({ mutationFn: (input: CreateTaskInput) => createTask(input, idempotencyKey) });
+  return useMutation({ mutationFn: useIdempotentRequest(createTask) });
 }
 
 export function useSnoozeTask(taskId: string, meta = { hasInlineError: true }) {

@@ -1,4 +1,4 @@
-import type { CreateDiagnosisInput, CreateRecoveryCheckInput } from '@plotling/contract';
+import type { CreateRecoveryCheckInput } from '@plotling/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import {
   closeDiagnosis,
@@ -9,7 +9,7 @@ import {
   proposeCheck,
   proposeDiagnosis,
 } from '../../services/diagnoses';
-import { useIdempotencyKey } from '../useIdempotencyKey';
+import { useIdempotentRequest } from '../useIdempotentRequest';
 import { usePhotoAnalysis } from '../usePhotoAnalysis';
 
 /** Newest first. */
@@ -26,18 +26,17 @@ export function useAssessPhoto(diagnosisId: string) {
 }
 
 export function useCreateDiagnosis() {
-  const { idempotencyKey } = useIdempotencyKey();
-  return useMutation({
-    mutationFn: (input: CreateDiagnosisInput) => createDiagnosis(input, idempotencyKey),
-  });
+  return useMutation({ mutationFn: useIdempotentRequest(createDiagnosis) });
 }
 
 export function useCreateRecoveryCheck() {
-  const { idempotencyKey } = useIdempotencyKey();
-  return useMutation({
-    mutationFn: ({ diagnosisId, ...input }: CreateRecoveryCheckInput & { diagnosisId: string }) =>
-      createRecoveryCheck(diagnosisId, input, idempotencyKey),
-  });
+  const sendCheck = useIdempotentRequest(
+    (
+      { diagnosisId, ...input }: CreateRecoveryCheckInput & { diagnosisId: string },
+      idempotencyKey,
+    ) => createRecoveryCheck(diagnosisId, input, idempotencyKey),
+  );
+  return useMutation({ mutationFn: sendCheck });
 }
 
 export function useCloseDiagnosis(diagnosisId: string) {

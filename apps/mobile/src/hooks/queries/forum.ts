@@ -14,7 +14,7 @@ import {
 } from '../../services/forum';
 import { LIVE_QUERY_OPTIONS } from '../../services/query-client';
 import type { DraftPhoto } from '../../utils/local-photo';
-import { useIdempotencyKey } from '../useIdempotencyKey';
+import { useIdempotentRequest } from '../useIdempotentRequest';
 import { useLiveInvalidation } from '../useLiveInvalidation';
 import { usePagedQuery } from '../usePagedQuery';
 import { usePhotoIdResolver } from '../usePhotoIdResolver';
@@ -53,13 +53,13 @@ export function useReplies(topicId: string) {
 
 /** Creates a topic when `topicId` is undefined. */
 export function useSaveTopic(topicId: string | undefined) {
-  const { idempotencyKey } = useIdempotencyKey();
+  const sendTopic = useIdempotentRequest(createTopic);
   const resolvePhotoIds = usePhotoIdResolver('story');
   return useMutation({
     mutationFn: async ({ photos, ...fields }: CreateTopicInput & { photos: DraftPhoto[] }) => {
       const [photoId = null] = await resolvePhotoIds(photos);
       const input = { ...fields, photoId };
-      return topicId ? updateTopic(topicId, input) : createTopic(input, idempotencyKey);
+      return topicId ? updateTopic(topicId, input) : sendTopic(input);
     },
   });
 }

@@ -6,6 +6,7 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { createGarden, fetchGarden, searchTowns, updateGarden } from '../../services/gardens';
 import { TRANSIENT_QUERY_OPTIONS } from '../../services/query-client';
 import { updateUser } from '../../services/user';
@@ -38,11 +39,16 @@ export function useTownSearch(searchText: string) {
 export function useCompleteOnboarding() {
   const queryClient = useQueryClient();
   const { idempotencyKey } = useIdempotencyKey();
+  const attemptCountRef = useRef(0);
 
   return useMutation({
     mutationFn: async ({ displayName, ...input }: CreateGardenInput & { displayName: string }) => {
       const user = await updateUser({ displayName });
+      attemptCountRef.current += 1;
       const garden = await createGarden(input, idempotencyKey);
+      // A user has one garden, so a retry may return an earlier attempt's, without later edits.
+      if (attemptCountRef.current > 1)
+        return { user, garden: await updateGarden(garden.id, input) };
       return { user, garden };
     },
     onSuccess: ({ user, garden }) => {

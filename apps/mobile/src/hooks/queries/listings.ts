@@ -11,7 +11,7 @@ import {
 } from '../../services/listings';
 import { LIVE_QUERY_OPTIONS } from '../../services/query-client';
 import type { DraftPhoto } from '../../utils/local-photo';
-import { useIdempotencyKey } from '../useIdempotencyKey';
+import { useIdempotentRequest } from '../useIdempotentRequest';
 import { usePagedQuery } from '../usePagedQuery';
 import { usePhotoIdResolver } from '../usePhotoIdResolver';
 import { useSocketEvents } from '../useSocketEvents';
@@ -45,14 +45,14 @@ export function useListing(listingId: string) {
 
 /** Creates a listing, or updates the one with `listingId`. */
 export function useSaveListing(listingId?: string) {
-  const { idempotencyKey } = useIdempotencyKey();
+  const sendListing = useIdempotentRequest(createListing);
   const resolvePhotoIds = usePhotoIdResolver('story');
 
   return useMutation({
     mutationFn: async ({ photos, ...fields }: ListingDraft) => {
       const [photoId = null] = await resolvePhotoIds(photos);
       const input = { ...fields, photoId };
-      return listingId ? updateListing(listingId, input) : createListing(input, idempotencyKey);
+      return listingId ? updateListing(listingId, input) : sendListing(input);
     },
   });
 }

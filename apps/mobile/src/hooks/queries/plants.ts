@@ -1,7 +1,5 @@
 import {
   applyPlantChanges,
-  type CreatePlantBatchInput,
-  type CreatePlantInput,
   type Plant,
   type SyncedList,
   type UpdatePlantInput,
@@ -24,7 +22,7 @@ import {
   updatePlant,
 } from '../../services/plants';
 import { applyWateringToPlant } from '../../utils/queued-tasks';
-import { useIdempotencyKey } from '../useIdempotencyKey';
+import { useIdempotentRequest } from '../useIdempotentRequest';
 import { useQueuedWaterings } from './agenda';
 
 export const plantKeys = {
@@ -80,17 +78,11 @@ export function usePlantHistory(plantId: string) {
 }
 
 export function useCreatePlant() {
-  const { idempotencyKey } = useIdempotencyKey();
-  return useMutation({
-    mutationFn: (input: CreatePlantInput) => createPlant(input, idempotencyKey),
-  });
+  return useMutation({ mutationFn: useIdempotentRequest(createPlant) });
 }
 
 export function useCreatePlantBatch() {
-  const { idempotencyKey } = useIdempotencyKey();
-  return useMutation({
-    mutationFn: (input: CreatePlantBatchInput) => createPlantBatch(input, idempotencyKey),
-  });
+  return useMutation({ mutationFn: useIdempotentRequest(createPlantBatch) });
 }
 
 export function useUpdatePlant(plantId: string) {

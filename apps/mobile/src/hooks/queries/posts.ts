@@ -11,7 +11,7 @@ import {
 } from '../../services/posts';
 import { LIVE_QUERY_OPTIONS } from '../../services/query-client';
 import type { DraftPhoto } from '../../utils/local-photo';
-import { useIdempotencyKey } from '../useIdempotencyKey';
+import { useIdempotentRequest } from '../useIdempotentRequest';
 import { useLiveInvalidation } from '../useLiveInvalidation';
 import { usePagedQuery } from '../usePagedQuery';
 import { usePhotoIdResolver } from '../usePhotoIdResolver';
@@ -57,13 +57,13 @@ export function usePost(postId: string) {
 }
 
 export function useCreatePost(gardenId: string) {
-  const { idempotencyKey } = useIdempotencyKey();
+  const sendPost = useIdempotentRequest(createPost);
   const resolvePhotoIds = usePhotoIdResolver('story');
   return useMutation({
     mutationFn: async ({ photos, audience, ...input }: PostDraft) => {
       const photoIds = await resolvePhotoIds(photos);
       if (audience) await updateGarden(gardenId, audience);
-      return createPost({ ...input, photoIds }, idempotencyKey);
+      return sendPost({ ...input, photoIds });
     },
   });
 }

@@ -13,7 +13,7 @@ import {
   retryReel,
 } from '../../services/reels';
 import type { DraftPhoto } from '../../utils/local-photo';
-import { useIdempotencyKey } from '../useIdempotencyKey';
+import { useIdempotentRequest } from '../useIdempotentRequest';
 import { usePagedQuery } from '../usePagedQuery';
 import { usePhotoIdResolver } from '../usePhotoIdResolver';
 import { useSocketEvents } from '../useSocketEvents';
@@ -80,11 +80,11 @@ export function useStudioPhotos() {
 }
 
 export function useCreateReel() {
-  const { idempotencyKey } = useIdempotencyKey();
+  const sendReel = useIdempotentRequest(createReel);
   const resolvePhotoIds = usePhotoIdResolver('story');
   return useMutation({
     mutationFn: async ({ photos, ...input }: NewReel) =>
-      createReel({ ...input, photoIds: await resolvePhotoIds(photos) }, idempotencyKey),
+      sendReel({ ...input, photoIds: await resolvePhotoIds(photos) }),
   });
 }
 
@@ -104,11 +104,13 @@ export function useDeleteReel(reelId: string) {
 }
 
 export function usePostReel(reelId: string, gardenId: string) {
-  const { idempotencyKey } = useIdempotencyKey();
+  const sendPost = useIdempotentRequest((text: string, idempotencyKey) =>
+    postReel(reelId, text, idempotencyKey),
+  );
   return useMutation({
     mutationFn: async ({ text, audience }: { text: string; audience?: Audience }) => {
       if (audience) await updateGarden(gardenId, audience);
-      return postReel(reelId, text, idempotencyKey);
+      return sendPost(text);
     },
   });
 }
