@@ -68,6 +68,9 @@ function listNoteKeys(
   const keys = [];
   if (facts.length === 0 && advice === '') keys.push('noFacts');
   if (hasDose) keys.push('dose');
+  if (facts.some((fact) => fact.topic === 'toxicity' && fact.value === 'toxic')) {
+    keys.push('toxicParts');
+  }
   if ([...topics, ...facts.map((fact) => fact.topic)].includes('toxicity')) keys.push('safety');
   return keys;
 }

@@ -17,10 +17,17 @@ export function ActivityRow({ activity }: { activity: Activity }) {
   // Opening the list marks it read, so the tag reflects the state at that moment.
   const [wasUnread] = useState(!activity.isRead);
 
+  // An assistant's answer is stored under the user who asked and reported it, not under an author.
+  const isAnswerModeration =
+    details.targetType === 'answer' && (kind === 'contentHidden' || kind === 'contentRestored');
+  const title = isAnswerModeration
+    ? t(`answerKinds.${kind}`)
+    : t(`kinds.${kind}`, { name: actor?.displayName });
+
   return (
     <ListItem
       leading={actor ? <Avatar user={actor} /> : <Sprite source={spotImages.signpost} size={40} />}
-      title={t(`kinds.${kind}`, { name: actor?.displayName })}
+      title={title}
       subtitle={
         details.reason && t('reason', { reason: t(`moderation:reasons.${details.reason}`) })
       }

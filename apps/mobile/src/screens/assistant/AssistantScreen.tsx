@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Button,
   EmptyState,
   ErrorNotice,
   Header,
@@ -26,7 +27,7 @@ import { PlantScopeBar } from './PlantScopeBar';
 import { SuggestionChips, SuggestionList } from './Suggestions';
 
 export function AssistantScreen({ route }: StaticScreenProps<{ plantId: string } | undefined>) {
-  const { t } = useTranslation(['assistant', 'errors']);
+  const { t } = useTranslation(['assistant', 'errors', 'plants']);
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const [plantId, setPlantId] = useState(route.params?.plantId);
@@ -63,7 +64,13 @@ export function AssistantScreen({ route }: StaticScreenProps<{ plantId: string }
           image={spotImages.assistant}
           title={t('errors:assistantNotConfigured')}
           message={t('notConfigured')}
-        />
+        >
+          <Button
+            icon="leaf"
+            label={t('plants:noMatches.action')}
+            onPress={() => navigation.popTo('Dock', { screen: 'Plants' })}
+          />
+        </EmptyState>
       </Page>
     );
   }

@@ -225,6 +225,15 @@ describe('claims and tasks', () => {
     expect(facts).toEqual([expect.stringContaining('Lily: Toxic to cats.')]);
   });
 
+  test.each([
+    ['Is a tomato toxic?', true],
+    ['Is basil toxic?', false],
+  ])('for "%s", the note on toxic parts is present: %s', (question, isExpected) => {
+    const { notes } = composeAnswer(createAnswer({}), createSampleContext(question));
+
+    expect(notes.some((note) => note.includes('if any part of it is'))).toBe(isExpected);
+  });
+
   test('marks an answer without facts as general, based on no plant', () => {
     const advice = 'Sow them indoors in March.';
 
