@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, Card, DiscardDialog, FactRow, Notice, Page, Tag } from '../../components';
 import { iconImages } from '../../constants/art';
+import { useDisclosure } from '../../hooks/useDisclosure';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { LocalPhoto } from '../../utils/local-photo';
 import { SeverityPicker } from '../recovery/SeverityPicker';
@@ -39,9 +40,18 @@ export function ProblemResult({
   const input = { plantId, photoId, problemCode, severity };
   const { saveDiagnosis, isSaving, isAlreadyOpen, guard } = useSaveDiagnosis(input);
 
+  // Going back from the photo's own result discards it without a navigation for `guard` to block.
+  const retakeDialog = useDisclosure();
+  const retakeGuard = {
+    ...guard,
+    isConfirming: retakeDialog.isOpen,
+    discardChanges: onBack,
+    keepEditing: retakeDialog.close,
+  };
+
   return (
     <Page
-      header={<DiagnoseHeader step="result" onBack={onBack} />}
+      header={<DiagnoseHeader step="result" onBack={isFromAnswers ? onBack : retakeDialog.open} />}
       footer={
         <>
           <Button label={t('save')} isLoading={isSaving} onPress={saveDiagnosis} />
@@ -74,6 +84,7 @@ export function ProblemResult({
         {t('disclaimer')}
       </AppText>
       <DiscardDialog guard={guard} />
+      <DiscardDialog guard={retakeGuard} />
     </Page>
   );
 }
