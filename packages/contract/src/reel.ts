@@ -61,7 +61,7 @@ export const updateReelSchema = reelSchema.pick({ mood: true });
 
 export const studioPhotoSchema = photoSchema.extend({
   /** The plants that have this photo; none for a post's photo or the cover. */
-  plants: z.array(z.object({ id: idSchema, commonName: z.string() })),
+  plants: z.array(z.object({ id: idSchema, commonName: z.string(), zone: z.string().nullable() })),
   isFromThisWeek: z.boolean(),
 });
 export type StudioPhoto = z.infer<typeof studioPhotoSchema>;

@@ -48,3 +48,24 @@ test.each([
 ])('moving index %i to %i gives %s', (fromIndex, toIndex, expected) => {
   expect(moveItem([...'abc'], fromIndex, toIndex).join('')).toBe(expected);
 });
+
+test.each([
+  [
+    ['Bed', 'Porch'],
+    ['Rose · Bed', 'Rose · Porch'],
+  ],
+  [
+    ['Bed', null],
+    ['Rose · Bed', 'Rose'],
+  ],
+  [
+    [null, null],
+    ['Rose · 1', 'Rose · 2'],
+  ],
+])('roses in the zones %j are labelled %j', (zones, expectedLabels) => {
+  const plants = zones.map((zone, index) => ({ ...ROSE, id: index, zone }));
+
+  const options = listPlantOptions([createPhoto(1, { plants })]);
+
+  expect(options.map((option) => option.label)).toEqual(expectedLabels);
+});

@@ -2,6 +2,8 @@ import { REEL_LIMITS, type ReelTemplate, type StudioPhoto } from '@plotling/cont
 import type { Option } from '../../components';
 import type { DraftPhoto } from '../../utils/local-photo';
 
+type StudioPlant = StudioPhoto['plants'][number];
+
 /** Oldest first. A photo without a capture time counts as taken at upload, so it comes last. */
 export function sortByCaptureTime<Item extends DraftPhoto>(photos: Item[]): Item[] {
   const getTime = ({ takenAt }: Item) => (takenAt ? Date.parse(takenAt) : Number.MAX_SAFE_INTEGER);
@@ -14,12 +16,25 @@ export function filterByPlant(photos: StudioPhoto[], plantId: string | undefined
 
 /** The plants that have photos, with the most photographed first. */
 export function listPlantOptions(photos: StudioPhoto[]): Option<string>[] {
-  const optionsById = new Map<string, Option<string> & { photoCount: number }>();
-  for (const { id, commonName } of photos.flatMap((photo) => photo.plants)) {
-    const photoCount = (optionsById.get(id)?.photoCount ?? 0) + 1;
-    optionsById.set(id, { value: id, label: commonName, photoCount });
+  const plantsById = new Map<string, StudioPlant & { photoCount: number }>();
+  for (const plant of photos.flatMap((photo) => photo.plants)) {
+    const photoCount = (plantsById.get(plant.id)?.photoCount ?? 0) + 1;
+    plantsById.set(plant.id, { ...plant, photoCount });
   }
-  return [...optionsById.values()].sort((first, second) => second.photoCount - first.photoCount);
+  const plants = [...plantsById.values()].sort(
+    (first, second) => second.photoCount - first.photoCount,
+  );
+  return plants.map((plant) => ({ value: plant.id, label: getUniqueLabel(plant, plants) }));
+}
+
+/** Adds the zone to a name that occurs twice in `plants`, and a number if the zone does too. */
+function getUniqueLabel(plant: StudioPlant, plants: StudioPlant[]): string {
+  const sameNamePlants = plants.filter(({ commonName }) => commonName === plant.commonName);
+  if (sameNamePlants.length === 1) return plant.commonName;
+
+  const sameZonePlants = sameNamePlants.filter(({ zone }) => zone === plant.zone);
+  const ordinal = sameZonePlants.length > 1 ? sameZonePlants.indexOf(plant) + 1 : null;
+  return [plant.commonName, plant.zone, ordinal].filter(Boolean).join(' · ');
 }
 
 export function preselectPhotos(
