@@ -64,6 +64,11 @@ export function ContentSheet({
     if (navigation.isFocused()) onRemoved?.();
   }
 
+  const deletionMessage =
+    targetType === 'listing'
+      ? `${t('delete.message')} ${t('delete.conversations')}`
+      : t('delete.message');
+
   return (
     <Sheet isVisible={isVisible} title={t(`${step}.title`)} onClose={onClose}>
       {step === 'menu' && (
@@ -104,7 +109,7 @@ export function ContentSheet({
       )}
       {step === 'delete' && deletion && (
         <ConfirmationStep
-          message={t('delete.message')}
+          message={deletionMessage}
           confirmLabel={t('delete.confirm')}
           mutation={deletion}
           onSuccess={finishRemoval}
