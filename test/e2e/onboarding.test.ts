@@ -1,4 +1,5 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
+import { createSignInFlow } from '../../dev/server/sign-in-client';
 import { MELBOURNE } from '../support/test-server';
 import { fillField, findText, pressButton } from './support/actions';
 import { startAppSuite } from './support/app-suite';
@@ -21,6 +22,22 @@ test('acceptance check 1: a new user signs in, onboards and sees an empty Home',
 
   await expect(findText(page, 'No plants yet')).toBeVisible();
   await expect(findText(page, '0 tasks')).toBeVisible();
+});
+
+test('a double tap on the sign-in page submits the code once', async () => {
+  const page = await openApp(null);
+  await page.goto(createSignInFlow(server).pageUrl);
+  await page.locator('#email').fill('double-tap@plotling.example');
+  await page.keyboard.press('Enter');
+  await page.locator('#code').fill('123456');
+  // A 204 keeps the page open, as a slow reply does.
+  const handleSubmission = vi.fn((route) => route.fulfill({ status: 204 }));
+  await page.route(/\/auth\/verify/, handleSubmission);
+
+  await page.locator('form:has(#code) button').dblclick({ delay: 200 });
+  await page.waitForTimeout(200);
+
+  await expect.poll(() => handleSubmission.mock.calls.length).toBe(1);
 });
 
 test('creates a private garden at the precise location', async () => {
