@@ -8,9 +8,9 @@ import {
   QueryClient,
 } from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
-import { AppState } from 'react-native';
-import { showErrorToast } from '../utils/toasts';
-import { getErrorCode, type ApiErrorCode } from './api-error';
+import { AppState, type AppStateStatus } from 'react-native';
+import { removeErrorToast, showErrorToast } from '../utils/toasts';
+import { getErrorCode, isUnavailableError } from './api-error';
 import { chunkedStorage } from './chunked-storage';
 import { restartQueries } from './restart-queries';
 import { serializeCache } from './serialize-cache';
@@ -19,9 +19,6 @@ import { serializeCache } from './serialize-cache';
 const CACHE_VERSION = '3';
 const STALE_TIME_MS = 30_000;
 const TRANSIENT_GC_TIME_MS = 60_000;
-
-/** After one of these, the cached copy is of something that the user may no longer see. */
-const REVOKING_ERROR_CODES: ApiErrorCode[] = ['notFound', 'forbidden'];
 
 /** The empty key is a prefix of every query key. */
 const ALL_QUERY_KEYS = [[]];
@@ -47,11 +44,12 @@ export const queryClient: QueryClient = new QueryClient({
   },
   queryCache: new QueryCache({
     onError: (error, query) => {
-      if (REVOKING_ERROR_CODES.includes(getErrorCode(error))) query.setState({ data: undefined });
+      if (isUnavailableError(error)) query.setState({ data: undefined });
     },
   }),
   mutationCache: new MutationCache({
     onSuccess: (_data, _variables, _context, { meta }) => {
+      removeErrorToast();
       for (const queryKey of meta?.invalidates ?? ALL_QUERY_KEYS) {
         void restartQueries(queryClient, queryKey);
       }
@@ -82,9 +80,10 @@ export function subscribeToDeviceState(): void {
     addNetworkListener(({ isConnected }) => setOnline(isConnected !== false)),
   );
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener('change', (state) =>
-      setFocused(state === 'active'),
-    );
+    // iOS is `inactive` behind a system dialog or the control centre, while the app is still visible.
+    const updateFocus = (state: AppStateStatus) => setFocused(state !== 'background');
+    updateFocus(AppState.currentState);
+    const subscription = AppState.addEventListener('change', updateFocus);
     return () => subscription.remove();
   });
 }

@@ -3,7 +3,7 @@ import { MutationObserver, QueryObserver } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 import { queryClient } from './query-client';
 
-jest.mock('../utils/toasts', () => ({ showErrorToast: jest.fn() }));
+jest.mock('../utils/toasts', () => ({ removeErrorToast: jest.fn() }));
 
 test('a mutation restarts a query whose first fetch is still pending', async () => {
   const queryFn = jest
