@@ -11,7 +11,10 @@ export type Language = z.infer<typeof languageSchema>;
 
 export const DEFAULT_LANGUAGE = 'en' satisfies Language;
 
-/** The tag for `Intl` formats and plural rules. Plain `pt` is Brazilian, in which 0 is singular. */
+/** Plain `en` puts the month first, and plain `pt` is Brazilian, in which 0 is singular. */
+const EUROPEAN_LOCALE_TAGS: Partial<Record<Language, string>> = { en: 'en-GB', pt: 'pt-PT' };
+
+/** The tag for `Intl` formats and plural rules. */
 export function getLocaleTag(language: Language): string {
-  return language === 'pt' ? 'pt-PT' : language;
+  return EUROPEAN_LOCALE_TAGS[language] ?? language;
 }

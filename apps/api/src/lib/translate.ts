@@ -9,7 +9,7 @@ await i18n.init({
   resources: Object.fromEntries(
     LANGUAGES.map((language) => [getLocaleTag(language), resources[language]]),
   ),
-  fallbackLng: DEFAULT_LANGUAGE,
+  fallbackLng: getLocaleTag(DEFAULT_LANGUAGE),
   // The `html` tag escapes where the text becomes markup.
   interpolation: { escapeValue: false },
 });

@@ -1,8 +1,5 @@
 import { getLocales } from 'expo-localization';
 
-/** Plain `en` is American. */
-const DAY_FIRST_ENGLISH = 'en-GB';
-
 /** `Intl` drops a region for which it has no formats, such as that of `en-GR`. */
 function hasRegionalFormats(localeTag: string): boolean {
   return new Intl.DateTimeFormat(localeTag).resolvedOptions().locale.startsWith(localeTag);
@@ -13,6 +10,5 @@ export function getDateLocale(localeTag: string): string {
   const [language] = localeTag.split('-');
   const regionCode = getLocales().find((locale) => locale.languageCode === language)?.regionCode;
   const regionalTag = `${language}-${regionCode}`;
-  if (regionCode && hasRegionalFormats(regionalTag)) return regionalTag;
-  return language === 'en' ? DAY_FIRST_ENGLISH : localeTag;
+  return regionCode && hasRegionalFormats(regionalTag) ? regionalTag : localeTag;
 }

@@ -10,27 +10,27 @@ function setPhoneLocale(localeTag) {
 }
 
 test.each([
-  ['en', 'en-US', 'January 6, 2027'],
-  ['en', 'en-IE', '6 January 2027'],
-  ['en', 'en-GR', '6 January 2027'],
-  ['en', 'en', '6 January 2027'],
-  ['en', 'es-US', '6 January 2027'],
+  ['en-GB', 'en-US', 'January 6, 2027'],
+  ['en-GB', 'en-IE', '6 January 2027'],
+  ['en-GB', 'en-GR', '6 January 2027'],
+  ['en-GB', 'en', '6 January 2027'],
+  ['en-GB', 'es-US', '6 January 2027'],
   ['de', 'de-AT', '6. Jänner 2027'],
   ['de', 'en-US', '6. Januar 2027'],
-])('formats a date in %s on a phone set to %s as %s', (language, phoneLocale, expectedDate) => {
+])('formats a date in %s on a phone set to %s as %s', (localeTag, phoneLocale, expectedDate) => {
   setPhoneLocale(phoneLocale);
 
-  expect(createFormatters(language).formatDate('2027-01-06')).toBe(expectedDate);
+  expect(createFormatters(localeTag).formatDate('2027-01-06')).toBe(expectedDate);
 });
 
 test('English uses the 24-hour clock on a German phone', () => {
   setPhoneLocale('de-DE');
 
-  expect(createFormatters('en').formatTime(new Date(2027, 0, 6, 18))).toBe('18:00');
+  expect(createFormatters('en-GB').formatTime(new Date(2027, 0, 6, 18))).toBe('18:00');
 });
 
 test("a number does not follow the phone's region", () => {
   setPhoneLocale('en-DE');
 
-  expect(createFormatters('en').formatNumber(1.5)).toBe('1.5');
+  expect(createFormatters('en-GB').formatNumber(1.5)).toBe('1.5');
 });

@@ -67,7 +67,7 @@ describe('a timelapse', () => {
     expect(await getStoryboard(gardener, { template: 'timelapse', photoIds })).toMatchObject({
       title: 'Tomato',
       subtitle: '93 days of growth',
-      captions: ['May 1, 2026', 'Jun 1, 2026', 'Aug 1, 2026'],
+      captions: ['1 May 2026', '1 Jun 2026', '1 Aug 2026'],
     });
   });
 
