@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { findText, pressButton } from '../e2e/support/actions';
 import { startAppSuite } from '../e2e/support/app-suite';
 import { chooseVideo, openFilmGarden } from '../e2e/support/film-actions';
-import { loadRealRecognizer } from '../support/real-recognizer';
+import { loadRealRecognizer } from '../../ai/real-recognizer';
 import { createPanningVideo } from '../support/test-videos';
 import { readDevSplitPhoto } from './dev-split-photos';
 

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { choosePhoto, findText, openTab, pressButton } from '../e2e/support/actions';
 import { startAppSuite } from '../e2e/support/app-suite';
-import { loadRealRecognizer } from '../support/real-recognizer';
+import { loadRealRecognizer } from '../../ai/real-recognizer';
 import { readDevSplitPhoto } from './dev-split-photos';
 
 const { server, openApp } = await startAppSuite({ recognizer: await loadRealRecognizer() });

@@ -1,1 +1,0 @@
-export { loadRealRecognizer } from '../../ai/real-recognizer';
