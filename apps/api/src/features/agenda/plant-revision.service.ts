@@ -1,13 +1,30 @@
 import type { ListChanges } from '@plotling/contract';
 import type { Actor, AppContext } from '../../context';
 import { queryPreparedRows } from '../../database/prepared-query';
+import { createNotFoundError } from '../../lib/api-error';
 import { requireGardenId } from '../gardens/garden.service';
 
 const SEPARATOR = '~';
 
+interface RevisionRow {
+  databaseEpoch: number;
+  revision: string;
+  plantIds: string[];
+}
+
+// A restored database reuses revisions, so `databaseEpoch` changes with it: a dump recreates the
+// table with a new OID, and a physical backup or a promoted standby has another start time.
+const SELECT_REVISIONS = `
+  SELECT
+    hashtext(concat('plant_revisions'::regclass::oid, extract(epoch FROM pg_postmaster_start_time())))
+      AS "databaseEpoch",
+    coalesce((SELECT max(revision) FROM plant_revisions WHERE "gardenId" = $1), 0) AS revision,
+    ARRAY(SELECT "plantId" FROM plant_revisions WHERE "gardenId" = $1 AND revision > $2) AS "plantIds"
+  FROM gardens WHERE id = $1`;
+
 /**
  * The actor's plants that changed since `syncToken`, or null if the client needs the whole list.
- * A token is valid for one garden and language, and while `period` keeps its value.
+ * A token is valid for one garden, language and database epoch, and while `period` keeps its value.
  * Call it before reading the list, so that a concurrent change is sent twice and not lost.
  */
 export async function findChangedPlants(
@@ -17,26 +34,27 @@ export async function findChangedPlants(
   period: string,
 ): Promise<Omit<ListChanges<unknown>, 'items'>> {
   const gardenId = requireGardenId(actor);
-  const tokenPrefix = [gardenId, actor.language, period, ''].join(SEPARATOR);
-  const clientRevision = parseRevision(syncToken, tokenPrefix);
+  const clientRevision = parseRevision(syncToken);
+  const [row] = await queryPreparedRows<RevisionRow>(database, SELECT_REVISIONS, [
+    gardenId,
+    clientRevision,
+  ]);
+  if (!row) throw createNotFoundError('garden', gardenId);
 
-  const [row] = await queryPreparedRows<{ revision: string | null; plantIds: string[] }>(
-    database,
-    `SELECT (SELECT max(revision) FROM plant_revisions WHERE "gardenId" = $1) AS revision,
-       ARRAY(SELECT "plantId" FROM plant_revisions WHERE "gardenId" = $1 AND revision > $2) AS "plantIds"`,
-    [gardenId, clientRevision],
-  );
-  const revision = Number(row?.revision ?? 0);
-  // A client is ahead of the server after the database was restored from a backup.
-  const isTokenValid = clientRevision !== null && clientRevision <= revision;
+  const formatToken = (revision: number) =>
+    [gardenId, actor.language, period, row.databaseEpoch, revision].join(SEPARATOR);
+  const serverRevision = Number(row.revision);
+  const isTokenValid =
+    clientRevision !== null &&
+    clientRevision <= serverRevision &&
+    syncToken === formatToken(clientRevision);
   return {
-    changedPlantIds: isTokenValid && row ? row.plantIds : null,
-    syncToken: `${tokenPrefix}${revision}`,
+    changedPlantIds: isTokenValid ? row.plantIds : null,
+    syncToken: formatToken(serverRevision),
   };
 }
 
-function parseRevision(syncToken: string | undefined, tokenPrefix: string): number | null {
-  if (!syncToken?.startsWith(tokenPrefix)) return null;
-  const revision = Number(syncToken.slice(tokenPrefix.length));
+function parseRevision(syncToken: string | undefined): number | null {
+  const revision = Number(syncToken?.split(SEPARATOR).at(-1));
   return Number.isSafeInteger(revision) ? revision : null;
 }
