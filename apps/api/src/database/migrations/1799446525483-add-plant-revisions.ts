@@ -32,6 +32,9 @@ export class AddPlantRevisions implements MigrationInterface {
   name = 'AddPlantRevisions1799446525483';
 
   async up(queryRunner: QueryRunner): Promise<void> {
+    // A running server writes plants and tasks in either order, which would deadlock with the
+    // triggers' table locks. Each of those transactions reads `gardens` first.
+    await queryRunner.query('LOCK TABLE gardens');
     await queryRunner.query(`
       CREATE TABLE "plant_revisions" (
         "plantId" uuid NOT NULL,

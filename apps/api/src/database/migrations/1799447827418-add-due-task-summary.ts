@@ -4,19 +4,11 @@ export class AddDueTaskSummary implements MigrationInterface {
   name = 'AddDueTaskSummary1799447827418';
 
   async up(queryRunner: QueryRunner): Promise<void> {
-    // A fingerprint begins with the date that the garden was planned for.
+    // Existing plans have no PLAN_VERSION in their fingerprint, so their next use fills both columns.
     await queryRunner.query(`
       ALTER TABLE agenda_plans
         ADD "dueTaskCount" integer NOT NULL DEFAULT 0,
-        ADD "firstDueTaskIds" uuid[] NOT NULL DEFAULT '{}';
-
-      UPDATE agenda_plans SET ("dueTaskCount", "firstDueTaskIds") = (
-        SELECT count(*), coalesce(
-          (array_agg(id ORDER BY origin = 'frost' DESC, origin = 'season', "dueOn", id))[1:5], '{}')
-        FROM tasks
-        WHERE "gardenId" = agenda_plans."gardenId" AND "closedOn" IS NULL AND state <> 'skipped'
-          AND "dueOn" <= left(fingerprint, 10)::date
-      )
+        ADD "firstDueTaskIds" uuid[] NOT NULL DEFAULT '{}'
     `);
   }
 

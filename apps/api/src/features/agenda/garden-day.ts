@@ -5,6 +5,12 @@ import { createNotFoundError } from '../../lib/api-error';
 import { getDateAndOffset } from '../../lib/local-time';
 import type { GardenClimate } from '../gardens/climate.rules';
 
+/**
+ * Increment when a replan stores something new. A plan that another release wrote, before or
+ * during an upgrade, then has another fingerprint and is replanned.
+ */
+const PLAN_VERSION = 2;
+
 /** A garden with its local date and forecast at this moment. */
 export interface GardenDay extends GardenDate {
   gardenId: string;
@@ -80,5 +86,6 @@ export function getPlanFingerprint(garden: GardenPlanRow, today: string): string
     hemisphere,
     garden.soilType,
     garden.soilAwareWatering,
+    PLAN_VERSION,
   ].join(' ');
 }
