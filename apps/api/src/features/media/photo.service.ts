@@ -46,8 +46,15 @@ export async function uploadPhoto(
 
 async function savePhotoRow(context: AppContext, photo: PhotoEntity): Promise<void> {
   try {
-    // A retry can arrive while the first attempt is still encoding.
-    await context.database.upsert(PhotoEntity, photo, ['id']);
+    // A retry can arrive while the first attempt is still encoding. Updating its row would record
+    // a plant revision without the user's lock.
+    await context.database
+      .createQueryBuilder()
+      .insert()
+      .into(PhotoEntity)
+      .values(photo)
+      .orIgnore()
+      .execute();
   } catch (error) {
     const isOwnerDeleted = (error as { code?: string }).code === FOREIGN_KEY_VIOLATION;
     if (isOwnerDeleted) {
