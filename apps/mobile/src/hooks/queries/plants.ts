@@ -34,11 +34,12 @@ export const plantKeys = {
 
 export const plantsQueryOptions = queryOptions({
   queryKey: plantKeys.list,
-  queryFn: async ({ client, queryKey }) => {
+  queryFn: async ({ client, queryKey, signal }) => {
     const cachedList = client.getQueryData<SyncedList<Plant>>(queryKey);
     const changes = await fetchPlantChanges(cachedList?.syncToken);
     // A visited plant page is not refetched while closed, and may next be opened offline.
-    for (const plant of changes.items) {
+    // A cancelled fetch's reply may be older than that page.
+    for (const plant of signal.aborted ? [] : changes.items) {
       client.setQueryData<Plant>(plantKeys.detail(plant.id), (cached) => cached && plant);
     }
     return applyPlantChanges(cachedList?.items ?? [], changes);
