@@ -5,6 +5,9 @@ import type { AppContext } from '../context';
 import { runWithStartupLock } from '../database/startup-lock';
 import { toJobDatabase, type JobDefinition } from './job';
 
+/** A worker opens no port, so this log line is its only sign of readiness. */
+export const WORKERS_STARTED_MESSAGE = 'job workers started';
+
 const ENQUEUED_JOB_DEFAULTS = { retryLimit: 10, retryDelay: 5, retryBackoff: true };
 // `stately` keeps at most one waiting and one active run, so slow runs do not accumulate.
 const SCHEDULED_JOB_DEFAULTS = { policy: 'stately', retryLimit: 0, expireInMinutes: 55 } as const;
@@ -44,4 +47,5 @@ export async function startJobWorkers(context: AppContext, jobs: JobDefinition[]
       }
     });
   }
+  context.logger.info(WORKERS_STARTED_MESSAGE);
 }
