@@ -1,10 +1,10 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import getPort from 'get-port';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { getWeightsDirectory } from '../../ai/weights/download-weights';
 import { createApiClient } from '../../dev/server/api-client';
 import { signInByEmail } from '../../dev/server/sign-in-client';
+import { getFreePort } from '../support/free-port';
 import { startSuiteServer } from '../support/suite-server';
 import { readDevSplitPhoto } from './dev-split-photos';
 
@@ -15,7 +15,7 @@ const server = await startSuiteServer();
 execFileSync('npm', ['run', 'build:server'], { stdio: 'pipe' });
 
 async function signInToBuiltServer() {
-  const port = await getPort();
+  const port = await getFreePort();
   const apiUrl = `http://127.0.0.1:${port}`;
   const builtServer = spawn(process.execPath, ['apps/api/dist/main.js'], {
     stdio: 'inherit',

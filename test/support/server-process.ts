@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
-import getPort from 'get-port';
+import { getFreePort } from './free-port';
 import type { TestServer } from './test-server';
 
 const DEFAULT_ENTRY_PATH = path.join(import.meta.dirname, 'server-process-main.ts');
@@ -11,7 +11,7 @@ export async function startServerProcess(
   server: TestServer,
   { entryPath = DEFAULT_ENTRY_PATH, environment = {} } = {},
 ) {
-  const port = await getPort({ host: '127.0.0.1' });
+  const port = await getFreePort();
   const options = {
     settings: { ...server.context.settings, PORT: port },
     startTime: server.clock.now(),

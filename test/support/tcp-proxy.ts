@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { connect, createServer, type NetConnectOpts, type Socket } from 'node:net';
-import getPort from 'get-port';
+import { getFreePort } from './free-port';
 
 /** A loopback proxy. To its clients, stopping it is the same as stopping `target`. */
 export async function startTcpProxy(target: NetConnectOpts) {
@@ -10,7 +10,7 @@ export async function startTcpProxy(target: NetConnectOpts) {
     for (const socket of [client, upstream]) sockets.push(socket.on('error', () => {}));
     client.pipe(upstream).pipe(client);
   });
-  const port = await getPort({ host: '127.0.0.1' });
+  const port = await getFreePort();
 
   async function startListening(): Promise<void> {
     await once(proxy.listen(port, '127.0.0.1'), 'listening');

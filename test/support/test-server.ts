@@ -3,12 +3,12 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { addDays, type CreateGardenInput, type Garden } from '@plotling/contract';
-import getPort from 'get-port';
 import { getLocalDate } from '../../apps/api/src/lib/local-time';
 import { createApiClient } from '../../dev/server/api-client';
 import { startDevStack } from '../../dev/server/dev-stack';
 import { signInByEmail } from '../../dev/server/sign-in-client';
 import { createScriptedRecognizer } from '../../dev/server/stand-ins/scripted-recognizer';
+import { getFreePort } from './free-port';
 import { createTestClock } from './test-clock';
 import { createTestDatabase } from './test-databases';
 
@@ -30,11 +30,11 @@ export async function startTestServer({
 } = {}) {
   const database = await createTestDatabase();
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'plotling-media-'));
-  const port = await getPort({ host: '127.0.0.1' });
+  const port = await getFreePort();
   const clock = createTestClock();
 
   const stack = await startDevStack({
-    standInPort: await getPort({ host: '127.0.0.1' }),
+    standInPort: await getFreePort(),
     environment: {
       DATABASE_URL: database.url,
       PORT: String(port),

@@ -1,9 +1,9 @@
 import { once } from 'node:events';
 import http from 'node:http';
-import getPort from 'get-port';
 import pg from 'pg';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createApiClient } from '../../../dev/server/api-client';
+import { getFreePort } from '../../../test/support/free-port';
 import { startSuiteServer } from '../../../test/support/suite-server';
 import { startTcpProxy } from '../../../test/support/tcp-proxy';
 import { connectSocket } from '../../../test/support/test-socket';
@@ -23,7 +23,7 @@ async function startProxiedServer() {
   const settings = {
     ...server.context.settings,
     DATABASE_URL: `postgres://${credentials}@127.0.0.1:${proxy.port}/${database}`,
-    PORT: await getPort(),
+    PORT: await getFreePort(),
   };
   const proxiedServer = await startServer({ ...server.context, settings });
   onTestFinished(() => proxiedServer.close().then(proxy.stop));
@@ -111,7 +111,7 @@ test('an open socket gets events again after a database outage', async () => {
 
 test('shutdown finishes a running request and then closes its keep-alive connection', async () => {
   const { token } = await server.signIn();
-  const settings = { ...server.context.settings, PORT: await getPort() };
+  const settings = { ...server.context.settings, PORT: await getFreePort() };
   const closingServer = await startServer({ ...server.context, settings });
   const request = http.request(`http://127.0.0.1:${settings.PORT}/me`, {
     method: 'PATCH',
@@ -134,7 +134,7 @@ test('shutdown finishes a running request and then closes its keep-alive connect
 });
 
 test('startup names an unreachable database', async () => {
-  const DATABASE_URL = `postgres://127.0.0.1:${await getPort()}/plotling`;
+  const DATABASE_URL = `postgres://127.0.0.1:${await getFreePort()}/plotling`;
   const settings = { ...server.context.settings, DATABASE_URL };
 
   await expect(startServer({ ...server.context, settings })).rejects.toThrow(

@@ -1,8 +1,8 @@
-import getPort from 'get-port';
 import { afterAll, beforeEach, expect, onTestFinished, test } from 'vitest';
 import { createApiClient } from '../../../dev/server/api-client';
 import { createSignInFlow, readEmailCode } from '../../../dev/server/sign-in-client';
 import { uploadTestPhoto } from '../../../test/support/diagnosis-fixtures';
+import { getFreePort } from '../../../test/support/free-port';
 import { startSuiteServer } from '../../../test/support/suite-server';
 import { LEIPZIG } from '../../../test/support/test-server';
 import { openSocket } from '../../../test/support/test-socket';
@@ -16,7 +16,7 @@ beforeEach(() => {
   logText = '';
 });
 const logger = createLogger('debug', { write: (line) => (logText += line) });
-const settings = { ...server.context.settings, PORT: await getPort() };
+const settings = { ...server.context.settings, PORT: await getFreePort() };
 const loggingServer = await startServer({ ...server.context, settings, logger });
 afterAll(() => loggingServer.close());
 const apiUrl = `http://127.0.0.1:${settings.PORT}`;

@@ -1,6 +1,6 @@
-import getPort from 'get-port';
 import { expect, onTestFinished, test } from 'vitest';
 import { createSignInFlow } from '../../../../dev/server/sign-in-client';
+import { getFreePort } from '../../../../test/support/free-port';
 import { startSuiteServer } from '../../../../test/support/suite-server';
 import { hashSubject } from '../lib/rate-limit';
 import { startServer } from '../server';
@@ -21,7 +21,7 @@ test.each([
     const { context } = server;
     const settings = {
       ...context.settings,
-      PORT: await getPort(),
+      PORT: await getFreePort(),
       TRUSTED_PROXIES: trustedProxies,
     };
     const proxiedServer = await startServer({ ...context, settings });

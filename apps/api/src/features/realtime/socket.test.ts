@@ -1,5 +1,4 @@
 import { SOCKET_CLOSE_CODES } from '@plotling/contract';
-import getPort from 'get-port';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import {
   addApprovedFollower,
@@ -10,6 +9,7 @@ import {
   createMember,
   createMembers,
 } from '../../../../../test/support/community-fixtures';
+import { getFreePort } from '../../../../../test/support/free-port';
 import { startSuiteServer } from '../../../../../test/support/suite-server';
 import { connectSocket, openSocket } from '../../../../../test/support/test-socket';
 import { startServer } from '../../server';
@@ -25,7 +25,7 @@ async function createViewedGarden(socketServer = server) {
 }
 
 test('a comment reaches a viewer on a second server, as ids only', async () => {
-  const settings = { ...server.context.settings, PORT: await getPort() };
+  const settings = { ...server.context.settings, PORT: await getFreePort() };
   const secondServer = await startServer({ ...server.context, settings });
   onTestFinished(() => secondServer.close());
   const apiUrl = `http://127.0.0.1:${settings.PORT}`;
