@@ -5,6 +5,9 @@ import { entities } from './entities';
 import { migrations } from './migrations';
 import { runWithStartupLock } from './startup-lock';
 
+/** A new connection plans every statement again, so pg's default of 10 s slows each burst. */
+const IDLE_CONNECTION_TIMEOUT_MS = 180_000;
+
 // By default pg turns a `date` into a Date at the process's local midnight.
 pg.types.setTypeParser(pg.types.builtins.DATE, (date) => date);
 
@@ -18,6 +21,7 @@ export function createDataSource(databaseUrl: string): DataSource {
     synchronize: false,
     installExtensions: false,
     connectTimeoutMS: 10_000,
+    extra: { idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS },
   });
 }
 
