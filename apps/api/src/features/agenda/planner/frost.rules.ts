@@ -1,6 +1,6 @@
 import { addDays, getLaterDate } from '@plotling/contract';
 import {
-  PENDING_TASK_DEFAULTS,
+  createPendingTask,
   type PlannedTask,
   type PlannerInput,
   type StoredTask,
@@ -23,8 +23,7 @@ export function planFrostTasks(input: PlannerInput): PlannedTask[] {
   if (!firstNight) return [];
 
   return [
-    {
-      ...PENDING_TASK_DEFAULTS,
+    createPendingTask({
       planKey: 'frost',
       type: 'check',
       origin: 'frost',
@@ -33,7 +32,7 @@ export function planFrostTasks(input: PlannerInput): PlannedTask[] {
       windowEndsOn: addDays(firstNight.date, PROTECTION_DAYS),
       forecastValue: Math.min(...coldNights.map((night) => night.minC)),
       frostPlantIds: [...new Set(coldNights.flatMap((night) => night.plantIds))].sort(),
-    },
+    }),
   ];
 }
 

@@ -1,5 +1,5 @@
 import { planFrostTasks } from './frost.rules';
-import { PENDING_TASK_DEFAULTS, type PlannedTask, type PlannerInput } from './planner-types';
+import { createPendingTask, type PlannedTask, type PlannerInput } from './planner-types';
 import { planSeasonTasks } from './season.rules';
 import { createWateringPlanner } from './soil/soil-watering.rules';
 import { adjustForWeather } from './watering.rules';
@@ -48,11 +48,10 @@ function needsInspection(careTasks: PlannedTask[], input: PlannerInput): boolean
 }
 
 function planInspection(today: string): PlannedTask {
-  return {
-    ...PENDING_TASK_DEFAULTS,
+  return createPendingTask({
     planKey: `inspection:${today}`,
     type: 'check',
     origin: 'inspection',
     dueOn: today,
-  };
+  });
 }

@@ -67,16 +67,21 @@ export interface PlannerInput {
   doneTasks: StoredTask[];
 }
 
-export const PENDING_TASK_DEFAULTS = {
-  plantId: null,
-  state: 'pending',
-  skipReason: null,
-  weatherTag: null,
-  forecastValue: null,
-  moistUntil: null,
-  missedRain: null,
-  intervalDueOn: null,
-  intervalDays: null,
-  windowEndsOn: null,
-  frostPlantIds: null,
-} satisfies Partial<PlannedTask>;
+export function createPendingTask(
+  fields: Pick<PlannedTask, 'planKey' | 'type' | 'origin' | 'dueOn'> & Partial<PlannedTask>,
+): PlannedTask {
+  return {
+    plantId: null,
+    state: 'pending',
+    skipReason: null,
+    weatherTag: null,
+    forecastValue: null,
+    moistUntil: null,
+    missedRain: null,
+    intervalDueOn: null,
+    intervalDays: null,
+    windowEndsOn: null,
+    frostPlantIds: null,
+    ...fields,
+  };
+}

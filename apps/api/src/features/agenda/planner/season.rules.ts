@@ -1,7 +1,7 @@
 import { addDays, getLaterDate, type MonthWindow } from '@plotling/contract';
 import { localizeWindows, SEASON_SHIFT_DAYS } from '../../gardens/climate.rules';
 import {
-  PENDING_TASK_DEFAULTS,
+  createPendingTask,
   type PlannedTask,
   type PlannerInput,
   type PlannerPlant,
@@ -28,15 +28,14 @@ export function planSeasonTasks(
   const planWindows = (type: 'prune' | 'harvest', windows: MonthWindow[], earliestDate: string) =>
     localizeWindows(windows, climate).map((window): PlannedTask => {
       const occurrence = findOccurrence(window, getLaterDate(today, earliestDate), shiftDays);
-      return {
-        ...PENDING_TASK_DEFAULTS,
+      return createPendingTask({
         planKey: `${type}:${plant.id}:${occurrence.startYear}-${window.from}`,
         plantId: plant.id,
         type,
         origin: 'season',
         dueOn: getLaterDate(occurrence.startsOn, earliestDate),
         windowEndsOn: occurrence.endsOn,
-      };
+      });
     });
 
   const establishedOn = addDays(plantedOn ?? addedOn, MIN_DAYS_BEFORE_PRUNING);

@@ -8,7 +8,7 @@ import {
   type DailyForecast,
 } from '@plotling/contract';
 import {
-  PENDING_TASK_DEFAULTS,
+  createPendingTask,
   type PlannedTask,
   type PlannerInput,
   type PlannerPlant,
@@ -20,14 +20,13 @@ type Skip = Pick<PlannedTask, 'skipReason' | 'forecastValue'>;
 /** The plant's one open watering by its plain interval. */
 export function planWatering(plant: PlannerPlant): PlannedTask {
   const intervalStart = getIntervalStart(plant);
-  return {
-    ...PENDING_TASK_DEFAULTS,
+  return createPendingTask({
     planKey: `water:${plant.id}`,
     plantId: plant.id,
     type: 'water',
     origin: 'interval',
     dueOn: intervalStart ? addDays(intervalStart, plant.wateringEveryDays) : plant.addedOn,
-  };
+  });
 }
 
 export function adjustForWeather(
