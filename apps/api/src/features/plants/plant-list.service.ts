@@ -22,7 +22,7 @@ import { getPlannedGardenDay } from '../agenda/planning.service';
 import { findChangedPlants } from '../agenda/plant-revision.service';
 import { listClosedTasks } from '../agenda/task-list.service';
 import { requireGardenId } from '../gardens/garden.service';
-import { getPhotosById } from '../media/photo.service';
+import { selectPhoto, signSelectedPhoto, type SelectedPhoto } from '../media/photo-selection';
 import {
   PLANT_SUMMARY_COLUMNS,
   toPlantSummary,
@@ -31,10 +31,12 @@ import {
 import { findCareSheet } from '../species/species-catalog';
 import { PlantEntity } from './plant.entity';
 
-interface PlantRow extends PlantEntity {
+type InternalColumn = 'intervalSeason' | 'reportedWateredOn' | 'addedOn';
+
+interface PlantRow extends Omit<PlantEntity, InternalColumn> {
   lastWateredOn: string | null;
   nextWateringOn: string | null;
-  photoId: string | null;
+  photo: SelectedPhoto | null;
 }
 
 const sortKeySchema = z.tuple([dateTimeSchema, idSchema]);
@@ -43,10 +45,15 @@ const SELECT_NEXT_WATERING = `
   SELECT "dueOn" FROM tasks
   WHERE "plantId" = plants.id AND type = 'water' AND "closedOn" IS NULL AND state <> 'skipped'`;
 
+const LATEST_PHOTO_ID = `(
+  SELECT linked.id FROM plant_photos JOIN photos linked ON linked.id = "photoId"
+  WHERE "plantId" = plants.id ORDER BY linked."takenAt" DESC LIMIT 1
+)`;
+
 const SELECT_PLANT_ROWS = `
-  SELECT plants.*, ${LAST_WATERED_ON} AS "lastWateredOn", (${SELECT_NEXT_WATERING}) AS "nextWateringOn",
-    (SELECT photos.id FROM plant_photos JOIN photos ON photos.id = plant_photos."photoId"
-     WHERE plant_photos."plantId" = plants.id ORDER BY photos."takenAt" DESC LIMIT 1) AS "photoId"
+  SELECT ${PLANT_SUMMARY_COLUMNS}, "gardenId", exposure, "isInGround", "plantedOn", "createdAt",
+    ${LAST_WATERED_ON} AS "lastWateredOn", (${SELECT_NEXT_WATERING}) AS "nextWateringOn",
+    ${selectPhoto(LATEST_PHOTO_ID)} AS photo
   FROM plants`;
 
 /** Newest first, dead and removed plants included. */
@@ -65,7 +72,7 @@ export async function listPlants(
     [gardenId, beforeTime, beforeId, query.limit + 1],
   );
   const page = createPage(rows, query.limit, (row) => [row.createdAt.toISOString(), row.id]);
-  return { ...page, items: await presentPlants(context, actor, page.items) };
+  return { ...page, items: presentPlants(context, actor, page.items) };
 }
 
 /** The changes to `listPlants`. Photo links are signed per clock hour, so a token lasts as long. */
@@ -82,7 +89,7 @@ export async function listPlantChanges(
     : ['"gardenId" = $1', gardenId];
   const sql = `${SELECT_PLANT_ROWS} WHERE ${condition}`;
   const rows = await queryPreparedRows<PlantRow>(context.database, sql, [parameter]);
-  return { ...changes, items: await presentPlants(context, actor, rows) };
+  return { ...changes, items: presentPlants(context, actor, rows) };
 }
 
 /** In the order of `plantIds`; ids that are not the actor's plants are left out. */
@@ -153,15 +160,7 @@ export async function listNewestPlants(
   };
 }
 
-async function presentPlants(
-  context: AppContext,
-  actor: Actor,
-  rows: PlantRow[],
-): Promise<Plant[]> {
-  const photosById = await getPhotosById(
-    context,
-    rows.map((row) => row.photoId),
-  );
+function presentPlants(context: AppContext, actor: Actor, rows: PlantRow[]): Plant[] {
   return rows.map((row) => ({
     gardenId: row.gardenId,
     speciesName: row.speciesName,
@@ -173,7 +172,7 @@ async function presentPlants(
     nextWateringOn: row.nextWateringOn,
     ...toPlantSummary(row, actor.language),
     hasCareSheet: findCareSheet(row.speciesName) !== undefined,
-    photo: photosById.get(row.photoId) ?? null,
+    photo: row.photo && signSelectedPhoto(context, row.photo),
     createdAt: row.createdAt.toISOString(),
   }));
 }
