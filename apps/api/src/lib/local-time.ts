@@ -25,7 +25,9 @@ export function getLocalDate(instant: Date, timeZone: string): string {
 }
 
 export function getInstantAtHour(date: string, hour: number, timeZone: string): Date {
-  return DateTime.fromISO(date, { zone: timeZone }).set({ hour }).toJSDate();
+  return DateTime.fromISO(`${date}T${String(hour).padStart(2, '0')}`, {
+    zone: timeZone,
+  }).toJSDate();
 }
 
 /** Keeps the wall-clock time across a daylight saving change. */

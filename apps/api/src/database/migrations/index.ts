@@ -11,6 +11,7 @@ import { AddRegionHistograms } from './1799441668820-add-region-histograms';
 import { AddPlantRevisions } from './1799446525483-add-plant-revisions';
 import { AddPlantCount } from './1799446990000-add-plant-count';
 import { AddDueTaskSummary } from './1799447827418-add-due-task-summary';
+import { IndexPhotoDates } from './1799451937901-index-photo-dates';
 
 export const migrations = [
   CreateCoreTables,
@@ -26,4 +27,5 @@ export const migrations = [
   AddPlantRevisions,
   AddPlantCount,
   AddDueTaskSummary,
+  IndexPhotoDates,
 ];

@@ -68,10 +68,15 @@ export async function listActivities(
   };
 }
 
-export async function countUnreadActivities(context: AppContext, actor: Actor): Promise<number> {
+/** An SQL expression. `user` is an SQL expression for a user id. */
+export function selectUnreadCount(user: string): string {
+  return `(SELECT count(*)::int FROM activities WHERE "userId" = ${user} AND NOT "isRead")`;
+}
+
+async function countUnreadActivities(context: AppContext, actor: Actor): Promise<number> {
   const [row] = await queryPreparedRows<{ count: number }>(
     context.database,
-    'SELECT count(*)::int FROM activities WHERE "userId" = $1 AND NOT "isRead"',
+    `SELECT ${selectUnreadCount('$1')} AS count`,
     [actor.userId],
   );
   return row?.count ?? 0;

@@ -1,33 +1,28 @@
 import { HOME_FEED_LIMIT, HOME_PLANT_LIMIT, type HomeWithFeed } from '@plotling/contract';
 import type { Actor, AppContext } from '../../context';
-import { countUnreadActivities } from '../activity/activity.service';
 import { getPlannedGardenDay } from '../agenda/planning.service';
 import { listDueTasks } from '../agenda/task-list.service';
 import { requireGardenId } from '../gardens/garden.service';
 import { listNewestPlants } from '../plants/plant-list.service';
 import { listFeed } from '../posts/post-list.service';
-import { getRecapOffer } from '../reels/weekly-recap.service';
-import { getScoreSummary } from '../score/score.service';
+import { getHomeCounters } from './home-counters.service';
 
 export async function getHome(context: AppContext, actor: Actor): Promise<HomeWithFeed> {
   const day = await getPlannedGardenDay(context, requireGardenId(actor));
-  const [scoreSummary, newestPlants, dueTasks, feed, unreadActivityCount] = await Promise.all([
-    getScoreSummary(context, actor),
+  const [counters, newestPlants, dueTasks, feed] = await Promise.all([
+    getHomeCounters(context, actor),
     listNewestPlants(context, actor, day, HOME_PLANT_LIMIT),
     listDueTasks(context, actor, day),
     listFeed(context, actor, { limit: HOME_FEED_LIMIT }),
-    countUnreadActivities(context, actor),
   ]);
   return {
     today: day.today,
     utcOffsetMinutes: day.utcOffsetMinutes,
     gardenName: day.gardenName,
     weather: day.forecast.find((forecast) => forecast.date === day.today) ?? null,
-    ...scoreSummary,
+    ...counters,
     ...newestPlants,
     ...dueTasks,
     feed: feed.items,
-    unreadActivityCount,
-    recapOffer: await getRecapOffer(context, actor),
   };
 }

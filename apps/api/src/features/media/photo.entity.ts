@@ -3,13 +3,13 @@ import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
 import { TimestampColumn } from '../../database/columns';
 
 @Entity('photos')
+@Index(['ownerId', 'takenAt'])
 export class PhotoEntity {
   @PrimaryColumn('uuid')
   id!: string;
 
   @Column('uuid')
   @ForeignKey('users', { onDelete: 'CASCADE' })
-  @Index()
   ownerId!: string;
 
   @Column('text')

@@ -49,6 +49,14 @@ export async function listGardenPhotos(
   return { ...page, items: toStudioPhotos(context, owner, page.items) };
 }
 
+/** An SQL expression, as are the parameters. */
+export function selectGardenPhotoCount(owner: string, startsAt: string, endsAt: string): string {
+  return `(
+    SELECT count(*)::int FROM photos
+    WHERE "ownerId" = ${owner} AND "takenAt" >= ${startsAt} AND "takenAt" < ${endsAt} AND ${IS_IN_GARDEN}
+  )`;
+}
+
 export async function countGardenPhotos(
   { database }: AppContext,
   ownerId: string,
@@ -56,8 +64,7 @@ export async function countGardenPhotos(
 ): Promise<number> {
   const [row] = await queryPreparedRows<{ photoCount: number }>(
     database,
-    `SELECT count(*)::int AS "photoCount" FROM photos
-     WHERE "ownerId" = $1 AND "takenAt" >= $2 AND "takenAt" < $3 AND ${IS_IN_GARDEN}`,
+    `SELECT ${selectGardenPhotoCount('$1', '$2', '$3')} AS "photoCount"`,
     [ownerId, week.startsAt, week.endsAt],
   );
   return row?.photoCount ?? 0;

@@ -1,35 +1,27 @@
-import { REEL_LIMITS, type Home, type ScoredAction } from '@plotling/contract';
-import { MoreThanOrEqual } from 'typeorm';
+import { REEL_LIMITS, type ScoredAction } from '@plotling/contract';
 import type { AppContext } from '../../context';
 import { queryRows } from '../../database/query';
-import { getLocalDate } from '../../lib/local-time';
-import { ReelEntity } from './reel.entities';
-import { getWeek, isWeekend, type Week } from './reel.rules';
-import { countGardenPhotos, type ReelOwner } from './studio-photo.service';
+import type { Week } from './reel.rules';
+import { countGardenPhotos, selectGardenPhotoCount } from './studio-photo.service';
 
 export interface WeekFigure {
   name: ScoredAction | 'photo' | 'point';
   count: number;
 }
 
-/** Offered on Saturday and Sunday, while the week has enough photos and no recap. */
-export async function getRecapOffer(
-  context: AppContext,
-  { userId, timeZone }: ReelOwner,
-): Promise<Home['recapOffer']> {
-  const now = context.clock.now();
-  if (!isWeekend(getLocalDate(now, timeZone))) return null;
-
-  const week = getWeek(now, timeZone);
-  const photoCount = await countGardenPhotos(context, userId, week);
-  if (photoCount < REEL_LIMITS.minPhotoCount) return null;
-
-  const hasRecap = await context.database.existsBy(ReelEntity, {
-    ownerId: userId,
-    template: 'weekly',
-    createdAt: MoreThanOrEqual(week.startsAt),
-  });
-  return hasRecap ? null : { photoCount };
+/**
+ * An SQL expression for Home's `recapOffer`: NULL unless the week has enough photos and no recap.
+ * The parameters are SQL expressions too.
+ */
+export function selectRecapOffer(owner: string, startsAt: string, endsAt: string): string {
+  return `(
+    SELECT to_json(week) FROM (
+      SELECT ${selectGardenPhotoCount(owner, startsAt, endsAt)} AS "photoCount"
+    ) week
+    WHERE "photoCount" >= ${REEL_LIMITS.minPhotoCount} AND NOT EXISTS (
+      SELECT FROM reels WHERE "ownerId" = ${owner} AND template = 'weekly' AND "createdAt" >= ${startsAt}
+    )
+  )`;
 }
 
 /** Figures of zero are left out. */

@@ -11,7 +11,7 @@ import { getCurrentStreak, summarizeAwards, summarizeDays, type ScoreTotal } fro
 
 type ScoredUser = Pick<Actor, 'userId' | 'timeZone'>;
 
-interface ScoreSummary {
+export interface ScoreSummary {
   score: number;
   pointsToday: number;
   streakDays: number;
@@ -20,23 +20,37 @@ interface ScoreSummary {
   isActiveToday: boolean;
 }
 
+export type SelectedScore = ScoreTotal & { pointsToday: number | null };
+
+/** An SQL expression for a `SelectedScore`, or NULL for a user who has never scored. */
+export function selectScore(user: string, today: string): string {
+  return `(
+    SELECT to_json(selected) FROM (
+      SELECT total.*, day.points AS "pointsToday" FROM score_totals total
+      LEFT JOIN score_days day ON day."userId" = total."userId" AND day.date = ${today}
+      WHERE total."userId" = ${user}
+    ) selected
+  )`;
+}
+
 export async function getScoreSummary(
   context: AppContext,
   user: ScoredUser,
 ): Promise<ScoreSummary> {
   const today = getLocalDate(context.clock.now(), user.timeZone);
-  const [row] = await queryPreparedRows<ScoreTotal & { pointsToday: number | null }>(
+  const [row] = await queryPreparedRows<{ score: SelectedScore | null }>(
     context.database,
-    `SELECT total.*, day.points AS "pointsToday"
-     FROM score_totals total
-     LEFT JOIN score_days day ON day."userId" = total."userId" AND day.date = $2
-     WHERE total."userId" = $1`,
+    `SELECT ${selectScore('$1', '$2')} AS score`,
     [user.userId, today],
   );
-  const total = row ?? summarizeDays([]);
+  return toScoreSummary(row?.score ?? null, today);
+}
+
+export function toScoreSummary(score: SelectedScore | null, today: string): ScoreSummary {
+  const total = score ?? summarizeDays([]);
   return {
     score: total.score,
-    pointsToday: row?.pointsToday ?? 0,
+    pointsToday: score?.pointsToday ?? 0,
     streakDays: getCurrentStreak(total, today),
     bestStreakDays: total.bestStreakDays,
     lastActiveDate: total.lastActiveDate,
