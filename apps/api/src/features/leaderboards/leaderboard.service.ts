@@ -104,8 +104,11 @@ function rankPublicGardens(
 ): Promise<RankedRow[]> {
   const isInScope = regionCode === WORLD_REGION_CODE ? 'true' : '"regionCode" = $4';
   const scores = `weekly_scores WHERE "weekStartsOn" = $2 AND ${isInScope}`;
-  const isBlocked = `"userId" = ANY(${selectBlockedUserIds('$1')})`;
-  const countBlockedAhead = `SELECT count(*) FROM ${scores} AND points > $3 AND ${isBlocked}`;
+  const blockedUserIds = selectBlockedUserIds('$1');
+  // One lookup per blocked user. Given a plain condition, PostgreSQL scans everyone who is ahead.
+  const countBlockedAhead = `SELECT count(DISTINCT id) FROM unnest(${blockedUserIds}) blocked (id) WHERE (
+    SELECT points > $3 AND ${isInScope} FROM weekly_scores WHERE "userId" = id AND "weekStartsOn" = $2
+  )`;
   const countAhead = `SELECT coalesce(sum("userCount"), 0) FROM weekly_score_counts
     WHERE "weekStartsOn" = $2 AND "regionCode" = $4 AND points > $3`;
 
@@ -114,7 +117,7 @@ function rankPublicGardens(
     `SELECT ${OWNER_COLUMNS}, points, rank() OVER (ORDER BY points DESC)::int,
        ((${countAhead}) - (${countBlockedAhead}))::int AS "aheadCount"
      FROM (
-       SELECT "userId", points FROM ${scores} AND NOT ${isBlocked}
+       SELECT "userId", points FROM ${scores} AND "userId" <> ALL(${blockedUserIds})
        ORDER BY points DESC, "userId" DESC LIMIT ${LEADERBOARD_SIZE}
      ) leaders JOIN gardens ON gardens."ownerId" = leaders."userId"
      ORDER BY points DESC, leaders."userId" DESC`,
