@@ -26,9 +26,13 @@ export function toPhotoLinks(context: AppContext, id: string): Pick<Photo, 'url'
   return { url: `${baseUrl}/full?${query}`, thumbnailUrl: `${baseUrl}/thumbnail?${query}` };
 }
 
-/** Valid for 1 to 2 hours. It is the same within a clock hour, so HTTP caches can reuse the file. */
+/** Unix seconds, 1 to 2 hours ahead. It is the same within a clock hour, so HTTP caches can reuse a file. */
+export function getLinkExpiry(context: AppContext): number {
+  return (Math.floor(getUnixSeconds(context) / SECONDS_PER_HOUR) + 2) * SECONDS_PER_HOUR;
+}
+
 export function createSignedQuery(context: AppContext, mediaId: string): string {
-  const expires = (Math.floor(getUnixSeconds(context) / SECONDS_PER_HOUR) + 2) * SECONDS_PER_HOUR;
+  const expires = getLinkExpiry(context);
   const signature = signMessage(context.settings.SECRET_KEY, getSignedMessage(mediaId, expires));
   return `expires=${expires}&signature=${signature}`;
 }

@@ -1,8 +1,9 @@
 import type { Author, ModerationItem } from '@plotling/contract';
+import { NIL as NIL_UUID } from 'uuid';
 import type { ReportedContent } from './moderation.entities';
 
 const ASSISTANT_AUTHOR: Author = {
-  id: '00000000-0000-0000-0000-000000000000',
+  id: NIL_UUID,
   displayName: 'Plotling',
   gardenId: null,
 };

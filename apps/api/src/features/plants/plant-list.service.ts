@@ -22,6 +22,7 @@ import { getPlannedGardenDay } from '../agenda/planning.service';
 import { findChangedPlants } from '../agenda/plant-revision.service';
 import { listClosedTasks } from '../agenda/task-list.service';
 import { requireGardenId } from '../gardens/garden.service';
+import { getLinkExpiry } from '../media/media-links';
 import { selectPhoto, signSelectedPhoto, type SelectedPhoto } from '../media/photo-selection';
 import {
   PLANT_SUMMARY_COLUMNS,
@@ -75,15 +76,19 @@ export async function listPlants(
   return { ...page, items: presentPlants(context, actor, page.items) };
 }
 
-/** The changes to `listPlants`. Photo links are signed per clock hour, so a token lasts as long. */
+/** The changes to `listPlants`. A token ends when the photo links are renewed. */
 export async function listPlantChanges(
   context: AppContext,
   actor: Actor,
   { syncToken }: ChangesQuery,
 ): Promise<ListChanges<Plant>> {
   const { gardenId } = await getPlannedGardenDay(context, requireGardenId(actor));
-  const utcHour = context.clock.now().toISOString().slice(0, 'YYYY-MM-DDTHH'.length);
-  const changes = await findChangedPlants(context, actor, syncToken, utcHour);
+  const changes = await findChangedPlants(
+    context,
+    actor,
+    syncToken,
+    String(getLinkExpiry(context)),
+  );
   const [condition, parameter] = changes.changedPlantIds
     ? ['id = ANY($1)', changes.changedPlantIds]
     : ['"gardenId" = $1', gardenId];

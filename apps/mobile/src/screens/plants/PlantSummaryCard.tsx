@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Card, FactRow, Tag } from '../../components';
 import { iconImages } from '../../constants/art';
-import { useCanWateringWait } from '../../hooks/queries/soil';
 import { useFormatters } from '../../hooks/useFormatters';
 import { isLiving } from '../../utils/plant-mood';
 import { styles } from './styles/PlantSummaryCard.styles';
@@ -12,8 +11,7 @@ import { usePlantState } from './usePlantState';
 export function PlantSummaryCard({ plant, today }: { plant: Plant; today: string }) {
   const { t } = useTranslation(['plants', 'care', 'agenda']);
   const { formatDate } = useFormatters();
-  const { label, tone } = usePlantState(plant, today);
-  const canWateringWait = useCanWateringWait(plant.id, today);
+  const { label, tone, canWateringWait } = usePlantState(plant, today);
 
   function describeNextWatering(): string {
     if (!plant.nextWateringOn) return t('detail.wateringSkipped');

@@ -18,5 +18,5 @@ export function usePlantState(plant: Plant, today: string) {
   const canWateringWait = useCanWateringWait(plant.id, today);
   const mood = getPlantMood(plant.status, isWateringDue(plant, today) && !canWateringWait);
   const label = plant.status === 'removed' ? t('statuses.removed') : t(`moods.${mood}`);
-  return { mood, label, tone: MOOD_TONES[mood] };
+  return { mood, label, tone: MOOD_TONES[mood], canWateringWait };
 }
