@@ -8,7 +8,7 @@ import {
   NAME_SEPARATOR,
   TOWN_INDEX_PATH,
   type IndexedTown,
-} from '../apps/api/src/features/towns/town-index';
+} from '../apps/api/src/features/knowledge/towns/town-index';
 import { isCity, isDistrictOf, type PopulatedPlace } from './town-districts';
 
 // The package's own reader throws on a row of its dump that has no feature code.

@@ -1,9 +1,9 @@
 import { languageSchema, LIMITS, type Language } from '@plotling/contract';
 import { createChatCompletionsClient } from '../../apps/api/src/adapters/chat/chat-completions-client';
 import type { ChatModel } from '../../apps/api/src/adapters/chat/chat-model';
-import { composeAnswer } from '../../apps/api/src/features/assistant/answer.rules';
-import { findViolations } from '../../apps/api/src/features/assistant/checker/check-answer';
-import { buildPrompt } from '../../apps/api/src/features/assistant/prompt';
+import { composeAnswer } from '../../apps/api/src/features/garden/assistant/answer.rules';
+import { findViolations } from '../../apps/api/src/features/garden/assistant/checker/check-answer';
+import { buildPrompt } from '../../apps/api/src/features/garden/assistant/prompt';
 import { createSampleContext } from '../../test/support/garden-snapshot';
 import questionsByLanguage from './assistant-questions.json' with { type: 'json' };
 import type { Measurement } from './measurement';

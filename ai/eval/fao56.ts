@@ -7,7 +7,7 @@ import {
   computeRootZone,
   computeStressCoefficient,
   EVAPORATION_MM_PER_MJ,
-} from '../../apps/api/src/features/agenda/planner/soil/fao56.rules';
+} from '../../apps/api/src/features/garden/agenda/planner/soil/fao56.rules';
 import type { Measurement } from './measurement';
 import { measurePassCount } from './report';
 

@@ -1,17 +1,17 @@
 import { FORECAST_DAYS, PAST_DAYS } from '../../apps/api/src/adapters/weather/open-meteo-client';
 import type { WeatherDay } from '../../apps/api/src/adapters/weather/weather-client';
-import { planAgenda } from '../../apps/api/src/features/agenda/planner/plan-agenda';
-import type { PlannerPlant } from '../../apps/api/src/features/agenda/planner/planner-types';
+import { planAgenda } from '../../apps/api/src/features/garden/agenda/planner/plan-agenda';
+import type { PlannerPlant } from '../../apps/api/src/features/garden/agenda/planner/planner-types';
 import {
   advanceDepletion,
   computeRootZone,
-} from '../../apps/api/src/features/agenda/planner/soil/fao56.rules';
-import { toBalanceDay } from '../../apps/api/src/features/agenda/planner/soil/moisture.rules';
+} from '../../apps/api/src/features/garden/agenda/planner/soil/fao56.rules';
+import { toBalanceDay } from '../../apps/api/src/features/garden/agenda/planner/soil/moisture.rules';
 import {
   AVAILABLE_WATER_BY_SOIL,
   getCropProperties,
-} from '../../apps/api/src/features/agenda/planner/soil/water-properties';
-import { findCareSheet } from '../../apps/api/src/features/species/species-catalog';
+} from '../../apps/api/src/features/garden/agenda/planner/soil/water-properties';
+import { findCareSheet } from '../../apps/api/src/features/knowledge/species/species-catalog';
 
 const INTERVAL_DAYS = 3;
 /** The simulated soil's evapotranspiration, relative to the planner's. */

@@ -4,8 +4,8 @@ import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-z
 import { closeAdapters, createAdapters } from '../../apps/api/src/adapters/adapters';
 import type { Recognizer } from '../../apps/api/src/adapters/recognizer/recognizer';
 import type { AppContext, Clock } from '../../apps/api/src/context';
-import { refreshAgendasJob } from '../../apps/api/src/features/agenda/agenda.jobs';
-import { ForecastEntity } from '../../apps/api/src/features/weather/forecast.entity';
+import { refreshAgendasJob } from '../../apps/api/src/features/garden/agenda/agenda.jobs';
+import { ForecastEntity } from '../../apps/api/src/features/knowledge/weather/forecast.entity';
 import { createLogger } from '../../apps/api/src/logger';
 import { startServer } from '../../apps/api/src/server';
 import { parseSettings } from '../../apps/api/src/settings';

@@ -1,5 +1,5 @@
 import { normalizeSearchText, type Language } from '@plotling/contract';
-import { containsTerm, splitWords } from '../../apps/api/src/features/assistant/text/terms';
+import { containsTerm, splitWords } from '../../apps/api/src/features/garden/assistant/text/terms';
 import type { Locale } from './locale-files';
 
 export function checkTerms(lexicon: Locale<string[]>): string[] {

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test, vi } from 'vitest';
-import { renderReelJob } from '../../apps/api/src/features/reels/reel.jobs';
+import { renderReelJob } from '../../apps/api/src/features/studio/reels/reel.jobs';
 import { createMember, listItems } from '../support/community-fixtures';
 import { addPlant } from '../support/garden-fixtures';
 import {

@@ -1,6 +1,6 @@
 import type { AnswerMessage, ChatMessage, Page } from '@plotling/contract';
 import { vi } from 'vitest';
-import type { ModelAnswer } from '../../apps/api/src/features/assistant/model-reply';
+import type { ModelAnswer } from '../../apps/api/src/features/garden/assistant/model-reply';
 import type { ApiClient } from '../../dev/server/api-client';
 import { createCompletion, type ChatStandIn } from '../../dev/server/stand-ins/chat-server';
 import type { TestServer } from './test-server';

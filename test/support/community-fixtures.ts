@@ -9,7 +9,7 @@ import type {
   Post,
   ReportTarget,
 } from '@plotling/contract';
-import { UserEntity } from '../../apps/api/src/features/users/user.entity';
+import { UserEntity } from '../../apps/api/src/features/account/users/user.entity';
 import type { ApiClient } from '../../dev/server/api-client';
 import type { TestGardener, TestServer } from './test-server';
 

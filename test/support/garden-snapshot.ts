@@ -2,9 +2,9 @@ import type {
   GardenPlant,
   GardenSnapshot,
   QuestionContext,
-} from '../../apps/api/src/features/assistant/facts/fact';
-import { createQuestionContext } from '../../apps/api/src/features/assistant/facts/question-context';
-import { findNamedPlants } from '../../apps/api/src/features/assistant/facts/subjects';
+} from '../../apps/api/src/features/garden/assistant/facts/fact';
+import { createQuestionContext } from '../../apps/api/src/features/garden/assistant/facts/question-context';
+import { findNamedPlants } from '../../apps/api/src/features/garden/assistant/facts/subjects';
 
 const SPECIES_NAMES = ['Rosa', 'Lilium', 'Solanum lycopersicum', 'Ocimum basilicum'];
 

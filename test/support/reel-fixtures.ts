@@ -1,9 +1,9 @@
 import type { CreateReelInput, Reel } from '@plotling/contract';
 import { vi } from 'vitest';
 import type { RenderOptions, Storyboard } from '../../apps/api/src/adapters/video/video-renderer';
-import { VideoEntity } from '../../apps/api/src/features/media/video.entity';
-import { getVideoKeys } from '../../apps/api/src/features/media/video.service';
-import { renderReelJob } from '../../apps/api/src/features/reels/reel.jobs';
+import { VideoEntity } from '../../apps/api/src/features/account/media/video.entity';
+import { getVideoKeys } from '../../apps/api/src/features/account/media/video.service';
+import { renderReelJob } from '../../apps/api/src/features/studio/reels/reel.jobs';
 import type { JobDefinition } from '../../apps/api/src/jobs/job';
 import type { ApiClient } from '../../dev/server/api-client';
 import { createSolidJpeg } from './test-images';

@@ -12,7 +12,7 @@ import {
 } from 'fastify-type-provider-zod';
 import { ASSETS_DIRECTORY } from './assets';
 import type { AppContext } from './context';
-import { registerAuthentication } from './features/auth/authentication';
+import { registerAuthentication } from './features/account/auth/authentication';
 import { routeModules } from './features/registry';
 import { registerErrorHandlers } from './http/error-handlers';
 import { compileReplySerializer } from './http/reply-serializer';

@@ -2,7 +2,7 @@
 import { userSchema } from '@plotling/contract';
 import { z } from 'zod';
 import { connectDatabase } from './database/data-source';
-import { UserEntity } from './features/users/user.entity';
+import { UserEntity } from './features/account/users/user.entity';
 import { StartupError } from './settings';
 
 const argumentsSchema = z.tuple([z.string().trim().toLowerCase(), userSchema.shape.role]);

@@ -7,7 +7,7 @@ import {
   type Post,
   type Thread,
 } from '@plotling/contract';
-import { UserEntity } from '../../../apps/api/src/features/users/user.entity';
+import { UserEntity } from '../../../apps/api/src/features/account/users/user.entity';
 import { createApiClient, type ApiClient } from '../api-client';
 import type { DevStack } from '../dev-stack';
 import { signInByEmail } from '../sign-in-client';

@@ -5,9 +5,9 @@ import {
   SECOND_OPINION_SCHEMA_NAME,
   type ModelAnswer,
   type ModelOpinion,
-} from '../../../apps/api/src/features/assistant/model-reply';
-import type { PromptInput } from '../../../apps/api/src/features/assistant/prompt';
-import { findTerms, type Topic } from '../../../apps/api/src/features/assistant/text/terms';
+} from '../../../apps/api/src/features/garden/assistant/model-reply';
+import type { PromptInput } from '../../../apps/api/src/features/garden/assistant/prompt';
+import { findTerms, type Topic } from '../../../apps/api/src/features/garden/assistant/text/terms';
 
 const MAX_BODY_BYTES = 10 * 1024 * 1024;
 const MAX_CLAIMS = 8;

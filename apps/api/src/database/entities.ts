@@ -1,46 +1,46 @@
-import { ActivityEntity } from '../features/activity/activity.entity';
-import { AgendaPlanEntity } from '../features/agenda/agenda-plan.entity';
-import { PlantRevisionEntity } from '../features/agenda/plant-revision.entity';
-import { TaskEntity } from '../features/agenda/task.entity';
-import { ChatMessageEntity } from '../features/assistant/chat-message.entity';
-import { AuthorizationCodeEntity } from '../features/auth/authorization-code.entity';
-import { EmailCodeEntity } from '../features/auth/email-code.entity';
-import { SessionEntity } from '../features/auth/session.entity';
-import { BadgeEntity } from '../features/badges/badge.entity';
-import { BlockEntity } from '../features/blocks/block.entity';
-import { CommentEntity } from '../features/comments/comment.entity';
-import { DiagnosisEntity, RecoveryCheckEntity } from '../features/diagnoses/diagnosis.entities';
-import { FollowEntity } from '../features/follows/follow.entity';
-import { ForumReplyEntity, ForumTopicEntity } from '../features/forum/forum.entities';
-import { GardenEntity } from '../features/gardens/garden.entity';
-import { HolidayCompletionEntity, HolidayLinkEntity } from '../features/holiday/holiday.entities';
-import { IdentificationEntity } from '../features/identification/identification.entity';
+import { ActivityEntity } from '../features/community/activity/activity.entity';
+import { AgendaPlanEntity } from '../features/garden/agenda/agenda-plan.entity';
+import { PlantRevisionEntity } from '../features/garden/agenda/plant-revision.entity';
+import { TaskEntity } from '../features/garden/agenda/task.entity';
+import { ChatMessageEntity } from '../features/garden/assistant/chat-message.entity';
+import { AuthorizationCodeEntity } from '../features/account/auth/authorization-code.entity';
+import { EmailCodeEntity } from '../features/account/auth/email-code.entity';
+import { SessionEntity } from '../features/account/auth/session.entity';
+import { BadgeEntity } from '../features/community/badges/badge.entity';
+import { BlockEntity } from '../features/community/blocks/block.entity';
+import { CommentEntity } from '../features/community/comments/comment.entity';
+import { DiagnosisEntity, RecoveryCheckEntity } from '../features/garden/diagnoses/diagnosis.entities';
+import { FollowEntity } from '../features/community/follows/follow.entity';
+import { ForumReplyEntity, ForumTopicEntity } from '../features/community/forum/forum.entities';
+import { GardenEntity } from '../features/garden/gardens/garden.entity';
+import { HolidayCompletionEntity, HolidayLinkEntity } from '../features/garden/holiday/holiday.entities';
+import { IdentificationEntity } from '../features/garden/identification/identification.entity';
 import {
   WeeklyScoreCountEntity,
   WeeklyScoreEntity,
-} from '../features/leaderboards/leaderboard.entities';
+} from '../features/community/leaderboards/leaderboard.entities';
 import {
   ListingEntity,
   ThreadEntity,
   ThreadMessageEntity,
-} from '../features/listings/listing.entities';
-import { MapCellEntity, MapPinEntity } from '../features/map/map.entities';
-import { PhotoEntity } from '../features/media/photo.entity';
-import { VideoEntity } from '../features/media/video.entity';
-import { ModerationActionEntity, ReportEntity } from '../features/moderation/moderation.entities';
-import { PlantPhotoEntity } from '../features/plants/plant-photo.entity';
-import { PlantEntity } from '../features/plants/plant.entity';
-import { PostEntity, PostPhotoEntity } from '../features/posts/post.entities';
-import { RatingEntity } from '../features/ratings/rating.entity';
-import { ReelEntity, ReelUploadEntity } from '../features/reels/reel.entities';
+} from '../features/community/listings/listing.entities';
+import { MapCellEntity, MapPinEntity } from '../features/community/map/map.entities';
+import { PhotoEntity } from '../features/account/media/photo.entity';
+import { VideoEntity } from '../features/account/media/video.entity';
+import { ModerationActionEntity, ReportEntity } from '../features/community/moderation/moderation.entities';
+import { PlantPhotoEntity } from '../features/garden/plants/plant-photo.entity';
+import { PlantEntity } from '../features/garden/plants/plant.entity';
+import { PostEntity, PostPhotoEntity } from '../features/community/posts/post.entities';
+import { RatingEntity } from '../features/community/ratings/rating.entity';
+import { ReelEntity, ReelUploadEntity } from '../features/studio/reels/reel.entities';
 import {
   ScoreAwardEntity,
   ScoreDayEntity,
   ScoreTotalEntity,
-} from '../features/score/score.entities';
-import { RateLimitEntity } from '../features/system/rate-limit.entity';
-import { UserEntity } from '../features/users/user.entity';
-import { ForecastEntity } from '../features/weather/forecast.entity';
+} from '../features/garden/score/score.entities';
+import { RateLimitEntity } from '../features/account/system/rate-limit.entity';
+import { UserEntity } from '../features/account/users/user.entity';
+import { ForecastEntity } from '../features/knowledge/weather/forecast.entity';
 
 export const entities = [
   ActivityEntity,

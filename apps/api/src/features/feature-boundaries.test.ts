@@ -6,7 +6,8 @@ import { expect, test } from 'vitest';
 const featuresDirectory = import.meta.dirname;
 
 function getFeatureName(filePath) {
-  return path.relative(featuresDirectory, filePath).split(path.sep)[0];
+  const directory = path.relative(featuresDirectory, path.dirname(filePath));
+  return directory.split(path.sep).slice(0, 2).join('/');
 }
 
 /** Pairs of feature names: the importing feature and the imported one. */

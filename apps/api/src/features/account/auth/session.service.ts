@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import { MS_PER_DAY, type CreateSessionInput, type Session } from '@plotling/contract';
+import type { Actor, AppContext } from '../../../context';
+import { queryPreparedRows } from '../../../database/prepared-query';
+import { ApiError } from '../../../lib/api-error';
+import { generateToken, hashToken } from '../../../lib/secrets';
+import { getUser } from '../users/user.service';
+import { redeemAuthorizationCode } from './authorization.service';
+import { SessionEntity } from './session.entity';
+
+const SESSION_LIFETIME_MS = 90 * MS_PER_DAY;
+const RENEWAL_THRESHOLD_MS = 83 * MS_PER_DAY;
+
+export async function createSession(
+  context: AppContext,
+  input: CreateSessionInput,
+): Promise<Session> {
+  const userId = await redeemAuthorizationCode(context, input);
+  const token = generateToken();
+  const createdAt = context.clock.now();
+  const expiresAt = new Date(createdAt.getTime() + SESSION_LIFETIME_MS);
+  await context.database.insert(SessionEntity, {
+    id: randomUUID(),
+    userId,
+    tokenHash: hashToken(token),
+    createdAt,
+    expiresAt,
+  });
+  return { token, expiresAt: expiresAt.toISOString(), user: await getUser(context, userId) };
+}
+
+/** Throws `unauthorized` unless `token` is a live session. A session in use is renewed weekly. */
+export async function authenticateToken(context: AppContext, token: string): Promise<Actor> {
+  const now = context.clock.now();
+  const [row] = await queryPreparedRows<Actor & { expiresAt: Date }>(
+    context.database,
+    `SELECT sessions.id AS "sessionId", sessions."expiresAt", sessions."userId",
+       users.language, users."timeZone", users.role, gardens.id AS "gardenId"
+     FROM sessions
+     JOIN users ON users.id = sessions."userId"
+     LEFT JOIN gardens ON gardens."ownerId" = users.id
+     WHERE sessions."tokenHash" = $1 AND sessions."expiresAt" > $2`,
+    [hashToken(token), now],
+  );
+  if (!row) throw new ApiError('unauthorized', 'the session token is unknown, revoked or expired');
+
+  const { expiresAt, ...actor } = row;
+  if (expiresAt.getTime() - now.getTime() < RENEWAL_THRESHOLD_MS) {
+    await context.database.update(
+      SessionEntity,
+      { id: actor.sessionId },
+      { expiresAt: new Date(now.getTime() + SESSION_LIFETIME_MS) },
+    );
+  }
+  return actor;
+}
+
+export async function revokeSession(context: AppContext, sessionId: string): Promise<void> {
+  await context.database.delete(SessionEntity, { id: sessionId });
+}

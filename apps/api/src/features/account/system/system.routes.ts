@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import type { RouteModule } from '../../../http/route-module';
+
+const probeOptions = {
+  logLevel: 'warn',
+  schema: { security: [], response: { 200: z.object({ status: z.literal('ok') }) } },
+} as const;
+
+export const registerSystemRoutes: RouteModule = (router, context) => {
+  router.get('/health', probeOptions, () => ({ status: 'ok' as const }));
+
+  router.get('/ready', probeOptions, async () => {
+    await context.database.query('SELECT 1');
+    return { status: 'ok' as const };
+  });
+
+  router.get('/openapi.json', { schema: { security: [] } }, () => router.swagger());
+};

@@ -1,0 +1,42 @@
+import type { Language, User } from '@plotling/contract';
+import { Column, Entity, PrimaryColumn } from 'typeorm';
+import { TimestampColumn } from '../../../database/columns';
+
+@Entity('users')
+export class UserEntity {
+  @PrimaryColumn('uuid')
+  id!: string;
+
+  @Column('text', { unique: true })
+  email!: string;
+
+  @Column('text', { default: '' })
+  displayName!: string;
+
+  @Column('text', { default: 'member' })
+  role!: User['role'];
+
+  @Column('text')
+  language!: Language;
+
+  @Column('text', { default: 'UTC' })
+  timeZone!: string;
+
+  @Column('text', { default: 'celsius' })
+  temperatureUnit!: User['temperatureUnit'];
+
+  @Column('text', { default: 'metric' })
+  measurementSystem!: User['measurementSystem'];
+
+  @Column('boolean', { default: true })
+  remindersEnabled!: boolean;
+
+  @Column('smallint', { default: 8 })
+  reminderHour!: number;
+
+  @Column('boolean', { default: false })
+  hasAcceptedRules!: boolean;
+
+  @TimestampColumn()
+  createdAt!: Date;
+}

@@ -1,0 +1,76 @@
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import type { CreateReportInput } from '@plotling/contract';
+import type { Actor, AppContext } from '../../../context';
+import { ApiError, createNotFoundError } from '../../../lib/api-error';
+import { assertVisible, isVisible } from '../../access/access.service';
+import { runCommunityWrite } from '../../access/community-write';
+import { hidePendingReview } from './moderation-action.service';
+import { ReportEntity, type ReportedContent } from './moderation.entities';
+import { REPORT_TARGETS } from './report-targets';
+import { restrictToTitle } from './reported-content';
+import { findTargets, lockTarget } from './target.queries';
+
+const HIDING_REPORT_COUNT = 3;
+
+/** A repeated report succeeds and changes nothing. */
+export function createReport(
+  context: AppContext,
+  actor: Actor,
+  input: CreateReportInput,
+): Promise<void> {
+  const { targetType, targetId } = input;
+  const { recordType, isReportableByAuthor } = REPORT_TARGETS[targetType];
+  const reporterId = actor.userId;
+
+  return runCommunityWrite(context, actor, async (transaction) => {
+    const { database, clock } = transaction;
+    await lockTarget(transaction, input);
+    await assertVisible(transaction, actor, { type: recordType, id: targetId });
+    const [target] = await findTargets(transaction, targetType, [targetId]);
+    if (!target) throw createNotFoundError(targetType, targetId);
+    const { authorId } = target;
+    if (authorId === reporterId && !isReportableByAuthor) {
+      throw new ApiError('forbidden', `a user cannot report their own ${targetType}`);
+    }
+
+    // A report must not show a moderator more than its reporter may see.
+    const isLockedGarden =
+      targetType === 'garden' &&
+      !(await isVisible(transaction, actor, { type: 'garden', id: targetId }));
+    const content = isLockedGarden ? restrictToTitle(target.content) : target.content;
+
+    const ownReports = await database.findBy(ReportEntity, { targetType, targetId, reporterId });
+    if (ownReports.some((report) => isDuplicateReport(report, content))) return;
+    await database.insert(ReportEntity, {
+      ...input,
+      id: randomUUID(),
+      reporterId,
+      authorId,
+      content,
+      createdAt: clock.now(),
+    });
+
+    const openReports = await database.findBy(ReportEntity, {
+      targetType,
+      targetId,
+      state: 'open',
+    });
+    if (openReports.length >= HIDING_REPORT_COUNT) {
+      await hidePendingReview(transaction, findReportWithMostFrequentReason(openReports));
+    }
+  });
+}
+
+/** After a dismissal, the same account can report again only if the content has changed. */
+function isDuplicateReport(report: ReportEntity, content: ReportedContent): boolean {
+  return report.state === 'open' || isDeepStrictEqual(report.content, content);
+}
+
+function findReportWithMostFrequentReason(reports: ReportEntity[]): ReportEntity {
+  const countReason = ({ reason }: ReportEntity) =>
+    reports.filter((report) => report.reason === reason).length;
+  return reports.reduce((best, report) =>
+    countReason(report) > countReason(best) ? report : best,
+  );
+}

@@ -1,0 +1,91 @@
+import { SOCKET_CLOSE_CODES, type ServerMessage } from '@plotling/contract';
+import type { WebSocket } from '@fastify/websocket';
+import type { AppContext } from '../../../context';
+import type { EventEnvelope, ServerChannel } from '../../../events/publish-event';
+import { filterPermittedSessions, type AccessRequirement } from '../../access/access.service';
+
+export interface Connection {
+  socket: WebSocket;
+  sessionId: string;
+  channels: Set<ServerChannel>;
+}
+
+export function sendMessage(connections: Iterable<Connection>, message: ServerMessage): void {
+  const json = JSON.stringify(message);
+  for (const { socket } of connections) socket.send(json);
+}
+
+/**
+ * The authenticated sockets of this process. Subscribing grants nothing: access is checked for each
+ * event, so a block or a change of visibility applies to sockets that are already open.
+ */
+export class SocketHub {
+  private readonly connections = new Set<Connection>();
+  private readonly subscribersByChannel = new Map<ServerChannel, Set<Connection>>();
+
+  constructor(private readonly context: AppContext) {}
+
+  addConnection(connection: Connection): void {
+    this.connections.add(connection);
+    connection.socket.once('close', () => {
+      this.connections.delete(connection);
+      for (const channel of connection.channels) this.unsubscribe(connection, channel);
+    });
+  }
+
+  subscribe(connection: Connection, channel: ServerChannel): void {
+    const subscribers = this.subscribersByChannel.get(channel) ?? new Set();
+    this.subscribersByChannel.set(channel, subscribers.add(connection));
+    connection.channels.add(channel);
+  }
+
+  unsubscribe(connection: Connection, channel: ServerChannel): void {
+    const subscribers = this.subscribersByChannel.get(channel);
+    subscribers?.delete(connection);
+    if (subscribers?.size === 0) this.subscribersByChannel.delete(channel);
+    connection.channels.delete(channel);
+  }
+
+  async deliverEvent({ event, audience }: EventEnvelope): Promise<void> {
+    const subscribers = new Set(
+      audience.channels.flatMap((channel) => [...(this.subscribersByChannel.get(channel) ?? [])]),
+    );
+    try {
+      const { permitted } = await this.partitionByAccess([...subscribers], audience);
+      sendMessage(permitted, event);
+    } catch (error) {
+      sendMessage(subscribers, { type: 'resync' });
+      throw error;
+    }
+  }
+
+  requestResync(): void {
+    sendMessage(this.connections, { type: 'resync' });
+  }
+
+  closeSession(sessionId: string): void {
+    for (const connection of this.connections) {
+      if (connection.sessionId === sessionId) closeAsUnauthorized(connection);
+    }
+  }
+
+  /** Catches sessions that expired, or that ended while no notification could arrive. */
+  async closeEndedSessions(): Promise<void> {
+    const { refused } = await this.partitionByAccess([...this.connections]);
+    refused.forEach(closeAsUnauthorized);
+  }
+
+  private async partitionByAccess(connections: Connection[], requirement?: AccessRequirement) {
+    if (connections.length === 0) return { permitted: [], refused: [] };
+    const sessionIds = connections.map((connection) => connection.sessionId);
+    const permittedIds = await filterPermittedSessions(this.context, sessionIds, requirement);
+    return {
+      permitted: connections.filter(({ sessionId }) => permittedIds.has(sessionId)),
+      refused: connections.filter(({ sessionId }) => !permittedIds.has(sessionId)),
+    };
+  }
+}
+
+function closeAsUnauthorized({ socket }: Connection): void {
+  socket.close(SOCKET_CLOSE_CODES.unauthorized);
+}

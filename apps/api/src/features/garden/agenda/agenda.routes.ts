@@ -1,0 +1,33 @@
+import {
+  agendaOverviewSchema,
+  createPageSchema,
+  projectionQuerySchema,
+  remindersSchema,
+  wateringProjectionSchema,
+} from '@plotling/contract';
+import type { RouteModule } from '../../../http/route-module';
+import { requireGardenId } from '../gardens/garden.service';
+import { getGardenDay } from './garden-day';
+import { listWateringProjections } from './projection.service';
+import { getReminders } from './reminder.service';
+
+export const registerAgendaRoutes: RouteModule = (router, context) => {
+  router.get('/agenda', { schema: { response: { 200: agendaOverviewSchema } } }, (request) =>
+    getGardenDay(context, requireGardenId(request.actor)),
+  );
+
+  router.get(
+    '/agenda/projections',
+    {
+      schema: {
+        querystring: projectionQuerySchema,
+        response: { 200: createPageSchema(wateringProjectionSchema) },
+      },
+    },
+    (request) => listWateringProjections(context, request.actor, request.query),
+  );
+
+  router.get('/agenda/reminders', { schema: { response: { 200: remindersSchema } } }, (request) =>
+    getReminders(context, request.actor),
+  );
+};

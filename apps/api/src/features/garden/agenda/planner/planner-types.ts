@@ -1,0 +1,87 @@
+import type { CareSheet, DailyForecast, Exposure, SoilType, Task } from '@plotling/contract';
+import type { WeatherDay } from '../../../../adapters/weather/weather-client';
+import type { GardenClimate } from '../../gardens/climate.rules';
+
+export interface PlannerPlant {
+  id: string;
+  exposure: Exposure;
+  isInGround: boolean;
+  wateringEveryDays: number;
+  addedOn: string;
+  plantedOn: string | null;
+  lastWateredOn: string | null;
+  /** The latest skipped watering that is in the past. */
+  lastSkippedOn: string | null;
+  /** The rain that was forecast for `lastSkippedOn`; null for a skip with another reason. */
+  lastSkipForecastMm: number | null;
+  careSheet:
+    | Pick<CareSheet, 'speciesName' | 'growthForm' | 'minTempC' | 'pruneWindows' | 'harvestWindows'>
+    | undefined;
+}
+
+export interface PlannedTask extends Pick<
+  Task,
+  | 'plantId'
+  | 'type'
+  | 'origin'
+  | 'dueOn'
+  | 'state'
+  | 'skipReason'
+  | 'weatherTag'
+  | 'forecastValue'
+  | 'moistUntil'
+  | 'missedRain'
+  | 'windowEndsOn'
+> {
+  planKey: string | null;
+  frostPlantIds: string[] | null;
+  intervalDueOn: string | null;
+  intervalDays: number | null;
+}
+
+export interface StoredTask extends PlannedTask {
+  id: string;
+  snoozedUntil: string | null;
+  closedOn: string | null;
+}
+
+export interface GardenSoil {
+  soilType: SoilType;
+  soilAwareWatering: boolean;
+  /** Past days, then the forecast, in date order. */
+  weatherSeries: WeatherDay[];
+  /** The first date of `weatherSeries` that is a forecast. Null if there is no series. */
+  fetchedOn: string | null;
+}
+
+export interface PlannerInput {
+  today: string;
+  climate: GardenClimate;
+  forecast: DailyForecast[];
+  /** Without it, waterings follow only their interval and the forecast. */
+  soil?: GardenSoil;
+  /** Living plants only. */
+  plants: PlannerPlant[];
+  openTasks: StoredTask[];
+  /** Tasks done today, and done tasks whose window has not ended. */
+  doneTasks: StoredTask[];
+}
+
+export function createPendingTask(
+  fields: Pick<PlannedTask, 'planKey' | 'type' | 'origin' | 'dueOn'> & Partial<PlannedTask>,
+): PlannedTask {
+  return {
+    plantId: null,
+    state: 'pending',
+    skipReason: null,
+    weatherTag: null,
+    forecastValue: null,
+    moistUntil: null,
+    missedRain: null,
+    intervalDueOn: null,
+    intervalDays: null,
+    windowEndsOn: null,
+    frostPlantIds: null,
+    ...fields,
+  };
+}

@@ -1,0 +1,149 @@
+import {
+  addDays,
+  RESOLVED_SEVERITY,
+  type CreateDiagnosisInput,
+  type CreateRecoveryCheckInput,
+  type Diagnosis,
+} from '@plotling/contract';
+import { listHostProblems } from '@plotling/data';
+import type { Actor, AppContext } from '../../../context';
+import { ApiError } from '../../../lib/api-error';
+import { enforceRateLimit, type RateLimit } from '../../../lib/rate-limit';
+import {
+  cancelDiagnosisTasks,
+  completeDueCheckTasks,
+  listDiagnosisTaskIds,
+  scheduleDiagnosisTask,
+} from '../agenda/diagnosis-task.service';
+import type { GardenDay } from '../agenda/garden-day';
+import { runWithReplan } from '../agenda/planning.service';
+import { getLivingPlantEntity, refreshPlantStatus } from '../plants/plant-health.service';
+import { addPlantPhoto } from '../plants/plant-photo.service';
+import { awardPoints, revokeTodaysPoints } from '../score/score.service';
+import { findCareSheet } from '../../knowledge/species/species-catalog';
+import { getDiagnosis } from './diagnosis-list.service';
+import { DiagnosisEntity, RecoveryCheckEntity } from './diagnosis.entities';
+import { getProblem } from './problem-catalog';
+
+const WRITE_LIMIT: RateLimit = { name: 'diagnosis', maxRequests: 300, windowSeconds: 3600 };
+
+export async function createDiagnosis(
+  context: AppContext,
+  actor: Actor,
+  id: string,
+  input: CreateDiagnosisInput,
+): Promise<Diagnosis> {
+  await enforceRateLimit(context, WRITE_LIMIT, actor.userId);
+  await runWithReplan(context, actor, async (transaction, day) => {
+    if (await transaction.database.existsBy(DiagnosisEntity, { id })) return;
+    const plant = await getLivingPlantEntity(transaction, actor, input.plantId);
+    const problem = getHostProblem(plant.speciesName, input.problemCode);
+    await addPlantPhoto(transaction, actor, plant.id, input.photoId);
+
+    const diagnosis = {
+      ...input,
+      id,
+      followUpOn: addDays(day.today, problem.followUpDays),
+      diagnosedOn: day.today,
+      createdAt: context.clock.now(),
+    };
+    await transaction.database.insert(DiagnosisEntity, diagnosis);
+    await scheduleDiagnosisTask(transaction, day, diagnosis, 'treat');
+    await scheduleDiagnosisTask(transaction, day, diagnosis, 'check');
+    await refreshPlantStatus(transaction, plant.id);
+  });
+  return getDiagnosis(context, actor, id);
+}
+
+export async function createRecoveryCheck(
+  context: AppContext,
+  actor: Actor,
+  { id, diagnosisId }: { id: string; diagnosisId: string },
+  input: CreateRecoveryCheckInput,
+): Promise<Diagnosis> {
+  await enforceRateLimit(context, WRITE_LIMIT, actor.userId);
+  await runWithReplan(context, actor, async (transaction, day) => {
+    if (await transaction.database.existsBy(RecoveryCheckEntity, { id })) return;
+    const { plantId, state, checks } = await getDiagnosis(transaction, actor, diagnosisId);
+    if (state === 'resolved') {
+      throw new ApiError('diagnosisResolved', `diagnosis ${diagnosisId} is already resolved`);
+    }
+    const plant = await getLivingPlantEntity(transaction, actor, plantId);
+    await addPlantPhoto(transaction, actor, plant.id, input.photoId);
+
+    await transaction.database.insert(RecoveryCheckEntity, {
+      ...input,
+      id,
+      diagnosisId,
+      sequenceNumber: checks.length + 1,
+      note: input.note === '' ? null : input.note,
+      checkedOn: day.today,
+      checkedAt: context.clock.now(),
+    });
+    await completeDueCheckTasks(transaction, actor, day, diagnosisId);
+
+    const diagnosis = await getDiagnosis(transaction, actor, diagnosisId);
+    if (input.severity === RESOLVED_SEVERITY) {
+      await markResolved(transaction, actor, day, diagnosis);
+    } else {
+      await markRecovering(transaction, day, diagnosis);
+    }
+  });
+  return getDiagnosis(context, actor, diagnosisId);
+}
+
+/** Closing a resolved diagnosis changes nothing. */
+export async function closeDiagnosis(
+  context: AppContext,
+  actor: Actor,
+  id: string,
+): Promise<Diagnosis> {
+  await runWithReplan(context, actor, async (transaction, day) => {
+    const diagnosis = await getDiagnosis(transaction, actor, id);
+    if (diagnosis.state !== 'resolved') await markResolved(transaction, actor, day, diagnosis);
+  });
+  return getDiagnosis(context, actor, id);
+}
+
+/** Also deletes its checks and tasks. The photos stay with the plant. */
+export function deleteDiagnosis(context: AppContext, actor: Actor, id: string): Promise<void> {
+  return runWithReplan(context, actor, async (transaction) => {
+    const { plantId } = await getDiagnosis(transaction, actor, id);
+    const taskIds = await listDiagnosisTaskIds(transaction, id);
+    await revokeTodaysPoints(transaction, actor, [id, ...taskIds]);
+    await transaction.database.delete(DiagnosisEntity, { id });
+    await refreshPlantStatus(transaction, plantId);
+  });
+}
+
+function getHostProblem(speciesName: string, problemCode: string) {
+  const hostProblems = listHostProblems(findCareSheet(speciesName));
+  const problem = hostProblems.find(({ code }) => code === problemCode);
+  if (!problem) {
+    const message = `problemCode "${problemCode}" is not a problem of "${speciesName}"`;
+    throw new ApiError('invalidRequest', message);
+  }
+  return problem;
+}
+
+async function markRecovering(transaction: AppContext, day: GardenDay, diagnosis: Diagnosis) {
+  const { id, plantId, problemCode, trend } = diagnosis;
+  const followUpOn = addDays(day.today, getProblem(problemCode).followUpDays);
+  await transaction.database.update(DiagnosisEntity, { id }, { state: 'recovering', followUpOn });
+  await scheduleDiagnosisTask(transaction, day, { id, plantId, followUpOn }, 'check');
+  if (trend === 'worse') await scheduleDiagnosisTask(transaction, day, diagnosis, 'treat');
+  await refreshPlantStatus(transaction, plantId);
+}
+
+async function markResolved(
+  transaction: AppContext,
+  actor: Actor,
+  day: GardenDay,
+  { id, plantId }: Diagnosis,
+) {
+  const changes = { state: 'resolved', resolvedOn: day.today } as const;
+  await transaction.database.update(DiagnosisEntity, { id }, changes);
+  await cancelDiagnosisTasks(transaction, day, id);
+  await refreshPlantStatus(transaction, plantId);
+  await awardPoints(transaction, actor, { action: 'diagnosis', subjectIds: [id] });
+}

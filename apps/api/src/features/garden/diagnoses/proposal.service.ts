@@ -1,0 +1,90 @@
+import {
+  addDays,
+  RESOLVED_SEVERITY,
+  type CheckProposal,
+  type DiagnoseInput,
+  type DiagnosisProposal,
+  type ProblemCandidate,
+} from '@plotling/contract';
+import { listHostProblems } from '@plotling/data';
+import type { ProblemPrediction } from '../../../adapters/recognizer/recognizer';
+import type { Actor, AppContext } from '../../../context';
+import { getGardenDay } from '../agenda/garden-day';
+import { analyzePhoto } from '../identification/analysis.service';
+import { getLivingPlantEntity } from '../plants/plant-health.service';
+import { findCareSheet } from '../../knowledge/species/species-catalog';
+import { getDiagnosis } from './diagnosis-list.service';
+import { assessCheckPhoto, estimateSeverity } from './diagnosis.rules';
+import { getProblem, listSymptomGroups, localizeProblem } from './problem-catalog';
+
+const NO_PROBLEM = {
+  problem: null,
+  problemCode: null,
+  confidence: null,
+  severity: null,
+  treatment: [],
+  followUpOn: null,
+};
+
+/** Analyzes a photo of a plant. It saves nothing. */
+export async function proposeDiagnosis(
+  context: AppContext,
+  actor: Actor,
+  input: DiagnoseInput,
+): Promise<DiagnosisProposal> {
+  const { plant, hostProblems, prediction } = await predictPlantProblem(context, actor, input);
+  const { today } = await getGardenDay(context, plant.gardenId);
+
+  const candidates = hostProblems
+    .map((problem) => ({
+      ...localizeProblem(problem, actor.language),
+      confidence: prediction.problems.find(({ code }) => code === problem.code)?.confidence ?? null,
+      severity: estimateSeverity(problem.threat, prediction.affectedFraction),
+      followUpOn: addDays(today, problem.followUpDays),
+    }))
+    .toSorted((first, second) => (second.confidence ?? 0) - (first.confidence ?? 0));
+
+  return {
+    ...summarizePrediction(prediction, candidates),
+    outcome: prediction.outcome,
+    candidates,
+    symptomGroups: listSymptomGroups(hostProblems, actor.language),
+  };
+}
+
+/** Analyzes a re-check photo. It saves nothing. */
+export async function proposeCheck(
+  context: AppContext,
+  actor: Actor,
+  diagnosisId: string,
+  photoId: string,
+): Promise<CheckProposal> {
+  const diagnosis = await getDiagnosis(context, actor, diagnosisId);
+  const { plantId, problemCode, checks } = diagnosis;
+  const { prediction } = await predictPlantProblem(context, actor, { plantId, photoId });
+  const previousSeverity = (checks.at(-1) ?? diagnosis).severity;
+  return assessCheckPhoto(getProblem(problemCode), prediction, previousSeverity);
+}
+
+async function predictPlantProblem(context: AppContext, actor: Actor, input: DiagnoseInput) {
+  const plant = await getLivingPlantEntity(context, actor, input.plantId);
+  const sheet = findCareSheet(plant.speciesName);
+  const hostProblems = listHostProblems(sheet);
+  const query = {
+    species: sheet?.speciesName ?? null,
+    problemCodes: hostProblems.map((problem) => problem.code),
+  };
+  const prediction = await analyzePhoto(context, actor, input.photoId, (image, signal) =>
+    context.adapters.recognizer.predictProblem(image, query, signal),
+  );
+  return { plant, hostProblems, prediction };
+}
+
+function summarizePrediction(prediction: ProblemPrediction, candidates: ProblemCandidate[]) {
+  if (prediction.outcome === 'notPlant') return NO_PROBLEM;
+  if (prediction.outcome === 'healthy') {
+    const confidence = prediction.healthyConfidence;
+    return { ...NO_PROBLEM, confidence, severity: RESOLVED_SEVERITY } as const;
+  }
+  return candidates.find((candidate) => candidate.confidence !== null) ?? NO_PROBLEM;
+}

@@ -1,0 +1,90 @@
+import type { CreateGardenInput, Garden, UpdateGardenInput } from '@plotling/contract';
+import type { Actor, AppContext } from '../../../context';
+import { queryPreparedRows } from '../../../database/prepared-query';
+import { toSearchVector } from '../../../database/text-search';
+import { runInUserTransaction } from '../../../database/transaction';
+import { ApiError, createNotFoundError } from '../../../lib/api-error';
+import { assertOwnPhotos } from '../../account/media/photo.service';
+import { updateUser } from '../../account/users/user.service';
+import { refreshForecast } from '../../knowledge/weather/weather.service';
+import { resolveGardenLocation } from './garden-location';
+import { getOwnGardenPage } from './garden-page.service';
+import { GardenEntity } from './garden.entity';
+import { propagateGardenChange, publishVisibilityChange } from './garden.events';
+
+export function requireGardenId(actor: Pick<Actor, 'gardenId'>): string {
+  if (!actor.gardenId) throw new ApiError('gardenRequired', 'create a garden with POST /gardens');
+  return actor.gardenId;
+}
+
+export async function getOwnGarden(
+  context: AppContext,
+  actor: Actor,
+  gardenId = requireGardenId(actor),
+): Promise<GardenEntity> {
+  const [garden] = await queryPreparedRows<GardenEntity>(
+    context.database,
+    'SELECT * FROM gardens WHERE id = $1 AND "ownerId" = $2',
+    [gardenId, actor.userId],
+  );
+  if (!garden) throw createNotFoundError('garden', gardenId);
+  return garden;
+}
+
+export async function createGarden(
+  context: AppContext,
+  actor: Actor,
+  id: string,
+  input: CreateGardenInput,
+): Promise<Garden> {
+  const location = await resolveGardenLocation(input);
+  await refreshForecast(context, location.weatherCell);
+
+  return runInUserTransaction(context, actor.userId, async (transaction) => {
+    const existing = await transaction.database.findOneBy(GardenEntity, { ownerId: actor.userId });
+    if (existing?.id === id) return getOwnGardenPage(transaction, actor, id);
+    if (existing) throw new ApiError('gardenExists', `the user already owns garden ${existing.id}`);
+
+    await transaction.database.insert(GardenEntity, {
+      ...input,
+      ...location,
+      id,
+      ownerId: actor.userId,
+      searchVector: toSearchVector(input.name),
+      createdAt: context.clock.now(),
+    });
+    await updateUser(transaction, actor.userId, { timeZone: location.timeZone });
+    return getOwnGardenPage(transaction, actor, id);
+  });
+}
+
+export async function updateGarden(
+  context: AppContext,
+  actor: Actor,
+  id: string,
+  changes: UpdateGardenInput,
+): Promise<Garden> {
+  const garden = await getOwnGarden(context, actor, id);
+  const { lat = garden.lat, lng = garden.lng, visibility = garden.visibility } = changes;
+  const hasMoved = lat !== garden.lat || lng !== garden.lng;
+  const location = hasMoved ? await resolveGardenLocation({ lat, lng }) : undefined;
+  if (location) await refreshForecast(context, location.weatherCell);
+
+  return runInUserTransaction(context, actor.userId, async (transaction) => {
+    if (changes.coverPhotoId) await assertOwnPhotos(transaction, actor, [changes.coverPhotoId]);
+    const searchVector = changes.name && toSearchVector(changes.name);
+    await transaction.database.save(GardenEntity, {
+      id: garden.id,
+      ...location,
+      ...changes,
+      searchVector,
+    });
+    // A time zone that the user chose apart from the garden's stays.
+    if (location && actor.timeZone === garden.timeZone) {
+      await updateUser(transaction, actor.userId, { timeZone: location.timeZone });
+    }
+    await propagateGardenChange(transaction, garden);
+    if (visibility !== garden.visibility) await publishVisibilityChange(transaction, garden);
+    return getOwnGardenPage(transaction, actor, id);
+  });
+}

@@ -1,0 +1,79 @@
+import { expect, test } from 'vitest';
+import { startSuiteServer } from '../../../../../../test/support/suite-server';
+import { ATHENS, LEIPZIG, MELBOURNE } from '../../../../../../test/support/test-server';
+
+const server = await startSuiteServer();
+const gardenInput = { name: 'Plot 7', soilType: 'clay', ...LEIPZIG };
+
+test.each([
+  [LEIPZIG, { climateZone: 'oceanic', regionName: 'Saxony', timeZone: 'Europe/Berlin' }],
+  [ATHENS, { climateZone: 'mediterranean', regionName: 'Attica', timeZone: 'Europe/Athens' }],
+  [MELBOURNE, { climateZone: 'oceanic', regionName: 'Victoria', timeZone: 'Australia/Melbourne' }],
+  [
+    { lat: -1.29, lng: 36.82 },
+    { climateZone: 'tropical', timeZone: 'Africa/Nairobi' },
+  ],
+])('zone, region and time zone follow from %o', async (location, expected) => {
+  const { garden } = await server.createGardener(location);
+
+  expect(garden).toMatchObject(expected);
+});
+
+test('a new garden is private and off the map', async () => {
+  const { garden } = await server.createGardener();
+
+  expect(garden).toMatchObject({ visibility: 'private', showOnMap: false });
+});
+
+test('the user has no gardenId before onboarding', async () => {
+  const user = await server.signIn();
+
+  expect(await user.get('/me')).toMatchObject({ gardenId: null });
+});
+
+test('the user takes the time zone of the new garden', async () => {
+  const gardener = await server.createGardener(ATHENS);
+
+  expect(await gardener.get('/me')).toMatchObject({ timeZone: 'Europe/Athens' });
+});
+
+test('a second garden is refused', async () => {
+  const gardener = await server.createGardener();
+
+  await expect(gardener.post('/gardens', gardenInput)).rejects.toMatchObject({
+    code: 'gardenExists',
+  });
+});
+
+test('a retry with the same Idempotency-Key returns the same garden', async () => {
+  const user = await server.signIn();
+  const headers = { 'idempotency-key': 'onboarding-1' };
+
+  const first = await user.post('/gardens', gardenInput, headers);
+
+  expect(await user.post('/gardens', gardenInput, headers)).toEqual(first);
+});
+
+test('a corrected climate zone survives other edits', async () => {
+  const gardener = await server.createGardener();
+  const path = `/gardens/${gardener.garden.id}`;
+  await gardener.patch(path, { climateZone: 'continental' });
+
+  expect(await gardener.patch(path, gardenInput)).toMatchObject({ climateZone: 'continental' });
+});
+
+test('moving a garden derives its zone again', async () => {
+  const gardener = await server.createGardener();
+
+  const garden = await gardener.patch(`/gardens/${gardener.garden.id}`, ATHENS);
+
+  expect(garden).toMatchObject({ climateZone: 'mediterranean', timeZone: 'Europe/Athens' });
+});
+
+test('another user cannot edit a garden', async () => {
+  const [owner, stranger] = [await server.createGardener(), await server.createGardener()];
+
+  const request = stranger.patch(`/gardens/${owner.garden.id}`, { name: 'Mine' });
+
+  await expect(request).rejects.toMatchObject({ status: 404 });
+});

@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+import type { HolidayDates, HolidayLinkStatus } from '@plotling/contract';
+import { LessThan, MoreThanOrEqual } from 'typeorm';
+import type { Actor, AppContext } from '../../../context';
+import { queryRows } from '../../../database/query';
+import { runInUserTransaction } from '../../../database/transaction';
+import { ApiError } from '../../../lib/api-error';
+import { hashToken, signMessage } from '../../../lib/secrets';
+import { getGardenDay, type GardenDay } from '../agenda/garden-day';
+import { getPlannedGardenDay } from '../agenda/planning.service';
+import { getTaskBatch } from '../agenda/task-list.service';
+import type { TaskEntity } from '../agenda/task.entity';
+import { requireGardenId } from '../gardens/garden.service';
+import { HolidayLinkEntity } from './holiday.entities';
+
+const LISTED_COMPLETION_COUNT = 50;
+
+/** SQL for the tasks that are done through the link whose id is `$1`. */
+export const SELECT_COMPLETED_TASKS = `
+  SELECT tasks.* FROM holiday_completions completions
+  JOIN tasks ON tasks.id = completions."taskId" AND tasks."completedAt" = completions."completedAt"
+  WHERE completions."linkId" = $1`;
+
+export function getRoundPath(token: string): string {
+  return `/h/${token}`;
+}
+
+export async function getHolidayLinkStatus(
+  context: AppContext,
+  actor: Actor,
+): Promise<HolidayLinkStatus> {
+  const { gardenId, today } = await getGardenDay(context, requireGardenId(actor));
+  const link = await context.database.findOneBy(HolidayLinkEntity, {
+    gardenId,
+    endsOn: MoreThanOrEqual(today),
+  });
+  if (!link) return { link: null };
+
+  const rows = await queryRows<TaskEntity>(
+    context.database,
+    `${SELECT_COMPLETED_TASKS} ORDER BY tasks."completedAt" DESC, tasks.id LIMIT $2`,
+    [link.id, LISTED_COMPLETION_COUNT],
+  );
+  const taskIds = rows.map((row) => row.id);
+  const { items } = await getTaskBatch(context, actor, taskIds);
+  const completedTasks = taskIds.flatMap((id) => items.find((task) => task.id === id) ?? []);
+  const url = context.settings.PUBLIC_URL + getRoundPath(deriveToken(context, link.id));
+  return { link: { url, startsOn: link.startsOn, endsOn: link.endsOn, completedTasks } };
+}
+
+/** A valid link keeps its URL. An expired one is replaced, so it never works again. */
+export function saveHolidayLink(
+  context: AppContext,
+  actor: Actor,
+  dates: HolidayDates,
+): Promise<HolidayLinkStatus> {
+  return runInUserTransaction(context, actor.userId, async (transaction) => {
+    const { database } = transaction;
+    const { gardenId, today } = await getGardenDay(transaction, requireGardenId(actor));
+    if (dates.endsOn < today) {
+      throw new ApiError('dateInPast', `endsOn ${dates.endsOn} is before ${today}`);
+    }
+
+    await database.delete(HolidayLinkEntity, { gardenId, endsOn: LessThan(today) });
+    const validLink = await database.findOneBy(HolidayLinkEntity, { gardenId });
+    const id = validLink?.id ?? randomUUID();
+    const tokenHash = hashToken(deriveToken(context, id));
+    await database.save(HolidayLinkEntity, { ...dates, id, gardenId, tokenHash });
+    return getHolidayLinkStatus(transaction, actor);
+  });
+}
+
+export function revokeHolidayLink(context: AppContext, actor: Actor): Promise<void> {
+  return runInUserTransaction(context, actor.userId, async ({ database }) => {
+    await database.delete(HolidayLinkEntity, { gardenId: requireGardenId(actor) });
+  });
+}
+
+/** An unknown, a revoked and an expired token give the same error. */
+export async function resolveToken(
+  context: AppContext,
+  token: string,
+): Promise<{ link: HolidayLinkEntity; day: GardenDay }> {
+  const link = await context.database.findOneBy(HolidayLinkEntity, { tokenHash: hashToken(token) });
+  if (link) {
+    const day = await getPlannedGardenDay(context, link.gardenId);
+    if (day.today <= link.endsOn) return { link, day };
+  }
+  throw new ApiError('notFound', 'the holiday link is unknown, revoked or expired');
+}
+
+/** Derived, so that the owner can share the link again although only its hash is stored. */
+function deriveToken({ settings }: AppContext, linkId: string): string {
+  return signMessage(settings.SECRET_KEY, `holiday-link:${linkId}`);
+}

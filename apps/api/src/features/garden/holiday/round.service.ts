@@ -1,0 +1,180 @@
+import type { Readable } from 'node:stream';
+import {
+  addDays,
+  countDaysBetween,
+  DEFAULT_LANGUAGE,
+  getLaterDate,
+  LIVING_STATUSES,
+  type Language,
+} from '@plotling/contract';
+import { IsNull } from 'typeorm';
+import type { AppContext } from '../../../context';
+import { queryRows } from '../../../database/query';
+import { publishEvent } from '../../../events/publish-event';
+import { createNotFoundError } from '../../../lib/api-error';
+import { enforceRateLimit, type RateLimit } from '../../../lib/rate-limit';
+import { markTasksDone, markTasksOpen } from '../agenda/completion.service';
+import type { GardenDay } from '../agenda/garden-day';
+import { runWithReplan } from '../agenda/planning.service';
+import { TaskEntity } from '../agenda/task.entity';
+import { openPhotoFile } from '../../account/media/photo-files';
+import {
+  PLANT_SUMMARY_COLUMNS,
+  toPlantSummary,
+  type PlantSummaryRow,
+} from '../../knowledge/species/plant-summary';
+import { findCareSheet } from '../../knowledge/species/species-catalog';
+import { resolveToken, SELECT_COMPLETED_TASKS } from './holiday-link.service';
+import { HolidayCompletionEntity } from './holiday.entities';
+import { planRound, type RoundItem, type RoundPlant } from './round.rules';
+
+export interface Round {
+  today: string;
+  date: string;
+  /** The remaining days of the holiday. */
+  dates: string[];
+  items: RoundItem[];
+  undoableTaskIds: string[];
+}
+
+export interface RoundUpdate {
+  action: 'complete' | 'undo';
+  taskIds: string[];
+}
+
+const UPDATE_LIMIT: RateLimit = { name: 'holiday-round', maxRequests: 2000, windowSeconds: 3600 };
+
+const LATEST_PHOTO_ID = `(
+  SELECT photos.id FROM plant_photos JOIN photos ON photos.id = plant_photos."photoId"
+  WHERE plant_photos."plantId" = plants.id ORDER BY photos."takenAt" DESC LIMIT 1
+)`;
+
+/** A `requestedDate` outside the holiday's remaining days gives the first of them. */
+export async function getRound(
+  context: AppContext,
+  token: string,
+  language: Language,
+  requestedDate?: string,
+): Promise<Round> {
+  const { link, day } = await resolveToken(context, token);
+  const firstDate = getLaterDate(link.startsOn, day.today);
+  const length = countDaysBetween(firstDate, link.endsOn) + 1;
+  const dates = Array.from({ length }, (_, index) => addDays(firstDate, index));
+  const date = requestedDate && dates.includes(requestedDate) ? requestedDate : firstDate;
+  return {
+    today: day.today,
+    date,
+    dates,
+    items: await listRoundItems(context, day, date, language),
+    undoableTaskIds: (await listUndoableTasks(context, day, link.id)).map((task) => task.id),
+  };
+}
+
+/** Ignores tasks outside today's round, such as those of a page that was left open overnight. */
+export async function updateRound(
+  context: AppContext,
+  token: string,
+  { action, taskIds }: RoundUpdate,
+): Promise<void> {
+  const { gardenId, ownerId } = (await resolveToken(context, token)).day;
+  await enforceRateLimit(context, UPDATE_LIMIT, ownerId);
+
+  await runWithReplan(context, { userId: ownerId, gardenId }, async (transaction, day) => {
+    // The owner may have revoked the link while this request waited for the lock.
+    const { link } = await resolveToken(transaction, token);
+    if (day.today < link.startsOn) return;
+
+    const applyUpdate = action === 'complete' ? completeRoundTasks : undoRoundTasks;
+    await applyUpdate(transaction, day, link.id, taskIds);
+    await publishEvent(
+      transaction,
+      { type: 'holidayRoundChanged' },
+      { channels: [`user:${ownerId}`] },
+    );
+  });
+}
+
+/** Served through the token, since a signed media link would outlive a revocation. */
+export async function openRoundPhoto(
+  context: AppContext,
+  token: string,
+  plantId: string,
+): Promise<Readable> {
+  const { link } = await resolveToken(context, token);
+  const [plant] = await queryRows<Pick<RoundPlant, 'photoId'>>(
+    context.database,
+    `SELECT ${LATEST_PHOTO_ID} AS "photoId" FROM plants
+     WHERE id = $1 AND "gardenId" = $2 AND status = ANY($3)`,
+    [plantId, link.gardenId, LIVING_STATUSES],
+  );
+  if (!plant?.photoId) throw createNotFoundError('photo of plant', plantId);
+  return openPhotoFile(context, plant.photoId, 'thumbnail');
+}
+
+async function listRoundItems(
+  { database }: AppContext,
+  day: GardenDay,
+  date: string,
+  language: Language,
+): Promise<RoundItem[]> {
+  const { gardenId, today } = day;
+  const tasks = await database.findBy(TaskEntity, [
+    { gardenId, closedOn: IsNull() },
+    { gardenId, closedOn: today, state: 'done' },
+  ]);
+  const rows = await queryRows<PlantSummaryRow & Pick<RoundPlant, 'exposure' | 'photoId'>>(
+    database,
+    `SELECT ${PLANT_SUMMARY_COLUMNS}, exposure, ${LATEST_PHOTO_ID} AS "photoId"
+     FROM plants WHERE "gardenId" = $1 AND status = ANY($2)`,
+    [gardenId, LIVING_STATUSES],
+  );
+  const plants = rows.map((row) => ({
+    ...row,
+    name: toPlantSummary(row, language).commonName,
+    hasToxicLookalike: findCareSheet(row.speciesName)?.hasToxicLookalike ?? false,
+  }));
+  return planRound(tasks, plants, day, date);
+}
+
+async function completeRoundTasks(
+  context: AppContext,
+  day: GardenDay,
+  linkId: string,
+  requestedIds: string[],
+): Promise<void> {
+  const items = await listRoundItems(context, day, day.today, DEFAULT_LANGUAGE);
+  const taskIds = items
+    .filter((item) => item.state === 'open')
+    .flatMap((item) => item.taskId ?? [])
+    .filter((taskId) => requestedIds.includes(taskId));
+  if (taskIds.length === 0) return;
+
+  const completedAt = context.clock.now();
+  await markTasksDone(context, day, taskIds, completedAt);
+  const completions = taskIds.map((taskId) => ({ taskId, linkId, completedAt }));
+  await context.database.upsert(HolidayCompletionEntity, completions, ['taskId']);
+}
+
+async function undoRoundTasks(
+  context: AppContext,
+  day: GardenDay,
+  linkId: string,
+  requestedIds: string[],
+): Promise<void> {
+  const tasks = await listUndoableTasks(context, day, linkId);
+  const requestedTasks = tasks.filter((task) => requestedIds.includes(task.id));
+  await markTasksOpen(context, day, requestedTasks);
+}
+
+/** The tasks that were completed today through this link. */
+function listUndoableTasks(
+  { database }: AppContext,
+  day: GardenDay,
+  linkId: string,
+): Promise<TaskEntity[]> {
+  return queryRows<TaskEntity>(
+    database,
+    `${SELECT_COMPLETED_TASKS} AND tasks."closedOn" = $2 ORDER BY tasks."dueOn"`,
+    [linkId, day.today],
+  );
+}

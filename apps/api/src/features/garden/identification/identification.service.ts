@@ -1,0 +1,60 @@
+import {
+  MIN_CERTAIN_CONFIDENCE,
+  type Candidate,
+  type Identification,
+  type Language,
+  type Species,
+} from '@plotling/contract';
+import type { SpeciesScore } from '../../../adapters/recognizer/recognizer';
+import type { Actor, AppContext } from '../../../context';
+import { getTranslator } from '../../../lib/translate';
+import { findCareSheet, localizeCareSheet, type SpeciesLocale } from '../../knowledge/species/species-catalog';
+import { getSpeciesLocale } from '../../knowledge/species/species.service';
+import { analyzePhoto } from './analysis.service';
+import { IdentificationEntity } from './identification.entity';
+import { getPhotoToxicity } from './toxicity.rules';
+
+export async function createIdentification(
+  context: AppContext,
+  actor: Actor,
+  id: string,
+  photoId: string,
+): Promise<Identification> {
+  const prediction = await analyzePhoto(context, actor, photoId, (image, signal) =>
+    context.adapters.recognizer.predictSpecies(image, signal),
+  );
+  const locale = await getSpeciesLocale(context, actor);
+  const candidates = prediction.candidates.map((score) => toCandidate(score, locale));
+  const careText = candidates[0] ? buildCareText(candidates[0].careSheet, actor.language) : '';
+
+  const identification: IdentificationEntity = {
+    id,
+    photoId,
+    isPlant: prediction.isPlant,
+    candidates: prediction.candidates,
+    conditionLabel: prediction.condition,
+    createdAt: context.clock.now(),
+  };
+  await context.database.upsert(IdentificationEntity, identification, ['id']);
+  return { ...identification, candidates, careText };
+}
+
+export function toCandidate(
+  { species, confidence }: SpeciesScore,
+  locale: SpeciesLocale,
+): Candidate {
+  const sheet = findCareSheet(species);
+  if (!sheet) throw new Error(`recognized species "${species}" has no care sheet`);
+  return {
+    species,
+    confidence,
+    isUncertain: confidence < MIN_CERTAIN_CONFIDENCE,
+    careSheet: { ...localizeCareSheet(sheet, locale), toxicity: getPhotoToxicity(sheet) },
+  };
+}
+
+function buildCareText(species: Species, language: Language): string {
+  const translate = getTranslator(language, 'care');
+  const watering = translate('watering', { count: species.wateringDays[species.season] });
+  return `${watering} ${translate(`light.${species.light}`)}`;
+}

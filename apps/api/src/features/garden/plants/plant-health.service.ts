@@ -1,0 +1,54 @@
+import { LIVING_STATUSES, type Diagnosis } from '@plotling/contract';
+import { Any } from 'typeorm';
+import type { Actor, AppContext } from '../../../context';
+import { queryRows } from '../../../database/query';
+import { ApiError } from '../../../lib/api-error';
+import { scheduleDiagnosisTask } from '../agenda/diagnosis-task.service';
+import type { GardenDay } from '../agenda/garden-day';
+import { getOwnPlantEntity } from './plant-list.service';
+import { derivePlantStatus } from './plant-status.rules';
+import { PlantEntity } from './plant.entity';
+
+type PlantDiagnosisRow = Pick<Diagnosis, 'id' | 'plantId' | 'state' | 'followUpOn'>;
+
+export async function getLivingPlantEntity(
+  context: AppContext,
+  actor: Actor,
+  id: string,
+): Promise<PlantEntity> {
+  const plant = await getOwnPlantEntity(context, actor, id);
+  if (!LIVING_STATUSES.includes(plant.status)) {
+    throw new ApiError('plantNotLiving', `plant ${id} has status "${plant.status}"`);
+  }
+  return plant;
+}
+
+/** Reads the table directly, because the diagnoses feature imports this one. */
+export function listPlantDiagnoses(
+  { database }: AppContext,
+  plantId: string,
+): Promise<PlantDiagnosisRow[]> {
+  return queryRows<PlantDiagnosisRow>(
+    database,
+    'SELECT id, "plantId", state, "followUpOn" FROM diagnoses WHERE "plantId" = $1',
+    [plantId],
+  );
+}
+
+/** Sets a living plant's status from its diagnoses. A dead or removed plant keeps its status. */
+export async function refreshPlantStatus(context: AppContext, id: string): Promise<void> {
+  const diagnoses = await listPlantDiagnoses(context, id);
+  const status = derivePlantStatus(diagnoses.map((diagnosis) => diagnosis.state));
+  await context.database.update(PlantEntity, { id, status: Any(LIVING_STATUSES) }, { status });
+}
+
+/** Unresolved diagnoses apply again, each with a check task. Call it inside `runWithReplan`. */
+export async function revivePlant(context: AppContext, day: GardenDay, id: string): Promise<void> {
+  const diagnoses = await listPlantDiagnoses(context, id);
+  const status = derivePlantStatus(diagnoses.map((diagnosis) => diagnosis.state));
+  await context.database.update(PlantEntity, { id }, { status });
+
+  for (const diagnosis of diagnoses.filter(({ state }) => state !== 'resolved')) {
+    await scheduleDiagnosisTask(context, day, diagnosis, 'check');
+  }
+}

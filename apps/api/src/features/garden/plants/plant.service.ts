@@ -1,0 +1,154 @@
+import {
+  LIMITS,
+  LIVING_STATUSES,
+  type CreatePlantInput,
+  type Page,
+  type Plant,
+  type UpdatePlantInput,
+} from '@plotling/contract';
+import { Any } from 'typeorm';
+import { v5 as deriveUuid } from 'uuid';
+import type { Actor, AppContext } from '../../../context';
+import { createSinglePage } from '../../../database/keyset';
+import { queryRows } from '../../../database/query';
+import { ApiError } from '../../../lib/api-error';
+import { runWithReplan } from '../agenda/planning.service';
+import { cancelPlantTasks, listDoneTaskIds } from '../agenda/task.service';
+import { getSeason } from '../gardens/climate.rules';
+import { assertOwnPhotos } from '../../account/media/photo.service';
+import { awardPoints, revokeTodaysPoints } from '../score/score.service';
+import { findCareSheet } from '../../knowledge/species/species-catalog';
+import { listPlantDiagnoses, revivePlant } from './plant-health.service';
+import { resolveSpeciesName, toPlantColumns } from './plant-input';
+import { findPlants, getOwnPlantEntity, getPlant } from './plant-list.service';
+import { PlantPhotoEntity } from './plant-photo.entity';
+import { PlantEntity } from './plant.entity';
+
+const INTERVAL_WITHOUT_CARE_SHEET_DAYS = 7;
+
+type NewPlant = CreatePlantInput & { id: string };
+
+export async function createPlant(
+  context: AppContext,
+  actor: Actor,
+  id: string,
+  input: CreatePlantInput,
+): Promise<Plant> {
+  await insertPlants(context, actor, [{ ...input, id }]);
+  return getPlant(context, actor, id);
+}
+
+/** Adds all of the plants or none. */
+export async function createPlantBatch(
+  context: AppContext,
+  actor: Actor,
+  batchId: string,
+  inputs: CreatePlantInput[],
+): Promise<Page<Plant>> {
+  const plants = inputs.map((input, index) => ({ ...input, id: deriveUuid(`${index}`, batchId) }));
+  await insertPlants(context, actor, plants);
+  const plantIds = plants.map((plant) => plant.id);
+  return createSinglePage(await findPlants(context, actor, plantIds));
+}
+
+export async function updatePlant(
+  context: AppContext,
+  actor: Actor,
+  id: string,
+  input: UpdatePlantInput,
+): Promise<Plant> {
+  await runWithReplan(context, actor, async (transaction, day) => {
+    const plant = await getOwnPlantEntity(transaction, actor, id);
+    const zones = await listOtherPlantsZones(transaction, day.gardenId, [id]);
+    const changes = toPlantColumns(input, { today: day.today, zones });
+
+    if (input.speciesName) {
+      changes.speciesName = resolveSpeciesName(input.speciesName, actor.language);
+    }
+    if (input.wateringEveryDays && input.wateringEveryDays !== plant.wateringEveryDays) {
+      changes.intervalSeason = getSeason(day.today, day.climate);
+    }
+    if (input.status === 'dead' || input.status === 'removed') {
+      changes.status = input.status;
+      await cancelPlantTasks(transaction, day, id);
+    }
+    if (input.status === 'healthy' && !LIVING_STATUSES.includes(plant.status)) {
+      await revivePlant(transaction, day, id);
+    }
+    await transaction.database.save(PlantEntity, { ...changes, id });
+  });
+  return getPlant(context, actor, id);
+}
+
+export function deletePlant(context: AppContext, actor: Actor, id: string): Promise<void> {
+  return runWithReplan(context, actor, async (transaction) => {
+    const plant = await getOwnPlantEntity(transaction, actor, id);
+    const doneTaskIds = await listDoneTaskIds(transaction, plant.id);
+    const diagnoses = await listPlantDiagnoses(transaction, plant.id);
+    const diagnosisIds = diagnoses.map((diagnosis) => diagnosis.id);
+    await revokeTodaysPoints(transaction, actor, [plant.id, ...doneTaskIds, ...diagnosisIds]);
+    await transaction.database.delete(PlantEntity, { id: plant.id });
+  });
+}
+
+function insertPlants(context: AppContext, actor: Actor, plants: NewPlant[]): Promise<void> {
+  const plantIds = plants.map((plant) => plant.id);
+  const photoLinks = plants.flatMap(({ id, photoId }) => (photoId ? { plantId: id, photoId } : []));
+
+  return runWithReplan(context, actor, async (transaction, { gardenId, today, climate }) => {
+    const { database } = transaction;
+    if (await database.existsBy(PlantEntity, { id: Any(plantIds) })) return;
+    await assertGardenCapacity(transaction, gardenId, plants.length);
+    await assertOwnPhotos(
+      transaction,
+      actor,
+      photoLinks.map((link) => link.photoId),
+    );
+
+    const zones = await listOtherPlantsZones(transaction, gardenId, plantIds);
+    const season = getSeason(today, climate);
+    const rows = plants.map((plant) => {
+      const speciesName = resolveSpeciesName(plant.speciesName, actor.language);
+      const sheetInterval = findCareSheet(speciesName)?.wateringDays[season];
+      return {
+        ...toPlantColumns(plant, { today, zones }),
+        id: plant.id,
+        gardenId,
+        speciesName,
+        wateringEveryDays:
+          plant.wateringEveryDays ?? sheetInterval ?? INTERVAL_WITHOUT_CARE_SHEET_DAYS,
+        intervalSeason: season,
+        addedOn: today,
+        createdAt: context.clock.now(),
+      };
+    });
+    await database.insert(PlantEntity, rows);
+    await database.insert(PlantPhotoEntity, photoLinks);
+    await awardPoints(transaction, actor, { action: 'plant', subjectIds: plantIds });
+  });
+}
+
+async function assertGardenCapacity(
+  { database }: AppContext,
+  gardenId: string,
+  addedCount: number,
+) {
+  const plantCount = await database.countBy(PlantEntity, { gardenId });
+  if (plantCount + addedCount > LIMITS.plantsPerGarden) {
+    const message = `the garden has ${plantCount} plants; the limit is ${LIMITS.plantsPerGarden}`;
+    throw new ApiError('plantLimitReached', message);
+  }
+}
+
+async function listOtherPlantsZones(
+  { database }: AppContext,
+  gardenId: string,
+  excludedPlantIds: string[],
+): Promise<string[]> {
+  const rows = await queryRows<{ zone: string }>(
+    database,
+    'SELECT DISTINCT zone FROM plants WHERE "gardenId" = $1 AND zone IS NOT NULL AND id <> ALL($2)',
+    [gardenId, excludedPlantIds],
+  );
+  return rows.map((row) => row.zone);
+}

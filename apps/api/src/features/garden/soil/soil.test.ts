@@ -1,0 +1,166 @@
+import { MS_PER_DAY } from '@plotling/contract';
+import { expect, test } from 'vitest';
+import {
+  addPlant,
+  completeTask,
+  listOpenWaterings,
+} from '../../../../../../test/support/garden-fixtures';
+import { addBedPlant, createWeatherSeries } from '../../../../../../test/support/soil-fixtures';
+import { startSuiteServer } from '../../../../../../test/support/suite-server';
+
+const server = await startSuiteServer();
+
+async function createBed(plantOverrides = {}, rainMmByOffset = {}) {
+  const gardener = await server.createGardener({ soilType: 'loam' });
+  await server.setForecast(createWeatherSeries(gardener, rainMmByOffset));
+  const plant = await addBedPlant(gardener, plantOverrides);
+  return {
+    gardener,
+    getMoisture: () => gardener.get(`/plants/${plant.id}/moisture`),
+    getWatering: async () => (await listOpenWaterings(gardener))[0],
+    updateGarden: (changes) => gardener.patch(`/gardens/${gardener.garden.id}`, changes),
+  };
+}
+
+test('by default a watering on moist soil stays due and says how long it can wait', async () => {
+  const { gardener, getWatering } = await createBed();
+
+  expect(await getWatering()).toMatchObject({
+    dueOn: gardener.getDate(),
+    moistUntil: gardener.getDate(4),
+  });
+});
+
+test('the switch postpones a watering until the soil dries', async () => {
+  const { gardener, getWatering, updateGarden } = await createBed();
+
+  await updateGarden({ soilAwareWatering: true });
+
+  expect(await getWatering()).toMatchObject({ dueOn: gardener.getDate(4), state: 'pending' });
+});
+
+test('sandy soil dries sooner than loam', async () => {
+  const { gardener, getWatering, updateGarden } = await createBed();
+
+  await updateGarden({ soilAwareWatering: true, soilType: 'sandy' });
+
+  expect(await getWatering()).toMatchObject({ dueOn: gardener.getDate() });
+});
+
+test.each([
+  ['advances a listed crop', 'Solanum lycopersicum', 4],
+  ['does not advance another plant', 'Lavandula', 11],
+])('on dry soil the switch %s', async (_name, speciesName, expectedOffset) => {
+  const { gardener, getWatering, updateGarden } = await createBed({
+    speciesName,
+    wateringEveryDays: 14,
+  });
+
+  await updateGarden({ soilAwareWatering: true });
+
+  expect(await getWatering()).toMatchObject({ dueOn: gardener.getDate(expectedOffset) });
+});
+
+test.each([
+  ['a pot', { isInGround: false }, 'notInOpenGround'],
+  ['a plant of unknown planting', { isInGround: undefined }, 'notInOpenGround'],
+  ['a greenhouse bed', { exposure: 'covered' }, 'notInOpenGround'],
+  ['a new planting', { plantedOn: null }, 'establishing'],
+])('%s keeps its interval', async (_name, plantOverrides, status) => {
+  const { gardener, getMoisture, getWatering, updateGarden } = await createBed(plantOverrides);
+
+  await updateGarden({ soilAwareWatering: true });
+
+  expect(await getWatering()).toMatchObject({ dueOn: gardener.getDate(), moistUntil: null });
+  expect(await getMoisture()).toMatchObject({ status });
+});
+
+test('a weather outage restores the plain interval', async () => {
+  const { gardener, getMoisture, getWatering, updateGarden } = await createBed();
+  await updateGarden({ soilAwareWatering: true });
+
+  await server.setForecast(null);
+
+  expect(await getWatering()).toMatchObject({ dueOn: gardener.getDate(), moistUntil: null });
+  expect(await getMoisture()).toEqual({ status: 'weatherUnavailable' });
+});
+
+test('rain that fell fills the soil', async () => {
+  const { getMoisture } = await createBed({}, { [-1]: 30 });
+
+  expect(await getMoisture()).toMatchObject({ status: 'estimated', moisture: 1 });
+});
+
+test('rain that is only forecast does not extend the wait', async () => {
+  const { gardener, getMoisture } = await createBed({}, { 0: 30, 1: 30 });
+
+  expect(await getMoisture()).toMatchObject({ moistUntil: gardener.getDate(4) });
+});
+
+test("yesterday's forecast rain does not count before the weather is refreshed", async () => {
+  const { gardener, getMoisture } = await createBed({}, { 0: 30 });
+
+  server.clock.advanceBy(MS_PER_DAY);
+
+  expect(await getMoisture()).toMatchObject({ moistUntil: gardener.getDate(3) });
+});
+
+test('with the switch on, a rain skip restarts the interval of an unlisted plant', async () => {
+  const { gardener, getWatering, updateGarden } = await createBed(
+    { speciesName: 'Lavandula' },
+    { 0: 5 },
+  );
+  await updateGarden({ soilAwareWatering: true, soilType: 'sandy' });
+  expect(await getWatering()).toMatchObject({ state: 'skipped' });
+
+  server.clock.advanceBy(MS_PER_DAY);
+  await server.setForecast(createWeatherSeries(gardener, { [-1]: 5 }));
+
+  expect(await getWatering()).toMatchObject({ dueOn: gardener.getDate(2) });
+});
+
+async function skipWateringForRain(fallenMm) {
+  const gardener = await server.createGardener();
+  await server.setForecast(createWeatherSeries(gardener, { 0: 8 }));
+  await addPlant(gardener);
+  server.clock.advanceBy(MS_PER_DAY);
+  await server.setForecast(createWeatherSeries(gardener, { [-1]: fallenMm }));
+  return gardener;
+}
+
+test('a skipped watering returns when its rain did not come', async () => {
+  const gardener = await skipWateringForRain(1);
+
+  expect(await listOpenWaterings(gardener)).toMatchObject([
+    { state: 'pending', dueOn: gardener.getDate(), missedRain: { forecastMm: 8, fallenMm: 1 } },
+  ]);
+});
+
+test('a skip stands when 5 mm fell', async () => {
+  const gardener = await skipWateringForRain(5);
+
+  expect(await listOpenWaterings(gardener)).toMatchObject([
+    { dueOn: gardener.getDate(6), missedRain: null },
+  ]);
+});
+
+test('a snooze of two intervals on moist soil saves two waterings', async () => {
+  const { gardener, getWatering } = await createBed({ wateringEveryDays: 2 });
+  const watering = await getWatering();
+  await gardener.post(`/tasks/${watering.id}/snooze`, { until: watering.moistUntil });
+  server.clock.advanceBy(4 * MS_PER_DAY);
+  await server.setForecast(createWeatherSeries(gardener));
+
+  await completeTask(gardener, watering);
+
+  expect(await gardener.get('/agenda/savings')).toEqual({ savedWateringCount: 2 });
+});
+
+test('a postponed watering that is done at once saves nothing', async () => {
+  const { gardener, getWatering, updateGarden } = await createBed();
+  await updateGarden({ soilAwareWatering: true });
+
+  await completeTask(gardener, await getWatering());
+
+  expect(await gardener.get('/agenda/savings')).toEqual({ savedWateringCount: 0 });
+});
