@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useHolidayRoundSync } from './hooks/queries/holiday';
 import { useNotificationPermission, useUpcomingReminders } from './hooks/queries/reminders';
 import { useUser } from './hooks/queries/user';
-import { useCompletionSync } from './hooks/useCompletionSync';
+import { useCompletionSync } from './offline/useCompletionSync';
 import { useDeviceServices } from './hooks/useDeviceServices';
 import { scheduleReminders } from './services/reminders';
 import { useIsSignedIn } from './stores/session-store';

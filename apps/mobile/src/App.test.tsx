@@ -17,7 +17,7 @@ import { Linking } from 'react-native';
 import { App } from './App';
 import { deviceServices } from './device';
 import { apiClient } from './services/api-client';
-import { clearQueryCache } from './services/query-client';
+import { clearQueryCache } from './offline/query-client';
 import { endSession, startSession } from './services/session';
 
 jest.mock('expo-secure-store');

@@ -8,7 +8,7 @@ import { ToastHost } from './components';
 import { useAppStartup } from './hooks/useAppStartup';
 import { DeviceServicesContext } from './hooks/useDeviceServices';
 import { RootNavigator } from './navigation/RootNavigator';
-import { persistOptions, queryClient } from './services/query-client';
+import { persistOptions, queryClient } from './offline/query-client';
 import type { DeviceServices } from './types/device-services';
 
 void SplashScreen.preventAutoHideAsync();

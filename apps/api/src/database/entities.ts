@@ -9,11 +9,17 @@ import { SessionEntity } from '../features/account/auth/session.entity';
 import { BadgeEntity } from '../features/community/badges/badge.entity';
 import { BlockEntity } from '../features/community/blocks/block.entity';
 import { CommentEntity } from '../features/community/comments/comment.entity';
-import { DiagnosisEntity, RecoveryCheckEntity } from '../features/garden/diagnoses/diagnosis.entities';
+import {
+  DiagnosisEntity,
+  RecoveryCheckEntity,
+} from '../features/garden/diagnoses/diagnosis.entities';
 import { FollowEntity } from '../features/community/follows/follow.entity';
 import { ForumReplyEntity, ForumTopicEntity } from '../features/community/forum/forum.entities';
 import { GardenEntity } from '../features/garden/gardens/garden.entity';
-import { HolidayCompletionEntity, HolidayLinkEntity } from '../features/garden/holiday/holiday.entities';
+import {
+  HolidayCompletionEntity,
+  HolidayLinkEntity,
+} from '../features/garden/holiday/holiday.entities';
 import { IdentificationEntity } from '../features/garden/identification/identification.entity';
 import {
   WeeklyScoreCountEntity,
@@ -27,7 +33,10 @@ import {
 import { MapCellEntity, MapPinEntity } from '../features/community/map/map.entities';
 import { PhotoEntity } from '../features/account/media/photo.entity';
 import { VideoEntity } from '../features/account/media/video.entity';
-import { ModerationActionEntity, ReportEntity } from '../features/community/moderation/moderation.entities';
+import {
+  ModerationActionEntity,
+  ReportEntity,
+} from '../features/community/moderation/moderation.entities';
 import { PlantPhotoEntity } from '../features/garden/plants/plant-photo.entity';
 import { PlantEntity } from '../features/garden/plants/plant.entity';
 import { PostEntity, PostPhotoEntity } from '../features/community/posts/post.entities';

@@ -1,6 +1,6 @@
 import type { Channel, SocketEvent } from '@plotling/contract';
 import { useQueryClient, type QueryKey } from '@tanstack/react-query';
-import { restartQueries } from '../services/restart-queries';
+import { restartQueries } from '../offline/restart-queries';
 import { useSocketEvents } from './useSocketEvents';
 
 /** Subscribes to `channel`, and refetches `queryKey` after each event that `isAffectedBy` accepts. */

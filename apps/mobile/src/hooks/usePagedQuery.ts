@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { Cursor } from '../services/api-client';
-import { LIVE_QUERY_OPTIONS } from '../services/query-client';
+import { LIVE_QUERY_OPTIONS } from '../offline/query-client';
 
 /** A list that loads as it scrolls. Render the result in a `PagedList`. */
 export function usePagedQuery<Item>(

@@ -5,9 +5,13 @@ import { bellRoutes } from '../screens/bell/routes';
 import { communityRoutes } from '../screens/community/routes';
 import { diagnoseRoutes } from '../screens/diagnose/routes';
 import { filmRoutes } from '../screens/film/routes';
+import { forumRoutes } from '../screens/forum/routes';
+import { gardenPageRoutes } from '../screens/garden-page/routes';
 import { holidayRoutes } from '../screens/holiday/routes';
+import { moderationRoutes } from '../screens/moderation/routes';
 import { nearbyRoutes } from '../screens/nearby/routes';
 import { plantRoutes } from '../screens/plants/routes';
+import { postRoutes } from '../screens/posts/routes';
 import { progressRoutes } from '../screens/progress/routes';
 import { recoveryRoutes } from '../screens/recovery/routes';
 import { scanRoutes } from '../screens/scan/routes';
@@ -23,9 +27,13 @@ export const ROUTES = {
   ...communityRoutes,
   ...diagnoseRoutes,
   ...filmRoutes,
+  ...forumRoutes,
+  ...gardenPageRoutes,
   ...holidayRoutes,
+  ...moderationRoutes,
   ...nearbyRoutes,
   ...plantRoutes,
+  ...postRoutes,
   ...progressRoutes,
   ...recoveryRoutes,
   ...scanRoutes,

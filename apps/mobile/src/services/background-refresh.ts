@@ -1,8 +1,8 @@
-import { restoreCompletionQueue, useCompletionQueueStore } from '../stores/completion-queue-store';
+import { restoreCompletionQueue, useCompletionQueueStore } from '../offline/completion-queue-store';
 import { restorePreferences } from '../stores/preferences-store';
 import { useSessionStore } from '../stores/session-store';
 import type { DeviceServices } from '../types/device-services';
-import { createQueueIndex } from '../utils/queued-tasks';
+import { createQueueIndex } from '../offline/queued-tasks';
 import { getErrorCode } from './api-error';
 import { fetchReminders, omitCompletedReminders, scheduleReminders } from './reminders';
 import { restoreSession } from './session';

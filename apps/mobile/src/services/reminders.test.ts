@@ -5,7 +5,7 @@ import { defineTask } from 'expo-task-manager';
 import { registerBackgroundRefresh } from '../device/background-task';
 import { notifications } from '../device/notifications';
 import { activateLanguage } from '../locales/i18n';
-import { createQueueIndex } from '../utils/queued-tasks';
+import { createQueueIndex } from '../offline/queued-tasks';
 import { apiClient } from './api-client';
 import { listDueReminders, omitCompletedReminders, scheduleReminders } from './reminders';
 

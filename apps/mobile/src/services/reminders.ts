@@ -1,7 +1,7 @@
 import type { Reminder, Reminders } from '@plotling/contract';
 import { i18n } from '../locales/i18n';
 import type { LocalNotification, NotificationService } from '../types/device-services';
-import type { QueueIndex } from '../utils/queued-tasks';
+import type { QueueIndex } from '../offline/queued-tasks';
 import { serializeCalls } from '../utils/serialize-calls';
 import { apiClient } from './api-client';
 

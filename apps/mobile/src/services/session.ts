@@ -4,7 +4,7 @@ import { useSessionStore } from '../stores/session-store';
 import type { DeviceServices, TokenStore } from '../types/device-services';
 import { showErrorToast } from '../utils/toasts';
 import { configureApiClient } from './api-client';
-import { clearQueryCache } from './query-client';
+import { clearQueryCache } from '../offline/query-client';
 
 /** Points the API client at the server and resumes the stored session, if any. */
 export async function restoreSession(services: DeviceServices): Promise<void> {

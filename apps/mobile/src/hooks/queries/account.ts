@@ -2,7 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { deleteAccount, fetchAbout, shareExport } from '../../services/account';
 import { endSession } from '../../services/session';
-import { listQueueItems, removeItems } from '../../stores/completion-queue-store';
+import { listQueueItems, removeItems } from '../../offline/completion-queue-store';
 import { usePreferencesStore } from '../../stores/preferences-store';
 import { showToast } from '../../utils/toasts';
 import { useDeviceServices } from '../useDeviceServices';

@@ -17,9 +17,9 @@ import {
   fetchTasks,
   snoozeTask,
 } from '../../services/agenda';
-import { TRANSIENT_QUERY_OPTIONS } from '../../services/query-client';
-import { applyQueueToTasks } from '../../utils/queued-tasks';
-import { useCompletionQueue } from '../useCompletionQueue';
+import { TRANSIENT_QUERY_OPTIONS } from '../../offline/query-client';
+import { applyQueueToTasks } from '../../offline/queued-tasks';
+import { useCompletionQueue } from '../../offline/useCompletionQueue';
 import { useIdempotentRequest } from '../useIdempotentRequest';
 
 export const agendaKeys = {

@@ -8,7 +8,7 @@ import {
   requestSecondOpinion,
   sendQuestion,
 } from '../../services/assistant';
-import { queryClient, TRANSIENT_QUERY_OPTIONS } from '../../services/query-client';
+import { queryClient, TRANSIENT_QUERY_OPTIONS } from '../../offline/query-client';
 import { usePagedQuery } from '../usePagedQuery';
 
 const assistantKeys = {

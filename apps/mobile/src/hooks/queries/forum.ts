@@ -12,7 +12,7 @@ import {
   updateTopic,
   type TopicFilter,
 } from '../../services/forum';
-import { LIVE_QUERY_OPTIONS } from '../../services/query-client';
+import { LIVE_QUERY_OPTIONS } from '../../offline/query-client';
 import type { DraftPhoto } from '../../utils/local-photo';
 import { useIdempotentRequest } from '../useIdempotentRequest';
 import { useLiveInvalidation } from '../useLiveInvalidation';

@@ -14,7 +14,7 @@ import {
   type FollowerState,
 } from '../../services/garden-pages';
 import { updateGarden } from '../../services/gardens';
-import { LIVE_QUERY_OPTIONS } from '../../services/query-client';
+import { LIVE_QUERY_OPTIONS } from '../../offline/query-client';
 import type { DraftPhoto } from '../../utils/local-photo';
 import { useLiveInvalidation } from '../useLiveInvalidation';
 import { usePagedQuery } from '../usePagedQuery';

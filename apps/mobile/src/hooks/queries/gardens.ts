@@ -8,7 +8,7 @@ import {
 } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { createGarden, fetchGarden, searchTowns, updateGarden } from '../../services/gardens';
-import { TRANSIENT_QUERY_OPTIONS } from '../../services/query-client';
+import { TRANSIENT_QUERY_OPTIONS } from '../../offline/query-client';
 import { updateUser } from '../../services/user';
 import { useIdempotencyKey } from '../useIdempotencyKey';
 import { userKeys, useUser } from './user';

@@ -1,6 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { fetchHolidayLinkStatus, revokeHolidayLink, saveHolidayLink } from '../../services/holiday';
-import { restartQueries } from '../../services/restart-queries';
+import { restartQueries } from '../../offline/restart-queries';
 import { useSocketEvents } from '../useSocketEvents';
 
 const holidayKeys = { status: ['holiday-link'] as const };

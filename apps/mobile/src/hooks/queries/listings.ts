@@ -9,7 +9,7 @@ import {
   renewListing,
   updateListing,
 } from '../../services/listings';
-import { LIVE_QUERY_OPTIONS } from '../../services/query-client';
+import { LIVE_QUERY_OPTIONS } from '../../offline/query-client';
 import type { DraftPhoto } from '../../utils/local-photo';
 import { useIdempotentRequest } from '../useIdempotentRequest';
 import { usePagedQuery } from '../usePagedQuery';

@@ -7,7 +7,7 @@ import {
   fetchPinPreviews,
   type ClusterFilter,
 } from '../../services/map';
-import { LIVE_QUERY_OPTIONS } from '../../services/query-client';
+import { LIVE_QUERY_OPTIONS } from '../../offline/query-client';
 import { usePagedQuery } from '../usePagedQuery';
 
 export const mapKeys = {

@@ -1,7 +1,7 @@
 import { expect, test } from '@jest/globals';
 import { waitFor } from '@testing-library/react-native';
 import { apiClient } from '../../services/api-client';
-import { queryClient } from '../../services/query-client';
+import { queryClient } from '../../offline/query-client';
 import { plantKeys, plantsQueryOptions } from './plants';
 
 test("a cancelled fetch's late reply does not overwrite a plant page", async () => {

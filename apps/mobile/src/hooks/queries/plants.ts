@@ -21,7 +21,7 @@ import {
   fetchPlantHistory,
   updatePlant,
 } from '../../services/plants';
-import { applyWateringToPlant } from '../../utils/queued-tasks';
+import { applyWateringToPlant } from '../../offline/queued-tasks';
 import { useIdempotentRequest } from '../useIdempotentRequest';
 import { useQueuedWaterings } from './agenda';
 

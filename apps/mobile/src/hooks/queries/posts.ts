@@ -9,7 +9,7 @@ import {
   fetchPost,
   type PostFilter,
 } from '../../services/posts';
-import { LIVE_QUERY_OPTIONS } from '../../services/query-client';
+import { LIVE_QUERY_OPTIONS } from '../../offline/query-client';
 import type { DraftPhoto } from '../../utils/local-photo';
 import { useIdempotentRequest } from '../useIdempotentRequest';
 import { useLiveInvalidation } from '../useLiveInvalidation';

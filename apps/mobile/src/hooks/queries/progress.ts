@@ -6,7 +6,7 @@ import {
   fetchUnseenBadges,
   markBadgeSeen,
 } from '../../services/progress';
-import { LIVE_QUERY_OPTIONS } from '../../services/query-client';
+import { LIVE_QUERY_OPTIONS } from '../../offline/query-client';
 import { useSocketEvents } from '../useSocketEvents';
 
 const progressKeys = {

@@ -1,7 +1,7 @@
 import { isReelUnfinished, type Reel, type ReelMood } from '@plotling/contract';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { updateGarden } from '../../services/gardens';
-import { LIVE_QUERY_OPTIONS } from '../../services/query-client';
+import { LIVE_QUERY_OPTIONS } from '../../offline/query-client';
 import {
   changeReelMood,
   createReel,

@@ -1,7 +1,7 @@
 import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
-import { TRANSIENT_QUERY_OPTIONS } from '../../services/query-client';
+import { TRANSIENT_QUERY_OPTIONS } from '../../offline/query-client';
 import { fetchReminders, listDueReminders, omitCompletedReminders } from '../../services/reminders';
-import { useCompletionQueue } from '../useCompletionQueue';
+import { useCompletionQueue } from '../../offline/useCompletionQueue';
 import { useDeviceServices } from '../useDeviceServices';
 import { useNow } from '../useNow';
 import { agendaKeys } from './agenda';

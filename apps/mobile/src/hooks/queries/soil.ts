@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { TRANSIENT_QUERY_OPTIONS } from '../../services/query-client';
+import { TRANSIENT_QUERY_OPTIONS } from '../../offline/query-client';
 import { fetchSoilMoisture, fetchWateringSavings } from '../../services/soil';
 import { isSoilMoist } from '../../utils/plant-mood';
 import { tasksQueryOptions } from './agenda';

@@ -1,5 +1,5 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { TRANSIENT_QUERY_OPTIONS } from '../../services/query-client';
+import { TRANSIENT_QUERY_OPTIONS } from '../../offline/query-client';
 import { fetchSpecies, searchSpecies } from '../../services/species';
 
 const speciesKeys = {

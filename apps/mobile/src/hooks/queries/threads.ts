@@ -2,7 +2,7 @@ import type { Thread } from '@plotling/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { LIVE_QUERY_OPTIONS } from '../../services/query-client';
+import { LIVE_QUERY_OPTIONS } from '../../offline/query-client';
 import {
   fetchThread,
   fetchThreadMessages,

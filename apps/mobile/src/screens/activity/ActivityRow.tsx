@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { AppText, Avatar, ListItem, Sprite, Tag } from '../../components';
 import { spotImages } from '../../constants/art';
 import { useRelativeTime } from '../../hooks/useRelativeTime';
-import { joinDetails } from '../community/details';
-import { styles } from '../community/styles/Content.styles';
+import { joinDetails } from '../../utils/details';
+import { styles } from '../../components/community/styles/Content.styles';
 import { useActivityOpener } from './useActivityOpener';
 
 export function ActivityRow({ activity }: { activity: Activity }) {

@@ -7,10 +7,10 @@ import { spotImages } from '../../constants/art';
 import { useTasks } from '../../hooks/queries/agenda';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { findLockedTaskIds } from '../../utils/task-state';
-import type { AgendaRow } from './agenda-rows';
+import type { AgendaRow } from '../../utils/agenda-rows';
 import { DayHeading } from './DayHeading';
 import { styles } from './styles/AgendaScreen.styles';
-import { TaskRow } from './TaskRow';
+import { TaskRow } from '../../components/agenda/TaskRow';
 import { ZoneHeading } from './ZoneHeading';
 
 interface AgendaListProps {

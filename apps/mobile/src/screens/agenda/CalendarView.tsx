@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import { AppText, Card, FactRow, Notice, QueryView, Skeleton } from '../../components';
 import { iconImages } from '../../constants/art';
 import { usePlants } from '../../hooks/queries/plants';
-import { buildDayRows } from './agenda-rows';
+import { buildDayRows } from '../../utils/agenda-rows';
 import { AgendaList } from './AgendaList';
 import { MonthGrid, type DateSelectionProps } from './MonthGrid';
 import { styles } from './styles/AgendaScreen.styles';
 import { useCalendarMonth, type CalendarDay } from './useCalendarMonth';
-import { WeatherCredit } from './WeatherCredit';
+import { WeatherCredit } from '../../components/agenda/WeatherCredit';
 
 export function CalendarView(selection: DateSelectionProps) {
   const { t } = useTranslation('agenda');

@@ -1,13 +1,13 @@
 import { beforeAll, beforeEach, expect, jest, test } from '@jest/globals';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { activateLanguage } from '../../locales/i18n';
-import { enqueueItem } from '../../stores/completion-queue-store';
+import { enqueueItem } from '../../offline/completion-queue-store';
 import { showWarningToast } from '../../utils/toasts';
 import { CompleteAllButton } from './CompleteAllButton';
 
 jest.mock('../../components/Icon');
 jest.mock('../../hooks/queries/user', () => ({ useUser: () => ({ data: { id: 'user' } }) }));
-jest.mock('../../stores/completion-queue-store');
+jest.mock('../../offline/completion-queue-store');
 jest.mock('../../utils/toasts');
 
 const TODAY = '2027-07-10';

@@ -4,7 +4,7 @@ import { AppText, Icon, Touchable } from '../../components';
 import { isInSeasonAfter, isTaskOpen } from '../../utils/task-state';
 import { showWarningToast } from '../../utils/toasts';
 import { styles } from './styles/Heading.styles';
-import { useTaskCompletion } from './useTaskCompletion';
+import { useTaskCompletion } from '../../hooks/agenda/useTaskCompletion';
 
 interface CompleteAllButtonProps {
   /** The name of the day or zone. */

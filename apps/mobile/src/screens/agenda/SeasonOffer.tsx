@@ -6,8 +6,8 @@ import { spotImages } from '../../constants/art';
 import { useApplySeasonalIntervals, useSeasonalIntervals } from '../../hooks/queries/agenda';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { showToast } from '../../utils/toasts';
-import { OfferCard } from './OfferCard';
-import { styles } from './styles/OfferCard.styles';
+import { OfferCard } from '../../components/agenda/OfferCard';
+import { styles } from '../../components/agenda/styles/OfferCard.styles';
 
 /** Offers the new season's watering intervals, or renders `fallback` when there are none. */
 export function SeasonOffer({ fallback }: { fallback: ReactNode }) {

@@ -1,12 +1,12 @@
 import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import { useTasks } from '../../hooks/queries/agenda';
-import { ReminderOffer } from '../reminders/ReminderOffer';
-import { buildAgendaRows } from './agenda-rows';
+import { ReminderOffer } from '../../components/reminders/ReminderOffer';
+import { buildAgendaRows } from '../../utils/agenda-rows';
 import { AgendaList } from './AgendaList';
 import { SeasonOffer } from './SeasonOffer';
 import { styles } from './styles/AgendaScreen.styles';
-import { WeatherCredit } from './WeatherCredit';
+import { WeatherCredit } from '../../components/agenda/WeatherCredit';
 
 const ListHeader = memo(function ListHeader() {
   return (

@@ -2,10 +2,10 @@ import type { Task } from '@plotling/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { tasksQueryOptions, useAgendaRange } from '../../hooks/queries/agenda';
-import { useCompletionQueue } from '../../hooks/useCompletionQueue';
+import { useCompletionQueue } from '../../offline/useCompletionQueue';
 import { getMonthRange } from '../../utils/calendar-month';
-import { applyQueueToTasks } from '../../utils/queued-tasks';
-import { groupTasksByDate } from './agenda-rows';
+import { applyQueueToTasks } from '../../offline/queued-tasks';
+import { groupTasksByDate } from '../../utils/agenda-rows';
 
 export interface CalendarDay {
   date: string;

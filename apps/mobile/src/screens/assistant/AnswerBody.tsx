@@ -2,7 +2,7 @@ import type { AnswerMessage } from '@plotling/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Card, Tag } from '../../components';
-import { ContentMenu } from '../moderation/ContentMenu';
+import { ContentMenu } from '../../components/moderation/ContentMenu';
 import { BasedOnLine } from './BasedOnLine';
 import { styles } from './styles/AnswerBody.styles';
 import { SuggestedTaskCard } from './SuggestedTaskCard';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Header, Page, Segments } from '../../components';
 import { COMMUNITY_SEGMENTS, type CommunitySegmentName } from '../../registries/community-segments';
-import { styles } from './styles/Content.styles';
-import { useCommunityParams, type CommunityParams } from './useCommunityParams';
+import { styles } from '../../components/community/styles/Content.styles';
+import { useCommunityParams, type CommunityParams } from '../../hooks/community/useCommunityParams';
 
 const SEGMENT_NAMES = Object.keys(COMMUNITY_SEGMENTS) as CommunitySegmentName[];
 

@@ -6,7 +6,7 @@ import { TextField } from '../../components';
 import { useUpdateText, type EditableType } from '../../hooks/queries/text-edits';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { FormPage } from './FormPage';
+import { FormPage } from '../../components/community/FormPage';
 
 const REQUIRED_TEXT_SCHEMAS = {
   post: z.object({ text: updatePostSchema.shape.text.min(1) }),

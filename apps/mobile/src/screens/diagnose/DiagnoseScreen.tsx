@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useDiagnosePhoto } from '../../hooks/queries/diagnoses';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { LocalPhoto } from '../../utils/local-photo';
-import { PhotoCapture } from '../scan/PhotoCapture';
+import { PhotoCapture } from '../../components/scan/PhotoCapture';
 import { DiagnoseHeader } from './DiagnoseHeader';
 import { PlantChooser } from './PlantChooser';
 import { ProposalSteps } from './ProposalSteps';

@@ -19,7 +19,7 @@ import { usePlants } from '../../hooks/queries/plants';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getPlantMood, isLiving } from '../../utils/plant-mood';
-import { filterPlants } from '../plants/plant-filter';
+import { filterPlants } from '../../utils/plant-filter';
 import type { SickScan } from './DiagnoseScreen';
 import { styles } from './styles/PlantChooser.styles';
 

@@ -4,7 +4,7 @@ import { activateLanguage } from '../../locales/i18n';
 import { ProblemResult } from './ProblemResult';
 
 jest.mock('../../components/Icon');
-jest.mock('../scan/PhotoVerdict');
+jest.mock('../../components/scan/PhotoVerdict');
 jest.mock('./useSaveDiagnosis', () => ({ useSaveDiagnosis: () => ({ guard: {} }) }));
 
 const CANDIDATE = {

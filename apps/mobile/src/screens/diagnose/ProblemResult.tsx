@@ -6,10 +6,10 @@ import { iconImages } from '../../constants/art';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { LocalPhoto } from '../../utils/local-photo';
-import { SeverityPicker } from '../recovery/SeverityPicker';
-import { TreatmentCard } from '../recovery/TreatmentCard';
-import { PhotoVerdict } from '../scan/PhotoVerdict';
-import { useConfidenceLabel } from '../scan/useConfidenceLabel';
+import { SeverityPicker } from '../../components/recovery/SeverityPicker';
+import { TreatmentCard } from '../../components/recovery/TreatmentCard';
+import { PhotoVerdict } from '../../components/scan/PhotoVerdict';
+import { useConfidenceLabel } from '../../hooks/scan/useConfidenceLabel';
 import { DiagnoseHeader } from './DiagnoseHeader';
 import { useSaveDiagnosis } from './useSaveDiagnosis';
 

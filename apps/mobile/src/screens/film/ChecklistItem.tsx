@@ -2,11 +2,11 @@ import type { Exposure } from '@plotling/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, CachedPhoto, Icon, Tag, Touchable } from '../../components';
-import { LookalikeNotice } from '../care-sheet/LookalikeNotice';
-import { ToxicityGrid } from '../care-sheet/ToxicityGrid';
-import { styles as cardStyles } from '../scan/styles/CandidateCard.styles';
-import { useConfidenceLabel } from '../scan/useConfidenceLabel';
-import { useFitsColumn } from '../scan/useFitsColumn';
+import { LookalikeNotice } from '../../components/care-sheet/LookalikeNotice';
+import { ToxicityGrid } from '../../components/care-sheet/ToxicityGrid';
+import { styles as cardStyles } from '../../components/scan/styles/CandidateCard.styles';
+import { useConfidenceLabel } from '../../hooks/scan/useConfidenceLabel';
+import { useFitsColumn } from '../../hooks/scan/useFitsColumn';
 import type { ChecklistRow } from './film-checklist';
 import { styles } from './styles/ChecklistItem.styles';
 

@@ -13,7 +13,7 @@ import {
   Skeleton,
 } from '../../components';
 import { spotImages } from '../../constants/art';
-import { ZoneField } from '../plants/ZoneField';
+import { ZoneField } from '../../components/plants/ZoneField';
 import { ChecklistItem } from './ChecklistItem';
 import { FilmProgress } from './FilmProgress';
 import { useChecklistForm } from './useChecklistForm';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppText, Button, CachedPhoto, Icon, Notice, ProgressBar } from '../../components';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { isConnectionErrorCode } from '../../services/api-error';
-import { ReconnectNotice } from '../scan/ReconnectNotice';
+import { ReconnectNotice } from '../../components/scan/ReconnectNotice';
 import type { FilmFrame } from './film-checklist';
 import { styles } from './styles/FilmProgress.styles';
 import type { FilmAnalysis } from './useFilmAnalysis';

@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { AppText, CachedPhoto, Card, Tag } from '../../components';
 import { useDeleteTopic } from '../../hooks/queries/forum';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { Byline } from '../community/Byline';
-import { HiddenNotice } from '../community/HiddenNotice';
-import { getPhotoStyle } from '../community/photo-style';
-import { styles } from '../community/styles/Content.styles';
-import { ContentMenu } from '../moderation/ContentMenu';
+import { Byline } from '../../components/community/Byline';
+import { HiddenNotice } from '../../components/community/HiddenNotice';
+import { getPhotoStyle } from '../../components/community/photo-style';
+import { styles } from '../../components/community/styles/Content.styles';
+import { ContentMenu } from '../../components/moderation/ContentMenu';
 
 export function TopicCard({ topic }: { topic: ForumTopic }) {
   const { t } = useTranslation(['forum', 'community']);

@@ -7,11 +7,11 @@ import { useSaveTopic, useTopic } from '../../hooks/queries/forum';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { FormPage } from '../community/FormPage';
-import { PhotoField } from '../community/PhotoField';
-import { useOptionalPhoto } from '../community/useOptionalPhoto';
-import { RulesSheet } from '../moderation/RulesSheet';
-import { useRulesGate } from '../moderation/useRulesGate';
+import { FormPage } from '../../components/community/FormPage';
+import { PhotoField } from '../../components/community/PhotoField';
+import { useOptionalPhoto } from '../../hooks/community/useOptionalPhoto';
+import { RulesSheet } from '../../components/moderation/RulesSheet';
+import { useRulesGate } from '../../hooks/moderation/useRulesGate';
 import { useCategoryOptions } from './useCategoryOptions';
 
 export function NewTopicScreen({ route }: StaticScreenProps<{ category?: ForumCategory }>) {

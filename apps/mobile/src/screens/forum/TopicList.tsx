@@ -14,9 +14,9 @@ import { spotImages } from '../../constants/art';
 import { useTopics } from '../../hooks/queries/forum';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { NoMatches } from '../community/NoMatches';
-import { styles } from '../community/styles/Content.styles';
-import { useCommunityParams } from '../community/useCommunityParams';
+import { NoMatches } from '../../components/community/NoMatches';
+import { styles } from '../../components/community/styles/Content.styles';
+import { useCommunityParams } from '../../hooks/community/useCommunityParams';
 import { TopicRow } from './TopicRow';
 import { useCategoryOptions } from './useCategoryOptions';
 

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { AppText, CachedPhoto, Card, Icon, Tag, Touchable } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRelativeTime } from '../../hooks/useRelativeTime';
-import { joinDetails } from '../community/details';
-import { HiddenNotice } from '../community/HiddenNotice';
-import { styles } from '../community/styles/Content.styles';
+import { joinDetails } from '../../utils/details';
+import { HiddenNotice } from '../../components/community/HiddenNotice';
+import { styles } from '../../components/community/styles/Content.styles';
 
 export function TopicRow({ topic }: { topic: ForumTopic }) {
   const { t } = useTranslation(['forum', 'community']);

@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { Header, Page, PagedList, QueryPage } from '../../components';
 import { useCreateReply, useDeleteReply, useReplies, useTopic } from '../../hooks/queries/forum';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { CommunityComposer } from '../community/CommunityComposer';
-import { EmptyThread } from '../community/EmptyThread';
-import { MessageCard } from '../community/MessageCard';
-import { SectionHeading } from '../community/SectionHeading';
+import { CommunityComposer } from '../../components/community/CommunityComposer';
+import { EmptyThread } from '../../components/community/EmptyThread';
+import { MessageCard } from '../../components/community/MessageCard';
+import { SectionHeading } from '../../components/community/SectionHeading';
 import { TopicCard } from './TopicCard';
 
 export function TopicScreen({ route }: StaticScreenProps<{ topicId: string }>) {

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { AppText, Card, Sprite } from '../../components';
 import { iconImages } from '../../constants/art';
 import { useFormatters } from '../../hooks/useFormatters';
-import { EarnedBadges } from '../progress/EarnedBadges';
-import type { Showcase } from './showcase';
+import { EarnedBadges } from '../../components/progress/EarnedBadges';
+import type { Showcase } from '../../utils/showcase';
 import { styles } from './styles/AchievementsCard.styles';
 
 const METRICS = [

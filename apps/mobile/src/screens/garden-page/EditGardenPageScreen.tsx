@@ -8,10 +8,10 @@ import type { Audience } from '../../hooks/queries/posts';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { pickDirtyValues } from '../../utils/forms';
-import { FormPage } from '../community/FormPage';
-import { PhotoField } from '../community/PhotoField';
-import { useOptionalPhoto } from '../community/useOptionalPhoto';
-import { AudienceField } from '../posts/AudienceField';
+import { FormPage } from '../../components/community/FormPage';
+import { PhotoField } from '../../components/community/PhotoField';
+import { useOptionalPhoto } from '../../hooks/community/useOptionalPhoto';
+import { AudienceField } from '../../components/posts/AudienceField';
 
 export function EditGardenPageScreen() {
   const { t } = useTranslation('gardenPage');

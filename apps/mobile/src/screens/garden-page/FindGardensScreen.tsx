@@ -5,11 +5,11 @@ import { AppText, Header, Page, PagedList, SearchField } from '../../components'
 import { useFollowedGardens, useGardenSearch } from '../../hooks/queries/garden-pages';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { NoMatches } from '../community/NoMatches';
-import { SectionHeading } from '../community/SectionHeading';
-import { styles } from '../community/styles/Content.styles';
-import { GardenRow } from './GardenRow';
-import { GardenSuggestions } from './GardenSuggestions';
+import { NoMatches } from '../../components/community/NoMatches';
+import { SectionHeading } from '../../components/community/SectionHeading';
+import { styles } from '../../components/community/styles/Content.styles';
+import { GardenRow } from '../../components/garden-page/GardenRow';
+import { GardenSuggestions } from '../../components/garden-page/GardenSuggestions';
 
 export function FindGardensScreen() {
   const { t } = useTranslation(['community', 'garden']);

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { Button, Card, Dialog, IconButton } from '../../components';
 import { useApproveFollower, useRemoveFollower } from '../../hooks/queries/garden-pages';
 import { useConfirmation } from '../../hooks/useConfirmation';
-import { Byline } from '../community/Byline';
-import { joinDetails } from '../community/details';
-import { styles } from '../community/styles/Content.styles';
-import { BlockButton } from '../moderation/BlockButton';
+import { Byline } from '../../components/community/Byline';
+import { joinDetails } from '../../utils/details';
+import { styles } from '../../components/community/styles/Content.styles';
+import { BlockButton } from '../../components/moderation/BlockButton';
 
 export function FollowerCard({ follower, isRequest }: { follower: Follower; isRequest: boolean }) {
   return (

@@ -7,7 +7,7 @@ import { spotImages } from '../../constants/art';
 import { useFollowers } from '../../hooks/queries/garden-pages';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { FollowerState } from '../../services/garden-pages';
-import { styles } from '../community/styles/Content.styles';
+import { styles } from '../../components/community/styles/Content.styles';
 import { FollowerCard } from './FollowerCard';
 
 const FOLLOWER_STATES: FollowerState[] = ['following', 'requested'];

@@ -7,8 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CachedPhoto, SceneText } from '../../components';
 import { meadowImage, skyImages } from '../../constants/art';
 import { colors } from '../../constants/theme';
-import { RatingSummary } from './RatingSummary';
-import type { Showcase } from './showcase';
+import { RatingSummary } from '../../components/garden-page/RatingSummary';
+import type { Showcase } from '../../utils/showcase';
 import { styles } from './styles/GardenCover.styles';
 
 /** The part of the picture that stays clear, between the status bar and the caption. */

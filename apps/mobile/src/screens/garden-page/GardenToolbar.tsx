@@ -3,8 +3,8 @@ import type { SharedValue } from 'react-native-reanimated';
 import { GlassAction, SceneToolbar } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { ContentSheet } from '../moderation/ContentSheet';
-import { getGardenTarget, type Showcase } from './showcase';
+import { ContentSheet } from '../../components/moderation/ContentSheet';
+import { getGardenTarget, type Showcase } from '../../utils/showcase';
 
 interface GardenToolbarProps {
   garden: Showcase;

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, Header, Page } from '../../components';
 import { spotImages } from '../../constants/art';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { ContentMenu } from '../moderation/ContentMenu';
+import { ContentMenu } from '../../components/moderation/ContentMenu';
 import { FollowButton } from './FollowButton';
-import { getGardenTarget } from './showcase';
+import { getGardenTarget } from '../../utils/showcase';
 
 export function LockedGardenPage({ garden }: { garden: LockedGarden }) {
   const { t } = useTranslation('gardenPage');

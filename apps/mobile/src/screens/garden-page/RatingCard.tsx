@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { AppText, Card, Sprite, Touchable } from '../../components';
 import { iconImages } from '../../constants/art';
 import { useRateGarden } from '../../hooks/queries/garden-pages';
-import { STAR_VALUES } from './RatingSummary';
-import { styles } from './styles/Rating.styles';
+import { STAR_VALUES } from '../../components/garden-page/RatingSummary';
+import { styles } from '../../components/garden-page/styles/Rating.styles';
 
 export function RatingCard({ garden }: { garden: VisitedGarden }) {
   const { t } = useTranslation('gardenPage');

@@ -4,7 +4,7 @@ import { AppText, TapedPhoto, Touchable } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getCalendarDate } from '../../utils/dates';
-import { joinDetails } from '../community/details';
+import { joinDetails } from '../../utils/details';
 import { styles } from './styles/StoryStrip.styles';
 import type { Story } from './useStories';
 

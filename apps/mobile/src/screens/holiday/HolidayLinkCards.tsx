@@ -9,8 +9,8 @@ import { useConfirmation } from '../../hooks/useConfirmation';
 import { useDeviceServices } from '../../hooks/useDeviceServices';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useGardenToday } from '../../hooks/useGardenToday';
-import { TaskSummary } from '../agenda/TaskSummary';
-import { useTaskText } from '../agenda/useTaskText';
+import { TaskSummary } from '../../components/agenda/TaskSummary';
+import { useTaskText } from '../../hooks/agenda/useTaskText';
 
 export function HolidayLinkCards({ link }: { link: HolidayLink }) {
   const { t } = useTranslation('holiday');

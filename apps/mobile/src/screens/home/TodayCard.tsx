@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { AppText, Button, Card, Tag } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useGardenToday } from '../../hooks/useGardenToday';
-import { TaskRow } from '../agenda/TaskRow';
-import { WeatherCredit } from '../agenda/WeatherCredit';
-import { styles } from './styles/TodayCard.styles';
+import { TaskRow } from '../../components/agenda/TaskRow';
+import { WeatherCredit } from '../../components/agenda/WeatherCredit';
+import { styles } from '../../components/home/styles/TodayCard.styles';
 import { useTodayTasks } from './useTodayTasks';
 
 export function TodayCard({ home }: { home: Home }) {

@@ -6,7 +6,7 @@ import { useSignIn } from '../../hooks/queries/auth';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { LOCALES } from '../../locales';
 import { usePreferencesStore } from '../../stores/preferences-store';
-import { LanguageSheet } from '../settings/LanguageSheet';
+import { LanguageSheet } from '../../components/settings/LanguageSheet';
 import { styles } from './styles/LandingScreen.styles';
 
 /** In a shorter window, the summary pushes the sign-in button out of view. */

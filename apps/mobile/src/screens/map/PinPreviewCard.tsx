@@ -5,7 +5,7 @@ import { AppText, CachedPhoto, ListItem, Sprite } from '../../components';
 import { iconImages, pinImages } from '../../constants/art';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRelativeTime } from '../../hooks/useRelativeTime';
-import { joinDetails } from '../community/details';
+import { joinDetails } from '../../utils/details';
 import { styles } from './styles/PinPreviewCard.styles';
 
 const PLACEHOLDER_IMAGES = { bloom: iconImages.flower, harvest: iconImages.basket };

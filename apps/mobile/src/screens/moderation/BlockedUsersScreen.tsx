@@ -12,7 +12,7 @@ import {
 import { spotImages } from '../../constants/art';
 import { useBlockedUsers, useUnblockUser } from '../../hooks/queries/moderation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { styles } from '../community/styles/Content.styles';
+import { styles } from '../../components/community/styles/Content.styles';
 
 export function BlockedUsersScreen() {
   const { t } = useTranslation('moderation');

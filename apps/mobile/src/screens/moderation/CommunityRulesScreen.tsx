@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Card, Header, Page } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { RuleList } from './RuleList';
+import { RuleList } from '../../components/moderation/RuleList';
 
 export function CommunityRulesScreen() {
   const { t } = useTranslation('moderation');

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { Button, OptionSheet } from '../../components';
 import { useSubmitDecision } from '../../hooks/queries/moderation';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { styles } from '../community/styles/Content.styles';
-import { useReasonOptions } from './useReasonOptions';
+import { styles } from '../../components/community/styles/Content.styles';
+import { useReasonOptions } from '../../hooks/moderation/useReasonOptions';
 
 export function DecisionButtons({
   item,

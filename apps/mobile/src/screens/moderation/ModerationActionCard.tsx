@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Card, Tag } from '../../components';
 import { useRelativeTime } from '../../hooks/useRelativeTime';
-import { joinDetails } from '../community/details';
-import { styles } from '../community/styles/Content.styles';
+import { joinDetails } from '../../utils/details';
+import { styles } from '../../components/community/styles/Content.styles';
 
 export function ModerationActionCard({ entry }: { entry: ModerationAction }) {
   const { t } = useTranslation('moderation');

@@ -6,7 +6,7 @@ import { EmptyState, Header, Page, PagedList, Segments } from '../../components'
 import { spotImages } from '../../constants/art';
 import { useModerationActions, useReportedItems } from '../../hooks/queries/moderation';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { styles } from '../community/styles/Content.styles';
+import { styles } from '../../components/community/styles/Content.styles';
 import { ModerationActionCard } from './ModerationActionCard';
 import { ReportedItemCard } from './ReportedItemCard';
 

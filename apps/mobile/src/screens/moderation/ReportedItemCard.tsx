@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Avatar, CachedPhoto, Card, Tag, VideoPlayer } from '../../components';
 import { useRelativeTime } from '../../hooks/useRelativeTime';
-import { getPhotoStyle } from '../community/photo-style';
-import { styles as contentStyles } from '../community/styles/Content.styles';
+import { getPhotoStyle } from '../../components/community/photo-style';
+import { styles as contentStyles } from '../../components/community/styles/Content.styles';
 import { DecisionButtons } from './DecisionButtons';
 import { styles } from './styles/ReportedItemCard.styles';
 

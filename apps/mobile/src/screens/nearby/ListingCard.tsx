@@ -1,7 +1,7 @@
 import type { NearbyListing } from '@plotling/contract';
 import { View } from 'react-native';
 import { AppText, CachedPhoto, Card, Icon, Sprite, type IconName } from '../../components';
-import { Byline } from '../community/Byline';
+import { Byline } from '../../components/community/Byline';
 import { LISTING_IMAGES } from './listing-appearance';
 import { ListingTags } from './ListingTags';
 import { styles } from './styles/Listing.styles';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { CachedPhoto, ListItem, Sprite } from '../../components';
 import { useUser } from '../../hooks/queries/user';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { joinDetails } from '../community/details';
+import { joinDetails } from '../../utils/details';
 import { LISTING_IMAGES } from './listing-appearance';
 import { ListingTags } from './ListingTags';
 import { styles } from './styles/Listing.styles';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, QueryView, Skeleton } from '../../components';
 import { useThreads } from '../../hooks/queries/threads';
-import { SectionHeading } from '../community/SectionHeading';
+import { SectionHeading } from '../../components/community/SectionHeading';
 import { ThreadRow } from './ThreadRow';
 
 /** The conversations about one of the user's own listings. */

@@ -7,7 +7,7 @@ import { AppText, EmptyState, QueryView } from '../../components';
 import { spotImages } from '../../constants/art';
 import { useThreadMessages } from '../../hooks/queries/threads';
 import { useRelativeTime } from '../../hooks/useRelativeTime';
-import { ContentMenu } from '../moderation/ContentMenu';
+import { ContentMenu } from '../../components/moderation/ContentMenu';
 import { styles } from './styles/Thread.styles';
 
 const CHAT_SCROLL_BEHAVIOR = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.3 };

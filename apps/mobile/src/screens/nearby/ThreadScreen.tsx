@@ -6,7 +6,7 @@ import { Button, Header, ListItem, Page, QueryPage, Sprite } from '../../compone
 import { useSetListingState } from '../../hooks/queries/listings';
 import { useMarkThreadRead, useSendThreadMessage, useThread } from '../../hooks/queries/threads';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { CommunityComposer } from '../community/CommunityComposer';
+import { CommunityComposer } from '../../components/community/CommunityComposer';
 import { canBeTaken, LISTING_IMAGES } from './listing-appearance';
 import { styles } from './styles/Thread.styles';
 import { ThreadMessages } from './ThreadMessages';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Field, OptionList, TextField } from '../../components';
 import { spotImages } from '../../constants/art';
 import { useCompleteOnboarding } from '../../hooks/queries/gardens';
-import { useGardenOptions } from '../garden-setup/useGardenOptions';
+import { useGardenOptions } from '../../hooks/garden-setup/useGardenOptions';
 import type { OnboardingValues } from './onboarding-form';
 import { StepPage, type StepProps } from './StepPage';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, TextField } from '../../components';
 import { spotImages } from '../../constants/art';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { SignOutDialog } from '../settings/SignOutDialog';
+import { SignOutDialog } from '../../components/settings/SignOutDialog';
 import type { OnboardingValues } from './onboarding-form';
 import { StepPage, type StepProps } from './StepPage';
 

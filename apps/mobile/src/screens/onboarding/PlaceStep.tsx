@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components';
 import { spotImages } from '../../constants/art';
-import { PlacePicker } from '../garden-setup/PlacePicker';
+import { PlacePicker } from '../../components/garden-setup/PlacePicker';
 import type { OnboardingValues } from './onboarding-form';
 import { StepPage, type StepProps } from './StepPage';
 

@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, OptionList } from '../../components';
-import { useGardenOptions } from '../garden-setup/useGardenOptions';
+import { useGardenOptions } from '../../hooks/garden-setup/useGardenOptions';
 import type { OnboardingValues } from './onboarding-form';
 import { StepPage, type StepProps } from './StepPage';
 

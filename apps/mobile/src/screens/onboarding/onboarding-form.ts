@@ -1,6 +1,6 @@
 import { createGardenSchema, updateUserSchema } from '@plotling/contract';
 import type { z } from 'zod';
-import { placeSchema } from '../garden-setup/place';
+import { placeSchema } from '../../utils/place';
 
 export const ONBOARDING_STEPS = ['Name', 'Place', 'Soil', 'Garden'] as const;
 export type OnboardingStep = (typeof ONBOARDING_STEPS)[number];

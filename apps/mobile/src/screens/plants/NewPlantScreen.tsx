@@ -7,8 +7,8 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { showToast } from '../../utils/toasts';
-import { SpeciesHeading } from '../care-sheet/SpeciesHeading';
-import { ToxicityGrid } from '../care-sheet/ToxicityGrid';
+import { SpeciesHeading } from '../../components/care-sheet/SpeciesHeading';
+import { ToxicityGrid } from '../../components/care-sheet/ToxicityGrid';
 import { PlantFields } from './PlantFields';
 
 const INTERVAL_DAYS_WITHOUT_SHEET = 7;

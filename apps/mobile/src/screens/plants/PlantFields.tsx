@@ -3,8 +3,8 @@ import { Controller, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateField, Field, Segments, Stepper, TextField } from '../../components';
 import { useGardenToday } from '../../hooks/useGardenToday';
-import { InGroundField } from '../soil/InGroundField';
-import { ZoneField } from './ZoneField';
+import { InGroundField } from '../../components/soil/InGroundField';
+import { ZoneField } from '../../components/plants/ZoneField';
 
 const DATE_FIELDS = ['lastWateredOn', 'plantedOn'] as const;
 

@@ -18,7 +18,7 @@ import { usePlants } from '../../hooks/queries/plants';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useGardenToday } from '../../hooks/useGardenToday';
 import { NewPlantButtons } from './NewPlantButtons';
-import { filterPlants, listZones, type PlantFilter } from './plant-filter';
+import { filterPlants, listZones, type PlantFilter } from '../../utils/plant-filter';
 import { PlantTile } from './PlantTile';
 import { styles } from './styles/PlantsScreen.styles';
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Button, Card, Sheet } from '../../components';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { SpeciesHeading } from '../care-sheet/SpeciesHeading';
-import { ToxicityGrid } from '../care-sheet/ToxicityGrid';
+import { SpeciesHeading } from '../../components/care-sheet/SpeciesHeading';
+import { ToxicityGrid } from '../../components/care-sheet/ToxicityGrid';
 import { SpeciesSearch } from './SpeciesSearch';
 import { styles } from './styles/SpeciesSearch.styles';
 

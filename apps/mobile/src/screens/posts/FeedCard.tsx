@@ -13,8 +13,8 @@ import {
 } from '../../components';
 import { useHome } from '../../hooks/queries/home';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { styles as contentStyles } from '../community/styles/Content.styles';
-import { styles } from '../home/styles/TodayCard.styles';
+import { styles as contentStyles } from '../../components/community/styles/Content.styles';
+import { styles } from '../../components/home/styles/TodayCard.styles';
 
 /** The newest posts of the Following feed, on Home. */
 export function FeedCard() {

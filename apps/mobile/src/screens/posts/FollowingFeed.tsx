@@ -4,10 +4,10 @@ import { EmptyState, Icon, IconButton, ListItem, PagedList, Skeleton } from '../
 import { spotImages } from '../../constants/art';
 import { useFeed } from '../../hooks/queries/posts';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { styles } from '../community/styles/Content.styles';
-import { GardenSuggestions } from '../garden-page/GardenSuggestions';
-import { getPostLayoutType } from './post-kinds';
-import { PostCard } from './PostCard';
+import { styles } from '../../components/community/styles/Content.styles';
+import { GardenSuggestions } from '../../components/garden-page/GardenSuggestions';
+import { getPostLayoutType } from '../../utils/post-kinds';
+import { PostCard } from '../../components/posts/PostCard';
 
 export function FollowingFeed() {
   const { t } = useTranslation('community');

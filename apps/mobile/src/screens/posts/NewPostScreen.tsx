@@ -14,11 +14,11 @@ import { useCreatePost, type Audience } from '../../hooks/queries/posts';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { getPhotoKey, type DraftPhoto } from '../../utils/local-photo';
-import { FormPage } from '../community/FormPage';
-import { PhotoField } from '../community/PhotoField';
-import { RulesSheet } from '../moderation/RulesSheet';
-import { useRulesGate } from '../moderation/useRulesGate';
-import { AudienceField, shouldOfferAudience } from './AudienceField';
+import { FormPage } from '../../components/community/FormPage';
+import { PhotoField } from '../../components/community/PhotoField';
+import { RulesSheet } from '../../components/moderation/RulesSheet';
+import { useRulesGate } from '../../hooks/moderation/useRulesGate';
+import { AudienceField, shouldOfferAudience } from '../../components/posts/AudienceField';
 
 const POST_KINDS = createPostSchema.shape.kind.options;
 const COMPARISON_PHOTO_COUNT = 2;

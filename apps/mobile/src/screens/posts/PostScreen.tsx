@@ -5,12 +5,12 @@ import { Header, Page, PagedList, QueryPage } from '../../components';
 import { useComments, type CommentThread } from '../../hooks/queries/comments';
 import { usePost } from '../../hooks/queries/posts';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { CommentCard } from '../community/CommentCard';
-import { CommentComposer } from '../community/CommentComposer';
-import { EmptyThread } from '../community/EmptyThread';
-import { SectionHeading } from '../community/SectionHeading';
-import { useListScroll } from '../community/useListScroll';
-import { PostCard } from './PostCard';
+import { CommentCard } from '../../components/community/CommentCard';
+import { CommentComposer } from '../../components/community/CommentComposer';
+import { EmptyThread } from '../../components/community/EmptyThread';
+import { SectionHeading } from '../../components/community/SectionHeading';
+import { useListScroll } from '../../hooks/community/useListScroll';
+import { PostCard } from '../../components/posts/PostCard';
 
 export function PostScreen({ route }: StaticScreenProps<{ postId: string }>) {
   const { t } = useTranslation('community');

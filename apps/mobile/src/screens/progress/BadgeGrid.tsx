@@ -5,7 +5,7 @@ import { AppText, Card, Icon, ProgressBar, Sprite, Tag } from '../../components'
 import { badgeImages } from '../../constants/art';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getCalendarDate } from '../../utils/dates';
-import { styles } from './styles/Badges.styles';
+import { styles } from '../../components/progress/styles/Badges.styles';
 
 /** Two columns on a phone, and one with large text. */
 const MIN_TILE_WIDTH = 130;

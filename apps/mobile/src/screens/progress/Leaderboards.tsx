@@ -11,7 +11,7 @@ import { spotImages } from '../../constants/art';
 import { useLeaderboard } from '../../hooks/queries/progress';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFormatters } from '../../hooks/useFormatters';
-import { joinDetails } from '../community/details';
+import { joinDetails } from '../../utils/details';
 import { LeaderboardRow } from './LeaderboardRow';
 import { styles } from './styles/Leaderboard.styles';
 

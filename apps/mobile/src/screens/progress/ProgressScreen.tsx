@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Header, Page, QueryView, Segments } from '../../components';
 import { useProgress } from '../../hooks/queries/progress';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { SavingsCard } from '../soil/SavingsCard';
+import { SavingsCard } from '../../components/soil/SavingsCard';
 import { BadgeGrid } from './BadgeGrid';
 import { Leaderboards } from './Leaderboards';
 import { TodayScoreCard, TotalScoreCard } from './ScoreCards';

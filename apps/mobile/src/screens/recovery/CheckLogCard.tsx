@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, CachedPhoto, Card, Tag } from '../../components';
 import { useFormatters } from '../../hooks/useFormatters';
-import { listSeverityRecords, SEVERITY_TONES } from './severity-history';
+import { listSeverityRecords, SEVERITY_TONES } from '../../utils/severity-history';
 import { styles } from './styles/CheckLogCard.styles';
 
 export function CheckLogCard({ diagnosis }: { diagnosis: Diagnosis }) {

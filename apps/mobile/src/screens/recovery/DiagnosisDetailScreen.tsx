@@ -6,12 +6,12 @@ import { useDiagnoses } from '../../hooks/queries/diagnoses';
 import { usePlant } from '../../hooks/queries/plants';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { CheckLogCard } from './CheckLogCard';
-import { isActiveDiagnosis } from './diagnosis-state';
+import { isActiveDiagnosis } from '../../utils/diagnosis-state';
 import { DiagnosisActions } from './DiagnosisActions';
-import { DiagnosisStatus } from './DiagnosisStatus';
-import { RecheckButton } from './RecheckButton';
-import { RecoveryChart } from './RecoveryChart';
-import { TreatmentCard } from './TreatmentCard';
+import { DiagnosisStatus } from '../../components/recovery/DiagnosisStatus';
+import { RecheckButton } from '../../components/recovery/RecheckButton';
+import { RecoveryChart } from '../../components/recovery/RecoveryChart';
+import { TreatmentCard } from '../../components/recovery/TreatmentCard';
 
 type Props = StaticScreenProps<{ plantId: string; diagnosisId: string }>;
 

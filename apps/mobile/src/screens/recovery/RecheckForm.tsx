@@ -14,8 +14,8 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { AnalyzedPhoto } from '../../hooks/usePhotoAnalysis';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { showToast } from '../../utils/toasts';
-import { PhotoVerdict } from '../scan/PhotoVerdict';
-import { SeverityPicker } from './SeverityPicker';
+import { PhotoVerdict } from '../../components/scan/PhotoVerdict';
+import { SeverityPicker } from '../../components/recovery/SeverityPicker';
 
 const TREND_TAGS = {
   better: { tone: 'leaf', icon: 'trending-down' },

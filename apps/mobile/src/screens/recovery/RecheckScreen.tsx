@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StepHeader } from '../../components';
 import { useAssessPhoto } from '../../hooks/queries/diagnoses';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { PhotoCapture } from '../scan/PhotoCapture';
+import { PhotoCapture } from '../../components/scan/PhotoCapture';
 import { RecheckForm } from './RecheckForm';
 
 export function RecheckScreen({ route }: StaticScreenProps<{ diagnosis: Diagnosis }>) {

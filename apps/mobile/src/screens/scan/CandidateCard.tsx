@@ -2,12 +2,12 @@ import type { Candidate } from '@plotling/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Icon, Tag, Touchable } from '../../components';
-import { CareSummary } from '../care-sheet/CareSummary';
-import { LookalikeNotice } from '../care-sheet/LookalikeNotice';
-import { SpeciesHeading } from '../care-sheet/SpeciesHeading';
-import { ToxicityGrid } from '../care-sheet/ToxicityGrid';
-import { styles } from './styles/CandidateCard.styles';
-import { useConfidenceLabel } from './useConfidenceLabel';
+import { CareSummary } from '../../components/care-sheet/CareSummary';
+import { LookalikeNotice } from '../../components/care-sheet/LookalikeNotice';
+import { SpeciesHeading } from '../../components/care-sheet/SpeciesHeading';
+import { ToxicityGrid } from '../../components/care-sheet/ToxicityGrid';
+import { styles } from '../../components/scan/styles/CandidateCard.styles';
+import { useConfidenceLabel } from '../../hooks/scan/useConfidenceLabel';
 
 interface CandidateCardProps {
   candidate: Candidate;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components';
 import { CandidateCard } from './CandidateCard';
-import { isUnlikely } from './confidence';
+import { isUnlikely } from '../../utils/confidence';
 import { styles } from './styles/CandidateList.styles';
 
 interface CandidateListProps {

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Button, Notice, Page, Tag, TapedPhoto } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { LocalPhoto } from '../../utils/local-photo';
-import { SecondOpinionCard } from '../assistant/SecondOpinionCard';
+import { SecondOpinionCard } from '../../components/assistant/SecondOpinionCard';
 import { CandidateList } from './CandidateList';
-import { PhotoVerdict } from './PhotoVerdict';
+import { PhotoVerdict } from '../../components/scan/PhotoVerdict';
 import { styles } from './styles/ScanResult.styles';
 
 const CONDITION_TONES = { healthy: 'leaf', sick: 'danger', unknown: 'neutral' } as const;

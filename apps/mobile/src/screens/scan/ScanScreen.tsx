@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Header } from '../../components';
 import { useScanPhoto } from '../../hooks/queries/identifications';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { PhotoCapture } from './PhotoCapture';
+import { PhotoCapture } from '../../components/scan/PhotoCapture';
 import { ScanResult } from './ScanResult';
 
 export function ScanScreen() {

@@ -2,7 +2,7 @@ import type { User } from '@plotling/contract';
 import { useTranslation } from 'react-i18next';
 import { LinkRow, RowGroup } from '../../components';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { SignOutDialog } from './SignOutDialog';
+import { SignOutDialog } from '../../components/settings/SignOutDialog';
 
 export function AccountSection({ user }: { user: User }) {
   const { t } = useTranslation('settings');

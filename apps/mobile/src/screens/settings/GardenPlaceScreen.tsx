@@ -5,8 +5,8 @@ import { AppText, Button, DiscardDialog, Header, Page, QueryPage } from '../../c
 import { useOwnGarden, useUpdateGarden } from '../../hooks/queries/gardens';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { formatPlaceName, type Place } from '../garden-setup/place';
-import { PlacePicker } from '../garden-setup/PlacePicker';
+import { formatPlaceName, type Place } from '../../utils/place';
+import { PlacePicker } from '../../components/garden-setup/PlacePicker';
 
 export function GardenPlaceScreen() {
   const { t } = useTranslation('garden');

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { LinkRow, OptionRow, QueryView, RowGroup, Skeleton } from '../../components';
 import { useOwnGarden, useUpdateGarden } from '../../hooks/queries/gardens';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useGardenOptions } from '../garden-setup/useGardenOptions';
-import { ShowOnMapRow } from '../map/ShowOnMapRow';
+import { useGardenOptions } from '../../hooks/garden-setup/useGardenOptions';
+import { ShowOnMapRow } from '../../components/map/ShowOnMapRow';
 
 export function GardenSection() {
   const gardenQuery = useOwnGarden();

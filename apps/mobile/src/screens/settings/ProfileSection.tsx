@@ -5,7 +5,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { LOCALES } from '../../locales';
 import { usePreferencesStore } from '../../stores/preferences-store';
-import { LanguageSheet } from './LanguageSheet';
+import { LanguageSheet } from '../../components/settings/LanguageSheet';
 
 export function ProfileSection({ user }: { user: User }) {
   const { t } = useTranslation('settings');

@@ -9,10 +9,10 @@ import { usePostReel, useReel } from '../../hooks/queries/reels';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { FormPage } from '../community/FormPage';
-import { RulesSheet } from '../moderation/RulesSheet';
-import { useRulesGate } from '../moderation/useRulesGate';
-import { AudienceField, shouldOfferAudience } from '../posts/AudienceField';
+import { FormPage } from '../../components/community/FormPage';
+import { RulesSheet } from '../../components/moderation/RulesSheet';
+import { useRulesGate } from '../../hooks/moderation/useRulesGate';
+import { AudienceField, shouldOfferAudience } from '../../components/posts/AudienceField';
 import { styles } from './styles/PostReelScreen.styles';
 
 export function PostReelScreen({ route }: StaticScreenProps<{ reelId: string }>) {

@@ -19,7 +19,11 @@ import { canSeeContent, selectAuthor } from '../../access/access.conditions';
 import { runCommunityWrite, runContentCreation } from '../../access/community-write';
 import { selectReplyCount } from '../../access/visible-counts';
 import { deleteActivities } from '../activity/activity.service';
-import { selectPhoto, signSelectedPhoto, type SelectedPhoto } from '../../account/media/photo-selection';
+import {
+  selectPhoto,
+  signSelectedPhoto,
+  type SelectedPhoto,
+} from '../../account/media/photo-selection';
 import { assertOwnPhotos } from '../../account/media/photo.service';
 import { ForumTopicEntity } from './forum.entities';
 

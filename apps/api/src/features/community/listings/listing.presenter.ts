@@ -2,7 +2,11 @@ import type { NearbyListing } from '@plotling/contract';
 import type { AppContext } from '../../../context';
 import { formatTimestamps } from '../../../database/content-columns';
 import { selectAuthor } from '../../access/access.conditions';
-import { selectPhoto, signSelectedPhoto, type SelectedPhoto } from '../../account/media/photo-selection';
+import {
+  selectPhoto,
+  signSelectedPhoto,
+  type SelectedPhoto,
+} from '../../account/media/photo-selection';
 import type { ListingEntity } from './listing.entities';
 import { isListingExpired } from './listing.rules';
 

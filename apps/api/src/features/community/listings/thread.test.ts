@@ -6,7 +6,11 @@ import {
   listItems,
   MIXED_TEXT,
 } from '../../../../../../test/support/community-fixtures';
-import { addListing, addMessage, openThread } from '../../../../../../test/support/listing-fixtures';
+import {
+  addListing,
+  addMessage,
+  openThread,
+} from '../../../../../../test/support/listing-fixtures';
 import { startSuiteServer } from '../../../../../../test/support/suite-server';
 import { connectSocket } from '../../../../../../test/support/test-socket';
 

@@ -14,7 +14,11 @@ import { queryRows } from '../../../database/query';
 import { queryTimePage } from '../../../database/time-page';
 import { createExcerpt } from '../../../lib/excerpt';
 import { IS_POST_ON_MAP, selectBlockedUserIds } from '../../access/access.conditions';
-import { selectPhoto, signSelectedPhoto, type SelectedPhoto } from '../../account/media/photo-selection';
+import {
+  selectPhoto,
+  signSelectedPhoto,
+  type SelectedPhoto,
+} from '../../account/media/photo-selection';
 import {
   getLongitudeRanges,
   getWindowStart,

@@ -3,7 +3,11 @@ import type { AppContext } from '../../../context';
 import { formatTimestamps } from '../../../database/content-columns';
 import { IS_GARDEN_ON_MAP, SHARED_POSITION } from '../../access/access.conditions';
 import { selectCommentCount } from '../../access/visible-counts';
-import { selectPhoto, signSelectedPhoto, type SelectedPhoto } from '../../account/media/photo-selection';
+import {
+  selectPhoto,
+  signSelectedPhoto,
+  type SelectedPhoto,
+} from '../../account/media/photo-selection';
 import { toVideo } from '../../account/media/video.service';
 import type { PostEntity } from './post.entities';
 

@@ -2,7 +2,11 @@ import type { BadgeCode, FollowState, Garden, GardenPage, VisitedGarden } from '
 import type { Actor, AppContext } from '../../../context';
 import { getLocalDate } from '../../../lib/local-time';
 import { canSeeGarden, IS_FOLLOW_ACTIVE, IS_GARDEN_PUBLIC } from '../../access/access.conditions';
-import { selectPhoto, signSelectedPhoto, type SelectedPhoto } from '../../account/media/photo-selection';
+import {
+  selectPhoto,
+  signSelectedPhoto,
+  type SelectedPhoto,
+} from '../../account/media/photo-selection';
 import { getCurrentStreak, summarizeDays, type ScoreTotal } from '../score/score.rules';
 import type { GardenEntity } from './garden.entity';
 

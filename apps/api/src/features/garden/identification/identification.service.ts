@@ -8,7 +8,11 @@ import {
 import type { SpeciesScore } from '../../../adapters/recognizer/recognizer';
 import type { Actor, AppContext } from '../../../context';
 import { getTranslator } from '../../../lib/translate';
-import { findCareSheet, localizeCareSheet, type SpeciesLocale } from '../../knowledge/species/species-catalog';
+import {
+  findCareSheet,
+  localizeCareSheet,
+  type SpeciesLocale,
+} from '../../knowledge/species/species-catalog';
 import { getSpeciesLocale } from '../../knowledge/species/species.service';
 import { analyzePhoto } from './analysis.service';
 import { IdentificationEntity } from './identification.entity';

@@ -23,7 +23,11 @@ import { findChangedPlants } from '../agenda/plant-revision.service';
 import { listClosedTasks } from '../agenda/task-list.service';
 import { requireGardenId } from '../gardens/garden.service';
 import { getLinkExpiry } from '../../account/media/media-links';
-import { selectPhoto, signSelectedPhoto, type SelectedPhoto } from '../../account/media/photo-selection';
+import {
+  selectPhoto,
+  signSelectedPhoto,
+  type SelectedPhoto,
+} from '../../account/media/photo-selection';
 import {
   PLANT_SUMMARY_COLUMNS,
   toPlantSummary,

@@ -13,7 +13,11 @@ import {
   handleEmailForm,
   sendCodeRejection,
 } from '../../account/auth/email-code.handlers';
-import { renderEmailPage, renderFailurePage, type EmailCodeFlow } from '../../account/auth/email-code.pages';
+import {
+  renderEmailPage,
+  renderFailurePage,
+  type EmailCodeFlow,
+} from '../../account/auth/email-code.pages';
 import { deleteAccountWithEmailCode } from './deletion.service';
 
 /** The web page that deletes an account without the app, which Google Play requires. */

@@ -1,5 +1,9 @@
 import { describe, expect, test } from 'vitest';
-import { addPost, createMember, listItems } from '../../../../../../test/support/community-fixtures';
+import {
+  addPost,
+  createMember,
+  listItems,
+} from '../../../../../../test/support/community-fixtures';
 import { addPlant, completeTask, listTasks } from '../../../../../../test/support/garden-fixtures';
 import {
   addPlantPhotos,

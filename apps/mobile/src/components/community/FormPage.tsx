@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { Button, DiscardDialog, Header, Page } from '..';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import type { DiscardGuard } from '../../hooks/useDiscardGuard';
+
+interface FormPageProps {
+  title: string;
+  submitLabel: string;
+  isSubmitting: boolean;
+  guard: DiscardGuard;
+  onSubmit(): void;
+  children: ReactNode;
+}
+
+export function FormPage({
+  title,
+  submitLabel,
+  isSubmitting,
+  guard,
+  onSubmit,
+  children,
+}: FormPageProps) {
+  const navigation = useAppNavigation();
+
+  return (
+    <Page
+      header={<Header title={title} onBack={navigation.goBack} />}
+      footer={<Button label={submitLabel} isLoading={isSubmitting} onPress={onSubmit} />}
+    >
+      {children}
+      <DiscardDialog guard={guard} />
+    </Page>
+  );
+}

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText, Card } from '..';
+import { styles } from './styles/TreatmentCard.styles';
+
+export function TreatmentCard({ steps }: { steps: string[] }) {
+  const { t } = useTranslation('recovery');
+
+  return (
+    <Card title={t('treatment.title')}>
+      <TreatmentSteps steps={steps} />
+    </Card>
+  );
+}
+
+export function TreatmentSteps({ steps }: { steps: string[] }) {
+  const { t } = useTranslation('recovery');
+
+  return (
+    <View style={styles.steps}>
+      <AppText variant="label" color="secondary">
+        {t('treatment.order')}
+      </AppText>
+      {steps.map((step, index) => (
+        <View key={step} accessible style={styles.step}>
+          <View style={styles.number}>
+            <AppText variant="label" color="primary">
+              {index + 1}
+            </AppText>
+          </View>
+          <AppText style={styles.text}>{step}</AppText>
+        </View>
+      ))}
+    </View>
+  );
+}

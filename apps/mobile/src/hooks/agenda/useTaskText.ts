@@ -1,0 +1,103 @@
+import { countDaysBetween, type Task } from '@plotling/contract';
+import { useTranslation } from 'react-i18next';
+import type { ColorName } from '../../constants/theme';
+import { useFormatters } from '../useFormatters';
+import { useIsOnline } from '../useIsOnline';
+import { useUnitFormatters } from '../useUnitFormatters';
+import { useCompletionQueueStore } from '../../offline/completion-queue-store';
+import { useStillMoistText } from '../soil/useStillMoistText';
+
+interface TaskReason {
+  text: string;
+  color?: ColorName;
+}
+
+/** False while a first attempt is in flight, so that an online tick shows no message. */
+function useIsAwaitingSync(taskId: string): boolean {
+  const isOnline = useIsOnline();
+  return useCompletionQueueStore(({ items }) => {
+    const item = items.find(({ state, taskIds }) => state !== 'synced' && taskIds.includes(taskId));
+    if (!item) return false;
+    return (
+      !isOnline || items.some(({ state, userId }) => state === 'failed' && userId === item.userId)
+    );
+  });
+}
+
+/** What to do, to which plant, and why it is due, moved or skipped. */
+export function useTaskText(task: Task, today: string) {
+  const { t } = useTranslation(['agenda', 'care', 'soil']);
+  const { formatDayAndMonth, formatTime } = useFormatters();
+  const { formatRainfall, formatTemperature } = useUnitFormatters();
+  const isAwaitingSync = useIsAwaitingSync(task.id);
+  const stillMoistText = useStillMoistText(task.moistUntil, today);
+
+  function appendForecast(text: string): string {
+    if (task.forecastValue === null) return text;
+    const formatValue = task.skipReason === 'rain expected' ? formatRainfall : formatTemperature;
+    return `${text} (${formatValue(task.forecastValue)})`;
+  }
+
+  function describeOrigin(): TaskReason {
+    switch (task.origin) {
+      case 'interval':
+        return { text: t('care:interval', { count: task.plant?.wateringEveryDays }) };
+      case 'season':
+        return {
+          text: t('origins.season', { date: formatDayAndMonth(task.windowEndsOn ?? task.dueOn) }),
+        };
+      case 'frost':
+        return { text: appendForecast(t('origins.frost')), color: 'waterText' };
+      default:
+        return task.remindAt
+          ? { text: t('remindAt', { time: formatTime(new Date(task.remindAt)) }) }
+          : { text: t(`origins.${task.origin}`) };
+    }
+  }
+
+  function listReasons(): TaskReason[] {
+    if (task.state === 'done') return [{ text: t('states.done'), color: 'primary' }];
+    if (task.skipReason)
+      return [{ text: appendForecast(t(`reasons.${task.skipReason}`)), color: 'waterText' }];
+
+    const reasons = [describeOrigin()];
+    const overdueDays = countDaysBetween(task.dueOn, today);
+    if (overdueDays > 0 && task.windowEndsOn === null && task.origin !== 'inspection') {
+      reasons.push({ text: t('overdue', { count: overdueDays }), color: 'danger' });
+    } else if (task.state === 'snoozed') {
+      reasons.push({ text: t('states.snoozed'), color: 'care' });
+    }
+    if (task.weatherTag)
+      reasons.push({ text: appendForecast(t(`reasons.${task.weatherTag}`)), color: 'care' });
+    // A watering that is due shows this text in its `MoistSnoozeButton`.
+    if (stillMoistText && task.dueOn > today)
+      reasons.push({ text: stillMoistText, color: 'waterText' });
+    if (task.missedRain) {
+      const forecast = formatRainfall(task.missedRain.forecastMm);
+      const fallen = formatRainfall(task.missedRain.fallenMm);
+      reasons.push({ text: t('soil:missedRain', { forecast, fallen }), color: 'care' });
+    }
+    if (task.hasToxicLookalike) reasons.push({ text: t('lookalikeWarning'), color: 'care' });
+    return reasons;
+  }
+
+  const reasons = listReasons();
+  if (isAwaitingSync) reasons.push({ text: t('states.awaitingSync'), color: 'care' });
+
+  const action = task.pruneMethod
+    ? t(`care:pruneMethods.${task.pruneMethod}`)
+    : t(`taskTypes.${task.type}`);
+  const gardenSubject = task.origin === 'frost' ? t('protectFromFrost') : t('inspectGarden');
+  const frostPlantNames = [...new Set(task.frostPlants.map((plant) => plant.commonName))];
+  return {
+    action,
+    subject: task.title ?? task.plant?.commonName ?? gardenSubject,
+    detail:
+      task.origin === 'frost'
+        ? frostPlantNames.join(', ')
+        : [action, task.plant?.zone].filter(Boolean).join(' · '),
+    reasons,
+  };
+}
+
+export type TaskText = ReturnType<typeof useTaskText>;

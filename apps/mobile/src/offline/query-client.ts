@@ -1,0 +1,94 @@
+import { addEventListener as addNetworkListener } from '@react-native-community/netinfo';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import {
+  focusManager,
+  MutationCache,
+  onlineManager,
+  QueryCache,
+  QueryClient,
+} from '@tanstack/react-query';
+import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import { AppState, type AppStateStatus } from 'react-native';
+import { removeErrorToast, showErrorToast } from '../utils/toasts';
+import { getErrorCode, isUnavailableError } from '../services/api-error';
+import { chunkedStorage } from './chunked-storage';
+import { restartQueries } from './restart-queries';
+import { serializeCache } from './serialize-cache';
+
+/** Increment when a cached reply changes shape, so that the old cache is fetched again. */
+const CACHE_VERSION = '3';
+const STALE_TIME_MS = 30_000;
+const TRANSIENT_GC_TIME_MS = 60_000;
+
+/** The empty key is a prefix of every query key. */
+const ALL_QUERY_KEYS = [[]];
+
+/** Spread into a query that has no use offline, such as a search. */
+export const TRANSIENT_QUERY_OPTIONS = {
+  gcTime: TRANSIENT_GC_TIME_MS,
+  meta: { isTransient: true },
+};
+
+/** Spread into a query of content that other users change. */
+export const LIVE_QUERY_OPTIONS = { ...TRANSIENT_QUERY_OPTIONS, refetchOnMount: 'always' } as const;
+
+export const queryClient: QueryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      staleTime: STALE_TIME_MS,
+      gcTime: Infinity,
+      retry: (failureCount, error) => failureCount === 0 && getErrorCode(error) === 'network',
+    },
+    // Offline, a save fails at once and keeps its form, instead of waiting unseen.
+    mutations: { networkMode: 'always' },
+  },
+  queryCache: new QueryCache({
+    onError: (error, query) => {
+      if (isUnavailableError(error)) query.setState({ data: undefined });
+    },
+  }),
+  mutationCache: new MutationCache({
+    onSuccess: (_data, _variables, _context, { meta }) => {
+      removeErrorToast();
+      for (const queryKey of meta?.invalidates ?? ALL_QUERY_KEYS) {
+        void restartQueries(queryClient, queryKey);
+      }
+    },
+    onError: (error, _variables, _context, { meta }) => {
+      if (!meta?.hasInlineError) showErrorToast(getErrorCode(error));
+    },
+  }),
+});
+
+export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
+  persister: createAsyncStoragePersister({
+    storage: chunkedStorage,
+    key: 'plotling.queries',
+    serialize: serializeCache,
+  }),
+  buster: CACHE_VERSION,
+  maxAge: Infinity,
+  dehydrateOptions: {
+    // The default drops a query whose last refetch failed, which is when its data is needed most.
+    shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.isTransient,
+    shouldDehydrateMutation: () => false,
+  },
+};
+
+export function subscribeToDeviceState(): void {
+  onlineManager.setEventListener((setOnline) =>
+    addNetworkListener(({ isConnected }) => setOnline(isConnected !== false)),
+  );
+  focusManager.setEventListener((setFocused) => {
+    // iOS is `inactive` behind a system dialog or the control centre, while the app is still visible.
+    const updateFocus = (state: AppStateStatus) => setFocused(state !== 'background');
+    updateFocus(AppState.currentState);
+    const subscription = AppState.addEventListener('change', updateFocus);
+    return () => subscription.remove();
+  });
+}
+
+export async function clearQueryCache(): Promise<void> {
+  queryClient.clear();
+  await persistOptions.persister.removeClient();
+}

@@ -1,0 +1,48 @@
+import { addDays, type Plant, type Task } from '@plotling/contract';
+import type { QueueItem } from './completion-queue-store';
+
+/** The latest queue item of each task, by task id. */
+export type QueueIndex = ReadonlyMap<string, QueueItem>;
+
+export function createQueueIndex(items: QueueItem[]): QueueIndex {
+  return new Map(items.flatMap((item) => item.taskIds.map((taskId) => [taskId, item] as const)));
+}
+
+/** `tasks` as they will be once the queue has synced, except for the waterings that follow. */
+export function applyQueueToTasks(tasks: Task[], queue: QueueIndex): Task[] {
+  if (queue.size === 0) return tasks;
+
+  const reopenedPlantIds = new Set(
+    tasks
+      .filter((task) => task.type === 'water' && task.state === 'done')
+      .filter((task) => queue.get(task.id)?.action === 'undo')
+      .map((task) => task.plantId),
+  );
+  // A plant has one open watering, so a reopened one replaces its successor.
+  const isReplaced = (task: Task) =>
+    task.type === 'water' && task.state !== 'done' && reopenedPlantIds.has(task.plantId);
+
+  return tasks
+    .filter((task) => !isReplaced(task))
+    .map((task) => applyItem(task, queue.get(task.id)));
+}
+
+function applyItem(task: Task, item: QueueItem | undefined): Task {
+  if (item?.action === 'complete' && task.state !== 'done') {
+    const { tappedAt: completedAt, tappedOn: completedOn } = item;
+    return { ...task, state: 'done', skipReason: null, completedAt, completedOn };
+  }
+  if (item?.action === 'undo' && task.state === 'done') {
+    return { ...task, state: 'pending', completedAt: null, completedOn: null };
+  }
+  return task;
+}
+
+/** `watering` is the plant's queued watering, from the result of `applyQueueToTasks`. */
+export function applyWateringToPlant(plant: Plant, watering: Task | undefined): Plant {
+  if (!watering || watering.state === 'skipped') return plant;
+  const nextWateringOn = watering.completedOn
+    ? addDays(watering.completedOn, plant.wateringEveryDays)
+    : watering.dueOn;
+  return { ...plant, nextWateringOn };
+}

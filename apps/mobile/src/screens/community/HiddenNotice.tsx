@@ -1,8 +1,0 @@
-import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components';
-
-/** Tells the author that reports or a moderator have hidden their content. */
-export function HiddenNotice() {
-  const { t } = useTranslation('moderation');
-  return <Notice tone="care" icon="eye-off-outline" message={t('hiddenNotice')} />;
-}

@@ -1,0 +1,8 @@
+import { EditTopicScreen, NewTopicScreen } from './TopicEditor';
+import { TopicScreen } from './TopicScreen';
+
+export const forumRoutes = {
+  Topic: TopicScreen,
+  NewTopic: NewTopicScreen,
+  EditTopic: EditTopicScreen,
+};

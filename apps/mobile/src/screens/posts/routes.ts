@@ -1,0 +1,4 @@
+import { NewPostScreen } from './NewPostScreen';
+import { PostScreen } from './PostScreen';
+
+export const postRoutes = { Post: PostScreen, NewPost: NewPostScreen };
