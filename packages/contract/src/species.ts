@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import { careSheetSchema, seasonSchema } from './care-sheet';
+import { careSheetSummarySchema, seasonSchema } from './care-sheet';
 
 /**
  * A care sheet as it applies to the user's garden: month windows are flipped south of the
  * equator, and empty where `isSeasonal` is false.
  */
 export const speciesSchema = z.object({
-  ...careSheetSchema.omit({ synonyms: true }).shape,
+  ...careSheetSummarySchema.shape,
   /** In the user's language, or the scientific name where that language has none. */
   commonName: z.string(),
   isSeasonal: z.boolean(),

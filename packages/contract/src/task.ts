@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { pruneMethodSchema } from './care-sheet';
+import { pruneMethodSchema } from './care-sheet-pruning';
 import { LIMITS } from './limits';
 import { bulkPageQuerySchema } from './pagination';
 import { plantSummarySchema } from './plant';

@@ -1,0 +1,15 @@
+import { z } from 'zod';
+
+const monthSchema = z.int().min(1).max(12);
+
+/** Inclusive month range. `from > to` wraps over the end of the year. */
+export const monthWindowSchema = z.strictObject({ from: monthSchema, to: monthSchema });
+export type MonthWindow = z.infer<typeof monthWindowSchema>;
+
+export const monthWindowsSchema = z.array(monthWindowSchema);
+
+/** Inclusive range, in the unit that its field names. */
+export const valueRangeSchema = z
+  .strictObject({ min: z.number(), max: z.number() })
+  .refine(({ min, max }) => min <= max, 'min must not exceed max');
+export type ValueRange = z.infer<typeof valueRangeSchema>;
