@@ -3,7 +3,7 @@ import type { AppContext } from '../../../context';
 import { queryPreparedRows } from '../../../database/prepared-query';
 import { createNotFoundError } from '../../../lib/api-error';
 import { getDateAndOffset } from '../../../lib/local-time';
-import type { GardenClimate } from '../gardens/climate.rules';
+import type { GardenClimate } from '../../knowledge/climate/climate.rules';
 
 /**
  * Increment when a replan stores something new. A plan that another release wrote, before or

@@ -1,6 +1,6 @@
 import type { ChatMessage } from '@plotling/contract';
 import type { ChatRequest } from '../../../adapters/chat/chat-model';
-import { getSeason } from '../gardens/climate.rules';
+import { getSeason } from '../../knowledge/climate/climate.rules';
 import { findCareSheet, getCommonName } from '../../knowledge/species/species-catalog';
 import { isProseAllowed } from './checker/prose.rules';
 import type { QuestionContext, Subject } from './facts/fact';

@@ -2,7 +2,7 @@ import type { Coordinates } from '@plotling/contract';
 import { KoppenLookup } from 'koppen-climate-lookup';
 import { findNearestTown } from '../../knowledge/towns/town.service';
 import { getWeatherCell } from '../../knowledge/weather/weather-cell';
-import { getClimateZone } from './climate.rules';
+import { getClimateZone } from '../../knowledge/climate/climate.rules';
 
 // The climate grid has land cells only, so a small island needs a wide search.
 const CLIMATE_SEARCH_RADIUS_KM = 500;

@@ -14,7 +14,7 @@ import { queryRows } from '../../../database/query';
 import { ApiError } from '../../../lib/api-error';
 import { runWithReplan } from '../agenda/planning.service';
 import { cancelPlantTasks, listDoneTaskIds } from '../agenda/task.service';
-import { getSeason } from '../gardens/climate.rules';
+import { getSeason } from '../../knowledge/climate/climate.rules';
 import { assertOwnPhotos } from '../../account/media/photo.service';
 import { awardPoints, revokeTodaysPoints } from '../score/score.service';
 import { findCareSheet } from '../../knowledge/species/species-catalog';

@@ -3,7 +3,7 @@ import type { Actor, AppContext } from '../../../context';
 import { queryRows } from '../../../database/query';
 import { getGardenDay } from '../agenda/garden-day';
 import { runWithReplan } from '../agenda/planning.service';
-import { getSeason } from '../gardens/climate.rules';
+import { getSeason } from '../../knowledge/climate/climate.rules';
 import { requireGardenId } from '../gardens/garden.service';
 import {
   PLANT_SUMMARY_COLUMNS,

@@ -5,7 +5,7 @@ import {
   hasSeasons,
   localizeWindows,
   type GardenClimate,
-} from '../../garden/gardens/climate.rules';
+} from '../climate/climate.rules';
 
 const careSheetsByName = new Map(careSheets.map((sheet) => [sheet.speciesName, sheet]));
 

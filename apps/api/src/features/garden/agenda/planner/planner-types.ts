@@ -1,6 +1,6 @@
 import type { CareSheet, DailyForecast, Exposure, SoilType, Task } from '@plotling/contract';
 import type { WeatherDay } from '../../../../adapters/weather/weather-client';
-import type { GardenClimate } from '../../gardens/climate.rules';
+import type { GardenClimate } from '../../../knowledge/climate/climate.rules';
 
 export interface PlannerPlant {
   id: string;

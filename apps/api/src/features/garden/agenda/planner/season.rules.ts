@@ -1,5 +1,5 @@
 import { addDays, getLaterDate, type MonthWindow } from '@plotling/contract';
-import { localizeWindows, SEASON_SHIFT_DAYS } from '../../gardens/climate.rules';
+import { localizeWindows, SEASON_SHIFT_DAYS } from '../../../knowledge/climate/climate.rules';
 import {
   createPendingTask,
   type PlannedTask,

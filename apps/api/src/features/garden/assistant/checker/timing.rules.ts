@@ -1,5 +1,5 @@
 import type { Language, Species } from '@plotling/contract';
-import { getSeason } from '../../gardens/climate.rules';
+import { getSeason } from '../../../knowledge/climate/climate.rules';
 import { WINDOW_TOPICS, type GardenSnapshot } from '../facts/fact';
 import { listWindowMonths } from '../facts/plant-facts';
 import { splitClauses } from '../text/sentences';
