@@ -2,6 +2,8 @@ import { expect, onTestFinished, test } from 'vitest';
 import { createTestDatabase } from '../../../../test/support/test-databases';
 import { connectDatabase, createDataSource } from './data-source';
 import { migrations } from './migrations';
+import { triggers } from './triggers';
+import { createTriggers, describeTrigger, listInstalledTriggers } from './triggers/trigger.queries';
 
 async function createEmptyDatabase() {
   const database = await createTestDatabase();
@@ -18,14 +20,19 @@ async function describeSchema(dataSource) {
     UNION SELECT conrelid::regclass || ' ' || pg_get_constraintdef(oid)
     FROM pg_constraint WHERE connamespace = 'public'::regnamespace
     ORDER BY line`);
+  const installedTriggers = await listInstalledTriggers(dataSource);
   await dataSource.destroy();
-  return rows.map((row) => row.line).filter((line) => !line.includes('migrations'));
+  return [
+    ...rows.map((row) => row.line).filter((line) => !line.includes('migrations')),
+    ...installedTriggers.map(describeTrigger),
+  ];
 }
 
-test('the migrations build the schema that the entities declare', async () => {
+test('the migrations build the schema that the entities and triggers declare', async () => {
   const migrated = await connectDatabase(await createEmptyDatabase());
   const declared = await createDataSource(await createEmptyDatabase()).initialize();
   await declared.synchronize();
+  await createTriggers(declared, triggers);
 
   expect(await describeSchema(migrated)).toEqual(await describeSchema(declared));
 });
