@@ -33,10 +33,7 @@ import {
 import { MapCellEntity, MapPinEntity } from '../features/community/map/map.entities';
 import { PhotoEntity } from '../features/account/media/photo.entity';
 import { VideoEntity } from '../features/account/media/video.entity';
-import {
-  ModerationActionEntity,
-  ReportEntity,
-} from '../features/community/moderation/moderation.entities';
+import { ModerationActionEntity, ReportEntity } from '../features/community/review/review.entities';
 import { PlantPhotoEntity } from '../features/garden/plants/plant-photo.entity';
 import { PlantEntity } from '../features/garden/plants/plant.entity';
 import { PostEntity, PostPhotoEntity } from '../features/community/posts/post.entities';

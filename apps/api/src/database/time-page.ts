@@ -5,7 +5,10 @@ import { createPage, decodeCursor } from './keyset';
 import { queryPreparedRows } from './prepared-query';
 import { queryRows } from './query';
 
-const sortKeySchema = z.tuple([dateTimeSchema.transform((time) => new Date(time)), idSchema]);
+export const timeSortKeySchema = z.tuple([
+  dateTimeSchema.transform((time) => new Date(time)),
+  idSchema,
+]);
 
 /**
  * A SELECT whose output has `id` and the time column. A function receives `limitToPage`, to apply
@@ -28,7 +31,7 @@ export async function queryTimePage<Row extends { id: string }>(
   query: PageQuery,
   { sql, parameters, timeColumn, order = 'DESC', isPrepared }: TimePageSource<keyof Row & string>,
 ): Promise<Page<Row>> {
-  const sortKey = decodeCursor(query.cursor, sortKeySchema);
+  const sortKey = decodeCursor(query.cursor, timeSortKeySchema);
   const limitIndex = parameters.length + 1;
   const operator = order === 'DESC' ? '<' : '>';
   const cursorCondition = sortKey

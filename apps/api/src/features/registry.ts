@@ -19,7 +19,8 @@ import { registerDiagnosisRoutes } from './garden/diagnoses/diagnosis.routes';
 import { registerFollowRoutes } from './community/follows/follow.routes';
 import { registerReplyRoutes } from './community/forum/reply.routes';
 import { registerTopicRoutes } from './community/forum/topic.routes';
-import { registerGardenRoutes } from './garden/gardens/garden.routes';
+import { registerGardenSharingRoutes } from './community/sharing/sharing.routes';
+import { registerGardenPageRoutes } from './community/garden-pages/garden-page.routes';
 import { registerHolidayLinkRoutes } from './garden/holiday/holiday-link.routes';
 import { registerRoundRoutes } from './garden/holiday/round.routes';
 import { registerHomeRoutes } from './overview/home/home.routes';
@@ -64,7 +65,8 @@ export const routeModules: RouteModule[] = [
   registerDeletionPageRoutes,
   registerDiagnosisRoutes,
   registerFollowRoutes,
-  registerGardenRoutes,
+  registerGardenPageRoutes,
+  registerGardenSharingRoutes,
   registerHolidayLinkRoutes,
   registerHomeRoutes,
   registerIdentificationRoutes,

@@ -9,7 +9,7 @@ import {
   userIdParamsSchema,
 } from '@plotling/contract';
 import type { RouteModule } from '../../../http/route-module';
-import { listFollowedGardens } from '../../garden/gardens/garden-discovery.service';
+import { listFollowedGardens } from '../garden-pages/garden-discovery.queries';
 import { requireGardenId } from '../../garden/gardens/garden.service';
 import { approveFollower, deleteFollow, followGarden, listFollowers } from './follow.service';
 

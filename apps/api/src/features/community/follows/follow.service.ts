@@ -10,9 +10,9 @@ import { lockVisible } from '../../access/access.service';
 import { runCommunityWrite } from '../../access/community-write';
 import { deleteActivities, recordActivity } from '../activity/activity.service';
 import { awardBadges } from '../badges/badge.service';
-import { getGardenPage } from '../../garden/gardens/garden-page.service';
+import { getGardenPage } from '../garden-pages/garden-page.queries';
 import type { GardenEntity } from '../../garden/gardens/garden.entity';
-import { publishGardenChange } from '../../garden/gardens/garden.events';
+import { publishGardenChange } from '../garden-pages/garden.events';
 import { requireGardenId } from '../../garden/gardens/garden.service';
 import { FollowEntity } from './follow.entity';
 

@@ -1,7 +1,7 @@
 import { compactCounters } from '../../../database/delta-counters';
 import type { JobDefinition } from '../../../jobs/job';
 import type { WeeklyScoreCountEntity } from './leaderboard.entities';
-import { getEarliestCurrentWeek } from './weekly-score.service';
+import { getEarliestCurrentWeek } from './weekly-score.queries';
 
 /** Keeps leaderboard reads cheap. Their results are the same whether or not it has run. */
 export const compactLeaderboardsJob: JobDefinition = {

@@ -1,6 +1,6 @@
 import { leaderboardParamsSchema, leaderboardSchema } from '@plotling/contract';
 import type { RouteModule } from '../../../http/route-module';
-import { getLeaderboard } from './leaderboard.service';
+import { getLeaderboard } from './leaderboard.queries';
 
 export const registerLeaderboardRoutes: RouteModule = (router, context) => {
   router.get(

@@ -18,7 +18,7 @@ import {
   renewListing,
   updateListing,
 } from './listing.service';
-import { listNearbyListings } from './nearby.service';
+import { listNearbyListings } from './nearby.queries';
 
 export const registerListingRoutes: RouteModule = (router, context) => {
   const params = idParamsSchema;

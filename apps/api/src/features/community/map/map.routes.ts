@@ -7,7 +7,7 @@ import {
   pinPreviewSchema,
 } from '@plotling/contract';
 import type { RouteModule } from '../../../http/route-module';
-import { getMapPage, listPinPreviews } from './map.service';
+import { getMapPage, listPinPreviews } from './map.queries';
 
 export const registerMapRoutes: RouteModule = (router, context) => {
   router.get(

@@ -16,7 +16,7 @@ import { createExcerpt } from '../../../lib/excerpt';
 import { selectAuthor } from '../../access/access.conditions';
 import { assertModerator } from '../../access/access.service';
 import { deleteActivities, recordActivity } from '../activity/activity.service';
-import { ModerationActionEntity, ReportEntity } from './moderation.entities';
+import { ModerationActionEntity, ReportEntity } from '../review/review.entities';
 import { getDisplayedAuthor } from './reported-content';
 import { lockTarget, setTargetHidden } from './target.queries';
 

@@ -13,7 +13,7 @@ import { selectAuthor } from '../../access/access.conditions';
 import { assertModerator } from '../../access/access.service';
 import { getPhotosById } from '../../account/media/photo.service';
 import { toVideo } from '../../account/media/video.service';
-import { ReportEntity, type ReportedContent } from './moderation.entities';
+import { ReportEntity, type ReportedContent } from '../review/review.entities';
 import { getDisplayedAuthor, getOriginalText, restrictToTitle } from './reported-content';
 import { findTargets, type TargetRow } from './target.queries';
 

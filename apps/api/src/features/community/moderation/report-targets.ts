@@ -5,7 +5,7 @@ import { publishCommentChange } from '../comments/comment.service';
 import { publishReplyChange } from '../forum/reply.service';
 import { publishTopicChange } from '../forum/topic.service';
 import type { GardenEntity } from '../../garden/gardens/garden.entity';
-import { propagateGardenChange, publishVisibilityChange } from '../../garden/gardens/garden.events';
+import { propagateGardenChange, publishVisibilityChange } from '../garden-pages/garden.events';
 import { publishListingChange } from '../listings/listing.service';
 import { publishMessageChange } from '../listings/message.service';
 import { propagatePostChange } from '../posts/post.service';

@@ -6,7 +6,7 @@ import { ApiError, createNotFoundError } from '../../../lib/api-error';
 import { assertVisible, isVisible } from '../../access/access.service';
 import { runCommunityWrite } from '../../access/community-write';
 import { hidePendingReview } from './moderation-action.service';
-import { ReportEntity, type ReportedContent } from './moderation.entities';
+import { ReportEntity, type ReportedContent } from '../review/review.entities';
 import { REPORT_TARGETS } from './report-targets';
 import { restrictToTitle } from './reported-content';
 import { findTargets, lockTarget } from './target.queries';

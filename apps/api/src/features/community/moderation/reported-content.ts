@@ -1,6 +1,6 @@
 import type { Author, ModerationItem } from '@plotling/contract';
 import { NIL as NIL_UUID } from 'uuid';
-import type { ReportedContent } from './moderation.entities';
+import type { ReportedContent } from '../review/review.entities';
 
 const ASSISTANT_AUTHOR: Author = {
   id: NIL_UUID,

@@ -3,7 +3,7 @@ import type { AppContext } from '../../../context';
 import { queryRows } from '../../../database/query';
 import { ACCESS_POLICIES } from '../../access/access-policies';
 import { deleteActivities } from '../activity/activity.service';
-import type { ReportedContent } from './moderation.entities';
+import type { ReportedContent } from '../review/review.entities';
 import { REPORT_TARGETS } from './report-targets';
 
 export interface TargetRow extends Pick<ModerationItem, 'hidden' | 'contextTitle' | 'contextText'> {

@@ -10,7 +10,7 @@ import {
 } from '@plotling/contract';
 import { createRecordId } from '../../../http/record-id';
 import type { RouteModule } from '../../../http/route-module';
-import { getPost, listFeed, listGardenPosts } from './post-list.service';
+import { getPost, listFeed, listGardenPosts } from './post.queries';
 import { createPost, deletePost, updatePost } from './post.service';
 
 export const registerPostRoutes: RouteModule = (router, context) => {

@@ -10,7 +10,7 @@ import { publishPinRemoval, syncMapPins } from '../map/map-pin.service';
 import { assertOwnPhotos } from '../../account/media/photo.service';
 import { deleteVideo } from '../../account/media/video.service';
 import { awardPoints, revokeTodaysPoints } from '../../garden/score/score.service';
-import { getPost } from './post-list.service';
+import { getPost } from './post.queries';
 import { PostEntity, PostPhotoEntity } from './post.entities';
 
 interface NewPost extends Omit<CreatePostInput, 'kind'>, Pick<Post, 'kind'> {

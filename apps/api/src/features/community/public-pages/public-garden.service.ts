@@ -1,9 +1,9 @@
 import type { Readable } from 'node:stream';
 import type { AppContext } from '../../../context';
 import { createNotFoundError } from '../../../lib/api-error';
-import { getPublicGarden } from '../../garden/gardens/garden-page.service';
+import { getPublicGarden } from '../garden-pages/garden-page.queries';
 import { openPhotoFile } from '../../account/media/photo-files';
-import { listPublicPosts } from '../posts/post-list.service';
+import { listPublicPosts } from '../posts/post.queries';
 import { getUser } from '../../account/users/user.service';
 import type { PublicGardenView } from './public-garden.pages';
 

@@ -4,9 +4,9 @@ import { runInUserTransaction } from '../../../database/transaction';
 import { ApiError } from '../../../lib/api-error';
 import { lockVisible } from '../../access/access.service';
 import { runCommunityWrite } from '../../access/community-write';
-import { getGardenPage } from '../../garden/gardens/garden-page.service';
+import { getGardenPage } from '../garden-pages/garden-page.queries';
 import type { GardenEntity } from '../../garden/gardens/garden.entity';
-import { publishGardenChange } from '../../garden/gardens/garden.events';
+import { publishGardenChange } from '../garden-pages/garden.events';
 import { RatingEntity } from './rating.entity';
 
 export function rateGarden(

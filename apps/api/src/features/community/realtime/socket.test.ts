@@ -13,7 +13,7 @@ import { getFreePort } from '../../../../../../test/support/free-port';
 import { startSuiteServer } from '../../../../../../test/support/suite-server';
 import { connectSocket, openSocket } from '../../../../../../test/support/test-socket';
 import { startServer } from '../../../server';
-import { publishGardenChange } from '../../garden/gardens/garden.events';
+import { publishGardenChange } from '../garden-pages/garden.events';
 
 const server = await startSuiteServer();
 

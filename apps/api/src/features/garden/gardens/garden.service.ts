@@ -1,4 +1,4 @@
-import type { CreateGardenInput, Garden, UpdateGardenInput } from '@plotling/contract';
+import type { CreateGardenInput, UpdateGardenInput } from '@plotling/contract';
 import type { Actor, AppContext } from '../../../context';
 import { queryPreparedRows } from '../../../database/prepared-query';
 import { toSearchVector } from '../../../database/text-search';
@@ -8,9 +8,10 @@ import { assertOwnPhotos } from '../../account/media/photo.service';
 import { updateUser } from '../../account/users/user.service';
 import { refreshForecast } from '../../knowledge/weather/weather.service';
 import { resolveGardenLocation } from './garden-location';
-import { getOwnGardenPage } from './garden-page.service';
 import { GardenEntity } from './garden.entity';
-import { propagateGardenChange, publishVisibilityChange } from './garden.events';
+
+/** Runs in the transaction that saved a garden. `previous` is null for a new garden. */
+type GardenSaveHook = (transaction: AppContext, previous: GardenEntity | null) => Promise<void>;
 
 export function requireGardenId(actor: Pick<Actor, 'gardenId'>): string {
   if (!actor.gardenId) throw new ApiError('gardenRequired', 'create a garden with POST /gardens');
@@ -36,13 +37,14 @@ export async function createGarden(
   actor: Actor,
   id: string,
   input: CreateGardenInput,
-): Promise<Garden> {
+  afterSave: GardenSaveHook,
+): Promise<void> {
   const location = await resolveGardenLocation(input);
   await refreshForecast(context, location.weatherCell);
 
   return runInUserTransaction(context, actor.userId, async (transaction) => {
     const existing = await transaction.database.findOneBy(GardenEntity, { ownerId: actor.userId });
-    if (existing?.id === id) return getOwnGardenPage(transaction, actor, id);
+    if (existing?.id === id) return;
     if (existing) throw new ApiError('gardenExists', `the user already owns garden ${existing.id}`);
 
     await transaction.database.insert(GardenEntity, {
@@ -54,7 +56,7 @@ export async function createGarden(
       createdAt: context.clock.now(),
     });
     await updateUser(transaction, actor.userId, { timeZone: location.timeZone });
-    return getOwnGardenPage(transaction, actor, id);
+    await afterSave(transaction, null);
   });
 }
 
@@ -63,7 +65,8 @@ export async function updateGarden(
   actor: Actor,
   id: string,
   changes: UpdateGardenInput,
-): Promise<Garden> {
+  afterSave: GardenSaveHook,
+): Promise<void> {
   const garden = await getOwnGarden(context, actor, id);
   const { lat = garden.lat, lng = garden.lng, visibility = garden.visibility } = changes;
   const hasMoved = lat !== garden.lat || lng !== garden.lng;
@@ -72,6 +75,7 @@ export async function updateGarden(
 
   return runInUserTransaction(context, actor.userId, async (transaction) => {
     if (changes.coverPhotoId) await assertOwnPhotos(transaction, actor, [changes.coverPhotoId]);
+    const previous = await transaction.database.findOneByOrFail(GardenEntity, { id });
     const searchVector = changes.name && toSearchVector(changes.name);
     await transaction.database.save(GardenEntity, {
       id: garden.id,
@@ -83,8 +87,6 @@ export async function updateGarden(
     if (location && actor.timeZone === garden.timeZone) {
       await updateUser(transaction, actor.userId, { timeZone: location.timeZone });
     }
-    await propagateGardenChange(transaction, garden);
-    if (visibility !== garden.visibility) await publishVisibilityChange(transaction, garden);
-    return getOwnGardenPage(transaction, actor, id);
+    await afterSave(transaction, previous);
   });
 }

@@ -5,7 +5,7 @@ import { queryPreparedRows } from '../../../database/prepared-query';
 import { getLocalDate } from '../../../lib/local-time';
 import { METRICS_BY_ACTION } from '../../community/badges/badge-metrics';
 import { awardBadges } from '../../community/badges/badge.service';
-import { syncWeeklyScores } from '../../community/leaderboards/weekly-score.service';
+import { syncWeeklyScores } from '../../community/leaderboards/weekly-score.queries';
 import { ScoreAwardEntity, ScoreDayEntity, ScoreTotalEntity } from './score.entities';
 import { getCurrentStreak, summarizeAwards, summarizeDays, type ScoreTotal } from './score.rules';
 

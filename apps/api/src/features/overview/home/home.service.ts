@@ -4,7 +4,7 @@ import { getPlannedGardenDay } from '../../garden/agenda/planning.service';
 import { listDueTasks } from '../../garden/agenda/task-list.service';
 import { requireGardenId } from '../../garden/gardens/garden.service';
 import { listNewestPlants } from '../../garden/plants/plant-list.service';
-import { listFeed } from '../../community/posts/post-list.service';
+import { listFeed } from '../../community/posts/post.queries';
 import { getHomeCounters } from './home-counters.service';
 
 export async function getHome(context: AppContext, actor: Actor): Promise<HomeWithFeed> {

@@ -2,14 +2,34 @@ import type { Garden, GardenPage, VisitedGarden } from '@plotling/contract';
 import type { Actor, AppContext } from '../../../context';
 import { queryPreparedRows } from '../../../database/prepared-query';
 import { createNotFoundError } from '../../../lib/api-error';
-import { canFindGarden, IS_GARDEN_PUBLIC } from '../../access/access.conditions';
 import {
-  SELECT_GARDEN_ROWS,
+  canFindGarden,
+  canSeeGarden,
+  IS_FOLLOW_ACTIVE,
+  IS_GARDEN_PUBLIC,
+} from '../../access/access.conditions';
+import { selectPhoto } from '../../account/media/photo-selection';
+import {
   toGardenPage,
   toOwnGarden,
   toVisitedGarden,
   type GardenRow,
-} from './garden.presenter';
+} from './garden-page.presenter';
+
+/** `$1` is the viewer's user id. The caller adds the condition that selects the gardens. */
+export const SELECT_GARDEN_ROWS = `
+  SELECT gardens.*, ${IS_GARDEN_PUBLIC} AS "isPublic", ${canSeeGarden('$1')} AS "isVisible",
+    ${selectPhoto('gardens."coverPhotoId"')} AS cover,
+    (SELECT json_build_object('displayName', "displayName", 'timeZone', users."timeZone")
+     FROM users WHERE users.id = gardens."ownerId") AS owner,
+    (SELECT to_json(score_totals) FROM score_totals WHERE "userId" = gardens."ownerId") AS "scoreTotal",
+    ARRAY(SELECT code FROM badges WHERE "userId" = gardens."ownerId" ORDER BY "earnedAt", code) AS badges,
+    (SELECT stars FROM ratings WHERE "gardenId" = gardens.id AND "raterId" = $1) AS "myRating",
+    coalesce((
+      SELECT CASE WHEN ${IS_FOLLOW_ACTIVE} THEN 'following' ELSE 'requested' END
+      FROM follows WHERE "gardenId" = gardens.id AND "followerId" = $1
+    ), 'none') AS "followState"
+  FROM gardens`;
 
 export async function getGardenPage(
   context: AppContext,

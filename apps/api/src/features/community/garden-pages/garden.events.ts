@@ -1,8 +1,8 @@
 import type { AppContext } from '../../../context';
 import { publishEvent } from '../../../events/publish-event';
-import { syncWeeklyScores } from '../../community/leaderboards/weekly-score.service';
-import { syncMapPins } from '../../community/map/map-pin.service';
-import type { GardenEntity } from './garden.entity';
+import { syncWeeklyScores } from '../leaderboards/weekly-score.queries';
+import { syncMapPins } from '../map/map-pin.service';
+import type { GardenEntity } from '../../garden/gardens/garden.entity';
 
 type GardenKey = Pick<GardenEntity, 'id' | 'ownerId'>;
 

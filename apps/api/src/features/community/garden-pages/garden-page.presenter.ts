@@ -1,14 +1,9 @@
 import type { BadgeCode, FollowState, Garden, GardenPage, VisitedGarden } from '@plotling/contract';
 import type { Actor, AppContext } from '../../../context';
 import { getLocalDate } from '../../../lib/local-time';
-import { canSeeGarden, IS_FOLLOW_ACTIVE, IS_GARDEN_PUBLIC } from '../../access/access.conditions';
-import {
-  selectPhoto,
-  signSelectedPhoto,
-  type SelectedPhoto,
-} from '../../account/media/photo-selection';
-import { getCurrentStreak, summarizeDays, type ScoreTotal } from '../score/score.rules';
-import type { GardenEntity } from './garden.entity';
+import { signSelectedPhoto, type SelectedPhoto } from '../../account/media/photo-selection';
+import { getCurrentStreak, summarizeDays, type ScoreTotal } from '../../garden/score/score.rules';
+import type { GardenEntity } from '../../garden/gardens/garden.entity';
 
 export interface GardenRow extends GardenEntity {
   owner: { displayName: string; timeZone: string };
@@ -20,21 +15,6 @@ export interface GardenRow extends GardenEntity {
   isPublic: boolean;
   isVisible: boolean;
 }
-
-/** `$1` is the viewer's user id. The caller adds the condition that selects the gardens. */
-export const SELECT_GARDEN_ROWS = `
-  SELECT gardens.*, ${IS_GARDEN_PUBLIC} AS "isPublic", ${canSeeGarden('$1')} AS "isVisible",
-    ${selectPhoto('gardens."coverPhotoId"')} AS cover,
-    (SELECT json_build_object('displayName', "displayName", 'timeZone', users."timeZone")
-     FROM users WHERE users.id = gardens."ownerId") AS owner,
-    (SELECT to_json(score_totals) FROM score_totals WHERE "userId" = gardens."ownerId") AS "scoreTotal",
-    ARRAY(SELECT code FROM badges WHERE "userId" = gardens."ownerId" ORDER BY "earnedAt", code) AS badges,
-    (SELECT stars FROM ratings WHERE "gardenId" = gardens.id AND "raterId" = $1) AS "myRating",
-    coalesce((
-      SELECT CASE WHEN ${IS_FOLLOW_ACTIVE} THEN 'following' ELSE 'requested' END
-      FROM follows WHERE "gardenId" = gardens.id AND "followerId" = $1
-    ), 'none') AS "followState"
-  FROM gardens`;
 
 export function toGardenPage(context: AppContext, actor: Actor, row: GardenRow): GardenPage {
   if (row.ownerId === actor.userId) return toOwnGarden(context, row);

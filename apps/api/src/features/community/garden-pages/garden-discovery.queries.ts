@@ -17,14 +17,10 @@ import {
   selectBlockedUserIds,
   SHARED_POSITION,
 } from '../../access/access.conditions';
-import { UNRATED_RANK } from './garden.entity';
-import {
-  SELECT_GARDEN_ROWS,
-  toGardenPage,
-  toVisitedGarden,
-  type GardenRow,
-} from './garden.presenter';
-import { getOwnGarden } from './garden.service';
+import { UNRATED_RANK } from '../../garden/gardens/garden.entity';
+import { toGardenPage, toVisitedGarden, type GardenRow } from './garden-page.presenter';
+import { getOwnGarden } from '../../garden/gardens/garden.service';
+import { SELECT_GARDEN_ROWS } from './garden-page.queries';
 
 const SUGGESTION_LIMIT = 6;
 const NEARBY_RADIUS_KM = 50;

@@ -3,9 +3,29 @@ import type { Actor, AppContext } from '../../../context';
 import { queryRows } from '../../../database/query';
 import { queryTimePage, type TimePageSql } from '../../../database/time-page';
 import { createNotFoundError } from '../../../lib/api-error';
-import { canSeeGarden, canSeePost, IS_POST_PUBLIC } from '../../access/access.conditions';
+import {
+  canSeeGarden,
+  canSeePost,
+  IS_GARDEN_ON_MAP,
+  IS_POST_PUBLIC,
+  SHARED_POSITION,
+} from '../../access/access.conditions';
 import { assertVisible } from '../../access/access.service';
-import { SELECT_POST_ROWS, toPost, type PostRow } from './post.presenter';
+import { selectCommentCount } from '../../access/visible-counts';
+import { selectPhoto } from '../../account/media/photo-selection';
+import { toPost, type PostRow } from './post.presenter';
+
+/** `$1` is the viewer's user id. The caller adds the access conditions. */
+const SELECT_POST_ROWS = `
+  SELECT posts.*, gardens.name AS "gardenName", gardens."ownerId",
+    (SELECT "displayName" FROM users WHERE users.id = gardens."ownerId") AS "ownerName",
+    CASE WHEN ${IS_GARDEN_ON_MAP} THEN ${SHARED_POSITION.lat} END AS lat,
+    CASE WHEN ${IS_GARDEN_ON_MAP} THEN ${SHARED_POSITION.lng} END AS lng,
+    ${selectCommentCount('$1')} AS "visibleCommentCount",
+    to_json(ARRAY(
+      SELECT ${selectPhoto('"photoId"')} FROM post_photos WHERE "postId" = posts.id ORDER BY position
+    )) AS photos
+  FROM posts JOIN gardens ON gardens.id = posts."gardenId"`;
 
 export async function getPost(context: AppContext, actor: Actor, id: string): Promise<Post> {
   const [row] = await queryRows<PostRow>(
