@@ -6,7 +6,7 @@ import { ChatMessageEntity } from '../features/garden/assistant/chat-message.ent
 import { AuthorizationCodeEntity } from '../features/account/auth/authorization-code.entity';
 import { EmailCodeEntity } from '../features/account/auth/email-code.entity';
 import { SessionEntity } from '../features/account/auth/session.entity';
-import { BadgeEntity } from '../features/community/badges/badge.entity';
+import { BadgeEntity } from '../features/garden/score/badge.entity';
 import { BlockEntity } from '../features/community/blocks/block.entity';
 import { CommentEntity } from '../features/community/comments/comment.entity';
 import {
@@ -21,10 +21,7 @@ import {
   HolidayLinkEntity,
 } from '../features/garden/holiday/holiday.entities';
 import { IdentificationEntity } from '../features/garden/identification/identification.entity';
-import {
-  WeeklyScoreCountEntity,
-  WeeklyScoreEntity,
-} from '../features/community/leaderboards/leaderboard.entities';
+import { WeeklyScoreCountEntity } from '../features/community/leaderboards/leaderboard.entities';
 import {
   ListingEntity,
   ThreadEntity,
@@ -43,6 +40,7 @@ import {
   ScoreAwardEntity,
   ScoreDayEntity,
   ScoreTotalEntity,
+  WeeklyScoreEntity,
 } from '../features/garden/score/score.entities';
 import { RateLimitEntity } from '../features/account/system/rate-limit.entity';
 import { UserEntity } from '../features/account/users/user.entity';

@@ -11,7 +11,7 @@ export function runInTransaction<Result>(
   return context.database.transaction((database) => run({ ...context, database }));
 }
 
-/** Also locks the user's row, which serializes all writes to their garden, agenda and score. */
+/** Also locks the user's row, which serializes their writes. Take it before a garden's lock. */
 export function runInUserTransaction<Result>(
   context: AppContext,
   userId: string,

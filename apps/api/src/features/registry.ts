@@ -50,7 +50,7 @@ import { registerSpeciesRoutes } from './knowledge/species/species.routes';
 import { deleteExpiredRateLimitsJob } from './account/system/system.jobs';
 import { registerSystemRoutes } from './account/system/system.routes';
 import { registerTownRoutes } from './knowledge/towns/town.routes';
-import { registerUserRoutes } from './account/users/user.routes';
+import { registerProfileRoutes } from './overview/profile/profile.routes';
 import { registerWeatherRoutes } from './knowledge/weather/weather.routes';
 
 export const routeModules: RouteModule[] = [
@@ -78,6 +78,7 @@ export const routeModules: RouteModule[] = [
   registerPlantPhotoRoutes,
   registerPlantRoutes,
   registerPostRoutes,
+  registerProfileRoutes,
   registerProgressRoutes,
   registerPublicGardenRoutes,
   registerRatingRoutes,
@@ -94,7 +95,6 @@ export const routeModules: RouteModule[] = [
   registerThreadRoutes,
   registerTopicRoutes,
   registerTownRoutes,
-  registerUserRoutes,
   registerVideoRoutes,
   registerWeatherRoutes,
 ];

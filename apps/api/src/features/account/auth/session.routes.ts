@@ -1,14 +1,8 @@
-import { createSessionSchema, noContentSchema, sessionSchema } from '@plotling/contract';
+import { noContentSchema } from '@plotling/contract';
 import type { RouteModule } from '../../../http/route-module';
-import { createSession, revokeSession } from './session.service';
+import { revokeSession } from './session.service';
 
 export const registerSessionRoutes: RouteModule = (router, context) => {
-  router.post(
-    '/auth/session',
-    { schema: { security: [], body: createSessionSchema, response: { 200: sessionSchema } } },
-    (request) => createSession(context, request.body),
-  );
-
   router.post(
     '/auth/logout',
     { schema: { response: { 204: noContentSchema } } },

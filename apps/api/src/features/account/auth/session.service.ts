@@ -5,6 +5,8 @@ import { queryPreparedRows } from '../../../database/prepared-query';
 import { ApiError } from '../../../lib/api-error';
 import { generateToken, hashToken } from '../../../lib/secrets';
 import { getUser } from '../users/user.service';
+import type { UserEntity } from '../users/user.entity';
+import { selectCurrentGardenId } from '../../access/garden-access.queries';
 import { redeemAuthorizationCode } from './authorization.service';
 import { SessionEntity } from './session.entity';
 
@@ -14,7 +16,7 @@ const RENEWAL_THRESHOLD_MS = 83 * MS_PER_DAY;
 export async function createSession(
   context: AppContext,
   input: CreateSessionInput,
-): Promise<Session> {
+): Promise<Omit<Session, 'user'> & { user: UserEntity }> {
   const userId = await redeemAuthorizationCode(context, input);
   const token = generateToken();
   const createdAt = context.clock.now();
@@ -35,10 +37,9 @@ export async function authenticateToken(context: AppContext, token: string): Pro
   const [row] = await queryPreparedRows<Actor & { expiresAt: Date }>(
     context.database,
     `SELECT sessions.id AS "sessionId", sessions."expiresAt", sessions."userId",
-       users.language, users."timeZone", users.role, gardens.id AS "gardenId"
+       users.language, users."timeZone", users.role, ${selectCurrentGardenId('users.id')} AS "gardenId"
      FROM sessions
      JOIN users ON users.id = sessions."userId"
-     LEFT JOIN gardens ON gardens."ownerId" = users.id
      WHERE sessions."tokenHash" = $1 AND sessions."expiresAt" > $2`,
     [hashToken(token), now],
   );

@@ -4,10 +4,10 @@ import type { Photo, UpdatePhotoInput, UploadPhotoFields } from '@plotling/contr
 import { Any } from 'typeorm';
 import type { Actor, AppContext } from '../../../context';
 import { queryRows } from '../../../database/query';
-import { runInUserTransaction } from '../../../database/transaction';
 import { enqueueJob } from '../../../jobs/job';
 import { createNotFoundError } from '../../../lib/api-error';
 import { enforceRateLimit, type RateLimit } from '../../../lib/rate-limit';
+import { runInGardenTransaction } from '../../access/garden-access';
 import { assertSignedQuery, toPhoto, type PhotoRow, type SignedQuery } from './media-links';
 import { deleteMediaFilesJob } from './media.jobs';
 import { encodePhoto } from './photo-encoding';
@@ -72,9 +72,11 @@ export async function updatePhoto(
 ): Promise<Photo> {
   await assertOwnPhotos(context, actor, [id]);
   const takenAt = clampToNow(context, changes.takenAt);
-  await runInUserTransaction(context, actor.userId, ({ database }) =>
-    database.update(PhotoEntity, { id }, { takenAt }),
-  );
+  const saveDate = ({ database }: AppContext) => database.update(PhotoEntity, { id }, { takenAt });
+  // A trigger records a revision of each plant that has the photo.
+  await (actor.gardenId
+    ? runInGardenTransaction(context, actor.gardenId, saveDate)
+    : saveDate(context));
   return toPhoto(context, await context.database.findOneByOrFail(PhotoEntity, { id }));
 }
 

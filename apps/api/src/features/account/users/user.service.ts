@@ -1,25 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import type { Language, UpdateUserInput, User } from '@plotling/contract';
+import type { Language, UpdateUserInput } from '@plotling/contract';
 import { IANAZone } from 'luxon';
 import type { AppContext } from '../../../context';
-import { queryRows } from '../../../database/query';
 import { ApiError, createNotFoundError } from '../../../lib/api-error';
-import { getScoreSummary } from '../../garden/score/score.service';
 import { UserEntity } from './user.entity';
 
-type UserRow = UserEntity & Pick<User, 'gardenId' | 'homeLat' | 'homeLng'>;
-
-export async function getUser(context: AppContext, userId: string): Promise<User> {
-  const [row] = await queryRows<UserRow>(
-    context.database,
-    `SELECT users.*, gardens.id AS "gardenId", gardens.lat AS "homeLat", gardens.lng AS "homeLng"
-     FROM users LEFT JOIN gardens ON gardens."ownerId" = users.id
-     WHERE users.id = $1`,
-    [userId],
-  );
-  if (!row) throw createNotFoundError('user', userId);
-  const scoreSummary = await getScoreSummary(context, { userId, timeZone: row.timeZone });
-  return { ...row, ...scoreSummary, authId: row.email, createdAt: row.createdAt.toISOString() };
+export async function getUser({ database }: AppContext, userId: string): Promise<UserEntity> {
+  const user = await database.findOneBy(UserEntity, { id: userId });
+  if (!user) throw createNotFoundError('user', userId);
+  return user;
 }
 
 /** Returns the id of the user with `email`. `language` applies to a new user only. */
@@ -43,7 +32,7 @@ export async function updateUser(
   context: AppContext,
   userId: string,
   changes: UpdateUserInput,
-): Promise<User> {
+): Promise<UserEntity> {
   if (changes.timeZone !== undefined && !IANAZone.isValidZone(changes.timeZone)) {
     throw new ApiError('invalidRequest', `timeZone "${changes.timeZone}" is not an IANA zone`);
   }
@@ -53,7 +42,10 @@ export async function updateUser(
   return getUser(context, userId);
 }
 
-export async function acceptCommunityRules(context: AppContext, userId: string): Promise<User> {
+export async function acceptCommunityRules(
+  context: AppContext,
+  userId: string,
+): Promise<UserEntity> {
   await context.database.update(UserEntity, { id: userId }, { hasAcceptedRules: true });
   return getUser(context, userId);
 }

@@ -1,54 +1,17 @@
-import {
-  BADGE_CODES,
-  BADGE_RULES,
-  type Badge,
-  type BadgeCode,
-  type BadgeMetric,
-  type BadgeProgress,
-  type Page,
-} from '@plotling/contract';
+import type { Badge, BadgeCode, BadgeMetric, BadgeProgress, Page } from '@plotling/contract';
 import type { Actor, AppContext } from '../../../context';
 import { createSinglePage } from '../../../database/keyset';
-import { queryRows } from '../../../database/query';
-import { publishEvent } from '../../../events/publish-event';
-import { METRIC_QUERIES } from './badge-metrics';
-import { BadgeEntity } from './badge.entity';
+import { METRIC_QUERIES } from './badge.queries';
+import { BadgeEntity } from '../../garden/score/badge.entity';
+import { evaluateBadges } from '../../garden/score/badge.service';
 
-/** Call it after a change that can raise one of `metrics`. */
+/** Call it after a change that can raise one of `metrics`. Returns their badges' progress. */
 export async function awardBadges(
   context: AppContext,
   userId: string,
   metrics: BadgeMetric[],
-): Promise<void> {
-  const codes = BADGE_CODES.filter((code) => metrics.includes(BADGE_RULES[code].metric));
-  await evaluateBadges(context, userId, codes);
-}
-
-/** Awards each badge of `codes` whose target is reached, and returns the progress towards each. */
-export async function evaluateBadges(
-  context: AppContext,
-  userId: string,
-  codes: BadgeCode[],
 ): Promise<BadgeProgress[]> {
-  const badges = await context.database.findBy(BadgeEntity, { userId });
-  const earnedAtByCode = new Map(badges.map((badge) => [badge.code, badge.earnedAt]));
-  const pendingCodes = codes.filter((code) => !earnedAtByCode.has(code));
-  const values = await queryMetrics(context, userId, pendingCodes);
-
-  const progress: BadgeProgress[] = [];
-  for (const code of codes) {
-    const { metric, target } = BADGE_RULES[code];
-    const value = values[metric] ?? 0;
-    let earnedAt = earnedAtByCode.get(code);
-    if (!earnedAt && value >= target) earnedAt = await insertBadge(context, userId, code);
-    progress.push({
-      code,
-      target,
-      value: earnedAt ? target : value,
-      earnedAt: earnedAt?.toISOString() ?? null,
-    });
-  }
-  return progress;
+  return evaluateBadges(context, userId, metrics, METRIC_QUERIES);
 }
 
 /** Oldest first. */
@@ -71,30 +34,4 @@ export async function markBadgeSeen(
   code: BadgeCode,
 ): Promise<void> {
   await database.update(BadgeEntity, { userId: actor.userId, code }, { isSeen: true });
-}
-
-type MetricValues = Partial<Record<BadgeMetric, number | null>>;
-
-async function queryMetrics(
-  { database }: AppContext,
-  userId: string,
-  codes: BadgeCode[],
-): Promise<MetricValues> {
-  if (codes.length === 0) return {};
-  const metrics = new Set(codes.map((code) => BADGE_RULES[code].metric));
-  const columns = [...metrics].map((metric) => `(${METRIC_QUERIES[metric]})::int AS "${metric}"`);
-  const [values = {}] = await queryRows<MetricValues>(database, `SELECT ${columns.join()}`, [
-    userId,
-  ]);
-  return values;
-}
-
-async function insertBadge(context: AppContext, userId: string, code: BadgeCode): Promise<Date> {
-  const earnedAt = context.clock.now();
-  await context.database.query(
-    'INSERT INTO badges ("userId", code, "earnedAt") VALUES ($1, $2, $3) ON CONFLICT DO NOTHING',
-    [userId, code, earnedAt],
-  );
-  await publishEvent(context, { type: 'badgeEarned', code }, { channels: [`user:${userId}`] });
-  return earnedAt;
 }

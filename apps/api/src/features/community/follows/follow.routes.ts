@@ -10,7 +10,7 @@ import {
 } from '@plotling/contract';
 import type { RouteModule } from '../../../http/route-module';
 import { listFollowedGardens } from '../garden-pages/garden-discovery.queries';
-import { requireGardenId } from '../../garden/gardens/garden.service';
+import { requireGardenId } from '../../access/garden-access';
 import { approveFollower, deleteFollow, followGarden, listFollowers } from './follow.service';
 
 /** `/follows` is the follower's side, and `/followers` the owner's. */

@@ -13,7 +13,7 @@ import { awardBadges } from '../badges/badge.service';
 import { getGardenPage } from '../garden-pages/garden-page.queries';
 import type { GardenEntity } from '../../garden/gardens/garden.entity';
 import { publishGardenChange } from '../garden-pages/garden.events';
-import { requireGardenId } from '../../garden/gardens/garden.service';
+import { requireGardenId } from '../../access/garden-access';
 import { FollowEntity } from './follow.entity';
 
 type FollowKey = Pick<FollowEntity, 'followerId' | 'gardenId'>;

@@ -1,6 +1,6 @@
 import type { AppContext } from '../../../context';
 import { publishEvent } from '../../../events/publish-event';
-import { syncWeeklyScores } from '../leaderboards/weekly-score.queries';
+import { syncWeeklyScores } from '../../garden/score/weekly-score.service';
 import { syncMapPins } from '../map/map-pin.service';
 import type { GardenEntity } from '../../garden/gardens/garden.entity';
 

@@ -1,25 +1,5 @@
-import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
+import { Column, Entity, Index } from 'typeorm';
 import { DeltaCounterColumns } from '../../../database/delta-counters';
-
-/** One week of a public garden's points. `syncWeeklyScores` writes it with each change. */
-@Entity('weekly_scores')
-@Index(['weekStartsOn', 'points', 'userId'])
-@Index(['weekStartsOn', 'regionCode', 'points', 'userId'])
-export class WeeklyScoreEntity {
-  @PrimaryColumn('uuid')
-  @ForeignKey('users', { onDelete: 'CASCADE' })
-  userId!: string;
-
-  /** A Monday in the user's time zone. */
-  @PrimaryColumn('date')
-  weekStartsOn!: string;
-
-  @Column('text')
-  regionCode!: string;
-
-  @Column('integer')
-  points!: number;
-}
 
 export const WORLD_REGION_CODE = 'world';
 

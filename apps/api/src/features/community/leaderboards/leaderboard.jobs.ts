@@ -1,7 +1,7 @@
 import { compactCounters } from '../../../database/delta-counters';
 import type { JobDefinition } from '../../../jobs/job';
 import type { WeeklyScoreCountEntity } from './leaderboard.entities';
-import { getEarliestCurrentWeek } from './weekly-score.queries';
+import { getEarliestCurrentWeek } from '../../garden/score/weekly-score.service';
 
 /** Keeps leaderboard reads cheap. Their results are the same whether or not it has run. */
 export const compactLeaderboardsJob: JobDefinition = {

@@ -17,8 +17,9 @@ import { canReadListingAt, SHARED_POSITION } from '../../access/access.condition
 import { runCommunityWrite, runContentCreation } from '../../access/community-write';
 import { deleteActivities } from '../activity/activity.service';
 import { awardBadges } from '../badges/badge.service';
-import { getOwnGarden, requireGardenId } from '../../garden/gardens/garden.service';
+import { getOwnGarden } from '../../garden/gardens/garden.service';
 import { assertOwnPhotos } from '../../account/media/photo.service';
+import { requireGardenId } from '../../access/garden-access';
 import { ListingEntity, ThreadEntity } from './listing.entities';
 import { LISTING_COLUMNS, toListing, type ListingRow } from './listing.presenter';
 import { assertValidStart, getExpiryTime, getStartCutoff } from './listing.rules';

@@ -5,11 +5,12 @@ import { publishEvent } from '../../../events/publish-event';
 import { ApiError, createNotFoundError } from '../../../lib/api-error';
 import { runCommunityWrite, runContentCreation } from '../../access/community-write';
 import { deleteActivities } from '../activity/activity.service';
-import { requireGardenId } from '../../garden/gardens/garden.service';
 import { publishPinRemoval, syncMapPins } from '../map/map-pin.service';
 import { assertOwnPhotos } from '../../account/media/photo.service';
 import { deleteVideo } from '../../account/media/video.service';
 import { awardPoints, revokeTodaysPoints } from '../../garden/score/score.service';
+import { requireGardenId } from '../../access/garden-access';
+import { awardBadges } from '../badges/badge.service';
 import { getPost } from './post.queries';
 import { PostEntity, PostPhotoEntity } from './post.entities';
 
@@ -35,6 +36,7 @@ export function createPost(
       photoIds.map((photoId, position) => ({ postId: id, position, photoId })),
     );
     await awardPoints(transaction, actor, { action: 'post', subjectIds: [id] });
+    await awardBadges(transaction, actor.userId, ['postCount', 'bloomCount', 'harvestCount']);
     await propagatePostChange(transaction, { id, gardenId }, 'created');
     return getPost(transaction, actor, id);
   });

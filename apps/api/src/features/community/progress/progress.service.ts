@@ -1,18 +1,22 @@
 import {
-  BADGE_CODES,
+  BADGE_RULES,
   SCORED_ACTIONS,
   STREAK_CALENDAR_MONTHS,
   type Progress,
   type ScoreBreakdown,
 } from '@plotling/contract';
+import { DateTime } from 'luxon';
+import { MoreThan } from 'typeorm';
 import type { Actor, AppContext } from '../../../context';
-import { queryRows } from '../../../database/query';
 import { getLocalDate } from '../../../lib/local-time';
-import { evaluateBadges } from '../badges/badge.service';
+import { awardBadges } from '../badges/badge.service';
 import { sumPoints } from '../../garden/score/score.rules';
 import { getScoreSummary } from '../../garden/score/score.service';
+import { ScoreAwardEntity, ScoreDayEntity } from '../../garden/score/score.entities';
 
 type ActionTotal = ScoreBreakdown['actions'][number];
+
+const ALL_METRICS = Object.values(BADGE_RULES).map((rule) => rule.metric);
 
 export async function getProgress(context: AppContext, actor: Actor): Promise<Progress> {
   const today = getLocalDate(context.clock.now(), actor.timeZone);
@@ -26,17 +30,19 @@ export async function getProgress(context: AppContext, actor: Actor): Promise<Pr
     streakDays: summary.streakDays,
     bestStreakDays: summary.bestStreakDays,
     activeDates: await listActiveDates(context, actor, today),
-    badges: await evaluateBadges(context, actor.userId, BADGE_CODES),
+    badges: await awardBadges(context, actor.userId, ALL_METRICS),
   };
 }
 
 function sumAwards({ database }: AppContext, actor: Actor, date?: string): Promise<ActionTotal[]> {
-  return queryRows<ActionTotal>(
-    database,
-    `SELECT action, count(*)::int, sum(points)::int AS points FROM score_awards
-     WHERE "userId" = $1 AND ($2::date IS NULL OR date = $2) GROUP BY action`,
-    [actor.userId, date],
-  );
+  return database
+    .createQueryBuilder(ScoreAwardEntity, 'award')
+    .select('award.action', 'action')
+    .addSelect('count(*)::int', 'count')
+    .addSelect('sum(award.points)::int', 'points')
+    .where({ userId: actor.userId, ...(date && { date }) })
+    .groupBy('award.action')
+    .getRawMany<ActionTotal>();
 }
 
 function toBreakdown(points: number, totals: ActionTotal[]): ScoreBreakdown {
@@ -47,12 +53,12 @@ function toBreakdown(points: number, totals: ActionTotal[]): ScoreBreakdown {
 }
 
 async function listActiveDates({ database }: AppContext, actor: Actor, today: string) {
-  const days = await queryRows<{ date: string }>(
-    database,
-    `SELECT date FROM score_days
-     WHERE "userId" = $1 AND "isActive" AND date > $2::date - make_interval(months => $3)
-     ORDER BY date`,
-    [actor.userId, today, STREAK_CALENDAR_MONTHS],
-  );
+  const startDate = DateTime.fromISO(today)
+    .minus({ months: STREAK_CALENDAR_MONTHS })
+    .toFormat('yyyy-MM-dd');
+  const days = await database.find(ScoreDayEntity, {
+    where: { userId: actor.userId, isActive: true, date: MoreThan(startDate) },
+    order: { date: 'ASC' },
+  });
   return days.map((day) => day.date);
 }

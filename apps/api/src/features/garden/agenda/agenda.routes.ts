@@ -6,7 +6,7 @@ import {
   wateringProjectionSchema,
 } from '@plotling/contract';
 import type { RouteModule } from '../../../http/route-module';
-import { requireGardenId } from '../gardens/garden.service';
+import { requireGardenId } from '../../access/garden-access';
 import { getGardenDay } from './garden-day';
 import { listWateringProjections } from './projection.service';
 import { getReminders } from './reminder.service';

@@ -32,7 +32,12 @@ export async function completeTasks(
     if (subjectIds.length === 0) return;
 
     await markTasksDone(transaction, day, subjectIds, completedAt);
-    await awardPoints(transaction, actor, { action: 'task', subjectIds, earnedAt: completedAt });
+    await awardPoints(transaction, actor, {
+      action: 'task',
+      subjectIds,
+      earnedAt: completedAt,
+      metrics: ['taskCount', 'harvestCount', 'pruneCount'],
+    });
   });
   return getTaskBatch(context, actor, input.taskIds);
 }

@@ -1,6 +1,5 @@
 import type { Actor, AppContext } from '../../../context';
-import { runInUserTransaction } from '../../../database/transaction';
-import { requireGardenId } from '../gardens/garden.service';
+import { requireGardenId, runInGardenTransaction } from '../../access/garden-access';
 import { getGardenDay, type GardenDay } from './garden-day';
 import { diffPlan } from './planner/diff-plan';
 import { planAgenda } from './planner/plan-agenda';
@@ -14,12 +13,13 @@ import {
 /** Runs a write to the actor's plants or tasks and replans the agenda, in one transaction. */
 export function runWithReplan<Result>(
   context: AppContext,
-  actor: Pick<Actor, 'userId' | 'gardenId'>,
+  actor: Pick<Actor, 'gardenId'>,
   write: (transaction: AppContext, day: GardenDay) => Promise<Result>,
 ): Promise<Result> {
-  return runInUserTransaction(context, actor.userId, async (transaction) => {
+  const gardenId = requireGardenId(actor);
+  return runInGardenTransaction(context, gardenId, async (transaction) => {
     // Planning first makes yesterday's skips final before `write` can change their plants.
-    const day = await getPlannedGardenDay(transaction, requireGardenId(actor));
+    const day = await getPlannedGardenDay(transaction, gardenId);
     const result = await write(transaction, day);
     await replanGarden(transaction, day);
     return result;
@@ -34,7 +34,7 @@ export async function getPlannedGardenDay(
   const unlockedDay = await getGardenDay(context, gardenId);
   if (unlockedDay.isPlanned) return unlockedDay;
 
-  return runInUserTransaction(context, unlockedDay.ownerId, async (transaction) => {
+  return runInGardenTransaction(context, gardenId, async (transaction) => {
     // Another process may have planned while this one waited for the lock.
     const day = await getGardenDay(transaction, gardenId);
     if (day.isPlanned) return day;

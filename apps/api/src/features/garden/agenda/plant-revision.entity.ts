@@ -14,7 +14,7 @@ export class PlantRevisionEntity {
   @ForeignKey('gardens', { onDelete: 'CASCADE' })
   gardenId!: string;
 
-  /** Within a garden it increases in commit order, as every write uses `runInUserTransaction`. */
+  /** Within a garden it increases in commit order, as every write locks the garden. */
   @Column('bigint', { generated: 'identity' })
   revision!: string;
 }

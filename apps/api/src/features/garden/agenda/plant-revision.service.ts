@@ -2,7 +2,7 @@ import type { ListChanges } from '@plotling/contract';
 import type { Actor, AppContext } from '../../../context';
 import { queryPreparedRows } from '../../../database/prepared-query';
 import { createNotFoundError } from '../../../lib/api-error';
-import { requireGardenId } from '../gardens/garden.service';
+import { requireGardenId } from '../../access/garden-access';
 
 const SEPARATOR = '~';
 

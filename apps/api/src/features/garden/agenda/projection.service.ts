@@ -2,7 +2,7 @@ import type { Page, ProjectionQuery, WateringProjection } from '@plotling/contra
 import type { Actor, AppContext } from '../../../context';
 import { createSinglePage } from '../../../database/keyset';
 import { queryRows } from '../../../database/query';
-import { requireGardenId } from '../gardens/garden.service';
+import { requireGardenId } from '../../access/garden-access';
 import { projectWateringDates } from './planner/watering.rules';
 import { getPlannedGardenDay } from './planning.service';
 

@@ -2,8 +2,8 @@ import { addDays, type Reminders } from '@plotling/contract';
 import type { Actor, AppContext } from '../../../context';
 import { queryRows } from '../../../database/query';
 import { getLocalDate } from '../../../lib/local-time';
-import { requireGardenId } from '../gardens/garden.service';
 import { getUser } from '../../account/users/user.service';
+import { requireGardenId } from '../../access/garden-access';
 import { listWateringProjections } from './projection.service';
 import { planReminders, type ReminderInput } from './reminder.rules';
 

@@ -18,7 +18,7 @@ import { createPage, decodeCursor } from '../../../database/keyset';
 import { queryPreparedRows } from '../../../database/prepared-query';
 import { queryRows } from '../../../database/query';
 import { createNotFoundError } from '../../../lib/api-error';
-import { requireGardenId } from '../gardens/garden.service';
+import { requireGardenId } from '../../access/garden-access';
 import type { GardenDay } from './garden-day';
 import { getPlannedGardenDay } from './planning.service';
 import { findChangedPlants } from './plant-revision.service';

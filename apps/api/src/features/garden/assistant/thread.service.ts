@@ -12,7 +12,7 @@ import { queryTimePage } from '../../../database/time-page';
 import { createNotFoundError } from '../../../lib/api-error';
 import { getGardenDay } from '../agenda/garden-day';
 import { createCustomTask } from '../agenda/task.service';
-import { requireGardenId } from '../gardens/garden.service';
+import { requireGardenId } from '../../access/garden-access';
 import { ChatMessageEntity } from './chat-message.entity';
 
 type MessageRow = ChatMessageEntity & { isTaskAdded: boolean };

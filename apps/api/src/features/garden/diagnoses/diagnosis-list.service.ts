@@ -11,11 +11,11 @@ import type { Actor, AppContext } from '../../../context';
 import { createPage, decodeCursor } from '../../../database/keyset';
 import { queryRows } from '../../../database/query';
 import { createNotFoundError } from '../../../lib/api-error';
-import { requireGardenId } from '../gardens/garden.service';
 import { getPhotosById } from '../../account/media/photo.service';
+import { requireGardenId } from '../../access/garden-access';
 import type { DiagnosisEntity, RecoveryCheckEntity } from './diagnosis.entities';
 import { getTrend } from './diagnosis.rules';
-import { getProblem, localizeProblem } from './problem-catalog';
+import { getProblem, localizeProblem } from '../../knowledge/problems/problem-catalog';
 
 const sortKeySchema = z.tuple([dateTimeSchema, idSchema]);
 

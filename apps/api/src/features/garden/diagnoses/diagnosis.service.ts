@@ -23,7 +23,7 @@ import { awardPoints, revokeTodaysPoints } from '../score/score.service';
 import { findCareSheet } from '../../knowledge/species/species-catalog';
 import { getDiagnosis } from './diagnosis-list.service';
 import { DiagnosisEntity, RecoveryCheckEntity } from './diagnosis.entities';
-import { getProblem } from './problem-catalog';
+import { getProblem } from '../../knowledge/problems/problem-catalog';
 
 const WRITE_LIMIT: RateLimit = { name: 'diagnosis', maxRequests: 300, windowSeconds: 3600 };
 
@@ -145,5 +145,9 @@ async function markResolved(
   await transaction.database.update(DiagnosisEntity, { id }, changes);
   await cancelDiagnosisTasks(transaction, day, id);
   await refreshPlantStatus(transaction, plantId);
-  await awardPoints(transaction, actor, { action: 'diagnosis', subjectIds: [id] });
+  await awardPoints(transaction, actor, {
+    action: 'diagnosis',
+    subjectIds: [id],
+    metrics: ['recoveryCount'],
+  });
 }

@@ -15,7 +15,11 @@ import { getLivingPlantEntity } from '../plants/plant-health.service';
 import { findCareSheet } from '../../knowledge/species/species-catalog';
 import { getDiagnosis } from './diagnosis-list.service';
 import { assessCheckPhoto, estimateSeverity } from './diagnosis.rules';
-import { getProblem, listSymptomGroups, localizeProblem } from './problem-catalog';
+import {
+  getProblem,
+  listSymptomGroups,
+  localizeProblem,
+} from '../../knowledge/problems/problem-catalog';
 
 const NO_PROBLEM = {
   problem: null,

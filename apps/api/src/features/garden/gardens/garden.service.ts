@@ -7,26 +7,23 @@ import { ApiError, createNotFoundError } from '../../../lib/api-error';
 import { assertOwnPhotos } from '../../account/media/photo.service';
 import { updateUser } from '../../account/users/user.service';
 import { refreshForecast } from '../../knowledge/weather/weather.service';
+import { assertGardenOwner, requireGardenId } from '../../access/garden-access';
 import { resolveGardenLocation } from './garden-location';
 import { GardenEntity } from './garden.entity';
 
 /** Runs in the transaction that saved a garden. `previous` is null for a new garden. */
 type GardenSaveHook = (transaction: AppContext, previous: GardenEntity | null) => Promise<void>;
 
-export function requireGardenId(actor: Pick<Actor, 'gardenId'>): string {
-  if (!actor.gardenId) throw new ApiError('gardenRequired', 'create a garden with POST /gardens');
-  return actor.gardenId;
-}
-
 export async function getOwnGarden(
   context: AppContext,
   actor: Actor,
   gardenId = requireGardenId(actor),
 ): Promise<GardenEntity> {
+  assertGardenOwner(actor, gardenId);
   const [garden] = await queryPreparedRows<GardenEntity>(
     context.database,
-    'SELECT * FROM gardens WHERE id = $1 AND "ownerId" = $2',
-    [gardenId, actor.userId],
+    'SELECT * FROM gardens WHERE id = $1',
+    [gardenId],
   );
   if (!garden) throw createNotFoundError('garden', gardenId);
   return garden;

@@ -3,14 +3,13 @@ import type { HolidayDates, HolidayLinkStatus } from '@plotling/contract';
 import { LessThan, MoreThanOrEqual } from 'typeorm';
 import type { Actor, AppContext } from '../../../context';
 import { queryRows } from '../../../database/query';
-import { runInUserTransaction } from '../../../database/transaction';
 import { ApiError } from '../../../lib/api-error';
 import { hashToken, signMessage } from '../../../lib/secrets';
 import { getGardenDay, type GardenDay } from '../agenda/garden-day';
 import { getPlannedGardenDay } from '../agenda/planning.service';
 import { getTaskBatch } from '../agenda/task-list.service';
 import type { TaskEntity } from '../agenda/task.entity';
-import { requireGardenId } from '../gardens/garden.service';
+import { requireGardenId, runInGardenTransaction } from '../../access/garden-access';
 import { HolidayLinkEntity } from './holiday.entities';
 
 const LISTED_COMPLETION_COUNT = 50;
@@ -54,7 +53,7 @@ export function saveHolidayLink(
   actor: Actor,
   dates: HolidayDates,
 ): Promise<HolidayLinkStatus> {
-  return runInUserTransaction(context, actor.userId, async (transaction) => {
+  return runInGardenTransaction(context, requireGardenId(actor), async (transaction) => {
     const { database } = transaction;
     const { gardenId, today } = await getGardenDay(transaction, requireGardenId(actor));
     if (dates.endsOn < today) {
@@ -71,7 +70,7 @@ export function saveHolidayLink(
 }
 
 export function revokeHolidayLink(context: AppContext, actor: Actor): Promise<void> {
-  return runInUserTransaction(context, actor.userId, async ({ database }) => {
+  return runInGardenTransaction(context, requireGardenId(actor), async ({ database }) => {
     await database.delete(HolidayLinkEntity, { gardenId: requireGardenId(actor) });
   });
 }

@@ -79,7 +79,7 @@ export async function updateRound(
   const { gardenId, ownerId } = (await resolveToken(context, token)).day;
   await enforceRateLimit(context, UPDATE_LIMIT, ownerId);
 
-  await runWithReplan(context, { userId: ownerId, gardenId }, async (transaction, day) => {
+  await runWithReplan(context, { gardenId }, async (transaction, day) => {
     // The owner may have revoked the link while this request waited for the lock.
     const { link } = await resolveToken(transaction, token);
     if (day.today < link.startsOn) return;

@@ -21,7 +21,6 @@ import { LAST_WATERED_ON } from '../agenda/planning.queries';
 import { getPlannedGardenDay } from '../agenda/planning.service';
 import { findChangedPlants } from '../agenda/plant-revision.service';
 import { listClosedTasks } from '../agenda/task-list.service';
-import { requireGardenId } from '../gardens/garden.service';
 import { getLinkExpiry } from '../../account/media/media-links';
 import {
   selectPhoto,
@@ -34,6 +33,7 @@ import {
   type PlantSummaryRow,
 } from '../../knowledge/species/plant-summary';
 import { findCareSheet } from '../../knowledge/species/species-catalog';
+import { requireGardenId } from '../../access/garden-access';
 import { PlantEntity } from './plant.entity';
 
 type InternalColumn = 'intervalSeason' | 'reportedWateredOn' | 'addedOn';

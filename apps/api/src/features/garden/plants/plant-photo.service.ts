@@ -9,9 +9,9 @@ import { z } from 'zod';
 import type { Actor, AppContext } from '../../../context';
 import { createPage, decodeCursor } from '../../../database/keyset';
 import { queryRows } from '../../../database/query';
-import { runInUserTransaction } from '../../../database/transaction';
 import { toPhoto, type PhotoRow } from '../../account/media/media-links';
 import { assertOwnPhotos } from '../../account/media/photo.service';
+import { requireGardenId, runInGardenTransaction } from '../../access/garden-access';
 import { getOwnPlantEntity } from './plant-list.service';
 import { PlantPhotoEntity } from './plant-photo.entity';
 
@@ -44,7 +44,7 @@ export function addPlantPhoto(
   plantId: string,
   photoId: string,
 ): Promise<void> {
-  return runInUserTransaction(context, actor.userId, async (transaction) => {
+  return runInGardenTransaction(context, requireGardenId(actor), async (transaction) => {
     const plant = await getOwnPlantEntity(transaction, actor, plantId);
     await assertOwnPhotos(transaction, actor, [photoId]);
     await transaction.database.query(
@@ -61,7 +61,7 @@ export function removePlantPhoto(
   plantId: string,
   photoId: string,
 ): Promise<void> {
-  return runInUserTransaction(context, actor.userId, async (transaction) => {
+  return runInGardenTransaction(context, requireGardenId(actor), async (transaction) => {
     const plant = await getOwnPlantEntity(transaction, actor, plantId);
     await transaction.database.delete(PlantPhotoEntity, { plantId: plant.id, photoId });
   });

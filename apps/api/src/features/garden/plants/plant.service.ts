@@ -124,7 +124,11 @@ function insertPlants(context: AppContext, actor: Actor, plants: NewPlant[]): Pr
     });
     await database.insert(PlantEntity, rows);
     await database.insert(PlantPhotoEntity, photoLinks);
-    await awardPoints(transaction, actor, { action: 'plant', subjectIds: plantIds });
+    await awardPoints(transaction, actor, {
+      action: 'plant',
+      subjectIds: plantIds,
+      metrics: ['plantCount', 'speciesCount'],
+    });
   });
 }
 

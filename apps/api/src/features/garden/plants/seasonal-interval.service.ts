@@ -4,13 +4,13 @@ import { queryRows } from '../../../database/query';
 import { getGardenDay } from '../agenda/garden-day';
 import { runWithReplan } from '../agenda/planning.service';
 import { getSeason } from '../../knowledge/climate/climate.rules';
-import { requireGardenId } from '../gardens/garden.service';
 import {
   PLANT_SUMMARY_COLUMNS,
   toPlantSummary,
   type PlantSummaryRow,
 } from '../../knowledge/species/plant-summary';
 import { findCareSheet } from '../../knowledge/species/species-catalog';
+import { requireGardenId } from '../../access/garden-access';
 import { PlantEntity } from './plant.entity';
 
 export async function getSeasonalIntervals(

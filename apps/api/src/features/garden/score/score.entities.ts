@@ -63,3 +63,23 @@ export class ScoreTotalEntity {
   @Column('integer', { default: 0 })
   bestStreakDays!: number;
 }
+
+/** One week of a public garden's points. `syncWeeklyScores` writes it with each change. */
+@Entity('weekly_scores')
+@Index(['weekStartsOn', 'points', 'userId'])
+@Index(['weekStartsOn', 'regionCode', 'points', 'userId'])
+export class WeeklyScoreEntity {
+  @PrimaryColumn('uuid')
+  @ForeignKey('users', { onDelete: 'CASCADE' })
+  userId!: string;
+
+  /** A Monday in the user's time zone. */
+  @PrimaryColumn('date')
+  weekStartsOn!: string;
+
+  @Column('text')
+  regionCode!: string;
+
+  @Column('integer')
+  points!: number;
+}

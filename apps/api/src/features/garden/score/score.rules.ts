@@ -2,7 +2,7 @@ import { addDays, DAILY_POINT_CAP, type ScoredAction } from '@plotling/contract'
 
 const STREAK_ACTIONS: ScoredAction[] = ['task', 'post'];
 
-interface DayScore {
+export interface DayScore {
   points: number;
   isActive: boolean;
 }
@@ -23,15 +23,34 @@ export function summarizeAwards(awards: { action: ScoredAction; points: number }
 
 export function summarizeDays(days: (DayScore & { date: string })[]): ScoreTotal {
   const activeDates = days.filter((day) => day.isActive).map((day) => day.date);
-  let lastActiveDate: string | null = null;
-  let lastStreakDays = 0;
-  let bestStreakDays = 0;
-  for (const date of activeDates.toSorted()) {
-    lastStreakDays = lastActiveDate === addDays(date, -1) ? lastStreakDays + 1 : 1;
-    bestStreakDays = Math.max(bestStreakDays, lastStreakDays);
-    lastActiveDate = date;
-  }
-  return { score: sumPoints(days), lastActiveDate, lastStreakDays, bestStreakDays };
+  const start = {
+    score: sumPoints(days),
+    lastActiveDate: null,
+    lastStreakDays: 0,
+    bestStreakDays: 0,
+  };
+  return activeDates.toSorted().reduce<ScoreTotal>(appendActiveDate, start);
+}
+
+/**
+ * The total after `previous` became `day`. Null if an active day was removed or inserted before
+ * the last one, since the streaks then follow only from all days.
+ */
+export function applyDayChange(
+  total: ScoreTotal,
+  previous: DayScore,
+  day: DayScore & { date: string },
+): ScoreTotal | null {
+  const score = total.score + day.points - previous.points;
+  if (day.isActive === previous.isActive) return { ...total, score };
+  if (!day.isActive || day.date < (total.lastActiveDate ?? day.date)) return null;
+  return appendActiveDate({ ...total, score }, day.date);
+}
+
+function appendActiveDate(total: ScoreTotal, date: string): ScoreTotal {
+  const lastStreakDays = total.lastActiveDate === addDays(date, -1) ? total.lastStreakDays + 1 : 1;
+  const bestStreakDays = Math.max(total.bestStreakDays, lastStreakDays);
+  return { score: total.score, lastActiveDate: date, lastStreakDays, bestStreakDays };
 }
 
 /** A streak lasts until a whole day has passed without activity. */

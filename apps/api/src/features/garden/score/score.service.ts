@@ -1,13 +1,21 @@
 import { POINTS_BY_ACTION, type ScoredAction } from '@plotling/contract';
-import { Any } from 'typeorm';
+import { Any, Not } from 'typeorm';
 import type { Actor, AppContext } from '../../../context';
-import { queryPreparedRows } from '../../../database/prepared-query';
 import { getLocalDate } from '../../../lib/local-time';
-import { METRICS_BY_ACTION } from '../../community/badges/badge-metrics';
-import { awardBadges } from '../../community/badges/badge.service';
-import { syncWeeklyScores } from '../../community/leaderboards/weekly-score.queries';
-import { ScoreAwardEntity, ScoreDayEntity, ScoreTotalEntity } from './score.entities';
-import { getCurrentStreak, summarizeAwards, summarizeDays, type ScoreTotal } from './score.rules';
+import { getEarliestCurrentWeek } from './weekly-score.service';
+import { ScoreAwardEntity, ScoreDayEntity } from './score.entities';
+import { applyDayChange, getCurrentStreak, summarizeAwards, summarizeDays } from './score.rules';
+import {
+  findScore,
+  insertAwards,
+  loadScoreDay,
+  lockScoreTotal,
+  replaceWeeklyScores,
+  saveScore,
+  type SelectedScore,
+} from './score.queries';
+import { GARDEN_METRIC_QUERIES, type GardenMetric } from './badge.queries';
+import { evaluateBadges } from './badge.service';
 
 type ScoredUser = Pick<Actor, 'userId' | 'timeZone'>;
 
@@ -20,30 +28,12 @@ export interface ScoreSummary {
   isActiveToday: boolean;
 }
 
-export type SelectedScore = ScoreTotal & { pointsToday: number | null };
-
-/** An SQL expression for a `SelectedScore`, or NULL for a user who has never scored. */
-export function selectScore(user: string, today: string): string {
-  return `(
-    SELECT to_json(selected) FROM (
-      SELECT total.*, day.points AS "pointsToday" FROM score_totals total
-      LEFT JOIN score_days day ON day."userId" = total."userId" AND day.date = ${today}
-      WHERE total."userId" = ${user}
-    ) selected
-  )`;
-}
-
 export async function getScoreSummary(
   context: AppContext,
   user: ScoredUser,
 ): Promise<ScoreSummary> {
   const today = getLocalDate(context.clock.now(), user.timeZone);
-  const [row] = await queryPreparedRows<{ score: SelectedScore | null }>(
-    context.database,
-    `SELECT ${selectScore('$1', '$2')} AS score`,
-    [user.userId, today],
-  );
-  return toScoreSummary(row?.score ?? null, today);
+  return toScoreSummary(await findScore(context.database, user.userId, today), today);
 }
 
 export function toScoreSummary(score: SelectedScore | null, today: string): ScoreSummary {
@@ -58,24 +48,28 @@ export function toScoreSummary(score: SelectedScore | null, today: string): Scor
   };
 }
 
-/** Awards each subject at most once. Call it inside `runInUserTransaction`. */
-export async function awardPoints(
-  context: AppContext,
-  user: ScoredUser,
-  award: { action: ScoredAction; subjectIds: string[]; earnedAt?: Date },
-): Promise<void> {
-  const date = getLocalDate(award.earnedAt ?? context.clock.now(), user.timeZone);
-  await context.database.query(
-    `INSERT INTO score_awards ("subjectId", action, "userId", date, points)
-     SELECT unnest($1::uuid[]), $2, $3, $4, $5
-     ON CONFLICT DO NOTHING`,
-    [award.subjectIds, award.action, user.userId, date, POINTS_BY_ACTION[award.action]],
-  );
-  await recomputeScore(context, user.userId, date);
-  await awardBadges(context, user.userId, METRICS_BY_ACTION[award.action]);
+interface Award {
+  action: ScoredAction;
+  subjectIds: string[];
+  earnedAt?: Date;
+  /** The badge metrics that the deed can raise, besides the streak. */
+  metrics?: GardenMetric[];
 }
 
-/** Awards of earlier days stay. Call it inside `runInUserTransaction`. */
+/** Awards each subject at most once. Call it inside a transaction. */
+export async function awardPoints(
+  context: AppContext,
+  { userId, timeZone }: ScoredUser,
+  { action, subjectIds, earnedAt = context.clock.now(), metrics = [] }: Award,
+): Promise<void> {
+  const date = getLocalDate(earnedAt, timeZone);
+  const points = POINTS_BY_ACTION[action];
+  await insertAwards(context.database, subjectIds, { action, userId, date, points });
+  await updateScore(context, userId, date);
+  await evaluateBadges(context, userId, ['bestStreakDays', ...metrics], GARDEN_METRIC_QUERIES);
+}
+
+/** Awards of earlier days stay. Call it inside a transaction. */
 export async function revokeTodaysPoints(
   context: AppContext,
   user: ScoredUser,
@@ -87,16 +81,19 @@ export async function revokeTodaysPoints(
     date,
     subjectId: Any(subjectIds),
   });
-  if (affected) await recomputeScore(context, user.userId, date);
+  if (affected) await updateScore(context, user.userId, date);
 }
 
-async function recomputeScore(context: AppContext, userId: string, date: string) {
-  const { database } = context;
-  const awards = await database.findBy(ScoreAwardEntity, { userId, date });
-  const day = { userId, date, ...summarizeAwards(awards) };
-  await database.upsert(ScoreDayEntity, day, ['userId', 'date']);
+async function updateScore({ database, clock }: AppContext, userId: string, date: string) {
+  const storedTotal = await lockScoreTotal(database, userId);
+  const { storedDay, awards } = await loadScoreDay(database, userId, date);
+  const previous = storedDay ?? summarizeAwards([]);
+  const day = { date, ...summarizeAwards(awards) };
+  if (day.points === previous.points && day.isActive === previous.isActive) return;
 
-  const days = await database.findBy(ScoreDayEntity, { userId });
-  await database.upsert(ScoreTotalEntity, { userId, ...summarizeDays(days) }, ['userId']);
-  await syncWeeklyScores(context, userId);
+  const total =
+    applyDayChange(storedTotal, previous, day) ??
+    summarizeDays([day, ...(await database.findBy(ScoreDayEntity, { userId, date: Not(date) }))]);
+  await saveScore(database, userId, day, total);
+  await replaceWeeklyScores(database, userId, getEarliestCurrentWeek(clock.now()));
 }

@@ -5,7 +5,7 @@ import { createNotFoundError } from '../../../lib/api-error';
 import { getGardenDay } from '../agenda/garden-day';
 import { estimateMoisture, getSoilConditions } from '../agenda/planner/soil/moisture.rules';
 import { loadGardenSoil, loadPlannerPlants } from '../agenda/planning.queries';
-import { requireGardenId } from '../gardens/garden.service';
+import { requireGardenId } from '../../access/garden-access';
 
 export async function getSoilMoisture(
   context: AppContext,

@@ -5,12 +5,8 @@ import { getLocalDate } from '../../../lib/local-time';
 import { selectUnreadCount } from '../../community/activity/activity.service';
 import { getWeek, isWeekend } from '../../studio/reels/reel.rules';
 import { selectRecapOffer } from '../../studio/reels/weekly-recap.service';
-import {
-  selectScore,
-  toScoreSummary,
-  type ScoreSummary,
-  type SelectedScore,
-} from '../../garden/score/score.service';
+import { toScoreSummary, type ScoreSummary } from '../../garden/score/score.service';
+import { selectScore, type SelectedScore } from '../../garden/score/score.queries';
 
 type HomeCounters = Pick<Home, 'unreadActivityCount' | 'recapOffer'>;
 

@@ -2,9 +2,9 @@ import { HOME_FEED_LIMIT, HOME_PLANT_LIMIT, type HomeWithFeed } from '@plotling/
 import type { Actor, AppContext } from '../../../context';
 import { getPlannedGardenDay } from '../../garden/agenda/planning.service';
 import { listDueTasks } from '../../garden/agenda/task-list.service';
-import { requireGardenId } from '../../garden/gardens/garden.service';
 import { listNewestPlants } from '../../garden/plants/plant-list.service';
 import { listFeed } from '../../community/posts/post.queries';
+import { requireGardenId } from '../../access/garden-access';
 import { getHomeCounters } from './home-counters.service';
 
 export async function getHome(context: AppContext, actor: Actor): Promise<HomeWithFeed> {

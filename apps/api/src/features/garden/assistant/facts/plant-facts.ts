@@ -1,6 +1,6 @@
 import { getLaterDate, type MonthWindow, type Species } from '@plotling/contract';
 import { getTranslator } from '../../../../lib/translate';
-import { getProblem, localizeProblem } from '../../diagnoses/problem-catalog';
+import { getProblem, localizeProblem } from '../../../knowledge/problems/problem-catalog';
 import { localizeCareSheet } from '../../../knowledge/species/species-catalog';
 import { WINDOW_TOPICS, type Fact, type GardenSnapshot, type Subject } from './fact';
 import { createFactFormatters } from './formatters';
