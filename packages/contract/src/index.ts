@@ -37,6 +37,7 @@ export * from './post';
 export * from './primitives';
 export * from './progress';
 export * from './reel';
+export type { ApiReply, ApiRequest, ApiRoute } from './routes';
 export * from './score';
 export * from './search-text';
 export * from './socket';

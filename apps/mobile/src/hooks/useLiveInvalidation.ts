@@ -12,6 +12,6 @@ export function useLiveInvalidation(
   const queryClient = useQueryClient();
 
   useSocketEvents(channel, async (event) => {
-    if (isAffectedBy(event)) await restartQueries(queryClient, queryKey);
+    if (isAffectedBy(event)) await restartQueries(queryClient, [queryKey]);
   });
 }

@@ -2,7 +2,7 @@ import type { Page } from '@plotling/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import type { Cursor } from '../services/api-client';
+import type { Cursor } from '../services/call-api';
 import { LIVE_QUERY_OPTIONS } from '../offline/query-client';
 
 /** A list that loads as it scrolls. Render the result in a `PagedList`. */
@@ -13,7 +13,7 @@ export function usePagedQuery<Item>(
   const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => fetchItems(pageParam),
-    initialPageParam: null as Cursor,
+    initialPageParam: undefined as Cursor,
     getNextPageParam: (page) => page.nextCursor,
     // A refetch requests every loaded page, so a covered screen defers it.
     enabled: useIsFocused(),

@@ -1,20 +1,21 @@
-import { useMutation } from '@tanstack/react-query';
 import { getErrorCode, isConnectionErrorCode, throwAnalysisError } from '../services/api-error';
 import type { LocalPhoto } from '../utils/local-photo';
 import { usePhotoUploader } from './usePhotoUploader';
 import { useRetryOnReconnect } from './useRetryOnReconnect';
+import { useAppMutation } from './useAppMutation';
 
 /** Uploads and analyzes a photo. After a failure, `variables` still holds it for a retry. */
 export function usePhotoAnalysis<Result>(analyzePhoto: (photoId: string) => Promise<Result>) {
   const uploadLocalPhoto = usePhotoUploader('plant');
 
-  const analysis = useMutation({
+  const analysis = useAppMutation({
     mutationFn: async (localPhoto: LocalPhoto) => {
       const photo = await uploadLocalPhoto(localPhoto);
       const result = await analyzePhoto(photo.id).catch(throwAnalysisError);
       return { localPhoto, photo, result };
     },
-    meta: { invalidates: [], hasInlineError: true },
+    invalidates: [],
+    hasInlineError: true,
   });
 
   useRetryOnReconnect(isConnectionErrorCode(getErrorCode(analysis.error)), () => {

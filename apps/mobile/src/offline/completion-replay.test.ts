@@ -11,7 +11,8 @@ jest.mock('../utils/toasts', () => ({ showErrorToast: jest.fn() }));
 
 const TAPPED_AT = '2027-06-10T08:00:00.000Z';
 const SUCCESS = { data: { items: [], missingTaskIds: [] } };
-const post = jest.spyOn(apiClient, 'post');
+const post = jest.fn();
+apiClient.defaults.adapter = ({ url, data }) => post(url, JSON.parse(data));
 
 function enqueueAction(action, ...taskIds) {
   enqueueItem({

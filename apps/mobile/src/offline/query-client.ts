@@ -12,16 +12,12 @@ import { AppState, type AppStateStatus } from 'react-native';
 import { removeErrorToast, showErrorToast } from '../utils/toasts';
 import { getErrorCode, isUnavailableError } from '../services/api-error';
 import { chunkedStorage } from './chunked-storage';
-import { restartQueries } from './restart-queries';
 import { serializeCache } from './serialize-cache';
 
 /** Increment when a cached reply changes shape, so that the old cache is fetched again. */
 const CACHE_VERSION = '3';
 const STALE_TIME_MS = 30_000;
 const TRANSIENT_GC_TIME_MS = 60_000;
-
-/** The empty key is a prefix of every query key. */
-const ALL_QUERY_KEYS = [[]];
 
 /** Spread into a query that has no use offline, such as a search. */
 export const TRANSIENT_QUERY_OPTIONS = {
@@ -48,12 +44,7 @@ export const queryClient: QueryClient = new QueryClient({
     },
   }),
   mutationCache: new MutationCache({
-    onSuccess: (_data, _variables, _context, { meta }) => {
-      removeErrorToast();
-      for (const queryKey of meta?.invalidates ?? ALL_QUERY_KEYS) {
-        void restartQueries(queryClient, queryKey);
-      }
-    },
+    onSuccess: () => removeErrorToast(),
     onError: (error, _variables, _context, { meta }) => {
       if (!meta?.hasInlineError) showErrorToast(getErrorCode(error));
     },

@@ -1,7 +1,19 @@
-import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import { matchQuery, type Query, type QueryClient } from '@tanstack/react-query';
+import type { QueryTargets } from '../types/query-keys';
 
-/** Invalidation alone does not restart a first fetch, whose reply may predate the change. */
-export async function restartQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
-  await queryClient.cancelQueries({ queryKey, predicate: ({ state }) => state.data === undefined });
-  await queryClient.invalidateQueries({ queryKey });
+/** Refetches the mounted queries among `targets` once each, and marks the others stale. */
+export async function restartQueries(
+  queryClient: QueryClient,
+  targets: QueryTargets,
+): Promise<void> {
+  const isTarget = (query: Query) =>
+    targets.some((target) =>
+      matchQuery({ queryKey: typeof target === 'string' ? [target] : target }, query),
+    );
+
+  // Invalidation alone does not restart a first fetch, whose reply may predate the change.
+  await queryClient.cancelQueries({
+    predicate: (query) => query.state.data === undefined && isTarget(query),
+  });
+  await queryClient.invalidateQueries({ predicate: isTarget });
 }

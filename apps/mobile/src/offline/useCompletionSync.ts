@@ -5,6 +5,8 @@ import { listQueueItems, removeItems, useCompletionQueueStore } from './completi
 import { useSessionStore } from '../stores/session-store';
 import { agendaKeys } from '../hooks/queries/agenda';
 import { plantKeys } from '../hooks/queries/plants';
+import { CARE_QUERIES } from '../hooks/queries/query-groups';
+import { restartQueries } from './restart-queries';
 import { useIsOnline } from '../hooks/useIsOnline';
 
 const FIRST_RETRY_DELAY_MS = 500;
@@ -15,9 +17,7 @@ async function settleSyncedItems(userId: string): Promise<void> {
   const syncedItems = listQueueItems(userId).filter((item) => item.state === 'synced');
   if (syncedItems.length === 0) return;
 
-  // Invalidation alone would reuse a first fetch that started before the items synced.
-  await queryClient.cancelQueries({ type: 'active' });
-  await queryClient.invalidateQueries();
+  await restartQueries(queryClient, [...CARE_QUERIES, 'progress']);
 
   const isCacheCurrent = [agendaKeys.tasks, plantKeys.list].every(
     (queryKey) => !queryClient.getQueryState(queryKey)?.isInvalidated,

@@ -1,7 +1,8 @@
 import type { About, Language } from '@plotling/contract';
 import type { FileExporter } from '../types/device-services';
-import { apiClient, createAuthorizedRequest } from './api-client';
+import { createAuthorizedRequest } from './api-client';
 import { fetchUser } from './user';
+import { callApi } from './call-api';
 
 export async function shareExport(fileExporter: FileExporter): Promise<void> {
   // The download bypasses `apiClient`, so this request detects a network error or a 401.
@@ -14,9 +15,9 @@ export async function shareExport(fileExporter: FileExporter): Promise<void> {
 }
 
 export async function deleteAccount(): Promise<void> {
-  await apiClient.delete('/me');
+  await callApi('DELETE /me');
 }
 
-export async function fetchAbout(language: Language): Promise<About> {
-  return (await apiClient.get<About>('/about', { params: { language } })).data;
+export function fetchAbout(language: Language): Promise<About> {
+  return callApi('GET /about', { query: { language } });
 }

@@ -1,10 +1,10 @@
 import type { Activity, MarkActivityReadInput, Page } from '@plotling/contract';
-import { apiClient, fetchPage, type Cursor } from './api-client';
+import { callApi, type Cursor } from './call-api';
 
 export function fetchActivities(cursor: Cursor): Promise<Page<Activity>> {
-  return fetchPage('/activity', { cursor });
+  return callApi('GET /activity', { query: { cursor } });
 }
 
 export async function markActivitiesRead(input: MarkActivityReadInput): Promise<void> {
-  await apiClient.post('/activity/read', input);
+  await callApi('POST /activity/read', { body: input });
 }

@@ -8,51 +8,48 @@ import type {
   TaskBatchResult,
   WateringProjection,
 } from '@plotling/contract';
-import { apiClient, createIdempotentConfig, fetchAllPages } from './api-client';
+import { callApi, fetchAllPages } from './call-api';
 
-export async function fetchAgendaOverview(): Promise<AgendaOverview> {
-  return (await apiClient.get<AgendaOverview>('/agenda')).data;
+export function fetchAgendaOverview(): Promise<AgendaOverview> {
+  return callApi('GET /agenda');
 }
 
-export async function fetchTaskChanges(syncToken?: string): Promise<ListChanges<Task>> {
-  return (await apiClient.get<ListChanges<Task>>('/tasks/changes', { params: { syncToken } })).data;
+export function fetchTaskChanges(syncToken?: string): Promise<ListChanges<Task>> {
+  return callApi('GET /tasks/changes', { query: { syncToken } });
 }
 
 export function fetchTasks(range: ProjectionQuery): Promise<Task[]> {
-  return fetchAllPages<Task>('/tasks', range);
+  return fetchAllPages('GET /tasks', { query: range });
 }
 
 export function fetchProjections(range: ProjectionQuery): Promise<WateringProjection[]> {
-  return fetchAllPages<WateringProjection>('/agenda/projections', range);
+  return fetchAllPages('GET /agenda/projections', { query: range });
 }
 
-export async function completeTasks(
-  taskIds: string[],
-  completedAt: string,
-): Promise<TaskBatchResult> {
-  return (await apiClient.post<TaskBatchResult>('/tasks/complete', { taskIds, completedAt })).data;
+export function completeTasks(taskIds: string[], completedAt: string): Promise<TaskBatchResult> {
+  return callApi('POST /tasks/complete', { body: { taskIds, completedAt } });
 }
 
 export async function undoCompletions(taskIds: string[]): Promise<void> {
-  await apiClient.post('/tasks/undo', { taskIds });
+  await callApi('POST /tasks/undo', { body: { taskIds } });
 }
 
-export async function snoozeTask(taskId: string, until: string): Promise<Task> {
-  return (await apiClient.post<Task>(`/tasks/${taskId}/snooze`, { until })).data;
+export function snoozeTask(taskId: string, until: string): Promise<Task> {
+  return callApi('POST /tasks/:id/snooze', { params: { id: taskId }, body: { until } });
 }
 
-export async function createTask(input: CreateTaskInput, idempotencyKey: string): Promise<Task> {
-  return (await apiClient.post<Task>('/tasks', input, createIdempotentConfig(idempotencyKey))).data;
+export function createTask(input: CreateTaskInput, idempotencyKey: string): Promise<Task> {
+  return callApi('POST /tasks', { body: input, idempotencyKey });
 }
 
 export async function deleteTask(taskId: string): Promise<void> {
-  await apiClient.delete(`/tasks/${taskId}`);
+  await callApi('DELETE /tasks/:id', { params: { id: taskId } });
 }
 
-export async function fetchSeasonalIntervals(): Promise<SeasonalIntervals> {
-  return (await apiClient.get<SeasonalIntervals>('/plants/seasonal-intervals')).data;
+export function fetchSeasonalIntervals(): Promise<SeasonalIntervals> {
+  return callApi('GET /plants/seasonal-intervals');
 }
 
 export async function applySeasonalIntervals(plantIds: string[]): Promise<void> {
-  await apiClient.post('/plants/seasonal-intervals', { plantIds });
+  await callApi('POST /plants/seasonal-intervals', { body: { plantIds } });
 }

@@ -1,4 +1,4 @@
-import { LIMITS, type Page } from '@plotling/contract';
+import { LIMITS } from '@plotling/contract';
 import { create, isAxiosError } from 'axios';
 import { useSessionStore } from '../stores/session-store';
 import { convertAxiosError } from './api-error';
@@ -42,28 +42,4 @@ export function configureApiClient(apiUrl: string, onUnauthorized: () => Promise
 
     throw convertAxiosError(error);
   });
-}
-
-/** Request config for a call that creates something. Retries must send the same key. */
-export function createIdempotentConfig(idempotencyKey: string) {
-  return { headers: { 'Idempotency-Key': idempotencyKey } };
-}
-
-/** Null requests the first page. */
-export type Cursor = string | null;
-
-export async function fetchPage<Item>(path: string, params: object): Promise<Page<Item>> {
-  return (await apiClient.get<Page<Item>>(path, { params })).data;
-}
-
-/** Follows `nextCursor` to the end, for lists that are read offline. */
-export async function fetchAllPages<Item>(path: string, params: object = {}): Promise<Item[]> {
-  const items: Item[] = [];
-  let cursor: Cursor = null;
-  do {
-    const page: Page<Item> = await fetchPage(path, { ...params, cursor });
-    items.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
-  return items;
 }

@@ -7,36 +7,33 @@ import type {
   SecondOpinion,
   Task,
 } from '@plotling/contract';
-import { apiClient, createIdempotentConfig, fetchPage, type Cursor } from './api-client';
 import { throwAnalysisError } from './api-error';
+import { callApi, type Cursor } from './call-api';
 
-export async function fetchAssistantOverview(plantId?: string): Promise<AssistantOverview> {
-  return (await apiClient.get<AssistantOverview>('/assistant', { params: { plantId } })).data;
+export function fetchAssistantOverview(plantId?: string): Promise<AssistantOverview> {
+  return callApi('GET /assistant', { query: { plantId } });
 }
 
 export function fetchChatMessages(cursor: Cursor): Promise<Page<ChatMessage>> {
-  return fetchPage('/assistant/messages', { cursor });
+  return callApi('GET /assistant/messages', { query: { cursor } });
 }
 
-export async function sendQuestion({
+export function sendQuestion({
   idempotencyKey,
   ...input
 }: QuestionInput & { idempotencyKey: string }): Promise<AnswerMessage> {
-  const config = createIdempotentConfig(idempotencyKey);
-  return (
-    await apiClient.post<AnswerMessage>('/assistant', input, config).catch(throwAnalysisError)
-  ).data;
+  return callApi('POST /assistant', { body: input, idempotencyKey }).catch(throwAnalysisError);
 }
 
 export async function deleteChatMessages(): Promise<void> {
-  await apiClient.delete('/assistant/messages');
+  await callApi('DELETE /assistant/messages');
 }
 
-export async function addSuggestedTask(answerId: string): Promise<Task> {
-  return (await apiClient.post<Task>(`/assistant/messages/${answerId}/task`, {})).data;
+export function addSuggestedTask(answerId: string): Promise<Task> {
+  return callApi('POST /assistant/messages/:id/task', { params: { id: answerId } });
 }
 
-export async function requestSecondOpinion(photoId: string): Promise<SecondOpinion> {
-  const request = apiClient.post<SecondOpinion>('/assistant/second-opinion', { photoId });
-  return (await request.catch(throwAnalysisError)).data;
+export function requestSecondOpinion(photoId: string): Promise<SecondOpinion> {
+  const request = callApi('POST /assistant/second-opinion', { body: { photoId } });
+  return request.catch(throwAnalysisError);
 }

@@ -8,6 +8,7 @@ import {
 import { AuthRequest, CodeChallengeMethod, makeRedirectUri } from 'expo-auth-session';
 import { apiClient } from './api-client';
 import { ApiError } from './api-error';
+import { callApi } from './call-api';
 
 /** Opens the server's sign-in page. Resolves to null when the user closes it. */
 export async function requestSession(language: Language): Promise<Session | null> {
@@ -27,10 +28,11 @@ export async function requestSession(language: Language): Promise<Session | null
   }
   if (result.type !== 'success') return null;
 
-  const body = { code: result.params.code, codeVerifier: request.codeVerifier, redirectUri };
-  return (await apiClient.post<Session>('/auth/session', body)).data;
+  const { code = '' } = result.params;
+  const body = { code, codeVerifier: request.codeVerifier ?? '', redirectUri };
+  return callApi('POST /auth/session', { body });
 }
 
 export async function revokeSession(token: string): Promise<void> {
-  await apiClient.post('/auth/logout', {}, { headers: { Authorization: `Bearer ${token}` } });
+  await callApi('POST /auth/logout', { headers: { Authorization: `Bearer ${token}` } });
 }

@@ -5,27 +5,20 @@ import type {
   Page,
   UpdateCommentInput,
 } from '@plotling/contract';
-import { apiClient, createIdempotentConfig, fetchPage, type Cursor } from './api-client';
+import { callApi, type Cursor } from './call-api';
 
 export function fetchComments(parent: CommentParent, cursor: Cursor): Promise<Page<Comment>> {
-  return fetchPage('/comments', { ...parent, cursor });
+  return callApi('GET /comments', { query: { ...parent, cursor } });
 }
 
-export async function createComment(
-  input: CreateCommentInput,
-  idempotencyKey: string,
-): Promise<Comment> {
-  const config = createIdempotentConfig(idempotencyKey);
-  return (await apiClient.post<Comment>('/comments', input, config)).data;
+export function createComment(input: CreateCommentInput, idempotencyKey: string): Promise<Comment> {
+  return callApi('POST /comments', { body: input, idempotencyKey });
 }
 
-export async function updateComment(
-  commentId: string,
-  input: UpdateCommentInput,
-): Promise<Comment> {
-  return (await apiClient.patch<Comment>(`/comments/${commentId}`, input)).data;
+export function updateComment(commentId: string, input: UpdateCommentInput): Promise<Comment> {
+  return callApi('PATCH /comments/:id', { params: { id: commentId }, body: input });
 }
 
 export async function deleteComment(commentId: string): Promise<void> {
-  await apiClient.delete(`/comments/${commentId}`);
+  await callApi('DELETE /comments/:id', { params: { id: commentId } });
 }

@@ -6,42 +6,43 @@ import type {
   Diagnosis,
   DiagnosisProposal,
 } from '@plotling/contract';
-import { apiClient, createIdempotentConfig, fetchAllPages } from './api-client';
+import { callApi, fetchAllPages } from './call-api';
 
 export function fetchDiagnoses(plantId: string): Promise<Diagnosis[]> {
-  return fetchAllPages<Diagnosis>('/diagnoses', { plantId });
+  return fetchAllPages('GET /diagnoses', { query: { plantId } });
 }
 
-export async function proposeDiagnosis(input: DiagnoseInput): Promise<DiagnosisProposal> {
-  return (await apiClient.post<DiagnosisProposal>('/diagnose', input)).data;
+export function proposeDiagnosis(input: DiagnoseInput): Promise<DiagnosisProposal> {
+  return callApi('POST /diagnose', { body: input });
 }
 
-export async function createDiagnosis(
+export function createDiagnosis(
   input: CreateDiagnosisInput,
   idempotencyKey: string,
 ): Promise<Diagnosis> {
-  const config = createIdempotentConfig(idempotencyKey);
-  return (await apiClient.post<Diagnosis>('/diagnoses', input, config)).data;
+  return callApi('POST /diagnoses', { body: input, idempotencyKey });
 }
 
-export async function proposeCheck(diagnosisId: string, photoId: string): Promise<CheckProposal> {
-  const path = `/diagnoses/${diagnosisId}/assess`;
-  return (await apiClient.post<CheckProposal>(path, { photoId })).data;
+export function proposeCheck(diagnosisId: string, photoId: string): Promise<CheckProposal> {
+  return callApi('POST /diagnoses/:id/assess', { params: { id: diagnosisId }, body: { photoId } });
 }
 
-export async function createRecoveryCheck(
+export function createRecoveryCheck(
   diagnosisId: string,
   input: CreateRecoveryCheckInput,
   idempotencyKey: string,
 ): Promise<Diagnosis> {
-  const config = createIdempotentConfig(idempotencyKey);
-  return (await apiClient.post<Diagnosis>(`/diagnoses/${diagnosisId}/checks`, input, config)).data;
+  return callApi('POST /diagnoses/:id/checks', {
+    params: { id: diagnosisId },
+    body: input,
+    idempotencyKey,
+  });
 }
 
-export async function closeDiagnosis(diagnosisId: string): Promise<Diagnosis> {
-  return (await apiClient.post<Diagnosis>(`/diagnoses/${diagnosisId}/close`, {})).data;
+export function closeDiagnosis(diagnosisId: string): Promise<Diagnosis> {
+  return callApi('POST /diagnoses/:id/close', { params: { id: diagnosisId } });
 }
 
 export async function deleteDiagnosis(diagnosisId: string): Promise<void> {
-  await apiClient.delete(`/diagnoses/${diagnosisId}`);
+  await callApi('DELETE /diagnoses/:id', { params: { id: diagnosisId } });
 }

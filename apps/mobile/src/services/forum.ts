@@ -7,51 +7,50 @@ import type {
   TopicQuery,
   UpdateTopicInput,
 } from '@plotling/contract';
-import { apiClient, createIdempotentConfig, fetchPage, type Cursor } from './api-client';
+import { callApi, type Cursor } from './call-api';
 
 export type TopicFilter = Pick<TopicQuery, 'category' | 'q'>;
 
 export function fetchTopics(filter: TopicFilter, cursor: Cursor): Promise<Page<ForumTopic>> {
-  return fetchPage('/forum', { ...filter, cursor });
+  return callApi('GET /forum', { query: { ...filter, cursor } });
 }
 
-export async function fetchTopic(topicId: string): Promise<ForumTopic> {
-  return (await apiClient.get<ForumTopic>(`/forum/${topicId}`)).data;
+export function fetchTopic(topicId: string): Promise<ForumTopic> {
+  return callApi('GET /forum/:id', { params: { id: topicId } });
 }
 
-export async function createTopic(
-  input: CreateTopicInput,
-  idempotencyKey: string,
-): Promise<ForumTopic> {
-  const config = createIdempotentConfig(idempotencyKey);
-  return (await apiClient.post<ForumTopic>('/forum', input, config)).data;
+export function createTopic(input: CreateTopicInput, idempotencyKey: string): Promise<ForumTopic> {
+  return callApi('POST /forum', { body: input, idempotencyKey });
 }
 
-export async function updateTopic(topicId: string, input: UpdateTopicInput): Promise<ForumTopic> {
-  return (await apiClient.patch<ForumTopic>(`/forum/${topicId}`, input)).data;
+export function updateTopic(topicId: string, input: UpdateTopicInput): Promise<ForumTopic> {
+  return callApi('PATCH /forum/:id', { params: { id: topicId }, body: input });
 }
 
 export async function deleteTopic(topicId: string): Promise<void> {
-  await apiClient.delete(`/forum/${topicId}`);
+  await callApi('DELETE /forum/:id', { params: { id: topicId } });
 }
 
 export function fetchReplies(topicId: string, cursor: Cursor): Promise<Page<ForumReply>> {
-  return fetchPage(`/forum/${topicId}/replies`, { cursor });
+  return callApi('GET /forum/:id/replies', { params: { id: topicId }, query: { cursor } });
 }
 
-export async function createReply(
+export function createReply(
   topicId: string,
   input: ReplyInput,
   idempotencyKey: string,
 ): Promise<ForumReply> {
-  const config = createIdempotentConfig(idempotencyKey);
-  return (await apiClient.post<ForumReply>(`/forum/${topicId}/replies`, input, config)).data;
+  return callApi('POST /forum/:id/replies', {
+    params: { id: topicId },
+    body: input,
+    idempotencyKey,
+  });
 }
 
-export async function updateReply(replyId: string, input: ReplyInput): Promise<ForumReply> {
-  return (await apiClient.patch<ForumReply>(`/forum/replies/${replyId}`, input)).data;
+export function updateReply(replyId: string, input: ReplyInput): Promise<ForumReply> {
+  return callApi('PATCH /forum/replies/:id', { params: { id: replyId }, body: input });
 }
 
 export async function deleteReply(replyId: string): Promise<void> {
-  await apiClient.delete(`/forum/replies/${replyId}`);
+  await callApi('DELETE /forum/replies/:id', { params: { id: replyId } });
 }

@@ -5,46 +5,46 @@ import type {
   GardenSuggestions,
   Page,
 } from '@plotling/contract';
-import { apiClient, fetchPage, type Cursor } from './api-client';
+import { callApi, type Cursor } from './call-api';
 
 export type FollowerState = FollowerQuery['state'];
 
-export async function fetchGardenPage(gardenId: string): Promise<GardenPage> {
-  return (await apiClient.get<GardenPage>(`/gardens/${gardenId}`)).data;
+export function fetchGardenPage(gardenId: string): Promise<GardenPage> {
+  return callApi('GET /gardens/:id', { params: { id: gardenId } });
 }
 
 export function searchGardens(searchText: string, cursor: Cursor): Promise<Page<GardenPage>> {
-  return fetchPage('/gardens', { q: searchText, cursor });
+  return callApi('GET /gardens', { query: { q: searchText, cursor } });
 }
 
-export async function fetchGardenSuggestions(): Promise<GardenSuggestions> {
-  return (await apiClient.get<GardenSuggestions>('/gardens/suggestions')).data;
+export function fetchGardenSuggestions(): Promise<GardenSuggestions> {
+  return callApi('GET /gardens/suggestions');
 }
 
 export function fetchFollowedGardens(cursor: Cursor): Promise<Page<GardenPage>> {
-  return fetchPage('/follows', { cursor });
+  return callApi('GET /follows', { query: { cursor } });
 }
 
-export async function followGarden(gardenId: string): Promise<GardenPage> {
-  return (await apiClient.put<GardenPage>(`/follows/${gardenId}`, {})).data;
+export function followGarden(gardenId: string): Promise<GardenPage> {
+  return callApi('PUT /follows/:gardenId', { params: { gardenId } });
 }
 
 export async function unfollowGarden(gardenId: string): Promise<void> {
-  await apiClient.delete(`/follows/${gardenId}`);
+  await callApi('DELETE /follows/:gardenId', { params: { gardenId } });
 }
 
-export async function rateGarden(gardenId: string, stars: number): Promise<GardenPage> {
-  return (await apiClient.put<GardenPage>(`/ratings/${gardenId}`, { stars })).data;
+export function rateGarden(gardenId: string, stars: number): Promise<GardenPage> {
+  return callApi('PUT /ratings/:gardenId', { params: { gardenId }, body: { stars } });
 }
 
 export function fetchFollowers(state: FollowerState, cursor: Cursor): Promise<Page<Follower>> {
-  return fetchPage('/followers', { state, cursor });
+  return callApi('GET /followers', { query: { state, cursor } });
 }
 
 export async function approveFollower(userId: string): Promise<void> {
-  await apiClient.put(`/followers/${userId}`, {});
+  await callApi('PUT /followers/:userId', { params: { userId } });
 }
 
 export async function removeFollower(userId: string): Promise<void> {
-  await apiClient.delete(`/followers/${userId}`);
+  await callApi('DELETE /followers/:userId', { params: { userId } });
 }

@@ -1,22 +1,25 @@
 import type { CreateGardenInput, Garden, Page, Town, UpdateGardenInput } from '@plotling/contract';
-import { apiClient, createIdempotentConfig } from './api-client';
+import { ApiError } from './api-error';
+import { callApi } from './call-api';
 
 export async function fetchGarden(gardenId: string): Promise<Garden> {
-  return (await apiClient.get<Garden>(`/gardens/${gardenId}`)).data;
+  const garden = await callApi('GET /gardens/:id', { params: { id: gardenId } });
+  if (garden.access !== 'owner')
+    throw new ApiError(
+      'forbidden',
+      `access to garden ${gardenId} is ${garden.access}, expected owner`,
+    );
+  return garden;
 }
 
-export async function createGarden(
-  input: CreateGardenInput,
-  idempotencyKey: string,
-): Promise<Garden> {
-  const config = createIdempotentConfig(idempotencyKey);
-  return (await apiClient.post<Garden>('/gardens', input, config)).data;
+export function createGarden(input: CreateGardenInput, idempotencyKey: string): Promise<Garden> {
+  return callApi('POST /gardens', { body: input, idempotencyKey });
 }
 
-export async function updateGarden(gardenId: string, input: UpdateGardenInput): Promise<Garden> {
-  return (await apiClient.patch<Garden>(`/gardens/${gardenId}`, input)).data;
+export function updateGarden(gardenId: string, input: UpdateGardenInput): Promise<Garden> {
+  return callApi('PATCH /gardens/:id', { params: { id: gardenId }, body: input });
 }
 
 export async function searchTowns(searchText: string): Promise<Town[]> {
-  return (await apiClient.get<Page<Town>>('/towns', { params: { q: searchText } })).data.items;
+  return (await callApi('GET /towns', { query: { q: searchText } })).items;
 }

@@ -1,14 +1,14 @@
 import type { HolidayDates, HolidayLinkStatus } from '@plotling/contract';
-import { apiClient } from './api-client';
+import { callApi } from './call-api';
 
-export async function fetchHolidayLinkStatus(): Promise<HolidayLinkStatus> {
-  return (await apiClient.get<HolidayLinkStatus>('/holiday-link')).data;
+export function fetchHolidayLinkStatus(): Promise<HolidayLinkStatus> {
+  return callApi('GET /holiday-link');
 }
 
-export async function saveHolidayLink(dates: HolidayDates): Promise<HolidayLinkStatus> {
-  return (await apiClient.put<HolidayLinkStatus>('/holiday-link', dates)).data;
+export function saveHolidayLink(dates: HolidayDates): Promise<HolidayLinkStatus> {
+  return callApi('PUT /holiday-link', { body: dates });
 }
 
 export async function revokeHolidayLink(): Promise<void> {
-  await apiClient.delete('/holiday-link');
+  await callApi('DELETE /holiday-link');
 }

@@ -1,6 +1,6 @@
 import type { HomeWithFeed } from '@plotling/contract';
-import { apiClient } from './api-client';
+import { callApi } from './call-api';
 
-export async function fetchHome(): Promise<HomeWithFeed> {
-  return (await apiClient.get<HomeWithFeed>('/home')).data;
+export function fetchHome(): Promise<HomeWithFeed> {
+  return callApi('GET /home');
 }

@@ -1,12 +1,11 @@
 import type { FrameAnalysis, Identification } from '@plotling/contract';
-import { apiClient, createIdempotentConfig } from './api-client';
+import { callApi } from './call-api';
 
-export async function createIdentification(photoId: string): Promise<Identification> {
+export function createIdentification(photoId: string): Promise<Identification> {
   // A photo needs one identification, so its id serves as the idempotency key.
-  const config = createIdempotentConfig(photoId);
-  return (await apiClient.post<Identification>('/identify', { photoId }, config)).data;
+  return callApi('POST /identify', { body: { photoId }, idempotencyKey: photoId });
 }
 
-export async function analyzeFrame(photoId: string): Promise<FrameAnalysis> {
-  return (await apiClient.post<FrameAnalysis>('/identify/frame', { photoId })).data;
+export function analyzeFrame(photoId: string): Promise<FrameAnalysis> {
+  return callApi('POST /identify/frame', { body: { photoId } });
 }

@@ -5,42 +5,41 @@ import type {
   Page,
   UpdateListingInput,
 } from '@plotling/contract';
-import { apiClient, createIdempotentConfig, fetchPage, type Cursor } from './api-client';
+import { callApi, type Cursor } from './call-api';
 
 export function fetchNearbyListings(
   filter: NearbyFilter,
   cursor: Cursor,
 ): Promise<Page<NearbyListing>> {
-  return fetchPage('/listings', { ...filter, cursor });
+  return callApi('GET /listings', { query: { ...filter, cursor } });
 }
 
 export function fetchOwnListings(cursor: Cursor): Promise<Page<NearbyListing>> {
-  return fetchPage('/me/listings', { cursor });
+  return callApi('GET /me/listings', { query: { cursor } });
 }
 
-export async function fetchListing(listingId: string): Promise<NearbyListing> {
-  return (await apiClient.get<NearbyListing>(`/listings/${listingId}`)).data;
+export function fetchListing(listingId: string): Promise<NearbyListing> {
+  return callApi('GET /listings/:id', { params: { id: listingId } });
 }
 
-export async function createListing(
+export function createListing(
   input: CreateListingInput,
   idempotencyKey: string,
 ): Promise<NearbyListing> {
-  const config = createIdempotentConfig(idempotencyKey);
-  return (await apiClient.post<NearbyListing>('/listings', input, config)).data;
+  return callApi('POST /listings', { body: input, idempotencyKey });
 }
 
-export async function updateListing(
+export function updateListing(
   listingId: string,
   input: UpdateListingInput,
 ): Promise<NearbyListing> {
-  return (await apiClient.patch<NearbyListing>(`/listings/${listingId}`, input)).data;
+  return callApi('PATCH /listings/:id', { params: { id: listingId }, body: input });
 }
 
-export async function renewListing(listingId: string): Promise<NearbyListing> {
-  return (await apiClient.post<NearbyListing>(`/listings/${listingId}/renew`, {})).data;
+export function renewListing(listingId: string): Promise<NearbyListing> {
+  return callApi('POST /listings/:id/renew', { params: { id: listingId } });
 }
 
 export async function deleteListing(listingId: string): Promise<void> {
-  await apiClient.delete(`/listings/${listingId}`);
+  await callApi('DELETE /listings/:id', { params: { id: listingId } });
 }

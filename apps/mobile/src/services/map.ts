@@ -1,19 +1,19 @@
 import type { MapConfig, MapPage, Page, PinFilter, PinPreview } from '@plotling/contract';
-import { apiClient, fetchPage, type Cursor } from './api-client';
+import { callApi, type Cursor } from './call-api';
 
 export interface ClusterFilter extends PinFilter {
   zoom: number;
 }
 
-export async function fetchMapConfig(): Promise<MapConfig> {
-  return (await apiClient.get<MapConfig>('/map/config')).data;
+export function fetchMapConfig(): Promise<MapConfig> {
+  return callApi('GET /map/config');
 }
 
-export async function fetchMapPage(filter: ClusterFilter): Promise<MapPage> {
-  const params = { ...filter, bbox: filter.bbox?.join() };
-  return (await apiClient.get<MapPage>('/map', { params })).data;
+export function fetchMapPage(filter: ClusterFilter): Promise<MapPage> {
+  const query = { ...filter, bbox: filter.bbox?.join() };
+  return callApi('GET /map', { query });
 }
 
 export function fetchPinPreviews(filter: PinFilter, cursor: Cursor): Promise<Page<PinPreview>> {
-  return fetchPage('/map/previews', { ...filter, bbox: filter.bbox?.join(), cursor });
+  return callApi('GET /map/previews', { query: { ...filter, bbox: filter.bbox?.join(), cursor } });
 }

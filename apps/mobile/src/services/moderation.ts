@@ -8,39 +8,39 @@ import type {
   ReportState,
   User,
 } from '@plotling/contract';
-import { apiClient, fetchPage, type Cursor } from './api-client';
+import { callApi, type Cursor } from './call-api';
 
-export async function acceptRules(): Promise<User> {
-  return (await apiClient.put<User>('/me/community-rules', {})).data;
+export function acceptRules(): Promise<User> {
+  return callApi('PUT /me/community-rules');
 }
 
 export async function createReport(input: CreateReportInput): Promise<void> {
-  await apiClient.post('/reports', input);
+  await callApi('POST /reports', { body: input });
 }
 
 export function fetchBlockedUsers(cursor: Cursor): Promise<Page<Author>> {
-  return fetchPage('/blocks', { cursor });
+  return callApi('GET /blocks', { query: { cursor } });
 }
 
 export async function blockUser(userId: string): Promise<void> {
-  await apiClient.put(`/blocks/${userId}`, {});
+  await callApi('PUT /blocks/:userId', { params: { userId } });
 }
 
 export async function unblockUser(userId: string): Promise<void> {
-  await apiClient.delete(`/blocks/${userId}`);
+  await callApi('DELETE /blocks/:userId', { params: { userId } });
 }
 
 export function fetchReportedItems(
   state: ReportState,
   cursor: Cursor,
 ): Promise<Page<ModerationItem>> {
-  return fetchPage('/reports', { state, cursor });
+  return callApi('GET /reports', { query: { state, cursor } });
 }
 
 export function fetchModerationActions(cursor: Cursor): Promise<Page<ModerationAction>> {
-  return fetchPage('/moderation/actions', { cursor });
+  return callApi('GET /moderation/actions', { query: { cursor } });
 }
 
 export async function submitDecision(decision: ModerationDecision): Promise<void> {
-  await apiClient.post('/moderation/actions', decision);
+  await callApi('POST /moderation/actions', { body: decision });
 }

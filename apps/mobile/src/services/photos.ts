@@ -1,7 +1,7 @@
 import type { Photo, UpdatePhotoInput, UploadPhotoFields } from '@plotling/contract';
-import { apiClient, createIdempotentConfig } from './api-client';
+import { callApi } from './call-api';
 
-export async function uploadPhoto(
+export function uploadPhoto(
   filePart: Blob,
   { kind, takenAt }: UploadPhotoFields,
   idempotencyKey: string,
@@ -11,10 +11,9 @@ export async function uploadPhoto(
   if (takenAt) form.append('takenAt', takenAt);
   form.append('file', filePart);
 
-  const config = createIdempotentConfig(idempotencyKey);
-  return (await apiClient.postForm<Photo>('/media', form, config)).data;
+  return callApi('POST /media', { body: form, idempotencyKey });
 }
 
-export async function updatePhoto(photoId: string, input: UpdatePhotoInput): Promise<Photo> {
-  return (await apiClient.patch<Photo>(`/media/${photoId}`, input)).data;
+export function updatePhoto(photoId: string, input: UpdatePhotoInput): Promise<Photo> {
+  return callApi('PATCH /media/:id', { params: { id: photoId }, body: input });
 }

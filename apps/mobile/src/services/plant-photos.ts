@@ -1,14 +1,14 @@
 import type { Photo } from '@plotling/contract';
-import { apiClient, fetchAllPages } from './api-client';
+import { callApi, fetchAllPages } from './call-api';
 
 export function fetchPlantPhotos(plantId: string): Promise<Photo[]> {
-  return fetchAllPages<Photo>(`/plants/${plantId}/photos`);
+  return fetchAllPages('GET /plants/:id/photos', { params: { id: plantId } });
 }
 
 export async function addPlantPhoto(plantId: string, photoId: string): Promise<void> {
-  await apiClient.put(`/plants/${plantId}/photos/${photoId}`, {});
+  await callApi('PUT /plants/:id/photos/:photoId', { params: { id: plantId, photoId } });
 }
 
 export async function removePlantPhoto(plantId: string, photoId: string): Promise<void> {
-  await apiClient.delete(`/plants/${plantId}/photos/${photoId}`);
+  await callApi('DELETE /plants/:id/photos/:photoId', { params: { id: plantId, photoId } });
 }

@@ -7,44 +7,39 @@ import type {
   Task,
   UpdatePlantInput,
 } from '@plotling/contract';
-import { apiClient, createIdempotentConfig } from './api-client';
+import { callApi, type Cursor } from './call-api';
 
 const HISTORY_PAGE_SIZE = 6;
 
-export async function fetchPlantChanges(syncToken?: string): Promise<ListChanges<Plant>> {
-  const params = { syncToken };
-  return (await apiClient.get<ListChanges<Plant>>('/plants/changes', { params })).data;
+export function fetchPlantChanges(syncToken?: string): Promise<ListChanges<Plant>> {
+  const query = { syncToken };
+  return callApi('GET /plants/changes', { query });
 }
 
-export async function fetchPlant(plantId: string): Promise<Plant> {
-  return (await apiClient.get<Plant>(`/plants/${plantId}`)).data;
+export function fetchPlant(plantId: string): Promise<Plant> {
+  return callApi('GET /plants/:id', { params: { id: plantId } });
 }
 
-export async function fetchPlantHistory(
-  plantId: string,
-  cursor: string | null,
-): Promise<Page<Task>> {
-  const params = { cursor, limit: HISTORY_PAGE_SIZE };
-  return (await apiClient.get<Page<Task>>(`/plants/${plantId}/history`, { params })).data;
+export function fetchPlantHistory(plantId: string, cursor: Cursor): Promise<Page<Task>> {
+  const query = { cursor, limit: HISTORY_PAGE_SIZE };
+  return callApi('GET /plants/:id/history', { params: { id: plantId }, query });
 }
 
-export async function createPlant(input: CreatePlantInput, idempotencyKey: string): Promise<Plant> {
-  const config = createIdempotentConfig(idempotencyKey);
-  return (await apiClient.post<Plant>('/plants', input, config)).data;
+export function createPlant(input: CreatePlantInput, idempotencyKey: string): Promise<Plant> {
+  return callApi('POST /plants', { body: input, idempotencyKey });
 }
 
 export async function createPlantBatch(
   input: CreatePlantBatchInput,
   idempotencyKey: string,
 ): Promise<Plant[]> {
-  const config = createIdempotentConfig(idempotencyKey);
-  return (await apiClient.post<Page<Plant>>('/plants/batch', input, config)).data.items;
+  return (await callApi('POST /plants/batch', { body: input, idempotencyKey })).items;
 }
 
-export async function updatePlant(plantId: string, input: UpdatePlantInput): Promise<Plant> {
-  return (await apiClient.patch<Plant>(`/plants/${plantId}`, input)).data;
+export function updatePlant(plantId: string, input: UpdatePlantInput): Promise<Plant> {
+  return callApi('PATCH /plants/:id', { params: { id: plantId }, body: input });
 }
 
 export async function deletePlant(plantId: string): Promise<void> {
-  await apiClient.delete(`/plants/${plantId}`);
+  await callApi('DELETE /plants/:id', { params: { id: plantId } });
 }

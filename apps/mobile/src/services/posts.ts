@@ -1,29 +1,28 @@
 import type { CreatePostInput, Page, Post, PostQuery, UpdatePostInput } from '@plotling/contract';
-import { apiClient, createIdempotentConfig, fetchPage, type Cursor } from './api-client';
+import { callApi, type Cursor } from './call-api';
 
 export type PostFilter = Pick<PostQuery, 'gardenId' | 'kind'>;
 
 export function fetchFeed(cursor: Cursor): Promise<Page<Post>> {
-  return fetchPage('/feed', { cursor });
+  return callApi('GET /feed', { query: { cursor } });
 }
 
 export function fetchGardenPosts(filter: PostFilter, cursor: Cursor): Promise<Page<Post>> {
-  return fetchPage('/posts', { ...filter, cursor });
+  return callApi('GET /posts', { query: { ...filter, cursor } });
 }
 
-export async function fetchPost(postId: string): Promise<Post> {
-  return (await apiClient.get<Post>(`/posts/${postId}`)).data;
+export function fetchPost(postId: string): Promise<Post> {
+  return callApi('GET /posts/:id', { params: { id: postId } });
 }
 
-export async function createPost(input: CreatePostInput, idempotencyKey: string): Promise<Post> {
-  const config = createIdempotentConfig(idempotencyKey);
-  return (await apiClient.post<Post>('/posts', input, config)).data;
+export function createPost(input: CreatePostInput, idempotencyKey: string): Promise<Post> {
+  return callApi('POST /posts', { body: input, idempotencyKey });
 }
 
-export async function updatePost(postId: string, input: UpdatePostInput): Promise<Post> {
-  return (await apiClient.patch<Post>(`/posts/${postId}`, input)).data;
+export function updatePost(postId: string, input: UpdatePostInput): Promise<Post> {
+  return callApi('PATCH /posts/:id', { params: { id: postId }, body: input });
 }
 
 export async function deletePost(postId: string): Promise<void> {
-  await apiClient.delete(`/posts/${postId}`);
+  await callApi('DELETE /posts/:id', { params: { id: postId } });
 }

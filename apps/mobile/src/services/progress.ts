@@ -1,18 +1,18 @@
 import type { Badge, BadgeCode, Leaderboard, LeaderboardScope, Progress } from '@plotling/contract';
-import { apiClient, fetchAllPages } from './api-client';
+import { callApi, fetchAllPages } from './call-api';
 
-export async function fetchProgress(): Promise<Progress> {
-  return (await apiClient.get<Progress>('/progress')).data;
+export function fetchProgress(): Promise<Progress> {
+  return callApi('GET /progress');
 }
 
-export async function fetchLeaderboard(scope: LeaderboardScope): Promise<Leaderboard> {
-  return (await apiClient.get<Leaderboard>(`/leaderboards/${scope}`)).data;
+export function fetchLeaderboard(scope: LeaderboardScope): Promise<Leaderboard> {
+  return callApi('GET /leaderboards/:scope', { params: { scope } });
 }
 
 export function fetchUnseenBadges(): Promise<Badge[]> {
-  return fetchAllPages('/badges/unseen');
+  return fetchAllPages('GET /badges/unseen');
 }
 
 export async function markBadgeSeen(code: BadgeCode): Promise<void> {
-  await apiClient.put(`/badges/${code}/seen`, {});
+  await callApi('PUT /badges/:code/seen', { params: { code } });
 }

@@ -1,45 +1,38 @@
 import type { CreateReelInput, Page, Post, Reel, ReelMood, StudioPhoto } from '@plotling/contract';
-import {
-  apiClient,
-  createIdempotentConfig,
-  fetchAllPages,
-  fetchPage,
-  type Cursor,
-} from './api-client';
+import { callApi, fetchAllPages, type Cursor } from './call-api';
 
 export function fetchReels(cursor: Cursor): Promise<Page<Reel>> {
-  return fetchPage('/reels', { cursor });
+  return callApi('GET /reels', { query: { cursor } });
 }
 
 export function fetchStudioPhotos(): Promise<StudioPhoto[]> {
-  return fetchAllPages('/reels/photos');
+  return fetchAllPages('GET /reels/photos');
 }
 
-export async function fetchReel(reelId: string): Promise<Reel> {
-  return (await apiClient.get<Reel>(`/reels/${reelId}`)).data;
+export function fetchReel(reelId: string): Promise<Reel> {
+  return callApi('GET /reels/:id', { params: { id: reelId } });
 }
 
-export async function createReel(input: CreateReelInput, idempotencyKey: string): Promise<Reel> {
-  return (await apiClient.post<Reel>('/reels', input, createIdempotentConfig(idempotencyKey))).data;
+export function createReel(input: CreateReelInput, idempotencyKey: string): Promise<Reel> {
+  return callApi('POST /reels', { body: input, idempotencyKey });
 }
 
-export async function changeReelMood(reelId: string, mood: ReelMood): Promise<Reel> {
-  return (await apiClient.patch<Reel>(`/reels/${reelId}`, { mood })).data;
+export function changeReelMood(reelId: string, mood: ReelMood): Promise<Reel> {
+  return callApi('PATCH /reels/:id', { params: { id: reelId }, body: { mood } });
 }
 
-export async function retryReel(reelId: string): Promise<Reel> {
-  return (await apiClient.post<Reel>(`/reels/${reelId}/retry`, {})).data;
+export function retryReel(reelId: string): Promise<Reel> {
+  return callApi('POST /reels/:id/retry', { params: { id: reelId } });
 }
 
 export async function deleteReel(reelId: string): Promise<void> {
-  await apiClient.delete(`/reels/${reelId}`);
+  await callApi('DELETE /reels/:id', { params: { id: reelId } });
 }
 
-export async function postReel(
-  reelId: string,
-  text: string,
-  idempotencyKey: string,
-): Promise<Post> {
-  const config = createIdempotentConfig(idempotencyKey);
-  return (await apiClient.post<Post>(`/reels/${reelId}/posts`, { text }, config)).data;
+export function postReel(reelId: string, text: string, idempotencyKey: string): Promise<Post> {
+  return callApi('POST /reels/:id/posts', {
+    params: { id: reelId },
+    body: { text },
+    idempotencyKey,
+  });
 }

@@ -3,10 +3,10 @@ import { i18n } from '../locales/i18n';
 import type { LocalNotification, NotificationService } from '../types/device-services';
 import type { QueueIndex } from '../offline/queued-tasks';
 import { serializeCalls } from '../utils/serialize-calls';
-import { apiClient } from './api-client';
+import { callApi } from './call-api';
 
-export async function fetchReminders(): Promise<Reminders> {
-  return (await apiClient.get<Reminders>('/agenda/reminders')).data;
+export function fetchReminders(): Promise<Reminders> {
+  return callApi('GET /agenda/reminders');
 }
 
 /** Newest first, including those that became due after the fetch. Only the newest digest is kept. */

@@ -1,10 +1,10 @@
 import type { SoilMoisture, WateringSavings } from '@plotling/contract';
-import { apiClient } from './api-client';
+import { callApi } from './call-api';
 
-export async function fetchSoilMoisture(plantId: string): Promise<SoilMoisture> {
-  return (await apiClient.get<SoilMoisture>(`/plants/${plantId}/moisture`)).data;
+export function fetchSoilMoisture(plantId: string): Promise<SoilMoisture> {
+  return callApi('GET /plants/:id/moisture', { params: { id: plantId } });
 }
 
-export async function fetchWateringSavings(): Promise<WateringSavings> {
-  return (await apiClient.get<WateringSavings>('/agenda/savings')).data;
+export function fetchWateringSavings(): Promise<WateringSavings> {
+  return callApi('GET /agenda/savings');
 }

@@ -1,11 +1,11 @@
 import type { Page, Species, SpeciesMatch } from '@plotling/contract';
-import { apiClient } from './api-client';
+import { callApi } from './call-api';
 
 export async function searchSpecies(searchText: string): Promise<SpeciesMatch[]> {
-  const params = { q: searchText };
-  return (await apiClient.get<Page<SpeciesMatch>>('/species', { params })).data.items;
+  const query = { q: searchText };
+  return (await callApi('GET /species', { query })).items;
 }
 
-export async function fetchSpecies(speciesName: string): Promise<Species> {
-  return (await apiClient.get<Species>(`/species/${encodeURIComponent(speciesName)}`)).data;
+export function fetchSpecies(speciesName: string): Promise<Species> {
+  return callApi('GET /species/:name', { params: { name: speciesName } });
 }

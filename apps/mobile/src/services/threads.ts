@@ -1,5 +1,5 @@
 import type { Page, Thread, ThreadMessage } from '@plotling/contract';
-import { apiClient, createIdempotentConfig, fetchPage, type Cursor } from './api-client';
+import { callApi, type Cursor } from './call-api';
 
 export interface OutgoingMessage {
   text: string;
@@ -7,32 +7,35 @@ export interface OutgoingMessage {
 }
 
 export function fetchThreads(listingId: string | undefined, cursor: Cursor): Promise<Page<Thread>> {
-  return fetchPage('/threads', { listingId, cursor });
+  return callApi('GET /threads', { query: { listingId, cursor } });
 }
 
-export async function fetchThread(threadId: string): Promise<Thread> {
-  return (await apiClient.get<Thread>(`/threads/${threadId}`)).data;
+export function fetchThread(threadId: string): Promise<Thread> {
+  return callApi('GET /threads/:id', { params: { id: threadId } });
 }
 
-export async function openThread(listingId: string): Promise<Thread> {
-  return (await apiClient.put<Thread>(`/listings/${listingId}/thread`, {})).data;
+export function openThread(listingId: string): Promise<Thread> {
+  return callApi('PUT /listings/:id/thread', { params: { id: listingId } });
 }
 
 export function fetchThreadMessages(
   threadId: string,
   cursor: Cursor,
 ): Promise<Page<ThreadMessage>> {
-  return fetchPage(`/threads/${threadId}/messages`, { cursor });
+  return callApi('GET /threads/:id/messages', { params: { id: threadId }, query: { cursor } });
 }
 
 export async function sendThreadMessage(
   threadId: string,
   { text, idempotencyKey }: OutgoingMessage,
 ): Promise<void> {
-  const config = createIdempotentConfig(idempotencyKey);
-  await apiClient.post(`/threads/${threadId}/messages`, { text }, config);
+  await callApi('POST /threads/:id/messages', {
+    params: { id: threadId },
+    body: { text },
+    idempotencyKey,
+  });
 }
 
 export async function markThreadRead(threadId: string): Promise<void> {
-  await apiClient.post(`/threads/${threadId}/read`, {});
+  await callApi('POST /threads/:id/read', { params: { id: threadId } });
 }

@@ -1,10 +1,10 @@
 import type { UpdateUserInput, User } from '@plotling/contract';
-import { apiClient } from './api-client';
+import { callApi } from './call-api';
 
-export async function fetchUser(): Promise<User> {
-  return (await apiClient.get<User>('/me')).data;
+export function fetchUser(): Promise<User> {
+  return callApi('GET /me');
 }
 
-export async function updateUser(input: UpdateUserInput): Promise<User> {
-  return (await apiClient.patch<User>('/me', input)).data;
+export function updateUser(input: UpdateUserInput): Promise<User> {
+  return callApi('PATCH /me', { body: input });
 }

@@ -1,7 +1,9 @@
+import type { AppQueryKey } from './query-keys';
 import '@tanstack/react-query';
 
 declare module '@tanstack/react-query' {
   interface Register {
+    queryKey: AppQueryKey;
     queryMeta: {
       /** Keeps the result out of the offline cache. */
       isTransient?: boolean;
@@ -9,8 +11,6 @@ declare module '@tanstack/react-query' {
       transientField?: string;
     };
     mutationMeta: {
-      /** Query keys to invalidate on success. The default is every query. */
-      invalidates?: readonly (readonly unknown[])[];
       /** Suppresses the error toast, for a screen that renders the error itself. */
       hasInlineError?: boolean;
     };

@@ -1,6 +1,6 @@
 import type { Coordinates } from '@plotling/contract';
-import { useMutation } from '@tanstack/react-query';
 import * as Location from 'expo-location';
+import { useAppMutation } from '../useAppMutation';
 
 async function readCoordinates(): Promise<Coordinates> {
   const { granted, status } = await Location.requestForegroundPermissionsAsync();
@@ -13,8 +13,9 @@ async function readCoordinates(): Promise<Coordinates> {
 }
 
 export function useCurrentLocation() {
-  return useMutation({
+  return useAppMutation({
     mutationFn: readCoordinates,
-    meta: { invalidates: [], hasInlineError: true },
+    invalidates: [],
+    hasInlineError: true,
   });
 }

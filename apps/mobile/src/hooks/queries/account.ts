@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { deleteAccount, fetchAbout, shareExport } from '../../services/account';
 import { endSession } from '../../services/session';
@@ -6,24 +6,25 @@ import { listQueueItems, removeItems } from '../../offline/completion-queue-stor
 import { usePreferencesStore } from '../../stores/preferences-store';
 import { showToast } from '../../utils/toasts';
 import { useDeviceServices } from '../useDeviceServices';
+import { useAppMutation } from '../useAppMutation';
 
 export function useShareExport() {
   const { fileExporter } = useDeviceServices();
-  return useMutation({ mutationFn: () => shareExport(fileExporter), meta: { invalidates: [] } });
+  return useAppMutation({ mutationFn: () => shareExport(fileExporter), invalidates: [] });
 }
 
 export function useDeleteAccount(userId: string) {
   const { t } = useTranslation('account');
   const deviceServices = useDeviceServices();
 
-  return useMutation({
+  return useAppMutation({
     mutationFn: async () => {
       await deleteAccount();
       removeItems(listQueueItems(userId).map((item) => item.id));
       await endSession(deviceServices);
     },
     onSuccess: () => showToast(t('deletion.done')),
-    meta: { invalidates: [] },
+    invalidates: [],
   });
 }
 

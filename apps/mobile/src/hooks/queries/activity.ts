@@ -1,9 +1,10 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { fetchActivities, markActivitiesRead } from '../../services/activity';
 import { usePagedQuery } from '../usePagedQuery';
 import { useSocketEvents } from '../useSocketEvents';
 import { gardenPageKeys } from './garden-pages';
 import { homeKeys, useHome } from './home';
+import { useAppMutation } from '../useAppMutation';
 
 const activityKeys = { list: ['activity'] as const };
 
@@ -24,5 +25,5 @@ export function useUnreadActivityCount(): number {
 }
 
 export function useMarkActivitiesRead() {
-  return useMutation({ mutationFn: markActivitiesRead, meta: { invalidates: [homeKeys.summary] } });
+  return useAppMutation({ mutationFn: markActivitiesRead, invalidates: [homeKeys.summary] });
 }

@@ -4,7 +4,7 @@ import {
   type SyncedList,
   type Task,
 } from '@plotling/contract';
-import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import {
   applySeasonalIntervals,
@@ -21,6 +21,8 @@ import { TRANSIENT_QUERY_OPTIONS } from '../../offline/query-client';
 import { applyQueueToTasks } from '../../offline/queued-tasks';
 import { useCompletionQueue } from '../../offline/useCompletionQueue';
 import { useIdempotentRequest } from '../useIdempotentRequest';
+import { useAppMutation } from '../useAppMutation';
+import { CARE_QUERIES, TASK_QUERIES } from './query-groups';
 
 export const agendaKeys = {
   overview: ['agenda', 'overview'] as const,
@@ -77,18 +79,26 @@ export function useAgendaRange(range: ProjectionQuery) {
 }
 
 export function useCreateTask() {
-  return useMutation({ mutationFn: useIdempotentRequest(createTask) });
+  return useAppMutation({
+    mutationFn: useIdempotentRequest(createTask),
+    invalidates: TASK_QUERIES,
+  });
 }
 
-export function useSnoozeTask(taskId: string, meta = { hasInlineError: true }) {
-  return useMutation({
+export function useSnoozeTask(taskId: string, { hasInlineError } = { hasInlineError: true }) {
+  return useAppMutation({
     mutationFn: (until: string) => snoozeTask(taskId, until),
-    meta,
+    invalidates: CARE_QUERIES,
+    hasInlineError,
   });
 }
 
 export function useDeleteTask(taskId: string) {
-  return useMutation({ mutationFn: () => deleteTask(taskId), meta: { hasInlineError: true } });
+  return useAppMutation({
+    mutationFn: () => deleteTask(taskId),
+    invalidates: [...TASK_QUERIES, 'progress'],
+    hasInlineError: true,
+  });
 }
 
 export function useSeasonalIntervals() {
@@ -96,5 +106,5 @@ export function useSeasonalIntervals() {
 }
 
 export function useApplySeasonalIntervals() {
-  return useMutation({ mutationFn: applySeasonalIntervals });
+  return useAppMutation({ mutationFn: applySeasonalIntervals, invalidates: CARE_QUERIES });
 }

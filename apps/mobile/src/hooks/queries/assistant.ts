@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { AccessibilityInfo } from 'react-native';
 import {
   addSuggestedTask,
@@ -10,10 +10,12 @@ import {
 } from '../../services/assistant';
 import { queryClient, TRANSIENT_QUERY_OPTIONS } from '../../offline/query-client';
 import { usePagedQuery } from '../usePagedQuery';
+import { useAppMutation } from '../useAppMutation';
+import { TASK_QUERIES } from './query-groups';
 
 const assistantKeys = {
-  overview: (plantId?: string) => ['assistant', 'overview', plantId] as const,
-  messages: ['assistant', 'messages'] as const,
+  overview: (plantId?: string) => ['assistantOverview', plantId] as const,
+  messages: ['chatMessages'] as const,
 };
 
 /** As a mutation's `onSuccess`, this keeps it pending until the thread shows the change. */
@@ -34,30 +36,36 @@ export function useChatMessages() {
 }
 
 export function useSendQuestion() {
-  return useMutation({
+  return useAppMutation({
     mutationFn: sendQuestion,
     onSuccess: async (answer) => {
       await refetchMessages();
       AccessibilityInfo.announceForAccessibility(answer.text);
     },
-    meta: { hasInlineError: true, invalidates: [] },
+    hasInlineError: true,
+    invalidates: [],
   });
 }
 
 export function useClearChat() {
-  return useMutation({
+  return useAppMutation({
     mutationFn: deleteChatMessages,
-    meta: { invalidates: [assistantKeys.messages] },
+    invalidates: [assistantKeys.messages],
   });
 }
 
 export function useAddSuggestedTask() {
-  return useMutation({ mutationFn: addSuggestedTask, onSuccess: refetchMessages });
+  return useAppMutation({
+    mutationFn: addSuggestedTask,
+    onSuccess: refetchMessages,
+    invalidates: TASK_QUERIES,
+  });
 }
 
 export function useSecondOpinion() {
-  return useMutation({
+  return useAppMutation({
     mutationFn: requestSecondOpinion,
-    meta: { hasInlineError: true, invalidates: [] },
+    hasInlineError: true,
+    invalidates: [],
   });
 }

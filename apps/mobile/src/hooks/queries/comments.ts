@@ -1,8 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import type { OutgoingMessage } from '../../components';
 import { createComment, deleteComment, fetchComments } from '../../services/comments';
 import { useLiveInvalidation } from '../useLiveInvalidation';
 import { usePagedQuery } from '../usePagedQuery';
+import { useAppMutation } from '../useAppMutation';
+import { POST_QUERIES } from './query-groups';
 
 /** The garden page or the post that comments belong to. */
 export interface CommentThread {
@@ -16,7 +17,7 @@ function getCommentParent({ type, id }: CommentThread) {
 
 /** Newest first. */
 export function useComments(thread: CommentThread) {
-  const queryKey = ['comments', thread];
+  const queryKey = ['comments', thread] as const;
   useLiveInvalidation(
     `${thread.type}:${thread.id}`,
     queryKey,
@@ -26,15 +27,17 @@ export function useComments(thread: CommentThread) {
 }
 
 export function useCreateComment(thread: CommentThread) {
-  return useMutation({
+  return useAppMutation({
     mutationFn: ({ text, idempotencyKey }: OutgoingMessage) =>
       createComment({ ...getCommentParent(thread), text }, idempotencyKey),
+    invalidates: thread.type === 'post' ? ['comments', ...POST_QUERIES] : ['comments'],
   });
 }
 
 export function useDeleteComment(commentId: string) {
-  return useMutation({
+  return useAppMutation({
     mutationFn: () => deleteComment(commentId),
-    meta: { hasInlineError: true },
+    invalidates: ['comments', ...POST_QUERIES],
+    hasInlineError: true,
   });
 }

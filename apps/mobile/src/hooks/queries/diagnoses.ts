@@ -1,5 +1,5 @@
 import type { CreateRecoveryCheckInput } from '@plotling/contract';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import {
   closeDiagnosis,
   createDiagnosis,
@@ -11,6 +11,8 @@ import {
 } from '../../services/diagnoses';
 import { useIdempotentRequest } from '../useIdempotentRequest';
 import { usePhotoAnalysis } from '../usePhotoAnalysis';
+import { useAppMutation } from '../useAppMutation';
+import { DIAGNOSIS_QUERIES } from './query-groups';
 
 /** Newest first. */
 export function useDiagnoses(plantId: string) {
@@ -26,7 +28,10 @@ export function useAssessPhoto(diagnosisId: string) {
 }
 
 export function useCreateDiagnosis() {
-  return useMutation({ mutationFn: useIdempotentRequest(createDiagnosis) });
+  return useAppMutation({
+    mutationFn: useIdempotentRequest(createDiagnosis),
+    invalidates: DIAGNOSIS_QUERIES,
+  });
 }
 
 export function useCreateRecoveryCheck() {
@@ -36,13 +41,19 @@ export function useCreateRecoveryCheck() {
       idempotencyKey,
     ) => createRecoveryCheck(diagnosisId, input, idempotencyKey),
   );
-  return useMutation({ mutationFn: sendCheck });
+  return useAppMutation({ mutationFn: sendCheck, invalidates: DIAGNOSIS_QUERIES });
 }
 
 export function useCloseDiagnosis(diagnosisId: string) {
-  return useMutation({ mutationFn: () => closeDiagnosis(diagnosisId) });
+  return useAppMutation({
+    mutationFn: () => closeDiagnosis(diagnosisId),
+    invalidates: DIAGNOSIS_QUERIES,
+  });
 }
 
 export function useDeleteDiagnosis(diagnosisId: string) {
-  return useMutation({ mutationFn: () => deleteDiagnosis(diagnosisId) });
+  return useAppMutation({
+    mutationFn: () => deleteDiagnosis(diagnosisId),
+    invalidates: DIAGNOSIS_QUERIES,
+  });
 }

@@ -1,5 +1,5 @@
 import type { CreateTopicInput } from '@plotling/contract';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import type { OutgoingMessage } from '../../components';
 import {
   createReply,
@@ -18,6 +18,7 @@ import { useIdempotentRequest } from '../useIdempotentRequest';
 import { useLiveInvalidation } from '../useLiveInvalidation';
 import { usePagedQuery } from '../usePagedQuery';
 import { usePhotoIdResolver } from '../usePhotoIdResolver';
+import { useAppMutation } from '../useAppMutation';
 
 const forumKeys = {
   all: ['forum'] as const,
@@ -55,26 +56,36 @@ export function useReplies(topicId: string) {
 export function useSaveTopic(topicId: string | undefined) {
   const sendTopic = useIdempotentRequest(createTopic);
   const resolvePhotoIds = usePhotoIdResolver('story');
-  return useMutation({
+  return useAppMutation({
     mutationFn: async ({ photos, ...fields }: CreateTopicInput & { photos: DraftPhoto[] }) => {
       const [photoId = null] = await resolvePhotoIds(photos);
       const input = { ...fields, photoId };
       return topicId ? updateTopic(topicId, input) : sendTopic(input);
     },
+    invalidates: ['forum'],
   });
 }
 
 export function useDeleteTopic(topicId: string) {
-  return useMutation({ mutationFn: () => deleteTopic(topicId), meta: { hasInlineError: true } });
+  return useAppMutation({
+    mutationFn: () => deleteTopic(topicId),
+    invalidates: ['forum'],
+    hasInlineError: true,
+  });
 }
 
 export function useCreateReply(topicId: string) {
-  return useMutation({
+  return useAppMutation({
     mutationFn: ({ text, idempotencyKey }: OutgoingMessage) =>
       createReply(topicId, { body: text }, idempotencyKey),
+    invalidates: ['forum'],
   });
 }
 
 export function useDeleteReply(replyId: string) {
-  return useMutation({ mutationFn: () => deleteReply(replyId), meta: { hasInlineError: true } });
+  return useAppMutation({
+    mutationFn: () => deleteReply(replyId),
+    invalidates: ['forum'],
+    hasInlineError: true,
+  });
 }

@@ -1,5 +1,5 @@
 import type { UpdateGardenInput } from '@plotling/contract';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import {
   approveFollower,
   fetchFollowedGardens,
@@ -19,6 +19,8 @@ import type { DraftPhoto } from '../../utils/local-photo';
 import { useLiveInvalidation } from '../useLiveInvalidation';
 import { usePagedQuery } from '../usePagedQuery';
 import { usePhotoIdResolver } from '../usePhotoIdResolver';
+import { useAppMutation } from '../useAppMutation';
+import { FOLLOW_QUERIES, GARDEN_PROFILE_QUERIES } from './query-groups';
 
 interface GardenPageChanges extends UpdateGardenInput {
   /** One photo sets the cover, an empty array removes it, and undefined keeps it. */
@@ -68,42 +70,53 @@ export function useFollowers(state: FollowerState) {
 
 export function useUpdateGardenPage(gardenId: string) {
   const resolvePhotoIds = usePhotoIdResolver('garden');
-  return useMutation({
+  return useAppMutation({
     mutationFn: async ({ coverPhotos, ...input }: GardenPageChanges) => {
       if (!coverPhotos) return updateGarden(gardenId, input);
       const [coverPhotoId = null] = await resolvePhotoIds(coverPhotos);
       return updateGarden(gardenId, { ...input, coverPhotoId });
     },
+    invalidates: GARDEN_PROFILE_QUERIES,
   });
 }
 
 export function useFollowGarden(gardenId: string) {
   const queryClient = useQueryClient();
-  return useMutation({
+  return useAppMutation({
     mutationFn: () => followGarden(gardenId),
     onSuccess: (garden) => queryClient.setQueryData(gardenPageKeys.detail(gardenId), garden),
+    invalidates: FOLLOW_QUERIES,
   });
 }
 
 export function useUnfollowGarden(gardenId: string) {
-  return useMutation({ mutationFn: () => unfollowGarden(gardenId) });
+  return useAppMutation({
+    mutationFn: () => unfollowGarden(gardenId),
+    invalidates: FOLLOW_QUERIES,
+  });
 }
 
 export function useRateGarden(gardenId: string) {
   const queryClient = useQueryClient();
-  return useMutation({
+  return useAppMutation({
     mutationFn: (stars: number) => rateGarden(gardenId, stars),
     // Mutations of one scope run in order, so the last tap wins.
     scope: { id: `rating:${gardenId}` },
     onSuccess: (garden) => queryClient.setQueryData(gardenPageKeys.detail(gardenId), garden),
-    meta: { invalidates: [gardenPageKeys.all] },
+    invalidates: [gardenPageKeys.all],
   });
 }
 
 export function useApproveFollower() {
-  return useMutation({ mutationFn: approveFollower });
+  return useAppMutation({
+    mutationFn: approveFollower,
+    invalidates: ['gardenPages', 'activity', 'home'],
+  });
 }
 
 export function useRemoveFollower() {
-  return useMutation({ mutationFn: removeFollower });
+  return useAppMutation({
+    mutationFn: removeFollower,
+    invalidates: ['gardenPages', 'activity', 'home'],
+  });
 }

@@ -1,17 +1,13 @@
 import type { CreateGardenInput, UpdateGardenInput } from '@plotling/contract';
-import {
-  keepPreviousData,
-  skipToken,
-  useMutation,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { keepPreviousData, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { createGarden, fetchGarden, searchTowns, updateGarden } from '../../services/gardens';
 import { TRANSIENT_QUERY_OPTIONS } from '../../offline/query-client';
 import { updateUser } from '../../services/user';
 import { useIdempotencyKey } from '../useIdempotencyKey';
 import { userKeys, useUser } from './user';
+import { useAppMutation } from '../useAppMutation';
+import { GARDEN_PROFILE_QUERIES, GARDEN_SITE_QUERIES } from './query-groups';
 
 const gardenKeys = {
   own: ['gardens', 'own'] as const,
@@ -41,7 +37,7 @@ export function useCompleteOnboarding() {
   const { idempotencyKey } = useIdempotencyKey();
   const attemptCountRef = useRef(0);
 
-  return useMutation({
+  return useAppMutation({
     mutationFn: async ({ displayName, ...input }: CreateGardenInput & { displayName: string }) => {
       const user = await updateUser({ displayName });
       attemptCountRef.current += 1;
@@ -55,13 +51,15 @@ export function useCompleteOnboarding() {
       queryClient.setQueryData(gardenKeys.own, garden);
       queryClient.setQueryData(userKeys.current, { ...user, gardenId: garden.id });
     },
+    invalidates: ['user'],
   });
 }
 
 export function useUpdateGarden(gardenId: string) {
   const queryClient = useQueryClient();
-  return useMutation({
+  return useAppMutation({
     mutationFn: (input: UpdateGardenInput) => updateGarden(gardenId, input),
     onSuccess: (garden) => queryClient.setQueryData(gardenKeys.own, garden),
+    invalidates: [...GARDEN_PROFILE_QUERIES, ...GARDEN_SITE_QUERIES],
   });
 }

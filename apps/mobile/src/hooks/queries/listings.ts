@@ -1,5 +1,5 @@
 import type { CreateListingInput, ListingState, NearbyFilter } from '@plotling/contract';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import {
   createListing,
   deleteListing,
@@ -15,6 +15,7 @@ import { useIdempotentRequest } from '../useIdempotentRequest';
 import { usePagedQuery } from '../usePagedQuery';
 import { usePhotoIdResolver } from '../usePhotoIdResolver';
 import { useSocketEvents } from '../useSocketEvents';
+import { useAppMutation } from '../useAppMutation';
 
 const listingKeys = {
   nearby: (filter: NearbyFilter) => ['listings', 'nearby', filter] as const,
@@ -48,26 +49,34 @@ export function useSaveListing(listingId?: string) {
   const sendListing = useIdempotentRequest(createListing);
   const resolvePhotoIds = usePhotoIdResolver('story');
 
-  return useMutation({
+  return useAppMutation({
     mutationFn: async ({ photos, ...fields }: ListingDraft) => {
       const [photoId = null] = await resolvePhotoIds(photos);
       const input = { ...fields, photoId };
       return listingId ? updateListing(listingId, input) : sendListing(input);
     },
+    invalidates: ['listings', 'threads'],
   });
 }
 
 export function useSetListingState(listingId: string) {
-  return useMutation({ mutationFn: (state: ListingState) => updateListing(listingId, { state }) });
+  return useAppMutation({
+    mutationFn: (state: ListingState) => updateListing(listingId, { state }),
+    invalidates: ['listings', 'threads'],
+  });
 }
 
 export function useRenewListing(listingId: string) {
-  return useMutation({ mutationFn: () => renewListing(listingId) });
+  return useAppMutation({
+    mutationFn: () => renewListing(listingId),
+    invalidates: ['listings', 'threads'],
+  });
 }
 
 export function useDeleteListing(listingId: string) {
-  return useMutation({
+  return useAppMutation({
     mutationFn: () => deleteListing(listingId),
-    meta: { hasInlineError: true },
+    invalidates: ['listings', 'threads'],
+    hasInlineError: true,
   });
 }

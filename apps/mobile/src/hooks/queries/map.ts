@@ -11,10 +11,10 @@ import { LIVE_QUERY_OPTIONS } from '../../offline/query-client';
 import { usePagedQuery } from '../usePagedQuery';
 
 export const mapKeys = {
-  config: ['map', 'config'] as const,
-  pins: ['map', 'pins'] as const,
-  page: (filter: ClusterFilter) => ['map', 'pins', 'page', filter] as const,
-  previews: (filter: PinFilter) => ['map', 'pins', 'previews', filter] as const,
+  config: ['mapConfig'] as const,
+  pins: ['mapPins'] as const,
+  page: (filter: ClusterFilter) => ['mapPins', 'page', filter] as const,
+  previews: (filter: PinFilter) => ['mapPins', 'previews', filter] as const,
 };
 
 export function useMapConfig() {

@@ -1,5 +1,5 @@
 import type { ReportState } from '@plotling/contract';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import {
   acceptRules,
   blockUser,
@@ -12,6 +12,8 @@ import {
 } from '../../services/moderation';
 import { usePagedQuery } from '../usePagedQuery';
 import { userKeys } from './user';
+import { useAppMutation } from '../useAppMutation';
+import { COMMUNITY_QUERIES } from './query-groups';
 
 const moderationKeys = {
   blockedUsers: ['blocks'] as const,
@@ -21,15 +23,20 @@ const moderationKeys = {
 
 export function useAcceptRules() {
   const queryClient = useQueryClient();
-  return useMutation({
+  return useAppMutation({
     mutationFn: acceptRules,
     onSuccess: (user) => queryClient.setQueryData(userKeys.current, user),
-    meta: { hasInlineError: true, invalidates: [] },
+    hasInlineError: true,
+    invalidates: [],
   });
 }
 
 export function useCreateReport() {
-  return useMutation({ mutationFn: createReport, meta: { hasInlineError: true } });
+  return useAppMutation({
+    mutationFn: createReport,
+    invalidates: ['moderation', ...COMMUNITY_QUERIES],
+    hasInlineError: true,
+  });
 }
 
 export function useBlockedUsers() {
@@ -37,11 +44,15 @@ export function useBlockedUsers() {
 }
 
 export function useBlockUser(userId: string) {
-  return useMutation({ mutationFn: () => blockUser(userId), meta: { hasInlineError: true } });
+  return useAppMutation({
+    mutationFn: () => blockUser(userId),
+    invalidates: ['blocks', ...COMMUNITY_QUERIES],
+    hasInlineError: true,
+  });
 }
 
 export function useUnblockUser() {
-  return useMutation({ mutationFn: unblockUser });
+  return useAppMutation({ mutationFn: unblockUser, invalidates: ['blocks', ...COMMUNITY_QUERIES] });
 }
 
 export function useReportedItems(state: ReportState) {
@@ -55,5 +66,8 @@ export function useModerationActions() {
 }
 
 export function useSubmitDecision() {
-  return useMutation({ mutationFn: submitDecision });
+  return useAppMutation({
+    mutationFn: submitDecision,
+    invalidates: ['moderation', ...COMMUNITY_QUERIES],
+  });
 }

@@ -1,10 +1,12 @@
 import type { Photo } from '@plotling/contract';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { updatePhoto } from '../../services/photos';
 import { addPlantPhoto, fetchPlantPhotos, removePlantPhoto } from '../../services/plant-photos';
 import type { LocalPhoto } from '../../utils/local-photo';
 import { usePhotoUploader } from '../usePhotoUploader';
 import { plantKeys } from './plants';
+import { useAppMutation } from '../useAppMutation';
+import { PLANT_PHOTO_QUERIES } from './query-groups';
 
 /** By capture date, oldest first. */
 export function usePlantPhotos(plantId: string) {
@@ -16,21 +18,26 @@ export function usePlantPhotos(plantId: string) {
 
 export function useAddPlantPhoto(plantId: string) {
   const uploadLocalPhoto = usePhotoUploader('plant');
-  return useMutation({
+  return useAppMutation({
     mutationFn: async (localPhoto: LocalPhoto) => {
       const photo = await uploadLocalPhoto(localPhoto);
       await addPlantPhoto(plantId, photo.id);
     },
-    meta: { hasInlineError: true },
+    invalidates: PLANT_PHOTO_QUERIES,
+    hasInlineError: true,
   });
 }
 
 export function useRemovePlantPhoto(plantId: string) {
-  return useMutation({ mutationFn: (photoId: string) => removePlantPhoto(plantId, photoId) });
+  return useAppMutation({
+    mutationFn: (photoId: string) => removePlantPhoto(plantId, photoId),
+    invalidates: PLANT_PHOTO_QUERIES,
+  });
 }
 
 export function useUpdateCaptureTime() {
-  return useMutation({
+  return useAppMutation({
     mutationFn: ({ id, takenAt }: Pick<Photo, 'id' | 'takenAt'>) => updatePhoto(id, { takenAt }),
+    invalidates: PLANT_PHOTO_QUERIES,
   });
 }

@@ -4,13 +4,7 @@ import {
   type SyncedList,
   type UpdatePlantInput,
 } from '@plotling/contract';
-import {
-  queryOptions,
-  useInfiniteQuery,
-  useMutation,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { queryOptions, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import {
   createPlant,
@@ -21,15 +15,18 @@ import {
   fetchPlantHistory,
   updatePlant,
 } from '../../services/plants';
+import type { Cursor } from '../../services/call-api';
 import { applyWateringToPlant } from '../../offline/queued-tasks';
 import { useIdempotentRequest } from '../useIdempotentRequest';
 import { useQueuedWaterings } from './agenda';
+import { useAppMutation } from '../useAppMutation';
+import { INVENTORY_QUERIES } from './query-groups';
 
 export const plantKeys = {
   list: ['plants', 'list'] as const,
   detail: (plantId: string) => ['plants', 'detail', plantId] as const,
   history: (plantId: string) => ['plants', 'history', plantId] as const,
-  photos: (plantId: string) => ['plants', 'photos', plantId] as const,
+  photos: (plantId: string) => ['plantPhotos', plantId] as const,
 };
 
 export const plantsQueryOptions = queryOptions({
@@ -73,27 +70,34 @@ export function usePlantHistory(plantId: string) {
   return useInfiniteQuery({
     queryKey: plantKeys.history(plantId),
     queryFn: ({ pageParam }) => fetchPlantHistory(plantId, pageParam),
-    initialPageParam: null as string | null,
+    initialPageParam: undefined as Cursor,
     getNextPageParam: (page) => page.nextCursor,
   });
 }
 
 export function useCreatePlant() {
-  return useMutation({ mutationFn: useIdempotentRequest(createPlant) });
+  return useAppMutation({
+    mutationFn: useIdempotentRequest(createPlant),
+    invalidates: INVENTORY_QUERIES,
+  });
 }
 
 export function useCreatePlantBatch() {
-  return useMutation({ mutationFn: useIdempotentRequest(createPlantBatch) });
+  return useAppMutation({
+    mutationFn: useIdempotentRequest(createPlantBatch),
+    invalidates: INVENTORY_QUERIES,
+  });
 }
 
 export function useUpdatePlant(plantId: string) {
   const queryClient = useQueryClient();
-  return useMutation({
+  return useAppMutation({
     mutationFn: (input: UpdatePlantInput) => updatePlant(plantId, input),
     onSuccess: (plant) => queryClient.setQueryData(plantKeys.detail(plantId), plant),
+    invalidates: ['diagnoses', ...INVENTORY_QUERIES],
   });
 }
 
 export function useDeletePlant(plantId: string) {
-  return useMutation({ mutationFn: () => deletePlant(plantId) });
+  return useAppMutation({ mutationFn: () => deletePlant(plantId), invalidates: INVENTORY_QUERIES });
 }

@@ -1,5 +1,5 @@
 import type { CreatePostInput, Garden } from '@plotling/contract';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { updateGarden } from '../../services/gardens';
 import {
   createPost,
@@ -15,6 +15,8 @@ import { useIdempotentRequest } from '../useIdempotentRequest';
 import { useLiveInvalidation } from '../useLiveInvalidation';
 import { usePagedQuery } from '../usePagedQuery';
 import { usePhotoIdResolver } from '../usePhotoIdResolver';
+import { useAppMutation } from '../useAppMutation';
+import { GARDEN_PROFILE_QUERIES, POST_QUERIES } from './query-groups';
 
 export type Audience = Pick<Garden, 'visibility' | 'showOnMap'>;
 
@@ -59,15 +61,20 @@ export function usePost(postId: string) {
 export function useCreatePost(gardenId: string) {
   const sendPost = useIdempotentRequest(createPost);
   const resolvePhotoIds = usePhotoIdResolver('story');
-  return useMutation({
+  return useAppMutation({
     mutationFn: async ({ photos, audience, ...input }: PostDraft) => {
       const photoIds = await resolvePhotoIds(photos);
       if (audience) await updateGarden(gardenId, audience);
       return sendPost({ ...input, photoIds });
     },
+    invalidates: GARDEN_PROFILE_QUERIES,
   });
 }
 
 export function useDeletePost(postId: string) {
-  return useMutation({ mutationFn: () => deletePost(postId), meta: { hasInlineError: true } });
+  return useAppMutation({
+    mutationFn: () => deletePost(postId),
+    invalidates: [...POST_QUERIES, 'gardenPages', 'mapPins', 'progress'],
+    hasInlineError: true,
+  });
 }

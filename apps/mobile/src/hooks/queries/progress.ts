@@ -1,5 +1,5 @@
 import type { Badge, BadgeCode, LeaderboardScope } from '@plotling/contract';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import {
   fetchLeaderboard,
   fetchProgress,
@@ -8,6 +8,7 @@ import {
 } from '../../services/progress';
 import { LIVE_QUERY_OPTIONS } from '../../offline/query-client';
 import { useSocketEvents } from '../useSocketEvents';
+import { useAppMutation } from '../useAppMutation';
 
 const progressKeys = {
   all: ['progress'] as const,
@@ -48,12 +49,13 @@ export function useUnseenBadges() {
 /** A failure shows no error: the badges are then announced again later. */
 export function useMarkBadgesSeen() {
   const queryClient = useQueryClient();
-  return useMutation({
+  return useAppMutation({
     mutationFn: (codes: BadgeCode[]) => Promise.all(codes.map(markBadgeSeen)),
     onMutate: (codes) =>
       queryClient.setQueryData<Badge[]>(progressKeys.unseenBadges, (badges) =>
         badges?.filter((badge) => !codes.includes(badge.code)),
       ),
-    meta: { invalidates: [progressKeys.unseenBadges], hasInlineError: true },
+    invalidates: [progressKeys.unseenBadges],
+    hasInlineError: true,
   });
 }

@@ -1,5 +1,5 @@
 import { isReelUnfinished, type Reel, type ReelMood } from '@plotling/contract';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { updateGarden } from '../../services/gardens';
 import { LIVE_QUERY_OPTIONS } from '../../offline/query-client';
 import {
@@ -18,6 +18,8 @@ import { usePagedQuery } from '../usePagedQuery';
 import { usePhotoIdResolver } from '../usePhotoIdResolver';
 import { useSocketEvents } from '../useSocketEvents';
 import type { Audience } from './posts';
+import { useAppMutation } from '../useAppMutation';
+import { GARDEN_PROFILE_QUERIES } from './query-groups';
 
 const POLL_INTERVAL_MS = 3000;
 
@@ -82,24 +84,31 @@ export function useStudioPhotos() {
 export function useCreateReel() {
   const sendReel = useIdempotentRequest(createReel);
   const resolvePhotoIds = usePhotoIdResolver('story');
-  return useMutation({
+  return useAppMutation({
     mutationFn: async ({ photos, ...input }: NewReel) =>
       sendReel({ ...input, photoIds: await resolvePhotoIds(photos) }),
+    invalidates: [reelKeys.list],
   });
 }
 
 export function useChangeReelMood(reelId: string) {
-  return useMutation({ mutationFn: (mood: ReelMood) => changeReelMood(reelId, mood) });
+  return useAppMutation({
+    mutationFn: (mood: ReelMood) => changeReelMood(reelId, mood),
+    invalidates: [reelKeys.list, reelKeys.detail(reelId)],
+  });
 }
 
 export function useRetryReel(reelId: string) {
-  return useMutation({ mutationFn: () => retryReel(reelId) });
+  return useAppMutation({
+    mutationFn: () => retryReel(reelId),
+    invalidates: [reelKeys.list, reelKeys.detail(reelId)],
+  });
 }
 
 export function useDeleteReel(reelId: string) {
-  return useMutation({
+  return useAppMutation({
     mutationFn: () => deleteReel(reelId),
-    meta: { invalidates: [reelKeys.list] },
+    invalidates: [reelKeys.list],
   });
 }
 
@@ -107,10 +116,11 @@ export function usePostReel(reelId: string, gardenId: string) {
   const sendPost = useIdempotentRequest((text: string, idempotencyKey) =>
     postReel(reelId, text, idempotencyKey),
   );
-  return useMutation({
+  return useAppMutation({
     mutationFn: async ({ text, audience }: { text: string; audience?: Audience }) => {
       if (audience) await updateGarden(gardenId, audience);
       return sendPost(text);
     },
+    invalidates: GARDEN_PROFILE_QUERIES,
   });
 }

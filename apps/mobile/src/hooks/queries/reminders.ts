@@ -1,12 +1,13 @@
-import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 import { TRANSIENT_QUERY_OPTIONS } from '../../offline/query-client';
 import { fetchReminders, listDueReminders, omitCompletedReminders } from '../../services/reminders';
 import { useCompletionQueue } from '../../offline/useCompletionQueue';
 import { useDeviceServices } from '../useDeviceServices';
 import { useNow } from '../useNow';
 import { agendaKeys } from './agenda';
+import { useAppMutation } from '../useAppMutation';
 
-const PERMISSION_KEY = ['notification-permission'];
+const PERMISSION_KEY = ['notificationPermission'] as const;
 
 const remindersQueryOptions = queryOptions({
   queryKey: agendaKeys.reminders,
@@ -40,9 +41,9 @@ export function useNotificationPermission() {
     networkMode: 'always',
     staleTime: 0,
   });
-  const request = useMutation({
+  const request = useAppMutation({
     mutationFn: () => notifications.requestPermission(),
-    meta: { invalidates: [PERMISSION_KEY] },
+    invalidates: [PERMISSION_KEY],
   });
   return { permission, requestPermission: () => request.mutate() };
 }

@@ -1,7 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import { updateComment } from '../../services/comments';
 import { updateReply } from '../../services/forum';
 import { updatePost } from '../../services/posts';
+import type { QueryTargets } from '../../types/query-keys';
+import { useAppMutation } from '../useAppMutation';
+import { POST_QUERIES } from './query-groups';
 
 export type EditableType = 'post' | 'comment' | 'reply';
 
@@ -11,6 +13,15 @@ const TEXT_UPDATERS: Record<EditableType, (id: string, text: string) => Promise<
   reply: (id, body) => updateReply(id, { body }),
 };
 
+const EDITED_QUERIES: Record<EditableType, QueryTargets> = {
+  post: [...POST_QUERIES, 'mapPins'],
+  comment: ['comments'],
+  reply: ['forum'],
+};
+
 export function useUpdateText(type: EditableType, id: string) {
-  return useMutation({ mutationFn: (text: string) => TEXT_UPDATERS[type](id, text) });
+  return useAppMutation({
+    mutationFn: (text: string) => TEXT_UPDATERS[type](id, text),
+    invalidates: EDITED_QUERIES[type],
+  });
 }

@@ -1,6 +1,6 @@
 import type { Thread } from '@plotling/contract';
 import { useIsFocused } from '@react-navigation/native';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { LIVE_QUERY_OPTIONS } from '../../offline/query-client';
 import {
@@ -14,6 +14,7 @@ import {
 } from '../../services/threads';
 import { usePagedQuery } from '../usePagedQuery';
 import { useSocketEvents } from '../useSocketEvents';
+import { useAppMutation } from '../useAppMutation';
 
 const threadKeys = {
   all: ['threads'] as const,
@@ -57,9 +58,10 @@ export function useThreadMessages({ id, listing }: Thread) {
 /** Marks incoming messages as read while the screen is focused. */
 export function useMarkThreadRead({ id, unreadCount, lastMessageAt }: Thread): void {
   const isFocused = useIsFocused();
-  const { mutate: markRead } = useMutation({
+  const { mutate: markRead } = useAppMutation({
     mutationFn: markThreadRead,
-    meta: { invalidates: [threadKeys.all], hasInlineError: true },
+    invalidates: [threadKeys.all],
+    hasInlineError: true,
   });
 
   useEffect(() => {
@@ -68,12 +70,12 @@ export function useMarkThreadRead({ id, unreadCount, lastMessageAt }: Thread): v
 }
 
 export function useOpenThread() {
-  return useMutation({ mutationFn: openThread, meta: { invalidates: [] } });
+  return useAppMutation({ mutationFn: openThread, invalidates: [] });
 }
 
 export function useSendThreadMessage(threadId: string) {
-  return useMutation({
+  return useAppMutation({
     mutationFn: (message: OutgoingMessage) => sendThreadMessage(threadId, message),
-    meta: { invalidates: [threadKeys.all] },
+    invalidates: [threadKeys.all],
   });
 }

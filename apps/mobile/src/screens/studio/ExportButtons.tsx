@@ -1,27 +1,27 @@
 import type { Video } from '@plotling/contract';
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
 import { Button, Notice } from '../../components';
 import { useDeviceServices } from '../../hooks/useDeviceServices';
 import { showToast } from '../../utils/toasts';
 import { styles } from './styles/ExportButtons.styles';
+import { useAppMutation } from '../../hooks/useAppMutation';
 
 export function ExportButtons({ video, fileName }: { video: Video; fileName: string }) {
   const { t } = useTranslation(['studio', 'common']);
   const { fileExporter } = useDeviceServices();
   const file = { url: video.url, name: fileName, type: 'video/mp4' };
 
-  const saveVideo = useMutation({
+  const saveVideo = useAppMutation({
     mutationFn: () => fileExporter.saveToGallery(file),
     onSuccess: (result) => {
       if (result === 'saved') showToast(t('export.saved'));
     },
-    meta: { invalidates: [] },
+    invalidates: [],
   });
-  const shareVideo = useMutation({
+  const shareVideo = useAppMutation({
     mutationFn: () => fileExporter.shareFile(file),
-    meta: { invalidates: [] },
+    invalidates: [],
   });
 
   return (

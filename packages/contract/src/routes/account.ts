@@ -1,0 +1,17 @@
+import { aboutQuerySchema, aboutSchema } from '../about';
+import { createSessionSchema, sessionSchema } from '../auth';
+import { photoSchema, updatePhotoSchema } from '../photo';
+import { updateUserSchema, userSchema } from '../user';
+import type { RouteTable } from './route-definition';
+
+export const ACCOUNT_ROUTES = {
+  'GET /about': { query: aboutQuerySchema, reply: aboutSchema },
+  'POST /auth/session': { body: createSessionSchema, reply: sessionSchema },
+  'POST /auth/logout': {},
+  'GET /me': { reply: userSchema },
+  'PATCH /me': { body: updateUserSchema, reply: userSchema },
+  'DELETE /me': {},
+  'PUT /me/community-rules': { reply: userSchema },
+  'POST /media': { isMultipart: true, reply: photoSchema },
+  'PATCH /media/:id': { body: updatePhotoSchema, reply: photoSchema },
+} satisfies RouteTable;

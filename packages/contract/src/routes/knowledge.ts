@@ -1,0 +1,11 @@
+import { townSchema } from '../garden';
+import { createPageSchema } from '../pagination';
+import { searchQuerySchema } from '../primitives';
+import { speciesMatchSchema, speciesSchema } from '../species';
+import type { RouteTable } from './route-definition';
+
+export const KNOWLEDGE_ROUTES = {
+  'GET /species': { query: searchQuerySchema, reply: createPageSchema(speciesMatchSchema) },
+  'GET /species/:name': { reply: speciesSchema },
+  'GET /towns': { query: searchQuerySchema, reply: createPageSchema(townSchema) },
+} satisfies RouteTable;

@@ -1,0 +1,15 @@
+import { bulkPageQuerySchema, createPageSchema, pageQuerySchema } from '../pagination';
+import { postSchema, updatePostSchema } from '../post';
+import { createReelSchema, reelSchema, studioPhotoSchema, updateReelSchema } from '../reel';
+import type { RouteTable } from './route-definition';
+
+export const STUDIO_ROUTES = {
+  'GET /reels': { query: pageQuerySchema, reply: createPageSchema(reelSchema) },
+  'GET /reels/photos': { query: bulkPageQuerySchema, reply: createPageSchema(studioPhotoSchema) },
+  'POST /reels': { body: createReelSchema, reply: reelSchema },
+  'GET /reels/:id': { reply: reelSchema },
+  'PATCH /reels/:id': { body: updateReelSchema, reply: reelSchema },
+  'DELETE /reels/:id': {},
+  'POST /reels/:id/retry': { reply: reelSchema },
+  'POST /reels/:id/posts': { body: updatePostSchema, reply: postSchema },
+} satisfies RouteTable;
