@@ -19,7 +19,7 @@ export async function evaluateSpecies(dataDirectory: string): Promise<Measuremen
     photos.filter(({ kind }) => kind !== 'problem'),
     async (recognizer, photo, signal) => ({
       ...photo,
-      ...(await recognizer.predictSpecies(await readAsUpload(photo.path), signal)),
+      ...(await recognizer.predictSpecies([await readAsUpload(photo.path)], signal)),
     }),
   );
 

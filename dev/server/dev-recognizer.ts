@@ -22,7 +22,7 @@ export function startDevRecognizer(): Pick<DevStackOptions, 'recognizer' | 'isRe
 
   const recognizer: Recognizer = {
     getStatus: () => activeRecognizer.getStatus(),
-    predictSpecies: (image, signal) => activeRecognizer.predictSpecies(image, signal),
+    predictSpecies: (images, signal) => activeRecognizer.predictSpecies(images, signal),
     detectSpecies: (image, signal) => activeRecognizer.detectSpecies(image, signal),
     predictProblem: (image, query, signal) => activeRecognizer.predictProblem(image, query, signal),
     async close() {

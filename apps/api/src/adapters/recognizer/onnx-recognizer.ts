@@ -67,9 +67,10 @@ export function createOnnxRecognizer(options: OnnxRecognizerOptions): Recognizer
   return {
     getStatus: () => status,
 
-    async predictSpecies(image, signal) {
+    async predictSpecies(images, signal) {
       const { manifest, pool } = getModel();
-      const probabilities = await classifyPhoto(pool, await decodePhoto(image), signal);
+      const photos = await Promise.all(images.map(decodePhoto));
+      const probabilities = await classifyPhotos(pool, photos, signal);
       return buildSpeciesPrediction(probabilities, manifest);
     },
 
@@ -82,7 +83,7 @@ export function createOnnxRecognizer(options: OnnxRecognizerOptions): Recognizer
     async predictProblem(image, query, signal) {
       const { manifest, pool } = getModel();
       const photo = await decodePhoto(image);
-      const probabilities = await classifyPhoto(pool, photo, signal);
+      const probabilities = await classifyPhotos(pool, [photo], signal);
       return {
         ...buildProblemPrediction(probabilities, query, manifest),
         affectedFraction: estimateAffectedFraction(await renderView(photo, COLOR_ANALYSIS_VIEW)),
@@ -129,9 +130,9 @@ async function loadModel({
   return { manifest, pool };
 }
 
-async function classifyPhoto(pool: LoadedModel['pool'], photo: RgbImage, signal: AbortSignal) {
+async function classifyPhotos(pool: LoadedModel['pool'], photos: RgbImage[], signal: AbortSignal) {
   const sample = await Promise.all(
-    Object.values(PHOTO_VIEWS).map((view) => renderView(photo, view)),
+    photos.flatMap((photo) => Object.values(PHOTO_VIEWS).map((view) => renderView(photo, view))),
   );
   const [probabilities] = await pool.runTask([sample], signal);
   return probabilities as HeadProbabilities;

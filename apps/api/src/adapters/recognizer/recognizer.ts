@@ -9,6 +9,7 @@ export interface SpeciesPrediction {
   isPlant: boolean;
   /** At most 3, best first; empty when `isPlant` is false. */
   candidates: SpeciesScore[];
+  /** `unknown` unless the species is certain and was trained both healthy and sick. */
   condition: 'healthy' | 'sick' | 'unknown';
 }
 
@@ -35,10 +36,11 @@ export interface ProblemPrediction {
 
 export type RecognizerStatus = 'ready' | 'loading' | 'unavailable';
 
-/** Each method takes an upright JPEG and rejects when `signal` aborts or inference fails. */
+/** Each method takes upright JPEGs and rejects when `signal` aborts or inference fails. */
 export interface Recognizer {
   getStatus(): RecognizerStatus;
-  predictSpecies(image: Buffer, signal: AbortSignal): Promise<SpeciesPrediction>;
+  /** `images` are one to three photos of the same plant. */
+  predictSpecies(images: Buffer[], signal: AbortSignal): Promise<SpeciesPrediction>;
   /** Scores a video frame and its tiles; returns each confidently detected species once. */
   detectSpecies(image: Buffer, signal: AbortSignal): Promise<SpeciesDetection[]>;
   predictProblem(

@@ -46,6 +46,14 @@ describe('buildSpeciesPrediction', () => {
     expect(predictSpecies({ healthy }).condition).toBe(expectedCondition);
   });
 
+  test('does not return healthy for an uncertain species', () => {
+    expect(predictSpecies({ species: [0.3, 0, 0, 0] }).condition).toBe('unknown');
+  });
+
+  test('does not return healthy for a host without sick training photos', () => {
+    expect(predictSpecies({ species: [0, 0, 1, 0] }).condition).toBe('unknown');
+  });
+
   test('does not return sick for a host without healthy training photos', () => {
     expect(predictSpecies({ healthy: 0.02, species: [0, 1, 0, 0] }).condition).toBe('unknown');
   });

@@ -1,3 +1,4 @@
+import { MIN_CERTAIN_CONFIDENCE } from '@plotling/contract';
 import type { HeadProbabilities } from './heads';
 import { HEALTHY_CODE, isHostCovered, type ModelManifest } from './model-manifest';
 import type { Region } from './preprocessing';
@@ -17,7 +18,7 @@ export function buildSpeciesPrediction(
     return { isPlant: false, candidates: [], condition: 'unknown' };
   }
   const candidates = rankSpecies(probabilities, manifest).slice(0, MAX_CANDIDATE_COUNT);
-  const condition = getCondition(probabilities, manifest, candidates[0]?.species ?? null);
+  const condition = getCondition(probabilities, manifest, candidates[0]);
   return { isPlant: true, candidates, condition };
 }
 
@@ -50,13 +51,14 @@ function rankSpecies(probabilities: HeadProbabilities, manifest: ModelManifest):
 function getCondition(
   probabilities: HeadProbabilities,
   manifest: ModelManifest,
-  species: string | null,
+  best: SpeciesScore | undefined,
 ): SpeciesPrediction['condition'] {
+  if (!best || best.confidence < MIN_CERTAIN_CONFIDENCE) return 'unknown';
+  if (!isHostCovered(manifest, best.species)) return 'unknown';
+
   const healthyProbability = probabilities.conditions
     .filter((_, index) => manifest.conditions[index]?.code === HEALTHY_CODE)
     .reduce((sum, probability) => sum + probability, 0);
   if (healthyProbability >= MIN_CONDITION_PROBABILITY) return 'healthy';
-
-  const isSick = 1 - healthyProbability >= MIN_CONDITION_PROBABILITY;
-  return isSick && isHostCovered(manifest, species) ? 'sick' : 'unknown';
+  return 1 - healthyProbability >= MIN_CONDITION_PROBABILITY ? 'sick' : 'unknown';
 }

@@ -25,7 +25,7 @@ export async function createIdentification(
   photoId: string,
 ): Promise<Identification> {
   const prediction = await analyzePhoto(context, actor, photoId, (image, signal) =>
-    context.adapters.recognizer.predictSpecies(image, signal),
+    context.adapters.recognizer.predictSpecies([image], signal),
   );
   const locale = await getSpeciesLocale(context, actor);
   const candidates = prediction.candidates.map((score) => toCandidate(score, locale));
