@@ -28,7 +28,10 @@ const OPENFARM_SUN: Record<LightLevel, string> = {
  * `minTempC` below it is a contradiction: that sheet would suppress a needed frost warning.
  */
 export async function compareKillingTemperature(dataDirectory: string): Promise<Comparison[]> {
-  const rows = await readReferenceRows<'ScientificName' | 'KTMPR'>(dataDirectory, 'ecocrop.csv');
+  const rows = await readReferenceRows<'ScientificName' | 'KTMPR'>(
+    dataDirectory,
+    'plants/ecocrop.csv',
+  );
   const rowsWithValue = rows.filter((row) => row.KTMPR !== '');
   const groups = groupRowsBySheet(rowsWithValue, (row) => findSheet(row.ScientificName));
   return groups.map(([sheet, sheetRows]) => ({
@@ -37,11 +40,33 @@ export async function compareKillingTemperature(dataDirectory: string): Promise<
   }));
 }
 
+/** `TMIN` and `TMAX` bound the temperatures at which the plant grows at all. */
+export async function compareGrowingTemperature(dataDirectory: string): Promise<Comparison[]> {
+  const rows = await readReferenceRows<'ScientificName' | 'TMIN' | 'TMAX'>(
+    dataDirectory,
+    'plants/ecocrop.csv',
+  );
+  const rowsWithValue = rows.filter((row) => row.TMIN !== '' && row.TMAX !== '');
+  const groups = groupRowsBySheet(rowsWithValue, (row) => findSheet(row.ScientificName));
+  return groups.flatMap(([sheet, sheetRows]) => {
+    const range = sheet.sowing?.growingTempC ?? sheet.comfortTempC;
+    if (!range) return [];
+    return {
+      subject: sheet.speciesName,
+      isMatch: sheetRows.some(
+        (row) =>
+          range.min >= Number(row.TMIN) - TEMPERATURE_TOLERANCE_C &&
+          range.max <= Number(row.TMAX) + TEMPERATURE_TOLERANCE_C,
+      ),
+    };
+  });
+}
+
 /** `LIOPMN` and `LIOPMX` are the two bounds of the optimal light range. */
 export async function compareEcocropLight(dataDirectory: string): Promise<Comparison[]> {
   const rows = await readReferenceRows<'ScientificName' | 'LIOPMN' | 'LIOPMX'>(
     dataDirectory,
-    'ecocrop.csv',
+    'plants/ecocrop.csv',
   );
   const rowsWithValue = rows.filter((row) => row.LIOPMN !== '');
   const groups = groupRowsBySheet(rowsWithValue, (row) => findSheet(row.ScientificName));
@@ -56,7 +81,7 @@ export async function compareEcocropLight(dataDirectory: string): Promise<Compar
 export async function compareOpenFarmSun(dataDirectory: string): Promise<Comparison[]> {
   const rows = await readReferenceRows<'binomial_name' | 'sun_requirements'>(
     dataDirectory,
-    'openfarm-via-farmbot.csv',
+    'plants/openfarm-via-farmbot.csv',
   );
   const rowsWithValue = rows.filter((row) => row.sun_requirements !== '');
   const groups = groupRowsBySheet(rowsWithValue, (row) => findSheet(row.binomial_name));

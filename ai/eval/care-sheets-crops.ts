@@ -1,8 +1,14 @@
-import type { CareSheet, MonthWindow } from '@plotling/contract';
+import { listWindowMonths, type CareSheet } from '@plotling/contract';
 
 import { careSheets } from '../../data/care-sheets';
 import { commonNames } from '../../data/names';
-import { groupRowsBySheet, readReferenceRows, type Comparison } from './care-sheets-reference';
+import {
+  findSheet,
+  groupRowsBySheet,
+  isNearRange,
+  readReferenceRows,
+  type Comparison,
+} from './care-sheets-reference';
 
 const cropSheets = careSheets.filter((sheet) => sheet.harvestWindows.length > 0);
 
@@ -25,30 +31,44 @@ function findCropSheet(cell: string | undefined, language: string): CareSheet | 
   return cropSheets.find((sheet) => listNormalizedNames(sheet, language).includes(name));
 }
 
-function listMonths({ from, to }: MonthWindow): number[] {
-  const monthCount = ((to - from + 12) % 12) + 1;
-  return Array.from({ length: monthCount }, (_, offset) => ((from - 1 + offset) % 12) + 1);
-}
-
 /** Returns one comparison for each harvest month of each crop in the market calendar. */
 export async function compareHarvestMonths(dataDirectory: string): Promise<Comparison[]> {
   const rows = await readReferenceRows<'slug_fr' | 'months_1_12'>(
     dataDirectory,
-    'in-season-france.csv',
+    'plants/in-season-france.csv',
   );
   const groups = groupRowsBySheet(rows, (row) => findCropSheet(row.slug_fr, 'fr'));
   return groups.flatMap(([sheet, sheetRows]) => {
     const marketMonths = sheetRows.flatMap((row) => row.months_1_12.split(' ').map(Number));
-    return sheet.harvestWindows.flatMap(listMonths).map((month) => ({
+    return listWindowMonths(sheet.harvestWindows).map((month) => ({
       subject: `${sheet.speciesName} (${month})`,
       isMatch: marketMonths.includes(month),
     }));
   });
 }
 
+export async function compareHeight(dataDirectory: string): Promise<Comparison[]> {
+  const rows = await readReferenceRows<'binomial_name' | 'height'>(
+    dataDirectory,
+    'plants/openfarm-via-farmbot.csv',
+  );
+  const rowsWithValue = rows.filter((row) => Number(row.height) > 0);
+  const groups = groupRowsBySheet(rowsWithValue, (row) => findSheet(row.binomial_name));
+  return groups.flatMap(([{ speciesName, heightCm }, sheetRows]) => {
+    if (!heightCm) return [];
+    return {
+      subject: speciesName,
+      isMatch: sheetRows.some((row) => isNearRange(Number(row.height), heightCm)),
+    };
+  });
+}
+
 /** Returns one comparison for each crop and language in which both sides have a name. */
 export async function compareCropNames(dataDirectory: string): Promise<Comparison[]> {
-  const rows = await readReferenceRows<string>(dataDirectory, 'edible-names-24-languages.csv');
+  const rows = await readReferenceRows<string>(
+    dataDirectory,
+    'plants/edible-names-24-languages.csv',
+  );
   const groups = groupRowsBySheet(rows, (row) => findCropSheet(row.en, 'en'));
   // English is the join key, so it would always match.
   const languages = Object.keys(commonNames).filter((language) => language !== 'en');

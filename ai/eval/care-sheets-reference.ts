@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import type { CareSheet } from '@plotling/contract';
+import type { CareSheet, ValueRange } from '@plotling/contract';
 import { parse } from 'csv-parse/sync';
 
 import { careSheets } from '../../data/care-sheets';
@@ -13,12 +13,14 @@ export interface Comparison {
 }
 
 const GENUS_MARKERS = new Set(['sp', 'spp', 'species']);
+const LENGTH_TOLERANCE = 0.25;
+const KIND_LABEL = / \(.+\)$/;
 
 export async function readReferenceRows<Column extends string>(
   dataDirectory: string,
-  fileName: string,
+  relativePath: string,
 ): Promise<Record<Column, string>[]> {
-  const text = await readFile(path.join(dataDirectory, 'plants', fileName), 'utf8');
+  const text = await readFile(path.join(dataDirectory, relativePath), 'utf8');
   return parse<Record<Column, string>>(text, { columns: true });
 }
 
@@ -36,16 +38,33 @@ export function getGenus(taxon: string): string {
 }
 
 export function listTaxa(sheet: CareSheet): string[] {
-  return [sheet.speciesName, ...sheet.synonyms].map(normalizeTaxon);
+  return [sheet.speciesName.replace(KIND_LABEL, ''), ...sheet.synonyms].map(normalizeTaxon);
 }
 
+// A labelled kind shares its taxon with the general sheet, which is the one to compare.
 const sheetsByTaxon = new Map(
-  careSheets.flatMap((sheet) => listTaxa(sheet).map((taxon) => [taxon, sheet] as const)),
+  careSheets.flatMap((sheet) =>
+    [sheet.speciesName, ...sheet.synonyms]
+      .filter((name) => !KIND_LABEL.test(name))
+      .map((name) => [normalizeTaxon(name), sheet] as const),
+  ),
 );
 
 /** Matches `speciesName` and `synonyms` only; a species does not resolve to its genus. */
 export function findSheet(scientificName: string): CareSheet | undefined {
   return sheetsByTaxon.get(normalizeTaxon(scientificName));
+}
+
+export function hasOverlap(first: ValueRange, second: ValueRange): boolean {
+  return first.min <= second.max && second.min <= first.max;
+}
+
+export function isNearRange(value: number, { min, max }: ValueRange): boolean {
+  return value >= min * (1 - LENGTH_TOLERANCE) && value <= max * (1 + LENGTH_TOLERANCE);
+}
+
+export function parseRange(min: string, max: string): ValueRange {
+  return { min: Number(min), max: Number(max) };
 }
 
 /** Groups `rows` by sheet, so that a species with many cultivar rows is compared once. */

@@ -2,7 +2,6 @@ import type { CareSheet } from '@plotling/contract';
 
 import { careSheets } from '../../data/care-sheets';
 import {
-  findSheet,
   getGenus,
   listTaxa,
   normalizeTaxon,
@@ -27,14 +26,16 @@ function findListedSheets(scientificName: string): CareSheet[] {
   if (taxon === genus) {
     return careSheets.filter((sheet) => listTaxa(sheet).map(getGenus).includes(genus));
   }
-  return [findSheet(taxon), findSheet(genus)].filter((sheet) => sheet !== undefined);
+  return careSheets.filter((sheet) =>
+    listTaxa(sheet).some((sheetTaxon) => sheetTaxon === taxon || sheetTaxon === genus),
+  );
 }
 
 /** Returns one comparison for each listed sheet: it must read `toxic` for every listed animal. */
 export async function compareToxicity(dataDirectory: string): Promise<Comparison[]> {
   const rows = await readReferenceRows<'scientific' | 'toxic_to'>(
     dataDirectory,
-    'aspca-2025-toxic.csv',
+    'plants/aspca-2025-toxic.csv',
   );
   const animalsBySheet = new Map<CareSheet, string[]>();
   for (const row of rows) {
@@ -49,9 +50,27 @@ export async function compareToxicity(dataDirectory: string): Promise<Comparison
   });
 }
 
+/** Returns one comparison for each sheet that is toxic to cats in an older list: it is not `safe`. */
+export async function compareOlderToxicLists(dataDirectory: string): Promise<Comparison[]> {
+  const lists = await Promise.all(
+    ['plants/aspca-2015.csv', 'plants/aspca-2019-cats.csv'].map((relativePath) =>
+      readReferenceRows<'scientific' | 'cat'>(dataDirectory, relativePath),
+    ),
+  );
+  const toxicRows = lists.flat().filter((row) => row.cat === 'toxic');
+  const sheets = new Set(toxicRows.flatMap((row) => findListedSheets(row.scientific)));
+  return [...sheets].map((sheet) => ({
+    subject: sheet.speciesName,
+    isMatch: sheet.toxicity.cats !== 'safe',
+  }));
+}
+
 /** Returns one comparison for each sheet that is `safe` for cats: is it listed as non-toxic? */
 export async function compareCatSafety(dataDirectory: string): Promise<Comparison[]> {
-  const rows = await readReferenceRows<'scientific' | 'cat'>(dataDirectory, 'aspca-2015.csv');
+  const rows = await readReferenceRows<'scientific' | 'cat'>(
+    dataDirectory,
+    'plants/aspca-2015.csv',
+  );
   const nonToxicSheets = new Set(
     rows
       .filter((row) => row.cat === 'non-toxic')

@@ -1,8 +1,10 @@
 import { careSheetSchema, type CareSheet } from '@plotling/contract';
 
 import annuals from './annuals.json' with { type: 'json' };
+import aquatics from './aquatics.json' with { type: 'json' };
 import bulbs from './bulbs.json' with { type: 'json' };
 import climbers from './climbers.json' with { type: 'json' };
+import conifers from './conifers.json' with { type: 'json' };
 import fruit from './fruit.json' with { type: 'json' };
 import grasses from './grasses.json' with { type: 'json' };
 import herbs from './herbs.json' with { type: 'json' };
@@ -17,8 +19,10 @@ import wildflowers from './wildflowers.json' with { type: 'json' };
 
 const groups: unknown[][] = [
   annuals,
+  aquatics,
   bulbs,
   climbers,
+  conifers,
   fruit,
   grasses,
   herbs,

@@ -19,9 +19,12 @@ it.each(['en', 'de'])('names every care sheet in %s', (language) => {
 
 it.each([
   ['el', 'ντομάτα', 'Solanum lycopersicum'],
-  ['en', 'courgette', 'Cucurbita'],
-  ['en', 'zucchini', 'Cucurbita'],
-  ['en', 'lemon', 'Citrus'],
+  ['en', 'courgette', 'Cucurbita pepo (courgette)'],
+  ['en', 'zucchini', 'Cucurbita pepo (courgette)'],
+  ['en', 'lemon', 'Citrus limon'],
+  ['en', 'kale', 'Brassica oleracea (kale)'],
+  ['en', 'chili', 'Capsicum annuum (chilli)'],
+  ['de', 'Mangold', 'Beta vulgaris (chard)'],
   ['en', 'plum', 'Prunus domestica'],
   ['en', 'cilantro', 'Coriandrum sativum'],
   ['de', 'Karotte', 'Daucus carota'],

@@ -39,7 +39,7 @@ test.each([
   await fillField(page, INPUT_LABEL, PRUNING_QUESTION);
   await pressButton(page, 'Send');
 
-  await expect(findText(page, `Rose: Pruning time is ${months}.`)).toBeVisible();
+  await expect(findText(page, new RegExp(`^Rose: Pruning time is ${months} `))).toBeVisible();
   const basedOnLine = page.getByRole('group', { name: 'Based on' });
   await expect(basedOnLine.getByText(region)).toBeVisible();
   await basedOnLine.getByRole('link', { name: 'Rose' }).click();

@@ -12,6 +12,7 @@ export const KIND_ANSWERS = [
   // growthHabit
   'bush',
   'largeShrub',
+  'shrubAndFlowersOnce',
   'groundCover',
   'climbsAndRepeats',
   'climbsAndFlowersOnce',
@@ -24,6 +25,7 @@ export const KIND_ANSWERS = [
   // flowerShape
   'roundOrFlatHeads',
   'cones',
+  'conesWithLobedLeaves',
   'whiteBalls',
 ] as const;
 export type KindAnswer = (typeof KIND_ANSWERS)[number];
@@ -31,6 +33,7 @@ export type KindAnswer = (typeof KIND_ANSWERS)[number];
 /** The question that narrows a general sheet to one of its kinds. */
 export const kindQuestionSchema = z.strictObject({
   question: z.enum(KIND_QUESTIONS),
+  /** Commonest kind first. */
   answers: z
     .array(z.strictObject({ answer: z.enum(KIND_ANSWERS), speciesName: z.string().min(1) }))
     .min(2),

@@ -13,3 +13,12 @@ export const valueRangeSchema = z
   .strictObject({ min: z.number(), max: z.number() })
   .refine(({ min, max }) => min <= max, 'min must not exceed max');
 export type ValueRange = z.infer<typeof valueRangeSchema>;
+
+export function listWindowMonths(windows: MonthWindow[]): number[] {
+  return windows.flatMap(({ from, to }) =>
+    Array.from(
+      { length: ((to - from + 12) % 12) + 1 },
+      (_, offset) => ((from + offset - 1) % 12) + 1,
+    ),
+  );
+}

@@ -16,9 +16,9 @@ const PRUNING_QUESTION = 'When should I prune my roses?';
 
 const server = await startSuiteServer();
 
-async function createRoseGardener() {
+async function createRoseGardener(speciesName = 'Rosa') {
   const gardener = await server.createGardener();
-  return { gardener, rose: await addPlant(gardener, { speciesName: 'Rosa' }) };
+  return { gardener, rose: await addPlant(gardener, { speciesName }) };
 }
 
 describe('answers', () => {
@@ -28,7 +28,7 @@ describe('answers', () => {
 
     expect(await askAssistant(gardener, 'Wann schneide ich meine Rosen?')).toMatchObject({
       verdict: 'checked',
-      facts: ['Rose: Schnittzeit ist Februar–März.'],
+      facts: [expect.stringContaining('Rose: Schnittzeit ist Februar–März (Beetrose)')],
       advice: expect.stringContaining('kein Sprachmodell'),
       basedOn: { plants: [{ id: rose.id, commonName: 'Rose' }], region: 'Saxony' },
     });
@@ -41,7 +41,11 @@ describe('answers', () => {
     await askAssistant(gardener, PRUNING_QUESTION);
 
     expect(await listChatMessages(gardener)).toMatchObject([
-      { verdict: 'replaced', advice: '', text: 'Rose: Pruning time is February–March.' },
+      {
+        verdict: 'replaced',
+        advice: '',
+        text: expect.stringMatching(/^Rose: Pruning time is February–March [^.]+\.$/),
+      },
       { role: 'user', text: PRUNING_QUESTION },
     ]);
   });
@@ -163,13 +167,13 @@ describe('thread', () => {
   });
 
   test("suggests questions from today's garden", async () => {
-    const { gardener, rose } = await createRoseGardener();
+    const { gardener, rose } = await createRoseGardener('Rosa (bush)');
     await addDiagnosis(gardener, rose.id);
 
     expect((await gardener.get('/assistant')).suggestions).toEqual([
-      { text: 'Rose: How do I help it recover?', plantId: rose.id },
-      { text: 'Rose: How often should I water it?', plantId: rose.id },
-      { text: 'Rose: When should I prune it?', plantId: rose.id },
+      { text: 'Bush rose: How do I help it recover?', plantId: rose.id },
+      { text: 'Bush rose: How often should I water it?', plantId: rose.id },
+      { text: 'Bush rose: When should I prune it?', plantId: rose.id },
       { text: 'What needs doing today?' },
     ]);
   });

@@ -19,6 +19,12 @@ export function findCareSheet(speciesName: string): CareSheet | undefined {
   return careSheetsByName.get(speciesName);
 }
 
+/** The kinds among which a general sheet's question chooses, commonest first. */
+export function listQuestionKinds(speciesName: string): CareSheet[] {
+  const answers = findCareSheet(speciesName)?.kindQuestion?.answers ?? [];
+  return answers.flatMap((answer) => findCareSheet(answer.speciesName) ?? []);
+}
+
 /** Falls back to `speciesName` for free text and where the language has no name. */
 export function getCommonName(speciesName: string, language: Language): string {
   const name = commonNames[language]?.[speciesName]?.[0];

@@ -214,7 +214,9 @@ describe('claims and tasks', () => {
   test('replaces a failed answer with the facts that were asked for', () => {
     const { facts } = composeAnswer(createAnswer({ advice: 'Prune it in July.' }), context);
 
-    expect(facts).toEqual(['Rose: Pruning time is February–March.']);
+    expect(facts).toEqual([
+      expect.stringMatching(/February–March \(Bush rose\).+August–September \(Rambling rose\)/),
+    ]);
   });
 
   test('states the toxicity even if the model cites another fact', () => {

@@ -1,7 +1,7 @@
-import type { Language, Species } from '@plotling/contract';
+import { listWindowMonths, type Language, type Species } from '@plotling/contract';
 import { getSeason } from '../../../knowledge/climate/climate.rules';
+import { listQuestionKinds, localizeCareSheet } from '../../../knowledge/species/species-catalog';
 import { WINDOW_TOPICS, type GardenSnapshot } from '../facts/fact';
-import { listWindowMonths } from '../facts/plant-facts';
 import { splitClauses } from '../text/sentences';
 import { findTerms, splitWords, type Terms, type Topic } from '../text/terms';
 
@@ -83,7 +83,9 @@ export function agreesWithCareSheet(
     return isCurrentSeason && isSheetInterval && terms.hasDays && !terms.hasPeriod;
   }
 
-  const windowMonths = listWindowMonths(species[`${topic}Windows`]);
+  const [commonestKind] = topic === 'prune' ? listQuestionKinds(species.speciesName) : [];
+  const sheet = commonestKind ? localizeCareSheet(commonestKind, garden) : species;
+  const windowMonths = listWindowMonths(sheet[`${topic}Windows`]);
   const windowSeasons = windowMonths.map((month) =>
     getSeason(`2000-${String(month).padStart(2, '0')}-01`, garden.climate),
   );

@@ -1,7 +1,7 @@
-import { getLaterDate, type MonthWindow, type Species } from '@plotling/contract';
+import { getLaterDate, listWindowMonths, type CareSheet, type Species } from '@plotling/contract';
 import { getTranslator } from '../../../../lib/translate';
 import { getProblem, localizeProblem } from '../../../knowledge/problems/problem-catalog';
-import { localizeCareSheet } from '../../../knowledge/species/species-catalog';
+import { listQuestionKinds, localizeCareSheet } from '../../../knowledge/species/species-catalog';
 import { WINDOW_TOPICS, type Fact, type GardenSnapshot, type Subject } from './fact';
 import { createFactFormatters } from './formatters';
 
@@ -19,13 +19,20 @@ export function listPlantFacts(subject: Subject, garden: GardenSnapshot): Fact[]
   return facts.map((fact) => ({ ...fact, id: `${subject.key}.${fact.id}`, subject }));
 }
 
-export function listWindowMonths(windows: MonthWindow[]): number[] {
-  return windows.flatMap(({ from, to }) =>
-    Array.from(
-      { length: ((to - from + 12) % 12) + 1 },
-      (_, offset) => ((from + offset - 1) % 12) + 1,
-    ),
+/** A general sheet has no prune windows, so its kinds' are given. The value is the commonest kind's. */
+function createKindPruningFact(kinds: CareSheet[], garden: GardenSnapshot): Fact {
+  const { translate, formatList, formatWindow } = createFactFormatters(garden);
+  const localKinds = kinds.map((kind) => localizeCareSheet(kind, garden));
+  const labels = localKinds.map(
+    ({ pruneWindows, commonName }) =>
+      `${formatList(pruneWindows.map(formatWindow))} (${commonName})`,
   );
+  return {
+    id: 'pruneMonths',
+    topic: 'prune',
+    value: listWindowMonths(localKinds[0]?.pruneWindows ?? []).join(),
+    sentence: translate('windows.prune', { months: formatList(labels) }),
+  };
 }
 
 function listCareFacts(species: Species, garden: GardenSnapshot): Fact[] {
@@ -34,7 +41,11 @@ function listCareFacts(species: Species, garden: GardenSnapshot): Fact[] {
   const intervalDays = species.wateringDays[species.season];
   const soils = formatList(species.soils.map((soil) => translate(`soils.${soil}`)));
 
+  const prunedKinds = listQuestionKinds(species.speciesName).filter((kind) => kind.pruningGroup);
+
   const windowFacts = WINDOW_TOPICS.map((topic): Fact => {
+    if (topic === 'prune' && prunedKinds.length > 0)
+      return createKindPruningFact(prunedKinds, garden);
     const id = `${topic}Months`;
     const windows = species[`${topic}Windows`];
     if (windows.length === 0)
