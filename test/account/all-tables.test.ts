@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { purgeAccountJob } from '../../apps/api/src/features/overview/user-data/account.jobs';
 import { jobDefinitions } from '../../apps/api/src/features/registry';
 import { hashSubject } from '../../apps/api/src/lib/rate-limit';
 import { addReports, createMember, createModerator } from '../support/community-fixtures';
@@ -78,7 +79,7 @@ beforeAll(async () => {
 
   await user.delete('/me');
   beforeJobs = await captureState();
-  for (const job of jobDefinitions) await runEnqueuedJobs(server, job);
+  for (const job of [purgeAccountJob, ...jobDefinitions]) await runEnqueuedJobs(server, job);
   afterJobs = await captureState();
 });
 
@@ -155,16 +156,16 @@ describe('deletion', () => {
     const tablesWithMatches = Object.keys(findRows(beforeDeletion.tables, identifiers));
 
     expect(tablesWithMatches).toEqual(expect.arrayContaining(listRecordTables()));
-    expect(findRows(beforeJobs.tables, identifiers)).toEqual({});
+    expect(findRows(afterJobs.tables, identifiers)).toEqual({});
   });
 
-  test('leaves no job of theirs but the completed deletion of their files', async () => {
+  test('leaves no job of theirs but the completed deletion', async () => {
     const jobs = await server.context.database.query('SELECT name, state, data FROM pgboss.job');
 
     const userJobs = findRows({ jobs }, listUserIdentifiers()).jobs;
 
     expect(new Set(userJobs.map(({ name, state }) => `${name}: ${state}`))).toEqual(
-      new Set(['delete-account-files: completed']),
+      new Set(['purge-account: completed', 'delete-account-files: completed']),
     );
   });
 

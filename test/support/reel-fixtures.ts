@@ -1,6 +1,10 @@
 import type { CreateReelInput, Reel } from '@plotling/contract';
 import { vi } from 'vitest';
-import type { RenderOptions, Storyboard } from '../../apps/api/src/adapters/video/video-renderer';
+import type {
+  MusicChange,
+  RenderOptions,
+  Storyboard,
+} from '../../apps/api/src/adapters/video/video-renderer';
 import { VideoEntity } from '../../apps/api/src/features/account/media/video.entity';
 import { getVideoKeys } from '../../apps/api/src/features/account/media/video.service';
 import { renderReelJob } from '../../apps/api/src/features/studio/reels/reel.jobs';
@@ -37,18 +41,21 @@ export async function addReel(client: ApiClient, overrides: Partial<CreateReelIn
   return client.post<Reel>('/reels', { template: 'reel', ...overrides, photoIds });
 }
 
-/** Runs the render job with a stub for ffmpeg, and returns the storyboard that it received. */
+/** Runs the render job with a stub for ffmpeg, and returns the storyboard or music change that it received. */
 export async function renderWithStub(
   { context }: TestServer,
   reel: Pick<Reel, 'id'>,
   runDuringRender: (options: RenderOptions) => unknown = () => {},
-): Promise<Storyboard | undefined> {
-  const renderVideo = vi.fn(async (_storyboard: Storyboard, options: RenderOptions) => {
+): Promise<Storyboard | MusicChange | undefined> {
+  const renderVideo = vi.fn(async (_source: Storyboard | MusicChange, options: RenderOptions) => {
     await runDuringRender(options);
     options.signal.throwIfAborted();
     return { video: Buffer.from(STUB_VIDEO_CONTENT), poster: TINY_JPEG, durationSeconds: 1 };
   });
-  const adapters = { ...context.adapters, videoRenderer: { renderVideo } };
+  const adapters = {
+    ...context.adapters,
+    videoRenderer: { renderVideo, changeMusic: renderVideo },
+  };
   await renderReelJob.run({ ...context, adapters }, { reelId: reel.id });
   return renderVideo.mock.lastCall?.[0];
 }

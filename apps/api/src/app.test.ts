@@ -1,12 +1,14 @@
 import { once } from 'node:events';
 import http from 'node:http';
 import pg from 'pg';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createApiClient } from '../../../dev/server/api-client';
 import { getFreePort } from '../../../test/support/free-port';
 import { startSuiteServer } from '../../../test/support/suite-server';
 import { startTcpProxy } from '../../../test/support/tcp-proxy';
 import { connectSocket } from '../../../test/support/test-socket';
+import { createSolidJpeg } from '../../../test/support/test-images';
+import { createRecognizer } from './adapters/recognizer/create-recognizer';
 import { startServer } from './server';
 
 const server = await startSuiteServer();
@@ -140,4 +142,64 @@ test('startup names an unreachable database', async () => {
   await expect(startServer({ ...server.context, settings })).rejects.toThrow(
     'Cannot connect to PostgreSQL at DATABASE_URL',
   );
+});
+
+test('compresses a large reply', async () => {
+  const response = await fetch(`${server.apiUrl}/openapi.json`);
+
+  expect(response.headers.get('content-encoding')).toBe('gzip');
+  expect(await response.json()).toHaveProperty('paths');
+});
+
+test('a worker process gets no recognizer', () => {
+  const { settings, logger } = server.context;
+
+  expect(createRecognizer({ ...settings, PROCESS_ROLE: 'worker' }, logger)).toBeNull();
+});
+
+describe('while the recognizer is busy', () => {
+  const { recognition } = server.context.requestQueues;
+  const expectWaitingCount = (count) =>
+    expect.poll(() => recognition.waitingCount, { timeout: 10_000 }).toBe(count);
+
+  async function occupyRecognizer() {
+    const gardener = await server.createGardener();
+    const body = { photoId: (await gardener.uploadPhoto(await createSolidJpeg())).id };
+    const releases = await Promise.all(
+      ['a', 'b'].map((userId) => recognition.acquireSlot({ userId })),
+    );
+    onTestFinished(() => releases.forEach((release) => release()));
+    return { gardener, body, releaseSlot: releases[0] };
+  }
+
+  test('a scan goes before a film frame that arrived earlier', async () => {
+    const { gardener, body, releaseSlot } = await occupyRecognizer();
+    const detectSpecies = vi.spyOn(server.recognizer, 'detectSpecies');
+    const predictSpecies = vi.spyOn(server.recognizer, 'predictSpecies');
+    const frame = gardener.post('/identify/frame', body);
+    await expectWaitingCount(1);
+    const scan = gardener.post('/identify', body);
+    await expectWaitingCount(2);
+
+    releaseSlot();
+    await Promise.all([frame, scan]);
+
+    expect(predictSpecies).toHaveBeenCalledBefore(detectSpecies);
+  });
+
+  test('a request whose client disconnects leaves the queue', async () => {
+    const { gardener, body } = await occupyRecognizer();
+    const controller = new AbortController();
+    fetch(`${server.apiUrl}/identify/frame`, {
+      method: 'POST',
+      headers: { authorization: `Bearer ${gardener.token}`, 'content-type': 'application/json' },
+      body: JSON.stringify(body),
+      signal: controller.signal,
+    }).catch(() => {});
+    await expectWaitingCount(1);
+
+    controller.abort();
+
+    await expectWaitingCount(0);
+  });
 });

@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
@@ -13,11 +14,14 @@ import {
 import { ASSETS_DIRECTORY } from './assets';
 import type { AppContext } from './context';
 import { registerAuthentication } from './features/account/auth/authentication';
+import { registerDeletedAccountHandler } from './features/overview/user-data/deleted-account';
 import { routeModules } from './features/registry';
 import { registerErrorHandlers } from './http/error-handlers';
 import { compileReplySerializer } from './http/reply-serializer';
 
 const IDLE_CHECK_INTERVAL_MS = 100;
+/** A smaller reply fits into TCP's initial congestion window. */
+const MIN_COMPRESSED_BYTES = 12_000;
 
 export async function buildApp(context: AppContext): Promise<FastifyInstance> {
   const { settings } = context;
@@ -41,6 +45,12 @@ export async function buildApp(context: AppContext): Promise<FastifyInstance> {
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
     maxAge: 7200,
   });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    threshold: MIN_COMPRESSED_BYTES,
+    zlibOptions: { level: 1 },
+    globalDecompression: false,
+  });
   await app.register(swagger, {
     openapi: {
       info: { title: 'Plotling API', version: '1' },
@@ -54,6 +64,7 @@ export async function buildApp(context: AppContext): Promise<FastifyInstance> {
 
   await app.register(async (authenticatedScope) => {
     registerAuthentication(authenticatedScope, context);
+    registerDeletedAccountHandler(authenticatedScope, context);
     for (const registerRoutes of routeModules) {
       await authenticatedScope.register(async (featureScope) => {
         await registerRoutes(featureScope.withTypeProvider<ZodTypeProvider>(), context);

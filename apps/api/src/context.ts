@@ -3,6 +3,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import type PgBoss from 'pg-boss';
 import type { EntityManager } from 'typeorm';
 import type { Adapters } from './adapters/adapters';
+import type { RequestQueues } from './request-queues';
 import type { Settings } from './settings';
 
 export interface Clock {
@@ -16,6 +17,9 @@ export interface AppContext {
   clock: Clock;
   logger: FastifyBaseLogger;
   jobQueue: PgBoss;
+  requestQueues: RequestQueues;
+  /** Set by `addCloseSignal`. It aborts once nobody waits for the result. */
+  closeSignal?: AbortSignal;
   /** Inside `runInTransaction`, this is the transaction's manager. */
   database: EntityManager;
 }

@@ -1,5 +1,5 @@
 import { closeAdapters, createAdapters } from './adapters/adapters';
-import { createOnnxRecognizer } from './adapters/recognizer/onnx-recognizer';
+import { createRecognizer } from './adapters/recognizer/create-recognizer';
 import { isConnectionError } from './database/connection-error';
 import { runProcess } from './lib/run-process';
 import { createLogger } from './logger';
@@ -16,8 +16,7 @@ await runProcess(async () => {
     logger.error({ err: reason }, 'a background query lost its connection');
   });
 
-  const recognizer = createOnnxRecognizer({ weightsDirectory: settings.MODEL_DIR, logger });
-  const adapters = createAdapters(settings, recognizer);
+  const adapters = createAdapters(settings, createRecognizer(settings, logger));
   const clock = { now: () => new Date() };
   const server = await startServer({ settings, logger, adapters, clock });
 

@@ -3,6 +3,7 @@ import type { AppContext } from './context';
 import { connectDatabase } from './database/data-source';
 import { jobDefinitions } from './features/registry';
 import { startJobQueue, startJobWorkers } from './jobs/job-queue';
+import { createRequestQueues } from './request-queues';
 
 type ServerDependencies = Pick<AppContext, 'settings' | 'adapters' | 'clock' | 'logger'>;
 
@@ -17,20 +18,21 @@ export async function startServer(dependencies: ServerDependencies): Promise<Run
   const { settings, logger } = dependencies;
   const dataSource = await connectDatabase(settings.DATABASE_URL);
   const jobQueue = await startJobQueue(dataSource, jobDefinitions, logger);
-  const context: AppContext = { ...dependencies, jobQueue, database: dataSource.manager };
+  const context: AppContext = {
+    ...dependencies,
+    jobQueue,
+    requestQueues: createRequestQueues(),
+    database: dataSource.manager,
+  };
 
-  const app = await buildApp(context);
-  if (settings.PROCESS_ROLE !== 'api') {
-    await startJobWorkers(context, jobDefinitions);
-  }
-  if (settings.PROCESS_ROLE !== 'worker') {
-    await app.listen({ host: settings.HOST, port: settings.PORT });
-  }
+  const app = settings.PROCESS_ROLE === 'worker' ? null : await buildApp(context);
+  if (settings.PROCESS_ROLE !== 'api') await startJobWorkers(context, jobDefinitions);
+  await app?.listen({ host: settings.HOST, port: settings.PORT });
 
   return {
     context,
     async close() {
-      await closeApp(app);
+      if (app) await closeApp(app);
       await jobQueue.stop();
       await dataSource.destroy();
     },

@@ -25,6 +25,7 @@ const settingsSchema = z.object({
   // Just under the app's 30 s, so the server never saves a result that the app has given up on.
   ANALYSIS_TIMEOUT_MS: z.coerce.number().int().positive().default(29_000),
   MEDIA_DIR: z.string().default('.local/media'),
+  MEDIA_QUOTA_MB: z.coerce.number().int().positive().default(5000),
   // Every signed-in user receives it, so a secret token (sk.) is refused.
   MAPBOX_TOKEN: z.string().startsWith('pk.', 'expected a public token (pk.)').optional(),
   S3_BUCKET_URL: httpUrlSchema.optional(),

@@ -10,6 +10,7 @@ export const ERROR_STATUS_BY_CODE = {
   rateLimited: 429,
   internalError: 500,
   databaseUnavailable: 503,
+  serverBusy: 503,
 
   invalidAuthorizationCode: 400,
   mailUnavailable: 503,
@@ -28,6 +29,7 @@ export const ERROR_STATUS_BY_CODE = {
   photoIsHeic: 415,
   photoUnreadable: 422,
   mediaStoreUnavailable: 503,
+  storageFull: 409,
 
   renderLimitReached: 409,
   reelNotReady: 409,

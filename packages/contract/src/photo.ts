@@ -26,3 +26,7 @@ export const updatePhotoSchema = z.object({ takenAt: dateTimeSchema });
 export type UpdatePhotoInput = z.infer<typeof updatePhotoSchema>;
 
 export const photoReferenceSchema = z.object({ photoId: idSchema });
+
+/** Of a user's photos and videos. */
+export const storageUsageSchema = z.object({ usedBytes: z.int(), quotaBytes: z.int() });
+export type StorageUsage = z.infer<typeof storageUsageSchema>;

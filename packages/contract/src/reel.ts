@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createPageQuerySchema } from './pagination';
 import { photoSchema } from './photo';
 import { dateTimeSchema, idSchema } from './primitives';
 import { videoSchema } from './video';
@@ -31,7 +32,7 @@ export const reelSchema = z.object({
   failureCode: z
     .enum(['photoDeleted', 'ffmpegMissing', 'timedOut', 'interrupted', 'renderFailed'])
     .nullable(),
-  /** The last finished render. It stays until a render with another mood replaces it. */
+  /** The last finished render. It stays until a version with another mood replaces it. */
   video: videoSchema.nullable(),
   videoUrl: z.string().nullable(),
   createdAt: dateTimeSchema,
@@ -47,7 +48,7 @@ const PHOTO_COUNT_MESSAGE = `must have ${REEL_LIMITS.minPhotoCount} to ${REEL_LI
 
 export const createReelSchema = z.object({
   template: reelSchema.shape.template,
-  /** Any of the user's photos. A timelapse sorts them by capture date. */
+  /** Any of the user's photos. A timelapse orders them with `sortByCaptureTime`. */
   photoIds: z
     .array(idSchema)
     .min(REEL_LIMITS.minPhotoCount, PHOTO_COUNT_MESSAGE)
@@ -59,9 +60,35 @@ export type CreateReelInput = z.infer<typeof createReelSchema>;
 
 export const updateReelSchema = reelSchema.pick({ mood: true });
 
-export const studioPhotoSchema = photoSchema.extend({
-  /** The plants that have this photo; none for a post's photo or the cover. */
-  plants: z.array(z.object({ id: idSchema, commonName: z.string(), zone: z.string().nullable() })),
-  isFromThisWeek: z.boolean(),
-});
+export const studioPhotoSchema = photoSchema
+  .pick({ id: true, url: true, thumbnailUrl: true })
+  .extend({
+    /** Null if the capture date is unknown. */
+    takenAt: dateTimeSchema.nullable(),
+  });
 export type StudioPhoto = z.infer<typeof studioPhotoSchema>;
+
+export const studioPhotoQuerySchema = createPageQuerySchema(60, 2000).extend({
+  plantId: idSchema.optional(),
+  period: z.enum(['thisWeek']).optional(),
+});
+export type StudioPhotoQuery = z.infer<typeof studioPhotoQuerySchema>;
+export type StudioPhotoFilter = Pick<StudioPhotoQuery, 'plantId' | 'period'>;
+
+export const studioPlantSchema = z.object({
+  id: idSchema,
+  commonName: z.string(),
+  zone: z.string().nullable(),
+});
+export type StudioPlant = z.infer<typeof studioPlantSchema>;
+
+/** Oldest first. A photo without a capture time keeps its position. */
+export function sortByCaptureTime<Item extends { takenAt?: string | null }>(
+  photos: Item[],
+): Item[] {
+  const getTime = ({ takenAt }: Item) => Date.parse(takenAt ?? '');
+  const datedPhotos = photos
+    .filter((photo) => photo.takenAt)
+    .sort((first, second) => getTime(first) - getTime(second));
+  return photos.flatMap((photo) => (photo.takenAt ? datedPhotos.splice(0, 1) : [photo]));
+}

@@ -7,6 +7,7 @@ export const expectations: Expectations = {
     body.set('file', new Blob([new Uint8Array(await createSolidJpeg({ width: 8, height: 8 }))]));
     return { body };
   }),
+  'GET /me/storage': expectAnyUser(),
   'PATCH /media/{id}': expectOwnerOnly(({ sharedPhoto }) => ({
     params: { id: sharedPhoto.id },
     body: { takenAt: sharedPhoto.takenAt },

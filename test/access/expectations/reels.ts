@@ -23,6 +23,7 @@ const expectOwnSignature: Expectation = {
 export const expectations: Expectations = {
   'GET /reels': { ...expectAnyUser(), contains: { text: '"template"', audience: isOwner } },
   'GET /reels/photos': expectAnyUser(),
+  'GET /reels/plants': expectAnyUser(),
   'POST /reels': expectOwnerOnly(({ reel }) => ({
     body: { template: 'reel', photoIds: reel.photoIds },
   })),

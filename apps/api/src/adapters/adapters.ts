@@ -16,12 +16,13 @@ export interface Adapters {
   chatModel: ChatModel | null;
   mailer: Mailer;
   mediaStore: MediaStore;
-  recognizer: Recognizer;
+  /** Null when `PROCESS_ROLE` is `worker`. */
+  recognizer: Recognizer | null;
   videoRenderer: VideoRenderer;
   weather: WeatherClient;
 }
 
-export function createAdapters(settings: Settings, recognizer: Recognizer): Adapters {
+export function createAdapters(settings: Settings, recognizer: Recognizer | null): Adapters {
   return {
     chatModel: settings.CHAT_URL
       ? createChatCompletionsClient(settings.CHAT_URL, settings.CHAT_MODEL)
@@ -36,5 +37,5 @@ export function createAdapters(settings: Settings, recognizer: Recognizer): Adap
 
 export async function closeAdapters(adapters: Adapters): Promise<void> {
   adapters.mailer.close();
-  await adapters.recognizer.close();
+  await adapters.recognizer?.close();
 }

@@ -45,6 +45,7 @@ import {
 import { RateLimitEntity } from '../features/account/system/rate-limit.entity';
 import { UserEntity } from '../features/account/users/user.entity';
 import { ForecastEntity } from '../features/knowledge/weather/forecast.entity';
+import { StorageUsageEntity } from '../features/account/media/storage-usage.entity';
 
 export const entities = [
   ActivityEntity,
@@ -84,6 +85,7 @@ export const entities = [
   ScoreDayEntity,
   ScoreTotalEntity,
   SessionEntity,
+  StorageUsageEntity,
   TaskEntity,
   ThreadEntity,
   ThreadMessageEntity,

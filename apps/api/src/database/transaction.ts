@@ -1,4 +1,6 @@
 import type { AppContext } from '../context';
+import { createDeletedAccountError } from '../lib/api-error';
+import { lockActiveUser } from './locks.queries';
 
 export type TransactionBody<Result> = (transaction: AppContext) => Promise<Result>;
 
@@ -18,7 +20,7 @@ export function runInUserTransaction<Result>(
   run: TransactionBody<Result>,
 ): Promise<Result> {
   return runInTransaction(context, async (transaction) => {
-    await transaction.database.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
+    if (!(await lockActiveUser(transaction.database, userId))) throw createDeletedAccountError();
     return run(transaction);
   });
 }

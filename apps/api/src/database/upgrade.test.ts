@@ -14,11 +14,14 @@ const { database } = server.context;
 
 let owner, expectedRows, expectedHome;
 
+/** The upgrade estimates the sizes of photos. */
+const omitByteCount = (row) => ({ ...row, byteCount: undefined });
+
 /** Plans and revisions are filled by use after the upgrade, and `migrations` gets new ids. */
 async function readRecords() {
   const tables = Object.entries(await readAllTables(server))
     .filter(([name]) => !['agenda_plans', 'plant_revisions', 'migrations'].includes(name))
-    .map(([name, rows]) => [name, new Set(rows)]);
+    .map(([name, rows]) => [name, new Set(rows.map(omitByteCount))]);
   return Object.fromEntries(tables);
 }
 
@@ -56,6 +59,14 @@ beforeAll(async () => {
 
 test("an upgrade from the first release's schema keeps every record and counter", async () => {
   expect(await readRecords()).toEqual(expectedRows);
+});
+
+test('media from before the upgrade counts towards the quota', async () => {
+  const sumBytes = (table) => database.sum(table, 'byteCount', { ownerId: owner.userId });
+
+  const { usedBytes } = await owner.get('/me/storage');
+
+  expect(usedBytes).toBe((await sumBytes('photos')) + (await sumBytes('videos')));
 });
 
 test('Home lists the due tasks of a garden that the first release planned', async () => {

@@ -1,7 +1,7 @@
 import type { RouteModule } from '../http/route-module';
 import type { JobDefinition } from '../jobs/job';
 import { registerAboutRoutes } from './account/about/about.routes';
-import { deleteAccountFilesJob } from './overview/user-data/account.jobs';
+import { deleteAccountFilesJob, purgeAccountJob } from './overview/user-data/account.jobs';
 import { registerAccountRoutes } from './overview/user-data/account.routes';
 import { registerDeletionPageRoutes } from './overview/user-data/deletion-page.routes';
 import { registerActivityRoutes } from './community/activity/activity.routes';
@@ -109,6 +109,7 @@ export const jobDefinitions: JobDefinition[] = [
   deleteMediaFilesJob,
   deleteUnusedPhotosJob,
   deleteUnusedVideosJob,
+  purgeAccountJob,
   recoverStalledReelsJob,
   refreshAgendasJob,
   renderReelJob,

@@ -3,6 +3,8 @@ import type { FastifyError, FastifyInstance, FastifyRequest } from 'fastify';
 import { isConnectionError } from '../database/connection-error';
 import { ApiError } from '../lib/api-error';
 
+const FOREIGN_KEY_VIOLATION = '23503';
+
 export function registerErrorHandlers(app: FastifyInstance): void {
   app.setNotFoundHandler((request) => {
     throw new ApiError('notFound', `no ${request.method} route at this path`);
@@ -29,6 +31,9 @@ function toApiError(error: FastifyError): ApiError {
   if (error instanceof ApiError) return error;
   if (isConnectionError(error)) {
     return new ApiError('databaseUnavailable', 'the database is unreachable');
+  }
+  if (error.code === FOREIGN_KEY_VIOLATION) {
+    return new ApiError('notFound', 'a record that the request refers to has been deleted');
   }
   if (error.code === 'FST_REQ_FILE_TOO_LARGE') {
     return new ApiError('photoTooLarge', `file exceeds ${LIMITS.photoBytes} bytes`);

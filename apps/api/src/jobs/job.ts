@@ -23,6 +23,10 @@ export async function enqueueJob<Payload extends object>(
   context: AppContext,
   job: JobDefinition<Payload>,
   payload: Payload,
+  options: Pick<PgBoss.SendOptions, 'priority'> = {},
 ): Promise<void> {
-  await context.jobQueue.send(job.name, payload, { db: toJobDatabase(context.database) });
+  await context.jobQueue.send(job.name, payload, {
+    ...options,
+    db: toJobDatabase(context.database),
+  });
 }

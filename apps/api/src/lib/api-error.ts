@@ -15,3 +15,7 @@ export class ApiError extends Error {
 export function createNotFoundError(recordType: string, id: string): ApiError {
   return new ApiError('notFound', `${recordType} ${id} not found`);
 }
+
+export function createDeletedAccountError(): ApiError {
+  return new ApiError('unauthorized', 'the account has been deleted');
+}

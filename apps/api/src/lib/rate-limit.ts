@@ -1,4 +1,5 @@
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { Raw } from 'typeorm';
 import type { AppContext } from '../context';
 import { ApiError } from './api-error';
 import { signMessage } from './secrets';
@@ -42,9 +43,10 @@ export async function enforceRateLimit(
 
 /** Deletes the counters of `subjects` for every limit. */
 export async function deleteRateLimits(context: AppContext, subjects: string[]): Promise<void> {
-  await context.database.query(`DELETE FROM rate_limits WHERE split_part(key, ':', 2) = ANY($1)`, [
-    subjects.map((subject) => hashSubject(context, subject)),
-  ]);
+  const hashes = subjects.map((subject) => hashSubject(context, subject));
+  await context.database.delete('rate_limits', {
+    key: Raw((key) => `split_part(${key}, ':', 2) = ANY(:hashes)`, { hashes }),
+  });
 }
 
 export function hashSubject({ settings }: AppContext, subject: string): string {

@@ -1,15 +1,14 @@
-import type { Photo } from '@plotling/contract';
 import { onlineManager } from '@tanstack/react-query';
 import { Image, type ImageProps } from 'expo-image';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { durationsMs } from '../constants/theme';
-import type { LocalPhoto } from '../utils/local-photo';
+import type { DraftPhoto } from '../utils/local-photo';
 import { Icon } from './Icon';
 import { styles } from './styles/CachedPhoto.styles';
 
 export interface CachedPhotoProps extends Pick<ImageProps, 'style' | 'contentFit'> {
-  photo: Photo | LocalPhoto;
+  photo: DraftPhoto;
   label: string;
   size?: 'full' | 'thumbnail';
 }

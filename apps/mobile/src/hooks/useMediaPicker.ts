@@ -13,10 +13,10 @@ async function waitForPickerDismissal(): Promise<void> {
   await new Promise((resolve) => setTimeout(resolve, IOS_DISMISSAL_DURATION_MS));
 }
 
-/** Captures or picks assets. If `readAsset` throws, `failure` becomes `unreadable`. */
+/** Captures or picks assets. If `readAsset` throws, it skips that asset and sets `failure`. */
 export function useMediaPicker(
   options: ImagePicker.ImagePickerOptions,
-  readAsset: (asset: ImagePicker.ImagePickerAsset) => void | Promise<void>,
+  readAsset: (asset: ImagePicker.ImagePickerAsset, source: MediaSource) => void | Promise<void>,
 ) {
   const [activeSource, setActiveSource] = useState<MediaSource | null>(null);
   const [failure, setFailure] = useState<PickerFailure | null>(null);
@@ -35,7 +35,13 @@ export function useMediaPicker(
           ? await ImagePicker.launchCameraAsync(options)
           : await ImagePicker.launchImageLibraryAsync(options);
       await waitForPickerDismissal();
-      for (const asset of result.assets ?? []) await readAsset(asset);
+      for (const asset of result.assets ?? []) {
+        try {
+          await readAsset(asset, source);
+        } catch {
+          setFailure('unreadable');
+        }
+      }
     } catch {
       setFailure('unreadable');
     } finally {

@@ -12,9 +12,10 @@ export function usePhotoPicker(onPicked: (photo: LocalPhoto) => void, selectionL
     orderedSelection: selectionLimit > 1,
     selectionLimit,
   };
-  return useMediaPicker(options, async (asset) => {
+  return useMediaPicker(options, async ({ uri, exif, mimeType }, source) => {
+    const now = new Date();
     // Resizing drops the metadata, so the capture time is read first.
-    const takenAt = readCaptureTime(asset.exif ?? {}, new Date());
-    onPicked(await createLocalPhoto(asset.uri, takenAt));
+    const takenAt = source === 'camera' ? now.toISOString() : readCaptureTime(exif ?? {}, now);
+    onPicked(await createLocalPhoto(uri, { takenAt, mimeType }));
   });
 }

@@ -16,8 +16,12 @@ export function usePhotoUploader(kind: PhotoKind) {
     const uploadedPhoto = uploadedPhotos.get(localPhoto);
     if (uploadedPhoto) return uploadedPhoto;
 
-    const { uri, takenAt, idempotencyKey } = localPhoto;
-    const filePart = await createUploadPart({ uri, name: 'photo.jpg', type: 'image/jpeg' });
+    const { uri, format, takenAt, idempotencyKey } = localPhoto;
+    const filePart = await createUploadPart({
+      uri,
+      name: `photo.${format}`,
+      type: `image/${format}`,
+    });
     const photo = await uploadPhoto(filePart, { kind, takenAt }, idempotencyKey);
     uploadedPhotos.set(localPhoto, photo);
     return photo;

@@ -1,4 +1,4 @@
-import type { Photo, UpdatePhotoInput, UploadPhotoFields } from '@plotling/contract';
+import type { Photo, StorageUsage, UpdatePhotoInput, UploadPhotoFields } from '@plotling/contract';
 import { callApi } from './call-api';
 
 export function uploadPhoto(
@@ -16,4 +16,8 @@ export function uploadPhoto(
 
 export function updatePhoto(photoId: string, input: UpdatePhotoInput): Promise<Photo> {
   return callApi('PATCH /media/:id', { params: { id: photoId }, body: input });
+}
+
+export function fetchStorageUsage(): Promise<StorageUsage> {
+  return callApi('GET /me/storage');
 }

@@ -1,12 +1,32 @@
-import type { CreateReelInput, Page, Post, Reel, ReelMood, StudioPhoto } from '@plotling/contract';
+import type {
+  CreateReelInput,
+  Page,
+  Post,
+  Reel,
+  ReelMood,
+  StudioPhoto,
+  StudioPhotoFilter,
+  StudioPlant,
+} from '@plotling/contract';
 import { callApi, fetchAllPages, type Cursor } from './call-api';
 
 export function fetchReels(cursor: Cursor): Promise<Page<Reel>> {
   return callApi('GET /reels', { query: { cursor } });
 }
 
-export function fetchStudioPhotos(): Promise<StudioPhoto[]> {
-  return fetchAllPages('GET /reels/photos');
+export function fetchStudioPhotos(
+  filter: StudioPhotoFilter,
+  cursor: Cursor,
+): Promise<Page<StudioPhoto>> {
+  return callApi('GET /reels/photos', { query: { ...filter, cursor } });
+}
+
+export function fetchAllStudioPhotos(filter: StudioPhotoFilter): Promise<StudioPhoto[]> {
+  return fetchAllPages('GET /reels/photos', { query: filter });
+}
+
+export function fetchStudioPlants(): Promise<StudioPlant[]> {
+  return fetchAllPages('GET /reels/plants');
 }
 
 export function fetchReel(reelId: string): Promise<Reel> {

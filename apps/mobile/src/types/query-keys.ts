@@ -23,6 +23,7 @@ export type QueryRoot =
   | 'posts'
   | 'progress'
   | 'reels'
+  | 'storageUsage'
   | 'soil'
   | 'species'
   | 'threads'

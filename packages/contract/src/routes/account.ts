@@ -1,6 +1,6 @@
 import { aboutQuerySchema, aboutSchema } from '../about';
 import { createSessionSchema, sessionSchema } from '../auth';
-import { photoSchema, updatePhotoSchema } from '../photo';
+import { photoSchema, storageUsageSchema, updatePhotoSchema } from '../photo';
 import { updateUserSchema, userSchema } from '../user';
 import type { RouteTable } from './route-definition';
 
@@ -12,6 +12,7 @@ export const ACCOUNT_ROUTES = {
   'PATCH /me': { body: updateUserSchema, reply: userSchema },
   'DELETE /me': {},
   'PUT /me/community-rules': { reply: userSchema },
+  'GET /me/storage': { reply: storageUsageSchema },
   'POST /media': { isMultipart: true, reply: photoSchema },
   'PATCH /media/:id': { body: updatePhotoSchema, reply: photoSchema },
 } satisfies RouteTable;

@@ -1,11 +1,22 @@
-import { bulkPageQuerySchema, createPageSchema, pageQuerySchema } from '../pagination';
+import { createPageSchema, pageQuerySchema } from '../pagination';
 import { postSchema, updatePostSchema } from '../post';
-import { createReelSchema, reelSchema, studioPhotoSchema, updateReelSchema } from '../reel';
+import {
+  createReelSchema,
+  reelSchema,
+  studioPhotoQuerySchema,
+  studioPhotoSchema,
+  studioPlantSchema,
+  updateReelSchema,
+} from '../reel';
 import type { RouteTable } from './route-definition';
 
 export const STUDIO_ROUTES = {
   'GET /reels': { query: pageQuerySchema, reply: createPageSchema(reelSchema) },
-  'GET /reels/photos': { query: bulkPageQuerySchema, reply: createPageSchema(studioPhotoSchema) },
+  'GET /reels/photos': {
+    query: studioPhotoQuerySchema,
+    reply: createPageSchema(studioPhotoSchema),
+  },
+  'GET /reels/plants': { reply: createPageSchema(studioPlantSchema) },
   'POST /reels': { body: createReelSchema, reply: reelSchema },
   'GET /reels/:id': { reply: reelSchema },
   'PATCH /reels/:id': { body: updateReelSchema, reply: reelSchema },

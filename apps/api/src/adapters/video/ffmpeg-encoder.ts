@@ -30,8 +30,9 @@ interface EncodeFramesOptions extends FfmpegOptions {
 }
 
 interface AddSoundtrackOptions extends FfmpegOptions {
-  /** The output of `encodeFrames`. */
   inputPath: string;
+  /** Multiplies the timestamps of the input's frames. */
+  timeScale?: number;
   outputPath: string;
 }
 
@@ -57,8 +58,9 @@ export function encodeFrames(
 /** Copies the video stream, and adds `audio` as AAC. */
 export function addSoundtrack(audio: StereoAudio, options: AddSoundtrackOptions): Promise<void> {
   const commandArguments = [
-    ['-i', options.inputPath],
+    ['-itsscale', `${options.timeScale ?? 1}`, '-i', options.inputPath],
     ['-f', 's16le', '-ar', `${SAMPLE_RATE}`, '-ac', '2', '-i', 'pipe:0'],
+    ['-map', '0:v', '-map', '1:a'],
     ['-c:v', 'copy', '-c:a', 'aac', '-aac_coder', 'fast', '-b:a', '128k'],
     [...NO_METADATA_ARGUMENTS, '-movflags', '+faststart', options.outputPath],
   ];

@@ -35,22 +35,27 @@ export function createFfmpegRenderer({
   ffmpegPath,
   encoderSettings = DEFAULT_ENCODER_SETTINGS,
 }: FfmpegRendererOptions): VideoRenderer {
+  async function renderSource(source: RenderRequest['source'], options: RenderOptions) {
+    const outputDirectory = await mkdtemp(join(tmpdir(), 'plotling-render-'));
+    try {
+      const request = { source, ffmpegPath, encoderSettings, outputDirectory };
+      const result = await runRenderProcess(request, options);
+      if (result.type === 'failure') throw deserializeError(result);
+      const video = await readFile(join(outputDirectory, VIDEO_FILE_NAME));
+      const poster = await readFile(join(outputDirectory, POSTER_FILE_NAME));
+      options.onProgress(100);
+      return { video, poster, durationSeconds: result.durationSeconds };
+    } finally {
+      await rm(outputDirectory, { recursive: true, force: true });
+    }
+  }
+
   return {
     async renderVideo(storyboard, options) {
       validateCounts(storyboard);
-      const outputDirectory = await mkdtemp(join(tmpdir(), 'plotling-render-'));
-      try {
-        const request = { storyboard, ffmpegPath, encoderSettings, outputDirectory };
-        const result = await runRenderProcess(request, options);
-        if (result.type === 'failure') throw deserializeError(result);
-        const video = await readFile(join(outputDirectory, VIDEO_FILE_NAME));
-        const poster = await readFile(join(outputDirectory, POSTER_FILE_NAME));
-        options.onProgress(100);
-        return { video, poster, durationSeconds: result.durationSeconds };
-      } finally {
-        await rm(outputDirectory, { recursive: true, force: true });
-      }
+      return renderSource(storyboard, options);
     },
+    changeMusic: renderSource,
   };
 }
 

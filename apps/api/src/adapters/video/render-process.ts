@@ -2,6 +2,7 @@
 import { rm } from 'node:fs/promises';
 import { constants, getPriority, setPriority } from 'node:os';
 import sharp from 'sharp';
+import { changeMusic } from './change-music';
 import { serializeError, type RenderMessage, type RenderRequest } from './render-protocol';
 import { renderStoryboard } from './render-storyboard';
 
@@ -23,10 +24,12 @@ const { signal } = controller;
 
 async function handleRequest(request: RenderRequest): Promise<void> {
   try {
-    const durationSeconds = await renderStoryboard(request, {
-      signal,
-      onProgress: (percent) => void sendMessage({ type: 'progress', percent }),
-    });
+    const { source } = request;
+    const onProgress = (percent: number) => void sendMessage({ type: 'progress', percent });
+    const durationSeconds =
+      'photos' in source
+        ? await renderStoryboard(source, request, { signal, onProgress })
+        : await changeMusic(source, request, signal);
     await sendMessage({ type: 'success', durationSeconds });
   } catch (error) {
     // A parent that was killed cannot delete the directory.

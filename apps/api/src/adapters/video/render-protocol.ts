@@ -1,13 +1,13 @@
 import type { EncoderSettings } from './ffmpeg-encoder';
 import { FfmpegNotFoundError, InvalidStoryboardError, VideoRenderError } from './video-errors';
-import type { Storyboard } from './video-renderer';
+import type { MusicChange, Storyboard } from './video-renderer';
 
 export const VIDEO_FILE_NAME = 'video.mp4';
 export const POSTER_FILE_NAME = 'poster.jpg';
 
 /** The only message to the render process. */
 export interface RenderRequest {
-  storyboard: Storyboard;
+  source: Storyboard | MusicChange;
   ffmpegPath: string;
   encoderSettings: EncoderSettings;
   outputDirectory: string;

@@ -1,7 +1,5 @@
 import { join } from 'node:path';
-import { createSilence, type StereoAudio } from '../music/audio';
-import { BEATS_PER_BAR, getBeatSeconds } from '../music/moods';
-import { synthesizeMusic } from '../music/synthesize-music';
+import { BEATS_PER_BAR } from '../music/moods';
 import { addSoundtrack, encodeFrames } from './ffmpeg-encoder';
 import { FRAME_RATE } from './frames/geometry';
 import { generateFrames, type Scene } from './frames/timeline';
@@ -12,6 +10,7 @@ import { createTimelapseScenes } from './templates/timelapse';
 import { createEndScene, createTitleCard } from './templates/title-cards';
 import { createWeeklyScenes } from './templates/weekly';
 import { POSTER_FILE_NAME, VIDEO_FILE_NAME, type RenderRequest } from './render-protocol';
+import { countFramesPerBeat, createSoundtrack } from './soundtrack';
 import type { RenderOptions, Storyboard } from './video-renderer';
 
 const SILENT_VIDEO_FILE_NAME = 'silent.mp4';
@@ -20,7 +19,8 @@ const LAST_FRAME_PERCENT = 95;
 
 /** Writes the video and its poster into `outputDirectory`; returns the duration in seconds. */
 export async function renderStoryboard(
-  { storyboard, ffmpegPath, encoderSettings, outputDirectory }: RenderRequest,
+  storyboard: Storyboard,
+  { ffmpegPath, encoderSettings, outputDirectory }: RenderRequest,
   { onProgress, signal }: RenderOptions,
 ): Promise<number> {
   const photos = await analyzePhotos(storyboard.photos);
@@ -35,7 +35,7 @@ export async function renderStoryboard(
     createEndScene(),
   ];
   const { mood } = storyboard;
-  const framesPerBeat = Math.round(getBeatSeconds(mood === 'mute' ? 'sunny' : mood) * FRAME_RATE);
+  const framesPerBeat = countFramesPerBeat(mood);
   const frameCount = scenes.reduce((sum, scene) => sum + scene.beatCount * framesPerBeat, 0);
   const durationSeconds = frameCount / FRAME_RATE;
 
@@ -67,10 +67,6 @@ async function createTemplateScenes(storyboard: Storyboard, photos: Photo[]): Pr
     case 'weekly':
       return createWeeklyScenes(photos, storyboard.title, storyboard.figures ?? []);
   }
-}
-
-function createSoundtrack(mood: Storyboard['mood'], durationSeconds: number): StereoAudio {
-  return mood === 'mute' ? createSilence(durationSeconds) : synthesizeMusic(mood, durationSeconds);
 }
 
 async function* reportProgress(

@@ -48,10 +48,17 @@ export interface RenderedVideo {
   durationSeconds: number;
 }
 
+export interface MusicChange extends Pick<RenderedVideo, 'video' | 'poster'> {
+  oldMood: Storyboard['mood'];
+  newMood: Storyboard['mood'];
+}
+
 export interface VideoRenderer {
   /**
    * Rejects with `signal.reason` on abort, and otherwise with an error of `video-errors.ts`.
    * Settles after its processes have exited and its temporary files are deleted.
    */
   renderVideo(storyboard: Storyboard, options: RenderOptions): Promise<RenderedVideo>;
+  /** Keeps every encoded frame, and retimes them so that the cuts follow the new tempo. */
+  changeMusic(change: MusicChange, options: RenderOptions): Promise<RenderedVideo>;
 }

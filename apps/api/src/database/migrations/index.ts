@@ -12,6 +12,7 @@ import { AddPlantRevisions } from './1799446525483-add-plant-revisions';
 import { AddPlantCount } from './1799446990000-add-plant-count';
 import { AddDueTaskSummary } from './1799447827418-add-due-task-summary';
 import { IndexPhotoDates } from './1799451937901-index-photo-dates';
+import { AddStorageUsageAndAccountPurge } from './1799493877853-add-storage-usage-and-account-purge';
 
 export const migrations = [
   CreateCoreTables,
@@ -28,4 +29,5 @@ export const migrations = [
   AddPlantCount,
   AddDueTaskSummary,
   IndexPhotoDates,
+  AddStorageUsageAndAccountPurge,
 ];

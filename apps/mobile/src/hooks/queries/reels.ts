@@ -1,14 +1,21 @@
-import { isReelUnfinished, type Reel, type ReelMood } from '@plotling/contract';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  isReelUnfinished,
+  type Reel,
+  type ReelMood,
+  type StudioPhotoFilter,
+} from '@plotling/contract';
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { updateGarden } from '../../services/gardens';
 import { LIVE_QUERY_OPTIONS } from '../../offline/query-client';
 import {
   changeReelMood,
   createReel,
   deleteReel,
+  fetchAllStudioPhotos,
   fetchReel,
   fetchReels,
   fetchStudioPhotos,
+  fetchStudioPlants,
   postReel,
   retryReel,
 } from '../../services/reels';
@@ -22,6 +29,8 @@ import { useAppMutation } from '../useAppMutation';
 import { GARDEN_PROFILE_QUERIES } from './query-groups';
 
 const POLL_INTERVAL_MS = 3000;
+/** A draft starts from the first reply, so that must not be an old one. */
+const UNCACHED_OPTIONS = { ...LIVE_QUERY_OPTIONS, gcTime: 0 };
 
 interface NewReel extends Pick<Reel, 'template' | 'mood'> {
   photos: DraftPhoto[];
@@ -30,6 +39,7 @@ interface NewReel extends Pick<Reel, 'template' | 'mood'> {
 const reelKeys = {
   list: ['reels', 'list'] as const,
   photos: ['reels', 'photos'] as const,
+  plants: ['reels', 'plants'] as const,
   detail: (reelId: string) => ['reels', 'detail', reelId] as const,
 };
 
@@ -71,13 +81,22 @@ export function useReel(reelId: string) {
   });
 }
 
-/** Never cached, because a draft takes its preselection from the first reply. */
-export function useStudioPhotos() {
+export function useStudioPlants() {
+  return useQuery({ queryKey: reelKeys.plants, queryFn: fetchStudioPlants, ...UNCACHED_OPTIONS });
+}
+
+export function useStudioPhotos(plantId: string | undefined) {
+  return usePagedQuery([...reelKeys.photos, 'paged', plantId], (cursor) =>
+    fetchStudioPhotos({ plantId }, cursor),
+  );
+}
+
+/** Fetches nothing without a filter. */
+export function useAllStudioPhotos(filter: StudioPhotoFilter | null) {
   return useQuery({
-    queryKey: reelKeys.photos,
-    queryFn: fetchStudioPhotos,
-    ...LIVE_QUERY_OPTIONS,
-    gcTime: 0,
+    queryKey: [...reelKeys.photos, 'all', filter],
+    queryFn: filter ? () => fetchAllStudioPhotos(filter) : skipToken,
+    ...UNCACHED_OPTIONS,
   });
 }
 
@@ -92,8 +111,10 @@ export function useCreateReel() {
 }
 
 export function useChangeReelMood(reelId: string) {
+  const queryClient = useQueryClient();
   return useAppMutation({
     mutationFn: (mood: ReelMood) => changeReelMood(reelId, mood),
+    onSuccess: (reel) => queryClient.setQueryData(reelKeys.detail(reelId), reel),
     invalidates: [reelKeys.list, reelKeys.detail(reelId)],
   });
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Dialog, LinkRow, RowGroup } from '../../components';
 import { useDeleteAccount, useShareExport } from '../../hooks/queries/account';
 import { useConfirmation } from '../../hooks/useConfirmation';
+import { StorageUsageRow } from './StorageUsageRow';
 
 export function DataSection({ user }: { user: User }) {
   const { t } = useTranslation('account');
@@ -12,6 +13,7 @@ export function DataSection({ user }: { user: User }) {
 
   return (
     <RowGroup icon="archive-outline" title={t('title')} hint={t('export.hint')}>
+      <StorageUsageRow />
       <LinkRow
         icon="share-outline"
         label={t('export.action')}

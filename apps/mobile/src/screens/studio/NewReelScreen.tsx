@@ -1,9 +1,9 @@
-import type { ReelTemplate, StudioPhoto } from '@plotling/contract';
+import type { ReelTemplate, StudioPlant } from '@plotling/contract';
 import { usePreventRemove, type StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, DiscardDialog, Page, QueryPage, Skeleton, StepHeader } from '../../components';
-import { useCreateReel, useStudioPhotos } from '../../hooks/queries/reels';
+import { useCreateReel, useStudioPlants } from '../../hooks/queries/reels';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -17,30 +17,34 @@ const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 export function NewReelScreen({ route }: StaticScreenProps<{ template: ReelTemplate }>) {
   const { template } = route.params;
+  return template === 'timelapse' ? <TimelapseEditor /> : <ReelEditor template={template} />;
+}
+
+function TimelapseEditor() {
   const { t } = useTranslation('studio');
-  const photosQuery = useStudioPhotos();
+  const plantsQuery = useStudioPlants();
 
   return (
     <QueryPage
-      title={t(`templates.${template}`)}
-      query={photosQuery}
+      title={t('templates.timelapse')}
+      query={plantsQuery}
       skeleton={<Skeleton columnCount={3} rowHeight={108} />}
     >
-      {(gardenPhotos) => <ReelEditor template={template} gardenPhotos={gardenPhotos} />}
+      {(plants) => <ReelEditor template="timelapse" plants={plants} />}
     </QueryPage>
   );
 }
 
 interface ReelEditorProps {
   template: ReelTemplate;
-  gardenPhotos: StudioPhoto[];
+  plants?: StudioPlant[];
 }
 
-function ReelEditor({ template, gardenPhotos }: ReelEditorProps) {
+function ReelEditor({ template, plants = [] }: ReelEditorProps) {
   const { t } = useTranslation('studio');
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
-  const draft = useReelDraft(template, gardenPhotos);
+  const draft = useReelDraft(template, plants);
   const createReel = useCreateReel();
   const [step, setStep] = useState<'photos' | 'order'>('photos');
   const isOrdering = isOnline && step === 'order';

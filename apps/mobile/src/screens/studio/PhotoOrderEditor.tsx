@@ -15,7 +15,8 @@ export function PhotoOrderEditor({ draft }: { draft: ReelDraft }) {
   const { t } = useTranslation('studio');
   const { photos, isTimelapse } = draft;
   const stripRef = useRef<ScrollView>(null);
-  const [activeIndex, setActiveIndex] = useState(0);
+  const firstUndatedIndex = isTimelapse ? photos.findIndex((photo) => !photo.takenAt) : -1;
+  const [activeIndex, setActiveIndex] = useState(Math.max(0, firstUndatedIndex));
   const getPhotoLabel = usePhotoLabel();
   const formatPosition = (index: number) =>
     t('order.position', { position: index + 1, photoCount: photos.length });
@@ -33,12 +34,14 @@ export function PhotoOrderEditor({ draft }: { draft: ReelDraft }) {
   const activePhoto = photos[activeIndex];
   if (!activePhoto) return null;
   const activeLabel = getPhotoLabel(activePhoto);
+  const isMovable = !isTimelapse || !activePhoto.takenAt;
 
   return (
     <>
       <AppText role="heading" variant="title" color="primary">
         {isTimelapse ? t('order.byDate') : t('order.title')}
       </AppText>
+      {firstUndatedIndex >= 0 && <AppText color="secondary">{t('order.undatedHint')}</AppText>}
       <ScrollView
         ref={stripRef}
         horizontal
@@ -68,7 +71,7 @@ export function PhotoOrderEditor({ draft }: { draft: ReelDraft }) {
       <View style={styles.preview}>
         <CachedPhoto photo={activePhoto} label={activeLabel} style={styles.previewPhoto} />
         <View style={styles.controls}>
-          {!isTimelapse && (
+          {isMovable && (
             <IconButton
               icon="arrow-back"
               color="primary"
@@ -80,7 +83,7 @@ export function PhotoOrderEditor({ draft }: { draft: ReelDraft }) {
           <AppText variant="captionStrong" isCentered style={styles.caption}>
             {isTimelapse ? activeLabel : t('order.move')}
           </AppText>
-          {!isTimelapse && (
+          {isMovable && (
             <IconButton
               icon="arrow-forward"
               color="primary"

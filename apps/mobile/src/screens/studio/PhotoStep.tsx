@@ -1,12 +1,21 @@
 import { REEL_LIMITS } from '@plotling/contract';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Button, ChipGroup, EmptyState, LiveText, Notice, Page } from '../../components';
+import {
+  AppText,
+  Button,
+  ChipGroup,
+  EmptyState,
+  LiveText,
+  Notice,
+  Page,
+  PagedList,
+  Skeleton,
+} from '../../components';
 import { spotImages } from '../../constants/art';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
-import { getPhotoKey } from '../../utils/local-photo';
+import { getPhotoKey, type DraftPhoto } from '../../utils/local-photo';
 import { PhotoCheckbox } from './PhotoCheckbox';
 import { styles } from './styles/PhotoStep.styles';
 import type { ReelDraft } from './useReelDraft';
@@ -33,15 +42,16 @@ export function PhotoStep({ header, draft, onContinue }: PhotoStepProps) {
 
   return (
     <Page header={header} footer={footer} isScrollable={false}>
-      <FlashList
-        data={draft.candidates}
+      <PagedList<DraftPhoto>
+        query={draft.candidates}
         numColumns={3}
         keyExtractor={getPhotoKey}
         renderItem={({ item }) => <PhotoCheckbox photo={item} draft={draft} />}
-        maintainVisibleContentPosition={{ disabled: true }}
+        ItemSeparatorComponent={null}
+        skeleton={<Skeleton columnCount={3} rowHeight={108} />}
         contentContainerStyle={styles.grid}
         ListHeaderComponent={<PhotoSources draft={draft} />}
-        ListEmptyComponent={
+        emptyState={
           <EmptyState
             image={spotImages.camera}
             title={t('photos.emptyTitle')}
@@ -54,7 +64,7 @@ export function PhotoStep({ header, draft, onContinue }: PhotoStepProps) {
 }
 
 function PhotoSources({ draft }: { draft: ReelDraft }) {
-  const { t } = useTranslation(['studio', 'common']);
+  const { t } = useTranslation('studio');
   const picker = usePhotoPicker(draft.addLibraryPhoto, draft.freeSlotCount);
 
   return (
@@ -81,7 +91,7 @@ function PhotoSources({ draft }: { draft: ReelDraft }) {
         isLoading={picker.activeSource !== null}
         onPress={() => picker.pickMedia('library')}
       />
-      {picker.failure && <Notice tone="danger" message={t('common:photo.unreadable')} />}
+      {picker.failure && <Notice tone="care" message={t('photos.skipped')} />}
     </View>
   );
 }

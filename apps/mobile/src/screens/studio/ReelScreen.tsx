@@ -1,7 +1,7 @@
 import { isReelUnfinished, type Reel } from '@plotling/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button, Header, Page, QueryPage, Skeleton, VideoPlayer } from '../../components';
+import { Button, Header, Notice, Page, QueryPage, Skeleton, VideoPlayer } from '../../components';
 import { useChangeReelMood, useReel } from '../../hooks/queries/reels';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -52,6 +52,7 @@ function ReelPage({ reel }: { reel: Reel }) {
     );
   }
 
+  const isMoodReverted = changeMood.isSuccess && changeMood.variables !== reel.mood;
   const postButton = video && (
     <Button
       icon="people"
@@ -62,6 +63,9 @@ function ReelPage({ reel }: { reel: Reel }) {
   return (
     <Page header={header} footer={postButton}>
       <RenderFailure reel={reel} />
+      {isMoodReverted && (
+        <Notice tone="danger" title={t('moodFailed')} message={t('failures.renderFailed')} />
+      )}
       {video && (
         <>
           <VideoPlayer video={video} />

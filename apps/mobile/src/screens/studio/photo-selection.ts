@@ -1,29 +1,7 @@
-import { REEL_LIMITS, type ReelTemplate, type StudioPhoto } from '@plotling/contract';
+import { REEL_LIMITS, type StudioPhoto, type StudioPlant } from '@plotling/contract';
 import type { Option } from '../../components';
-import type { DraftPhoto } from '../../utils/local-photo';
 
-type StudioPlant = StudioPhoto['plants'][number];
-
-/** Oldest first. A photo without a capture time counts as taken at upload, so it comes last. */
-export function sortByCaptureTime<Item extends DraftPhoto>(photos: Item[]): Item[] {
-  const getTime = ({ takenAt }: Item) => (takenAt ? Date.parse(takenAt) : Number.MAX_SAFE_INTEGER);
-  return [...photos].sort((first, second) => getTime(first) - getTime(second));
-}
-
-export function filterByPlant(photos: StudioPhoto[], plantId: string | undefined): StudioPhoto[] {
-  return photos.filter((photo) => photo.plants.some((plant) => plant.id === plantId));
-}
-
-/** The plants that have photos, with the most photographed first. */
-export function listPlantOptions(photos: StudioPhoto[]): Option<string>[] {
-  const plantsById = new Map<string, StudioPlant & { photoCount: number }>();
-  for (const plant of photos.flatMap((photo) => photo.plants)) {
-    const photoCount = (plantsById.get(plant.id)?.photoCount ?? 0) + 1;
-    plantsById.set(plant.id, { ...plant, photoCount });
-  }
-  const plants = [...plantsById.values()].sort(
-    (first, second) => second.photoCount - first.photoCount,
-  );
+export function listPlantOptions(plants: StudioPlant[]): Option<string>[] {
   return plants.map((plant) => ({ value: plant.id, label: getUniqueLabel(plant, plants) }));
 }
 
@@ -37,17 +15,9 @@ function getUniqueLabel(plant: StudioPlant, plants: StudioPlant[]): string {
   return [plant.commonName, plant.zone, ordinal].filter(Boolean).join(' · ');
 }
 
-export function preselectPhotos(
-  template: ReelTemplate,
-  photos: StudioPhoto[],
-  plantId: string | undefined,
-): StudioPhoto[] {
-  if (template === 'reel') return [];
-  const matches =
-    template === 'weekly'
-      ? photos.filter((photo) => photo.isFromThisWeek)
-      : filterByPlant(photos, plantId);
-  return sampleEvenly(sortByCaptureTime(matches), REEL_LIMITS.maxPhotoCount);
+/** Takes photos newest first, as the server lists them, and returns them oldest first. */
+export function preselectPhotos(photos: StudioPhoto[]): StudioPhoto[] {
+  return sampleEvenly([...photos].reverse(), REEL_LIMITS.maxPhotoCount);
 }
 
 /** Keeps the first and the last item. */

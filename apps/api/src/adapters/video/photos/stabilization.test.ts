@@ -35,3 +35,23 @@ it('does not crop photos of unrelated views', async () => {
   ]);
   expect(series.map((photo) => photo.zoom)).toEqual([1, 1]);
 });
+
+async function measureCorrectedLevels(colors: string[]) {
+  const series = await stabilizeShapes(
+    colors.map((color) => `<rect width="100%" height="100%" fill="${color}"/>`),
+  );
+  const bitmaps = await Promise.all(series.map((photo) => renderStabilizedPhoto(photo, viewport)));
+  return bitmaps.map(({ pixels }) => pixels[0]);
+}
+
+it('brings similar exposures to the median brightness', async () => {
+  const levels = await measureCorrectedLevels(['#686868', '#808080', '#909090']);
+
+  expect(levels).toEqual(Array(3).fill(expect.closeTo(0x80, -0.5)));
+});
+
+it('keeps a bright scene among dark ones bright', async () => {
+  const levels = await measureCorrectedLevels(['#404040', '#f0f0f0', '#404040']);
+
+  expect(levels[1]).toBeGreaterThan(0xe8);
+});

@@ -11,12 +11,14 @@ interface StabilizedPhoto extends Photo {
   offset: Point;
   /** The same for the whole series; leaves the margin that the offsets need. */
   zoom: number;
-  /** Exposure gain that brings its mean brightness to the series' median. */
+  /** Exposure gain that moves its mean brightness towards the series' median. */
   gain: number;
 }
 
 const MAX_OFFSET = 0.12;
-const MAX_GAIN = 3;
+// A larger difference is more likely the scene, such as snow or a white wall, than the exposure.
+const MIN_GAIN = 0.75;
+const MAX_GAIN = 1.75;
 
 export async function stabilizePhotos(photos: Photo[], viewport: Size): Promise<StabilizedPhoto[]> {
   const thumbnails = [];
@@ -99,7 +101,7 @@ function computeOffsets(thumbnails: Uint8Array[]): Point[] {
 
 /** Bisects, since brightness rises monotonically with the gain. */
 function findGain(thumbnail: Uint8Array, targetBrightness: number): number {
-  let low = 1 / MAX_GAIN;
+  let low = MIN_GAIN;
   let high = MAX_GAIN;
   while (high - low > 0.002) {
     const middle = (low + high) / 2;
@@ -114,10 +116,9 @@ function measureBrightness(thumbnail: Uint8Array, gain: number): number {
   return thumbnail.reduce((sum, value) => sum + curve[value]!, 0) / thumbnail.length;
 }
 
-/** Multiplies by `gain`; above 1, the highlights roll off towards white instead of clipping. */
+/** Multiplies the shadows by `gain`, and brighter tones by less, so that white stays white. */
 function createExposureCurve(gain: number): Uint8Array {
-  const rollOff = Math.max(0, gain ** 4 - 1);
   return Uint8Array.from({ length: 256 }, (_, value) =>
-    Math.round((gain * value) / (1 + rollOff * (value / 255) ** 4) ** (1 / 4)),
+    Math.round((gain * value) / (1 + ((gain - 1) * value) / 255)),
   );
 }

@@ -47,3 +47,8 @@ export function measurePeakDb(videoPath: string): number {
   const { stderr } = spawnSync('ffmpeg', options, { encoding: 'utf8' });
   return Number(/max_volume: (\S+) dB/.exec(stderr)?.[1]);
 }
+
+export function hashVideoStream(videoPath: string): string {
+  const options = ['-v', 'error', '-i', videoPath, '-map', '0:v', '-c', 'copy', '-f', 'hash', '-'];
+  return execFileSync('ffmpeg', options, { encoding: 'utf8' });
+}

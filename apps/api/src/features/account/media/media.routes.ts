@@ -3,16 +3,19 @@ import {
   idParamsSchema,
   LIMITS,
   photoSchema,
+  storageUsageSchema,
   updatePhotoSchema,
   uploadPhotoFieldsSchema,
 } from '@plotling/contract';
 import { z } from 'zod';
-import { parseMultipartBody } from '../../../http/multipart-body';
+import { addCloseSignal } from '../../../http/close-signal';
+import { createMultipartParser } from '../../../http/multipart-body';
 import { createRecordId } from '../../../http/record-id';
 import type { RouteModule } from '../../../http/route-module';
 import { signedQuerySchema } from './media-links';
 import { PHOTO_VARIANTS } from './photo-files';
 import { openSignedPhoto, updatePhoto, uploadPhoto } from './photo.service';
+import { getStorageUsage } from './storage-usage.service';
 
 const uploadSchema = uploadPhotoFieldsSchema.extend({
   file: z.custom<Buffer>((value) => Buffer.isBuffer(value), 'expected a multipart file'),
@@ -28,10 +31,20 @@ export const registerMediaRoutes: RouteModule = async (router, context) => {
   router.post(
     '/media',
     {
-      preValidation: parseMultipartBody,
+      preValidation: createMultipartParser(context),
       schema: { consumes: ['multipart/form-data'], body: uploadSchema, response },
     },
-    (request) => uploadPhoto(context, request.actor, createRecordId(request), request.body),
+    (request, reply) =>
+      uploadPhoto(
+        addCloseSignal(context, reply),
+        request.actor,
+        createRecordId(request),
+        request.body,
+      ),
+  );
+
+  router.get('/me/storage', { schema: { response: { 200: storageUsageSchema } } }, (request) =>
+    getStorageUsage(context, request.actor.userId),
   );
 
   router.patch(

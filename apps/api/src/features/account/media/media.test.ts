@@ -147,3 +147,45 @@ describe('cleanup', () => {
     expect(await hasPhotoRow(photo.id)).toBe(true);
   });
 });
+
+describe('the quota', () => {
+  test('counts a photo and its thumbnail', async () => {
+    const user = await server.signIn();
+    const { url, thumbnailUrl } = await user.uploadPhoto(jpeg);
+    const measureFile = async (link) => (await (await fetch(link)).arrayBuffer()).byteLength;
+
+    expect(await user.get('/me/storage')).toEqual({
+      usedBytes: (await measureFile(url)) + (await measureFile(thumbnailUrl)),
+      quotaBytes: 5e9,
+    });
+  });
+
+  test('is freed when a photo is deleted', async () => {
+    const user = await server.signIn();
+    await user.uploadPhoto(jpeg);
+    server.clock.advanceBy(MS_PER_DAY);
+
+    await deleteUnusedPhotosJob.run(server.context, {});
+
+    expect((await user.get('/me/storage')).usedBytes).toBe(0);
+  });
+
+  test('refuses an upload once it is used up', async () => {
+    const user = await server.signIn();
+    await server.context.database.insert('storage_usage', { userId: user.userId, byteCount: 5e9 });
+
+    await expect(user.uploadPhoto(jpeg)).rejects.toMatchObject({ code: 'storageFull' });
+  });
+});
+
+test('a large photo waits for its turn without delaying a small one', async () => {
+  const { largePhotos } = server.context.requestQueues;
+  const releaseSlot = await largePhotos.acquireSlot({ userId: 'other' });
+  const largeUpload = uploadImage(await createSolidJpeg({ width: 2100, height: 2100 }));
+  await expect.poll(() => largePhotos.waitingCount, { timeout: 10_000 }).toBe(1);
+
+  await uploadImage(jpeg);
+  releaseSlot();
+
+  expect(await largeUpload).toMatchObject({ width: 1024 });
+});

@@ -5,6 +5,9 @@ import { ApiError } from '../../../lib/api-error';
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const THUMBNAIL_LONG_EDGE_PX = 360;
 
+// No upload is decoded twice, and the cache would keep each decoder's memory.
+sharp.cache(false);
+
 interface EncodedPhoto {
   full: Buffer;
   thumbnail: Buffer;
@@ -12,18 +15,31 @@ interface EncodedPhoto {
   height: number;
 }
 
+/** Reads only the header, and throws unless the format and the size are accepted. */
+export async function readPixelCount(upload: Buffer): Promise<number> {
+  try {
+    const metadata = await sharp(upload, { limitInputPixels: false }).metadata();
+    assertAcceptedImage(metadata);
+    return metadata.width * metadata.height;
+  } catch (cause) {
+    throw cause instanceof ApiError ? cause : createUnreadableError(cause);
+  }
+}
+
 /** Re-encodes an upload as upright JPEGs. sharp drops all metadata, including GPS, by default. */
 export async function encodePhoto(upload: Buffer): Promise<EncodedPhoto> {
   try {
-    assertAcceptedImage(await sharp(upload, { limitInputPixels: false }).metadata());
     const full = await resizeToJpeg(upload, LIMITS.photoLongEdgePx);
     const thumbnail = await resizeToJpeg(full.data, THUMBNAIL_LONG_EDGE_PX);
     const { width, height } = full.info;
     return { full: full.data, thumbnail: thumbnail.data, width, height };
   } catch (cause) {
-    if (cause instanceof ApiError) throw cause;
-    throw new ApiError('photoUnreadable', 'file is truncated, corrupt or not an image', { cause });
+    throw createUnreadableError(cause);
   }
+}
+
+function createUnreadableError(cause: unknown): ApiError {
+  return new ApiError('photoUnreadable', 'file is truncated, corrupt or not an image', { cause });
 }
 
 function assertAcceptedImage({ format, compression, width, height }: Metadata): void {

@@ -1,4 +1,5 @@
 import type { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 import type { AppContext } from '../../../context';
 import { openMediaFile, writeMediaFile } from './media-files';
 
@@ -32,4 +33,8 @@ export function openPhotoFile(
   variant: PhotoVariant,
 ): Promise<Readable> {
   return openMediaFile(context, getPhotoKey(photoId, variant));
+}
+
+export async function readPhotoFile(context: AppContext, photoId: string): Promise<Buffer> {
+  return buffer(await openPhotoFile(context, photoId, 'full'));
 }

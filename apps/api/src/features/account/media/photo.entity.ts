@@ -21,8 +21,16 @@ export class PhotoEntity {
   @Column('smallint')
   height!: number;
 
+  /** Of the photo and its thumbnail. */
+  @Column('integer', { default: 0 })
+  byteCount!: number;
+
   @TimestampColumn()
   takenAt!: Date;
+
+  /** False while `takenAt` is only the time of the upload. */
+  @Column('boolean', { default: true })
+  hasCaptureDate!: boolean;
 
   @TimestampColumn()
   createdAt!: Date;

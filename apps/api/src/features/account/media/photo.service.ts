@@ -1,20 +1,27 @@
 import type { Readable } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
 import type { Photo, UpdatePhotoInput, UploadPhotoFields } from '@plotling/contract';
 import { Any } from 'typeorm';
 import type { Actor, AppContext } from '../../../context';
-import { queryRows } from '../../../database/query';
+import { runInUserTransaction } from '../../../database/transaction';
 import { enqueueJob } from '../../../jobs/job';
-import { createNotFoundError } from '../../../lib/api-error';
+import { ApiError, createNotFoundError } from '../../../lib/api-error';
 import { enforceRateLimit, type RateLimit } from '../../../lib/rate-limit';
 import { runInGardenTransaction } from '../../access/garden-access';
-import { assertSignedQuery, toPhoto, type PhotoRow, type SignedQuery } from './media-links';
+import { assertSignedQuery, toPhoto, type SignedQuery } from './media-links';
 import { deleteMediaFilesJob } from './media.jobs';
-import { encodePhoto } from './photo-encoding';
-import { listPhotoKeys, openPhotoFile, writePhotoFiles, type PhotoVariant } from './photo-files';
+import { encodePhoto, readPixelCount } from './photo-encoding';
+import {
+  listPhotoKeys,
+  openPhotoFile,
+  readPhotoFile,
+  writePhotoFiles,
+  type PhotoVariant,
+} from './photo-files';
 import { PhotoEntity } from './photo.entity';
+import { assertStorageAvailable } from './storage-usage.service';
 
-const FOREIGN_KEY_VIOLATION = '23503';
+/** The app's own uploads have at most 1 megapixel. */
+const LARGE_PHOTO_PIXELS = 4_000_000;
 const UPLOAD_LIMIT: RateLimit = { name: 'upload', maxRequests: 600, windowSeconds: 600 };
 
 export async function uploadPhoto(
@@ -27,7 +34,8 @@ export async function uploadPhoto(
   const existing = await context.database.findOneBy(PhotoEntity, { id });
   if (existing) return toPhoto(context, existing);
 
-  const encoded = await encodePhoto(upload.file);
+  await assertStorageAvailable(context, actor.userId);
+  const encoded = await encodeUpload(context, actor, upload.file);
   await writePhotoFiles(context, id, encoded);
 
   const createdAt = context.clock.now();
@@ -37,26 +45,29 @@ export async function uploadPhoto(
     kind: upload.kind ?? 'plant',
     width: encoded.width,
     height: encoded.height,
+    byteCount: encoded.full.length + encoded.thumbnail.length,
     takenAt: upload.takenAt ? clampToNow(context, upload.takenAt) : createdAt,
+    hasCaptureDate: upload.takenAt !== undefined,
     createdAt,
   };
   await savePhotoRow(context, photo);
   return toPhoto(context, photo);
 }
 
+async function encodeUpload(context: AppContext, { userId }: Actor, file: Buffer) {
+  if ((await readPixelCount(file)) <= LARGE_PHOTO_PIXELS) return encodePhoto(file);
+  const slotRequest = { userId, signal: context.closeSignal };
+  return context.requestQueues.largePhotos.runTask(slotRequest, () => encodePhoto(file));
+}
+
 async function savePhotoRow(context: AppContext, photo: PhotoEntity): Promise<void> {
   try {
-    // A retry can arrive while the first attempt is still encoding. Updating its row would record
-    // a plant revision without the user's lock.
-    await context.database
-      .createQueryBuilder()
-      .insert()
-      .into(PhotoEntity)
-      .values(photo)
-      .orIgnore()
-      .execute();
+    // A retry can arrive while the first attempt is still encoding.
+    await runInUserTransaction(context, photo.ownerId, ({ database }) =>
+      database.createQueryBuilder().insert().into(PhotoEntity).values(photo).orIgnore().execute(),
+    );
   } catch (error) {
-    const isOwnerDeleted = (error as { code?: string }).code === FOREIGN_KEY_VIOLATION;
+    const isOwnerDeleted = error instanceof ApiError && error.code === 'unauthorized';
     if (isOwnerDeleted) {
       await enqueueJob(context, deleteMediaFilesJob, { keys: listPhotoKeys(photo.id) });
     }
@@ -72,7 +83,8 @@ export async function updatePhoto(
 ): Promise<Photo> {
   await assertOwnPhotos(context, actor, [id]);
   const takenAt = clampToNow(context, changes.takenAt);
-  const saveDate = ({ database }: AppContext) => database.update(PhotoEntity, { id }, { takenAt });
+  const saveDate = ({ database }: AppContext) =>
+    database.update(PhotoEntity, { id }, { takenAt, hasCaptureDate: true });
   // A trigger records a revision of each plant that has the photo.
   await (actor.gardenId
     ? runInGardenTransaction(context, actor.gardenId, saveDate)
@@ -97,7 +109,7 @@ export async function readOwnPhoto(
   photoId: string,
 ): Promise<Buffer> {
   await assertOwnPhotos(context, owner, [photoId]);
-  return buffer(await openPhotoFile(context, photoId, 'full'));
+  return readPhotoFile(context, photoId);
 }
 
 /** Signs links for a whole reply in one query. The caller has checked access to the photos. */
@@ -107,11 +119,7 @@ export async function getPhotosById(
 ): Promise<Map<string | null, Photo>> {
   const ids = photoIds.filter((id) => id !== null);
   if (ids.length === 0) return new Map();
-  const rows = await queryRows<PhotoRow>(
-    context.database,
-    'SELECT id, "takenAt", width, height FROM photos WHERE id = ANY($1)',
-    [ids],
-  );
+  const rows = await context.database.findBy(PhotoEntity, { id: Any(ids) });
   return new Map(rows.map((row) => [row.id, toPhoto(context, row)]));
 }
 

@@ -10,11 +10,16 @@ import { createNotFoundError } from '../../../lib/api-error';
 import { openMediaFile, writeMediaFile } from './media-files';
 import { assertSignedQuery, createSignedQuery, type SignedQuery } from './media-links';
 import { deleteMediaFilesJob } from './media.jobs';
+import { assertStorageAvailable } from './storage-usage.service';
 import { VideoEntity } from './video.entity';
 
 export function getVideoKeys(videoId: string) {
   const prefix = `videos/${videoId.slice(0, 2)}/${videoId}`;
   return { video: `${prefix}.mp4`, poster: `${prefix}-poster.jpg` };
+}
+
+export function listVideoKeys(videoId: string): string[] {
+  return Object.values(getVideoKeys(videoId));
 }
 
 /** The links grant access, so call this only for a user who may see the video. */
@@ -42,19 +47,24 @@ export async function storeVideo(
   return id;
 }
 
-/** Returns the copy's id. Call it outside a transaction, like `storeVideo`. */
-export async function copyVideo(context: AppContext, ownerId: string, id: string): Promise<string> {
+export async function readVideoFiles(context: AppContext, id: string) {
   const keys = getVideoKeys(id);
-  return storeVideo(context, ownerId, {
+  return {
     video: await buffer(await openMediaFile(context, keys.video)),
     poster: await buffer(await openMediaFile(context, keys.poster)),
-  });
+  };
+}
+
+/** Returns the copy's id. Call it outside a transaction, like `storeVideo`. */
+export async function copyVideo(context: AppContext, ownerId: string, id: string): Promise<string> {
+  await assertStorageAvailable(context, ownerId);
+  return storeVideo(context, ownerId, await readVideoFiles(context, id));
 }
 
 export function deleteVideo(context: AppContext, id: string): Promise<void> {
   return runInTransaction(context, async (transaction) => {
     await transaction.database.delete(VideoEntity, { id });
-    await enqueueJob(transaction, deleteMediaFilesJob, { keys: Object.values(getVideoKeys(id)) });
+    await enqueueJob(transaction, deleteMediaFilesJob, { keys: listVideoKeys(id) });
   });
 }
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { RouteModule } from '../../../http/route-module';
+import { pingDatabase } from './system.queries';
 
 const probeOptions = {
   logLevel: 'warn',
@@ -10,7 +11,7 @@ export const registerSystemRoutes: RouteModule = (router, context) => {
   router.get('/health', probeOptions, () => ({ status: 'ok' as const }));
 
   router.get('/ready', probeOptions, async () => {
-    await context.database.query('SELECT 1');
+    await pingDatabase(context.database);
     return { status: 'ok' as const };
   });
 

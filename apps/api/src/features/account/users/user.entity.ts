@@ -39,4 +39,8 @@ export class UserEntity {
 
   @TimestampColumn()
   createdAt!: Date;
+
+  /** Set between the deletion request and `purgeAccountJob`. */
+  @TimestampColumn({ nullable: true })
+  deletedAt!: Date | null;
 }

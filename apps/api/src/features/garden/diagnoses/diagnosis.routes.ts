@@ -11,6 +11,7 @@ import {
   noContentSchema,
   photoReferenceSchema,
 } from '@plotling/contract';
+import { addCloseSignal } from '../../../http/close-signal';
 import { createRecordId } from '../../../http/record-id';
 import type { RouteModule } from '../../../http/route-module';
 import { getDiagnosis, listDiagnoses } from './diagnosis-list.service';
@@ -30,7 +31,8 @@ export const registerDiagnosisRoutes: RouteModule = (router, context) => {
   router.post(
     '/diagnose',
     { schema: { body: diagnoseSchema, response: { 200: diagnosisProposalSchema } } },
-    (request) => proposeDiagnosis(context, request.actor, request.body),
+    (request, reply) =>
+      proposeDiagnosis(addCloseSignal(context, reply), request.actor, request.body),
   );
 
   router.get(
@@ -63,7 +65,13 @@ export const registerDiagnosisRoutes: RouteModule = (router, context) => {
   router.post(
     '/diagnoses/:id/assess',
     { schema: { params, body: photoReferenceSchema, response: { 200: checkProposalSchema } } },
-    (request) => proposeCheck(context, request.actor, request.params.id, request.body.photoId),
+    (request, reply) =>
+      proposeCheck(
+        addCloseSignal(context, reply),
+        request.actor,
+        request.params.id,
+        request.body.photoId,
+      ),
   );
 
   router.post(

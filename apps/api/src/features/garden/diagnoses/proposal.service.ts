@@ -78,8 +78,11 @@ async function predictPlantProblem(context: AppContext, actor: Actor, input: Dia
     species: sheet?.speciesName ?? null,
     problemCodes: hostProblems.map((problem) => problem.code),
   };
-  const prediction = await analyzePhoto(context, actor, input.photoId, (image, signal) =>
-    context.adapters.recognizer.predictProblem(image, query, signal),
+  const prediction = await analyzePhoto(
+    context,
+    actor,
+    input.photoId,
+    (recognizer, image, signal) => recognizer.predictProblem(image, query, signal),
   );
   return { plant, hostProblems, prediction };
 }

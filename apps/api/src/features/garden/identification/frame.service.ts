@@ -21,10 +21,11 @@ export async function analyzeFrame(
     context,
     actor,
     photoId,
-    async (image, signal) => ({
+    async (recognizer, image, signal) => ({
       frame: image,
-      detections: await context.adapters.recognizer.detectSpecies(image, signal),
+      detections: await recognizer.detectSpecies(image, signal),
     }),
+    { isLowPriority: true },
   );
   const locale = await getSpeciesLocale(context, actor);
 

@@ -1,4 +1,5 @@
 import { frameAnalysisSchema, identificationSchema, identifySchema } from '@plotling/contract';
+import { addCloseSignal } from '../../../http/close-signal';
 import { createRecordId } from '../../../http/record-id';
 import type { RouteModule } from '../../../http/route-module';
 import { analyzeFrame } from './frame.service';
@@ -8,13 +9,19 @@ export const registerIdentificationRoutes: RouteModule = (router, context) => {
   router.post(
     '/identify',
     { schema: { body: identifySchema, response: { 200: identificationSchema } } },
-    (request) =>
-      createIdentification(context, request.actor, createRecordId(request), request.body.photoId),
+    (request, reply) =>
+      createIdentification(
+        addCloseSignal(context, reply),
+        request.actor,
+        createRecordId(request),
+        request.body.photoId,
+      ),
   );
 
   router.post(
     '/identify/frame',
     { schema: { body: identifySchema, response: { 200: frameAnalysisSchema } } },
-    (request) => analyzeFrame(context, request.actor, request.body.photoId),
+    (request, reply) =>
+      analyzeFrame(addCloseSignal(context, reply), request.actor, request.body.photoId),
   );
 };

@@ -24,8 +24,8 @@ export async function createIdentification(
   id: string,
   photoId: string,
 ): Promise<Identification> {
-  const prediction = await analyzePhoto(context, actor, photoId, (image, signal) =>
-    context.adapters.recognizer.predictSpecies([image], signal),
+  const prediction = await analyzePhoto(context, actor, photoId, (recognizer, image, signal) =>
+    recognizer.predictSpecies([image], signal),
   );
   const locale = await getSpeciesLocale(context, actor);
   const candidates = prediction.candidates.map((score) => toCandidate(score, locale));

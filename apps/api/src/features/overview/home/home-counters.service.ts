@@ -4,7 +4,7 @@ import { queryPreparedRows } from '../../../database/prepared-query';
 import { getLocalDate } from '../../../lib/local-time';
 import { selectUnreadCount } from '../../community/activity/activity.service';
 import { getWeek, isWeekend } from '../../studio/reels/reel.rules';
-import { selectRecapOffer } from '../../studio/reels/weekly-recap.service';
+import { selectRecapOffer } from '../../studio/reels/garden-photo.queries';
 import { toScoreSummary, type ScoreSummary } from '../../garden/score/score.service';
 import { selectScore, type SelectedScore } from '../../garden/score/score.queries';
 

@@ -3,6 +3,7 @@ import { Readable } from 'node:stream';
 import type { AppContext } from '../../../context';
 import { enforceRateLimit, type RateLimit } from '../../../lib/rate-limit';
 import { createZipStream, type ZipEntry } from '../../../lib/zip-stream';
+import { assertAccountExists } from './deleted-account';
 import { readRowBatches, type UserRow } from './user-rows.queries';
 import { USER_TABLES, type UserTable } from './user-tables';
 
@@ -11,7 +12,19 @@ const EXPORT_LIMIT: RateLimit = { name: 'export', maxRequests: 20, windowSeconds
 /** A ZIP of the user's records and media. Entry names consist of table names and ids only. */
 export async function openExport(context: AppContext, userId: string): Promise<Readable> {
   await enforceRateLimit(context, EXPORT_LIMIT, userId);
-  return createZipStream(generateEntries(context, userId));
+  return createZipStream(generateCheckedEntries(context, userId));
+}
+
+/** Fails once the account is deleted, because the remaining entries would be incomplete. */
+async function* generateCheckedEntries(
+  context: AppContext,
+  userId: string,
+): AsyncGenerator<ZipEntry> {
+  for await (const entry of generateEntries(context, userId)) {
+    yield entry;
+    await assertAccountExists(context, userId);
+  }
+  await assertAccountExists(context, userId);
 }
 
 async function* generateEntries(context: AppContext, userId: string): AsyncGenerator<ZipEntry> {

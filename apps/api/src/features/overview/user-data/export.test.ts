@@ -66,6 +66,17 @@ test('a missing file leaves the rest of the export intact', async () => {
   expect(photoNames).toEqual([`photos/${photo.id}-full.jpg`]);
 });
 
+test('deleting the account aborts the download', async () => {
+  const gardener = await server.createGardener();
+  await uploadTestPhoto(gardener);
+  vi.spyOn(adapters.mediaStore, 'openFile').mockImplementationOnce(async () => {
+    await gardener.delete('/me');
+    return null;
+  });
+
+  await expect(downloadExport(server, gardener)).rejects.toThrow('terminated');
+});
+
 test('a media store outage aborts the download', async () => {
   const gardener = await server.createGardener();
   await uploadTestPhoto(gardener);

@@ -1,7 +1,7 @@
 import type { AppContext } from '../../../context';
 import { toPhotoLinks } from '../../account/media/media-links';
 import { getPhotoKey, listPhotoKeys } from '../../account/media/photo-files';
-import { getVideoKeys, toVideo } from '../../account/media/video.service';
+import { getVideoKeys, listVideoKeys, toVideo } from '../../account/media/video.service';
 
 /** The files that a row has in the media store. */
 export interface RowFiles {
@@ -31,7 +31,7 @@ const PHOTO_FILES: RowFiles = {
 };
 
 const VIDEO_FILES: RowFiles = {
-  listKeys: (id) => Object.values(getVideoKeys(id)),
+  listKeys: listVideoKeys,
   getOriginalKey: (id) => getVideoKeys(id).video,
   getOriginalUrl: (context, id) => toVideo(context, id).url,
 };
@@ -89,6 +89,7 @@ export const USER_TABLES: UserTable[] = [
   { name: 'score_days', condition: '"userId" = $1' },
   { name: 'score_totals', condition: '"userId" = $1' },
   { name: 'sessions', condition: '"userId" = $1', omittedColumns: ['tokenHash'] },
+  { name: 'storage_usage', condition: '"userId" = $1' },
   { name: 'tasks', condition: IS_IN_GARDEN },
   { name: 'thread_messages', condition: '"authorId" = $1' },
   {

@@ -53,11 +53,15 @@ export class ReelEntity {
   @Index({ unique: true })
   videoId!: string | null;
 
+  /** The video's music. It differs from `mood` while the music is being changed. */
+  @Column('text', { nullable: true })
+  videoMood!: ReelMood | null;
+
   @TimestampColumn()
   createdAt!: Date;
 }
 
-/** A photo that was uploaded for a reel alone. It is kept for retries and mood changes. */
+/** A photo that was uploaded for a reel alone. It is kept for retries. */
 @Entity('reel_uploads')
 export class ReelUploadEntity {
   @PrimaryColumn('uuid')

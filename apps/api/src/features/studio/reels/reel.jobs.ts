@@ -1,10 +1,11 @@
-import { LessThan } from 'typeorm';
+import { In, LessThan, Not } from 'typeorm';
 import type { AppContext } from '../../../context';
 import { runInTransaction } from '../../../database/transaction';
 import { enqueueJob, type JobDefinition } from '../../../jobs/job';
+import { deleteJobsByPayload } from '../../../jobs/job.queries';
 import { ReelEntity } from './reel.entities';
 import { publishReelChange } from './reel.events';
-import { getHeartbeatDeadline } from './reel.rules';
+import { getFailureChanges, getHeartbeatDeadline, getRenderPriority } from './reel.rules';
 import { renderReel } from './render.service';
 
 /** Stops a reel that crashes its worker from doing so forever. */
@@ -28,16 +29,23 @@ export const recoverStalledReelsJob: JobDefinition = {
 export async function saveReelState(transaction: AppContext, reel: ReelEntity): Promise<void> {
   await transaction.database.update(ReelEntity, { id: reel.id }, reel);
   await publishReelChange(transaction, reel);
-  if (reel.state === 'queued') await enqueueJob(transaction, renderReelJob, { reelId: reel.id });
+  if (reel.state !== 'queued') return;
+
+  const otherCount = await countOtherUnfinishedReels(transaction, reel);
+  const priority = getRenderPriority(transaction.clock.now(), otherCount);
+  await enqueueJob(transaction, renderReelJob, { reelId: reel.id }, { priority });
 }
 
-/** pg-boss has no method that selects jobs by payload. */
+export function countOtherUnfinishedReels(
+  { database }: AppContext,
+  { id, ownerId }: ReelEntity,
+): Promise<number> {
+  return database.countBy(ReelEntity, { id: Not(id), ownerId, state: In(['queued', 'rendering']) });
+}
+
 export async function deleteRenderJobs({ database }: AppContext, ownerId: string): Promise<void> {
-  await database.query(
-    `DELETE FROM pgboss.job
-     WHERE name = $1 AND data->>'reelId' IN (SELECT id::text FROM reels WHERE "ownerId" = $2)`,
-    [renderReelJob.name, ownerId],
-  );
+  const reelIds = (await database.findBy(ReelEntity, { ownerId })).map(({ id }) => id);
+  await deleteJobsByPayload(database, renderReelJob, 'reelId', reelIds);
 }
 
 async function recoverStalledReels(transaction: AppContext): Promise<void> {
@@ -50,7 +58,7 @@ async function recoverStalledReels(transaction: AppContext): Promise<void> {
     if (reel.attemptCount < MAX_ATTEMPT_COUNT) {
       await saveReelState(transaction, { ...reel, state: 'queued', percent: 0 });
     } else {
-      await saveReelState(transaction, { ...reel, state: 'failed', failureCode: 'interrupted' });
+      await saveReelState(transaction, { ...reel, ...getFailureChanges(reel, 'interrupted') });
     }
   }
 }

@@ -1,5 +1,4 @@
 import {
-  bulkPageQuerySchema,
   createPageSchema,
   createReelSchema,
   idParamsSchema,
@@ -7,7 +6,9 @@ import {
   pageQuerySchema,
   postSchema,
   reelSchema,
+  studioPhotoQuerySchema,
   studioPhotoSchema,
+  studioPlantSchema,
   updatePostSchema,
   updateReelSchema,
 } from '@plotling/contract';
@@ -22,7 +23,7 @@ import {
   postReel,
   retryReel,
 } from './reel.service';
-import { listGardenPhotos } from './studio-photo.service';
+import { listGardenPhotos, listPhotographedPlants } from './studio-photo.service';
 
 export const registerReelRoutes: RouteModule = (router, context) => {
   const params = idParamsSchema;
@@ -38,11 +39,17 @@ export const registerReelRoutes: RouteModule = (router, context) => {
     '/reels/photos',
     {
       schema: {
-        querystring: bulkPageQuerySchema,
+        querystring: studioPhotoQuerySchema,
         response: { 200: createPageSchema(studioPhotoSchema) },
       },
     },
     (request) => listGardenPhotos(context, request.actor, request.query),
+  );
+
+  router.get(
+    '/reels/plants',
+    { schema: { response: { 200: createPageSchema(studioPlantSchema) } } },
+    (request) => listPhotographedPlants(context, request.actor),
   );
 
   router.post('/reels', { schema: { body: createReelSchema, response } }, (request) =>

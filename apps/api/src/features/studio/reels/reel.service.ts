@@ -1,6 +1,7 @@
 import {
   DEFAULT_MOOD_BY_TEMPLATE,
   REEL_LIMITS,
+  sortByCaptureTime,
   type CreateReelInput,
   type Page,
   type PageQuery,
@@ -8,20 +9,20 @@ import {
   type Reel,
   type ReelMood,
 } from '@plotling/contract';
-import { In, Not } from 'typeorm';
 import type { Actor, AppContext } from '../../../context';
 import { queryTimePage } from '../../../database/time-page';
 import { runInUserTransaction } from '../../../database/transaction';
 import { ApiError, createNotFoundError } from '../../../lib/api-error';
 import { enforceRateLimit, type RateLimit } from '../../../lib/rate-limit';
 import { assertOwnPhotos } from '../../account/media/photo.service';
+import { assertStorageAvailable } from '../../account/media/storage-usage.service';
 import { copyVideo, deleteVideo } from '../../account/media/video.service';
 import { createPost } from '../../community/posts/post.service';
 import { requireGardenId } from '../../access/garden-access';
 import { ReelEntity } from './reel.entities';
-import { saveReelState } from './reel.jobs';
+import { countOtherUnfinishedReels, saveReelState } from './reel.jobs';
 import { toReel } from './reel.presenter';
-import { findCommonPlant, sortByCaptureTime } from './reel.rules';
+import { findCommonPlant } from './reel.rules';
 import { listReelPhotos, retainUploads } from './studio-photo.service';
 
 /** Counts every request that renders or copies a video. */
@@ -70,6 +71,7 @@ export async function createReel(
       attemptId: null,
       heartbeatAt: null,
       videoId: null,
+      videoMood: null,
       createdAt: clock.now(),
     };
     await database.insert(ReelEntity, reel);
@@ -88,7 +90,6 @@ export async function retryReel(context: AppContext, actor: Actor, id: string): 
   });
 }
 
-/** Cuts follow the mood's tempo, so another mood needs a new render. */
 export async function changeReelMood(
   context: AppContext,
   actor: Actor,
@@ -126,7 +127,9 @@ export async function postReel(
 }
 
 async function queueRender(transaction: AppContext, actor: Actor, reel: ReelEntity): Promise<Reel> {
-  const photoIds = await selectPhotoIds(transaction, actor, reel);
+  if (!reel.videoId) await assertStorageAvailable(transaction, reel.ownerId);
+  // A change of music takes its pictures from the video, whatever has become of the photos.
+  const photoIds = reel.videoMood ? reel.photoIds : await selectPhotoIds(transaction, actor, reel);
   await assertBelowRenderLimit(transaction, reel);
   const queuedReel = { ...reel, ...QUEUED_FIELDS, photoIds };
   await saveReelState(transaction, queuedReel);
@@ -152,27 +155,25 @@ async function selectPhotoIds(
   return sortByCaptureTime(photos).map(({ id }) => id);
 }
 
-async function assertBelowRenderLimit({ database }: AppContext, reel: ReelEntity): Promise<void> {
-  const otherCount = await database.countBy(ReelEntity, {
-    id: Not(reel.id),
-    ownerId: reel.ownerId,
-    state: In(['queued', 'rendering']),
-  });
-  if (otherCount >= REEL_LIMITS.unfinishedPerUser) {
+async function assertBelowRenderLimit(context: AppContext, reel: ReelEntity): Promise<void> {
+  if ((await countOtherUnfinishedReels(context, reel)) >= REEL_LIMITS.unfinishedPerUser) {
     const message = `at most ${REEL_LIMITS.unfinishedPerUser} reels may be queued or rendering`;
     throw new ApiError('renderLimitReached', message);
   }
 }
 
-async function getOwnReel({ database }: AppContext, actor: Actor, id: string): Promise<ReelEntity> {
-  const reel = await database.findOneBy(ReelEntity, { id, ownerId: actor.userId });
+async function getOwnReel(
+  { database }: AppContext,
+  actor: Actor,
+  id: string,
+  lock?: { mode: 'pessimistic_write' },
+): Promise<ReelEntity> {
+  const reel = await database.findOne(ReelEntity, { where: { id, ownerId: actor.userId }, lock });
   if (!reel) throw createNotFoundError('reel', id);
   return reel;
 }
 
 /** Workers write to a reel without locking its owner, so the row needs its own lock. */
-async function lockOwnReel(transaction: AppContext, actor: Actor, id: string): Promise<ReelEntity> {
-  const sql = 'SELECT FROM reels WHERE id = $1 AND "ownerId" = $2 FOR UPDATE';
-  await transaction.database.query(sql, [id, actor.userId]);
-  return getOwnReel(transaction, actor, id);
+function lockOwnReel(transaction: AppContext, actor: Actor, id: string): Promise<ReelEntity> {
+  return getOwnReel(transaction, actor, id, { mode: 'pessimistic_write' });
 }

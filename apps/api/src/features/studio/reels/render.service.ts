@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import type { RenderedVideo } from '../../../adapters/video/video-renderer';
+import type { RenderedVideo, RenderOptions } from '../../../adapters/video/video-renderer';
 import type { AppContext } from '../../../context';
-import { queryRows } from '../../../database/query';
 import { runInTransaction } from '../../../database/transaction';
-import { deleteVideo, storeVideo } from '../../account/media/video.service';
+import { deleteVideo, readVideoFiles, storeVideo } from '../../account/media/video.service';
 import { ReelEntity } from './reel.entities';
 import { publishReelChange } from './reel.events';
+import { getFailureChanges } from './reel.rules';
 import { getFailureCode, isOutageError, RenderFailure } from './render-failure';
 import { buildStoryboard, requireReelPhotos } from './storyboard.service';
 
@@ -21,10 +21,7 @@ export async function renderReel(context: AppContext, reelId: string): Promise<v
 
   const monitor = startMonitor(context, attempt);
   try {
-    const storyboard = await buildStoryboard(context, attempt);
-    const rendered = await context.adapters.videoRenderer.renderVideo(storyboard, monitor);
-    await requireReelPhotos(context, attempt);
-    await completeAttempt(context, attempt, rendered);
+    await completeAttempt(context, attempt, await renderAttempt(context, attempt, monitor));
   } catch (error) {
     if (isOutageError(error)) {
       context.logger.warn({ err: error, reelId }, 'render interrupted by an outage');
@@ -34,23 +31,54 @@ export async function renderReel(context: AppContext, reelId: string): Promise<v
       return;
     }
     const failureCode = getFailureCode(error);
-    const isCurrent = await updateAttempt(context, attempt, { state: 'failed', failureCode });
+    const isCurrent = await updateAttempt(
+      context,
+      attempt,
+      getFailureChanges(attempt, failureCode),
+    );
     if (isCurrent) context.logger.error({ err: error, reelId }, `render failed: ${failureCode}`);
   } finally {
     monitor.stop();
   }
 }
 
-function claimReel(context: AppContext, reelId: string): Promise<Attempt | undefined> {
+async function renderAttempt(
+  context: AppContext,
+  attempt: Attempt,
+  options: RenderOptions,
+): Promise<RenderedVideo> {
+  const { videoRenderer } = context.adapters;
+  const { videoId, videoMood, mood } = attempt;
+  if (videoId && videoMood) {
+    const files = await readVideoFiles(context, videoId);
+    return videoRenderer.changeMusic({ ...files, oldMood: videoMood, newMood: mood }, options);
+  }
+  const rendered = await videoRenderer.renderVideo(
+    await buildStoryboard(context, attempt),
+    options,
+  );
+  await requireReelPhotos(context, attempt);
+  return rendered;
+}
+
+function claimReel(context: AppContext, id: string): Promise<Attempt | null> {
   return runInTransaction(context, async (transaction) => {
-    const [attempt] = await queryRows<Attempt>(
-      transaction.database,
-      `UPDATE reels
-       SET state = 'rendering', "attemptId" = $2, "attemptCount" = "attemptCount" + 1, "heartbeatAt" = $3
-       WHERE id = $1 AND state = 'queued' RETURNING *`,
-      [reelId, randomUUID(), transaction.clock.now()],
-    );
-    if (attempt) await publishReelChange(transaction, attempt);
+    const { database, clock } = transaction;
+    const reel = await database.findOne(ReelEntity, {
+      where: { id, state: 'queued' },
+      lock: { mode: 'pessimistic_write' },
+    });
+    if (!reel) return null;
+
+    const attempt: Attempt = {
+      ...reel,
+      state: 'rendering',
+      attemptId: randomUUID(),
+      attemptCount: reel.attemptCount + 1,
+      heartbeatAt: clock.now(),
+    };
+    await database.update(ReelEntity, { id }, attempt);
+    await publishReelChange(transaction, attempt);
     return attempt;
   });
 }
@@ -91,7 +119,7 @@ async function completeAttempt(
 ): Promise<void> {
   const videoId = await storeVideo(context, attempt.ownerId, rendered);
   await runInTransaction(context, async (transaction) => {
-    const changes = { state: 'ready', percent: 100, videoId } as const;
+    const changes = { state: 'ready', percent: 100, videoId, videoMood: attempt.mood } as const;
     const isCurrent = await updateAttempt(transaction, attempt, changes);
     const unusedVideoId = isCurrent ? attempt.videoId : videoId;
     if (unusedVideoId) await deleteVideo(transaction, unusedVideoId);

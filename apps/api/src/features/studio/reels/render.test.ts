@@ -7,6 +7,7 @@ import {
   addReel,
   listVideoKeys,
   renderWithStub,
+  STUB_VIDEO_CONTENT,
 } from '../../../../../../test/support/reel-fixtures';
 import { startSuiteServer, SUITE_START_TIME } from '../../../../../../test/support/suite-server';
 import { connectSocket } from '../../../../../../test/support/test-socket';
@@ -42,6 +43,41 @@ test('pushes each state and the percentage over the socket', async () => {
 
   const updates = (await socket.readEvents()).map(({ state, percent }) => `${state} ${percent}`);
   expect([...new Set(updates)]).toEqual(['queued 0', 'rendering 0', 'rendering 40', 'ready 100']);
+});
+
+test("another user's reel goes before a user's second and third", async () => {
+  const { jobQueue } = server.context;
+  const [first, second] = [await server.createGardener(), await server.createGardener()];
+  await jobQueue.purgeQueue(renderReelJob.name);
+  const reelIds = [];
+  for (const gardener of [first, first, first, second]) {
+    reelIds.push((await addReel(gardener)).id);
+    server.clock.advanceBy(30_000);
+  }
+
+  const order = [];
+  while (order.length < reelIds.length) {
+    const [job] = await jobQueue.fetch(renderReelJob.name);
+    order.push(reelIds.indexOf(job.data.reelId));
+  }
+
+  expect(order).toEqual([0, 3, 1, 2]);
+});
+
+test('a change of music keeps the pictures of deleted photos', async () => {
+  const { gardener, reel, getReel, deleteFirstPhoto } = await addQueuedReel();
+  await renderWithStub(server, reel);
+  await deleteFirstPhoto();
+  await gardener.patch(`/reels/${reel.id}`, { mood: 'calm' });
+
+  const change = await renderWithStub(server, reel);
+
+  expect(change).toMatchObject({
+    video: Buffer.from(STUB_VIDEO_CONTENT),
+    oldMood: 'sunny',
+    newMood: 'calm',
+  });
+  expect(await getReel()).toMatchObject({ state: 'ready', mood: 'calm', photoIds: reel.photoIds });
 });
 
 test('ignores a repeated job', async () => {

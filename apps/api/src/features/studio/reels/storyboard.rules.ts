@@ -1,21 +1,15 @@
-import {
-  countDaysBetween,
-  getLaterDate,
-  getLocaleTag,
-  type ReelTemplate,
-  type StudioPhoto,
-} from '@plotling/contract';
+import { countDaysBetween, getLocaleTag, type ReelTemplate } from '@plotling/contract';
 import type { Storyboard } from '../../../adapters/video/video-renderer';
 import { getLocalDate } from '../../../lib/local-time';
 import { getTranslator } from '../../../lib/translate';
-import { findCommonPlant, type Week } from './reel.rules';
+import { findCommonPlant, type ReelPhoto, type Week } from './reel.rules';
 import type { ReelOwner } from './studio-photo.service';
 import type { WeekFigure } from './weekly-recap.service';
 
 interface StoryboardFacts {
   owner: ReelOwner;
   gardenName: string;
-  photos: StudioPhoto[];
+  photos: ReelPhoto[];
   week: Week;
   figures: WeekFigure[];
 }
@@ -35,25 +29,31 @@ export function composeStoryboardText(
   const createDateFormat = (options: Intl.DateTimeFormatOptions) =>
     new Intl.DateTimeFormat(getLocaleTag(language), { ...options, timeZone: 'UTC' });
   const plantNames = photos.map((photo) => photo.plants[0]?.commonName);
-  const dates = photos.map((photo) => getLocalDate(new Date(photo.takenAt), timeZone));
-  const firstDate = dates.reduce((earliest, date) => (date < earliest ? date : earliest));
-  const lastDate = dates.reduce(getLaterDate);
+  const dates = photos.map(({ takenAt }) => takenAt && getLocalDate(new Date(takenAt), timeZone));
+  const knownDates = dates.filter((date) => date !== null).sort();
 
   switch (template) {
     case 'reel': {
       const monthFormat = createDateFormat({ month: 'long', year: 'numeric' });
+      const [firstDate, lastDate] = [knownDates[0], knownDates.at(-1)];
       return {
         title: gardenName,
-        subtitle: monthFormat.formatRange(new Date(firstDate), new Date(lastDate)),
+        subtitle:
+          firstDate && lastDate && monthFormat.formatRange(new Date(firstDate), new Date(lastDate)),
         captions: plantNames,
       };
     }
     case 'timelapse': {
       const dateFormat = createDateFormat({ day: 'numeric', month: 'short', year: 'numeric' });
+      // The time span is unknown unless both ends have a date.
+      const [firstDate, lastDate] = [dates[0], dates.at(-1)];
       return {
         title: findCommonPlant(photos)?.commonName ?? gardenName,
-        subtitle: translate('growth', { count: countDaysBetween(firstDate, lastDate) + 1 }),
-        captions: dates.map((date) => dateFormat.format(new Date(date))),
+        subtitle:
+          firstDate && lastDate
+            ? translate('growth', { count: countDaysBetween(firstDate, lastDate) + 1 })
+            : undefined,
+        captions: dates.map((date) => (date ? dateFormat.format(new Date(date)) : undefined)),
       };
     }
     case 'weekly': {

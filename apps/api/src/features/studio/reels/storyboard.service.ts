@@ -1,11 +1,11 @@
-import type { StudioPhoto } from '@plotling/contract';
 import type { Storyboard } from '../../../adapters/video/video-renderer';
 import type { AppContext } from '../../../context';
-import { queryRows } from '../../../database/query';
-import { ApiError, createNotFoundError } from '../../../lib/api-error';
+import { ApiError } from '../../../lib/api-error';
 import { readOwnPhoto } from '../../account/media/photo.service';
+import { UserEntity } from '../../account/users/user.entity';
+import { GardenEntity } from '../../garden/gardens/garden.entity';
 import type { ReelEntity } from './reel.entities';
-import { getWeek } from './reel.rules';
+import { getWeek, type ReelPhoto } from './reel.rules';
 import { RenderFailure } from './render-failure';
 import { composeStoryboardText } from './storyboard.rules';
 import { listReelPhotos, type ReelOwner } from './studio-photo.service';
@@ -33,7 +33,7 @@ export async function buildStoryboard(context: AppContext, reel: ReelEntity): Pr
 export async function requireReelPhotos(
   context: AppContext,
   reel: ReelEntity,
-): Promise<StudioPhoto[]> {
+): Promise<ReelPhoto[]> {
   const photos = await listReelPhotos(context, await getOwner(context, reel), reel);
   if (photos.length < reel.photoIds.length) {
     const message = `only ${photos.length} of ${reel.photoIds.length} photos remain`;
@@ -52,12 +52,7 @@ async function readJpeg(context: AppContext, owner: ReelOwner, photoId: string):
 }
 
 async function getOwner({ database }: AppContext, { ownerId }: ReelEntity) {
-  const [owner] = await queryRows<ReelOwner & { gardenName: string }>(
-    database,
-    `SELECT users.id AS "userId", users.language, users."timeZone", gardens.name AS "gardenName"
-     FROM users JOIN gardens ON gardens."ownerId" = users.id WHERE users.id = $1`,
-    [ownerId],
-  );
-  if (!owner) throw createNotFoundError('user', ownerId);
-  return owner;
+  const { language, timeZone } = await database.findOneByOrFail(UserEntity, { id: ownerId });
+  const garden = await database.findOneByOrFail(GardenEntity, { ownerId });
+  return { userId: ownerId, language, timeZone, gardenName: garden.name };
 }

@@ -1,109 +1,117 @@
-import type { Page, PageQuery, StudioPhoto } from '@plotling/contract';
+import type { Page, StudioPhoto, StudioPhotoQuery, StudioPlant } from '@plotling/contract';
+import { And, Any, LessThan, MoreThanOrEqual } from 'typeorm';
 import type { Actor, AppContext } from '../../../context';
-import { queryPreparedRows } from '../../../database/prepared-query';
-import { queryRows } from '../../../database/query';
-import { queryTimePage } from '../../../database/time-page';
-import { toPhoto, type PhotoRow } from '../../account/media/media-links';
-import {
-  PLANT_SUMMARY_COLUMNS,
-  toPlantSummary,
-  type PlantSummaryRow,
-} from '../../knowledge/species/plant-summary';
-import type { ReelEntity } from './reel.entities';
-import { getWeek, type Week } from './reel.rules';
+import { findEntityPage } from '../../../database/entity-page';
+import { createSinglePage } from '../../../database/keyset';
+import { toPhotoLinks } from '../../account/media/media-links';
+import { PhotoEntity } from '../../account/media/photo.entity';
+import { PlantPhotoEntity } from '../../garden/plants/plant-photo.entity';
+import { PlantEntity } from '../../garden/plants/plant.entity';
+import { toPlantSummary } from '../../knowledge/species/plant-summary';
+import { IS_IN_GARDEN } from './garden-photo.queries';
+import { ReelUploadEntity, type ReelEntity } from './reel.entities';
+import { getWeek, type ReelPhoto, type Week } from './reel.rules';
 
 export type ReelOwner = Pick<Actor, 'userId' | 'language' | 'timeZone'>;
-
-interface StudioPhotoRow extends PhotoRow {
-  plants: PlantSummaryRow[];
-}
-
-/** An SQL condition on `photos`: a plant, a post or the garden's cover shows it. */
-const IS_IN_GARDEN = `(
-  EXISTS (SELECT FROM plant_photos WHERE "photoId" = photos.id)
-  OR EXISTS (SELECT FROM post_photos WHERE "photoId" = photos.id)
-  OR EXISTS (SELECT FROM gardens WHERE "coverPhotoId" = photos.id)
-)`;
-
-const SELECT_OWN_PHOTOS = `
-  SELECT id, "takenAt", width, height,
-    to_json(ARRAY(
-      SELECT plant FROM (
-        SELECT ${PLANT_SUMMARY_COLUMNS} FROM plant_photos JOIN plants ON plants.id = "plantId"
-        WHERE plant_photos."photoId" = photos.id ORDER BY plants."createdAt", plants.id
-      ) plant
-    )) AS plants
-  FROM photos WHERE "ownerId" = $1`;
 
 /** By capture date, newest first. */
 export async function listGardenPhotos(
   context: AppContext,
   owner: ReelOwner,
-  query: PageQuery,
+  { plantId, period, ...pageQuery }: StudioPhotoQuery,
 ): Promise<Page<StudioPhoto>> {
-  const page = await queryTimePage<StudioPhotoRow>(context.database, query, {
-    sql: `${SELECT_OWN_PHOTOS} AND ${IS_IN_GARDEN}`,
-    parameters: [owner.userId],
+  const week = period && getWeek(context.clock.now(), owner.timeZone);
+  const builder = selectGardenPhotos(context, owner.userId, week);
+  if (plantId) {
+    const condition = 'link.photoId = photos.id AND link.plantId = :plantId';
+    builder.innerJoin(PlantPhotoEntity, 'link', condition, { plantId });
+  }
+  const page = await findEntityPage<PhotoEntity, object>(builder, pageQuery, {
     timeColumn: 'takenAt',
   });
-  return { ...page, items: toStudioPhotos(context, owner, page.items) };
+  const items = page.items.map((photo) => ({
+    id: photo.id,
+    ...toPhotoLinks(context, photo.id),
+    takenAt: getCaptureTime(photo),
+  }));
+  return { ...page, items };
 }
 
-/** An SQL expression, as are the parameters. */
-export function selectGardenPhotoCount(owner: string, startsAt: string, endsAt: string): string {
-  return `(
-    SELECT count(*)::int FROM photos
-    WHERE "ownerId" = ${owner} AND "takenAt" >= ${startsAt} AND "takenAt" < ${endsAt} AND ${IS_IN_GARDEN}
-  )`;
-}
-
-export async function countGardenPhotos(
+/** The plants that the owner has photographed, with the most photographed first. */
+export async function listPhotographedPlants(
   { database }: AppContext,
+  { userId, language }: ReelOwner,
+): Promise<Page<StudioPlant>> {
+  const plants = await database
+    .createQueryBuilder(PlantEntity, 'plant')
+    .innerJoin(PlantPhotoEntity, 'link', 'link.plantId = plant.id')
+    .innerJoin(PhotoEntity, 'photo', 'photo.id = link.photoId')
+    .where('photo.ownerId = :userId', { userId })
+    .groupBy('plant.id')
+    .orderBy({ 'count(*)': 'DESC', 'plant.createdAt': 'ASC', 'plant.id': 'ASC' })
+    .getMany();
+  return createSinglePage(plants.map((plant) => toPlantSummary(plant, language)));
+}
+
+export function countGardenPhotos(
+  context: AppContext,
   ownerId: string,
   week: Week,
 ): Promise<number> {
-  const [row] = await queryPreparedRows<{ photoCount: number }>(
-    database,
-    `SELECT ${selectGardenPhotoCount('$1', '$2', '$3')} AS "photoCount"`,
-    [ownerId, week.startsAt, week.endsAt],
-  );
-  return row?.photoCount ?? 0;
+  return selectGardenPhotos(context, ownerId, week).getCount();
 }
 
 /** Keeps those of a new reel's photos that are not in the garden. */
-export async function retainUploads({ database }: AppContext, reel: ReelEntity): Promise<void> {
-  await database.query(
-    `INSERT INTO reel_uploads ("reelId", "photoId")
-     SELECT $1, id FROM photos WHERE id = ANY($2) AND NOT ${IS_IN_GARDEN}`,
-    [reel.id, reel.photoIds],
-  );
+export async function retainUploads(context: AppContext, reel: ReelEntity): Promise<void> {
+  const gardenPhotoIds = await listGardenPhotoIds(context, reel);
+  const uploads = reel.photoIds
+    .filter((photoId) => !gardenPhotoIds.includes(photoId))
+    .map((photoId) => ({ reelId: reel.id, photoId }));
+  await context.database.insert(ReelUploadEntity, uploads);
 }
 
 /** In the reel's order, without the photos that have been deleted from the garden. */
 export async function listReelPhotos(
   context: AppContext,
-  owner: ReelOwner,
+  { language }: ReelOwner,
   reel: ReelEntity,
-): Promise<StudioPhoto[]> {
-  const rows = await queryRows<StudioPhotoRow>(
-    context.database,
-    `${SELECT_OWN_PHOTOS} AND id = ANY($2)
-       AND (${IS_IN_GARDEN} OR id IN (SELECT "photoId" FROM reel_uploads WHERE "reelId" = $3))
-     ORDER BY array_position($2, id)`,
-    [owner.userId, reel.photoIds, reel.id],
-  );
-  return toStudioPhotos(context, owner, rows);
+): Promise<ReelPhoto[]> {
+  const { database } = context;
+  const uploads = await database.findBy(ReelUploadEntity, { reelId: reel.id });
+  const ids = [
+    ...(await listGardenPhotoIds(context, reel)),
+    ...uploads.map(({ photoId }) => photoId),
+  ];
+  const photos = await database.findBy(PhotoEntity, { id: Any(ids) });
+  const links = await database.findBy(PlantPhotoEntity, { photoId: Any(ids) });
+  const plants = await database.find(PlantEntity, {
+    where: { id: Any(links.map(({ plantId }) => plantId)) },
+    order: { createdAt: 'ASC', id: 'ASC' },
+  });
+  return photos
+    .sort((first, second) => reel.photoIds.indexOf(first.id) - reel.photoIds.indexOf(second.id))
+    .map((photo) => ({
+      id: photo.id,
+      takenAt: getCaptureTime(photo),
+      plants: plants
+        .filter(({ id }) => links.some((link) => link.photoId === photo.id && link.plantId === id))
+        .map((plant) => toPlantSummary(plant, language)),
+    }));
 }
 
-function toStudioPhotos(
-  context: AppContext,
-  { language, timeZone }: ReelOwner,
-  rows: StudioPhotoRow[],
-): StudioPhoto[] {
-  const week = getWeek(context.clock.now(), timeZone);
-  return rows.map((row) => ({
-    ...toPhoto(context, row),
-    plants: row.plants.map((plant) => toPlantSummary(plant, language)),
-    isFromThisWeek: row.takenAt >= week.startsAt,
-  }));
+async function listGardenPhotoIds(context: AppContext, reel: ReelEntity): Promise<string[]> {
+  const builder = selectGardenPhotos(context, reel.ownerId).andWhere({ id: Any(reel.photoIds) });
+  return (await builder.getMany()).map(({ id }) => id);
+}
+
+function selectGardenPhotos({ database }: AppContext, ownerId: string, week?: Week) {
+  const period = week && { takenAt: And(MoreThanOrEqual(week.startsAt), LessThan(week.endsAt)) };
+  return database
+    .createQueryBuilder(PhotoEntity, 'photos')
+    .where({ ownerId, ...period })
+    .andWhere(IS_IN_GARDEN);
+}
+
+function getCaptureTime({ hasCaptureDate, takenAt }: PhotoEntity): string | null {
+  return hasCaptureDate ? takenAt.toISOString() : null;
 }
