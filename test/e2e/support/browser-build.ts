@@ -21,13 +21,14 @@ async function exportBrowserBuild(outputDirectory: string): Promise<void> {
   });
 }
 
-/** Exports `dev/browser` from the working tree and serves it on a free port. */
+/** Serves a new export of `dev/browser`, or the one in `BROWSER_BUILD_DIR`, on a free port. */
 export async function serveBrowserBuild() {
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'plotling-browser-'));
-  await exportBrowserBuild(outputDirectory);
+  const existingDirectory = process.env.BROWSER_BUILD_DIR;
+  if (!existingDirectory) await exportBrowserBuild(outputDirectory);
 
   const server = Fastify({ forceCloseConnections: true });
-  await server.register(fastifyStatic, { root: outputDirectory });
+  await server.register(fastifyStatic, { root: existingDirectory ?? outputDirectory });
   server.setNotFoundHandler((_request, reply) => reply.sendFile('index.html'));
   const appUrl = await server.listen({ host: '127.0.0.1', port: 0 });
 
