@@ -8,6 +8,8 @@ export default defineConfig({
     // Files share their worker's modules, so the town index and TypeORM load once per worker.
     isolate: false,
     maxWorkers: 2,
+    // The projects and the global setup transform the same server modules.
+    experimental: { fsModuleCache: true },
     projects: [
       {
         extends: true,
@@ -23,7 +25,7 @@ export default defineConfig({
         test: {
           name: 'e2e',
           include: ['test/e2e/**/*.test.ts'],
-          globalSetup: 'test/e2e/global-setup.ts',
+          globalSetup: ['test/support/global-setup.ts', 'test/e2e/global-setup.ts'],
           testTimeout: 120_000,
         },
       },
@@ -33,7 +35,7 @@ export default defineConfig({
           // Needs the recognition weights, and labelled photos in `$DATA_DIR/plant-photos`.
           name: 'real-model',
           include: ['test/real-model/**/*.test.ts'],
-          globalSetup: 'test/e2e/global-setup.ts',
+          globalSetup: ['test/support/global-setup.ts', 'test/e2e/global-setup.ts'],
           testTimeout: 180_000,
         },
       },

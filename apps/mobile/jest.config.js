@@ -15,6 +15,8 @@ const TRANSFORMED_PACKAGES = [
 module.exports = {
   preset: 'jest-expo',
   resolver: 'react-native-worklets/jest/resolver',
+  testEnvironment: '<rootDir>/../../test/native/environment.cjs',
+  globalSetup: '<rootDir>/../../test/native/global-setup.cjs',
   roots: ['<rootDir>/src'],
   setupFiles: [
     '@rnmapbox/maps/setup-jest',

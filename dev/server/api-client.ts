@@ -13,7 +13,7 @@ export class ApiResponseError extends Error {
 export type ApiClient = ReturnType<typeof createApiClient>;
 
 /** Each method resolves to the reply's JSON and rejects with `ApiResponseError` on a failure. */
-export function createApiClient(apiUrl: string, token?: string) {
+export function createApiClient(apiUrl: string, token?: string, sendRequest = fetch) {
   function createMethod(method: string) {
     return async <Reply>(
       path: string,
@@ -25,7 +25,7 @@ export function createApiClient(apiUrl: string, token?: string) {
       const isForm = body instanceof FormData;
       if (body !== undefined && !isForm) headers.set('content-type', 'application/json');
 
-      const response = await fetch(apiUrl + path, {
+      const response = await sendRequest(apiUrl + path, {
         method,
         headers,
         body: isForm ? body : JSON.stringify(body),

@@ -14,15 +14,17 @@ export function getDatabaseUrl(databaseName: string): string {
   return url.href;
 }
 
-export function createDatabaseIfMissing(databaseName: string): Promise<void> {
+export function createDatabaseIfMissing(
+  databaseName: string,
+  templateName = 'template0',
+): Promise<void> {
   return runOnServer(async (client) => {
     const existing = await client.query('SELECT FROM pg_database WHERE datname = $1', [
       databaseName,
     ]);
     if (existing.rowCount) return;
-    await client.query(
-      `CREATE DATABASE ${client.escapeIdentifier(databaseName)} TEMPLATE template0 ENCODING 'UTF8'`,
-    );
+    const [name, template] = [databaseName, templateName].map(pg.escapeIdentifier);
+    await client.query(`CREATE DATABASE ${name} TEMPLATE ${template} ENCODING 'UTF8'`);
   });
 }
 

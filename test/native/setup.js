@@ -34,3 +34,42 @@ jest.mock('expo-notifications', () => ({
   clearLastNotificationResponse: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
 }));
+jest.mock('expo-secure-store', () => {
+  const storedItems = new Map();
+  return {
+    storedItems,
+    getItemAsync: jest.fn(async (key) => storedItems.get(key) ?? null),
+    setItemAsync: jest.fn(async (key, value) => void storedItems.set(key, value)),
+    deleteItemAsync: jest.fn(async (key) => void storedItems.delete(key)),
+  };
+});
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  randomUUID: () => jest.requireActual('node:crypto').randomUUID(),
+}));
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: {
+    expoConfig: {
+      scheme: 'plotling',
+      version: jest.requireActual('../../apps/mobile/package.json').version,
+      extra: { apiUrl: 'https://api.plotling.test' },
+    },
+  },
+}));
+
+jest.mock('zustand', () => {
+  const zustand = jest.requireActual('zustand');
+  return { ...zustand, create: jest.requireActual('./stores').trackStores(zustand.create) };
+});
+// There is no layout pass, and FlashList renders no row until it has measured itself.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const viewport = { x: 0, y: 0, width: 390, height: 844 };
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: () => viewport,
+    measureFirstChildLayout: () => viewport,
+    measureItemLayout: () => ({ ...viewport, height: 40 }),
+  };
+});

@@ -4,7 +4,7 @@ import { listIdleDatabases } from '../../dev/server/databases';
 import { createTestDatabase, dropStaleTestDatabases } from './test-databases';
 
 test('an idle test database from yesterday is dropped', async () => {
-  const database = await createTestDatabase(Date.now() - MS_PER_DAY);
+  const database = await createTestDatabase({ createdAtMs: Date.now() - MS_PER_DAY });
   onTestFinished(database.drop);
 
   await dropStaleTestDatabases();

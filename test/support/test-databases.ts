@@ -10,10 +10,13 @@ import {
 const NAME_PATTERN = /^plotling_test_(?<createdAtMs>\d+)_[0-9a-f]{16}$/;
 const MIN_STALE_AGE_MS = 60 * MS_PER_MINUTE;
 
-/** An empty database. Its name holds `createdAtMs` for `dropStaleTestDatabases`. */
-export async function createTestDatabase(createdAtMs = Date.now()) {
+/** Empty without `templateName`. Its name holds `createdAtMs` for `dropStaleTestDatabases`. */
+export async function createTestDatabase({
+  createdAtMs = Date.now(),
+  templateName = undefined as string | undefined,
+} = {}) {
   const name = `plotling_test_${createdAtMs}_${randomBytes(8).toString('hex')}`;
-  await createDatabaseIfMissing(name);
+  await createDatabaseIfMissing(name, templateName);
   return { name, url: getDatabaseUrl(name), drop: () => dropDatabase(name) };
 }
 

@@ -28,7 +28,7 @@ export async function startTestServer({
   environment = {} as Record<string, string>,
   recognizer = createScriptedRecognizer(),
 } = {}) {
-  const database = await createTestDatabase();
+  const database = await createTestDatabase({ templateName: process.env.TEST_TEMPLATE_DATABASE });
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'plotling-media-'));
   const port = await getFreePort();
   const clock = createTestClock();
