@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { countDaysBetween } from './dates';
 import { dateSchema, dateTimeSchema, idSchema } from './primitives';
 import { dailyForecastSchema } from './weather';
+import { taskSchema } from './task';
 
 /** The garden's date. Offline, the app advances it from its own clock and the offset. */
 export const gardenDateSchema = z.object({ today: dateSchema, utcOffsetMinutes: z.int() });
@@ -29,6 +30,15 @@ export const wateringProjectionSchema = z.object({
   plantIds: z.array(idSchema),
 });
 export type WateringProjection = z.infer<typeof wateringProjectionSchema>;
+
+/** What marks a day in the month grid. A day without a mark is left out. */
+export const calendarDaySchema = z.object({
+  date: dateSchema,
+  /** Of the tasks that were done that day, or are due then and not skipped or overdue. */
+  taskTypes: z.array(taskSchema.shape.type),
+  hasProjection: z.boolean(),
+});
+export type CalendarDay = z.infer<typeof calendarDaySchema>;
 
 const reminderSchema = z.object({
   /** Stable across refreshes: `digest-<date>` or `task-<task id>`. */

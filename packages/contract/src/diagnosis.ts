@@ -7,7 +7,7 @@ export const SEVERITIES = [1, 2, 3, 4, 5] as const;
 const severitySchema = z.literal(SEVERITIES);
 export type Severity = z.infer<typeof severitySchema>;
 
-/** A check at this severity resolves its diagnosis. */
+/** A diagnosis or a check at this severity is resolved. */
 export const RESOLVED_SEVERITY = 1;
 
 const trendSchema = z.enum(['better', 'same', 'worse']);
@@ -18,6 +18,12 @@ export function compareSeverities(
 ): z.infer<typeof trendSchema> {
   if (latest === previous) return 'same';
   return latest > previous ? 'worse' : 'better';
+}
+
+/** `severities` starts with the diagnosis's own. Checks without a change keep the verdict. */
+export function isSeverityWorsening(severities: Severity[]): boolean {
+  const latest = severities.at(-1) ?? RESOLVED_SEVERITY;
+  return latest > (severities.filter((severity) => severity !== latest).at(-1) ?? latest);
 }
 
 const MAX_NOTE_LENGTH = 500;
@@ -100,6 +106,8 @@ export const diagnosisSchema = localizedProblemSchema.extend({
   checks: z.array(recoveryCheckSchema),
   /** The latest check against the severity before it; null without a check. */
   trend: trendSchema.nullable(),
+  /** True for an unresolved diagnosis whose latest change in severity was for the worse. */
+  isWorsening: z.boolean(),
   diagnosedOn: dateSchema,
   resolvedOn: dateSchema.nullable(),
   createdAt: dateTimeSchema,

@@ -24,6 +24,10 @@ const holidayLinkSchema = z.object({
 });
 export type HolidayLink = z.infer<typeof holidayLinkSchema>;
 
-/** `link` is null when the garden has none, or it has expired. */
-export const holidayLinkStatusSchema = z.object({ link: holidayLinkSchema.nullable() });
+export const holidayLinkStatusSchema = z.object({
+  /** Null when the garden has none, or it has expired. */
+  link: holidayLinkSchema.nullable(),
+  /** What was done through an expired link, until a new link replaces it. */
+  endedHoliday: holidayLinkSchema.omit({ url: true }).optional(),
+});
 export type HolidayLinkStatus = z.infer<typeof holidayLinkStatusSchema>;

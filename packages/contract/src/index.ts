@@ -44,6 +44,7 @@ export * from './socket';
 export * from './soil';
 export * from './species';
 export * from './task';
+export * from './task-kinds';
 export * from './units';
 export * from './user';
 export * from './video';

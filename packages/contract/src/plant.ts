@@ -28,6 +28,8 @@ export const plantSummarySchema = z.object({
   commonName: z.string(),
   zone: z.string().nullable(),
   status: plantStatusSchema,
+  /** True while one of its diagnoses is worsening, although `status` may be `recovering`. */
+  isWorsening: z.boolean(),
   wateringEveryDays: z.int(),
   growthForm: growthFormSchema,
   accentColor: accentColorSchema,

@@ -21,6 +21,8 @@ export const taskSchema = z.object({
   origin: z.enum(['interval', 'season', 'frost', 'inspection', 'diagnosis', 'user']),
   /** Set for `custom` tasks only. */
   title: z.string().nullable(),
+  /** The diagnosed problem that the task treats or checks, or that a watering waits for. */
+  problem: z.string().nullable(),
   /** Set for `prune` tasks only. */
   pruneMethod: pruneMethodSchema.nullable(),
   /** True for the `harvest` task of a species that resembles a poisonous plant. */
@@ -64,14 +66,20 @@ export const createTaskSchema = z.object({
 });
 export type CreateTaskInput = z.infer<typeof createTaskSchema>;
 
+export const updateTaskSchema = createTaskSchema.omit({ plantId: true }).partial();
+export type UpdateTaskInput = z.infer<typeof updateTaskSchema>;
+
 /** `completedAt` is the time of the tap. It is clamped to the last 7 days, never refused. */
 export const completeTaskSchema = z.object({
   completedAt: z.iso.datetime({ offset: true }).optional(),
 });
 
 export const taskBatchSchema = z.object({
-  taskIds: z.array(idSchema).min(1).max(LIMITS.tasksPerBatch),
+  taskIds: z.array(idSchema).max(LIMITS.tasksPerBatch),
+  /** Names waterings by their plants. An offline phone does not know the id of a plant's next one. */
+  wateredPlantIds: z.array(idSchema).max(LIMITS.plantsPerGarden).optional(),
 });
+export type TaskBatchInput = z.infer<typeof taskBatchSchema>;
 
 export const completeTaskBatchSchema = taskBatchSchema.extend(completeTaskSchema.shape);
 export type CompleteTaskBatchInput = z.infer<typeof completeTaskBatchSchema>;
@@ -83,5 +91,16 @@ export const taskBatchResultSchema = z.object({
 });
 export type TaskBatchResult = z.infer<typeof taskBatchResultSchema>;
 
-/** `until` defaults to the day after the due date, or tomorrow for an overdue task. */
+/**
+ * `until` defaults to the day after the due date, or tomorrow for an overdue task. A task that is
+ * already snoozed takes any date from today.
+ */
 export const snoozeTaskSchema = z.object({ until: dateSchema.optional() });
+
+export const updateWateringSchema = z.object({ wateredOn: dateSchema });
+
+/** A plant has at most one watering a day, so repeating the call changes nothing. */
+export const logWateringsSchema = updateWateringSchema.extend({
+  plantIds: z.array(idSchema).min(1).max(LIMITS.plantsPerGarden),
+});
+export type LogWateringsInput = z.infer<typeof logWateringsSchema>;

@@ -1,5 +1,5 @@
 import type { Task } from '@plotling/contract';
-import { completeTask } from '../../support/garden-fixtures';
+import { completeTask, listTasks } from '../../support/garden-fixtures';
 import { expectAnyUser, expectOwnerOnly, isOwner, type Expectations } from '../expectation';
 import { MARKERS, type Scenario } from '../scenario';
 
@@ -18,6 +18,19 @@ function expectOwnTask(body?: object) {
   }));
 }
 
+function createWateringInput({ owner, plant }: Scenario) {
+  return { plantIds: [plant.id], wateredOn: owner.getDate(-30) };
+}
+
+function expectOwnWatering(body?: object) {
+  return expectOwnerOnly(async (scenario) => {
+    const input = createWateringInput(scenario);
+    await scenario.owner.post('/waterings', input);
+    const [watering] = await listTasks(scenario.owner, `?from=${input.wateredOn}&to=${input.wateredOn}`);
+    return { params: { id: String(watering?.id) }, body };
+  });
+}
+
 // A batch succeeds for anyone, and reports another user's task as missing.
 const taskBatch = {
   ...expectAnyUser(async (scenario) => {
@@ -29,6 +42,8 @@ const taskBatch = {
 
 export const expectations: Expectations = {
   'GET /agenda': expectAnyUser(),
+  'GET /agenda/calendar': expectAnyUser(({ owner }) => ({
+ query: { from: owner.getDate(), to: owner.getDate(20) } })),
   'GET /agenda/projections': expectAnyUser(({ owner }) => ({
     query: { from: owner.getDate(), to: owner.getDate(20) },
   })),
@@ -37,9 +52,14 @@ export const expectations: Expectations = {
   'GET /tasks/changes': expectAnyUser(),
   'POST /tasks': expectOwnerOnly((scenario) => ({ body: createTaskInput(scenario) })),
   'GET /tasks/{id}': expectOwnTask(),
+  'PATCH /tasks/{id}': expectOwnTask({}),
+  'DELETE /tasks/{id}/snooze': expectOwnTask(),
   'DELETE /tasks/{id}': expectOwnTask(),
   'POST /tasks/{id}/complete': expectOwnTask({}),
   'POST /tasks/{id}/snooze': expectOwnTask({}),
   'POST /tasks/complete': taskBatch,
   'POST /tasks/undo': taskBatch,
+  'POST /waterings': expectOwnerOnly((scenario) => ({ body: createWateringInput(scenario) })),
+  'PATCH /waterings/{id}': expectOwnWatering({ wateredOn: '2020-01-01' }),
+  'DELETE /waterings/{id}': expectOwnWatering(),
 };

@@ -8,6 +8,7 @@ import { registerActivityRoutes } from './community/activity/activity.routes';
 import { deleteCancelledTasksJob, refreshAgendasJob } from './garden/agenda/agenda.jobs';
 import { registerAgendaRoutes } from './garden/agenda/agenda.routes';
 import { registerTaskRoutes } from './garden/agenda/task.routes';
+import { registerWateringLogRoutes } from './garden/agenda/watering-log.routes';
 import { registerAssistantRoutes } from './garden/assistant/assistant.routes';
 import { deleteExpiredCredentialsJob } from './account/auth/auth.jobs';
 import { registerSessionRoutes } from './account/auth/session.routes';
@@ -96,6 +97,7 @@ export const routeModules: RouteModule[] = [
   registerTopicRoutes,
   registerTownRoutes,
   registerVideoRoutes,
+  registerWateringLogRoutes,
   registerWeatherRoutes,
 ];
 

@@ -13,6 +13,7 @@ import { AddPlantCount } from './1799446990000-add-plant-count';
 import { AddDueTaskSummary } from './1799447827418-add-due-task-summary';
 import { IndexPhotoDates } from './1799451937901-index-photo-dates';
 import { AddStorageUsageAndAccountPurge } from './1799493877853-add-storage-usage-and-account-purge';
+import { AddTaskProblemAndSnoozeOrigin } from './1799493889118-add-task-problem-and-snooze-origin';
 
 export const migrations = [
   CreateCoreTables,
@@ -30,4 +31,5 @@ export const migrations = [
   AddDueTaskSummary,
   IndexPhotoDates,
   AddStorageUsageAndAccountPurge,
+  AddTaskProblemAndSnoozeOrigin,
 ];

@@ -1,19 +1,14 @@
 import { addDays } from '@plotling/contract';
-import { LessThan } from 'typeorm';
+import { LessThan, Not } from 'typeorm';
 import { NIL as NIL_UUID } from 'uuid';
 import type { AppContext } from '../../../context';
-import { queryRows } from '../../../database/query';
 import type { JobDefinition } from '../../../jobs/job';
 import { getLocalDate } from '../../../lib/local-time';
 import { refreshForecast } from '../../knowledge/weather/weather.service';
-import {
-  GARDEN_PLAN_COLUMNS,
-  GARDEN_PLAN_TABLES,
-  getPlanFingerprint,
-  type GardenPlanRow,
-} from './garden-day';
+import { getPlanFingerprint } from './garden-day';
 import { getPlannedGardenDay } from './planning.service';
 import { TaskEntity } from './task.entity';
+import { listGardenPlans, type GardenPlanRow } from './garden-day.queries';
 
 const BATCH_SIZE = 500;
 const CANCELLED_TASK_RETENTION_DAYS = 90;
@@ -25,12 +20,7 @@ export const refreshAgendasJob: JobDefinition = {
   async run(context) {
     let lastGardenId: string | undefined = NIL_UUID;
     while (lastGardenId) {
-      const gardens: GardenPlanRow[] = await queryRows(
-        context.database,
-        `SELECT ${GARDEN_PLAN_COLUMNS} FROM ${GARDEN_PLAN_TABLES}
-         WHERE gardens.id > $1 ORDER BY gardens.id LIMIT $2`,
-        [lastGardenId, BATCH_SIZE],
-      );
+      const gardens: GardenPlanRow[] = await listGardenPlans(context.database, lastGardenId, BATCH_SIZE);
       for (const garden of gardens) {
         await refreshAgenda(context, garden).catch((error: unknown) =>
           context.logger.error({ err: error }, `refreshing garden ${garden.id} failed`),
@@ -46,7 +36,8 @@ export const deleteCancelledTasksJob: JobDefinition = {
   cron: '20 3 * * *',
   async run({ database, clock }) {
     const cutoffDate = addDays(getLocalDate(clock.now(), 'UTC'), -CANCELLED_TASK_RETENTION_DAYS);
-    await database.delete(TaskEntity, { state: 'cancelled', closedOn: LessThan(cutoffDate) });
+    // A custom task is kept, since it returns if its plant is revived.
+    await database.delete(TaskEntity, { state: 'cancelled', type: Not('custom'), closedOn: LessThan(cutoffDate) });
   },
 };
 

@@ -2,6 +2,7 @@ import { addDays, EXPOSURES, MS_PER_DAY } from '@plotling/contract';
 import { careSheets } from '@plotling/data';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { NIL as NIL_UUID } from 'uuid';
 import {
   addPlant,
   addPlants,
@@ -10,8 +11,13 @@ import {
   listTasks,
 } from '../../../../../../test/support/garden-fixtures';
 import { startSuiteServer, SUITE_START_TIME } from '../../../../../../test/support/suite-server';
+import { addDiagnosis } from '../../../../../../test/support/diagnosis-fixtures';
+import { ScoreDayEntity, ScoreTotalEntity } from '../score/score.entities';
+import { summarizeDays } from '../score/score.rules';
 import { diffPlan } from './planner/diff-plan';
 import { planAgenda } from './planner/plan-agenda';
+import { loadPlannerInput } from './planning.queries';
+import { getPlannedGardenDay } from './planning.service';
 
 const server = await startSuiteServer();
 const seed = 20270610;
@@ -108,6 +114,64 @@ test('a living plant has exactly one open watering after any sequence of events'
     { seed, numRuns: 12 },
   );
 });
+
+test('after any write, the stored agenda and score equal a full recomputation', async () => {
+  const { database } = server.context;
+  const speciesNames = ['Solanum lycopersicum', 'Rosa', 'Test plant'];
+  const writes = {
+    advanceDay: ({ number }) => server.clock.advanceBy((1 + (number % 2)) * MS_PER_DAY),
+    setForecast: (event) => server.setForecast(event.forecast),
+    complete: ({ gardener, task }) => completeTask(gardener, task),
+    completeLate: ({ gardener, task, number }) => completeTask(gardener, task, `${gardener.getDate(-(number % 4))}T07:00:00Z`),
+    completeDue: ({ gardener, tasks }) =>
+      gardener.post('/tasks/complete', { taskIds: tasks.filter(({ dueOn }) => dueOn <= gardener.getDate()).map(({ id }) => id) }),
+    undo: ({ gardener, tasks }) => gardener.post('/tasks/undo', { taskIds: tasks.map(({ id }) => id) }),
+    snooze: ({ gardener, task }) => gardener.post(`/tasks/${task.id}/snooze`, {}),
+    cancelSnooze: ({ gardener, task }) => gardener.delete(`/tasks/${task.id}/snooze`),
+    addTask: ({ gardener }) => gardener.post('/tasks', { title: 'Weed', dueOn: gardener.getDate(1) }),
+    addPlant: ({ gardener, number }) =>
+      addPlant(gardener, { speciesName: speciesNames[number % 3], lastWateredOn: gardener.getDate() }),
+    movePlant: ({ gardener, plant, number }) => gardener.patch(`/plants/${plant.id}`, { exposure: EXPOSURES[number % 3] }),
+    setStatus: ({ gardener, plant }) =>
+      gardener.patch(`/plants/${plant.id}`, { status: plant.status === 'dead' ? 'healthy' : 'dead' }),
+    deletePlant: ({ gardener, plant }) => gardener.delete(`/plants/${plant.id}`),
+    logWatering: ({ gardener, plant }) => gardener.post('/waterings', { plantIds: [plant.id], wateredOn: gardener.getDate(-1) }),
+    diagnose: ({ gardener, plant }) => addDiagnosis(gardener, plant.id, { problemCode: 'overwatering' }),
+  };
+  const event = fc.record({ type: fc.constantFrom(...Object.keys(writes)), number: fc.nat(59), forecast });
+
+  /** A write may be refused, such as the snooze of a done task. */
+  async function applyEvent(gardener, { type, number, ...fields }) {
+    const tasks = await listTasks(gardener);
+    const { items: plants } = await gardener.get('/plants');
+    const [task, plant] = [tasks, plants].map((items) => items[number % items.length] ?? { id: NIL_UUID });
+    try {
+      await writes[type]({ ...fields, gardener, number, tasks, task, plant });
+    } catch (error) {
+      if (![400, 404, 409].includes(error.status)) throw error;
+    }
+  }
+
+  await fc.assert(
+    fc.asyncProperty(fc.array(fc.noBias(event), { minLength: 25, maxLength: 25 }), async (events) => {
+      server.clock.setTime(SUITE_START_TIME);
+      const gardener = await server.createGardener();
+      const { userId } = gardener;
+      await addPlants(gardener, 2);
+
+      for (const generatedEvent of events) {
+        await applyEvent(gardener, generatedEvent);
+
+        const input = await loadPlannerInput(database, await getPlannedGardenDay(server.context, gardener.garden.id));
+        expect(diffPlan(input.openTasks, planAgenda(input))).toEqual({ created: [], updated: [], cancelledIds: [] });
+        expect(await database.findOneBy(ScoreTotalEntity, { userId })).toMatchObject(
+          summarizeDays(await database.findBy(ScoreDayEntity, { userId })),
+        );
+      }
+    }),
+    { seed, numRuns: 8, endOnFailure: true },
+  );
+}, 120_000);
 
 test('any order or repetition of completions gives the same score and streak', async () => {
   const daysAgo = fc.array(fc.integer({ min: 0, max: 4 }), { minLength: 5, maxLength: 5 });

@@ -1,15 +1,10 @@
-import {
-  agendaOverviewSchema,
-  createPageSchema,
-  projectionQuerySchema,
-  remindersSchema,
-  wateringProjectionSchema,
-} from '@plotling/contract';
+import { agendaOverviewSchema, calendarDaySchema, createPageSchema, projectionQuerySchema, remindersSchema, wateringProjectionSchema } from '@plotling/contract';
 import type { RouteModule } from '../../../http/route-module';
 import { requireGardenId } from '../../access/garden-access';
 import { getGardenDay } from './garden-day';
 import { listWateringProjections } from './projection.service';
 import { getReminders } from './reminder.service';
+import { listCalendarDays } from './calendar.service';
 
 export const registerAgendaRoutes: RouteModule = (router, context) => {
   router.get('/agenda', { schema: { response: { 200: agendaOverviewSchema } } }, (request) =>
@@ -25,6 +20,12 @@ export const registerAgendaRoutes: RouteModule = (router, context) => {
       },
     },
     (request) => listWateringProjections(context, request.actor, request.query),
+  );
+
+  router.get(
+    '/agenda/calendar',
+    { schema: { querystring: projectionQuerySchema, response: { 200: createPageSchema(calendarDaySchema) } } },
+    (request) => listCalendarDays(context, request.actor, request.query),
   );
 
   router.get('/agenda/reminders', { schema: { response: { 200: remindersSchema } } }, (request) =>

@@ -1,24 +1,25 @@
-import {
-  LIVING_STATUSES,
-  MS_PER_DAY,
-  type CompleteTaskBatchInput,
-  type Task,
-  type TaskBatchResult,
-} from '@plotling/contract';
-import { Any, IsNull } from 'typeorm';
+import { getTaskKind, MS_PER_DAY, type CompleteTaskBatchInput, type Task, type TaskBatchInput, type TaskBatchResult } from '@plotling/contract';
+import { Any, IsNull, type FindOptionsWhere } from 'typeorm';
 import type { Actor, AppContext } from '../../../context';
 import { ApiError, createNotFoundError } from '../../../lib/api-error';
 import { clamp } from '../../../lib/clamp';
 import { getLocalDate } from '../../../lib/local-time';
 import { awardPoints, revokeTodaysPoints } from '../score/score.service';
+import { requireGardenId } from '../../access/garden-access';
 import type { GardenDay } from './garden-day';
 import { runWithReplan } from './planning.service';
-import { findOwnTasks, getTaskBatch } from './task-list.service';
+import { getTaskBatch } from './task-list.service';
 import { TaskEntity } from './task.entity';
+import { TASK_RULES } from './planner/task-rules';
+import { cancelObsoleteTasks } from './task.queries';
+import { findUnwateredPlantIds } from './watering-log.service';
 
 const MAX_BACKDATING_MS = 7 * MS_PER_DAY;
 
-/** Also completes skipped and cancelled tasks; a task that is already done stays as it is. */
+/**
+ * Also completes skipped and cancelled tasks. A task that is already done stays as it is, and so
+ * does the next watering of a plant that was already watered that day.
+ */
 export async function completeTasks(
   context: AppContext,
   actor: Actor,
@@ -26,20 +27,49 @@ export async function completeTasks(
 ): Promise<TaskBatchResult> {
   const completedAt = clampCompletionTime(input.completedAt, context.clock.now());
 
-  await runWithReplan(context, actor, async (transaction, day) => {
-    const tasks = await findOwnTasks(transaction, actor, input.taskIds);
-    const subjectIds = tasks.filter((task) => task.state !== 'done').map((task) => task.id);
-    if (subjectIds.length === 0) return;
+  await runWithReplan(context, actor, async (transaction, day, scope) => {
+    const requestedTasks = await findBatchTasks(transaction, actor, input, { closedOn: IsNull() });
+    const tasks = await omitRepeatedWaterings(
+      transaction,
+      requestedTasks.filter((task) => task.state !== 'done'),
+      getLocalDate(completedAt, day.timeZone),
+    );
+    scope.addTasks(tasks);
+    if (tasks.length === 0) return;
 
+    const subjectIds = tasks.map((task) => task.id);
+    const kindMetrics = tasks.flatMap((task) => TASK_RULES[getTaskKind(task)].badgeMetric ?? []);
     await markTasksDone(transaction, day, subjectIds, completedAt);
     await awardPoints(transaction, actor, {
       action: 'task',
       subjectIds,
       earnedAt: completedAt,
-      metrics: ['taskCount', 'harvestCount', 'pruneCount'],
+      metrics: ['taskCount', ...new Set(kindMetrics)],
     });
   });
   return getTaskBatch(context, actor, input.taskIds);
+}
+
+/** The tasks of `taskIds`, and the waterings of `wateredPlantIds` that match `wateringFilter`. */
+function findBatchTasks(
+  { database }: AppContext,
+  actor: Actor,
+  { taskIds, wateredPlantIds = [] }: TaskBatchInput,
+  wateringFilter: FindOptionsWhere<TaskEntity>,
+): Promise<TaskEntity[]> {
+  const gardenId = requireGardenId(actor);
+  const where: FindOptionsWhere<TaskEntity>[] = [{ gardenId, id: Any(taskIds) }];
+  if (wateredPlantIds.length > 0) {
+    where.push({ ...wateringFilter, gardenId, type: 'water', plantId: Any(wateredPlantIds) });
+  }
+  return database.find(TaskEntity, { where, order: { dueOn: 'ASC', id: 'ASC' } });
+}
+
+async function omitRepeatedWaterings(context: AppContext, tasks: TaskEntity[], date: string) {
+  const plantIds = tasks.flatMap((task) => (task.type === 'water' ? (task.plantId ?? []) : []));
+  const unwateredPlantIds = new Set<string | null>(await findUnwateredPlantIds(context, plantIds, date));
+  // Deleting also omits a plant's second watering within the batch.
+  return tasks.filter((task) => task.type !== 'water' || unwateredPlantIds.delete(task.plantId));
 }
 
 /** Awards no points. Call it inside `runWithReplan`. */
@@ -63,12 +93,16 @@ export async function markTasksOpen(
   day: GardenDay,
   doneTasks: TaskEntity[],
 ): Promise<void> {
-  await reopenTasks(context, day.gardenId, doneTasks);
-  await cancelObsoleteTasks(
-    context,
-    doneTasks.map((task) => task.id),
-    day.today,
-  );
+  const logEntryIds = doneTasks.filter(isLogEntry).map((task) => task.id);
+  const tasks = doneTasks.filter((task) => !isLogEntry(task));
+  await context.database.update(TaskEntity, { id: Any(logEntryIds) }, { state: 'cancelled', completedAt: null });
+  await reopenTasks(context, day.gardenId, tasks);
+  await cancelObsoleteTasks(context.database, tasks.map((task) => task.id), day.today);
+}
+
+/** Work of a planned kind that was recorded without a planned task, so there is none to reopen. */
+function isLogEntry(task: TaskEntity): boolean {
+  return task.planKey === null && TASK_RULES[getTaskKind(task)].planner !== null;
 }
 
 export async function completeTask(
@@ -86,12 +120,12 @@ export async function completeTask(
 export async function undoCompletions(
   context: AppContext,
   actor: Actor,
-  taskIds: string[],
+  input: TaskBatchInput,
 ): Promise<TaskBatchResult> {
   const userToday = getLocalDate(context.clock.now(), actor.timeZone);
 
-  await runWithReplan(context, actor, async (transaction, day) => {
-    const tasks = await findOwnTasks(transaction, actor, taskIds);
+  await runWithReplan(context, actor, async (transaction, day, scope) => {
+    const tasks = await findBatchTasks(transaction, actor, input, { closedOn: day.today });
     const doneTasks = tasks.filter((task) => task.state === 'done');
     const expiredTask = doneTasks.find(
       ({ completedAt }) => completedAt && getLocalDate(completedAt, actor.timeZone) !== userToday,
@@ -101,10 +135,11 @@ export async function undoCompletions(
     }
 
     const doneTaskIds = doneTasks.map((task) => task.id);
+    scope.addTasks(doneTasks);
     await markTasksOpen(transaction, day, doneTasks);
     await revokeTodaysPoints(transaction, actor, doneTaskIds);
   });
-  return getTaskBatch(context, actor, taskIds);
+  return getTaskBatch(context, actor, input.taskIds);
 }
 
 /** A plan key has one open task, so the earliest of `tasks` replaces those that followed it. */
@@ -123,17 +158,6 @@ async function reopenTasks({ database }: AppContext, gardenId: string, tasks: Ta
     TaskEntity,
     { id: Any(tasks.map((task) => task.id)) },
     { state: 'pending', completedAt: null, closedOn: null },
-  );
-}
-
-/** A plant that is not living, and a resolved diagnosis, have no open tasks. */
-async function cancelObsoleteTasks({ database }: AppContext, taskIds: string[], today: string) {
-  await database.query(
-    `UPDATE tasks SET state = 'cancelled', "closedOn" = $2
-     WHERE id = ANY($1) AND (
-       EXISTS (SELECT FROM plants WHERE id = tasks."plantId" AND status <> ALL($3))
-       OR EXISTS (SELECT FROM diagnoses WHERE id = tasks."diagnosisId" AND state = 'resolved'))`,
-    [taskIds, today, LIVING_STATUSES],
   );
 }
 

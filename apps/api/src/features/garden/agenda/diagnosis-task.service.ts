@@ -1,20 +1,21 @@
 // The tasks of a diagnosis. Call these functions inside `runWithReplan`.
 import { randomUUID } from 'node:crypto';
-import { getLaterDate, type Diagnosis } from '@plotling/contract';
+import { getLaterDate, getTaskIdentity, type Diagnosis } from '@plotling/contract';
 import { IsNull, LessThanOrEqual } from 'typeorm';
 import type { Actor, AppContext } from '../../../context';
 import { completeTasks } from './completion.service';
 import type { GardenDay } from './garden-day';
 import { TaskEntity } from './task.entity';
 
-/** `treat` is due today and `check` on the follow-up date. An open task of that type is moved. */
+/** `treat` is due today and `recheck` on the follow-up date. An open task of that kind is moved. */
 export async function scheduleDiagnosisTask(
   { database }: AppContext,
   { gardenId, today }: GardenDay,
-  diagnosis: Pick<Diagnosis, 'id' | 'plantId' | 'followUpOn'>,
-  type: 'treat' | 'check',
+  diagnosis: Pick<Diagnosis, 'id' | 'plantId' | 'problemCode' | 'followUpOn'>,
+  kind: 'treat' | 'recheck',
 ): Promise<void> {
-  const { id: diagnosisId, plantId, followUpOn } = diagnosis;
+  const { id: diagnosisId, plantId, problemCode, followUpOn } = diagnosis;
+  const { type, origin } = getTaskIdentity(kind);
   const openTask = await database.findOneBy(TaskEntity, { diagnosisId, type, closedOn: IsNull() });
   await database.save(TaskEntity, {
     id: openTask?.id ?? randomUUID(),
@@ -22,10 +23,12 @@ export async function scheduleDiagnosisTask(
     plantId,
     diagnosisId,
     type,
-    origin: 'diagnosis',
+    origin,
+    problemCode,
     state: 'pending',
-    dueOn: type === 'treat' ? today : getLaterDate(followUpOn, today),
+    dueOn: kind === 'treat' ? today : getLaterDate(followUpOn, today),
     snoozedUntil: null,
+    snoozedFrom: null,
   });
 }
 

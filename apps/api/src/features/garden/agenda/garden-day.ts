@@ -1,15 +1,15 @@
-import { MS_PER_DAY, type DailyForecast, type GardenDate, type SoilType } from '@plotling/contract';
+import { MS_PER_DAY, type DailyForecast, type GardenDate } from '@plotling/contract';
 import type { AppContext } from '../../../context';
-import { queryPreparedRows } from '../../../database/prepared-query';
 import { createNotFoundError } from '../../../lib/api-error';
 import { getDateAndOffset } from '../../../lib/local-time';
 import type { GardenClimate } from '../../knowledge/climate/climate.rules';
+import { findGardenDayRow, type GardenDayRow, type GardenPlanRow } from './garden-day.queries';
 
 /**
  * Increment when a replan stores something new. A plan that another release wrote, before or
  * during an upgrade, then has another fingerprint and is replanned.
  */
-const PLAN_VERSION = 2;
+const PLAN_VERSION = 3;
 
 /** A garden with its local date and forecast at this moment. */
 export interface GardenDay extends GardenDate {
@@ -25,45 +25,20 @@ export interface GardenDay extends GardenDate {
   isPlanned: boolean;
 }
 
-export interface GardenPlanRow extends GardenClimate {
-  id: string;
-  timeZone: string;
-  weatherCell: string;
-  soilType: SoilType;
-  soilAwareWatering: boolean;
-  forecastRevision: string | null;
-  forecastExpiresAt: Date | null;
-  plannedFingerprint: string | null;
+export async function getGardenDay(context: AppContext, gardenId: string): Promise<GardenDay> {
+  const row = await findGardenDayRow(context.database, gardenId);
+  if (!row) throw createNotFoundError('garden', gardenId);
+  return toGardenDay(row, context.clock.now());
 }
 
-export const GARDEN_PLAN_COLUMNS = `gardens.id, gardens."timeZone", gardens."weatherCell",
-  gardens.lat, gardens."climateZone", gardens."soilType", gardens."soilAwareWatering",
-  forecasts.revision AS "forecastRevision",
-  forecasts."expiresAt" AS "forecastExpiresAt", agenda_plans.fingerprint AS "plannedFingerprint"`;
-
-export const GARDEN_PLAN_TABLES = `gardens
-  LEFT JOIN forecasts ON forecasts.cell = gardens."weatherCell"
-  LEFT JOIN agenda_plans ON agenda_plans."gardenId" = gardens.id`;
-
-export async function getGardenDay(context: AppContext, gardenId: string): Promise<GardenDay> {
-  const [row] = await queryPreparedRows<
-    GardenPlanRow & { name: string; ownerId: string; days: DailyForecast[] | null }
-  >(
-    context.database,
-    `SELECT ${GARDEN_PLAN_COLUMNS}, gardens.name, gardens."ownerId", forecasts.days
-     FROM ${GARDEN_PLAN_TABLES} WHERE gardens.id = $1`,
-    [gardenId],
-  );
-  if (!row) throw createNotFoundError('garden', gardenId);
-
-  const now = context.clock.now();
+export function toGardenDay(row: GardenDayRow, now: Date): GardenDay {
   const { today, utcOffsetMinutes } = getDateAndOffset(now, row.timeZone);
   const fingerprint = getPlanFingerprint(row, today);
   // Yesterday's forecast serves until the refresh job has fetched today's; an older one does not.
   const forecastAgeMs = now.getTime() - (row.forecastExpiresAt?.getTime() ?? 0);
   const usableDays = row.days && forecastAgeMs < MS_PER_DAY ? row.days : [];
   return {
-    gardenId,
+    gardenId: row.id,
     gardenName: row.name,
     ownerId: row.ownerId,
     timeZone: row.timeZone,

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { HOME_TASK_LIMIT, LIVING_STATUSES } from '@plotling/contract';
-import { Any, type EntityManager } from 'typeorm';
-import { queryRows } from '../../../database/query';
+import { getTaskRank, HOME_TASK_LIMIT, LIVING_STATUSES, TASK_KINDS } from '@plotling/contract';
+import { Any, IsNull, LessThan, LessThanOrEqual, type EntityManager } from 'typeorm';
 import { createNotFoundError } from '../../../lib/api-error';
 import { findCareSheet } from '../../knowledge/species/species-catalog';
+import { queryPreparedRows } from '../../../database/prepared-query';
+import { WET_SOIL_PROBLEM_CODES } from '../../knowledge/problems/problem-catalog';
 import type { GardenDay } from './garden-day';
 import type { PlanChanges } from './planner/diff-plan';
-import type { GardenSoil, PlannerInput, PlannerPlant, StoredTask } from './planner/planner-types';
+import type { GardenActivity, GardenSoil, PlannerInput, PlannerPlant, StoredTask } from './planner/planner-types';
 import { TaskEntity } from './task.entity';
 
 /** SQL for the last watering date of a row of `plants`. */
@@ -14,30 +15,51 @@ export const LAST_WATERED_ON = `GREATEST(plants."reportedWateredOn", (
   SELECT max("closedOn") FROM tasks WHERE "plantId" = plants.id AND type = 'water' AND state = 'done'
 ))`;
 
+/** A `dryingPeriod` lasts until a check shows no worsening. `$3` holds the problem codes. */
+const DRYING_PERIOD = `(
+  SELECT json_build_object(
+    'problemCode', "problemCode",
+    'startsOn', GREATEST("diagnosedOn",
+      (SELECT max("checkedOn") FROM recovery_checks WHERE "diagnosisId" = diagnoses.id)),
+    'endsOn', "followUpOn")
+  FROM diagnoses
+  WHERE plants.status <> 'healthy' AND "plantId" = plants.id AND "problemCode" = ANY($3)
+    AND (state = 'open' OR diagnoses."isWorsening")
+  ORDER BY "followUpOn" DESC LIMIT 1
+)`;
+
+const IS_DUE = `"gardenId" = $1 AND "closedOn" IS NULL AND "dueOn" <= $2 AND state <> 'skipped'`;
+
+const TASK_RANK = `CASE ${Object.values(TASK_KINDS)
+  .map((kind) => `WHEN type = '${kind.type}' AND origin = '${kind.origin}' THEN ${getTaskRank(kind)}`)
+  .join(' ')} END`;
+
 /** Makes past skips final and returns snoozed tasks whose date has come. */
-export async function advanceTaskStates(database: EntityManager, day: GardenDay): Promise<void> {
-  await database.query(
-    `UPDATE tasks SET "closedOn" = "dueOn"
-     WHERE "gardenId" = $1 AND "closedOn" IS NULL AND state = 'skipped' AND "dueOn" < $2`,
-    [day.gardenId, day.today],
+export async function advanceTaskStates(database: EntityManager, { gardenId, today }: GardenDay): Promise<void> {
+  await database.update(
+    TaskEntity,
+    { gardenId, closedOn: IsNull(), state: 'skipped', dueOn: LessThan(today) },
+    { closedOn: () => '"dueOn"' },
   );
-  await database.query(
-    `UPDATE tasks SET state = 'pending'
-     WHERE "gardenId" = $1 AND "closedOn" IS NULL AND state = 'snoozed' AND "dueOn" <= $2`,
-    [day.gardenId, day.today],
+  await database.update(
+    TaskEntity,
+    { gardenId, closedOn: IsNull(), state: 'snoozed', dueOn: LessThanOrEqual(today) },
+    { state: 'pending' },
   );
 }
 
-/** The garden's living plants, or only the one with `plantId`. */
+/** The garden's living plants, or only those among `plantIds`. */
 export async function loadPlannerPlants(
   database: EntityManager,
   gardenId: string,
-  plantId?: string,
+  plantIds?: string[],
 ): Promise<PlannerPlant[]> {
-  const plants = await queryRows<Omit<PlannerPlant, 'careSheet'> & { speciesName: string }>(
+  // With both conditions in the SQL, a generic plan may scan the garden's index for a few plants.
+  const rows = await queryPreparedRows<Omit<PlannerPlant, 'careSheet'> & { gardenId: string; speciesName: string }>(
     database,
-    `SELECT id, "speciesName", exposure, "isInGround", "wateringEveryDays", "addedOn", "plantedOn",
-       ${LAST_WATERED_ON} AS "lastWateredOn", last_skip.*
+    `SELECT id, "gardenId", "speciesName", exposure, "isInGround", "wateringEveryDays", "addedOn",
+       "plantedOn", ${LAST_WATERED_ON} AS "lastWateredOn", ${DRYING_PERIOD} AS "dryingPeriod",
+       last_skip.*
      FROM plants LEFT JOIN LATERAL (
        SELECT "closedOn" AS "lastSkippedOn",
          CASE WHEN "skipReason" = 'rain expected' THEN "forecastValue" END AS "lastSkipForecastMm"
@@ -45,9 +67,10 @@ export async function loadPlannerPlants(
        WHERE "plantId" = plants.id AND type = 'water' AND state = 'skipped' AND "closedOn" IS NOT NULL
        ORDER BY "closedOn" DESC LIMIT 1
      ) last_skip ON true
-     WHERE "gardenId" = $1 AND status = ANY($2) AND ($3::uuid IS NULL OR id = $3)`,
-    [gardenId, LIVING_STATUSES, plantId],
+     WHERE ${plantIds ? 'id = ANY($1)' : '"gardenId" = $1'} AND status = ANY($2)`,
+    [plantIds ?? gardenId, LIVING_STATUSES, WET_SOIL_PROBLEM_CODES],
   );
+  const plants = rows.filter((row) => row.gardenId === gardenId);
   return plants.map((plant) => ({ ...plant, careSheet: findCareSheet(plant.speciesName) }));
 }
 
@@ -55,7 +78,7 @@ export async function loadGardenSoil(
   database: EntityManager,
   { gardenId, forecast }: GardenDay,
 ): Promise<GardenSoil> {
-  const [soil] = await queryRows<GardenSoil>(
+  const [soil] = await queryPreparedRows<GardenSoil>(
     database,
     `SELECT "soilType", "soilAwareWatering", "fetchedOn",
        coalesce("weatherSeries", '[]') AS "weatherSeries"
@@ -67,30 +90,60 @@ export async function loadGardenSoil(
   return forecast.length > 0 ? soil : { ...soil, weatherSeries: [] };
 }
 
+const SELECT_GARDEN_TASKS = `
+  SELECT * FROM tasks WHERE "gardenId" = $1 AND "closedOn" IS NULL
+  UNION ALL
+  SELECT * FROM tasks WHERE "gardenId" = $1 AND state = 'done' AND "closedOn" = $2
+  UNION ALL
+  SELECT * FROM tasks
+  WHERE "gardenId" = $1 AND state = 'done' AND "closedOn" <> $2 AND "windowEndsOn" >= $2`;
+
+const SELECT_PLANT_TASKS = `
+  SELECT * FROM tasks WHERE "plantId" IS NULL AND "gardenId" = $1 AND "closedOn" IS NULL
+  UNION ALL
+  SELECT * FROM tasks WHERE "plantId" = ANY($3) AND "closedOn" IS NULL
+  UNION ALL
+  SELECT * FROM tasks WHERE "plantId" = ANY($3) AND state = 'done' AND "windowEndsOn" >= $2`;
+
+/** With `plantIds`, which must belong to the garden, it is the input of `planPartialAgenda`. */
 export async function loadPlannerInput(
   database: EntityManager,
   day: GardenDay,
+  plantIds?: string[],
 ): Promise<PlannerInput> {
   const { gardenId, today, climate, forecast } = day;
-  const tasks = await queryRows<StoredTask>(
-    database,
-    `SELECT * FROM tasks WHERE "gardenId" = $1 AND "closedOn" IS NULL
-     UNION ALL
-     SELECT * FROM tasks WHERE "gardenId" = $1 AND state = 'done' AND "closedOn" = $2
-     UNION ALL
-     SELECT * FROM tasks
-     WHERE "gardenId" = $1 AND state = 'done' AND "closedOn" <> $2 AND "windowEndsOn" >= $2`,
-    [gardenId, today],
-  );
+  const tasks = await (plantIds
+    ? queryPreparedRows<StoredTask>(database, SELECT_PLANT_TASKS, [gardenId, today, plantIds])
+    : queryPreparedRows<StoredTask>(database, SELECT_GARDEN_TASKS, [gardenId, today]));
   return {
     today,
     climate,
     forecast,
     soil: await loadGardenSoil(database, day),
-    plants: await loadPlannerPlants(database, gardenId),
+    plants: await loadPlannerPlants(database, gardenId, plantIds),
     openTasks: tasks.filter((task) => task.closedOn === null),
     doneTasks: tasks.filter((task) => task.state === 'done'),
   };
+}
+
+export async function loadGardenActivity(
+  database: EntityManager,
+  { gardenId, today }: GardenDay,
+  replannedPlantIds: string[],
+): Promise<GardenActivity> {
+  const [activity] = await queryPreparedRows<GardenActivity>(
+    database,
+    // ORDER BY keeps each lookup on the index; for EXISTS, PostgreSQL may scan the table.
+    `SELECT "plantCount" > 0 AS "hasPlants",
+       (SELECT id FROM tasks WHERE ${IS_DUE} AND "plantId" IS NOT NULL AND "plantId" <> ALL($3)
+        ORDER BY "closedOn" DESC, "dueOn" DESC LIMIT 1) IS NOT NULL AS "hasDueTask",
+       (SELECT id FROM tasks WHERE "gardenId" = $1 AND "closedOn" = $2 AND state = 'done'
+        ORDER BY "dueOn" LIMIT 1) IS NOT NULL AS "hasTaskDoneToday"
+     FROM gardens WHERE id = $1`,
+    [gardenId, today, replannedPlantIds],
+  );
+  if (!activity) throw createNotFoundError('garden', gardenId);
+  return activity;
 }
 
 export async function savePlanChanges(
@@ -109,11 +162,13 @@ export async function savePlanChanges(
   const rows = [...created.map((task) => ({ ...task, id: randomUUID(), gardenId })), ...updated];
   if (rows.length === 0) return;
   // One JSON parameter, because a large garden exceeds PostgreSQL's 65,535 bind parameters.
-  await database.query(
+  await queryPreparedRows(
+    database,
     `INSERT INTO tasks SELECT * FROM json_populate_recordset(NULL::tasks, $1)
      ON CONFLICT (id) DO UPDATE SET
        "dueOn" = EXCLUDED."dueOn",
        state = EXCLUDED.state,
+       "problemCode" = EXCLUDED."problemCode",
        "skipReason" = EXCLUDED."skipReason",
        "weatherTag" = EXCLUDED."weatherTag",
        "forecastValue" = EXCLUDED."forecastValue",
@@ -127,17 +182,18 @@ export async function savePlanChanges(
   );
 }
 
-/** Marks the garden as planned for `day`. A frost warning is the first of its due tasks. */
+/** Marks the garden as planned for `day`, and stores what Home shows of its due tasks. */
 export async function savePlanSummary(database: EntityManager, day: GardenDay): Promise<void> {
-  await database.query(
-    `INSERT INTO agenda_plans ("gardenId", fingerprint, "dueTaskCount", "firstDueTaskIds")
-     SELECT $1, $2, count(*), coalesce(
-       (array_agg(id ORDER BY origin = 'frost' DESC, origin = 'season', "dueOn", id))[1:$4], '{}')
-     FROM tasks WHERE "gardenId" = $1 AND "closedOn" IS NULL AND "dueOn" <= $3 AND state <> 'skipped'
+  await queryPreparedRows(
+    database,
+    `WITH due AS (SELECT id, "dueOn", ${TASK_RANK} AS rank FROM tasks WHERE ${IS_DUE})
+     INSERT INTO agenda_plans ("gardenId", fingerprint, "dueTaskCount", "firstDueTaskIds")
+     VALUES ($1, $3, (SELECT count(*) FROM due),
+       ARRAY(SELECT id FROM due ORDER BY rank, "dueOn", id LIMIT ${HOME_TASK_LIMIT}))
      ON CONFLICT ("gardenId") DO UPDATE SET
        fingerprint = EXCLUDED.fingerprint,
        "dueTaskCount" = EXCLUDED."dueTaskCount",
        "firstDueTaskIds" = EXCLUDED."firstDueTaskIds"`,
-    [day.gardenId, day.fingerprint, day.today, HOME_TASK_LIMIT],
+    [day.gardenId, day.today, day.fingerprint],
   );
 }

@@ -1,27 +1,25 @@
+import type { EntityManager } from 'typeorm';
 import type { Actor, AppContext } from '../../../context';
 import { requireGardenId, runInGardenTransaction } from '../../access/garden-access';
 import { getGardenDay, type GardenDay } from './garden-day';
 import { diffPlan } from './planner/diff-plan';
-import { planAgenda } from './planner/plan-agenda';
-import {
-  advanceTaskStates,
-  loadPlannerInput,
-  savePlanChanges,
-  savePlanSummary,
-} from './planning.queries';
+import { affectsGardenWideTasks, planAgenda, planPartialAgenda } from './planner/plan-agenda';
+import { advanceTaskStates, loadGardenActivity, loadPlannerInput, savePlanChanges, savePlanSummary } from './planning.queries';
+import { ReplanScope } from './replan-scope';
 
-/** Runs a write to the actor's plants or tasks and replans the agenda, in one transaction. */
+/** Runs a write to the actor's plants or tasks and replans its `scope`, in one transaction. */
 export function runWithReplan<Result>(
   context: AppContext,
   actor: Pick<Actor, 'gardenId'>,
-  write: (transaction: AppContext, day: GardenDay) => Promise<Result>,
+  write: (transaction: AppContext, day: GardenDay, scope: ReplanScope) => Promise<Result>,
 ): Promise<Result> {
   const gardenId = requireGardenId(actor);
   return runInGardenTransaction(context, gardenId, async (transaction) => {
     // Planning first makes yesterday's skips final before `write` can change their plants.
     const day = await getPlannedGardenDay(transaction, gardenId);
-    const result = await write(transaction, day);
-    await replanGarden(transaction, day);
+    const scope = new ReplanScope();
+    const result = await write(transaction, day, scope);
+    await replanGarden(transaction, day, scope);
     return result;
   });
 }
@@ -40,13 +38,25 @@ export async function getPlannedGardenDay(
     if (day.isPlanned) return day;
 
     await advanceTaskStates(transaction.database, day);
-    await replanGarden(transaction, day);
+    await replanGarden(transaction, day, new ReplanScope());
     return { ...day, isPlanned: true };
   });
 }
 
-async function replanGarden({ database }: AppContext, day: GardenDay): Promise<void> {
-  const input = await loadPlannerInput(database, day);
-  await savePlanChanges(database, day, diffPlan(input.openTasks, planAgenda(input)));
+async function replanGarden({ database }: AppContext, day: GardenDay, scope: ReplanScope): Promise<void> {
+  await savePlanChanges(database, day, await computePlanChanges(database, day, scope));
   await savePlanSummary(database, day);
+}
+
+async function computePlanChanges(database: EntityManager, day: GardenDay, scope: ReplanScope) {
+  const plantIds = scope.listPlantIds();
+  if (plantIds) {
+    const partialInput = await loadPlannerInput(database, day, plantIds);
+    if (!scope.hasEditedPlants || !affectsGardenWideTasks(partialInput)) {
+      const activity = await loadGardenActivity(database, day, plantIds);
+      return diffPlan(partialInput.openTasks, planPartialAgenda(partialInput, activity));
+    }
+  }
+  const input = await loadPlannerInput(database, day);
+  return diffPlan(input.openTasks, planAgenda(input));
 }

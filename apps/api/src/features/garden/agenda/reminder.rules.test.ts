@@ -59,3 +59,15 @@ test('a projected watering gets a digest', () => {
     { id: 'digest-2027-04-02' },
   ]);
 });
+
+test("yesterday's evening digest stays due in the morning while its task is open", () => {
+  const { due } = planReminders({
+    now: new Date('2027-06-11T05:00:00Z'),
+    timeZone: 'Europe/Berlin',
+    reminderHour: 19,
+    tasks: [{ type: 'water', origin: 'interval', dueOn: '2027-06-10' }],
+    projectedDates: [],
+  });
+
+  expect(due).toMatchObject([{ id: 'digest-2027-06-10' }]);
+});

@@ -1,4 +1,4 @@
-import { addDays, LIMITS, type Reminder, type Reminders } from '@plotling/contract';
+import { addDays, getTaskTiming, LIMITS, type Reminder, type Reminders } from '@plotling/contract';
 import { getInstantAtHour, getLocalDate } from '../../../lib/local-time';
 import type { TaskEntity } from './task.entity';
 
@@ -7,7 +7,7 @@ export interface ReminderInput {
   timeZone: string;
   reminderHour: number;
   /** Open tasks that are not skipped. */
-  tasks: Pick<TaskEntity, 'id' | 'title' | 'origin' | 'dueOn' | 'remindAt'>[];
+  tasks: Pick<TaskEntity, 'id' | 'title' | 'type' | 'origin' | 'dueOn' | 'remindAt'>[];
   /** Dates of projected waterings, so that digests continue while the app stays closed. */
   projectedDates: string[];
 }
@@ -35,15 +35,16 @@ function planDigests({
   const today = getLocalDate(now, timeZone);
   const dates = new Set([...tasks.map((task) => task.dueOn), ...projectedDates]);
 
-  // Work left undone is in the next digest too. A prune or harvest window is weeks long, so it is
-  // announced only once.
   const hasHourPassed = getInstantAtHour(today, reminderHour, timeZone) <= now;
-  for (const date of hasHourPassed ? [today, addDays(today, 1)] : [today]) {
-    if (tasks.some((task) => task.dueOn < date && task.origin !== 'season')) dates.add(date);
+  // Until today's digest is due, yesterday's stays under the bell while its tasks are open.
+  const firstDate = hasHourPassed ? today : addDays(today, -1);
+  for (const date of [firstDate, addDays(firstDate, 1)]) {
+    // Work left undone is in the next digest too, but a window is announced only once.
+    if (tasks.some((task) => task.dueOn < date && getTaskTiming(task) !== 'window')) dates.add(date);
   }
 
   return [...dates]
-    .filter((date) => date >= today)
+    .filter((date) => date >= firstDate)
     .map((date) => ({
       id: `digest-${date}`,
       kind: 'digest',

@@ -1,11 +1,11 @@
 import { addDays, type Reminders } from '@plotling/contract';
 import type { Actor, AppContext } from '../../../context';
-import { queryRows } from '../../../database/query';
 import { getLocalDate } from '../../../lib/local-time';
 import { getUser } from '../../account/users/user.service';
 import { requireGardenId } from '../../access/garden-access';
 import { listWateringProjections } from './projection.service';
-import { planReminders, type ReminderInput } from './reminder.rules';
+import { planReminders } from './reminder.rules';
+import { findReminderTasks } from './task.queries';
 
 const PROJECTION_DAYS = 28;
 
@@ -14,12 +14,7 @@ export async function getReminders(context: AppContext, actor: Actor): Promise<R
   const today = getLocalDate(now, actor.timeZone);
   const range = { from: today, to: addDays(today, PROJECTION_DAYS) };
   const projections = await listWateringProjections(context, actor, range);
-  const tasks = await queryRows<ReminderInput['tasks'][number]>(
-    context.database,
-    `SELECT id, title, origin, "dueOn", "remindAt" FROM tasks
-     WHERE "gardenId" = $1 AND "closedOn" IS NULL AND state <> 'skipped'`,
-    [requireGardenId(actor)],
-  );
+  const tasks = await findReminderTasks(context.database, requireGardenId(actor));
   const { timeZone, reminderHour, remindersEnabled } = await getUser(context, actor.userId);
 
   const projectedDates = projections.items.map((projection) => projection.date);

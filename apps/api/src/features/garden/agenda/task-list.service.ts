@@ -1,38 +1,16 @@
-import {
-  addDays,
-  dateSchema,
-  idSchema,
-  TASK_LIST_DAYS,
-  type ChangesQuery,
-  type ListChanges,
-  type Page,
-  type PageQuery,
-  type Task,
-  type TaskBatchResult,
-  type TaskQuery,
-} from '@plotling/contract';
-import { Any } from 'typeorm';
+import { dateSchema, idSchema, LIVING_STATUSES, type ChangesQuery, type ListChanges, type Page, type PageQuery, type Task, type TaskBatchResult, type TaskQuery } from '@plotling/contract';
 import { z } from 'zod';
 import type { Actor, AppContext } from '../../../context';
 import { createPage, decodeCursor } from '../../../database/keyset';
-import { queryPreparedRows } from '../../../database/prepared-query';
-import { queryRows } from '../../../database/query';
 import { createNotFoundError } from '../../../lib/api-error';
 import { requireGardenId } from '../../access/garden-access';
-import type { GardenDay } from './garden-day';
 import { getPlannedGardenDay } from './planning.service';
-import { findChangedPlants } from './plant-revision.service';
+import { findChangedPlants } from './plant-revision.queries';
 import { TaskEntity } from './task.entity';
-import { presentTasks, selectTaskRows, type TaskRow } from './task.presenter';
+import { presentTasks } from './task.presenter';
+import { findChangedTaskRows, findClosedTaskRows, findPlantSummaryRows, findTaskPageRows, findTaskRows } from './task.queries';
 
 const sortKeySchema = z.tuple([dateSchema, idSchema]);
-
-/** `$1` is the garden. Open tasks are due from `$2` to `$4`; the others closed from `$3` to `$4`. */
-const SELECT_TASKS_IN_RANGE = selectTaskRows(`(
-  SELECT * FROM tasks WHERE "gardenId" = $1 AND "closedOn" IS NULL AND "dueOn" BETWEEN $2 AND $4
-  UNION ALL
-  SELECT * FROM tasks WHERE "gardenId" = $1 AND "closedOn" BETWEEN $3 AND $4 AND state <> 'cancelled'
-)`);
 
 export async function listTasks(
   context: AppContext,
@@ -40,13 +18,8 @@ export async function listTasks(
   query: TaskQuery,
 ): Promise<Page<Task>> {
   const day = await getPlannedGardenDay(context, requireGardenId(actor));
-  const [afterDate, afterId] = decodeCursor(query.cursor, sortKeySchema) ?? [];
-  const rows = await queryPreparedRows<TaskRow>(
-    context.database,
-    `${SELECT_TASKS_IN_RANGE}
-     WHERE $5::date IS NULL OR ("dueOn", tasks.id) > ($5, $6::uuid) ORDER BY "dueOn", id LIMIT $7`,
-    [...getRangeParameters(day, query), afterDate, afterId, query.limit + 1],
-  );
+  const sortKey = decodeCursor(query.cursor, sortKeySchema);
+  const rows = await findTaskPageRows(context.database, day, query, sortKey);
   const page = createPage(rows, query.limit, (task) => [task.dueOn, task.id]);
   return { ...page, items: await presentTasks(context, page.items, actor.language) };
 }
@@ -59,67 +32,40 @@ export async function listTaskChanges(
 ): Promise<ListChanges<Task>> {
   const day = await getPlannedGardenDay(context, requireGardenId(actor));
   const changes = await findChangedPlants(context, actor, syncToken, day.today);
-  const rows = await queryPreparedRows<TaskRow>(
-    context.database,
-    `${SELECT_TASKS_IN_RANGE}
-     WHERE $5::uuid[] IS NULL OR "plantId" IS NULL OR "plantId" = ANY($5)`,
-    [...getRangeParameters(day, {}), changes.changedPlantIds],
-  );
+  const rows = await findChangedTaskRows(context.database, day, changes.changedPlantIds);
   return { ...changes, items: await presentTasks(context, rows, actor.language) };
 }
 
-function getRangeParameters(day: GardenDay, { from, to }: Pick<TaskQuery, 'from' | 'to'>) {
-  const openFrom = from ?? '-infinity';
-  const closedFrom = from ?? day.today;
-  return [day.gardenId, openFrom, closedFrom, to ?? addDays(closedFrom, TASK_LIST_DAYS)];
-}
-
-/** The first tasks to do by today, and how many there are. */
-export async function listDueTasks(
-  context: AppContext,
-  actor: Actor,
-  day: GardenDay,
-): Promise<{ tasks: Task[]; dueTaskCount: number }> {
-  const rows = await queryPreparedRows<TaskRow & { dueTaskCount: number }>(
-    context.database,
-    `SELECT due.*, "dueTaskCount"
-     FROM agenda_plans JOIN (${selectTaskRows('tasks')}) due ON due.id = ANY("firstDueTaskIds")
-     WHERE agenda_plans."gardenId" = $1 ORDER BY array_position("firstDueTaskIds", due.id)`,
-    [day.gardenId],
-  );
-  const tasks = await presentTasks(context, rows, actor.language);
-  return { tasks, dueTaskCount: rows[0]?.dueTaskCount ?? 0 };
-}
-
-/** The plant's done and skipped tasks, newest first. */
+/** The plant's done and skipped tasks, newest first. The caller checks access to the plant. */
 export async function listClosedTasks(
   context: AppContext,
   actor: Actor,
   plantId: string,
   query: PageQuery,
 ): Promise<Page<Task>> {
-  const [beforeDate, beforeId] = decodeCursor(query.cursor, sortKeySchema) ?? [];
-  const rows = await queryRows<TaskRow & { closedOn: string }>(
-    context.database,
-    `${selectTaskRows('tasks')}
-     WHERE tasks."gardenId" = $1 AND "plantId" = $2 AND "closedOn" IS NOT NULL AND state <> 'cancelled'
-       AND ($3::date IS NULL OR ("closedOn", tasks.id) < ($3, $4::uuid))
-     ORDER BY "closedOn" DESC, id DESC LIMIT $5`,
-    [requireGardenId(actor), plantId, beforeDate, beforeId, query.limit + 1],
-  );
+  const sortKey = decodeCursor(query.cursor, sortKeySchema);
+  const rows = await findClosedTaskRows(context.database, plantId, query.limit + 1, sortKey);
   const page = createPage(rows, query.limit, (task) => [task.closedOn, task.id]);
   return { ...page, items: await presentTasks(context, page.items, actor.language) };
 }
 
-export function findOwnTasks(
-  context: AppContext,
+export async function getOwnTaskEntity(
+  { database }: AppContext,
   actor: Actor,
-  taskIds: string[],
-): Promise<TaskEntity[]> {
-  return context.database.find(TaskEntity, {
-    where: { gardenId: requireGardenId(actor), id: Any(taskIds) },
-    order: { dueOn: 'ASC', id: 'ASC' },
-  });
+  where: Pick<TaskEntity, 'id'> & Partial<Pick<TaskEntity, 'type' | 'state'>>,
+): Promise<TaskEntity> {
+  const task = await database.findOneBy(TaskEntity, { ...where, gardenId: requireGardenId(actor) });
+  if (!task) throw createNotFoundError('task', where.id);
+  return task;
+}
+
+export async function assertLivingPlants({ database }: AppContext, gardenId: string, plantIds: string[]): Promise<void> {
+  const plants = await findPlantSummaryRows(database, plantIds);
+  const livingIds = new Set(
+    plants.filter((plant) => plant.gardenId === gardenId && LIVING_STATUSES.includes(plant.status)).map((plant) => plant.id),
+  );
+  const missingId = plantIds.find((id) => !livingIds.has(id));
+  if (missingId) throw createNotFoundError('living plant', missingId);
 }
 
 export async function getTaskBatch(
@@ -127,12 +73,7 @@ export async function getTaskBatch(
   actor: Actor,
   taskIds: string[],
 ): Promise<TaskBatchResult> {
-  const tasks = await queryRows<TaskRow>(
-    context.database,
-    `${selectTaskRows('tasks')}
-     WHERE tasks."gardenId" = $1 AND tasks.id = ANY($2) ORDER BY "dueOn", id`,
-    [requireGardenId(actor), taskIds],
-  );
+  const tasks = await findTaskRows(context.database, requireGardenId(actor), taskIds);
   const foundIds = new Set(tasks.map((task) => task.id));
   return {
     items: await presentTasks(context, tasks, actor.language),

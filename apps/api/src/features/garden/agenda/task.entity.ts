@@ -6,6 +6,8 @@ import { TimestampColumn } from '../../../database/columns';
 @Index(['gardenId', 'closedOn', 'dueOn'])
 @Index(['plantId', 'type', 'state', 'closedOn'])
 @Index(['gardenId', 'windowEndsOn'], { where: `state = 'done' AND "windowEndsOn" IS NOT NULL` })
+@Index(['plantId', 'windowEndsOn'], { where: `state = 'done' AND "windowEndsOn" IS NOT NULL` })
+@Index('open_tasks_by_plant', ['plantId', 'gardenId'], { where: '"closedOn" IS NULL' })
 @Index(['closedOn'], { where: `state = 'cancelled'` })
 @Index('one_open_watering_per_plant', ['plantId'], {
   unique: true,
@@ -33,6 +35,10 @@ export class TaskEntity {
   @ForeignKey('diagnoses', { onDelete: 'CASCADE' })
   @Index({ where: '"diagnosisId" IS NOT NULL' })
   diagnosisId!: string | null;
+
+  /** The problem that the task treats or checks, or that a watering waits for. */
+  @Column('text', { nullable: true })
+  problemCode!: string | null;
 
   /** Identifies a task across planner runs; null for tasks that the planner does not manage. */
   @Column('text', { nullable: true })
@@ -63,6 +69,10 @@ export class TaskEntity {
 
   @Column('date', { nullable: true })
   snoozedUntil!: string | null;
+
+  /** The due date before the first snooze. */
+  @Column('date', { nullable: true })
+  snoozedFrom!: string | null;
 
   @Column('text', { nullable: true })
   skipReason!: Task['skipReason'];

@@ -1,28 +1,9 @@
 import type { Language, PlantSummary, Task } from '@plotling/contract';
 import type { AppContext } from '../../../context';
-import { queryPreparedRows } from '../../../database/prepared-query';
-import {
-  PLANT_SUMMARY_COLUMNS,
-  toPlantSummary,
-  type PlantSummaryRow,
-} from '../../knowledge/species/plant-summary';
+import { toPlantSummary } from '../../knowledge/species/plant-summary';
 import { findCareSheet } from '../../knowledge/species/species-catalog';
-import type { TaskEntity } from './task.entity';
-
-type InternalColumn = 'diagnosisId' | 'planKey' | 'snoozedUntil' | 'intervalDueOn' | 'intervalDays';
-
-/** The plant's columns are null if `plantId` is. */
-export type TaskRow = Omit<TaskEntity, InternalColumn> & Omit<PlantSummaryRow, 'id'>;
-
-/** Selects a `TaskRow` for each row of `source`: the table `tasks`, or a subquery of it. */
-export function selectTaskRows(source: string): string {
-  return `
-    SELECT tasks.id, tasks."gardenId", "plantId", type, origin, title, "dueOn", state, "closedOn",
-      "skipReason", "weatherTag", "forecastValue", "missedRain", "moistUntil", "windowEndsOn",
-      "frostPlantIds", "remindAt", "completedAt",
-      "speciesName", "customName", zone, status, "wateringEveryDays"
-    FROM ${source} tasks LEFT JOIN plants ON plants.id = "plantId"`;
-}
+import { getProblemName } from '../../knowledge/problems/problem-catalog';
+import { findPlantSummaryRows, type TaskRow } from './task.queries';
 
 export async function presentTasks(
   context: AppContext,
@@ -41,8 +22,7 @@ async function getFrostPlantsById(
   const plantIds = tasks.flatMap((task) => task.frostPlantIds ?? []);
   if (plantIds.length === 0) return new Map();
 
-  const sql = `SELECT ${PLANT_SUMMARY_COLUMNS} FROM plants WHERE id = ANY($1)`;
-  const plants = await queryPreparedRows<PlantSummaryRow>(database, sql, [plantIds]);
+  const plants = await findPlantSummaryRows(database, plantIds);
   return new Map(plants.map((plant) => [plant.id, toPlantSummary(plant, language)]));
 }
 
@@ -60,6 +40,7 @@ function toTask(
     type: task.type,
     origin: task.origin,
     title: task.title,
+    problem: task.problemCode && getProblemName(task.problemCode, language),
     dueOn: task.dueOn,
     skipReason: task.skipReason,
     weatherTag: task.weatherTag,
@@ -72,7 +53,8 @@ function toTask(
     pruneMethod: task.type === 'prune' && sheet ? sheet.pruneMethod : null,
     hasToxicLookalike: task.type === 'harvest' && sheet?.hasToxicLookalike === true,
     frostPlants: task.frostPlantIds?.flatMap((id) => frostPlantsById.get(id) ?? []) ?? [],
-    remindAt: task.remindAt?.toISOString() ?? null,
+    // In Home's rows, which arrive as JSON, it is a string.
+    remindAt: task.remindAt && new Date(task.remindAt).toISOString(),
     completedAt: task.completedAt?.toISOString() ?? null,
     completedOn: task.state === 'done' ? task.closedOn : null,
   };

@@ -1,23 +1,9 @@
-import {
-  changesQuerySchema,
-  completeTaskBatchSchema,
-  completeTaskSchema,
-  createListChangesSchema,
-  createPageSchema,
-  createTaskSchema,
-  idParamsSchema,
-  noContentSchema,
-  snoozeTaskSchema,
-  taskBatchResultSchema,
-  taskBatchSchema,
-  taskQuerySchema,
-  taskSchema,
-} from '@plotling/contract';
+import { changesQuerySchema, completeTaskBatchSchema, completeTaskSchema, createListChangesSchema, createPageSchema, createTaskSchema, idParamsSchema, noContentSchema, snoozeTaskSchema, taskBatchResultSchema, taskBatchSchema, taskQuerySchema, taskSchema, updateTaskSchema } from '@plotling/contract';
 import { createRecordId } from '../../../http/record-id';
 import type { RouteModule } from '../../../http/route-module';
 import { completeTask, completeTasks, undoCompletions } from './completion.service';
 import { getTask, listTaskChanges, listTasks } from './task-list.service';
-import { createCustomTask, deleteCustomTask, snoozeTask } from './task.service';
+import { cancelSnooze, createCustomTask, deleteCustomTask, snoozeTask, updateCustomTask } from './task.service';
 
 export const registerTaskRoutes: RouteModule = (router, context) => {
   const params = idParamsSchema;
@@ -49,6 +35,10 @@ export const registerTaskRoutes: RouteModule = (router, context) => {
     getTask(context, request.actor, request.params.id),
   );
 
+  router.patch('/tasks/:id', { schema: { params, body: updateTaskSchema, response } }, (request) =>
+    updateCustomTask(context, request.actor, request.params.id, request.body),
+  );
+
   router.delete(
     '/tasks/:id',
     { schema: { params, response: { 204: noContentSchema } } },
@@ -70,6 +60,10 @@ export const registerTaskRoutes: RouteModule = (router, context) => {
     (request) => snoozeTask(context, request.actor, request.params.id, request.body.until),
   );
 
+  router.delete('/tasks/:id/snooze', { schema: { params, response } }, (request) =>
+    cancelSnooze(context, request.actor, request.params.id),
+  );
+
   router.post(
     '/tasks/complete',
     { schema: { body: completeTaskBatchSchema, response: batchResponse } },
@@ -79,6 +73,6 @@ export const registerTaskRoutes: RouteModule = (router, context) => {
   router.post(
     '/tasks/undo',
     { schema: { body: taskBatchSchema, response: batchResponse } },
-    (request) => undoCompletions(context, request.actor, request.body.taskIds),
+    (request) => undoCompletions(context, request.actor, request.body),
   );
 };

@@ -1,24 +1,18 @@
-import {
-  addDays,
-  countDaysBetween,
-  getLaterDate,
-  LIVING_STATUSES,
-  type CreateTaskInput,
-  type Task,
-} from '@plotling/contract';
+import { addDays, countDaysBetween, getLaterDate, getTaskIdentity, getTaskKind, getTaskTiming, type CreateTaskInput, type Task, type UpdateTaskInput } from '@plotling/contract';
 import { IsNull } from 'typeorm';
 import type { Actor, AppContext } from '../../../context';
-import { queryRows } from '../../../database/query';
-import { ApiError, createNotFoundError } from '../../../lib/api-error';
+import { ApiError } from '../../../lib/api-error';
 import { addLocalDays } from '../../../lib/local-time';
 import { enforceRateLimit, type RateLimit } from '../../../lib/rate-limit';
 import { revokeTodaysPoints } from '../score/score.service';
 import type { GardenDay } from './garden-day';
 import { runWithReplan } from './planning.service';
-import { findOwnTasks, getTask } from './task-list.service';
+import { assertLivingPlants, getOwnTaskEntity, getTask } from './task-list.service';
 import { TaskEntity } from './task.entity';
 
 const CUSTOM_TASK_LIMIT: RateLimit = { name: 'custom-task', maxRequests: 500, windowSeconds: 3600 };
+
+const NO_SNOOZE = { state: 'pending', snoozedUntil: null, snoozedFrom: null } as const;
 
 export async function createCustomTask(
   context: AppContext,
@@ -27,35 +21,49 @@ export async function createCustomTask(
   input: CreateTaskInput,
 ): Promise<Task> {
   await enforceRateLimit(context, CUSTOM_TASK_LIMIT, actor.userId);
-  await runWithReplan(context, actor, async (transaction, day) => {
+  await runWithReplan(context, actor, async (transaction, day, scope) => {
     if (await transaction.database.existsBy(TaskEntity, { id })) return;
-    if (input.dueOn < day.today) {
-      throw new ApiError('dateInPast', `dueOn ${input.dueOn} is before ${day.today}`);
-    }
-    if (input.plantId) await assertLivingPlant(transaction, day.gardenId, input.plantId);
+    assertNotPast(input.dueOn, day);
+    if (input.plantId) await assertLivingPlants(transaction, day.gardenId, [input.plantId]);
 
-    await transaction.database.insert(TaskEntity, {
+    const task = {
+      ...getTaskIdentity('custom'),
       id,
       gardenId: day.gardenId,
-      plantId: input.plantId,
-      type: 'custom',
-      origin: 'user',
+      plantId: input.plantId ?? null,
       title: input.title,
       dueOn: input.dueOn,
       remindAt: input.remindAt ? new Date(input.remindAt) : null,
-    });
+    };
+    scope.addTasks([task]);
+    await transaction.database.insert(TaskEntity, task);
+  });
+  return getTask(context, actor, id);
+}
+
+/** A new `dueOn` ends a snooze, and moves the reminder along unless `remindAt` is given. */
+export async function updateCustomTask(context: AppContext, actor: Actor, id: string, input: UpdateTaskInput): Promise<Task> {
+  await runWithReplan(context, actor, async (transaction, day, scope) => {
+    const task = await getOwnTaskEntity(transaction, actor, { id, type: 'custom' });
+    assertOpen(task);
+    scope.addTasks([task]);
+
+    const { title = task.title, dueOn = task.dueOn, remindAt } = input;
+    const changes: Partial<TaskEntity> = { title };
+    if (dueOn !== task.dueOn) {
+      assertNotPast(dueOn, day);
+      Object.assign(changes, moveTask(task, dueOn, actor), NO_SNOOZE);
+    }
+    if (remindAt !== undefined) changes.remindAt = remindAt === null ? null : new Date(remindAt);
+    await transaction.database.update(TaskEntity, { id }, changes);
   });
   return getTask(context, actor, id);
 }
 
 export function deleteCustomTask(context: AppContext, actor: Actor, id: string): Promise<void> {
-  return runWithReplan(context, actor, async (transaction, { gardenId }) => {
-    const { affected } = await transaction.database.delete(TaskEntity, {
-      id,
-      gardenId,
-      type: 'custom',
-    });
-    if (!affected) throw createNotFoundError('custom task', id);
+  return runWithReplan(context, actor, async (transaction, _day, scope) => {
+    scope.addTasks([await getOwnTaskEntity(transaction, actor, { id, type: 'custom' })]);
+    await transaction.database.delete(TaskEntity, { id });
     await revokeTodaysPoints(transaction, actor, [id]);
   });
 }
@@ -66,28 +74,42 @@ export async function snoozeTask(
   id: string,
   until: string | undefined,
 ): Promise<Task> {
-  await runWithReplan(context, actor, async (transaction, day) => {
-    const [task] = await findOwnTasks(transaction, actor, [id]);
-    if (!task) throw createNotFoundError('task', id);
-    if (task.closedOn) throw new ApiError('taskClosed', `task ${id} closed on ${task.closedOn}`);
-    if (task.origin === 'frost') {
-      throw new ApiError('invalidRequest', `task ${id} has origin frost and cannot be snoozed`);
+  await runWithReplan(context, actor, async (transaction, { today }, scope) => {
+    const task = await getOwnTaskEntity(transaction, actor, { id });
+    assertOpen(task);
+    if (getTaskTiming(task) === 'deadline') {
+      throw new ApiError('invalidRequest', `task ${id} of kind ${getTaskKind(task)} cannot be snoozed`);
     }
+    scope.addTasks([task]);
 
-    const earliestDate = addDays(getLaterDate(task.dueOn, day.today), 1);
-    const dueOn = until ?? earliestDate;
+    const nextDate = addDays(getLaterDate(task.dueOn, today), 1);
+    const earliestDate = task.state === 'snoozed' ? today : nextDate;
+    const dueOn = until ?? nextDate;
     if (dueOn === task.snoozedUntil) return;
     if (dueOn < earliestDate) {
       throw new ApiError('dateInPast', `until ${dueOn} is before ${earliestDate}`);
     }
 
-    const shiftDays = countDaysBetween(task.dueOn, dueOn);
-    const remindAt = task.remindAt && addLocalDays(task.remindAt, shiftDays, actor.timeZone);
-    await transaction.database.update(
-      TaskEntity,
-      { id },
-      { state: 'snoozed', dueOn, snoozedUntil: dueOn, remindAt },
-    );
+    await transaction.database.update(TaskEntity, { id }, {
+      ...moveTask(task, dueOn, actor),
+      state: dueOn > today ? 'snoozed' : 'pending',
+      snoozedUntil: dueOn,
+      snoozedFrom: task.snoozedUntil ? task.snoozedFrom : task.dueOn,
+    });
+  });
+  return getTask(context, actor, id);
+}
+
+/** Returns the task to its date before the snooze. A task that is not snoozed stays as it is. */
+export async function cancelSnooze(context: AppContext, actor: Actor, id: string): Promise<Task> {
+  await runWithReplan(context, actor, async (transaction, { today }, scope) => {
+    const task = await getOwnTaskEntity(transaction, actor, { id });
+    assertOpen(task);
+    scope.addTasks([task]);
+    if (task.snoozedUntil === null) return;
+
+    const changes = { ...moveTask(task, task.snoozedFrom ?? today, actor), ...NO_SNOOZE };
+    await transaction.database.update(TaskEntity, { id }, changes);
   });
   return getTask(context, actor, id);
 }
@@ -105,6 +127,11 @@ export async function cancelPlantTasks(
   );
 }
 
+/** Undoes `cancelPlantTasks` for the gardener's own tasks; the planner recreates its own. */
+export async function restoreCustomTasks({ database }: AppContext, plantId: string): Promise<void> {
+  await database.update(TaskEntity, { plantId, type: 'custom', state: 'cancelled' }, { ...NO_SNOOZE, closedOn: null });
+}
+
 export async function listDoneTaskIds(
   { database }: AppContext,
   plantId: string,
@@ -116,11 +143,16 @@ export async function listDoneTaskIds(
   return tasks.map((task) => task.id);
 }
 
-async function assertLivingPlant({ database }: AppContext, gardenId: string, plantId: string) {
-  const plants = await queryRows(
-    database,
-    'SELECT id FROM plants WHERE id = $1 AND "gardenId" = $2 AND status = ANY($3)',
-    [plantId, gardenId, LIVING_STATUSES],
-  );
-  if (plants.length === 0) throw createNotFoundError('living plant', plantId);
+/** The reminder keeps its time of day. */
+function moveTask(task: TaskEntity, dueOn: string, { timeZone }: Actor) {
+  const shiftDays = countDaysBetween(task.dueOn, dueOn);
+  return { dueOn, remindAt: task.remindAt && addLocalDays(task.remindAt, shiftDays, timeZone) };
+}
+
+function assertOpen({ id, closedOn }: TaskEntity): void {
+  if (closedOn) throw new ApiError('taskClosed', `task ${id} closed on ${closedOn}`);
+}
+
+function assertNotPast(dueOn: string, { today }: GardenDay): void {
+  if (dueOn < today) throw new ApiError('dateInPast', `dueOn ${dueOn} is before ${today}`);
 }

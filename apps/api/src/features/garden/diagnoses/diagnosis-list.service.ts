@@ -1,26 +1,21 @@
-import {
-  dateTimeSchema,
-  idSchema,
-  type Diagnosis,
-  type DiagnosisQuery,
-  type Page,
-  type Photo,
-} from '@plotling/contract';
-import { z } from 'zod';
+import type { Diagnosis, DiagnosisQuery, Page, Photo } from '@plotling/contract';
+import { Any } from 'typeorm';
 import type { Actor, AppContext } from '../../../context';
-import { createPage, decodeCursor } from '../../../database/keyset';
-import { queryRows } from '../../../database/query';
 import { createNotFoundError } from '../../../lib/api-error';
 import { getPhotosById } from '../../account/media/photo.service';
 import { requireGardenId } from '../../access/garden-access';
-import type { DiagnosisEntity, RecoveryCheckEntity } from './diagnosis.entities';
+import { DiagnosisEntity, RecoveryCheckEntity } from './diagnosis.entities';
 import { getTrend } from './diagnosis.rules';
 import { getProblem, localizeProblem } from '../../knowledge/problems/problem-catalog';
+import { findEntityPage } from '../../../database/entity-page';
+import { PlantEntity } from '../plants/plant.entity';
 
-const sortKeySchema = z.tuple([dateTimeSchema, idSchema]);
-
-const SELECT_GARDEN_DIAGNOSES = `
-  SELECT * FROM diagnoses WHERE "plantId" IN (SELECT id FROM plants WHERE "gardenId" = $1)`;
+function selectOwnDiagnoses({ database }: AppContext, actor: Actor) {
+  return database
+    .createQueryBuilder(DiagnosisEntity, 'diagnosis')
+    .innerJoin(PlantEntity, 'plant', 'plant.id = diagnosis.plantId')
+    .where('plant.gardenId = :gardenId', { gardenId: requireGardenId(actor) });
+}
 
 /** Newest first. */
 export async function listDiagnoses(
@@ -28,15 +23,9 @@ export async function listDiagnoses(
   actor: Actor,
   query: DiagnosisQuery,
 ): Promise<Page<Diagnosis>> {
-  const [beforeTime, beforeId] = decodeCursor(query.cursor, sortKeySchema) ?? [];
-  const rows = await queryRows<DiagnosisEntity>(
-    context.database,
-    `${SELECT_GARDEN_DIAGNOSES} AND ($2::uuid IS NULL OR "plantId" = $2)
-       AND ($3::timestamptz IS NULL OR ("createdAt", id) < ($3, $4::uuid))
-     ORDER BY "createdAt" DESC, id DESC LIMIT $5`,
-    [requireGardenId(actor), query.plantId, beforeTime, beforeId, query.limit + 1],
-  );
-  const page = createPage(rows, query.limit, (row) => [row.createdAt.toISOString(), row.id]);
+  const builder = selectOwnDiagnoses(context, actor);
+  if (query.plantId) builder.andWhere({ plantId: query.plantId });
+  const page = await findEntityPage(builder, query, { timeColumn: 'createdAt' });
   return { ...page, items: await presentDiagnoses(context, actor, page.items) };
 }
 
@@ -45,11 +34,7 @@ export async function getDiagnosis(
   actor: Actor,
   id: string,
 ): Promise<Diagnosis> {
-  const rows = await queryRows<DiagnosisEntity>(
-    context.database,
-    `${SELECT_GARDEN_DIAGNOSES} AND id = $2`,
-    [requireGardenId(actor), id],
-  );
+  const rows = await selectOwnDiagnoses(context, actor).andWhere({ id }).getMany();
   const [diagnosis] = await presentDiagnoses(context, actor, rows);
   if (!diagnosis) throw createNotFoundError('diagnosis', id);
   return diagnosis;
@@ -61,11 +46,8 @@ async function presentDiagnoses(
   rows: DiagnosisEntity[],
 ): Promise<Diagnosis[]> {
   if (rows.length === 0) return [];
-  const checkRows = await queryRows<RecoveryCheckEntity>(
-    context.database,
-    'SELECT * FROM recovery_checks WHERE "diagnosisId" = ANY($1) ORDER BY "sequenceNumber"',
-    [rows.map((row) => row.id)],
-  );
+  const checkRows = await context.database.find(RecoveryCheckEntity, {
+ where: { diagnosisId: Any(rows.map((row) => row.id)) }, order: { sequenceNumber: 'ASC' } });
   const photosById = await getPhotosById(
     context,
     [...rows, ...checkRows].map((row) => row.photoId),

@@ -30,6 +30,9 @@ export class DiagnosisEntity {
   @Column('text', { default: 'open' })
   state!: Diagnosis['state'];
 
+  @Column('boolean', { default: false })
+  isWorsening!: boolean;
+
   @Column('date')
   followUpOn!: string;
 

@@ -10,6 +10,7 @@ import type { ProblemPrediction } from '../../../adapters/recognizer/recognizer'
 
 type Extent = 'small' | 'medium' | 'large';
 
+const EARLY_FOLLOW_UP_DAYS = 3;
 const MIN_MEDIUM_FRACTION = 0.1;
 const MIN_LARGE_FRACTION = 0.35;
 
@@ -47,4 +48,8 @@ export function getTrend(severities: Severity[]): Diagnosis['trend'] {
   const [previous, latest] = severities.slice(-2);
   if (previous === undefined || latest === undefined) return null;
   return compareSeverities(previous, latest);
+}
+
+export function getFollowUpDays({ followUpDays }: Problem, isWorsening: boolean): number {
+  return isWorsening ? Math.min(followUpDays, EARLY_FOLLOW_UP_DAYS) : followUpDays;
 }

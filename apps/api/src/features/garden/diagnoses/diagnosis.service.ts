@@ -1,10 +1,4 @@
-import {
-  addDays,
-  RESOLVED_SEVERITY,
-  type CreateDiagnosisInput,
-  type CreateRecoveryCheckInput,
-  type Diagnosis,
-} from '@plotling/contract';
+import { addDays, isSeverityWorsening, RESOLVED_SEVERITY, type CreateDiagnosisInput, type CreateRecoveryCheckInput, type Diagnosis } from '@plotling/contract';
 import { listHostProblems } from '@plotling/data';
 import type { Actor, AppContext } from '../../../context';
 import { ApiError } from '../../../lib/api-error';
@@ -24,6 +18,7 @@ import { findCareSheet } from '../../knowledge/species/species-catalog';
 import { getDiagnosis } from './diagnosis-list.service';
 import { DiagnosisEntity, RecoveryCheckEntity } from './diagnosis.entities';
 import { getProblem } from '../../knowledge/problems/problem-catalog';
+import { getFollowUpDays } from './diagnosis.rules';
 
 const WRITE_LIMIT: RateLimit = { name: 'diagnosis', maxRequests: 300, windowSeconds: 3600 };
 
@@ -34,10 +29,11 @@ export async function createDiagnosis(
   input: CreateDiagnosisInput,
 ): Promise<Diagnosis> {
   await enforceRateLimit(context, WRITE_LIMIT, actor.userId);
-  await runWithReplan(context, actor, async (transaction, day) => {
+  await runWithReplan(context, actor, async (transaction, day, scope) => {
     if (await transaction.database.existsBy(DiagnosisEntity, { id })) return;
     const plant = await getLivingPlantEntity(transaction, actor, input.plantId);
     const problem = getHostProblem(plant.speciesName, input.problemCode);
+    scope.addPlantTasks([plant.id]);
     await addPlantPhoto(transaction, actor, plant.id, input.photoId);
 
     const diagnosis = {
@@ -47,9 +43,14 @@ export async function createDiagnosis(
       diagnosedOn: day.today,
       createdAt: context.clock.now(),
     };
+    if (input.severity === RESOLVED_SEVERITY) {
+      // Nothing was cured, so it earns no points.
+      await transaction.database.insert(DiagnosisEntity, { ...diagnosis, state: 'resolved', resolvedOn: day.today });
+      return;
+    }
     await transaction.database.insert(DiagnosisEntity, diagnosis);
     await scheduleDiagnosisTask(transaction, day, diagnosis, 'treat');
-    await scheduleDiagnosisTask(transaction, day, diagnosis, 'check');
+    await scheduleDiagnosisTask(transaction, day, diagnosis, 'recheck');
     await refreshPlantStatus(transaction, plant.id);
   });
   return getDiagnosis(context, actor, id);
@@ -62,13 +63,14 @@ export async function createRecoveryCheck(
   input: CreateRecoveryCheckInput,
 ): Promise<Diagnosis> {
   await enforceRateLimit(context, WRITE_LIMIT, actor.userId);
-  await runWithReplan(context, actor, async (transaction, day) => {
+  await runWithReplan(context, actor, async (transaction, day, scope) => {
     if (await transaction.database.existsBy(RecoveryCheckEntity, { id })) return;
     const { plantId, state, checks } = await getDiagnosis(transaction, actor, diagnosisId);
     if (state === 'resolved') {
       throw new ApiError('diagnosisResolved', `diagnosis ${diagnosisId} is already resolved`);
     }
     const plant = await getLivingPlantEntity(transaction, actor, plantId);
+    scope.addPlantTasks([plant.id]);
     await addPlantPhoto(transaction, actor, plant.id, input.photoId);
 
     await transaction.database.insert(RecoveryCheckEntity, {
@@ -98,8 +100,9 @@ export async function closeDiagnosis(
   actor: Actor,
   id: string,
 ): Promise<Diagnosis> {
-  await runWithReplan(context, actor, async (transaction, day) => {
+  await runWithReplan(context, actor, async (transaction, day, scope) => {
     const diagnosis = await getDiagnosis(transaction, actor, id);
+    scope.addPlantTasks([diagnosis.plantId]);
     if (diagnosis.state !== 'resolved') await markResolved(transaction, actor, day, diagnosis);
   });
   return getDiagnosis(context, actor, id);
@@ -107,8 +110,9 @@ export async function closeDiagnosis(
 
 /** Also deletes its checks and tasks. The photos stay with the plant. */
 export function deleteDiagnosis(context: AppContext, actor: Actor, id: string): Promise<void> {
-  return runWithReplan(context, actor, async (transaction) => {
+  return runWithReplan(context, actor, async (transaction, _day, scope) => {
     const { plantId } = await getDiagnosis(transaction, actor, id);
+    scope.addPlantTasks([plantId]);
     const taskIds = await listDiagnosisTaskIds(transaction, id);
     await revokeTodaysPoints(transaction, actor, [id, ...taskIds]);
     await transaction.database.delete(DiagnosisEntity, { id });
@@ -128,9 +132,10 @@ function getHostProblem(speciesName: string, problemCode: string) {
 
 async function markRecovering(transaction: AppContext, day: GardenDay, diagnosis: Diagnosis) {
   const { id, plantId, problemCode, trend } = diagnosis;
-  const followUpOn = addDays(day.today, getProblem(problemCode).followUpDays);
-  await transaction.database.update(DiagnosisEntity, { id }, { state: 'recovering', followUpOn });
-  await scheduleDiagnosisTask(transaction, day, { id, plantId, followUpOn }, 'check');
+  const isWorsening = isSeverityWorsening([diagnosis, ...diagnosis.checks].map((entry) => entry.severity));
+  const followUpOn = addDays(day.today, getFollowUpDays(getProblem(problemCode), isWorsening));
+  await transaction.database.update(DiagnosisEntity, { id }, { state: 'recovering', isWorsening, followUpOn });
+  await scheduleDiagnosisTask(transaction, day, { ...diagnosis, followUpOn }, 'recheck');
   if (trend === 'worse') await scheduleDiagnosisTask(transaction, day, diagnosis, 'treat');
   await refreshPlantStatus(transaction, plantId);
 }
@@ -141,7 +146,7 @@ async function markResolved(
   day: GardenDay,
   { id, plantId }: Diagnosis,
 ) {
-  const changes = { state: 'resolved', resolvedOn: day.today } as const;
+  const changes = { state: 'resolved', isWorsening: false, resolvedOn: day.today } as const;
   await transaction.database.update(DiagnosisEntity, { id }, changes);
   await cancelDiagnosisTasks(transaction, day, id);
   await refreshPlantStatus(transaction, plantId);

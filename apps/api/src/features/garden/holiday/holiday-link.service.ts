@@ -1,24 +1,25 @@
 import { randomUUID } from 'node:crypto';
 import type { HolidayDates, HolidayLinkStatus } from '@plotling/contract';
-import { LessThan, MoreThanOrEqual } from 'typeorm';
+import { LessThan } from 'typeorm';
 import type { Actor, AppContext } from '../../../context';
-import { queryRows } from '../../../database/query';
 import { ApiError } from '../../../lib/api-error';
 import { hashToken, signMessage } from '../../../lib/secrets';
 import { getGardenDay, type GardenDay } from '../agenda/garden-day';
 import { getPlannedGardenDay } from '../agenda/planning.service';
 import { getTaskBatch } from '../agenda/task-list.service';
-import type { TaskEntity } from '../agenda/task.entity';
+import { TaskEntity } from '../agenda/task.entity';
 import { requireGardenId, runInGardenTransaction } from '../../access/garden-access';
-import { HolidayLinkEntity } from './holiday.entities';
+import { HolidayCompletionEntity, HolidayLinkEntity } from './holiday.entities';
 
 const LISTED_COMPLETION_COUNT = 50;
 
-/** SQL for the tasks that are done through the link whose id is `$1`. */
-export const SELECT_COMPLETED_TASKS = `
-  SELECT tasks.* FROM holiday_completions completions
-  JOIN tasks ON tasks.id = completions."taskId" AND tasks."completedAt" = completions."completedAt"
-  WHERE completions."linkId" = $1`;
+/** The tasks that are done through the link, under the alias `task`. */
+export function selectCompletedTasks({ database }: AppContext, linkId: string) {
+  return database
+    .createQueryBuilder(TaskEntity, 'task')
+    .innerJoin(HolidayCompletionEntity, 'completion', 'completion.taskId = task.id AND completion.completedAt = task.completedAt')
+    .where('completion.linkId = :linkId', { linkId });
+}
 
 export function getRoundPath(token: string): string {
   return `/h/${token}`;
@@ -29,22 +30,18 @@ export async function getHolidayLinkStatus(
   actor: Actor,
 ): Promise<HolidayLinkStatus> {
   const { gardenId, today } = await getGardenDay(context, requireGardenId(actor));
-  const link = await context.database.findOneBy(HolidayLinkEntity, {
-    gardenId,
-    endsOn: MoreThanOrEqual(today),
-  });
+  const link = await context.database.findOneBy(HolidayLinkEntity, { gardenId });
   if (!link) return { link: null };
 
-  const rows = await queryRows<TaskEntity>(
-    context.database,
-    `${SELECT_COMPLETED_TASKS} ORDER BY tasks."completedAt" DESC, tasks.id LIMIT $2`,
-    [link.id, LISTED_COMPLETION_COUNT],
-  );
+  const rows = await selectCompletedTasks(context, link.id).orderBy('task.completedAt', 'DESC').addOrderBy('task.id').limit(LISTED_COMPLETION_COUNT).getMany();
   const taskIds = rows.map((row) => row.id);
   const { items } = await getTaskBatch(context, actor, taskIds);
   const completedTasks = taskIds.flatMap((id) => items.find((task) => task.id === id) ?? []);
+  const holiday = { startsOn: link.startsOn, endsOn: link.endsOn, completedTasks };
+  if (link.endsOn < today) return { link: null, endedHoliday: holiday };
+
   const url = context.settings.PUBLIC_URL + getRoundPath(deriveToken(context, link.id));
-  return { link: { url, startsOn: link.startsOn, endsOn: link.endsOn, completedTasks } };
+  return { link: { ...holiday, url } };
 }
 
 /** A valid link keeps its URL. An expired one is replaced, so it never works again. */

@@ -1,7 +1,8 @@
-import { getLaterDate, type Exposure } from '@plotling/contract';
+import { addDays, getLaterDate, getTaskKind, type Exposure } from '@plotling/contract';
 import type { GardenDay } from '../agenda/garden-day';
 import { findSkip, projectWateringDates } from '../agenda/planner/watering.rules';
 import type { TaskEntity } from '../agenda/task.entity';
+import { TASK_RULES, type HolidayAction } from '../agenda/planner/task-rules';
 
 export interface RoundPlant {
   id: string;
@@ -16,11 +17,11 @@ export interface RoundPlant {
 export interface RoundItem {
   /** Null for a projected watering. */
   taskId: string | null;
-  action: 'water' | 'harvest' | 'protect';
+  action: HolidayAction;
   /** One plant, or all that a frost task names. */
   plants: RoundPlant[];
   state: 'open' | 'done' | 'skipped';
-  adjustment: 'rain' | 'frozen' | 'heat' | 'missedRain' | null;
+  adjustment: 'rain' | 'frozen' | 'heat' | 'missedRain' | 'wetSoil' | null;
 }
 
 type RoundDay = Pick<GardenDay, 'today' | 'forecast'>;
@@ -35,6 +36,8 @@ export function planRound(
   date: string,
 ): RoundItem[] {
   const plantsById = new Map<string | null, RoundPlant>(plants.map((plant) => [plant.id, plant]));
+  const getWorkKey = (task: TaskEntity) => `${getTaskKind(task)}:${task.plantId}`;
+  const doneKeys = new Set(tasks.filter((task) => task.state === 'done').map(getWorkKey));
 
   return tasks.flatMap((task): RoundItem[] => {
     const taskPlants = (task.frostPlantIds ?? [task.plantId]).flatMap(
@@ -44,7 +47,9 @@ export function planRound(
     const action = plant && getSharedAction(task, plant);
     if (!action) return [];
 
-    const taskDate = task.closedOn ?? getLaterDate(task.dueOn, day.today);
+    // A harvest stays open after a picking, and is asked for again the next day.
+    const firstDate = doneKeys.has(getWorkKey(task)) && task.plantId ? addDays(day.today, 1) : day.today;
+    const taskDate = task.closedOn ?? getLaterDate(task.dueOn, firstDate);
     if (taskDate === date) {
       const state = task.state === 'done' || task.state === 'skipped' ? task.state : 'open';
       return [
@@ -57,16 +62,16 @@ export function planRound(
   });
 }
 
-/** Custom tasks, diagnoses, pruning and harvests that have a poisonous lookalike are not shared. */
-function getSharedAction(task: TaskEntity, plant: RoundPlant): RoundItem['action'] | null {
-  if (task.type === 'water') return 'water';
-  if (task.type === 'harvest' && !plant.hasToxicLookalike) return 'harvest';
-  return task.origin === 'frost' ? 'protect' : null;
+/** A visitor is not asked to pick a crop that has a poisonous lookalike. */
+function getSharedAction(task: TaskEntity, plant: RoundPlant): HolidayAction | null {
+  const action = TASK_RULES[getTaskKind(task)].holidayAction;
+  return action === 'harvest' && plant.hasToxicLookalike ? null : action;
 }
 
 function getAdjustment(task: TaskEntity): RoundItem['adjustment'] {
   if (task.state === 'done') return null;
   if (task.skipReason) return SKIP_ADJUSTMENTS[task.skipReason];
+  if (task.problemCode) return 'wetSoil';
   if (task.weatherTag === 'moved for heat') return 'heat';
   return task.missedRain ? 'missedRain' : null;
 }

@@ -1,15 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import type { Readable } from 'node:stream';
-import {
-  addDays,
-  countDaysBetween,
-  DEFAULT_LANGUAGE,
-  getLaterDate,
-  LIVING_STATUSES,
-  type Language,
-} from '@plotling/contract';
-import { IsNull } from 'typeorm';
+import { addDays, countDaysBetween, DEFAULT_LANGUAGE, getLaterDate, getTaskTiming, LIVING_STATUSES, type Language } from '@plotling/contract';
+import { Any, IsNull } from 'typeorm';
 import type { AppContext } from '../../../context';
-import { queryRows } from '../../../database/query';
 import { publishEvent } from '../../../events/publish-event';
 import { createNotFoundError } from '../../../lib/api-error';
 import { enforceRateLimit, type RateLimit } from '../../../lib/rate-limit';
@@ -18,15 +11,14 @@ import type { GardenDay } from '../agenda/garden-day';
 import { runWithReplan } from '../agenda/planning.service';
 import { TaskEntity } from '../agenda/task.entity';
 import { openPhotoFile } from '../../account/media/photo-files';
-import {
-  PLANT_SUMMARY_COLUMNS,
-  toPlantSummary,
-  type PlantSummaryRow,
-} from '../../knowledge/species/plant-summary';
+import { toPlantSummary } from '../../knowledge/species/plant-summary';
 import { findCareSheet } from '../../knowledge/species/species-catalog';
-import { resolveToken, SELECT_COMPLETED_TASKS } from './holiday-link.service';
+import { findWithComputed } from '../../../database/entity-page';
+import { PlantEntity } from '../plants/plant.entity';
+import { LATEST_PHOTO_ID } from '../plants/plant.queries';
+import { resolveToken, selectCompletedTasks } from './holiday-link.service';
 import { HolidayCompletionEntity } from './holiday.entities';
-import { planRound, type RoundItem, type RoundPlant } from './round.rules';
+import { planRound, type RoundItem } from './round.rules';
 
 export interface Round {
   today: string;
@@ -43,11 +35,6 @@ export interface RoundUpdate {
 }
 
 const UPDATE_LIMIT: RateLimit = { name: 'holiday-round', maxRequests: 2000, windowSeconds: 3600 };
-
-const LATEST_PHOTO_ID = `(
-  SELECT photos.id FROM plant_photos JOIN photos ON photos.id = plant_photos."photoId"
-  WHERE plant_photos."plantId" = plants.id ORDER BY photos."takenAt" DESC LIMIT 1
-)`;
 
 /** A `requestedDate` outside the holiday's remaining days gives the first of them. */
 export async function getRound(
@@ -79,13 +66,13 @@ export async function updateRound(
   const { gardenId, ownerId } = (await resolveToken(context, token)).day;
   await enforceRateLimit(context, UPDATE_LIMIT, ownerId);
 
-  await runWithReplan(context, { gardenId }, async (transaction, day) => {
+  await runWithReplan(context, { gardenId }, async (transaction, day, scope) => {
     // The owner may have revoked the link while this request waited for the lock.
     const { link } = await resolveToken(transaction, token);
     if (day.today < link.startsOn) return;
 
     const applyUpdate = action === 'complete' ? completeRoundTasks : undoRoundTasks;
-    await applyUpdate(transaction, day, link.id, taskIds);
+    scope.addTasks(await applyUpdate(transaction, day, link.id, taskIds));
     await publishEvent(
       transaction,
       { type: 'holidayRoundChanged' },
@@ -101,33 +88,28 @@ export async function openRoundPhoto(
   plantId: string,
 ): Promise<Readable> {
   const { link } = await resolveToken(context, token);
-  const [plant] = await queryRows<Pick<RoundPlant, 'photoId'>>(
-    context.database,
-    `SELECT ${LATEST_PHOTO_ID} AS "photoId" FROM plants
-     WHERE id = $1 AND "gardenId" = $2 AND status = ANY($3)`,
-    [plantId, link.gardenId, LIVING_STATUSES],
-  );
+  const [plant] = await findLivingPlants(context, { id: plantId, gardenId: link.gardenId });
   if (!plant?.photoId) throw createNotFoundError('photo of plant', plantId);
   return openPhotoFile(context, plant.photoId, 'thumbnail');
 }
 
+function findLivingPlants({ database }: AppContext, where: { gardenId: string; id?: string }) {
+  const builder = database.createQueryBuilder(PlantEntity, 'plants').where({ ...where, status: Any(LIVING_STATUSES) });
+  return findWithComputed(builder, { photoId: LATEST_PHOTO_ID });
+}
+
 async function listRoundItems(
-  { database }: AppContext,
+  context: AppContext,
   day: GardenDay,
   date: string,
   language: Language,
 ): Promise<RoundItem[]> {
   const { gardenId, today } = day;
-  const tasks = await database.findBy(TaskEntity, [
+  const tasks = await context.database.findBy(TaskEntity, [
     { gardenId, closedOn: IsNull() },
     { gardenId, closedOn: today, state: 'done' },
   ]);
-  const rows = await queryRows<PlantSummaryRow & Pick<RoundPlant, 'exposure' | 'photoId'>>(
-    database,
-    `SELECT ${PLANT_SUMMARY_COLUMNS}, exposure, ${LATEST_PHOTO_ID} AS "photoId"
-     FROM plants WHERE "gardenId" = $1 AND status = ANY($2)`,
-    [gardenId, LIVING_STATUSES],
-  );
+  const rows = await findLivingPlants(context, { gardenId });
   const plants = rows.map((row) => ({
     ...row,
     name: toPlantSummary(row, language).commonName,
@@ -141,18 +123,27 @@ async function completeRoundTasks(
   day: GardenDay,
   linkId: string,
   requestedIds: string[],
-): Promise<void> {
+): Promise<TaskEntity[]> {
   const items = await listRoundItems(context, day, day.today, DEFAULT_LANGUAGE);
   const taskIds = items
     .filter((item) => item.state === 'open')
     .flatMap((item) => item.taskId ?? [])
     .filter((taskId) => requestedIds.includes(taskId));
-  if (taskIds.length === 0) return;
+  if (taskIds.length === 0) return [];
 
   const completedAt = context.clock.now();
-  await markTasksDone(context, day, taskIds, completedAt);
-  const completions = taskIds.map((taskId) => ({ taskId, linkId, completedAt }));
+  const tasks = await context.database.findBy(TaskEntity, { id: Any(taskIds) });
+  // A window lasts beyond the holiday, so the visitor completes a copy and the owner's stays open.
+  const copies = tasks
+    .filter((task) => getTaskTiming(task) === 'window')
+    .map(({ gardenId, plantId, type, origin }) => ({ id: randomUUID(), gardenId, plantId, type, origin, dueOn: day.today }));
+  await context.database.insert(TaskEntity, copies);
+  const doneIds = [...copies, ...tasks.filter((task) => getTaskTiming(task) !== 'window')].map((task) => task.id);
+
+  await markTasksDone(context, day, doneIds, completedAt);
+  const completions = doneIds.map((taskId) => ({ taskId, linkId, completedAt }));
   await context.database.upsert(HolidayCompletionEntity, completions, ['taskId']);
+  return tasks;
 }
 
 async function undoRoundTasks(
@@ -160,21 +151,18 @@ async function undoRoundTasks(
   day: GardenDay,
   linkId: string,
   requestedIds: string[],
-): Promise<void> {
+): Promise<TaskEntity[]> {
   const tasks = await listUndoableTasks(context, day, linkId);
   const requestedTasks = tasks.filter((task) => requestedIds.includes(task.id));
   await markTasksOpen(context, day, requestedTasks);
+  return requestedTasks;
 }
 
 /** The tasks that were completed today through this link. */
 function listUndoableTasks(
-  { database }: AppContext,
+  context: AppContext,
   day: GardenDay,
   linkId: string,
 ): Promise<TaskEntity[]> {
-  return queryRows<TaskEntity>(
-    database,
-    `${SELECT_COMPLETED_TASKS} AND tasks."closedOn" = $2 ORDER BY tasks."dueOn"`,
-    [linkId, day.today],
-  );
+  return selectCompletedTasks(context, linkId).andWhere({ closedOn: day.today }).orderBy('task.dueOn').getMany();
 }

@@ -1,15 +1,15 @@
 import { LIVING_STATUSES, type Diagnosis } from '@plotling/contract';
 import { Any } from 'typeorm';
 import type { Actor, AppContext } from '../../../context';
-import { queryRows } from '../../../database/query';
 import { ApiError } from '../../../lib/api-error';
 import { scheduleDiagnosisTask } from '../agenda/diagnosis-task.service';
 import type { GardenDay } from '../agenda/garden-day';
+import { restoreCustomTasks } from '../agenda/task.service';
 import { getOwnPlantEntity } from './plant-list.service';
-import { derivePlantStatus } from './plant-status.rules';
+import { derivePlantHealth } from './plant-status.rules';
 import { PlantEntity } from './plant.entity';
 
-type PlantDiagnosisRow = Pick<Diagnosis, 'id' | 'plantId' | 'state' | 'followUpOn'>;
+type PlantDiagnosisRow = Pick<Diagnosis, 'id' | 'plantId' | 'problemCode' | 'state' | 'isWorsening' | 'followUpOn'>;
 
 export async function getLivingPlantEntity(
   context: AppContext,
@@ -23,32 +23,27 @@ export async function getLivingPlantEntity(
   return plant;
 }
 
-/** Reads the table directly, because the diagnoses feature imports this one. */
+/** Names the entity by its table, because the diagnoses feature imports this one. */
 export function listPlantDiagnoses(
   { database }: AppContext,
   plantId: string,
 ): Promise<PlantDiagnosisRow[]> {
-  return queryRows<PlantDiagnosisRow>(
-    database,
-    'SELECT id, "plantId", state, "followUpOn" FROM diagnoses WHERE "plantId" = $1',
-    [plantId],
-  );
+  return database.findBy<PlantDiagnosisRow>('diagnoses', { plantId });
 }
 
 /** Sets a living plant's status from its diagnoses. A dead or removed plant keeps its status. */
 export async function refreshPlantStatus(context: AppContext, id: string): Promise<void> {
   const diagnoses = await listPlantDiagnoses(context, id);
-  const status = derivePlantStatus(diagnoses.map((diagnosis) => diagnosis.state));
-  await context.database.update(PlantEntity, { id, status: Any(LIVING_STATUSES) }, { status });
+  await context.database.update(PlantEntity, { id, status: Any(LIVING_STATUSES) }, derivePlantHealth(diagnoses));
 }
 
-/** Unresolved diagnoses apply again, each with a check task. Call it inside `runWithReplan`. */
+/** Its custom tasks and unresolved diagnoses return. Call it inside `runWithReplan`. */
 export async function revivePlant(context: AppContext, day: GardenDay, id: string): Promise<void> {
   const diagnoses = await listPlantDiagnoses(context, id);
-  const status = derivePlantStatus(diagnoses.map((diagnosis) => diagnosis.state));
-  await context.database.update(PlantEntity, { id }, { status });
+  await context.database.update(PlantEntity, { id }, derivePlantHealth(diagnoses));
+  await restoreCustomTasks(context, id);
 
   for (const diagnosis of diagnoses.filter(({ state }) => state !== 'resolved')) {
-    await scheduleDiagnosisTask(context, day, diagnosis, 'check');
+    await scheduleDiagnosisTask(context, day, diagnosis, 'recheck');
   }
 }

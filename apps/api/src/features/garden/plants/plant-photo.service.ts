@@ -1,21 +1,12 @@
-import {
-  dateTimeSchema,
-  idSchema,
-  type Page,
-  type PageQuery,
-  type Photo,
-} from '@plotling/contract';
-import { z } from 'zod';
+import type { Page, PageQuery, Photo } from '@plotling/contract';
 import type { Actor, AppContext } from '../../../context';
-import { createPage, decodeCursor } from '../../../database/keyset';
-import { queryRows } from '../../../database/query';
-import { toPhoto, type PhotoRow } from '../../account/media/media-links';
+import { toPhoto } from '../../account/media/media-links';
 import { assertOwnPhotos } from '../../account/media/photo.service';
 import { requireGardenId, runInGardenTransaction } from '../../access/garden-access';
+import { findEntityPage } from '../../../database/entity-page';
+import { PhotoEntity } from '../../account/media/photo.entity';
 import { getOwnPlantEntity } from './plant-list.service';
 import { PlantPhotoEntity } from './plant-photo.entity';
-
-const sortKeySchema = z.tuple([dateTimeSchema, idSchema]);
 
 /** By capture date, oldest first. */
 export async function listPlantPhotos(
@@ -25,15 +16,11 @@ export async function listPlantPhotos(
   query: PageQuery,
 ): Promise<Page<Photo>> {
   const plant = await getOwnPlantEntity(context, actor, plantId);
-  const [afterTime, afterId] = decodeCursor(query.cursor, sortKeySchema) ?? [];
-  const rows = await queryRows<PhotoRow>(
-    context.database,
-    `SELECT id, "takenAt", width, height FROM plant_photos JOIN photos ON id = "photoId"
-     WHERE "plantId" = $1 AND ($2::timestamptz IS NULL OR ("takenAt", id) > ($2, $3::uuid))
-     ORDER BY "takenAt", id LIMIT $4`,
-    [plant.id, afterTime, afterId, query.limit + 1],
-  );
-  const page = createPage(rows, query.limit, (row) => [row.takenAt.toISOString(), row.id]);
+  const builder = context.database
+    .createQueryBuilder(PhotoEntity, 'photo')
+    .innerJoin(PlantPhotoEntity, 'link', 'link.photoId = photo.id')
+    .where('link.plantId = :plantId', { plantId: plant.id });
+  const page = await findEntityPage(builder, query, { timeColumn: 'takenAt', order: 'ASC' });
   return { ...page, items: page.items.map((row) => toPhoto(context, row)) };
 }
 
@@ -47,10 +34,7 @@ export function addPlantPhoto(
   return runInGardenTransaction(context, requireGardenId(actor), async (transaction) => {
     const plant = await getOwnPlantEntity(transaction, actor, plantId);
     await assertOwnPhotos(transaction, actor, [photoId]);
-    await transaction.database.query(
-      'INSERT INTO plant_photos ("plantId", "photoId") VALUES ($1, $2) ON CONFLICT DO NOTHING',
-      [plant.id, photoId],
-    );
+    await transaction.database.createQueryBuilder().insert().into(PlantPhotoEntity).values({ plantId: plant.id, photoId }).orIgnore().execute();
   });
 }
 

@@ -5,3 +5,10 @@ export function derivePlantStatus(diagnosisStates: Diagnosis['state'][]): PlantS
   if (diagnosisStates.includes('open')) return 'sick';
   return diagnosisStates.includes('recovering') ? 'recovering' : 'healthy';
 }
+
+export function derivePlantHealth(diagnoses: Pick<Diagnosis, 'state' | 'isWorsening'>[]) {
+  return {
+    status: derivePlantStatus(diagnoses.map((diagnosis) => diagnosis.state)),
+    isWorsening: diagnoses.some((diagnosis) => diagnosis.isWorsening),
+  };
+}

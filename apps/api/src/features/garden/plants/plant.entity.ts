@@ -26,6 +26,10 @@ export class PlantEntity {
   @Column('text', { default: 'healthy' })
   status!: PlantStatus;
 
+  /** Follows the plant's diagnoses, as `status` does. */
+  @Column('boolean', { default: false })
+  isWorsening!: boolean;
+
   @Column('text', { default: 'open' })
   exposure!: Exposure;
 
@@ -40,7 +44,7 @@ export class PlantEntity {
   @Column('text')
   intervalSeason!: Season;
 
-  /** A watering that the gardener entered by hand; done tasks may be later. */
+  /** The last watering before the plant was added; done tasks may be later. */
   @Column('date', { nullable: true })
   reportedWateredOn!: string | null;
 

@@ -6,11 +6,10 @@ import {
   type Plant,
   type UpdatePlantInput,
 } from '@plotling/contract';
-import { Any } from 'typeorm';
+import { Any, IsNull, Not } from 'typeorm';
 import { v5 as deriveUuid } from 'uuid';
 import type { Actor, AppContext } from '../../../context';
 import { createSinglePage } from '../../../database/keyset';
-import { queryRows } from '../../../database/query';
 import { ApiError } from '../../../lib/api-error';
 import { runWithReplan } from '../agenda/planning.service';
 import { cancelPlantTasks, listDoneTaskIds } from '../agenda/task.service';
@@ -18,6 +17,7 @@ import { getSeason } from '../../knowledge/climate/climate.rules';
 import { assertOwnPhotos } from '../../account/media/photo.service';
 import { awardPoints, revokeTodaysPoints } from '../score/score.service';
 import { findCareSheet } from '../../knowledge/species/species-catalog';
+import { setLastWatering } from '../agenda/watering-log.service';
 import { listPlantDiagnoses, revivePlant } from './plant-health.service';
 import { resolveSpeciesName, toPlantColumns } from './plant-input';
 import { findPlants, getOwnPlantEntity, getPlant } from './plant-list.service';
@@ -57,9 +57,10 @@ export async function updatePlant(
   id: string,
   input: UpdatePlantInput,
 ): Promise<Plant> {
-  await runWithReplan(context, actor, async (transaction, day) => {
+  await runWithReplan(context, actor, async (transaction, day, scope) => {
     const plant = await getOwnPlantEntity(transaction, actor, id);
-    const zones = await listOtherPlantsZones(transaction, day.gardenId, [id]);
+    scope.addPlants([plant.id]);
+    const zones = input.zone ? await listOtherPlantsZones(transaction, day.gardenId, [id]) : [];
     const changes = toPlantColumns(input, { today: day.today, zones });
 
     if (input.speciesName) {
@@ -67,6 +68,10 @@ export async function updatePlant(
     }
     if (input.wateringEveryDays && input.wateringEveryDays !== plant.wateringEveryDays) {
       changes.intervalSeason = getSeason(day.today, day.climate);
+    }
+    if (input.lastWateredOn) {
+      await setLastWatering(transaction, actor, day, { plantId: plant.id, wateredOn: input.lastWateredOn });
+      changes.reportedWateredOn = null;
     }
     if (input.status === 'dead' || input.status === 'removed') {
       changes.status = input.status;
@@ -81,8 +86,9 @@ export async function updatePlant(
 }
 
 export function deletePlant(context: AppContext, actor: Actor, id: string): Promise<void> {
-  return runWithReplan(context, actor, async (transaction) => {
+  return runWithReplan(context, actor, async (transaction, _day, scope) => {
     const plant = await getOwnPlantEntity(transaction, actor, id);
+    scope.addPlants([plant.id]);
     const doneTaskIds = await listDoneTaskIds(transaction, plant.id);
     const diagnoses = await listPlantDiagnoses(transaction, plant.id);
     const diagnosisIds = diagnoses.map((diagnosis) => diagnosis.id);
@@ -95,7 +101,7 @@ function insertPlants(context: AppContext, actor: Actor, plants: NewPlant[]): Pr
   const plantIds = plants.map((plant) => plant.id);
   const photoLinks = plants.flatMap(({ id, photoId }) => (photoId ? { plantId: id, photoId } : []));
 
-  return runWithReplan(context, actor, async (transaction, { gardenId, today, climate }) => {
+  return runWithReplan(context, actor, async (transaction, { gardenId, today, climate }, scope) => {
     const { database } = transaction;
     if (await database.existsBy(PlantEntity, { id: Any(plantIds) })) return;
     await assertGardenCapacity(transaction, gardenId, plants.length);
@@ -122,6 +128,7 @@ function insertPlants(context: AppContext, actor: Actor, plants: NewPlant[]): Pr
         createdAt: context.clock.now(),
       };
     });
+    scope.addPlants(plantIds);
     await database.insert(PlantEntity, rows);
     await database.insert(PlantPhotoEntity, photoLinks);
     await awardPoints(transaction, actor, {
@@ -149,10 +156,11 @@ async function listOtherPlantsZones(
   gardenId: string,
   excludedPlantIds: string[],
 ): Promise<string[]> {
-  const rows = await queryRows<{ zone: string }>(
-    database,
-    'SELECT DISTINCT zone FROM plants WHERE "gardenId" = $1 AND zone IS NOT NULL AND id <> ALL($2)',
-    [gardenId, excludedPlantIds],
-  );
+  const rows = await database
+    .createQueryBuilder(PlantEntity, 'plant')
+    .select('plant.zone', 'zone')
+    .distinct()
+    .where({ gardenId, zone: Not(IsNull()), id: Not(Any(excludedPlantIds)) })
+    .getRawMany<{ zone: string }>();
   return rows.map((row) => row.zone);
 }

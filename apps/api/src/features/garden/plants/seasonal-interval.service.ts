@@ -1,14 +1,10 @@
 import { LIVING_STATUSES, type SeasonalIntervals } from '@plotling/contract';
+import { Any, Not } from 'typeorm';
 import type { Actor, AppContext } from '../../../context';
-import { queryRows } from '../../../database/query';
 import { getGardenDay } from '../agenda/garden-day';
 import { runWithReplan } from '../agenda/planning.service';
 import { getSeason } from '../../knowledge/climate/climate.rules';
-import {
-  PLANT_SUMMARY_COLUMNS,
-  toPlantSummary,
-  type PlantSummaryRow,
-} from '../../knowledge/species/plant-summary';
+import { toPlantSummary } from '../../knowledge/species/plant-summary';
 import { findCareSheet } from '../../knowledge/species/species-catalog';
 import { requireGardenId } from '../../access/garden-access';
 import { PlantEntity } from './plant.entity';
@@ -19,13 +15,10 @@ export async function getSeasonalIntervals(
 ): Promise<SeasonalIntervals> {
   const { gardenId, today, climate } = await getGardenDay(context, requireGardenId(actor));
   const season = getSeason(today, climate);
-  const plants = await queryRows<PlantSummaryRow>(
-    context.database,
-    `SELECT ${PLANT_SUMMARY_COLUMNS} FROM plants
-     WHERE "gardenId" = $1 AND status = ANY($2) AND "intervalSeason" <> $3
-     ORDER BY "speciesName", id`,
-    [gardenId, LIVING_STATUSES, season],
-  );
+  const plants = await context.database.find(PlantEntity, {
+    where: { gardenId, status: Any(LIVING_STATUSES), intervalSeason: Not(season) },
+    order: { speciesName: 'ASC', id: 'ASC' },
+  });
 
   const changes = plants.flatMap((plant) => {
     const suggestedDays = findCareSheet(plant.speciesName)?.wateringDays[season];
@@ -46,12 +39,10 @@ export function applySeasonalIntervals(
     const acceptedIds = new Set(plantIds);
     const accepted = changes.filter((change) => acceptedIds.has(change.plant.id));
 
-    await transaction.database.query(
-      `UPDATE plants SET "wateringEveryDays" = suggestion.days
-       FROM unnest($1::uuid[], $2::smallint[]) AS suggestion (id, days)
-       WHERE plants.id = suggestion.id`,
-      [accepted.map((change) => change.plant.id), accepted.map((change) => change.suggestedDays)],
-    );
+    for (const days of new Set(accepted.map((change) => change.suggestedDays))) {
+      const ids = accepted.filter((change) => change.suggestedDays === days).map((change) => change.plant.id);
+      await transaction.database.update(PlantEntity, { id: Any(ids) }, { wateringEveryDays: days });
+    }
     await transaction.database.update(PlantEntity, { gardenId }, { intervalSeason: season });
   });
 }

@@ -14,6 +14,15 @@ import {
 
 const problemsByCode = new Map(problems.map((problem) => [problem.code, problem]));
 
+/** The problems whose treatment is to stop watering for a while. */
+export const WET_SOIL_PROBLEM_CODES = problems
+  .filter((problem) => problem.treatment.includes('letSoilDry'))
+  .map((problem) => problem.code);
+
+export function getProblemName(code: string, language: Language): string {
+  return getText(language, 'names', code);
+}
+
 export function getProblem(code: string): Problem {
   const problem = problemsByCode.get(code);
   if (!problem) throw new Error(`problem "${code}" is not in the catalog`);

@@ -3,7 +3,7 @@ import { findCareSheet, getCommonName } from './species-catalog';
 
 /** The columns of `plants` that make a `PlantSummaryRow`. */
 export const PLANT_SUMMARY_COLUMNS = `plants.id, plants."speciesName", plants."customName",
-  plants.zone, plants.status, plants."wateringEveryDays"`;
+  plants.zone, plants.status, plants."isWorsening", plants."wateringEveryDays"`;
 
 export interface PlantSummaryRow {
   id: string;
@@ -11,6 +11,7 @@ export interface PlantSummaryRow {
   customName: string | null;
   zone: string | null;
   status: PlantStatus;
+  isWorsening: boolean;
   wateringEveryDays: number;
 }
 
@@ -21,6 +22,7 @@ export function toPlantSummary(plant: PlantSummaryRow, language: Language): Plan
     commonName: plant.customName ?? getCommonName(plant.speciesName, language),
     zone: plant.zone,
     status: plant.status,
+    isWorsening: plant.isWorsening,
     wateringEveryDays: plant.wateringEveryDays,
     growthForm: sheet?.growthForm ?? 'herb',
     accentColor: sheet?.accentColor ?? 'green',

@@ -1,18 +1,14 @@
-import { HOME_FEED_LIMIT, HOME_PLANT_LIMIT, type HomeWithFeed } from '@plotling/contract';
+import { HOME_FEED_LIMIT, type HomeWithFeed } from '@plotling/contract';
 import type { Actor, AppContext } from '../../../context';
 import { getPlannedGardenDay } from '../../garden/agenda/planning.service';
-import { listDueTasks } from '../../garden/agenda/task-list.service';
-import { listNewestPlants } from '../../garden/plants/plant-list.service';
 import { listFeed } from '../../community/posts/post.queries';
-import { requireGardenId } from '../../access/garden-access';
-import { getHomeCounters } from './home-counters.service';
+import { presentTasks } from '../../garden/agenda/task.presenter';
+import { toPlantSummary } from '../../knowledge/species/plant-summary';
+import { loadHome } from './home.queries';
 
 export async function getHome(context: AppContext, actor: Actor): Promise<HomeWithFeed> {
-  const day = await getPlannedGardenDay(context, requireGardenId(actor));
-  const [counters, newestPlants, dueTasks, feed] = await Promise.all([
-    getHomeCounters(context, actor),
-    listNewestPlants(context, actor, day, HOME_PLANT_LIMIT),
-    listDueTasks(context, actor, day),
+  const [{ row, day, score }, feed] = await Promise.all([
+    loadPlannedHome(context, actor),
     listFeed(context, actor, { limit: HOME_FEED_LIMIT }),
   ]);
   return {
@@ -20,9 +16,26 @@ export async function getHome(context: AppContext, actor: Actor): Promise<HomeWi
     utcOffsetMinutes: day.utcOffsetMinutes,
     gardenName: day.gardenName,
     weather: day.forecast.find((forecast) => forecast.date === day.today) ?? null,
-    ...counters,
-    ...newestPlants,
-    ...dueTasks,
+    score: score.score,
+    pointsToday: score.pointsToday,
+    streakDays: score.streakDays,
+    isActiveToday: score.isActiveToday,
+    unreadActivityCount: row.unreadActivityCount,
+    recapOffer: row.recapOffer,
+    plantCount: row.plantCount,
+    plants: row.plants.map((plant) => ({
+      isThirsty: plant.thirstyOn !== null && plant.thirstyOn <= day.today,
+      ...toPlantSummary(plant, actor.language),
+    })),
+    dueTaskCount: row.dueTaskCount,
+    tasks: await presentTasks(context, row.tasks, actor.language),
     feed: feed.items,
   };
+}
+
+async function loadPlannedHome(context: AppContext, actor: Actor) {
+  const home = await loadHome(context, actor);
+  if (home.day.isPlanned) return home;
+  await getPlannedGardenDay(context, home.day.gardenId);
+  return loadHome(context, actor);
 }

@@ -23,10 +23,8 @@ export function planFrostTasks(input: PlannerInput): PlannedTask[] {
   if (!firstNight) return [];
 
   return [
-    createPendingTask({
+    createPendingTask('frost', {
       planKey: 'frost',
-      type: 'check',
-      origin: 'frost',
       // A date's minimum comes around dawn, so protection is needed the evening before.
       dueOn: getLaterDate(addDays(firstNight.date, -1), input.today),
       windowEndsOn: addDays(firstNight.date, PROTECTION_DAYS),
@@ -34,6 +32,11 @@ export function planFrostTasks(input: PlannerInput): PlannedTask[] {
       frostPlantIds: [...new Set(coldNights.flatMap((night) => night.plantIds))].sort(),
     }),
   ];
+}
+
+/** An open task may name a plant that was just deleted, so it is always replanned. */
+export function isFrostTaskAffected(input: PlannerInput): boolean {
+  return input.openTasks.some((task) => task.frostPlantIds) || findColdNights(input).length > 0;
 }
 
 function findColdNights({ today, forecast, plants, doneTasks }: PlannerInput): ColdNight[] {

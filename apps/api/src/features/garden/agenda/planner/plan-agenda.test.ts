@@ -1,4 +1,4 @@
-import { addDays } from '@plotling/contract';
+import { addDays, getTaskKind, TASK_KINDS } from '@plotling/contract';
 import { describe, expect, test } from 'vitest';
 import { planAgenda } from './plan-agenda';
 
@@ -274,4 +274,12 @@ describe('inspection', () => {
   test('an empty garden has no tasks', () => {
     expect(planOnePlant({ plants: [] })).toEqual([]);
   });
+});
+
+test("a watering beyond the forecast's range has no weather tag", () => {
+  expect(planWatering({ plant: { wateringEveryDays: 30 } }).weatherTag).toBeNull();
+});
+
+test.each(Object.keys(TASK_KINDS))('no other kind has the type and origin of %s', (kind) => {
+  expect(getTaskKind(TASK_KINDS[kind])).toBe(kind);
 });

@@ -1,4 +1,4 @@
-import type { CareSheet, DailyForecast, Exposure, SoilType, Task } from '@plotling/contract';
+import { TASK_KINDS, type CareSheet, type DailyForecast, type Exposure, type SoilType, type Task, type TaskKind } from '@plotling/contract';
 import type { WeatherDay } from '../../../../adapters/weather/weather-client';
 import type { GardenClimate } from '../../../knowledge/climate/climate.rules';
 
@@ -14,6 +14,8 @@ export interface PlannerPlant {
   lastSkippedOn: string | null;
   /** The rain that was forecast for `lastSkippedOn`; null for a skip with another reason. */
   lastSkipForecastMm: number | null;
+  /** Set while a diagnosis says to let the soil dry. */
+  dryingPeriod?: { problemCode: string; startsOn: string; endsOn: string } | null;
   careSheet:
     | Pick<CareSheet, 'speciesName' | 'growthForm' | 'minTempC' | 'pruneWindows' | 'harvestWindows'>
     | undefined;
@@ -34,6 +36,7 @@ export interface PlannedTask extends Pick<
   | 'windowEndsOn'
 > {
   planKey: string | null;
+  problemCode: string | null;
   frostPlantIds: string[] | null;
   intervalDueOn: string | null;
   intervalDays: number | null;
@@ -42,6 +45,7 @@ export interface PlannedTask extends Pick<
 export interface StoredTask extends PlannedTask {
   id: string;
   snoozedUntil: string | null;
+  snoozedFrom: string | null;
   closedOn: string | null;
 }
 
@@ -63,15 +67,28 @@ export interface PlannerInput {
   /** Living plants only. */
   plants: PlannerPlant[];
   openTasks: StoredTask[];
-  /** Tasks done today, and done tasks whose window has not ended. */
+  /** Done tasks whose window has not ended. The input of a whole garden adds those done today. */
   doneTasks: StoredTask[];
 }
 
+/** What a replan of some plants needs to know about the whole garden. */
+export interface GardenActivity {
+  hasPlants: boolean;
+  /** Of a plant that is not being replanned. */
+  hasDueTask: boolean;
+  hasTaskDoneToday: boolean;
+}
+
 export function createPendingTask(
-  fields: Pick<PlannedTask, 'planKey' | 'type' | 'origin' | 'dueOn'> & Partial<PlannedTask>,
+  kind: TaskKind,
+  fields: Pick<PlannedTask, 'planKey' | 'dueOn'> & Partial<PlannedTask>,
 ): PlannedTask {
+  const { type, origin } = TASK_KINDS[kind];
   return {
+    type,
+    origin,
     plantId: null,
+    problemCode: null,
     state: 'pending',
     skipReason: null,
     weatherTag: null,

@@ -1,4 +1,4 @@
-import { addDays, getLaterDate, type MonthWindow } from '@plotling/contract';
+import { addDays, getLaterDate, type MonthWindow, type TaskKind } from '@plotling/contract';
 import { localizeWindows, SEASON_SHIFT_DAYS } from '../../../knowledge/climate/climate.rules';
 import {
   createPendingTask,
@@ -6,6 +6,7 @@ import {
   type PlannerInput,
   type PlannerPlant,
 } from './planner-types';
+import { createSnoozeAdjuster } from './snooze.rules';
 
 interface WindowOccurrence {
   startYear: number;
@@ -16,33 +17,42 @@ interface WindowOccurrence {
 /** A new plant takes root before it is first pruned. */
 const MIN_DAYS_BEFORE_PRUNING = 21;
 
-/** One task for the current or next occurrence of each prune and harvest window. */
-export function planSeasonTasks(
-  plant: PlannerPlant,
-  { today, climate }: Pick<PlannerInput, 'today' | 'climate'>,
-): PlannedTask[] {
-  const { addedOn, plantedOn, careSheet } = plant;
-  if (!careSheet) return [];
-  const shiftDays = SEASON_SHIFT_DAYS[climate.climateZone];
+export function planPruning(input: PlannerInput): PlannedTask[] {
+  return planWindowTasks('prune', input, ({ careSheet, addedOn, plantedOn }) => ({
+    windows: careSheet?.pruneWindows ?? [],
+    earliestDate: getLaterDate(addedOn, addDays(plantedOn ?? addedOn, MIN_DAYS_BEFORE_PRUNING)),
+  }));
+}
 
-  const planWindows = (type: 'prune' | 'harvest', windows: MonthWindow[], earliestDate: string) =>
-    localizeWindows(windows, climate).map((window): PlannedTask => {
+export function planHarvests(input: PlannerInput): PlannedTask[] {
+  return planWindowTasks('harvest', input, ({ careSheet, addedOn }) => ({
+    windows: careSheet?.harvestWindows ?? [],
+    earliestDate: addedOn,
+  }));
+}
+
+/** One task for the current or next occurrence of each plant's month windows. */
+function planWindowTasks(
+  kind: TaskKind,
+  input: PlannerInput,
+  getSchedule: (plant: PlannerPlant) => { windows: MonthWindow[]; earliestDate: string },
+): PlannedTask[] {
+  const { today, climate } = input;
+  const shiftDays = SEASON_SHIFT_DAYS[climate.climateZone];
+  const tasks = input.plants.flatMap((plant) => {
+    const { windows, earliestDate } = getSchedule(plant);
+    return localizeWindows(windows, climate).map((window) => {
       const occurrence = findOccurrence(window, getLaterDate(today, earliestDate), shiftDays);
-      return createPendingTask({
-        planKey: `${type}:${plant.id}:${occurrence.startYear}-${window.from}`,
+      return createPendingTask(kind, {
+        planKey: `${kind}:${plant.id}:${occurrence.startYear}-${window.from}`,
         plantId: plant.id,
-        type,
-        origin: 'season',
         dueOn: getLaterDate(occurrence.startsOn, earliestDate),
         windowEndsOn: occurrence.endsOn,
       });
     });
-
-  const establishedOn = addDays(plantedOn ?? addedOn, MIN_DAYS_BEFORE_PRUNING);
-  return [
-    ...planWindows('prune', careSheet.pruneWindows, getLaterDate(addedOn, establishedOn)),
-    ...planWindows('harvest', careSheet.harvestWindows, addedOn),
-  ];
+  });
+  const doneKeys = new Set(input.doneTasks.map((task) => task.planKey));
+  return tasks.filter((task) => !doneKeys.has(task.planKey)).map(createSnoozeAdjuster(input));
 }
 
 /** The earliest occurrence that has not ended by `date`. */

@@ -17,16 +17,24 @@ import {
 type Weather = Pick<PlannerInput, 'today' | 'forecast'>;
 type Skip = Pick<PlannedTask, 'skipReason' | 'forecastValue'>;
 
+/** A forecast covers today and this many more days. Only a gap within them is an outage. */
+const FORECAST_HORIZON_DAYS = 15;
+
 /** The plant's one open watering by its plain interval. */
 export function planWatering(plant: PlannerPlant): PlannedTask {
   const intervalStart = getIntervalStart(plant);
-  return createPendingTask({
+  return createPendingTask('water', {
     planKey: `water:${plant.id}`,
     plantId: plant.id,
-    type: 'water',
-    origin: 'interval',
     dueOn: intervalStart ? addDays(intervalStart, plant.wateringEveryDays) : plant.addedOn,
   });
+}
+
+/** Postpones it to the diagnosis's follow-up. A watering since then means that the soil was dry. */
+export function waitForDrySoil(watering: PlannedTask, { dryingPeriod, lastWateredOn }: PlannerPlant): PlannedTask {
+  if (!dryingPeriod || (lastWateredOn && lastWateredOn > dryingPeriod.startsOn)) return watering;
+  const { problemCode, endsOn } = dryingPeriod;
+  return { ...watering, problemCode, missedRain: null, dueOn: getLaterDate(watering.dueOn, endsOn) };
 }
 
 export function adjustForWeather(
@@ -34,7 +42,8 @@ export function adjustForWeather(
   plant: PlannerPlant,
   weather: Weather,
 ): PlannedTask {
-  if (plant.exposure === 'indoor') return watering;
+  const lastForecastDate = addDays(weather.today, FORECAST_HORIZON_DAYS);
+  if (plant.exposure === 'indoor' || watering.dueOn > lastForecastDate) return watering;
 
   // An overdue watering would happen today, so today's weather applies to it.
   const day = getForecastDay(weather, getLaterDate(watering.dueOn, weather.today));
@@ -49,8 +58,9 @@ export function adjustForWeather(
   const previousDate = addDays(watering.dueOn, -1);
   // The soil water balance already includes the heat.
   const isDueBySoil = watering.dueOn === watering.moistUntil;
+  const isPostponed = watering.state === 'snoozed' || watering.problemCode !== null;
   const isMovable =
-    watering.state !== 'snoozed' && !isDueBySoil && canWaterOn(previousDate, plant, weather);
+    !isPostponed && !isDueBySoil && canWaterOn(previousDate, plant, weather);
   if (day.maxC >= HEAT_SHIFT_C && isMovable) {
     return {
       ...watering,

@@ -1,11 +1,22 @@
 import { addDays, getLaterDate, RAIN_SKIP_MM } from '@plotling/contract';
 import type { GardenSoil, PlannedTask, PlannerInput, PlannerPlant } from '../planner-types';
-import { planWatering } from '../watering.rules';
+import { adjustForWeather, planWatering, waitForDrySoil } from '../watering.rules';
+import { createSnoozeAdjuster } from '../snooze.rules';
 import { estimateMoisture, getSoilConditions } from './moisture.rules';
 import { isListedCrop } from './water-properties';
 
+/** Each plant's one open watering. */
+export function planWaterings(input: PlannerInput): PlannedTask[] {
+  const planBaseWatering = createWateringPlanner(input);
+  const applySnooze = createSnoozeAdjuster(input);
+  return input.plants.map((plant) => {
+    const watering = applySnooze(waitForDrySoil(planBaseWatering(plant), plant));
+    return adjustForWeather(watering, plant, input);
+  });
+}
+
 /** Returns a function that plans a plant's watering from its interval and the past weather. */
-export function createWateringPlanner({
+function createWateringPlanner({
   today,
   climate,
   soil,
