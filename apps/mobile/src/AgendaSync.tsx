@@ -8,6 +8,7 @@ import { useCompletionSync } from './offline/useCompletionSync';
 import { useDeviceServices } from './hooks/useDeviceServices';
 import { scheduleReminders } from './services/reminders';
 import { useIsSignedIn } from './stores/session-store';
+import { useTimeZoneSync } from './hooks/useTimeZoneSync';
 
 /** Syncs the completion queue and the reminders. It has no children, so no screen re-renders. */
 export function AgendaSync() {
@@ -28,6 +29,7 @@ function GardenSync({ userId }: { userId: string }) {
   const { language } = useTranslation().i18n;
   const { permission } = useNotificationPermission();
   const { data: reminders } = useUpcomingReminders();
+  useTimeZoneSync();
   useCompletionSync(userId);
   useHolidayRoundSync();
 

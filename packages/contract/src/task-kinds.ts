@@ -28,7 +28,8 @@ const KIND_NAMES = Object.keys(TASK_KINDS) as TaskKind[];
 
 /** An installed app treats a kind from a newer server as `custom`. */
 export function getTaskKind({ type, origin }: TaskIdentity): TaskKind {
-  const isMatch = (kind: TaskKind) => TASK_KINDS[kind].type === type && TASK_KINDS[kind].origin === origin;
+  const isMatch = (kind: TaskKind) =>
+    TASK_KINDS[kind].type === type && TASK_KINDS[kind].origin === origin;
   return KIND_NAMES.find(isMatch) ?? 'custom';
 }
 

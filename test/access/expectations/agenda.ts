@@ -26,7 +26,10 @@ function expectOwnWatering(body?: object) {
   return expectOwnerOnly(async (scenario) => {
     const input = createWateringInput(scenario);
     await scenario.owner.post('/waterings', input);
-    const [watering] = await listTasks(scenario.owner, `?from=${input.wateredOn}&to=${input.wateredOn}`);
+    const [watering] = await listTasks(
+      scenario.owner,
+      `?from=${input.wateredOn}&to=${input.wateredOn}`,
+    );
     return { params: { id: String(watering?.id) }, body };
   });
 }
@@ -43,7 +46,8 @@ const taskBatch = {
 export const expectations: Expectations = {
   'GET /agenda': expectAnyUser(),
   'GET /agenda/calendar': expectAnyUser(({ owner }) => ({
- query: { from: owner.getDate(), to: owner.getDate(20) } })),
+    query: { from: owner.getDate(), to: owner.getDate(20) },
+  })),
   'GET /agenda/projections': expectAnyUser(({ owner }) => ({
     query: { from: owner.getDate(), to: owner.getDate(20) },
   })),

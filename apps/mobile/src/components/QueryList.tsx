@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView } from 'react-native';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
@@ -11,6 +11,7 @@ interface QueryListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
   items: readonly Item[];
   emptyState: ReactNode;
   skeleton?: ReactNode;
+  ref?: Ref<FlashListRef<Item>>;
 }
 
 /** The list of a `Page` with `isScrollable={false}`, with pull to refresh and all query states. */

@@ -1,5 +1,6 @@
-import type { TaskType } from '@plotling/contract';
-import { iconImages } from './art';
+import { getTaskKind, type TaskIdentity, type TaskKind, type TaskType } from '@plotling/contract';
+import type { ParseKeys } from 'i18next';
+import { iconImages, spotImages } from './art';
 
 export const TASK_TYPE_IMAGES: Record<TaskType, number> = {
   water: iconImages.drop,
@@ -9,3 +10,38 @@ export const TASK_TYPE_IMAGES: Record<TaskType, number> = {
   check: iconImages.eye,
   custom: iconImages.note,
 };
+
+interface TaskAppearance {
+  /** The picture and heading of a task without a plant. A title replaces the heading. */
+  gardenSubject?: { image: number; key: `agenda:${ParseKeys<'agenda'>}` };
+  canBeLate: boolean;
+  /** What a tap opens. The plant's page has a diagnosis's treatment steps and re-check button. */
+  tapTarget: 'sheet' | 'plant';
+}
+
+const TASK_APPEARANCES: Record<TaskKind, TaskAppearance> = {
+  water: { canBeLate: true, tapTarget: 'sheet' },
+  prune: { canBeLate: false, tapTarget: 'sheet' },
+  harvest: { canBeLate: false, tapTarget: 'sheet' },
+  frost: {
+    gardenSubject: { image: iconImages.snowflake, key: 'agenda:protectFromFrost' },
+    canBeLate: false,
+    tapTarget: 'sheet',
+  },
+  inspection: {
+    gardenSubject: { image: spotImages.signpost, key: 'agenda:inspectGarden' },
+    canBeLate: false,
+    tapTarget: 'sheet',
+  },
+  treat: { canBeLate: true, tapTarget: 'plant' },
+  recheck: { canBeLate: true, tapTarget: 'plant' },
+  custom: {
+    gardenSubject: { image: spotImages.calendar, key: 'agenda:taskTypes.custom' },
+    canBeLate: true,
+    tapTarget: 'sheet',
+  },
+};
+
+export function getTaskAppearance(task: TaskIdentity): TaskAppearance {
+  return TASK_APPEARANCES[getTaskKind(task)];
+}

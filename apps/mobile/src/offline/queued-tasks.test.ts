@@ -1,4 +1,5 @@
-import { expect, test } from '@jest/globals';
+import { describe, expect, test } from '@jest/globals';
+import { toTaskBatch } from '../utils/provisional-watering';
 import { applyQueueToTasks, applyWateringToPlant, createQueueIndex } from './queued-tasks';
 
 const TODAY = '2027-06-10';
@@ -31,4 +32,17 @@ test('a reopened watering makes its plant due again', () => {
   const plant = { wateringEveryDays: 7, nextWateringOn: '2027-06-17' };
 
   expect(applyWateringToPlant(plant, OPEN_TASK).nextWateringOn).toBe(TODAY);
+});
+
+describe('after a queued watering of a 2-day plant', () => {
+  const watering = { ...OPEN_TASK, plant: { id: 'fern', wateringEveryDays: 2 } };
+  const [, nextWatering] = applyQueueToTasks([watering], createQueue('complete'));
+
+  test('the next one is due two days later', () => {
+    expect(nextWatering).toMatchObject({ state: 'pending', dueOn: '2027-06-12' });
+  });
+
+  test('the next one is sent by its plant', () => {
+    expect(toTaskBatch([nextWatering.id])).toEqual({ taskIds: [], wateredPlantIds: ['fern'] });
+  });
 });

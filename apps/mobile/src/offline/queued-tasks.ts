@@ -1,4 +1,5 @@
 import { addDays, type Plant, type Task } from '@plotling/contract';
+import { createNextWatering } from '../utils/provisional-watering';
 import type { QueueItem } from './completion-queue-store';
 
 /** The latest queue item of each task, by task id. */
@@ -8,7 +9,7 @@ export function createQueueIndex(items: QueueItem[]): QueueIndex {
   return new Map(items.flatMap((item) => item.taskIds.map((taskId) => [taskId, item] as const)));
 }
 
-/** `tasks` as they will be once the queue has synced, except for the waterings that follow. */
+/** `tasks` as they will be once the queue has synced. A watering that follows is provisional. */
 export function applyQueueToTasks(tasks: Task[], queue: QueueIndex): Task[] {
   if (queue.size === 0) return tasks;
 
@@ -22,9 +23,13 @@ export function applyQueueToTasks(tasks: Task[], queue: QueueIndex): Task[] {
   const isReplaced = (task: Task) =>
     task.type === 'water' && task.state !== 'done' && reopenedPlantIds.has(task.plantId);
 
-  return tasks
-    .filter((task) => !isReplaced(task))
-    .map((task) => applyItem(task, queue.get(task.id)));
+  return tasks.filter((task) => !isReplaced(task)).flatMap((task) => applyQueueToTask(task, queue));
+}
+
+function applyQueueToTask(task: Task, queue: QueueIndex): Task[] {
+  const appliedTask = applyItem(task, queue.get(task.id));
+  const nextWatering = task.state === 'done' ? null : createNextWatering(appliedTask);
+  return nextWatering ? [appliedTask, ...applyQueueToTask(nextWatering, queue)] : [appliedTask];
 }
 
 function applyItem(task: Task, item: QueueItem | undefined): Task {

@@ -6,6 +6,7 @@ import { createQueueIndex } from '../offline/queued-tasks';
 import { getErrorCode } from './api-error';
 import { fetchReminders, omitCompletedReminders, scheduleReminders } from './reminders';
 import { restoreSession } from './session';
+import { syncTimeZone } from './time-zone';
 
 /** Runs without the React tree, so it restores the state that it needs. */
 export async function refreshRemindersInBackground(services: DeviceServices): Promise<void> {
@@ -13,6 +14,7 @@ export async function refreshRemindersInBackground(services: DeviceServices): Pr
   if (!useSessionStore.getState().token) return;
 
   try {
+    await syncTimeZone();
     const { upcoming } = await fetchReminders();
     const queue = createQueueIndex(useCompletionQueueStore.getState().items);
     await scheduleReminders(services.notifications, omitCompletedReminders(upcoming, queue));

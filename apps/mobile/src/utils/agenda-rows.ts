@@ -1,4 +1,4 @@
-import { getLaterDate, type Task } from '@plotling/contract';
+import { getLaterDate, getTaskRank, type Task } from '@plotling/contract';
 
 export type AgendaRow =
   | { type: 'day'; key: string; date: string; tasks: Task[] }
@@ -9,12 +9,6 @@ export type AgendaRow =
 function getListedDate(task: Task, today: string): string {
   if (task.completedOn && task.completedOn < today) return task.completedOn;
   return task.state === 'skipped' ? task.dueOn : getLaterDate(task.dueOn, today);
-}
-
-/** A frost warning is first; prune and harvest windows, which last weeks, are last. */
-export function getTaskRank({ origin }: Task): number {
-  if (origin === 'frost') return 0;
-  return origin === 'season' ? 2 : 1;
 }
 
 /** The order is independent of state, so that a row does not move when it is completed. */

@@ -1,5 +1,5 @@
 import { LIVING_STATUSES, type Plant, type PlantStatus, type Task } from '@plotling/contract';
-import { isTaskDue } from './task-state';
+import { isAwaitingDrySoil, isTaskDue } from './task-state';
 
 export type PlantMood = 'content' | 'thirsty' | 'sick' | 'recovering' | 'dead';
 
@@ -11,9 +11,9 @@ export function isWateringDue({ nextWateringOn }: Plant, today: string): boolean
   return nextWateringOn !== null && nextWateringOn <= today;
 }
 
-/** A watering can be due by its interval while the soil estimate says that it can wait. */
-export function isSoilMoist({ moistUntil }: Task, today: string): boolean {
-  return moistUntil !== null && moistUntil > today;
+/** A watering can be due by its interval while the soil estimate or a diagnosis says that it can wait. */
+export function isSoilMoist(task: Task, today: string): boolean {
+  return isAwaitingDrySoil(task) || (task.moistUntil ?? today) > today;
 }
 
 export function indicatesThirst(task: Task, today: string): boolean {
@@ -21,8 +21,12 @@ export function indicatesThirst(task: Task, today: string): boolean {
 }
 
 /** The face on the pot. Illness takes priority over thirst. */
-export function getPlantMood(status: PlantStatus, isThirsty: boolean): PlantMood {
+export function getPlantMood(
+  { status, isWorsening }: Pick<Plant, 'status' | 'isWorsening'>,
+  isThirsty: boolean,
+): PlantMood {
   if (!isLiving(status)) return 'dead';
+  if (isWorsening) return 'sick';
   if (status === 'sick' || status === 'recovering') return status;
   return isThirsty ? 'thirsty' : 'content';
 }

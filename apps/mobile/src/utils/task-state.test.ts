@@ -6,7 +6,7 @@ const NEXT_WATERING = { id: 'next', type: 'water', plantId: 'a', state: 'pending
 const DONE_WATERING = { ...NEXT_WATERING, id: 'done', state: 'done', completedOn: TODAY };
 
 test('a frost task cannot be snoozed', () => {
-  expect(canSnoozeTask({ state: 'pending', origin: 'frost' })).toBe(false);
+  expect(canSnoozeTask({ state: 'pending', type: 'check', origin: 'frost' })).toBe(false);
 });
 
 test("today's watering locks the plant's next one", () => {

@@ -1,4 +1,5 @@
-import type { Task } from '@plotling/contract';
+import { getTaskTiming, type Task } from '@plotling/contract';
+import { isProvisionalId } from './provisional-watering';
 
 export function isTaskOpen({ state }: Task): boolean {
   return state === 'pending' || state === 'snoozed';
@@ -8,14 +9,18 @@ export function isTaskDue(task: Task, today: string): boolean {
   return isTaskOpen(task) && task.dueOn <= today;
 }
 
-/** A frost task is due on the last day before the cold night, so any later date is too late. */
+/** A watering that a diagnosis postpones. */
+export function isAwaitingDrySoil(task: Task): boolean {
+  return task.type === 'water' && isTaskOpen(task) && Boolean(task.problem);
+}
+
 export function canSnoozeTask(task: Task): boolean {
-  return isTaskOpen(task) && task.origin !== 'frost';
+  return isTaskOpen(task) && getTaskTiming(task) !== 'deadline' && !isProvisionalId(task.id);
 }
 
 /** Completing such a task closes its prune or harvest window for the rest of the season. */
-export function isInSeasonAfter({ origin, windowEndsOn }: Task, date: string): boolean {
-  return origin === 'season' && windowEndsOn !== null && windowEndsOn > date;
+export function isInSeasonAfter(task: Task, date: string): boolean {
+  return getTaskTiming(task) === 'window' && (task.windowEndsOn ?? date) > date;
 }
 
 export function canUndoTask({ completedOn }: Task, today: string): boolean {

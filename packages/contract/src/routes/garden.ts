@@ -1,5 +1,6 @@
 import {
   agendaOverviewSchema,
+  calendarDaySchema,
   projectionQuerySchema,
   remindersSchema,
   wateringProjectionSchema,
@@ -41,11 +42,14 @@ import { soilMoistureSchema, wateringSavingsSchema } from '../soil';
 import {
   completeTaskBatchSchema,
   createTaskSchema,
+  logWateringsSchema,
   snoozeTaskSchema,
   taskBatchResultSchema,
   taskBatchSchema,
   taskQuerySchema,
   taskSchema,
+  updateTaskSchema,
+  updateWateringSchema,
 } from '../task';
 import type { RouteTable } from './route-definition';
 
@@ -69,6 +73,10 @@ export const GARDEN_ROUTES = {
   'POST /plants/seasonal-intervals': { body: applySeasonalIntervalsSchema },
 
   'GET /agenda': { reply: agendaOverviewSchema },
+  'GET /agenda/calendar': {
+    query: projectionQuerySchema,
+    reply: createPageSchema(calendarDaySchema),
+  },
   'GET /agenda/projections': {
     query: projectionQuerySchema,
     reply: createPageSchema(wateringProjectionSchema),
@@ -78,10 +86,15 @@ export const GARDEN_ROUTES = {
   'GET /tasks': { query: taskQuerySchema, reply: createPageSchema(taskSchema) },
   'GET /tasks/changes': { query: changesQuerySchema, reply: createListChangesSchema(taskSchema) },
   'POST /tasks': { body: createTaskSchema, reply: taskSchema },
+  'PATCH /tasks/:id': { body: updateTaskSchema, reply: taskSchema },
   'DELETE /tasks/:id': {},
   'POST /tasks/:id/snooze': { body: snoozeTaskSchema, reply: taskSchema },
+  'DELETE /tasks/:id/snooze': { reply: taskSchema },
   'POST /tasks/complete': { body: completeTaskBatchSchema, reply: taskBatchResultSchema },
   'POST /tasks/undo': { body: taskBatchSchema, reply: taskBatchResultSchema },
+  'POST /waterings': { body: logWateringsSchema },
+  'PATCH /waterings/:id': { body: updateWateringSchema },
+  'DELETE /waterings/:id': {},
 
   'GET /holiday-link': { reply: holidayLinkStatusSchema },
   'PUT /holiday-link': { body: holidayDatesSchema, reply: holidayLinkStatusSchema },

@@ -11,6 +11,7 @@ import { TaskSheet } from './TaskSheet';
 import { TaskSummary } from './TaskSummary';
 import { useTaskCompletion } from '../../hooks/agenda/useTaskCompletion';
 import { useTaskText } from '../../hooks/agenda/useTaskText';
+import { getTaskAppearance } from '../../constants/task-appearances';
 
 interface TaskRowProps {
   /** From `useTasks`, so that it includes the completion queue. */
@@ -28,8 +29,7 @@ export const TaskRow = memo(function TaskRow({ task, today, isLocked, onToggle }
   const { isDone, canToggle, toggleCompletion } = useTaskCompletion([task], today);
   // The sheet keeps its own task, since the list may recycle this row while it is open.
   const [sheet, setSheet] = useState<{ task: Task; isVisible: boolean } | null>(null);
-  // The plant's page has the treatment steps and the re-check button.
-  const diagnosedPlantId = task.origin === 'diagnosis' ? task.plantId : null;
+  const diagnosedPlantId = getTaskAppearance(task).tapTarget === 'plant' ? task.plantId : null;
 
   function openSheet() {
     setSheet({ task, isVisible: true });

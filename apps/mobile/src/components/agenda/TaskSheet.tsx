@@ -1,23 +1,13 @@
-import { addDays, getLaterDate, type Task } from '@plotling/contract';
 import { useTranslation } from 'react-i18next';
 import { Button, Dialog, ErrorNotice, Sheet } from '..';
-import { useDeleteTask, useSnoozeTask } from '../../hooks/queries/agenda';
+import { useDeleteTask } from '../../hooks/queries/agenda';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useConfirmation } from '../../hooks/useConfirmation';
-import { useDeviceServices } from '../../hooks/useDeviceServices';
-import { useDisclosure } from '../../hooks/useDisclosure';
-import { useFormatters } from '../../hooks/useFormatters';
-import { getCalendarDate, parseCalendarDate } from '../../utils/dates';
-import { canSnoozeTask } from '../../utils/task-state';
-import { showToast } from '../../utils/toasts';
+import { canSnoozeTask, isTaskOpen } from '../../utils/task-state';
 import { TaskSummary } from './TaskSummary';
 import { useTaskText } from '../../hooks/agenda/useTaskText';
-
-interface TaskActionProps {
-  task: Task;
-  today: string;
-  onClose(): void;
-}
+import { SnoozeButtons, type TaskActionProps } from './SnoozeButtons';
+import { WateringLogButtons } from './WateringLogButtons';
 
 export function TaskSheet({ isVisible, ...actionProps }: TaskActionProps & { isVisible: boolean }) {
   const { task, today, onClose } = actionProps;
@@ -29,6 +19,11 @@ export function TaskSheet({ isVisible, ...actionProps }: TaskActionProps & { isV
   function openPlant(id: string) {
     onClose();
     navigation.navigate('PlantDetail', { plantId: id });
+  }
+
+  function editTask() {
+    onClose();
+    navigation.navigate('EditTask', { task });
   }
 
   return (
@@ -43,55 +38,14 @@ export function TaskSheet({ isVisible, ...actionProps }: TaskActionProps & { isV
           onPress={() => openPlant(plantId)}
         />
       )}
+      {task.type === 'water' && task.state !== 'done' && task.plant && (
+        <WateringLogButtons plant={task.plant} today={today} onLogged={onClose} />
+      )}
+      {task.type === 'custom' && isTaskOpen(task) && (
+        <Button variant="outline" icon="pencil" label={t('form.editTitle')} onPress={editTask} />
+      )}
       {task.type === 'custom' && <DeleteButton {...actionProps} />}
     </Sheet>
-  );
-}
-
-function SnoozeButtons({ task, today, onClose }: TaskActionProps) {
-  const { t } = useTranslation('agenda');
-  const { formatDayAndMonth } = useFormatters();
-  const { DatePicker } = useDeviceServices();
-  const picker = useDisclosure();
-  const snooze = useSnoozeTask(task.id);
-  const earliestDate = addDays(getLaterDate(task.dueOn, today), 1);
-
-  function confirmSnooze({ dueOn }: Task) {
-    onClose();
-    showToast(t('snooze.confirmation', { date: formatDayAndMonth(dueOn) }));
-  }
-
-  function snoozeUntil(date: string) {
-    picker.close();
-    snooze.mutate(date, { onSuccess: confirmSnooze });
-  }
-
-  return (
-    <>
-      <ErrorNotice error={snooze.error} />
-      <Button
-        icon="alarm-outline"
-        label={t('snooze.oneDay')}
-        isLoading={snooze.isPending}
-        onPress={() => snoozeUntil(earliestDate)}
-      />
-      <Button
-        variant="outline"
-        icon="calendar-outline"
-        label={t('snooze.untilDate')}
-        isDisabled={snooze.isPending}
-        onPress={picker.open}
-      />
-      <DatePicker
-        isVisible={picker.isOpen}
-        title={t('snooze.untilDate')}
-        mode="date"
-        value={parseCalendarDate(earliestDate)}
-        minimumDate={parseCalendarDate(earliestDate)}
-        onConfirm={(date) => snoozeUntil(getCalendarDate(date))}
-        onCancel={picker.close}
-      />
-    </>
   );
 }
 

@@ -1,17 +1,11 @@
 import type { Task } from '@plotling/contract';
 import { useWindowDimensions, View } from 'react-native';
 import { AppText, PlantSprite, Sprite } from '..';
-import { iconImages, spotImages } from '../../constants/art';
-import { TASK_TYPE_IMAGES } from '../../constants/task-images';
+import { getTaskAppearance, TASK_TYPE_IMAGES } from '../../constants/task-appearances';
 import { getPlantMood, indicatesThirst } from '../../utils/plant-mood';
 import { isTaskOpen } from '../../utils/task-state';
 import { styles } from './styles/TaskSummary.styles';
 import type { TaskText } from '../../hooks/agenda/useTaskText';
-
-const ORIGIN_IMAGES: Partial<Record<Task['origin'], number>> = {
-  frost: iconImages.snowflake,
-  user: spotImages.calendar,
-};
 
 const SPRITE_SIZE = 48;
 /** Larger text needs the sprite's width, or a long name breaks within a word. */
@@ -40,7 +34,9 @@ export function TaskSummary({ task, text, today, maxDetailLines }: TaskSummaryPr
           {text.subject}
         </AppText>
         <View style={styles.detail}>
-          {task.origin !== 'frost' && <Sprite source={TASK_TYPE_IMAGES[task.type]} size={16} />}
+          {task.frostPlants.length === 0 && (
+            <Sprite source={TASK_TYPE_IMAGES[task.type]} size={16} />
+          )}
           <AppText
             variant="caption"
             color="secondary"
@@ -70,11 +66,14 @@ function TaskSprite({ task, today }: Pick<TaskSummaryProps, 'task' | 'today'>) {
       {plant ? (
         <PlantSprite
           plant={plant}
-          mood={getPlantMood(plant.status, indicatesThirst(task, today))}
+          mood={getPlantMood(plant, indicatesThirst(task, today))}
           size={SPRITE_SIZE}
         />
       ) : (
-        <Sprite source={ORIGIN_IMAGES[task.origin] ?? spotImages.signpost} size={SPRITE_SIZE} />
+        <Sprite
+          source={getTaskAppearance(task).gardenSubject?.image ?? TASK_TYPE_IMAGES[task.type]}
+          size={SPRITE_SIZE}
+        />
       )}
     </View>
   );

@@ -14,12 +14,13 @@ interface DiagnosisStatusProps {
   isActive: boolean;
 }
 
-/** The state and the next date of a diagnosis, with a warning after a worse check. */
+/** The state and the next date of a diagnosis, with a warning while it is worsening. */
 export function DiagnosisStatus({ diagnosis, isActive }: DiagnosisStatusProps) {
   const { t } = useTranslation('recovery');
   const { formatDate, formatDayAndMonth } = useFormatters();
   const today = useGardenToday();
-  const { state, trend, diagnosedOn, followUpOn, resolvedOn } = diagnosis;
+  const { isWorsening, diagnosedOn, followUpOn, resolvedOn } = diagnosis;
+  const state = isWorsening ? 'open' : diagnosis.state;
 
   function describeDate(): string {
     if (!isActive) return formatDate(resolvedOn ?? diagnosedOn);
@@ -35,7 +36,7 @@ export function DiagnosisStatus({ diagnosis, isActive }: DiagnosisStatusProps) {
           {describeDate()}
         </AppText>
       </View>
-      {isActive && trend === 'worse' && (
+      {isActive && isWorsening && (
         <Notice tone="danger" title={t('trends.worse')} message={t('worseAdvice')} />
       )}
     </>

@@ -26,6 +26,8 @@ beforeAll(() => activateLanguage('en'));
 test.each([
   ['Every 7 days', {}],
   ['Every 7 days; 3 days late', { dueOn: '2027-06-07' }],
+  ['Root rot: water only once the soil has dried', { problem: 'Root rot', dueOn: '2027-06-07' }],
+  ['Root rot', { type: 'treat', origin: 'diagnosis', problem: 'Root rot' }],
   ['Every 7 days; Snoozed', { state: 'snoozed' }],
   ['Every 7 days; Weather unavailable', { weatherTag: 'weather unavailable' }],
   [
@@ -38,7 +40,7 @@ test.each([
   ],
   [
     'In season until July 31',
-    { origin: 'season', dueOn: '2027-06-01', windowEndsOn: '2027-07-31' },
+    { type: 'prune', origin: 'season', dueOn: '2027-06-01', windowEndsOn: '2027-07-31' },
   ],
 ])('gives the reasons "%s"', (expected, overrides) => {
   const texts = getTaskText(overrides).reasons.map((reason) => reason.text);
@@ -49,7 +51,9 @@ test.each([
 test('a frost task lists each plant name once', () => {
   const frostPlants = ['Basil', 'Tomato', 'Basil'].map((commonName) => ({ commonName }));
 
-  expect(getTaskText({ origin: 'frost', plant: null, frostPlants }).detail).toBe('Basil, Tomato');
+  expect(getTaskText({ type: 'check', origin: 'frost', plant: null, frostPlants }).detail).toBe(
+    'Basil, Tomato',
+  );
 });
 
 test('a prune task names its method', () => {

@@ -1,4 +1,4 @@
-import { countDaysBetween, type Task } from '@plotling/contract';
+import { countDaysBetween, getTaskKind, type Task } from '@plotling/contract';
 import { useTranslation } from 'react-i18next';
 import type { ColorName } from '../../constants/theme';
 import { useFormatters } from '../useFormatters';
@@ -6,6 +6,8 @@ import { useIsOnline } from '../useIsOnline';
 import { useUnitFormatters } from '../useUnitFormatters';
 import { useCompletionQueueStore } from '../../offline/completion-queue-store';
 import { useStillMoistText } from '../soil/useStillMoistText';
+import { getTaskAppearance } from '../../constants/task-appearances';
+import { isAwaitingDrySoil } from '../../utils/task-state';
 
 interface TaskReason {
   text: string;
@@ -31,6 +33,7 @@ export function useTaskText(task: Task, today: string) {
   const { formatRainfall, formatTemperature } = useUnitFormatters();
   const isAwaitingSync = useIsAwaitingSync(task.id);
   const stillMoistText = useStillMoistText(task.moistUntil, today);
+  const { canBeLate, gardenSubject } = getTaskAppearance(task);
 
   function appendForecast(text: string): string {
     if (task.forecastValue === null) return text;
@@ -39,19 +42,30 @@ export function useTaskText(task: Task, today: string) {
   }
 
   function describeOrigin(): TaskReason {
-    switch (task.origin) {
-      case 'interval':
-        return { text: t('care:interval', { count: task.plant?.wateringEveryDays }) };
-      case 'season':
+    const { problem, remindAt } = task;
+    switch (getTaskKind(task)) {
+      case 'water':
+        return problem
+          ? { text: t('origins.wetSoil', { problem }), color: 'care' }
+          : { text: t('care:interval', { count: task.plant?.wateringEveryDays }) };
+      case 'prune':
+      case 'harvest':
         return {
           text: t('origins.season', { date: formatDayAndMonth(task.windowEndsOn ?? task.dueOn) }),
         };
       case 'frost':
         return { text: appendForecast(t('origins.frost')), color: 'waterText' };
-      default:
-        return task.remindAt
-          ? { text: t('remindAt', { time: formatTime(new Date(task.remindAt)) }) }
-          : { text: t(`origins.${task.origin}`) };
+      case 'inspection':
+        return { text: t('origins.inspection') };
+      case 'treat':
+      case 'recheck':
+        return { text: problem ?? t('origins.diagnosis') };
+      case 'custom':
+        return {
+          text: remindAt
+            ? t('remindAt', { time: formatTime(new Date(remindAt)) })
+            : t('origins.user'),
+        };
     }
   }
 
@@ -62,7 +76,7 @@ export function useTaskText(task: Task, today: string) {
 
     const reasons = [describeOrigin()];
     const overdueDays = countDaysBetween(task.dueOn, today);
-    if (overdueDays > 0 && task.windowEndsOn === null && task.origin !== 'inspection') {
+    if (overdueDays > 0 && canBeLate && !isAwaitingDrySoil(task)) {
       reasons.push({ text: t('overdue', { count: overdueDays }), color: 'danger' });
     } else if (task.state === 'snoozed') {
       reasons.push({ text: t('states.snoozed'), color: 'care' });
@@ -87,13 +101,13 @@ export function useTaskText(task: Task, today: string) {
   const action = task.pruneMethod
     ? t(`care:pruneMethods.${task.pruneMethod}`)
     : t(`taskTypes.${task.type}`);
-  const gardenSubject = task.origin === 'frost' ? t('protectFromFrost') : t('inspectGarden');
   const frostPlantNames = [...new Set(task.frostPlants.map((plant) => plant.commonName))];
   return {
     action,
-    subject: task.title ?? task.plant?.commonName ?? gardenSubject,
+    subject:
+      task.title ?? task.plant?.commonName ?? (gardenSubject ? t(gardenSubject.key) : action),
     detail:
-      task.origin === 'frost'
+      frostPlantNames.length > 0
         ? frostPlantNames.join(', ')
         : [action, task.plant?.zone].filter(Boolean).join(' · '),
     reasons,

@@ -3,19 +3,25 @@ import {
   type ProjectionQuery,
   type SyncedList,
   type Task,
+  type UpdateTaskInput,
 } from '@plotling/contract';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import {
   applySeasonalIntervals,
+  cancelSnooze,
+  correctWatering,
   createTask,
   deleteTask,
   fetchAgendaOverview,
+  fetchCalendarDays,
   fetchProjections,
   fetchSeasonalIntervals,
   fetchTaskChanges,
   fetchTasks,
+  logWaterings,
   snoozeTask,
+  updateTask,
 } from '../../services/agenda';
 import { TRANSIENT_QUERY_OPTIONS } from '../../offline/query-client';
 import { applyQueueToTasks } from '../../offline/queued-tasks';
@@ -29,7 +35,8 @@ export const agendaKeys = {
   tasks: ['agenda', 'tasks'] as const,
   reminders: ['agenda', 'reminders'] as const,
   seasonalIntervals: ['agenda', 'seasonal-intervals'] as const,
-  range: (range: ProjectionQuery) => ['agenda', 'range', range] as const,
+  calendar: (range: ProjectionQuery) => ['agenda', 'calendar', range] as const,
+  day: (date: string) => ['agenda', 'day', date] as const,
 };
 
 /** The server's tasks. Screens read them through `useTasks`, which applies the queue. */
@@ -67,10 +74,19 @@ export function useQueuedWaterings(): ReadonlyMap<string | null, Task> {
   }, [queue, tasks]);
 }
 
-export function useAgendaRange(range: ProjectionQuery) {
+export function useCalendarDays(range: ProjectionQuery) {
   return useQuery({
     ...TRANSIENT_QUERY_OPTIONS,
-    queryKey: agendaKeys.range(range),
+    queryKey: agendaKeys.calendar(range),
+    queryFn: () => fetchCalendarDays(range),
+  });
+}
+
+export function useAgendaDay(date: string) {
+  const range = { from: date, to: date };
+  return useQuery({
+    ...TRANSIENT_QUERY_OPTIONS,
+    queryKey: agendaKeys.day(date),
     queryFn: async () => {
       const [tasks, projections] = await Promise.all([fetchTasks(range), fetchProjections(range)]);
       return { tasks, projections };
@@ -85,11 +101,42 @@ export function useCreateTask() {
   });
 }
 
+export function useUpdateTask(taskId: string) {
+  return useAppMutation({
+    mutationFn: (input: UpdateTaskInput) => updateTask(taskId, input),
+    invalidates: TASK_QUERIES,
+  });
+}
+
 export function useSnoozeTask(taskId: string, { hasInlineError } = { hasInlineError: true }) {
   return useAppMutation({
     mutationFn: (until: string) => snoozeTask(taskId, until),
     invalidates: CARE_QUERIES,
     hasInlineError,
+  });
+}
+
+export function useCancelSnooze(taskId: string) {
+  return useAppMutation({
+    mutationFn: () => cancelSnooze(taskId),
+    invalidates: CARE_QUERIES,
+    hasInlineError: true,
+  });
+}
+
+export function useLogWaterings() {
+  return useAppMutation({
+    mutationFn: logWaterings,
+    invalidates: CARE_QUERIES,
+    hasInlineError: true,
+  });
+}
+
+export function useCorrectWatering(taskId: string) {
+  return useAppMutation({
+    mutationFn: (wateredOn: string | null) => correctWatering(taskId, wateredOn),
+    invalidates: [...CARE_QUERIES, 'progress'],
+    hasInlineError: true,
   });
 }
 

@@ -1,6 +1,7 @@
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { FlashListRef } from '@shopify/flash-list';
 import { Button, EmptyState, QueryList } from '../../components';
 import type { QueryState } from '../../components/QueryView';
 import { spotImages } from '../../constants/art';
@@ -19,9 +20,10 @@ interface AgendaListProps {
   today: string;
   header: ReactElement;
   footer?: ReactElement;
+  ref?: Ref<FlashListRef<AgendaRow>>;
 }
 
-export function AgendaList({ query, rows, today, header, footer }: AgendaListProps) {
+export function AgendaList({ query, rows, today, header, footer, ref }: AgendaListProps) {
   const { data: upcomingTasks } = useTasks();
   const lockedIds = useMemo(
     () => findLockedTaskIds(upcomingTasks ?? [], today),
@@ -49,6 +51,7 @@ export function AgendaList({ query, rows, today, header, footer }: AgendaListPro
 
   return (
     <QueryList
+      ref={ref}
       query={query}
       items={rows}
       keyExtractor={(row) => row.key}

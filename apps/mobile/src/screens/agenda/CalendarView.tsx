@@ -1,38 +1,60 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState } from 'react';
 import { AppText, Card, FactRow, Notice, QueryView, Skeleton } from '../../components';
 import { iconImages } from '../../constants/art';
 import { usePlants } from '../../hooks/queries/plants';
-import { buildDayRows } from '../../utils/agenda-rows';
+import { buildDayRows, type AgendaRow } from '../../utils/agenda-rows';
 import { AgendaList } from './AgendaList';
 import { MonthGrid, type DateSelectionProps } from './MonthGrid';
 import { styles } from './styles/AgendaScreen.styles';
-import { useCalendarMonth, type CalendarDay } from './useCalendarMonth';
+import { useCalendarMonth } from './useCalendarMonth';
 import { WeatherCredit } from '../../components/agenda/WeatherCredit';
+
+/** Where the pressed day's heading comes to rest, as a share of the list's height. */
+const DAY_VIEW_POSITION = 0.45;
 
 export function CalendarView(selection: DateSelectionProps) {
   const { t } = useTranslation('agenda');
   const { today, selectedDate } = selection;
-  const { monthQuery, getDay } = useCalendarMonth(selectedDate, today);
-  const day = getDay(selectedDate);
+  const { dayQuery, getDay, tasks, projectedPlantIds } = useCalendarMonth(selectedDate, today);
+  const listRef = useRef<FlashListRef<AgendaRow>>(null);
+  const [pressedDay, setPressedDay] = useState<{ date: string }>();
+
+  // On a small phone the grid fills the screen. This repeats once the day's rows have loaded.
+  useEffect(() => {
+    if (pressedDay?.date !== selectedDate) return;
+    void listRef.current?.scrollToIndex({
+      index: 0,
+      viewPosition: DAY_VIEW_POSITION,
+      animated: true,
+    });
+  }, [dayQuery.isPending, pressedDay, selectedDate]);
+
+  function showDay(date: string) {
+    selection.onSelect(date);
+    setPressedDay({ date });
+  }
 
   return (
     <AgendaList
-      query={monthQuery}
-      rows={buildDayRows(selectedDate, day.tasks)}
+      ref={listRef}
+      query={dayQuery}
+      rows={buildDayRows(selectedDate, tasks)}
       today={today}
       header={
         <View style={styles.section}>
-          <MonthGrid {...selection} getDay={getDay} />
+          <MonthGrid {...selection} getDay={getDay} onDayPress={showDay} />
           <WeatherCredit />
         </View>
       }
       footer={
-        monthQuery.isPaused && !monthQuery.data ? (
+        dayQuery.isPaused && !dayQuery.data ? (
           <Notice tone="neutral" icon="cloud-offline-outline" message={t('calendar.offline')} />
         ) : (
-          <QueryView query={monthQuery} skeleton={<Skeleton rowCount={1} />}>
-            {() => <DayFooter day={day} />}
+          <QueryView query={dayQuery} skeleton={<Skeleton rowCount={1} />}>
+            {() => <DayFooter hasTasks={tasks.length > 0} projectedPlantIds={projectedPlantIds} />}
           </QueryView>
         )
       }
@@ -40,14 +62,20 @@ export function CalendarView(selection: DateSelectionProps) {
   );
 }
 
-function DayFooter({ day }: { day: CalendarDay }) {
+function DayFooter({
+  hasTasks,
+  projectedPlantIds,
+}: {
+  hasTasks: boolean;
+  projectedPlantIds: string[];
+}) {
   const { t } = useTranslation('agenda');
   const { data: plants = [] } = usePlants();
-  const projectedIds = new Set(day.projectedPlantIds);
+  const projectedIds = new Set(projectedPlantIds);
 
   if (projectedIds.size === 0) {
     return (
-      day.tasks.length === 0 && (
+      !hasTasks && (
         <Card>
           <AppText color="secondary">{t('calendar.emptyDay')}</AppText>
         </Card>

@@ -12,8 +12,19 @@ jest.mock('../../utils/toasts');
 
 const TODAY = '2027-07-10';
 const WATERING_IDS = Array.from({ length: 40 }, (_, index) => `watering${index}`);
-const WATERINGS = WATERING_IDS.map((id) => ({ id, origin: 'interval', state: 'pending' }));
-const HARVEST = { id: 'harvest', origin: 'season', state: 'pending', windowEndsOn: '2027-09-30' };
+const WATERINGS = WATERING_IDS.map((id) => ({
+  id,
+  type: 'water',
+  origin: 'interval',
+  state: 'pending',
+}));
+const HARVEST = {
+  id: 'harvest',
+  type: 'harvest',
+  origin: 'season',
+  state: 'pending',
+  windowEndsOn: '2027-09-30',
+};
 
 /** Returns the queued item. */
 function pressButton(label, tasks, date = TODAY) {

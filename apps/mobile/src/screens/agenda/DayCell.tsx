@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { CalendarDay } from '@plotling/contract';
 import { AppText, Sprite, Touchable } from '../../components';
 import { MAX_CHROME_FONT_SCALE } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { styles } from './styles/MonthGrid.styles';
-import type { CalendarDay } from './useCalendarMonth';
 import type { ForecastSummary } from './useForecastSummaries';
 
 /** A cell takes the tint of its first marker. */
@@ -18,12 +18,11 @@ interface DayCellProps {
   onPress(): void;
 }
 
-function listMarkers({ tasks, projectedPlantIds }: CalendarDay) {
-  const plannedTasks = tasks.filter((task) => task.state !== 'skipped');
+function listMarkers({ taskTypes, hasProjection }: CalendarDay) {
   const isPresent = {
-    water: plannedTasks.some((task) => task.type === 'water'),
-    care: plannedTasks.some((task) => task.type !== 'water'),
-    projected: projectedPlantIds.length > 0,
+    water: taskTypes.includes('water'),
+    care: taskTypes.some((type) => type !== 'water'),
+    projected: hasProjection,
   };
   return MARKERS.filter((marker) => isPresent[marker]);
 }

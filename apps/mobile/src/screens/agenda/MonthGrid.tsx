@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { CalendarDay } from '@plotling/contract';
 import { AppText, MonthCalendar } from '../../components';
 import { getMonthStart } from '../../utils/calendar-month';
 import { DayCell, MARKERS } from './DayCell';
 import { styles } from './styles/MonthGrid.styles';
-import type { CalendarDay } from './useCalendarMonth';
 import { useForecastSummaries } from './useForecastSummaries';
 
 export interface DateSelectionProps {
@@ -13,12 +13,12 @@ export interface DateSelectionProps {
   onSelect(date: string): void;
 }
 
-export function MonthGrid({
-  today,
-  selectedDate,
-  onSelect,
-  getDay,
-}: DateSelectionProps & { getDay(date: string): CalendarDay }) {
+interface MonthGridProps extends DateSelectionProps {
+  getDay(date: string): CalendarDay;
+  onDayPress(date: string): void;
+}
+
+export function MonthGrid({ today, selectedDate, onSelect, getDay, onDayPress }: MonthGridProps) {
   const { t } = useTranslation('agenda');
   const { summarizeForecast } = useForecastSummaries();
 
@@ -33,7 +33,7 @@ export function MonthGrid({
         forecast={summarizeForecast(date)}
         isToday={date === today}
         isSelected={date === selectedDate}
-        onPress={() => onSelect(date)}
+        onPress={() => onDayPress(date)}
       />
     );
   }

@@ -1,3 +1,4 @@
 import { NewTaskScreen } from './NewTaskScreen';
+import { EditTaskScreen } from './EditTaskScreen';
 
-export const agendaRoutes = { NewTask: NewTaskScreen };
+export const agendaRoutes = { EditTask: EditTaskScreen, NewTask: NewTaskScreen };

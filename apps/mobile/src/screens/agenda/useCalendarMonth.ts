@@ -1,39 +1,43 @@
-import type { Task } from '@plotling/contract';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { tasksQueryOptions, useAgendaRange } from '../../hooks/queries/agenda';
-import { useCompletionQueue } from '../../offline/useCompletionQueue';
-import { getMonthRange } from '../../utils/calendar-month';
+import type { CalendarDay } from '@plotling/contract';
+import { tasksQueryOptions, useAgendaDay, useCalendarDays } from '../../hooks/queries/agenda';
 import { applyQueueToTasks } from '../../offline/queued-tasks';
+import { useCompletionQueue } from '../../offline/useCompletionQueue';
 import { groupTasksByDate } from '../../utils/agenda-rows';
+import { getMonthRange } from '../../utils/calendar-month';
 
-export interface CalendarDay {
-  date: string;
-  tasks: Task[];
-  projectedPlantIds: string[];
-}
-
-/** The month of `date`, merged with the upcoming tasks, which add overdue ones and work offline. */
-export function useCalendarMonth(date: string, today: string) {
+/**
+ * The marks of the month and the tasks of `selectedDate`. Both are merged with the upcoming tasks,
+ * which add overdue ones and work offline.
+ */
+export function useCalendarMonth(selectedDate: string, today: string) {
   const queue = useCompletionQueue();
   const { data: upcomingTasks } = useQuery(tasksQueryOptions);
-  const monthQuery = useAgendaRange(getMonthRange(date));
-  const { tasks: monthTasks, projections } = monthQuery.data ?? {};
+  const { data: markedDays } = useCalendarDays(getMonthRange(selectedDate));
+  const dayQuery = useAgendaDay(selectedDate);
+  const { tasks: dayTasks, projections } = dayQuery.data ?? {};
 
   const tasksByDate = useMemo(() => {
-    const tasks = [...(monthTasks ?? []), ...(upcomingTasks ?? [])];
+    const tasks = [...(dayTasks ?? []), ...(upcomingTasks ?? [])];
     const uniqueTasks = [...new Map(tasks.map((task) => [task.id, task])).values()];
     return groupTasksByDate(applyQueueToTasks(uniqueTasks, queue), today);
-  }, [monthTasks, queue, today, upcomingTasks]);
+  }, [dayTasks, queue, today, upcomingTasks]);
 
-  function getDay(dayDate: string): CalendarDay {
+  function getDay(date: string): CalendarDay {
+    const markedDay = markedDays?.find((day) => day.date === date);
+    const tasks = tasksByDate.get(date)?.filter((task) => task.state !== 'skipped') ?? [];
     return {
-      date: dayDate,
-      tasks: tasksByDate.get(dayDate) ?? [],
-      projectedPlantIds:
-        projections?.find((projection) => projection.date === dayDate)?.plantIds ?? [],
+      date,
+      taskTypes: [...(markedDay?.taskTypes ?? []), ...tasks.map((task) => task.type)],
+      hasProjection: markedDay?.hasProjection ?? false,
     };
   }
 
-  return { monthQuery, getDay };
+  return {
+    dayQuery,
+    getDay,
+    tasks: tasksByDate.get(selectedDate) ?? [],
+    projectedPlantIds: projections?.[0]?.plantIds ?? [],
+  };
 }

@@ -111,9 +111,7 @@ export function PlantChooser({ scan, onChoose }: PlantChooserProps) {
             <ListItem
               title={plant.commonName}
               subtitle={plant.zone ?? undefined}
-              leading={
-                <PlantSprite plant={plant} mood={getPlantMood(plant.status, false)} size={48} />
-              }
+              leading={<PlantSprite plant={plant} mood={getPlantMood(plant, false)} size={48} />}
               onPress={() => onChoose(plant.id)}
             />
           </View>

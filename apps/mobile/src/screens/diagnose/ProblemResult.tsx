@@ -1,4 +1,4 @@
-import type { ProblemCandidate } from '@plotling/contract';
+import { RESOLVED_SEVERITY, type ProblemCandidate } from '@plotling/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, Card, DiscardDialog, FactRow, Notice, Page, Tag } from '../../components';
@@ -70,16 +70,22 @@ export function ProblemResult({
         <Notice tone="water" icon="information-circle" message={t('alreadyOpen')} />
       )}
       <SeverityPicker value={severity} onChange={setSeverity} />
-      <TreatmentCard steps={candidate.treatment} />
-      <Card>
-        <FactRow
-          image={iconImages.eye}
-          tone="water"
-          label={t('followUp.label')}
-          value={formatDayAndMonth(candidate.followUpOn)}
-          detail={t('followUp.detail')}
-        />
-      </Card>
+      {severity === RESOLVED_SEVERITY ? (
+        <Notice tone="leaf" icon="checkmark-circle" message={t('nothingToTreat')} />
+      ) : (
+        <>
+          <TreatmentCard steps={candidate.treatment} />
+          <Card>
+            <FactRow
+              image={iconImages.eye}
+              tone="water"
+              label={t('followUp.label')}
+              value={formatDayAndMonth(candidate.followUpOn)}
+              detail={t('followUp.detail')}
+            />
+          </Card>
+        </>
+      )}
       <AppText variant="caption" color="secondary" isCentered>
         {t('disclaimer')}
       </AppText>

@@ -1,23 +1,19 @@
-import type { HolidayLink, Task } from '@plotling/contract';
+import type { HolidayLink } from '@plotling/contract';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { AppText, Button, Card, Dialog, FactRow } from '../../components';
+import { Button, Card, Dialog, FactRow } from '../../components';
 import { iconImages } from '../../constants/art';
 import { useRevokeHolidayLink } from '../../hooks/queries/holiday';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useDeviceServices } from '../../hooks/useDeviceServices';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useGardenToday } from '../../hooks/useGardenToday';
-import { TaskSummary } from '../../components/agenda/TaskSummary';
-import { useTaskText } from '../../hooks/agenda/useTaskText';
+import { CompletedTasksCard } from './CompletedTasksCard';
 
 export function HolidayLinkCards({ link }: { link: HolidayLink }) {
   const { t } = useTranslation('holiday');
   const navigation = useAppNavigation();
   const { shareLink } = useDeviceServices();
   const { formatDayAndMonth } = useFormatters();
-  const today = useGardenToday();
   const { url, startsOn, endsOn, completedTasks } = link;
 
   return (
@@ -41,26 +37,9 @@ export function HolidayLinkCards({ link }: { link: HolidayLink }) {
           onPress={() => navigation.navigate('HolidayDates', { savedDates: { startsOn, endsOn } })}
         />
       </Card>
-      <Card title={t('completed.title')}>
-        {completedTasks.length === 0 && <AppText color="secondary">{t('completed.empty')}</AppText>}
-        {completedTasks.map((task) => (
-          <CompletedTaskRow key={task.id} task={task} today={today} />
-        ))}
-      </Card>
+      <CompletedTasksCard tasks={completedTasks} />
       <RevokeButton />
     </>
-  );
-}
-
-function CompletedTaskRow({ task, today }: { task: Task; today: string }) {
-  const { formatDayAndTime } = useFormatters();
-  const text = useTaskText(task, today);
-  const reasons = task.completedAt ? [{ text: formatDayAndTime(new Date(task.completedAt)) }] : [];
-
-  return (
-    <View accessible>
-      <TaskSummary task={task} text={{ ...text, reasons }} today={today} />
-    </View>
   );
 }
 

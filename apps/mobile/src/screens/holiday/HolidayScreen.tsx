@@ -4,6 +4,7 @@ import { spotImages } from '../../constants/art';
 import { useHolidayLinkStatus } from '../../hooks/queries/holiday';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { HolidayLinkCards } from './HolidayLinkCards';
+import { CompletedTasksCard } from './CompletedTasksCard';
 
 export function HolidayScreen() {
   const { t } = useTranslation('holiday');
@@ -13,21 +14,26 @@ export function HolidayScreen() {
   return (
     <Page header={<Header title={t('title')} onBack={navigation.goBack} />}>
       <QueryView query={query}>
-        {({ link }) =>
+        {({ link, endedHoliday }) =>
           link ? (
             <HolidayLinkCards link={link} />
           ) : (
-            <EmptyState
-              image={spotImages.wateringCan}
-              title={t('empty.title')}
-              message={t('empty.message')}
-            >
-              <Button
-                icon="calendar-outline"
-                label={t('dates.choose')}
-                onPress={() => navigation.navigate('HolidayDates', {})}
-              />
-            </EmptyState>
+            <>
+              {endedHoliday && endedHoliday.completedTasks.length > 0 && (
+                <CompletedTasksCard tasks={endedHoliday.completedTasks} />
+              )}
+              <EmptyState
+                image={spotImages.wateringCan}
+                title={t('empty.title')}
+                message={t('empty.message')}
+              >
+                <Button
+                  icon="calendar-outline"
+                  label={t('dates.choose')}
+                  onPress={() => navigation.navigate('HolidayDates', {})}
+                />
+              </EmptyState>
+            </>
           )
         }
       </QueryView>

@@ -47,7 +47,7 @@ export function Meadow({ plants }: Pick<Home, 'plants'>) {
     if (!plant) return null;
 
     const isThirsty = thirstyPlantIds?.includes(plant.id) ?? plant.isThirsty;
-    const mood = getPlantMood(plant.status, isThirsty);
+    const mood = getPlantMood(plant, isThirsty);
     const position = { left: (x - size / 2) * scale, bottom: (GRID_HEIGHT - y) * scale, zIndex: y };
     return (
       <Touchable

@@ -1,11 +1,10 @@
-import { HOME_TASK_LIMIT, type Home } from '@plotling/contract';
+import { getTaskRank, HOME_TASK_LIMIT, type Home } from '@plotling/contract';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTasks } from '../../hooks/queries/agenda';
 import { useCompletionQueue } from '../../offline/useCompletionQueue';
 import { applyQueueToTasks } from '../../offline/queued-tasks';
 import { isTaskDue } from '../../utils/task-state';
-import { getTaskRank } from '../../utils/agenda-rows';
 
 /**
  * The first due tasks. They come from the full list, which stays correct offline and past

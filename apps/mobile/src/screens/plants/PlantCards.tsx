@@ -48,7 +48,7 @@ export function PlantCards({ plant, today, onAddPhoto }: PlantCardsProps) {
       <PlantPhotoCards plant={plant} onAddPhoto={onAddPhoto} />
       {plant.hasCareSheet ? <CareSheetCards speciesName={plant.speciesName} /> : <ToxicityCard />}
       <PastDiagnosesCard diagnoses={pastDiagnoses} />
-      <PlantHistoryCard plant={plant} />
+      <PlantHistoryCard plant={plant} today={today} />
     </>
   );
 }

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { GlassAction, PlantSprite, QueryPage, Scene, SceneText, SpeechBox } from '../../components';
 import { terraceImage } from '../../constants/art';
-import { useDiagnoses } from '../../hooks/queries/diagnoses';
 import { usePlant } from '../../hooks/queries/plants';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDisclosure } from '../../hooks/useDisclosure';
@@ -40,10 +39,7 @@ function PlantScene({ plant }: { plant: Plant }) {
   const today = useGardenToday();
   const nameVariant = plant.commonName.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title';
   const { mood } = usePlantState(plant, today);
-  const isWorsening = useDiagnoses(plant.id).data?.some(
-    ({ state, trend }) => state === 'recovering' && trend === 'worse',
-  );
-  const speechMood = mood === 'recovering' && isWorsening ? 'worsening' : mood;
+  const speechMood = mood === 'sick' && plant.isWorsening ? 'worsening' : mood;
 
   return (
     <Scene

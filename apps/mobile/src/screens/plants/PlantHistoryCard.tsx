@@ -1,13 +1,17 @@
 import type { Plant, Task } from '@plotling/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Button, Card, QueryView, Skeleton, Sprite } from '../../components';
+import { useState } from 'react';
+import { AppText, Button, Card, IconButton, QueryView, Skeleton, Sprite } from '../../components';
 import { iconImages } from '../../constants/art';
-import { TASK_TYPE_IMAGES } from '../../constants/task-images';
+import { TASK_TYPE_IMAGES } from '../../constants/task-appearances';
 import { usePlantHistory } from '../../hooks/queries/plants';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getCalendarDate } from '../../utils/dates';
+import { WateringLogButtons } from '../../components/agenda/WateringLogButtons';
+import { isLiving } from '../../utils/plant-mood';
 import { styles } from './styles/PlantHistoryCard.styles';
+import { WateringSheet } from './WateringSheet';
 
 const ENTRY_IMAGES = {
   ...TASK_TYPE_IMAGES,
@@ -15,18 +19,24 @@ const ENTRY_IMAGES = {
   added: iconImages.flower,
 };
 
-export function PlantHistoryCard({ plant }: { plant: Plant }) {
+export function PlantHistoryCard({ plant, today }: { plant: Plant; today: string }) {
   const { t } = useTranslation('plants');
   const historyQuery = usePlantHistory(plant.id);
+  const [sheet, setSheet] = useState<{ watering: Task; isVisible: boolean } | null>(null);
 
   function renderTask(task: Task) {
     const kind = task.state === 'skipped' ? 'skipped' : task.type;
     const date = task.completedOn ?? task.dueOn;
-    return <HistoryEntry key={task.id} kind={kind} title={task.title} date={date} />;
+    const onEdit =
+      kind === 'water' ? () => setSheet({ watering: task, isVisible: true }) : undefined;
+    return (
+      <HistoryEntry key={task.id} kind={kind} title={task.title} date={date} onEdit={onEdit} />
+    );
   }
 
   return (
     <Card title={t('history.title')}>
+      {isLiving(plant.status) && <WateringLogButtons plant={plant} today={today} />}
       <QueryView query={historyQuery} skeleton={<Skeleton rowCount={2} rowHeight={40} />}>
         {({ pages }) => (
           <>
@@ -44,6 +54,13 @@ export function PlantHistoryCard({ plant }: { plant: Plant }) {
           </>
         )}
       </QueryView>
+      {sheet && (
+        <WateringSheet
+          {...sheet}
+          today={today}
+          onClose={() => setSheet({ ...sheet, isVisible: false })}
+        />
+      )}
     </Card>
   );
 }
@@ -52,21 +69,30 @@ interface HistoryEntryProps {
   kind: keyof typeof ENTRY_IMAGES;
   title?: string | null;
   date: string;
+  onEdit?(): void;
 }
 
-function HistoryEntry({ kind, title, date }: HistoryEntryProps) {
-  const { t } = useTranslation('plants');
+function HistoryEntry({ kind, title, date, onEdit }: HistoryEntryProps) {
+  const { t } = useTranslation(['plants', 'agenda']);
   const { formatDate } = useFormatters();
 
   return (
-    <View accessible style={styles.entry}>
+    <View style={styles.entry}>
       <Sprite source={ENTRY_IMAGES[kind]} size={32} />
-      <View style={styles.texts}>
+      <View accessible style={styles.texts}>
         <AppText variant="captionStrong">{title ?? t(`history.entries.${kind}`)}</AppText>
         <AppText variant="caption" color="secondary">
           {formatDate(date)}
         </AppText>
       </View>
+      {onEdit && (
+        <IconButton
+          icon="pencil"
+          color="secondary"
+          label={`${t('agenda:log.changeDate')}: ${formatDate(date)}`}
+          onPress={onEdit}
+        />
+      )}
     </View>
   );
 }

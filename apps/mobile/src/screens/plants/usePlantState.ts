@@ -16,7 +16,7 @@ const MOOD_TONES: Record<PlantMood, Tone> = {
 export function usePlantState(plant: Plant, today: string) {
   const { t } = useTranslation('plants');
   const canWateringWait = useCanWateringWait(plant.id, today);
-  const mood = getPlantMood(plant.status, isWateringDue(plant, today) && !canWateringWait);
+  const mood = getPlantMood(plant, isWateringDue(plant, today) && !canWateringWait);
   const label = plant.status === 'removed' ? t('statuses.removed') : t(`moods.${mood}`);
   return { mood, label, tone: MOOD_TONES[mood], canWateringWait };
 }

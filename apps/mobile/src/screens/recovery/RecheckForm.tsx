@@ -65,6 +65,22 @@ export function RecheckForm({
     createCheck.mutate({ ...values, diagnosisId: diagnosis.id }, { onSuccess: leaveForm }),
   );
 
+  if (proposal.outcome === 'notPlant') {
+    return (
+      <Page
+        header={header}
+        footer={<Button icon="camera" label={t('scan:retake')} onPress={retakePhoto} />}
+      >
+        <PhotoVerdict photo={localPhoto} title={t('scan:notPlant.title')}>
+          <AppText variant="caption" color="secondary">
+            {t('recheck.guideMessage')}
+          </AppText>
+        </PhotoVerdict>
+        <DiscardDialog guard={guard} />
+      </Page>
+    );
+  }
+
   return (
     <Page
       header={header}
@@ -78,11 +94,6 @@ export function RecheckForm({
         </AppText>
         <Tag {...TREND_TAGS[trend]} label={t(`trends.${trend}`)} />
       </PhotoVerdict>
-      {proposal.outcome === 'notPlant' && (
-        <Notice tone="care" message={t('scan:notPlant.title')}>
-          <Button icon="camera" label={t('scan:retake')} onPress={retakePhoto} />
-        </Notice>
-      )}
       {proposal.outcome === 'uncertain' && (
         <Notice tone="care" icon="help-circle" message={t('recheck.uncertain')}>
           <Button

@@ -20,7 +20,11 @@ export const refreshAgendasJob: JobDefinition = {
   async run(context) {
     let lastGardenId: string | undefined = NIL_UUID;
     while (lastGardenId) {
-      const gardens: GardenPlanRow[] = await listGardenPlans(context.database, lastGardenId, BATCH_SIZE);
+      const gardens: GardenPlanRow[] = await listGardenPlans(
+        context.database,
+        lastGardenId,
+        BATCH_SIZE,
+      );
       for (const garden of gardens) {
         await refreshAgenda(context, garden).catch((error: unknown) =>
           context.logger.error({ err: error }, `refreshing garden ${garden.id} failed`),
@@ -37,7 +41,11 @@ export const deleteCancelledTasksJob: JobDefinition = {
   async run({ database, clock }) {
     const cutoffDate = addDays(getLocalDate(clock.now(), 'UTC'), -CANCELLED_TASK_RETENTION_DAYS);
     // A custom task is kept, since it returns if its plant is revived.
-    await database.delete(TaskEntity, { state: 'cancelled', type: Not('custom'), closedOn: LessThan(cutoffDate) });
+    await database.delete(TaskEntity, {
+      state: 'cancelled',
+      type: Not('custom'),
+      closedOn: LessThan(cutoffDate),
+    });
   },
 };
 

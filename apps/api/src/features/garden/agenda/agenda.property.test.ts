@@ -122,29 +122,48 @@ test('after any write, the stored agenda and score equal a full recomputation', 
     advanceDay: ({ number }) => server.clock.advanceBy((1 + (number % 2)) * MS_PER_DAY),
     setForecast: (event) => server.setForecast(event.forecast),
     complete: ({ gardener, task }) => completeTask(gardener, task),
-    completeLate: ({ gardener, task, number }) => completeTask(gardener, task, `${gardener.getDate(-(number % 4))}T07:00:00Z`),
+    completeLate: ({ gardener, task, number }) =>
+      completeTask(gardener, task, `${gardener.getDate(-(number % 4))}T07:00:00Z`),
     completeDue: ({ gardener, tasks }) =>
-      gardener.post('/tasks/complete', { taskIds: tasks.filter(({ dueOn }) => dueOn <= gardener.getDate()).map(({ id }) => id) }),
-    undo: ({ gardener, tasks }) => gardener.post('/tasks/undo', { taskIds: tasks.map(({ id }) => id) }),
+      gardener.post('/tasks/complete', {
+        taskIds: tasks.filter(({ dueOn }) => dueOn <= gardener.getDate()).map(({ id }) => id),
+      }),
+    undo: ({ gardener, tasks }) =>
+      gardener.post('/tasks/undo', { taskIds: tasks.map(({ id }) => id) }),
     snooze: ({ gardener, task }) => gardener.post(`/tasks/${task.id}/snooze`, {}),
     cancelSnooze: ({ gardener, task }) => gardener.delete(`/tasks/${task.id}/snooze`),
-    addTask: ({ gardener }) => gardener.post('/tasks', { title: 'Weed', dueOn: gardener.getDate(1) }),
+    addTask: ({ gardener }) =>
+      gardener.post('/tasks', { title: 'Weed', dueOn: gardener.getDate(1) }),
     addPlant: ({ gardener, number }) =>
-      addPlant(gardener, { speciesName: speciesNames[number % 3], lastWateredOn: gardener.getDate() }),
-    movePlant: ({ gardener, plant, number }) => gardener.patch(`/plants/${plant.id}`, { exposure: EXPOSURES[number % 3] }),
+      addPlant(gardener, {
+        speciesName: speciesNames[number % 3],
+        lastWateredOn: gardener.getDate(),
+      }),
+    movePlant: ({ gardener, plant, number }) =>
+      gardener.patch(`/plants/${plant.id}`, { exposure: EXPOSURES[number % 3] }),
     setStatus: ({ gardener, plant }) =>
-      gardener.patch(`/plants/${plant.id}`, { status: plant.status === 'dead' ? 'healthy' : 'dead' }),
+      gardener.patch(`/plants/${plant.id}`, {
+        status: plant.status === 'dead' ? 'healthy' : 'dead',
+      }),
     deletePlant: ({ gardener, plant }) => gardener.delete(`/plants/${plant.id}`),
-    logWatering: ({ gardener, plant }) => gardener.post('/waterings', { plantIds: [plant.id], wateredOn: gardener.getDate(-1) }),
-    diagnose: ({ gardener, plant }) => addDiagnosis(gardener, plant.id, { problemCode: 'overwatering' }),
+    logWatering: ({ gardener, plant }) =>
+      gardener.post('/waterings', { plantIds: [plant.id], wateredOn: gardener.getDate(-1) }),
+    diagnose: ({ gardener, plant }) =>
+      addDiagnosis(gardener, plant.id, { problemCode: 'overwatering' }),
   };
-  const event = fc.record({ type: fc.constantFrom(...Object.keys(writes)), number: fc.nat(59), forecast });
+  const event = fc.record({
+    type: fc.constantFrom(...Object.keys(writes)),
+    number: fc.nat(59),
+    forecast,
+  });
 
   /** A write may be refused, such as the snooze of a done task. */
   async function applyEvent(gardener, { type, number, ...fields }) {
     const tasks = await listTasks(gardener);
     const { items: plants } = await gardener.get('/plants');
-    const [task, plant] = [tasks, plants].map((items) => items[number % items.length] ?? { id: NIL_UUID });
+    const [task, plant] = [tasks, plants].map(
+      (items) => items[number % items.length] ?? { id: NIL_UUID },
+    );
     try {
       await writes[type]({ ...fields, gardener, number, tasks, task, plant });
     } catch (error) {
@@ -153,22 +172,32 @@ test('after any write, the stored agenda and score equal a full recomputation', 
   }
 
   await fc.assert(
-    fc.asyncProperty(fc.array(fc.noBias(event), { minLength: 25, maxLength: 25 }), async (events) => {
-      server.clock.setTime(SUITE_START_TIME);
-      const gardener = await server.createGardener();
-      const { userId } = gardener;
-      await addPlants(gardener, 2);
+    fc.asyncProperty(
+      fc.array(fc.noBias(event), { minLength: 25, maxLength: 25 }),
+      async (events) => {
+        server.clock.setTime(SUITE_START_TIME);
+        const gardener = await server.createGardener();
+        const { userId } = gardener;
+        await addPlants(gardener, 2);
 
-      for (const generatedEvent of events) {
-        await applyEvent(gardener, generatedEvent);
+        for (const generatedEvent of events) {
+          await applyEvent(gardener, generatedEvent);
 
-        const input = await loadPlannerInput(database, await getPlannedGardenDay(server.context, gardener.garden.id));
-        expect(diffPlan(input.openTasks, planAgenda(input))).toEqual({ created: [], updated: [], cancelledIds: [] });
-        expect(await database.findOneBy(ScoreTotalEntity, { userId })).toMatchObject(
-          summarizeDays(await database.findBy(ScoreDayEntity, { userId })),
-        );
-      }
-    }),
+          const input = await loadPlannerInput(
+            database,
+            await getPlannedGardenDay(server.context, gardener.garden.id),
+          );
+          expect(diffPlan(input.openTasks, planAgenda(input))).toEqual({
+            created: [],
+            updated: [],
+            cancelledIds: [],
+          });
+          expect(await database.findOneBy(ScoreTotalEntity, { userId })).toMatchObject(
+            summarizeDays(await database.findBy(ScoreDayEntity, { userId })),
+          );
+        }
+      },
+    ),
     { seed, numRuns: 8, endOnFailure: true },
   );
 }, 120_000);

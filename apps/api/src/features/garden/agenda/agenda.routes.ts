@@ -1,4 +1,11 @@
-import { agendaOverviewSchema, calendarDaySchema, createPageSchema, projectionQuerySchema, remindersSchema, wateringProjectionSchema } from '@plotling/contract';
+import {
+  agendaOverviewSchema,
+  calendarDaySchema,
+  createPageSchema,
+  projectionQuerySchema,
+  remindersSchema,
+  wateringProjectionSchema,
+} from '@plotling/contract';
 import type { RouteModule } from '../../../http/route-module';
 import { requireGardenId } from '../../access/garden-access';
 import { getGardenDay } from './garden-day';
@@ -24,7 +31,12 @@ export const registerAgendaRoutes: RouteModule = (router, context) => {
 
   router.get(
     '/agenda/calendar',
-    { schema: { querystring: projectionQuerySchema, response: { 200: createPageSchema(calendarDaySchema) } } },
+    {
+      schema: {
+        querystring: projectionQuerySchema,
+        response: { 200: createPageSchema(calendarDaySchema) },
+      },
+    },
     (request) => listCalendarDays(context, request.actor, request.query),
   );
 

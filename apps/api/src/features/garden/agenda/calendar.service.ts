@@ -1,4 +1,10 @@
-import { getLaterDate, type CalendarDay, type Page, type ProjectionQuery, type TaskType } from '@plotling/contract';
+import {
+  getLaterDate,
+  type CalendarDay,
+  type Page,
+  type ProjectionQuery,
+  type TaskType,
+} from '@plotling/contract';
 import { Between, IsNull, Not } from 'typeorm';
 import type { Actor, AppContext } from '../../../context';
 import { createSinglePage } from '../../../database/keyset';
@@ -7,7 +13,11 @@ import { getPlannedGardenDay } from './planning.service';
 import { listWateringProjections } from './projection.service';
 import { TaskEntity } from './task.entity';
 
-export async function listCalendarDays(context: AppContext, actor: Actor, { from, to }: ProjectionQuery): Promise<Page<CalendarDay>> {
+export async function listCalendarDays(
+  context: AppContext,
+  actor: Actor,
+  { from, to }: ProjectionQuery,
+): Promise<Page<CalendarDay>> {
   const { gardenId, today } = await getPlannedGardenDay(context, requireGardenId(actor));
   const marks = await context.database
     .createQueryBuilder(TaskEntity, 'task')
@@ -16,7 +26,12 @@ export async function listCalendarDays(context: AppContext, actor: Actor, { from
     .distinct()
     .where([
       { gardenId, closedOn: Between(from, to), state: 'done' },
-      { gardenId, closedOn: IsNull(), dueOn: Between(getLaterDate(from, today), to), state: Not('skipped') },
+      {
+        gardenId,
+        closedOn: IsNull(),
+        dueOn: Between(getLaterDate(from, today), to),
+        state: Not('skipped'),
+      },
     ])
     .getRawMany<{ date: string; type: TaskType }>();
   const projections = await listWateringProjections(context, actor, { from, to });

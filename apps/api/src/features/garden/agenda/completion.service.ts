@@ -1,4 +1,11 @@
-import { getTaskKind, MS_PER_DAY, type CompleteTaskBatchInput, type Task, type TaskBatchInput, type TaskBatchResult } from '@plotling/contract';
+import {
+  getTaskKind,
+  MS_PER_DAY,
+  type CompleteTaskBatchInput,
+  type Task,
+  type TaskBatchInput,
+  type TaskBatchResult,
+} from '@plotling/contract';
 import { Any, IsNull, type FindOptionsWhere } from 'typeorm';
 import type { Actor, AppContext } from '../../../context';
 import { ApiError, createNotFoundError } from '../../../lib/api-error';
@@ -67,7 +74,9 @@ function findBatchTasks(
 
 async function omitRepeatedWaterings(context: AppContext, tasks: TaskEntity[], date: string) {
   const plantIds = tasks.flatMap((task) => (task.type === 'water' ? (task.plantId ?? []) : []));
-  const unwateredPlantIds = new Set<string | null>(await findUnwateredPlantIds(context, plantIds, date));
+  const unwateredPlantIds = new Set<string | null>(
+    await findUnwateredPlantIds(context, plantIds, date),
+  );
   // Deleting also omits a plant's second watering within the batch.
   return tasks.filter((task) => task.type !== 'water' || unwateredPlantIds.delete(task.plantId));
 }
@@ -95,9 +104,17 @@ export async function markTasksOpen(
 ): Promise<void> {
   const logEntryIds = doneTasks.filter(isLogEntry).map((task) => task.id);
   const tasks = doneTasks.filter((task) => !isLogEntry(task));
-  await context.database.update(TaskEntity, { id: Any(logEntryIds) }, { state: 'cancelled', completedAt: null });
+  await context.database.update(
+    TaskEntity,
+    { id: Any(logEntryIds) },
+    { state: 'cancelled', completedAt: null },
+  );
   await reopenTasks(context, day.gardenId, tasks);
-  await cancelObsoleteTasks(context.database, tasks.map((task) => task.id), day.today);
+  await cancelObsoleteTasks(
+    context.database,
+    tasks.map((task) => task.id),
+    day.today,
+  );
 }
 
 /** Work of a planned kind that was recorded without a planned task, so there is none to reopen. */

@@ -1,7 +1,13 @@
 import { describe, expect, test } from 'vitest';
 import { addDays } from '@plotling/contract';
 import { addDiagnosis } from '../../../../../../test/support/diagnosis-fixtures';
-import { addPlant, addPlants, completeTask, listOpenWaterings, listTasks } from '../../../../../../test/support/garden-fixtures';
+import {
+  addPlant,
+  addPlants,
+  completeTask,
+  listOpenWaterings,
+  listTasks,
+} from '../../../../../../test/support/garden-fixtures';
 import { startSuiteServer } from '../../../../../../test/support/suite-server';
 import { deleteCancelledTasksJob } from './agenda.jobs';
 
@@ -95,7 +101,9 @@ describe('watering log', () => {
     const { gardener, watering, listLoggedDates } = await createTwoDayPlant();
     await completeTask(gardener, watering);
 
-    await expect(gardener.patch(`/waterings/${watering.id}`, { wateredOn: '2027-06-11' })).rejects.toMatchObject({ code: 'dateInFuture' });
+    await expect(
+      gardener.patch(`/waterings/${watering.id}`, { wateredOn: '2027-06-11' }),
+    ).rejects.toMatchObject({ code: 'dateInFuture' });
 
     expect(await listLoggedDates()).toEqual(['2027-06-10']);
   });
@@ -107,7 +115,10 @@ describe('watering log', () => {
 
     await gardener.post('/waterings', { plantIds, wateredOn: '2027-06-08' });
 
-    expect(await listOpenWaterings(gardener)).toMatchObject([{ dueOn: '2027-06-15' }, { dueOn: '2027-06-15' }]);
+    expect(await listOpenWaterings(gardener)).toMatchObject([
+      { dueOn: '2027-06-15' },
+      { dueOn: '2027-06-15' },
+    ]);
   });
 
   test("completing a plant's next watering on the same day earns nothing", async () => {
@@ -142,7 +153,8 @@ describe('watering log', () => {
 });
 
 describe('snooze', () => {
-  const snoozeTask = (gardener, task, until) => gardener.post(`/tasks/${task.id}/snooze`, { until });
+  const snoozeTask = (gardener, task, until) =>
+    gardener.post(`/tasks/${task.id}/snooze`, { until });
 
   test('a new last watering ends it', async () => {
     const { gardener, plantPath, watering } = await createTwoDayPlant();
@@ -151,7 +163,9 @@ describe('snooze', () => {
 
     await gardener.patch(plantPath, { lastWateredOn: '2027-06-11' });
 
-    expect(await listOpenWaterings(gardener)).toMatchObject([{ state: 'pending', dueOn: '2027-06-13' }]);
+    expect(await listOpenWaterings(gardener)).toMatchObject([
+      { state: 'pending', dueOn: '2027-06-13' },
+    ]);
   });
 
   test('it can be cancelled', async () => {
@@ -179,7 +193,10 @@ describe('snooze', () => {
 
     setDate(until);
 
-    expect((await listTasks(gardener)).find((task) => task.id === harvest.id)).toMatchObject({ state: 'pending', dueOn: until });
+    expect((await listTasks(gardener)).find((task) => task.id === harvest.id)).toMatchObject({
+      state: 'pending',
+      dueOn: until,
+    });
   });
 });
 
@@ -198,7 +215,10 @@ describe('custom task', () => {
     const { gardener, plant, plantPath } = await createTwoDayPlant();
     const task = await gardener.post('/tasks', { ...input, plantId: plant.id });
     await gardener.patch(plantPath, { status: 'dead' });
-    await deleteCancelledTasksJob.run({ ...server.context, clock: { now: () => new Date('2028-01-01') } }, {});
+    await deleteCancelledTasksJob.run(
+      { ...server.context, clock: { now: () => new Date('2028-01-01') } },
+      {},
+    );
 
     await gardener.patch(plantPath, { status: 'healthy' });
 

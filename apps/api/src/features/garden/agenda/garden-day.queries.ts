@@ -31,13 +31,20 @@ export interface GardenDayRow extends GardenPlanRow {
 
 export const GARDEN_DAY_COLUMNS = `${GARDEN_PLAN_COLUMNS}, gardens.name, gardens."ownerId", forecasts.days`;
 
-export async function findGardenDayRow(database: EntityManager, gardenId: string): Promise<GardenDayRow | undefined> {
+export async function findGardenDayRow(
+  database: EntityManager,
+  gardenId: string,
+): Promise<GardenDayRow | undefined> {
   const sql = `SELECT ${GARDEN_DAY_COLUMNS} FROM ${GARDEN_PLAN_TABLES} WHERE gardens.id = $1`;
   return (await queryPreparedRows<GardenDayRow>(database, sql, [gardenId]))[0];
 }
 
 /** By id. */
-export function listGardenPlans(database: EntityManager, afterGardenId: string, limit: number): Promise<GardenPlanRow[]> {
+export function listGardenPlans(
+  database: EntityManager,
+  afterGardenId: string,
+  limit: number,
+): Promise<GardenPlanRow[]> {
   return queryPreparedRows(
     database,
     `SELECT ${GARDEN_PLAN_COLUMNS} FROM ${GARDEN_PLAN_TABLES}

@@ -7,7 +7,13 @@ import { queryPreparedRows } from '../../../database/prepared-query';
 import { WET_SOIL_PROBLEM_CODES } from '../../knowledge/problems/problem-catalog';
 import type { GardenDay } from './garden-day';
 import type { PlanChanges } from './planner/diff-plan';
-import type { GardenActivity, GardenSoil, PlannerInput, PlannerPlant, StoredTask } from './planner/planner-types';
+import type {
+  GardenActivity,
+  GardenSoil,
+  PlannerInput,
+  PlannerPlant,
+  StoredTask,
+} from './planner/planner-types';
 import { TaskEntity } from './task.entity';
 
 /** SQL for the last watering date of a row of `plants`. */
@@ -31,11 +37,16 @@ const DRYING_PERIOD = `(
 const IS_DUE = `"gardenId" = $1 AND "closedOn" IS NULL AND "dueOn" <= $2 AND state <> 'skipped'`;
 
 const TASK_RANK = `CASE ${Object.values(TASK_KINDS)
-  .map((kind) => `WHEN type = '${kind.type}' AND origin = '${kind.origin}' THEN ${getTaskRank(kind)}`)
+  .map(
+    (kind) => `WHEN type = '${kind.type}' AND origin = '${kind.origin}' THEN ${getTaskRank(kind)}`,
+  )
   .join(' ')} END`;
 
 /** Makes past skips final and returns snoozed tasks whose date has come. */
-export async function advanceTaskStates(database: EntityManager, { gardenId, today }: GardenDay): Promise<void> {
+export async function advanceTaskStates(
+  database: EntityManager,
+  { gardenId, today }: GardenDay,
+): Promise<void> {
   await database.update(
     TaskEntity,
     { gardenId, closedOn: IsNull(), state: 'skipped', dueOn: LessThan(today) },
@@ -55,7 +66,9 @@ export async function loadPlannerPlants(
   plantIds?: string[],
 ): Promise<PlannerPlant[]> {
   // With both conditions in the SQL, a generic plan may scan the garden's index for a few plants.
-  const rows = await queryPreparedRows<Omit<PlannerPlant, 'careSheet'> & { gardenId: string; speciesName: string }>(
+  const rows = await queryPreparedRows<
+    Omit<PlannerPlant, 'careSheet'> & { gardenId: string; speciesName: string }
+  >(
     database,
     `SELECT id, "gardenId", "speciesName", exposure, "isInGround", "wateringEveryDays", "addedOn",
        "plantedOn", ${LAST_WATERED_ON} AS "lastWateredOn", ${DRYING_PERIOD} AS "dryingPeriod",

@@ -4,7 +4,13 @@ import { requireGardenId, runInGardenTransaction } from '../../access/garden-acc
 import { getGardenDay, type GardenDay } from './garden-day';
 import { diffPlan } from './planner/diff-plan';
 import { affectsGardenWideTasks, planAgenda, planPartialAgenda } from './planner/plan-agenda';
-import { advanceTaskStates, loadGardenActivity, loadPlannerInput, savePlanChanges, savePlanSummary } from './planning.queries';
+import {
+  advanceTaskStates,
+  loadGardenActivity,
+  loadPlannerInput,
+  savePlanChanges,
+  savePlanSummary,
+} from './planning.queries';
 import { ReplanScope } from './replan-scope';
 
 /** Runs a write to the actor's plants or tasks and replans its `scope`, in one transaction. */
@@ -43,7 +49,11 @@ export async function getPlannedGardenDay(
   });
 }
 
-async function replanGarden({ database }: AppContext, day: GardenDay, scope: ReplanScope): Promise<void> {
+async function replanGarden(
+  { database }: AppContext,
+  day: GardenDay,
+  scope: ReplanScope,
+): Promise<void> {
   await savePlanChanges(database, day, await computePlanChanges(database, day, scope));
   await savePlanSummary(database, day);
 }

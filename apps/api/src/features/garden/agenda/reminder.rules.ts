@@ -40,7 +40,8 @@ function planDigests({
   const firstDate = hasHourPassed ? today : addDays(today, -1);
   for (const date of [firstDate, addDays(firstDate, 1)]) {
     // Work left undone is in the next digest too, but a window is announced only once.
-    if (tasks.some((task) => task.dueOn < date && getTaskTiming(task) !== 'window')) dates.add(date);
+    if (tasks.some((task) => task.dueOn < date && getTaskTiming(task) !== 'window'))
+      dates.add(date);
   }
 
   return [...dates]

@@ -1,4 +1,15 @@
-import { dateSchema, idSchema, LIVING_STATUSES, type ChangesQuery, type ListChanges, type Page, type PageQuery, type Task, type TaskBatchResult, type TaskQuery } from '@plotling/contract';
+import {
+  dateSchema,
+  idSchema,
+  LIVING_STATUSES,
+  type ChangesQuery,
+  type ListChanges,
+  type Page,
+  type PageQuery,
+  type Task,
+  type TaskBatchResult,
+  type TaskQuery,
+} from '@plotling/contract';
 import { z } from 'zod';
 import type { Actor, AppContext } from '../../../context';
 import { createPage, decodeCursor } from '../../../database/keyset';
@@ -8,7 +19,13 @@ import { getPlannedGardenDay } from './planning.service';
 import { findChangedPlants } from './plant-revision.queries';
 import { TaskEntity } from './task.entity';
 import { presentTasks } from './task.presenter';
-import { findChangedTaskRows, findClosedTaskRows, findPlantSummaryRows, findTaskPageRows, findTaskRows } from './task.queries';
+import {
+  findChangedTaskRows,
+  findClosedTaskRows,
+  findPlantSummaryRows,
+  findTaskPageRows,
+  findTaskRows,
+} from './task.queries';
 
 const sortKeySchema = z.tuple([dateSchema, idSchema]);
 
@@ -59,10 +76,16 @@ export async function getOwnTaskEntity(
   return task;
 }
 
-export async function assertLivingPlants({ database }: AppContext, gardenId: string, plantIds: string[]): Promise<void> {
+export async function assertLivingPlants(
+  { database }: AppContext,
+  gardenId: string,
+  plantIds: string[],
+): Promise<void> {
   const plants = await findPlantSummaryRows(database, plantIds);
   const livingIds = new Set(
-    plants.filter((plant) => plant.gardenId === gardenId && LIVING_STATUSES.includes(plant.status)).map((plant) => plant.id),
+    plants
+      .filter((plant) => plant.gardenId === gardenId && LIVING_STATUSES.includes(plant.status))
+      .map((plant) => plant.id),
   );
   const missingId = plantIds.find((id) => !livingIds.has(id));
   if (missingId) throw createNotFoundError('living plant', missingId);

@@ -9,7 +9,8 @@ import type { TaskEntity } from './task.entity';
 
 type SortKey = [date: string, id: string];
 
-type InternalColumn = 'diagnosisId' | 'planKey' | 'snoozedUntil' | 'snoozedFrom' | 'intervalDueOn' | 'intervalDays';
+type InternalColumn =
+  'diagnosisId' | 'planKey' | 'snoozedUntil' | 'snoozedFrom' | 'intervalDueOn' | 'intervalDays';
 
 /** The plant's columns are null if `plantId` is. */
 export type TaskRow = Omit<TaskEntity, InternalColumn> & Omit<PlantSummaryRow, 'id'>;
@@ -37,7 +38,12 @@ export const FIRST_DUE_TASKS = `(
   FROM (${selectTaskRows('tasks')} WHERE tasks.id = ANY("firstDueTaskIds")) due
 )`;
 
-export function findTaskPageRows(database: EntityManager, day: GardenDay, query: TaskQuery, after: SortKey | null): Promise<TaskRow[]> {
+export function findTaskPageRows(
+  database: EntityManager,
+  day: GardenDay,
+  query: TaskQuery,
+  after: SortKey | null,
+): Promise<TaskRow[]> {
   return queryPreparedRows(
     database,
     `${SELECT_TASKS_IN_RANGE}
@@ -47,7 +53,11 @@ export function findTaskPageRows(database: EntityManager, day: GardenDay, query:
 }
 
 /** The upcoming tasks of `plantIds` and those without a plant; all of them if it is null. */
-export function findChangedTaskRows(database: EntityManager, day: GardenDay, plantIds: string[] | null): Promise<TaskRow[]> {
+export function findChangedTaskRows(
+  database: EntityManager,
+  day: GardenDay,
+  plantIds: string[] | null,
+): Promise<TaskRow[]> {
   return queryPreparedRows(
     database,
     `${SELECT_TASKS_IN_RANGE}
@@ -62,7 +72,12 @@ function getRangeParameters(day: GardenDay, { from, to }: Pick<TaskQuery, 'from'
   return [day.gardenId, openFrom, closedFrom, to ?? addDays(closedFrom, TASK_LIST_DAYS)];
 }
 
-export function findClosedTaskRows(database: EntityManager, plantId: string, limit: number, before: SortKey | null): Promise<(TaskRow & { closedOn: string })[]> {
+export function findClosedTaskRows(
+  database: EntityManager,
+  plantId: string,
+  limit: number,
+  before: SortKey | null,
+): Promise<(TaskRow & { closedOn: string })[]> {
   return queryPreparedRows(
     database,
     `${selectTaskRows('tasks')}
@@ -73,20 +88,30 @@ export function findClosedTaskRows(database: EntityManager, plantId: string, lim
   );
 }
 
-export async function findTaskRows(database: EntityManager, gardenId: string, taskIds: string[]): Promise<TaskRow[]> {
+export async function findTaskRows(
+  database: EntityManager,
+  gardenId: string,
+  taskIds: string[],
+): Promise<TaskRow[]> {
   // With the garden in the SQL, a generic plan may scan the garden's index for a few tasks.
   const sql = `${selectTaskRows('tasks')} WHERE tasks.id = ANY($1) ORDER BY "dueOn", id`;
   const rows = await queryPreparedRows<TaskRow>(database, sql, [taskIds]);
   return rows.filter((row) => row.gardenId === gardenId);
 }
 
-export function findPlantSummaryRows(database: EntityManager, plantIds: string[]): Promise<(PlantSummaryRow & { gardenId: string })[]> {
+export function findPlantSummaryRows(
+  database: EntityManager,
+  plantIds: string[],
+): Promise<(PlantSummaryRow & { gardenId: string })[]> {
   const sql = `SELECT ${PLANT_SUMMARY_COLUMNS}, "gardenId" FROM plants WHERE id = ANY($1)`;
   return queryPreparedRows(database, sql, [plantIds]);
 }
 
 /** Every open task with its own reminder, and one of the others for each kind and date. */
-export function findReminderTasks(database: EntityManager, gardenId: string): Promise<ReminderInput['tasks']> {
+export function findReminderTasks(
+  database: EntityManager,
+  gardenId: string,
+): Promise<ReminderInput['tasks']> {
   return queryPreparedRows(
     database,
     `SELECT DISTINCT ON ("dueOn", type, origin, CASE WHEN "remindAt" IS NOT NULL THEN id END)
@@ -97,7 +122,10 @@ export function findReminderTasks(database: EntityManager, gardenId: string): Pr
 }
 
 /** The open waterings, grouped by due date and interval. */
-export function findWateringSchedules(database: EntityManager, gardenId: string): Promise<{ dueOn: string; wateringEveryDays: number; plantIds: string[] }[]> {
+export function findWateringSchedules(
+  database: EntityManager,
+  gardenId: string,
+): Promise<{ dueOn: string; wateringEveryDays: number; plantIds: string[] }[]> {
   return queryPreparedRows(
     database,
     `SELECT tasks."dueOn", plants."wateringEveryDays", array_agg(plants.id) AS "plantIds"
@@ -109,7 +137,11 @@ export function findWateringSchedules(database: EntityManager, gardenId: string)
 }
 
 /** A plant that is not living, and a resolved diagnosis, have no open tasks. */
-export async function cancelObsoleteTasks(database: EntityManager, taskIds: string[], today: string): Promise<void> {
+export async function cancelObsoleteTasks(
+  database: EntityManager,
+  taskIds: string[],
+  today: string,
+): Promise<void> {
   await database.query(
     `UPDATE tasks SET state = 'cancelled', "closedOn" = $2
      WHERE id = ANY($1) AND (

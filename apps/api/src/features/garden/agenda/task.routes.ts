@@ -1,9 +1,30 @@
-import { changesQuerySchema, completeTaskBatchSchema, completeTaskSchema, createListChangesSchema, createPageSchema, createTaskSchema, idParamsSchema, noContentSchema, snoozeTaskSchema, taskBatchResultSchema, taskBatchSchema, taskQuerySchema, taskSchema, updateTaskSchema } from '@plotling/contract';
+import {
+  changesQuerySchema,
+  completeTaskBatchSchema,
+  completeTaskSchema,
+  createListChangesSchema,
+  createPageSchema,
+  createTaskSchema,
+  idParamsSchema,
+  noContentSchema,
+  snoozeTaskSchema,
+  taskBatchResultSchema,
+  taskBatchSchema,
+  taskQuerySchema,
+  taskSchema,
+  updateTaskSchema,
+} from '@plotling/contract';
 import { createRecordId } from '../../../http/record-id';
 import type { RouteModule } from '../../../http/route-module';
 import { completeTask, completeTasks, undoCompletions } from './completion.service';
 import { getTask, listTaskChanges, listTasks } from './task-list.service';
-import { cancelSnooze, createCustomTask, deleteCustomTask, snoozeTask, updateCustomTask } from './task.service';
+import {
+  cancelSnooze,
+  createCustomTask,
+  deleteCustomTask,
+  snoozeTask,
+  updateCustomTask,
+} from './task.service';
 
 export const registerTaskRoutes: RouteModule = (router, context) => {
   const params = idParamsSchema;

@@ -1,4 +1,14 @@
-import { addDays, countDaysBetween, getLaterDate, getTaskIdentity, getTaskKind, getTaskTiming, type CreateTaskInput, type Task, type UpdateTaskInput } from '@plotling/contract';
+import {
+  addDays,
+  countDaysBetween,
+  getLaterDate,
+  getTaskIdentity,
+  getTaskKind,
+  getTaskTiming,
+  type CreateTaskInput,
+  type Task,
+  type UpdateTaskInput,
+} from '@plotling/contract';
 import { IsNull } from 'typeorm';
 import type { Actor, AppContext } from '../../../context';
 import { ApiError } from '../../../lib/api-error';
@@ -42,7 +52,12 @@ export async function createCustomTask(
 }
 
 /** A new `dueOn` ends a snooze, and moves the reminder along unless `remindAt` is given. */
-export async function updateCustomTask(context: AppContext, actor: Actor, id: string, input: UpdateTaskInput): Promise<Task> {
+export async function updateCustomTask(
+  context: AppContext,
+  actor: Actor,
+  id: string,
+  input: UpdateTaskInput,
+): Promise<Task> {
   await runWithReplan(context, actor, async (transaction, day, scope) => {
     const task = await getOwnTaskEntity(transaction, actor, { id, type: 'custom' });
     assertOpen(task);
@@ -78,7 +93,10 @@ export async function snoozeTask(
     const task = await getOwnTaskEntity(transaction, actor, { id });
     assertOpen(task);
     if (getTaskTiming(task) === 'deadline') {
-      throw new ApiError('invalidRequest', `task ${id} of kind ${getTaskKind(task)} cannot be snoozed`);
+      throw new ApiError(
+        'invalidRequest',
+        `task ${id} of kind ${getTaskKind(task)} cannot be snoozed`,
+      );
     }
     scope.addTasks([task]);
 
@@ -90,12 +108,16 @@ export async function snoozeTask(
       throw new ApiError('dateInPast', `until ${dueOn} is before ${earliestDate}`);
     }
 
-    await transaction.database.update(TaskEntity, { id }, {
-      ...moveTask(task, dueOn, actor),
-      state: dueOn > today ? 'snoozed' : 'pending',
-      snoozedUntil: dueOn,
-      snoozedFrom: task.snoozedUntil ? task.snoozedFrom : task.dueOn,
-    });
+    await transaction.database.update(
+      TaskEntity,
+      { id },
+      {
+        ...moveTask(task, dueOn, actor),
+        state: dueOn > today ? 'snoozed' : 'pending',
+        snoozedUntil: dueOn,
+        snoozedFrom: task.snoozedUntil ? task.snoozedFrom : task.dueOn,
+      },
+    );
   });
   return getTask(context, actor, id);
 }
@@ -129,7 +151,11 @@ export async function cancelPlantTasks(
 
 /** Undoes `cancelPlantTasks` for the gardener's own tasks; the planner recreates its own. */
 export async function restoreCustomTasks({ database }: AppContext, plantId: string): Promise<void> {
-  await database.update(TaskEntity, { plantId, type: 'custom', state: 'cancelled' }, { ...NO_SNOOZE, closedOn: null });
+  await database.update(
+    TaskEntity,
+    { plantId, type: 'custom', state: 'cancelled' },
+    { ...NO_SNOOZE, closedOn: null },
+  );
 }
 
 export async function listDoneTaskIds(

@@ -14,7 +14,11 @@ import { TaskEntity } from './task.entity';
 /** The time of day given to a watering that is logged for an earlier date. */
 const LOGGED_HOUR = 12;
 
-export function logWaterings(context: AppContext, actor: Actor, { plantIds, wateredOn }: LogWateringsInput): Promise<void> {
+export function logWaterings(
+  context: AppContext,
+  actor: Actor,
+  { plantIds, wateredOn }: LogWateringsInput,
+): Promise<void> {
   return runWithReplan(context, actor, async (transaction, day, scope) => {
     await assertLivingPlants(transaction, day.gardenId, plantIds);
     scope.addPlantTasks(plantIds);
@@ -23,24 +27,43 @@ export function logWaterings(context: AppContext, actor: Actor, { plantIds, wate
 }
 
 /** Moves a done watering to `wateredOn`, or removes it if that is null. */
-export function correctWatering(context: AppContext, actor: Actor, id: string, wateredOn: string | null): Promise<void> {
+export function correctWatering(
+  context: AppContext,
+  actor: Actor,
+  id: string,
+  wateredOn: string | null,
+): Promise<void> {
   return runWithReplan(context, actor, async (transaction, day, scope) => {
-    const watering = await getOwnTaskEntity(transaction, actor, { id, type: 'water', state: 'done' });
+    const watering = await getOwnTaskEntity(transaction, actor, {
+      id,
+      type: 'water',
+      state: 'done',
+    });
     scope.addTasks([watering]);
     if (watering.closedOn === wateredOn) return;
 
     await deleteWaterings(transaction, actor, [watering]);
-    if (wateredOn && watering.plantId) await insertWaterings(transaction, day, [watering.plantId], wateredOn);
+    if (wateredOn && watering.plantId)
+      await insertWaterings(transaction, day, [watering.plantId], wateredOn);
   });
 }
 
 /** Makes `wateredOn` the last entry of the plant's log. Call it inside `runWithReplan`. */
-export async function setLastWatering(context: AppContext, actor: Actor, day: GardenDay, { plantId, wateredOn }: { plantId: string; wateredOn: string }): Promise<void> {
+export async function setLastWatering(
+  context: AppContext,
+  actor: Actor,
+  day: GardenDay,
+  { plantId, wateredOn }: { plantId: string; wateredOn: string },
+): Promise<void> {
   await deleteWaterings(context, actor, await findWateringsAfter(context, [plantId], wateredOn));
   await insertWaterings(context, day, [plantId], wateredOn);
 }
 
-export async function findUnwateredPlantIds({ database }: AppContext, plantIds: string[], date: string): Promise<string[]> {
+export async function findUnwateredPlantIds(
+  { database }: AppContext,
+  plantIds: string[],
+  date: string,
+): Promise<string[]> {
   if (plantIds.length === 0) return [];
   const waterings = await database.find(TaskEntity, {
     select: { id: true, plantId: true },
@@ -50,7 +73,12 @@ export async function findUnwateredPlantIds({ database }: AppContext, plantIds: 
   return [...new Set(plantIds)].filter((id) => !wateredIds.has(id));
 }
 
-async function insertWaterings(context: AppContext, day: GardenDay, plantIds: string[], date: string) {
+async function insertWaterings(
+  context: AppContext,
+  day: GardenDay,
+  plantIds: string[],
+  date: string,
+) {
   const { database, clock } = context;
   const { gardenId, today, timeZone } = day;
   if (date > today) throw new ApiError('dateInFuture', `wateredOn ${date} is after ${today}`);
@@ -73,7 +101,11 @@ async function insertWaterings(context: AppContext, day: GardenDay, plantIds: st
   const unchangedIds = new Set(laterWaterings.map((watering) => watering.plantId));
   await database.update(
     TaskEntity,
-    { plantId: Any(plantIds.filter((id) => !unchangedIds.has(id))), type: 'water', closedOn: IsNull() },
+    {
+      plantId: Any(plantIds.filter((id) => !unchangedIds.has(id))),
+      type: 'water',
+      closedOn: IsNull(),
+    },
     { snoozedUntil: null, snoozedFrom: null },
   );
 }

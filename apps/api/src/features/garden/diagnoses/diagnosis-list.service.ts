@@ -47,7 +47,9 @@ async function presentDiagnoses(
 ): Promise<Diagnosis[]> {
   if (rows.length === 0) return [];
   const checkRows = await context.database.find(RecoveryCheckEntity, {
- where: { diagnosisId: Any(rows.map((row) => row.id)) }, order: { sequenceNumber: 'ASC' } });
+    where: { diagnosisId: Any(rows.map((row) => row.id)) },
+    order: { sequenceNumber: 'ASC' },
+  });
   const photosById = await getPhotosById(
     context,
     [...rows, ...checkRows].map((row) => row.photoId),

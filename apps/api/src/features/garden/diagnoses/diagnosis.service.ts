@@ -1,4 +1,11 @@
-import { addDays, isSeverityWorsening, RESOLVED_SEVERITY, type CreateDiagnosisInput, type CreateRecoveryCheckInput, type Diagnosis } from '@plotling/contract';
+import {
+  addDays,
+  isSeverityWorsening,
+  RESOLVED_SEVERITY,
+  type CreateDiagnosisInput,
+  type CreateRecoveryCheckInput,
+  type Diagnosis,
+} from '@plotling/contract';
 import { listHostProblems } from '@plotling/data';
 import type { Actor, AppContext } from '../../../context';
 import { ApiError } from '../../../lib/api-error';
@@ -45,7 +52,11 @@ export async function createDiagnosis(
     };
     if (input.severity === RESOLVED_SEVERITY) {
       // Nothing was cured, so it earns no points.
-      await transaction.database.insert(DiagnosisEntity, { ...diagnosis, state: 'resolved', resolvedOn: day.today });
+      await transaction.database.insert(DiagnosisEntity, {
+        ...diagnosis,
+        state: 'resolved',
+        resolvedOn: day.today,
+      });
       return;
     }
     await transaction.database.insert(DiagnosisEntity, diagnosis);
@@ -132,9 +143,15 @@ function getHostProblem(speciesName: string, problemCode: string) {
 
 async function markRecovering(transaction: AppContext, day: GardenDay, diagnosis: Diagnosis) {
   const { id, plantId, problemCode, trend } = diagnosis;
-  const isWorsening = isSeverityWorsening([diagnosis, ...diagnosis.checks].map((entry) => entry.severity));
+  const isWorsening = isSeverityWorsening(
+    [diagnosis, ...diagnosis.checks].map((entry) => entry.severity),
+  );
   const followUpOn = addDays(day.today, getFollowUpDays(getProblem(problemCode), isWorsening));
-  await transaction.database.update(DiagnosisEntity, { id }, { state: 'recovering', isWorsening, followUpOn });
+  await transaction.database.update(
+    DiagnosisEntity,
+    { id },
+    { state: 'recovering', isWorsening, followUpOn },
+  );
   await scheduleDiagnosisTask(transaction, day, { ...diagnosis, followUpOn }, 'recheck');
   if (trend === 'worse') await scheduleDiagnosisTask(transaction, day, diagnosis, 'treat');
   await refreshPlantStatus(transaction, plantId);

@@ -1,6 +1,11 @@
 import { describe, expect, test } from 'vitest';
 import { addDiagnosis, addRecoveryCheck } from '../../../../../../test/support/diagnosis-fixtures';
-import { addPlant, completeTask, listOpenWaterings, listTasks } from '../../../../../../test/support/garden-fixtures';
+import {
+  addPlant,
+  completeTask,
+  listOpenWaterings,
+  listTasks,
+} from '../../../../../../test/support/garden-fixtures';
 import { startSuiteServer } from '../../../../../../test/support/suite-server';
 
 const server = await startSuiteServer();
@@ -274,26 +279,40 @@ describe('effect on care', () => {
     return { gardener, plant, diagnosis: await addDiagnosis(gardener, plant.id, overrides) };
   }
 
-  test.each(['overwatering', 'root-rot'])('%s makes the watering wait for the check', async (problemCode) => {
-    const { gardener, diagnosis } = await diagnoseDuePlant({ problemCode });
+  test.each(['overwatering', 'root-rot'])(
+    '%s makes the watering wait for the check',
+    async (problemCode) => {
+      const { gardener, diagnosis } = await diagnoseDuePlant({ problemCode });
 
-    expect(await listOpenWaterings(gardener)).toMatchObject([{ dueOn: diagnosis.followUpOn, problem: diagnosis.problem }]);
-  });
+      expect(await listOpenWaterings(gardener)).toMatchObject([
+        { dueOn: diagnosis.followUpOn, problem: diagnosis.problem },
+      ]);
+    },
+  );
 
   test('a better check ends the wait', async () => {
     const { gardener, diagnosis } = await diagnoseDuePlant({ problemCode: 'overwatering' });
 
     await addRecoveryCheck(gardener, diagnosis.id, 2);
 
-    expect(await listOpenWaterings(gardener)).toMatchObject([{ dueOn: gardener.getDate(), problem: null }]);
+    expect(await listOpenWaterings(gardener)).toMatchObject([
+      { dueOn: gardener.getDate(), problem: null },
+    ]);
   });
 
   test('a diagnosis that got worse and stays so warns and is checked early', async () => {
     const { gardener, plant, diagnosis } = await diagnoseDuePlant({ severity: 3 });
     await addRecoveryCheck(gardener, diagnosis.id, 5);
 
-    expect(await addRecoveryCheck(gardener, diagnosis.id, 5)).toMatchObject({ state: 'recovering', isWorsening: true, followUpOn: gardener.getDate(3) });
-    expect(await gardener.get(`/plants/${plant.id}`)).toMatchObject({ status: 'recovering', isWorsening: true });
+    expect(await addRecoveryCheck(gardener, diagnosis.id, 5)).toMatchObject({
+      state: 'recovering',
+      isWorsening: true,
+      followUpOn: gardener.getDate(3),
+    });
+    expect(await gardener.get(`/plants/${plant.id}`)).toMatchObject({
+      status: 'recovering',
+      isWorsening: true,
+    });
   });
 
   test('a diagnosis at severity 1 opens no problem', async () => {

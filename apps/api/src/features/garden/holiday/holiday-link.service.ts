@@ -17,7 +17,11 @@ const LISTED_COMPLETION_COUNT = 50;
 export function selectCompletedTasks({ database }: AppContext, linkId: string) {
   return database
     .createQueryBuilder(TaskEntity, 'task')
-    .innerJoin(HolidayCompletionEntity, 'completion', 'completion.taskId = task.id AND completion.completedAt = task.completedAt')
+    .innerJoin(
+      HolidayCompletionEntity,
+      'completion',
+      'completion.taskId = task.id AND completion.completedAt = task.completedAt',
+    )
     .where('completion.linkId = :linkId', { linkId });
 }
 
@@ -33,7 +37,11 @@ export async function getHolidayLinkStatus(
   const link = await context.database.findOneBy(HolidayLinkEntity, { gardenId });
   if (!link) return { link: null };
 
-  const rows = await selectCompletedTasks(context, link.id).orderBy('task.completedAt', 'DESC').addOrderBy('task.id').limit(LISTED_COMPLETION_COUNT).getMany();
+  const rows = await selectCompletedTasks(context, link.id)
+    .orderBy('task.completedAt', 'DESC')
+    .addOrderBy('task.id')
+    .limit(LISTED_COMPLETION_COUNT)
+    .getMany();
   const taskIds = rows.map((row) => row.id);
   const { items } = await getTaskBatch(context, actor, taskIds);
   const completedTasks = taskIds.flatMap((id) => items.find((task) => task.id === id) ?? []);

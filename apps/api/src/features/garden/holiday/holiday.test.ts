@@ -1,7 +1,12 @@
 import { MS_PER_DAY } from '@plotling/contract';
 import { expect, onTestFinished, test } from 'vitest';
 import { uploadTestPhoto } from '../../../../../../test/support/diagnosis-fixtures';
-import { addPlant, completeTask, listOpenWaterings, listTasks } from '../../../../../../test/support/garden-fixtures';
+import {
+  addPlant,
+  completeTask,
+  listOpenWaterings,
+  listTasks,
+} from '../../../../../../test/support/garden-fixtures';
 import { addHolidayLink, submitRoundForm } from '../../../../../../test/support/holiday-fixtures';
 import { createWeatherSeries } from '../../../../../../test/support/soil-fixtures';
 import { startSuiteServer } from '../../../../../../test/support/suite-server';
@@ -246,7 +251,9 @@ test("a visitor's picking is recorded once and leaves the owner's harvest open",
   await submitRoundForm(link, 'complete', [harvest]);
 
   expect(await owner.get(`/tasks/${harvest.id}`)).toEqual(harvest);
-  expect((await owner.get('/holiday-link')).link.completedTasks).toMatchObject([{ type: 'harvest' }]);
+  expect((await owner.get('/holiday-link')).link.completedTasks).toMatchObject([
+    { type: 'harvest' },
+  ]);
 });
 
 test('the owner can read what was done after the link has expired', async () => {
@@ -257,5 +264,8 @@ test('the owner can read what was done after the link has expired', async () => 
 
   server.clock.advanceBy(MS_PER_DAY);
 
-  expect(await owner.get('/holiday-link')).toMatchObject({ link: null, endedHoliday: { completedTasks: [{ id: waterings[0].id }] } });
+  expect(await owner.get('/holiday-link')).toMatchObject({
+    link: null,
+    endedHoliday: { completedTasks: [{ id: waterings[0].id }] },
+  });
 });

@@ -48,7 +48,8 @@ export function planRound(
     if (!action) return [];
 
     // A harvest stays open after a picking, and is asked for again the next day.
-    const firstDate = doneKeys.has(getWorkKey(task)) && task.plantId ? addDays(day.today, 1) : day.today;
+    const firstDate =
+      doneKeys.has(getWorkKey(task)) && task.plantId ? addDays(day.today, 1) : day.today;
     const taskDate = task.closedOn ?? getLaterDate(task.dueOn, firstDate);
     if (taskDate === date) {
       const state = task.state === 'done' || task.state === 'skipped' ? task.state : 'open';

@@ -1,6 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { Readable } from 'node:stream';
-import { addDays, countDaysBetween, DEFAULT_LANGUAGE, getLaterDate, getTaskTiming, LIVING_STATUSES, type Language } from '@plotling/contract';
+import {
+  addDays,
+  countDaysBetween,
+  DEFAULT_LANGUAGE,
+  getLaterDate,
+  getTaskTiming,
+  LIVING_STATUSES,
+  type Language,
+} from '@plotling/contract';
 import { Any, IsNull } from 'typeorm';
 import type { AppContext } from '../../../context';
 import { publishEvent } from '../../../events/publish-event';
@@ -94,7 +102,9 @@ export async function openRoundPhoto(
 }
 
 function findLivingPlants({ database }: AppContext, where: { gardenId: string; id?: string }) {
-  const builder = database.createQueryBuilder(PlantEntity, 'plants').where({ ...where, status: Any(LIVING_STATUSES) });
+  const builder = database
+    .createQueryBuilder(PlantEntity, 'plants')
+    .where({ ...where, status: Any(LIVING_STATUSES) });
   return findWithComputed(builder, { photoId: LATEST_PHOTO_ID });
 }
 
@@ -136,9 +146,18 @@ async function completeRoundTasks(
   // A window lasts beyond the holiday, so the visitor completes a copy and the owner's stays open.
   const copies = tasks
     .filter((task) => getTaskTiming(task) === 'window')
-    .map(({ gardenId, plantId, type, origin }) => ({ id: randomUUID(), gardenId, plantId, type, origin, dueOn: day.today }));
+    .map(({ gardenId, plantId, type, origin }) => ({
+      id: randomUUID(),
+      gardenId,
+      plantId,
+      type,
+      origin,
+      dueOn: day.today,
+    }));
   await context.database.insert(TaskEntity, copies);
-  const doneIds = [...copies, ...tasks.filter((task) => getTaskTiming(task) !== 'window')].map((task) => task.id);
+  const doneIds = [...copies, ...tasks.filter((task) => getTaskTiming(task) !== 'window')].map(
+    (task) => task.id,
+  );
 
   await markTasksDone(context, day, doneIds, completedAt);
   const completions = doneIds.map((taskId) => ({ taskId, linkId, completedAt }));
@@ -164,5 +183,8 @@ function listUndoableTasks(
   day: GardenDay,
   linkId: string,
 ): Promise<TaskEntity[]> {
-  return selectCompletedTasks(context, linkId).andWhere({ closedOn: day.today }).orderBy('task.dueOn').getMany();
+  return selectCompletedTasks(context, linkId)
+    .andWhere({ closedOn: day.today })
+    .orderBy('task.dueOn')
+    .getMany();
 }

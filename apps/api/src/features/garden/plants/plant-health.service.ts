@@ -9,7 +9,10 @@ import { getOwnPlantEntity } from './plant-list.service';
 import { derivePlantHealth } from './plant-status.rules';
 import { PlantEntity } from './plant.entity';
 
-type PlantDiagnosisRow = Pick<Diagnosis, 'id' | 'plantId' | 'problemCode' | 'state' | 'isWorsening' | 'followUpOn'>;
+type PlantDiagnosisRow = Pick<
+  Diagnosis,
+  'id' | 'plantId' | 'problemCode' | 'state' | 'isWorsening' | 'followUpOn'
+>;
 
 export async function getLivingPlantEntity(
   context: AppContext,
@@ -34,7 +37,11 @@ export function listPlantDiagnoses(
 /** Sets a living plant's status from its diagnoses. A dead or removed plant keeps its status. */
 export async function refreshPlantStatus(context: AppContext, id: string): Promise<void> {
   const diagnoses = await listPlantDiagnoses(context, id);
-  await context.database.update(PlantEntity, { id, status: Any(LIVING_STATUSES) }, derivePlantHealth(diagnoses));
+  await context.database.update(
+    PlantEntity,
+    { id, status: Any(LIVING_STATUSES) },
+    derivePlantHealth(diagnoses),
+  );
 }
 
 /** Its custom tasks and unresolved diagnoses return. Call it inside `runWithReplan`. */

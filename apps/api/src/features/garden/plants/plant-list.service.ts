@@ -1,4 +1,13 @@
-import { dateTimeSchema, idSchema, type ChangesQuery, type ListChanges, type Page, type PageQuery, type Plant, type Task } from '@plotling/contract';
+import {
+  dateTimeSchema,
+  idSchema,
+  type ChangesQuery,
+  type ListChanges,
+  type Page,
+  type PageQuery,
+  type Plant,
+  type Task,
+} from '@plotling/contract';
 import { z } from 'zod';
 import type { Actor, AppContext } from '../../../context';
 import { createPage, decodeCursor } from '../../../database/keyset';

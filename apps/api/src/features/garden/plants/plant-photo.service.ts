@@ -34,7 +34,13 @@ export function addPlantPhoto(
   return runInGardenTransaction(context, requireGardenId(actor), async (transaction) => {
     const plant = await getOwnPlantEntity(transaction, actor, plantId);
     await assertOwnPhotos(transaction, actor, [photoId]);
-    await transaction.database.createQueryBuilder().insert().into(PlantPhotoEntity).values({ plantId: plant.id, photoId }).orIgnore().execute();
+    await transaction.database
+      .createQueryBuilder()
+      .insert()
+      .into(PlantPhotoEntity)
+      .values({ plantId: plant.id, photoId })
+      .orIgnore()
+      .execute();
   });
 }
 

@@ -44,7 +44,12 @@ export const NEWEST_PLANTS = `(
   ) newest
 )`;
 
-export function findPlantPageRows(database: EntityManager, gardenId: string, limit: number, before: [time: string, id: string] | null): Promise<PlantRow[]> {
+export function findPlantPageRows(
+  database: EntityManager,
+  gardenId: string,
+  limit: number,
+  before: [time: string, id: string] | null,
+): Promise<PlantRow[]> {
   return queryPreparedRows(
     database,
     `${SELECT_PLANT_ROWS}
@@ -55,7 +60,11 @@ export function findPlantPageRows(database: EntityManager, gardenId: string, lim
 }
 
 /** The garden's plants among `plantIds`, in that order, or all of them if it is null. */
-export async function findPlantRows(database: EntityManager, gardenId: string, plantIds: string[] | null): Promise<PlantRow[]> {
+export async function findPlantRows(
+  database: EntityManager,
+  gardenId: string,
+  plantIds: string[] | null,
+): Promise<PlantRow[]> {
   const condition = plantIds ? 'id = ANY($1) ORDER BY array_position($1, id)' : '"gardenId" = $1';
   const sql = `${SELECT_PLANT_ROWS} WHERE ${condition}`;
   const rows = await queryPreparedRows<PlantRow>(database, sql, [plantIds ?? gardenId]);

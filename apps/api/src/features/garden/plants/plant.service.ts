@@ -70,7 +70,10 @@ export async function updatePlant(
       changes.intervalSeason = getSeason(day.today, day.climate);
     }
     if (input.lastWateredOn) {
-      await setLastWatering(transaction, actor, day, { plantId: plant.id, wateredOn: input.lastWateredOn });
+      await setLastWatering(transaction, actor, day, {
+        plantId: plant.id,
+        wateredOn: input.lastWateredOn,
+      });
       changes.reportedWateredOn = null;
     }
     if (input.status === 'dead' || input.status === 'removed') {

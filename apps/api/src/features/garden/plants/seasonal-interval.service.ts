@@ -40,7 +40,9 @@ export function applySeasonalIntervals(
     const accepted = changes.filter((change) => acceptedIds.has(change.plant.id));
 
     for (const days of new Set(accepted.map((change) => change.suggestedDays))) {
-      const ids = accepted.filter((change) => change.suggestedDays === days).map((change) => change.plant.id);
+      const ids = accepted
+        .filter((change) => change.suggestedDays === days)
+        .map((change) => change.plant.id);
       await transaction.database.update(PlantEntity, { id: Any(ids) }, { wateringEveryDays: days });
     }
     await transaction.database.update(PlantEntity, { gardenId }, { intervalSeason: season });

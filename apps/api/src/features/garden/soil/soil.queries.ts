@@ -2,7 +2,10 @@ import type { EntityManager } from 'typeorm';
 import { queryRows } from '../../../database/query';
 
 /** The intervals by which the soil postponed past waterings, less those by which it advanced them. */
-export async function sumPostponedIntervals(database: EntityManager, gardenId: string): Promise<number> {
+export async function sumPostponedIntervals(
+  database: EntityManager,
+  gardenId: string,
+): Promise<number> {
   const [row] = await queryRows<{ intervalCount: number | null }>(
     database,
     `SELECT round(sum(

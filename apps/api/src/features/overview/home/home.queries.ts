@@ -5,7 +5,11 @@ import { createNotFoundError } from '../../../lib/api-error';
 import { getLocalDate } from '../../../lib/local-time';
 import { requireGardenId } from '../../access/garden-access';
 import { toGardenDay } from '../../garden/agenda/garden-day';
-import { GARDEN_DAY_COLUMNS, GARDEN_PLAN_TABLES, type GardenDayRow } from '../../garden/agenda/garden-day.queries';
+import {
+  GARDEN_DAY_COLUMNS,
+  GARDEN_PLAN_TABLES,
+  type GardenDayRow,
+} from '../../garden/agenda/garden-day.queries';
 import { FIRST_DUE_TASKS, type TaskRow } from '../../garden/agenda/task.queries';
 import { NEWEST_PLANTS, type NewestPlantRow } from '../../garden/plants/plant.queries';
 import { selectScore, type SelectedScore } from '../../garden/score/score.queries';

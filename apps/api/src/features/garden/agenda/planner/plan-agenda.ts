@@ -1,5 +1,10 @@
 import { getTaskKind, type TaskIdentity } from '@plotling/contract';
-import { createPendingTask, type GardenActivity, type PlannedTask, type PlannerInput } from './planner-types';
+import {
+  createPendingTask,
+  type GardenActivity,
+  type PlannedTask,
+  type PlannerInput,
+} from './planner-types';
 import { createSnoozeAdjuster, findOutlastingSnoozes } from './snooze.rules';
 import { TASK_RULES } from './task-rules';
 
@@ -20,7 +25,9 @@ export function planAgenda(input: PlannerInput): PlannedTask[] {
  * Tasks of garden-wide rules stay as they are.
  */
 export function planPartialAgenda(input: PlannerInput, activity: GardenActivity): PlannedTask[] {
-  const plantTasks = PLANNERS.flatMap((planner) => (planner.scope === 'plant' ? planner.plan(input) : []));
+  const plantTasks = PLANNERS.flatMap((planner) =>
+    planner.scope === 'plant' ? planner.plan(input) : [],
+  );
   return completePlan([...plantTasks, ...input.openTasks.filter(isGardenWide)], input, activity);
 }
 
@@ -38,7 +45,10 @@ function completePlan(ruleTasks: PlannedTask[], input: PlannerInput, activity: G
   const careTasks = [...ruleTasks, ...findOutlastingSnoozes(ruleTasks, input)];
   if (!needsInspection(careTasks, input, activity)) return careTasks;
 
-  const inspection = createPendingTask('inspection', { planKey: `inspection:${today}`, dueOn: today });
+  const inspection = createPendingTask('inspection', {
+    planKey: `inspection:${today}`,
+    dueOn: today,
+  });
   return [...careTasks, createSnoozeAdjuster(input)(inspection)];
 }
 
@@ -46,5 +56,7 @@ function completePlan(ruleTasks: PlannedTask[], input: PlannerInput, activity: G
 function needsInspection(careTasks: PlannedTask[], input: PlannerInput, activity: GardenActivity) {
   if (!activity.hasPlants || activity.hasDueTask || activity.hasTaskDoneToday) return false;
   const unmanagedTasks = input.openTasks.filter((task) => task.planKey === null);
-  return [...careTasks, ...unmanagedTasks].every((task) => task.dueOn > input.today || task.state === 'skipped');
+  return [...careTasks, ...unmanagedTasks].every(
+    (task) => task.dueOn > input.today || task.state === 'skipped',
+  );
 }

@@ -1,4 +1,12 @@
-import { TASK_KINDS, type CareSheet, type DailyForecast, type Exposure, type SoilType, type Task, type TaskKind } from '@plotling/contract';
+import {
+  TASK_KINDS,
+  type CareSheet,
+  type DailyForecast,
+  type Exposure,
+  type SoilType,
+  type Task,
+  type TaskKind,
+} from '@plotling/contract';
 import type { WeatherDay } from '../../../../adapters/weather/weather-client';
 import type { GardenClimate } from '../../../knowledge/climate/climate.rules';
 

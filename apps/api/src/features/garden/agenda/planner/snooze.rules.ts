@@ -23,9 +23,14 @@ export function createSnoozeAdjuster({ today, openTasks }: SnoozeInput) {
 }
 
 /** Tasks that were snoozed past the end of their window, whose rule now plans the next window. */
-export function findOutlastingSnoozes(plannedTasks: PlannedTask[], { today, openTasks }: SnoozeInput): PlannedTask[] {
+export function findOutlastingSnoozes(
+  plannedTasks: PlannedTask[],
+  { today, openTasks }: SnoozeInput,
+): PlannedTask[] {
   return openTasks
-    .filter((task) => task.snoozedUntil && task.snoozedUntil >= today && getTaskTiming(task) === 'window')
+    .filter(
+      (task) => task.snoozedUntil && task.snoozedUntil >= today && getTaskTiming(task) === 'window',
+    )
     .filter((task) => {
       const successors = plannedTasks.filter(
         (planned) => planned.plantId === task.plantId && getTaskKind(planned) === getTaskKind(task),

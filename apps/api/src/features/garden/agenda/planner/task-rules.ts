@@ -10,7 +10,11 @@ type Planner =
   /** A plant's tasks depend on no other plant, so a write replans only the plants that it touched. */
   | { scope: 'plant'; plan(input: PlannerInput): PlannedTask[] }
   /** Needs every plant. `isAffected` gets the edited plants, and says whether to load the others. */
-  | { scope: 'garden'; plan(input: PlannerInput): PlannedTask[]; isAffected(input: PlannerInput): boolean };
+  | {
+      scope: 'garden';
+      plan(input: PlannerInput): PlannedTask[];
+      isAffected(input: PlannerInput): boolean;
+    };
 
 export type HolidayAction = 'water' | 'harvest' | 'protect';
 
@@ -24,10 +28,26 @@ interface TaskRule {
 }
 
 export const TASK_RULES: Record<TaskKind, TaskRule> = {
-  water: { planner: { scope: 'plant', plan: planWaterings }, badgeMetric: null, holidayAction: 'water' },
-  prune: { planner: { scope: 'plant', plan: planPruning }, badgeMetric: 'pruneCount', holidayAction: null },
-  harvest: { planner: { scope: 'plant', plan: planHarvests }, badgeMetric: 'harvestCount', holidayAction: 'harvest' },
-  frost: { planner: { scope: 'garden', plan: planFrostTasks, isAffected: isFrostTaskAffected }, badgeMetric: null, holidayAction: 'protect' },
+  water: {
+    planner: { scope: 'plant', plan: planWaterings },
+    badgeMetric: null,
+    holidayAction: 'water',
+  },
+  prune: {
+    planner: { scope: 'plant', plan: planPruning },
+    badgeMetric: 'pruneCount',
+    holidayAction: null,
+  },
+  harvest: {
+    planner: { scope: 'plant', plan: planHarvests },
+    badgeMetric: 'harvestCount',
+    holidayAction: 'harvest',
+  },
+  frost: {
+    planner: { scope: 'garden', plan: planFrostTasks, isAffected: isFrostTaskAffected },
+    badgeMetric: null,
+    holidayAction: 'protect',
+  },
   // `planAgenda` adds it last, since it depends on what the other rules plan.
   inspection: { planner: null, badgeMetric: null, holidayAction: null },
   treat: { planner: null, badgeMetric: null, holidayAction: null },

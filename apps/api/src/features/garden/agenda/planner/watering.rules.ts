@@ -31,10 +31,18 @@ export function planWatering(plant: PlannerPlant): PlannedTask {
 }
 
 /** Postpones it to the diagnosis's follow-up. A watering since then means that the soil was dry. */
-export function waitForDrySoil(watering: PlannedTask, { dryingPeriod, lastWateredOn }: PlannerPlant): PlannedTask {
+export function waitForDrySoil(
+  watering: PlannedTask,
+  { dryingPeriod, lastWateredOn }: PlannerPlant,
+): PlannedTask {
   if (!dryingPeriod || (lastWateredOn && lastWateredOn > dryingPeriod.startsOn)) return watering;
   const { problemCode, endsOn } = dryingPeriod;
-  return { ...watering, problemCode, missedRain: null, dueOn: getLaterDate(watering.dueOn, endsOn) };
+  return {
+    ...watering,
+    problemCode,
+    missedRain: null,
+    dueOn: getLaterDate(watering.dueOn, endsOn),
+  };
 }
 
 export function adjustForWeather(
@@ -59,8 +67,7 @@ export function adjustForWeather(
   // The soil water balance already includes the heat.
   const isDueBySoil = watering.dueOn === watering.moistUntil;
   const isPostponed = watering.state === 'snoozed' || watering.problemCode !== null;
-  const isMovable =
-    !isPostponed && !isDueBySoil && canWaterOn(previousDate, plant, weather);
+  const isMovable = !isPostponed && !isDueBySoil && canWaterOn(previousDate, plant, weather);
   if (day.maxC >= HEAT_SHIFT_C && isMovable) {
     return {
       ...watering,
