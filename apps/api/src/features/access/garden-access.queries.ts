@@ -6,17 +6,9 @@ export function selectCurrentGardenId(user: string): string {
   return `(SELECT id FROM gardens WHERE "ownerId" = ${user})`;
 }
 
-/**
- * False if the garden does not exist. Locks go from user to garden, so this first takes the share
- * lock that a later foreign key check needs; otherwise it would deadlock with the user's deletion.
- */
+/** False if the garden does not exist. */
 export async function lockGarden(database: EntityManager, gardenId: string): Promise<boolean> {
-  const rows = await queryPreparedRows(
-    database,
-    `SELECT FROM gardens
-     WHERE id = $1 AND EXISTS (SELECT FROM users WHERE id = "ownerId" FOR KEY SHARE)
-     FOR NO KEY UPDATE`,
-    [gardenId],
-  );
+  const sql = 'SELECT FROM gardens WHERE id = $1 FOR NO KEY UPDATE';
+  const rows = await queryPreparedRows(database, sql, [gardenId]);
   return rows.length > 0;
 }
