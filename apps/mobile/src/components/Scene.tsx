@@ -31,6 +31,8 @@ interface SceneProps extends Pick<ScrollViewProps, 'refreshControl'> {
   /** Stays at the top while the scene scrolls. */
   toolbar?: SceneToolbarProps;
   skyContent?: ReactNode;
+  /** Lays `skyContent` over the landscape's treetops, to leave room for the cards. */
+  isCompact?: boolean;
   landscapeContent?: ReactNode;
   /** Laid out on the grass below the landscape. */
   children?: ReactNode;
@@ -42,6 +44,7 @@ export function Scene({
   landscape,
   toolbar,
   skyContent,
+  isCompact,
   landscapeContent,
   refreshControl,
   children,
@@ -70,7 +73,7 @@ export function Scene({
         refreshControl={refreshControl}
         contentContainerStyle={[styles.content, { paddingTop: top }]}
       >
-        <View style={styles.skyContent}>{skyContent}</View>
+        <View style={[styles.skyContent, isCompact && styles.compactSkyContent]}>{skyContent}</View>
         <View style={styles.landscape}>
           <View aria-hidden style={StyleSheet.absoluteFill}>
             <Image source={landscape} style={StyleSheet.absoluteFill} />

@@ -19,6 +19,7 @@ export const styles = StyleSheet.create({
     paddingTop: spacing.xl,
     paddingHorizontal: spacing.gutter,
   },
+  compactSkyContent: { zIndex: 1, minHeight: 0, marginBottom: -72 },
   landscape: { width: '100%', aspectRatio: 1.3 },
   ground: {
     gap: spacing.cardGap,

@@ -13,7 +13,7 @@ import { useCalendarMonth } from './useCalendarMonth';
 import { WeatherCredit } from '../../components/agenda/WeatherCredit';
 
 /** Where the pressed day's heading comes to rest, as a share of the list's height. */
-const DAY_VIEW_POSITION = 0.45;
+const DAY_VIEW_POSITION = 0.35;
 
 export function CalendarView(selection: DateSelectionProps) {
   const { t } = useTranslation('agenda');

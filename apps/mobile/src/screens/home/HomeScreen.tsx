@@ -1,4 +1,4 @@
-import { RefreshControl, View } from 'react-native';
+import { RefreshControl, useWindowDimensions, View } from 'react-native';
 import { QueryView, Scene, Skeleton } from '../../components';
 import { meadowImage } from '../../constants/art';
 import { colors } from '../../constants/theme';
@@ -15,9 +15,13 @@ import { ShortcutBar } from './ShortcutBar';
 import { styles } from './styles/HomeScreen.styles';
 import { useOfflinePrefetch } from './useOfflinePrefetch';
 
+/** On a shorter screen the full sky would push the first task behind the dock. */
+const MIN_FULL_SKY_HEIGHT = 740;
+
 export function HomeScreen() {
   const homeQuery = useHome();
   const sky = useSky();
+  const { height } = useWindowDimensions();
   const refreshProps = usePullToRefresh();
   useOfflinePrefetch();
   useReminderTaps();
@@ -27,6 +31,7 @@ export function HomeScreen() {
     <Scene
       sky={sky}
       landscape={meadowImage}
+      isCompact={height < MIN_FULL_SKY_HEIGHT}
       refreshControl={<RefreshControl {...refreshProps} tintColor={colors.inverse} />}
       skyContent={
         <View style={styles.header}>

@@ -1,6 +1,5 @@
 import type { CreateGardenInput, UpdateGardenInput } from '@plotling/contract';
 import type { Actor, AppContext } from '../../../context';
-import { queryPreparedRows } from '../../../database/prepared-query';
 import { toSearchVector } from '../../../database/text-search';
 import { runInUserTransaction } from '../../../database/transaction';
 import { ApiError, createNotFoundError } from '../../../lib/api-error';
@@ -10,6 +9,7 @@ import { refreshForecast } from '../../knowledge/weather/weather.service';
 import { assertGardenOwner, requireGardenId } from '../../access/garden-access';
 import { resolveGardenLocation } from './garden-location';
 import { GardenEntity } from './garden.entity';
+import { findGarden } from './garden.queries';
 
 /** Runs in the transaction that saved a garden. `previous` is null for a new garden. */
 type GardenSaveHook = (transaction: AppContext, previous: GardenEntity | null) => Promise<void>;
@@ -20,11 +20,7 @@ export async function getOwnGarden(
   gardenId = requireGardenId(actor),
 ): Promise<GardenEntity> {
   assertGardenOwner(actor, gardenId);
-  const [garden] = await queryPreparedRows<GardenEntity>(
-    context.database,
-    'SELECT * FROM gardens WHERE id = $1',
-    [gardenId],
-  );
+  const garden = await findGarden(context.database, gardenId);
   if (!garden) throw createNotFoundError('garden', gardenId);
   return garden;
 }
