@@ -89,7 +89,7 @@ test("tapping a treat task shows the diagnosis's treatment steps", async () => {
   const diagnosis = await addDiagnosis(gardener, (await addPlant(gardener)).id);
   const page = await openAgenda(gardener);
 
-  await pressButton(page, /Treat.*Follows a diagnosis/);
+  await pressButton(page, /Treat.*Powdery mildew/);
 
   await expect(findText(page, diagnosis.treatment[0])).toBeVisible();
 });

@@ -117,7 +117,7 @@ test('a living plant has exactly one open watering after any sequence of events'
 
 test('after any write, the stored agenda and score equal a full recomputation', async () => {
   const { database } = server.context;
-  const speciesNames = ['Solanum lycopersicum', 'Rosa', 'Test plant'];
+  const speciesNames = ['Solanum lycopersicum', 'Rosa (bush)', 'Test plant'];
   const writes = {
     advanceDay: ({ number }) => server.clock.advanceBy((1 + (number % 2)) * MS_PER_DAY),
     setForecast: (event) => server.setForecast(event.forecast),
