@@ -13,6 +13,7 @@ const OUTCOME_NAMES = {
   checked: 'passed with cited facts',
   general: 'passed as general advice',
   replaced: 'replaced by the facts',
+  clarify: 'answered with a question',
   failed: 'failed: timeout, refusal or unusable reply',
 };
 

@@ -7,6 +7,7 @@ import { evaluateFrames } from './frames';
 import { evaluateHeldOutHosts } from './held-out-hosts';
 import type { EvaluationSuite } from './measurement';
 import { evaluatePhonePhotos } from './phone-photos';
+import { evaluatePlantNames } from './plant-names';
 import { evaluateProblems } from './problems';
 import { formatMeasurement } from './report';
 import { evaluateSoilReplay } from './soil-replay';
@@ -14,6 +15,7 @@ import { evaluateSpecies } from './species';
 
 const SUITES: Record<string, EvaluationSuite> = {
   'care-sheets': evaluateCareSheets,
+  'plant-names': evaluatePlantNames,
   forecasts: evaluateForecasts,
   fao56: evaluateFao56,
   'soil-replay': evaluateSoilReplay,

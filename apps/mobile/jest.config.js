@@ -2,11 +2,11 @@
 const TRANSFORMED_PACKAGES = [
   '@backpackapp-io',
   '@expo',
+  '@formatjs',
   '@react-native',
   '@react-navigation',
   '@rnmapbox',
   '@shopify/flash-list',
-  'any-ascii',
   'expo',
   'react-native',
   'standard-navigation',

@@ -1,6 +1,7 @@
-import { normalizeSearchText, type Language } from '@plotling/contract';
-import { containsTerm, splitWords } from '../../apps/api/src/features/garden/assistant/text/terms';
+import type { Language } from '@plotling/contract';
+import { containsTerm } from '../../apps/api/src/features/garden/assistant/text/terms';
 import type { Locale } from './locale-files';
+import { normalizeSearchText, splitWords } from '../../apps/api/src/lib/search-text';
 
 export function checkTerms(lexicon: Locale<string[]>): string[] {
   return Object.entries(lexicon).flatMap(([key, terms]) => {

@@ -4,7 +4,7 @@ import type {
   QuestionContext,
 } from '../../apps/api/src/features/garden/assistant/facts/fact';
 import { createQuestionContext } from '../../apps/api/src/features/garden/assistant/facts/question-context';
-import { findNamedPlants } from '../../apps/api/src/features/garden/assistant/facts/subjects';
+import { resolveQuestionPlants } from '../../apps/api/src/features/garden/assistant/question-plants.rules';
 
 const SPECIES_NAMES = ['Rosa', 'Lilium', 'Solanum lycopersicum', 'Ocimum basilicum'];
 
@@ -17,6 +17,7 @@ export function createGardenPlant(
     id: speciesName,
     speciesName,
     customName: null,
+    variety: null,
     exposure: 'open',
     wateringEveryDays: 4,
     ...overrides,
@@ -44,5 +45,9 @@ export function createSampleContext(
     openDiagnoses: [{ plantId: 'Rosa', problemCode: 'powdery-mildew' }],
     ...overrides,
   };
-  return createQuestionContext(question, garden, findNamedPlants(question, garden));
+  return createQuestionContext(
+    question,
+    garden,
+    resolveQuestionPlants(question, garden).references,
+  );
 }

@@ -7,6 +7,8 @@ export const questionSchema = z.object({
   text: createTextSchema(LIMITS.questionLength),
   /** The plant that the question is about, whether or not `text` names it. */
   plantId: idSchema.optional(),
+  /** The same for a species, as when the user answers a question back. */
+  speciesName: createTextSchema(LIMITS.speciesNameLength).optional(),
 });
 export type QuestionInput = z.infer<typeof questionSchema>;
 
@@ -21,7 +23,20 @@ export type AssistantOverview = z.infer<typeof assistantOverviewSchema>;
 
 const answerContentSchema = z.object({
   /** `general` cites no fact; `replaced` failed the check, so only facts are left. */
-  verdict: z.enum(['checked', 'general', 'replaced']),
+  verdict: z.enum(['checked', 'general', 'replaced', 'clarify']),
+  /** For `clarify`, whose first note asks which plant is meant: the question to send for each. */
+  choices: z
+    .array(
+      z.object({
+        label: z.string(),
+        question: z.object({
+          text: z.string(),
+          plantId: idSchema.optional(),
+          speciesName: z.string(),
+        }),
+      }),
+    )
+    .optional(),
   /** Sentences that the server rendered from its own data. */
   facts: z.array(z.string()),
   /** The model's prose: screened, but not verified. May be empty. */

@@ -16,6 +16,7 @@ import {
 
 export const CLIMATE_ZONES = [
   'tropical',
+  'highland',
   'desert',
   'steppe',
   'mediterranean',
@@ -32,11 +33,15 @@ export const VISIBILITIES = ['private', 'followers', 'public'] as const;
 const visibilitySchema = z.enum(VISIBILITIES);
 export type Visibility = z.infer<typeof visibilitySchema>;
 
+export const positionSchema = z.object({ lat: latitudeSchema, lng: longitudeSchema });
+
+/** Names are in the user's language where it has one. */
 export const townSchema = z.object({
   name: z.string(),
+  /** A larger town close by. Set where a list has two towns of one name in one region. */
+  nearbyTown: z.string().optional(),
   region: z.string(),
   countryCode: z.string(),
-  /** In the user's language. */
   countryName: z.string(),
   lat: z.number(),
   lng: z.number(),

@@ -18,3 +18,11 @@ const EUROPEAN_LOCALE_TAGS: Partial<Record<Language, string>> = { en: 'en-GB', p
 export function getLocaleTag(language: Language): string {
   return EUROPEAN_LOCALE_TAGS[language] ?? language;
 }
+
+/** Names a month, from 1 to 12, as it is written without a day. */
+export function createMonthFormatter(localeTag: string): (month: number) => string {
+  // `Intl` gives a Greek month in the genitive, except beside a year.
+  const year = localeTag.startsWith('el') ? 'numeric' : undefined;
+  const formatter = new Intl.DateTimeFormat(localeTag, { month: 'long', year });
+  return (month) => formatter.format(new Date(2000, month - 1, 15)).replace(/\s*2000/, '');
+}

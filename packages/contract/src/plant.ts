@@ -39,6 +39,9 @@ export type PlantSummary = z.infer<typeof plantSummarySchema>;
 export const plantSchema = plantSummarySchema.extend({
   gardenId: idSchema,
   speciesName: z.string(),
+  /** The species' name in the user's language, whatever the plant's own name is. */
+  speciesCommonName: z.string(),
+  variety: z.string().nullable(),
   /** Null while `commonName` follows the language. */
   customName: z.string().nullable(),
   /** False for a plant that was added as free text. */
@@ -58,6 +61,8 @@ export type Plant = z.infer<typeof plantSchema>;
 export const createPlantSchema = z.object({
   /** A scientific name, a synonym, an unambiguous common name, or free text. */
   speciesName: createTextSchema(LIMITS.speciesNameLength),
+  /** The cultivar. Without it, one in `speciesName` is used, as in "Tomato 'Sungold'". */
+  variety: createOptionalTextSchema(LIMITS.nameLength).nullish(),
   /** Empty or null uses the species' name. */
   commonName: createOptionalTextSchema(LIMITS.nameLength).nullish(),
   wateringEveryDays: wateringIntervalSchema.optional(),

@@ -9,14 +9,29 @@ export const speciesSchema = z.object({
   ...careSheetSummarySchema.shape,
   /** In the user's language, or the scientific name where that language has none. */
   commonName: z.string(),
+  /** Set where the species has no sheet, and this one is derived from that genus's. */
+  fallbackGenus: z.string().optional(),
   isSeasonal: z.boolean(),
   /** The garden's current season; `wateringDays[season]` is the default interval. */
   season: seasonSchema,
 });
 export type Species = z.infer<typeof speciesSchema>;
 
-export const speciesMatchSchema = speciesSchema.extend({
-  /** True if `POST /plants` would resolve the search text to this species. */
-  isExactMatch: z.boolean(),
-});
+export const speciesMatchSchema = speciesSchema
+  .pick({
+    speciesName: true,
+    scientificName: true,
+    commonName: true,
+    fallbackGenus: true,
+    toxicity: true,
+    toxicitySeverity: true,
+    growthForm: true,
+    accentColor: true,
+  })
+  .extend({
+    /** The cultivar in the search text. */
+    variety: z.string().nullable(),
+    /** True if the search text means this species beyond reasonable doubt. */
+    isExactMatch: z.boolean(),
+  });
 export type SpeciesMatch = z.infer<typeof speciesMatchSchema>;

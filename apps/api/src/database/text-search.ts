@@ -1,4 +1,4 @@
-import { getSearchSpellings, normalizeSearchText } from '@plotling/contract';
+import { getSearchSpellings, normalizeSearchText } from '../lib/search-text';
 
 // PostgreSQL refuses a lexeme of 2 KB, so stored and searched words are truncated alike.
 const MAX_WORD_LENGTH = 40;

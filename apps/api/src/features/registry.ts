@@ -47,7 +47,7 @@ import { registerSocketRoutes } from './community/realtime/socket.routes';
 import { recoverStalledReelsJob, renderReelJob } from './studio/reels/reel.jobs';
 import { registerReelRoutes } from './studio/reels/reel.routes';
 import { registerSoilRoutes } from './garden/soil/soil.routes';
-import { registerSpeciesRoutes } from './knowledge/species/species.routes';
+import { registerSpeciesRoutes } from './garden/species/species.routes';
 import { deleteExpiredRateLimitsJob } from './account/system/system.jobs';
 import { registerSystemRoutes } from './account/system/system.routes';
 import { registerTownRoutes } from './knowledge/towns/town.routes';

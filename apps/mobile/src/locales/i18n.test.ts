@@ -14,3 +14,24 @@ test('Portuguese groups digits as in Portugal', () => {
 
   expect(formatNumber(12_000)).toBe('12\u00A0000');
 });
+
+test.each([
+  ['lt', 'one'],
+  ['lv', 'one'],
+  ['mt', 'other'],
+  ['ro', 'few'],
+])('the plural polyfill puts 1001 in %s into the category %s', (language, category) => {
+  expect(Intl.PluralRules.polyfilled).toBe(true);
+  expect(new Intl.PluralRules(language).select(1001)).toBe(category);
+});
+
+test('English plurals work without Intl.Locale, which Hermes lacks', async () => {
+  const { Locale } = Intl;
+  delete Intl.Locale;
+  await activateLanguage('en');
+
+  const units = [1, 2].map((count) => i18n.t('plants:form.intervalUnit', { count }));
+  Intl.Locale = Locale;
+
+  expect(units).toEqual(['day', 'days']);
+});

@@ -1,5 +1,4 @@
-// Hermes has no Intl.PluralRules.
-import 'intl-pluralrules';
+import './plural-rules';
 import { getLocaleTag } from '@plotling/contract';
 import { createInstance, type ParseKeys } from 'i18next';
 import { initReactI18next } from 'react-i18next';

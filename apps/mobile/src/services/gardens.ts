@@ -1,4 +1,11 @@
-import type { CreateGardenInput, Garden, Page, Town, UpdateGardenInput } from '@plotling/contract';
+import type {
+  Coordinates,
+  CreateGardenInput,
+  Garden,
+  Page,
+  Town,
+  UpdateGardenInput,
+} from '@plotling/contract';
 import { ApiError } from './api-error';
 import { callApi } from './call-api';
 
@@ -22,4 +29,8 @@ export function updateGarden(gardenId: string, input: UpdateGardenInput): Promis
 
 export async function searchTowns(searchText: string): Promise<Town[]> {
   return (await callApi('GET /towns', { query: { q: searchText } })).items;
+}
+
+export function fetchNearestTown(position: Coordinates): Promise<Town> {
+  return callApi('POST /towns/nearest', { body: position });
 }

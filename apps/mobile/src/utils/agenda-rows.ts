@@ -1,4 +1,4 @@
-import { getLaterDate, getTaskRank, type Task } from '@plotling/contract';
+import { getLaterDate, getTaskRank, padNumbers, type Task } from '@plotling/contract';
 
 export type AgendaRow =
   | { type: 'day'; key: string; date: string; tasks: Task[] }
@@ -16,7 +16,9 @@ function sortTasks(tasks: Task[]): Task[] {
   return tasks
     .map((task) => {
       const name = task.title ?? task.plant?.commonName;
-      const sortKey = [task.plant?.zone, getTaskRank(task), name, task.id].join('\n');
+      const sortKey = [padNumbers(task.plant?.zone ?? ''), getTaskRank(task), name, task.id].join(
+        '\n',
+      );
       // NFD sorts an accented letter with its base letter.
       return { task, sortKey: sortKey.toLowerCase().normalize('NFD') };
     })

@@ -34,3 +34,9 @@ test("a number does not follow the phone's region", () => {
 
   expect(createFormatters('en-GB').formatNumber(1.5)).toBe('1.5');
 });
+
+test('a Greek month without a day is in the nominative', () => {
+  setPhoneLocale('el-GR');
+
+  expect(createFormatters('el').formatMonth(3)).toBe('Μάρτιος');
+});

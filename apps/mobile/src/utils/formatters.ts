@@ -1,3 +1,4 @@
+import { createMonthFormatter } from '@plotling/contract';
 import { getDateLocale } from './date-locale';
 import { parseCalendarDate } from './dates';
 
@@ -22,7 +23,6 @@ function createNumberFormatter(locale: string, options: Intl.NumberFormatOptions
 export function createFormatters(language: string) {
   // Numbers keep the format of `language`, as they do inside translated texts.
   const dateLocale = getDateLocale(language);
-  const formatMonthOfDate = createDateFormatter(dateLocale, { month: 'long' });
   return {
     formatDate: createDateFormatter(dateLocale, { day: 'numeric', month: 'long', year: 'numeric' }),
     formatDayAndMonth: createDateFormatter(dateLocale, { day: 'numeric', month: 'long' }),
@@ -35,7 +35,7 @@ export function createFormatters(language: string) {
       month: 'long',
       ...TIME_OPTIONS,
     }),
-    formatMonth: (month: number) => formatMonthOfDate(`2000-${String(month).padStart(2, '0')}-15`),
+    formatMonth: createMonthFormatter(dateLocale),
     formatNumber: createNumberFormatter(language, { maximumFractionDigits: 1 }),
     formatPercent: createNumberFormatter(language, { style: 'percent' }),
   };

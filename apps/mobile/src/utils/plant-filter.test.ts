@@ -26,3 +26,27 @@ test('filters by zone in any case', () => {
 test('lists zones that differ only in case once', () => {
   expect(listZones(PLANTS)).toEqual(['Front bed']);
 });
+
+test.each(['tomato', 'tomatoes', 'marzano', 'roma'])(
+  'finds a nicknamed tomato by %p',
+  (searchText) => {
+    const tomato = {
+      ...MINT,
+      commonName: 'San Marzano',
+      speciesCommonName: 'Tomato',
+      variety: 'Roma',
+    };
+
+    expect(filterPlants([...PLANTS, tomato], { searchText, zone: null })).toEqual([tomato]);
+  },
+);
+
+test('finds a plant by its plural', () => {
+  expect(filterPlants(PLANTS, { searchText: 'roses', zone: null })).toEqual([ROSE]);
+});
+
+test('lists zones in natural order, and keeps a negative number apart', () => {
+  const plants = ['Floor 1', 'Bed 10', 'Floor -1', 'Bed 2'].map((zone) => ({ zone }));
+
+  expect(listZones(plants)).toEqual(['Bed 2', 'Bed 10', 'Floor -1', 'Floor 1']);
+});

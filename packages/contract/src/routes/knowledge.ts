@@ -1,4 +1,4 @@
-import { townSchema } from '../garden';
+import { positionSchema, townSchema } from '../garden';
 import { createPageSchema } from '../pagination';
 import { searchQuerySchema } from '../primitives';
 import { speciesMatchSchema, speciesSchema } from '../species';
@@ -8,4 +8,5 @@ export const KNOWLEDGE_ROUTES = {
   'GET /species': { query: searchQuerySchema, reply: createPageSchema(speciesMatchSchema) },
   'GET /species/:name': { reply: speciesSchema },
   'GET /towns': { query: searchQuerySchema, reply: createPageSchema(townSchema) },
+  'POST /towns/nearest': { body: positionSchema, reply: townSchema },
 } satisfies RouteTable;

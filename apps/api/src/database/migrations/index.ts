@@ -14,6 +14,7 @@ import { AddDueTaskSummary } from './1799447827418-add-due-task-summary';
 import { IndexPhotoDates } from './1799451937901-index-photo-dates';
 import { AddStorageUsageAndAccountPurge } from './1799493877853-add-storage-usage-and-account-purge';
 import { AddTaskProblemAndSnoozeOrigin } from './1799493889118-add-task-problem-and-snooze-origin';
+import { AddVarietyAndElevation } from './1799494151867-add-variety-and-elevation';
 
 export const migrations = [
   CreateCoreTables,
@@ -32,4 +33,5 @@ export const migrations = [
   IndexPhotoDates,
   AddStorageUsageAndAccountPurge,
   AddTaskProblemAndSnoozeOrigin,
+  AddVarietyAndElevation,
 ];

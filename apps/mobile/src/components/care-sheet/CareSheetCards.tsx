@@ -7,6 +7,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useUnitFormatters } from '../../hooks/useUnitFormatters';
 import { LookalikeNotice } from './LookalikeNotice';
 import { ToxicityCard } from './ToxicityCard';
+import { GenusNotice } from './GenusNotice';
 
 const SEASONAL_FACTS = [
   { field: 'bloomWindows', image: iconImages.flower, tone: 'danger' },
@@ -21,6 +22,7 @@ export function CareSheetCards({ speciesName }: { speciesName: string }) {
     <QueryView query={speciesQuery} skeleton={<Skeleton rowCount={2} rowHeight={160} />}>
       {(species) => (
         <>
+          <GenusNotice species={species} />
           <NeedsCard species={species} />
           <SeasonsCard species={species} />
           <ToxicityCard toxicity={species.toxicity} />

@@ -11,6 +11,10 @@ interface PlacePickerProps {
   onChange(place: Place): void;
 }
 
+function toPlace({ lat, lng, name, region, countryName }: Town): Place {
+  return { lat, lng, label: formatPlaceName(name, region, countryName) };
+}
+
 export function PlacePicker({ value, onChange }: PlacePickerProps) {
   const { t } = useTranslation('garden');
   const location = useCurrentLocation();
@@ -18,15 +22,15 @@ export function PlacePicker({ value, onChange }: PlacePickerProps) {
 
   function selectCurrentLocation() {
     location.mutate(undefined, {
-      onSuccess: (coordinates) => onChange({ ...coordinates, label: t('place.current') }),
+      onSuccess: (town) => onChange(toPlace(town)),
     });
   }
 
-  function selectTown({ lat, lng, name, region, countryName }: Town) {
+  function selectTown(town: Town) {
     // Also detaches a pending location request, whose result would replace the town.
     location.reset();
     townSheet.close();
-    onChange({ lat, lng, label: formatPlaceName(name, region, countryName) });
+    onChange(toPlace(town));
   }
 
   return (

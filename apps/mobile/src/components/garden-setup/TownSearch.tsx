@@ -51,7 +51,11 @@ function TownResults({ searchText, onSelect }: TownSearchProps & { searchText: s
             key={`${town.name},${town.lat},${town.lng}`}
             leading={<Icon name="location-outline" color="selected" />}
             title={town.name}
-            subtitle={formatPlaceName(town.region, town.countryName)}
+            subtitle={formatPlaceName(
+              town.nearbyTown ? t('place.near', { town: town.nearbyTown }) : '',
+              town.region,
+              town.countryName,
+            )}
             onPress={() => onSelect(town)}
           />
         ))

@@ -1,20 +1,23 @@
-import type { Coordinates } from '@plotling/contract';
+import type { Town } from '@plotling/contract';
 import * as Location from 'expo-location';
 import { useAppMutation } from '../useAppMutation';
+import { fetchNearestTown } from '../../services/gardens';
 
-async function readCoordinates(): Promise<Coordinates> {
+/** The phone's exact position, under the name of its town. */
+async function locatePhone(): Promise<Town> {
   const { granted, status } = await Location.requestForegroundPermissionsAsync();
   if (!granted) throw new Error(`location permission is ${status}`);
 
   const { coords } = await Location.getCurrentPositionAsync({
     accuracy: Location.Accuracy.Balanced,
   });
-  return { lat: coords.latitude, lng: coords.longitude };
+  const position = { lat: coords.latitude, lng: coords.longitude };
+  return { ...(await fetchNearestTown(position)), ...position };
 }
 
 export function useCurrentLocation() {
   return useAppMutation({
-    mutationFn: readCoordinates,
+    mutationFn: locatePhone,
     invalidates: [],
     hasInlineError: true,
   });

@@ -1,4 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
+import type { QuestionInput } from '@plotling/contract';
+import { useMutationState, useQuery } from '@tanstack/react-query';
 import { AccessibilityInfo } from 'react-native';
 import {
   addSuggestedTask,
@@ -17,6 +18,8 @@ const assistantKeys = {
   overview: (plantId?: string) => ['assistantOverview', plantId] as const,
   messages: ['chatMessages'] as const,
 };
+
+const QUESTION_MUTATION_KEY = ['sendQuestion'];
 
 /** As a mutation's `onSuccess`, this keeps it pending until the thread shows the change. */
 function refetchMessages(): Promise<void> {
@@ -37,6 +40,7 @@ export function useChatMessages() {
 
 export function useSendQuestion() {
   return useAppMutation({
+    mutationKey: QUESTION_MUTATION_KEY,
     mutationFn: sendQuestion,
     onSuccess: async (answer) => {
       await refetchMessages();
@@ -45,6 +49,17 @@ export function useSendQuestion() {
     hasInlineError: true,
     invalidates: [],
   });
+}
+
+/** The latest question's state, which outlives the screen that sent it. */
+export function useLatestQuestion() {
+  const state = useMutationState({ filters: { mutationKey: QUESTION_MUTATION_KEY } }).at(-1);
+  const isPending = state?.status === 'pending';
+  return {
+    isPending,
+    pendingText: isPending ? (state.variables as QuestionInput).text : undefined,
+    error: state?.error ?? null,
+  };
 }
 
 export function useClearChat() {

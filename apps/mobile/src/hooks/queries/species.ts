@@ -1,6 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { TRANSIENT_QUERY_OPTIONS } from '../../offline/query-client';
 import { fetchSpecies, searchSpecies } from '../../services/species';
+import { useAppMutation } from '../useAppMutation';
 
 const speciesKeys = {
   detail: (speciesName: string) => ['species', 'detail', speciesName] as const,
@@ -22,4 +23,9 @@ export function useSpeciesSearch(searchText: string) {
     placeholderData: keepPreviousData,
     ...TRANSIENT_QUERY_OPTIONS,
   });
+}
+
+/** Loads the care sheet of a search result that the gardener has chosen. */
+export function useSpeciesSelection() {
+  return useAppMutation({ mutationFn: fetchSpecies, invalidates: [] });
 }

@@ -13,6 +13,7 @@ export const CREDIT_GROUPS: { titleKey: TranslationKey; credits: Credit[] }[] = 
     credits: [
       { name: 'Open-Meteo.com', attribution: 'CC BY 4.0', url: 'https://open-meteo.com' },
       { name: 'GeoNames', attribution: 'CC BY 4.0', url: 'https://www.geonames.org' },
+      { name: 'Unicode CLDR', attribution: 'Unicode License v3', url: 'https://cldr.unicode.org' },
       {
         name: 'Köppen-Geiger',
         attribution: 'Rubel et al. (2017)',

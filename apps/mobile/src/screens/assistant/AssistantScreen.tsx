@@ -17,6 +17,7 @@ import { spotImages } from '../../constants/art';
 import {
   useAssistantOverview,
   useChatMessages,
+  useLatestQuestion,
   useSendQuestion,
 } from '../../hooks/queries/assistant';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -34,9 +35,10 @@ export function AssistantScreen({ route }: StaticScreenProps<{ plantId: string }
   const overview = useAssistantOverview(plantId).data;
   const messagesQuery = useChatMessages();
   const sendQuestion = useSendQuestion();
+  const { isPending, pendingText, error } = useLatestQuestion();
 
   const hasMessages = messagesQuery.items.length > 0;
-  const hasThread = hasMessages || sendQuestion.isPending;
+  const hasThread = hasMessages || isPending;
   const header = (
     <Header
       title={t('title')}
@@ -81,12 +83,13 @@ export function AssistantScreen({ route }: StaticScreenProps<{ plantId: string }
       isScrollable={!hasThread}
       footer={
         <>
-          <ErrorNotice error={sendQuestion.error} />
+          <ErrorNotice error={error} />
           {plantId && <PlantScopeBar plantId={plantId} onClear={() => setPlantId(undefined)} />}
           <MessageComposer
             draftKey="assistant"
             label={t('input')}
             maxLength={LIMITS.questionLength}
+            confirmSend={() => Promise.resolve(!isPending)}
             onSend={(message) => sendQuestion.mutateAsync({ ...message, plantId })}
           />
         </>
@@ -96,9 +99,10 @@ export function AssistantScreen({ route }: StaticScreenProps<{ plantId: string }
         <>
           <ChatThread
             query={messagesQuery}
-            pendingQuestion={sendQuestion.isPending ? sendQuestion.variables.text : undefined}
+            pendingQuestion={pendingText}
+            onChoose={suggestionProps.onSelect}
           />
-          <SuggestionChips {...suggestionProps} isDisabled={sendQuestion.isPending} />
+          <SuggestionChips {...suggestionProps} isDisabled={isPending} />
         </>
       ) : (
         <QueryView query={messagesQuery}>

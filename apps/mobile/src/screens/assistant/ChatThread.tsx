@@ -1,4 +1,4 @@
-import type { ChatMessage } from '@plotling/contract';
+import type { ChatMessage, QuestionInput } from '@plotling/contract';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +6,7 @@ import { View, type LayoutChangeEvent } from 'react-native';
 import { Button, WaitingBar } from '../../components';
 import type { PagedQuery } from '../../hooks/usePagedQuery';
 import { AnswerBody } from './AnswerBody';
+import { Clarification } from './Clarification';
 import { AssistantRow, QuestionBubble } from './MessageRows';
 import { styles } from './styles/ChatThread.styles';
 
@@ -14,10 +15,12 @@ type ThreadRow = ChatMessage | { id: 'pending'; role: 'pending'; text: string };
 interface ChatThreadProps {
   query: PagedQuery<ChatMessage>;
   pendingQuestion?: string;
+  /** Answers the newest message, if it asks which plant is meant. */
+  onChoose(question: QuestionInput): void;
 }
 
 /** Oldest message first. Earlier pages load at the top. */
-export function ChatThread({ query, pendingQuestion }: ChatThreadProps) {
+export function ChatThread({ query, pendingQuestion, onChoose }: ChatThreadProps) {
   const { t } = useTranslation('assistant');
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
   const rows = useMemo<ThreadRow[]>(() => {
@@ -46,7 +49,9 @@ export function ChatThread({ query, pendingQuestion }: ChatThreadProps) {
       data={rows}
       keyExtractor={(row) => row.id}
       getItemType={(row) => row.role}
-      renderItem={({ item }) => <ThreadRowView row={item} />}
+      renderItem={({ item }) => (
+        <ThreadRowView row={item} onChoose={item.id === newestRowId ? onChoose : undefined} />
+      )}
       onLayout={scrollToEndIfShrunk}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -61,7 +66,10 @@ export function ChatThread({ query, pendingQuestion }: ChatThreadProps) {
   );
 }
 
-function ThreadRowView({ row }: { row: ThreadRow }) {
+function ThreadRowView({
+  row,
+  onChoose,
+}: { row: ThreadRow } & Partial<Pick<ChatThreadProps, 'onChoose'>>) {
   const { t } = useTranslation('assistant');
 
   return (
@@ -69,7 +77,11 @@ function ThreadRowView({ row }: { row: ThreadRow }) {
       {row.role !== 'assistant' && <QuestionBubble text={row.text} />}
       {row.role === 'assistant' && (
         <AssistantRow>
-          <AnswerBody answer={row} />
+          {row.verdict === 'clarify' ? (
+            <Clarification answer={row} onChoose={onChoose} />
+          ) : (
+            <AnswerBody answer={row} />
+          )}
         </AssistantRow>
       )}
       {row.role === 'pending' && (

@@ -37,6 +37,7 @@ function PlantEditor({ plant }: { plant: Plant }) {
   const { control, formState, handleSubmit, setValue } = useSchemaForm(updatePlantSchema, {
     speciesName: plant.speciesName,
     commonName: plant.customName ?? '',
+    variety: plant.variety ?? '',
     zone: plant.zone ?? '',
     exposure: plant.exposure,
     isInGround: plant.isInGround,

@@ -10,6 +10,7 @@ import { showToast } from '../../utils/toasts';
 import { SpeciesHeading } from '../../components/care-sheet/SpeciesHeading';
 import { ToxicityGrid } from '../../components/care-sheet/ToxicityGrid';
 import { PlantFields } from './PlantFields';
+import { GenusNotice } from '../../components/care-sheet/GenusNotice';
 
 const INTERVAL_DAYS_WITHOUT_SHEET = 7;
 
@@ -17,17 +18,19 @@ type Props = StaticScreenProps<{
   speciesName: string;
   /** Undefined when `speciesName` is free text. */
   species?: Species;
+  variety?: string;
   photo?: Photo;
 }>;
 
 export function NewPlantScreen({ route }: Props) {
-  const { speciesName, species, photo } = route.params;
+  const { speciesName, species, variety = '', photo } = route.params;
   const { t } = useTranslation('plants');
   const navigation = useAppNavigation();
   const createPlant = useCreatePlant();
 
   const { control, formState, handleSubmit } = useSchemaForm(updatePlantSchema, {
     commonName: '',
+    variety,
     zone: '',
     exposure: species?.usualExposure ?? 'open',
     isInGround: species?.usualExposure === 'open',
@@ -59,6 +62,7 @@ export function NewPlantScreen({ route }: Props) {
     >
       <Card>
         <SpeciesHeading appearance={species} commonName={displayName} speciesName={speciesName} />
+        <GenusNotice species={species} />
         <ToxicityGrid toxicity={species?.toxicity} />
       </Card>
       <PlantFields control={control} namePlaceholder={displayName} />

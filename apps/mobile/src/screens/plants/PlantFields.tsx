@@ -54,6 +54,7 @@ export function PlantFields({ control, namePlaceholder }: PlantFieldsProps) {
           />
         )}
       />
+      <TextField control={control} name="variety" label={t('form.variety')} enterKeyHint="done" />
       <TextField
         control={control}
         name="commonName"

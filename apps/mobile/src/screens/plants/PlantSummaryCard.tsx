@@ -7,6 +7,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { isLiving } from '../../utils/plant-mood';
 import { styles } from './styles/PlantSummaryCard.styles';
 import { usePlantState } from './usePlantState';
+import { formatCultivarName } from '../../utils/cultivar-name';
 
 export function PlantSummaryCard({ plant, today }: { plant: Plant; today: string }) {
   const { t } = useTranslation(['plants', 'care', 'agenda']);
@@ -22,7 +23,7 @@ export function PlantSummaryCard({ plant, today }: { plant: Plant; today: string
   }
 
   return (
-    <Card title={plant.speciesName}>
+    <Card title={formatCultivarName(plant.speciesName, plant.variety)}>
       <View style={styles.tags}>
         <Tag tone={tone} label={label} />
         <Tag tone="neutral" label={t(`exposures.${plant.exposure}.label`)} />

@@ -2,19 +2,25 @@ import type { Plant } from '@plotling/contract';
 import { AppText, PlantSprite, Tag, Touchable } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { styles } from './styles/PlantTile.styles';
+import { MAX_NAME_FONT_SCALE } from './tile-layout';
 import { usePlantState } from './usePlantState';
 
-/** At a larger scale, a long name breaks inside a word. */
-const MAX_NAME_FONT_SCALE = 1.6;
+interface PlantTileProps {
+  plant: Plant;
+  today: string;
+  nameFontSize: number;
+}
 
-export function PlantTile({ plant, today }: { plant: Plant; today: string }) {
+export function PlantTile({ plant, today, nameFontSize }: PlantTileProps) {
   const navigation = useAppNavigation();
   const { mood, label, tone } = usePlantState(plant, today);
-  const visibleZone = mood === 'content' ? plant.zone : null;
+  // These tell plants of one species apart.
+  const details = [plant.variety, plant.zone].flatMap((detail) => detail ?? []);
+  const captions = mood === 'content' && details.length === 0 ? [label] : [...new Set(details)];
 
   return (
     <Touchable
-      aria-label={[plant.commonName, visibleZone, label].filter(Boolean).join(', ')}
+      aria-label={[plant.commonName, ...details, label].join(', ')}
       onPress={() => navigation.navigate('PlantDetail', { plantId: plant.id })}
       style={styles.tile}
     >
@@ -23,25 +29,24 @@ export function PlantTile({ plant, today }: { plant: Plant; today: string }) {
         variant="captionStrong"
         color="primary"
         isCentered
-        numberOfLines={2}
         maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
-        style={styles.text}
+        style={[styles.text, { fontSize: nameFontSize }]}
       >
         {plant.commonName}
       </AppText>
-      {mood === 'content' ? (
+      {captions.map((caption) => (
         <AppText
+          key={caption}
           variant="label"
           color="secondary"
           isCentered
-          numberOfLines={1}
-          style={[styles.text, styles.zone]}
+          numberOfLines={2}
+          style={styles.text}
         >
-          {visibleZone ?? label}
+          {caption}
         </AppText>
-      ) : (
-        <Tag tone={tone} label={label} />
-      )}
+      ))}
+      {mood !== 'content' && <Tag tone={tone} label={label} />}
     </Touchable>
   );
 }

@@ -21,23 +21,23 @@ import { NewPlantButtons } from './NewPlantButtons';
 import { filterPlants, listZones, type PlantFilter } from '../../utils/plant-filter';
 import { PlantTile } from './PlantTile';
 import { styles } from './styles/PlantsScreen.styles';
+import { getColumnCount, getNameFontSize } from './tile-layout';
 
-/** In a narrower tile, a long plant name breaks in the middle of a word. */
-const MIN_THREE_COLUMN_WIDTH = 360;
-const MAX_THREE_COLUMN_FONT_SCALE = 1.3;
 const EMPTY_FILTER: PlantFilter = { searchText: '', zone: null };
 
 export function PlantsScreen() {
   const { t } = useTranslation('plants');
   const today = useGardenToday();
-  const { width, fontScale } = useWindowDimensions();
-  const columnCount =
-    width < MIN_THREE_COLUMN_WIDTH || fontScale > MAX_THREE_COLUMN_FONT_SCALE ? 2 : 3;
+  const windowSize = useWindowDimensions();
   const addSheet = useDisclosure();
   const [filter, setFilter] = useState(EMPTY_FILTER);
 
   const plantsQuery = usePlants();
   const plants = plantsQuery.data;
+  const columnCount = useMemo(
+    () => getColumnCount(plants?.map((plant) => plant.commonName) ?? [], windowSize),
+    [plants, windowSize],
+  );
   const zones = useMemo(() => listZones(plants ?? []), [plants]);
   // The selected zone disappears when its last plant is moved or deleted.
   if (filter.zone !== null && !zones.includes(filter.zone)) setFilter({ ...filter, zone: null });
@@ -113,7 +113,13 @@ export function PlantsScreen() {
         items={matchingPlants}
         numColumns={columnCount}
         keyExtractor={(plant) => plant.id}
-        renderItem={({ item }) => <PlantTile plant={item} today={today} />}
+        renderItem={({ item }) => (
+          <PlantTile
+            plant={item}
+            today={today}
+            nameFontSize={getNameFontSize(item.commonName, columnCount, windowSize)}
+          />
+        )}
         skeleton={<Skeleton rowCount={3} columnCount={columnCount} rowHeight={150} />}
         emptyState={emptyState}
       />

@@ -1,4 +1,4 @@
-import type { Species } from '@plotling/contract';
+import type { Species, SpeciesMatch } from '@plotling/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,15 +11,16 @@ import {
   Sprite,
 } from '../../components';
 import { spotImages } from '../../constants/art';
-import { useSpeciesSearch } from '../../hooks/queries/species';
+import { useSpeciesSearch, useSpeciesSelection } from '../../hooks/queries/species';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { styles } from './styles/SpeciesSearch.styles';
+import { formatCultivarName } from '../../utils/cultivar-name';
 
 interface SpeciesSearchProps {
   /** Returns the title of the row that selects `typedName` without a care sheet. */
   formatFreeText(typedName: string): string;
   /** `species` is undefined when `speciesName` is free text. */
-  onSelect(speciesName: string, species?: Species): void;
+  onSelect(speciesName: string, species?: Species, variety?: string): void;
 }
 
 export function SpeciesSearch(props: SpeciesSearchProps) {
@@ -56,6 +57,19 @@ function SpeciesResults({
 }: SpeciesSearchProps & { searchText: string }) {
   const { t } = useTranslation('plants');
   const searchQuery = useSpeciesSearch(searchText);
+  const selection = useSpeciesSelection();
+
+  function selectMatch({ speciesName, variety }: SpeciesMatch) {
+    selection.mutate(speciesName, {
+      onSuccess: (species) => onSelect(speciesName, species, variety ?? undefined),
+    });
+  }
+
+  function describeMatch({ speciesName, scientificName, fallbackGenus, variety }: SpeciesMatch) {
+    return fallbackGenus
+      ? t('speciesSearch.genusCare', { genus: fallbackGenus })
+      : formatCultivarName(scientificName ?? speciesName, variety);
+  }
 
   return (
     <QueryView query={searchQuery}>
@@ -66,8 +80,8 @@ function SpeciesResults({
               key={species.speciesName}
               leading={<PlantSprite plant={species} size={48} />}
               title={species.commonName}
-              subtitle={species.speciesName}
-              onPress={() => onSelect(species.speciesName, species)}
+              subtitle={describeMatch(species)}
+              onPress={() => selectMatch(species)}
             />
           ))}
           {!result.matches.some((species) => species.isExactMatch) && (

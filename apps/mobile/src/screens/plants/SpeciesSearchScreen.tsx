@@ -11,8 +11,8 @@ export function SpeciesSearchScreen({ route }: Props) {
   const { t } = useTranslation('plants');
   const navigation = useAppNavigation();
 
-  function openForm(speciesName: string, species?: Species) {
-    navigation.navigate('NewPlant', { speciesName, species, photo: route.params?.photo });
+  function openForm(speciesName: string, species?: Species, variety?: string) {
+    navigation.navigate('NewPlant', { speciesName, species, variety, photo: route.params?.photo });
   }
 
   return (

@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Actor, AppContext } from '../../../context';
 import { ApiError } from '../../../lib/api-error';
 import { authenticateToken } from './session.service';
+import { findRequestLanguage } from '../../../http/request-language';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -20,5 +21,7 @@ export function registerAuthentication(scope: FastifyInstance, context: AppConte
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     if (!token) throw new ApiError('unauthorized', 'the Authorization header has no Bearer token');
     request.actor = await authenticateToken(context, token);
+    // Each of a user's phones has its own language.
+    request.actor.language = findRequestLanguage(request) ?? request.actor.language;
   });
 }

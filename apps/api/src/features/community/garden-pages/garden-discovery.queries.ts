@@ -74,7 +74,10 @@ export async function suggestGardens(
      ORDER BY "ratingRank" DESC, "postCount" DESC LIMIT ${SUGGESTION_LIMIT}`,
     [actor.userId, nearby.map((garden) => garden.id)],
   );
-  return { nearby, topRated: topRatedRows.map((row) => toVisitedGarden(context, row)) };
+  return {
+    nearby,
+    topRated: topRatedRows.map((row) => toVisitedGarden(context, row, actor.language)),
+  };
 }
 
 async function listNearbyGardens(context: AppContext, actor: Actor) {
@@ -88,7 +91,7 @@ async function listNearbyGardens(context: AppContext, actor: Actor) {
     [actor.userId, JSON.stringify(rings), lat, lng],
   );
   return rows
-    .map((row) => toVisitedGarden(context, row))
+    .map((row) => toVisitedGarden(context, row, actor.language))
     .map((garden) => ({ distanceKm: getDistanceKm({ lat, lng }, garden), ...garden }));
 }
 

@@ -1,9 +1,17 @@
-import type { BadgeCode, FollowState, Garden, GardenPage, VisitedGarden } from '@plotling/contract';
+import type {
+  BadgeCode,
+  FollowState,
+  Garden,
+  GardenPage,
+  Language,
+  VisitedGarden,
+} from '@plotling/contract';
 import type { Actor, AppContext } from '../../../context';
 import { getLocalDate } from '../../../lib/local-time';
 import { signSelectedPhoto, type SelectedPhoto } from '../../account/media/photo-selection';
 import { getCurrentStreak, summarizeDays, type ScoreTotal } from '../../garden/score/score.rules';
 import type { GardenEntity } from '../../garden/gardens/garden.entity';
+import { getRegionName, getTownName } from '../../knowledge/towns/town-index';
 
 export interface GardenRow extends GardenEntity {
   owner: { displayName: string; timeZone: string };
@@ -17,13 +25,13 @@ export interface GardenRow extends GardenEntity {
 }
 
 export function toGardenPage(context: AppContext, actor: Actor, row: GardenRow): GardenPage {
-  if (row.ownerId === actor.userId) return toOwnGarden(context, row);
-  if (row.isVisible) return toVisitedGarden(context, row);
+  if (row.ownerId === actor.userId) return toOwnGarden(context, row, actor.language);
+  if (row.isVisible) return toVisitedGarden(context, row, actor.language);
   return { ...toIdentity(row), access: 'locked' };
 }
 
-export function toOwnGarden(context: AppContext, row: GardenRow): Garden {
-  const showcase = toVisitedGarden(context, row);
+export function toOwnGarden(context: AppContext, row: GardenRow, language: Language): Garden {
+  const showcase = toVisitedGarden(context, row, language);
   return {
     ...row,
     ...showcase,
@@ -34,7 +42,12 @@ export function toOwnGarden(context: AppContext, row: GardenRow): Garden {
   };
 }
 
-export function toVisitedGarden(context: AppContext, row: GardenRow): VisitedGarden {
+/** A null `language` keeps the stored place names. */
+export function toVisitedGarden(
+  context: AppContext,
+  row: GardenRow,
+  language: Language | null,
+): VisitedGarden {
   const cover = row.cover && signSelectedPhoto(context, row.cover);
   const scoreTotal = row.scoreTotal ?? summarizeDays([]);
   const today = getLocalDate(context.clock.now(), row.owner.timeZone);
@@ -47,9 +60,9 @@ export function toVisitedGarden(context: AppContext, row: GardenRow): VisitedGar
     coverUrl: cover?.url ?? null,
     lat: row.roundedLat,
     lng: row.roundedLng,
-    townName: row.townName,
+    townName: language ? getTownName(row, language) : row.townName,
     regionCode: row.regionCode,
-    regionName: row.regionName,
+    regionName: language ? getRegionName(row, language) : row.regionName,
     ratingAvg: row.ratingCount === 0 ? 0 : row.ratingSum / row.ratingCount,
     ratingCount: row.ratingCount,
     myRating: row.myRating,

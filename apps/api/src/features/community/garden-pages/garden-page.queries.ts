@@ -45,12 +45,16 @@ export async function getOwnGardenPage(
   actor: Actor,
   id: string,
 ): Promise<Garden> {
-  return toOwnGarden(context, await getGardenRow(context, actor.userId, id, '"ownerId" = $1'));
+  return toOwnGarden(
+    context,
+    await getGardenRow(context, actor.userId, id, '"ownerId" = $1'),
+    actor.language,
+  );
 }
 
 /** For a signed-out visitor. */
 export async function getPublicGarden(context: AppContext, id: string): Promise<VisitedGarden> {
-  return toVisitedGarden(context, await getGardenRow(context, null, id, IS_GARDEN_PUBLIC));
+  return toVisitedGarden(context, await getGardenRow(context, null, id, IS_GARDEN_PUBLIC), null);
 }
 
 async function getGardenRow(

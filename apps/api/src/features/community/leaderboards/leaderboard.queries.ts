@@ -18,6 +18,7 @@ import {
   selectBlockedUserIds,
 } from '../../access/access.conditions';
 import { WORLD_REGION_CODE } from './leaderboard.entities';
+import { getRegionName } from '../../knowledge/towns/town-index';
 
 type UnrankedEntry = Omit<LeaderboardEntry, 'rank'>;
 
@@ -57,7 +58,7 @@ export async function getLeaderboard(
   return {
     ...createSinglePage(rows),
     weekStartsOn: viewer.weekStartsOn,
-    regionName: viewer.regionName,
+    regionName: getRegionName(viewer, actor.language),
     ownEntry: { ...viewer, rank: (rows[0]?.aheadCount ?? 0) + 1 },
     isOwnEntryShared: scope === 'friends' ? viewer.isShared : viewer.isPublic,
   };

@@ -27,10 +27,12 @@ import {
   toCellIndex,
   WORLD_BOX,
 } from './map-grid.rules';
+import { getTownName } from '../../knowledge/towns/town-index';
 
 type PinRow = MapPin & { createdAt: Date };
 
 interface PreviewRow extends PinRow, Pick<PinPreview, 'gardenName' | 'townName'> {
+  regionCode: string;
   text: string;
   photo: SelectedPhoto | null;
 }
@@ -68,6 +70,7 @@ export async function listPinPreviews(
   const page = await queryTimePage<PreviewRow>(context.database, query, {
     sql: (limitToPage) => `
       SELECT pins.*, posts.text, gardens.name AS "gardenName", gardens."townName",
+        gardens."regionCode",
         ${selectPhoto(firstPhotoId)} AS photo
       FROM (${limitToPage(buildPinsSql(query))}) pins
       JOIN posts ON posts.id = pins.id JOIN gardens ON gardens.id = pins."gardenId"
@@ -77,6 +80,7 @@ export async function listPinPreviews(
   });
   const items = page.items.map((row) => ({
     ...row,
+    townName: getTownName(row, actor.language),
     excerpt: createExcerpt(row.text),
     photo: row.photo && signSelectedPhoto(context, row.photo),
     createdAt: row.createdAt.toISOString(),

@@ -6,6 +6,7 @@ import { openPhotoFile } from '../../account/media/photo-files';
 import { listPublicPosts } from '../posts/post.queries';
 import { getUser } from '../../account/users/user.service';
 import type { PublicGardenView } from './public-garden.pages';
+import { getTownName } from '../../knowledge/towns/town-index';
 
 const POST_LIMIT = 10;
 
@@ -19,7 +20,8 @@ export async function getPublicGardenView(
   const previewImageUrl = garden.cover
     ? `${garden.shareUrl}/cover`
     : `${context.settings.PUBLIC_URL}/assets/mascot.png`;
-  return { garden, posts, language, timeZone, previewImageUrl };
+  const townName = getTownName(garden, language);
+  return { garden: { ...garden, townName }, posts, language, timeZone, previewImageUrl };
 }
 
 /** A link preview outlives a signed link, so this address works for as long as the garden is public. */

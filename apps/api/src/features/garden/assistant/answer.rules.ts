@@ -1,15 +1,17 @@
-import { addDays, type AnswerContent } from '@plotling/contract';
+import { addDays, type AnswerContent, type Language } from '@plotling/contract';
 import { getTranslator } from '../../../lib/translate';
 import { getCommonName } from '../../knowledge/species/species-catalog';
+import type { PlantReference } from '../../knowledge/species/names/mention-matches';
 import { findViolations } from './checker/check-answer';
 import { isProseAllowed } from './checker/prose.rules';
-import type { Fact, QuestionContext, Subject } from './facts/fact';
+import type { Fact, GardenSnapshot, QuestionContext, Subject } from './facts/fact';
 import { selectRelevantFacts } from './facts/question-context';
 import type { ModelAnswer } from './model-reply';
 import { removeEmphasis } from './text/sentences';
 import { findTerms } from './text/terms';
 
 const MAX_LISTED_PLANTS_PER_SUBJECT = 3;
+const MAX_CHOICES = 6;
 
 /** Turns the model's answer into what the user may see. */
 export function composeAnswer(answer: ModelAnswer, context: QuestionContext): AnswerContent {
@@ -32,6 +34,43 @@ export function composeAnswer(answer: ModelAnswer, context: QuestionContext): An
     verdict: facts.length > 0 ? 'checked' : 'general',
     suggestedTask: toSuggestedTask(answer.task, context),
   };
+}
+
+/** The question back, with one choice for each species in `candidates`. */
+export function composeClarification(
+  text: string,
+  candidates: PlantReference[],
+  { language, region, plants }: GardenSnapshot,
+): AnswerContent {
+  const choices = candidates
+    .filter(
+      ({ speciesName }, index) =>
+        candidates.findIndex((other) => other.speciesName === speciesName) === index,
+    )
+    .slice(0, MAX_CHOICES)
+    .map(({ speciesName, plantId }) => ({
+      label:
+        plants.find(({ id }) => id === plantId)?.customName ?? getCommonName(speciesName, language),
+      question: { text, speciesName, plantId },
+    }));
+  return {
+    verdict: 'clarify',
+    choices,
+    facts: [],
+    advice: '',
+    notes: [
+      getTranslator(language, 'assistant')('notes.whichPlant'),
+      ...listUrgentNotes(text, language),
+    ],
+    basedOn: { region, plants: [] },
+    suggestedTask: null,
+  };
+}
+
+/** The advice to call for help must not wait for the gardener's choice. */
+function listUrgentNotes(question: string, language: Language): string[] {
+  const isAboutSafety = findTerms(question, language).topics.includes('toxicity');
+  return isAboutSafety ? [getTranslator(language, 'assistant')('notes.safety')] : [];
 }
 
 function presentFacts(facts: Fact[], advice: string, context: QuestionContext) {

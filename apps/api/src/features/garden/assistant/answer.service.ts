@@ -1,18 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import type { AnswerMessage, QuestionInput } from '@plotling/contract';
+import type { AnswerContent, AnswerMessage, QuestionInput } from '@plotling/contract';
 import { MoreThan } from 'typeorm';
 import type { Actor, AppContext } from '../../../context';
 import { runInUserTransaction } from '../../../database/transaction';
 import { createNotFoundError } from '../../../lib/api-error';
-import { composeAnswer } from './answer.rules';
+import { composeAnswer, composeClarification } from './answer.rules';
 import { ChatMessageEntity } from './chat-message.entity';
-import { GARDEN_TOPICS, type GardenPlant, type GardenSnapshot } from './facts/fact';
+import type { GardenPlant, GardenSnapshot } from './facts/fact';
 import { getGardenSnapshot } from './facts/garden-snapshot.service';
 import { createQuestionContext } from './facts/question-context';
-import { findNamedPlants, type PlantReference } from './facts/subjects';
-import { requestModelReply } from './model.service';
+import type { PlantReference } from '../../knowledge/species/names/mention-matches';
+import { admitRequest, requestModelReply } from './model.service';
 import { buildPrompt } from './prompt';
-import { findTerms } from './text/terms';
+import { resolveQuestionPlants } from './question-plants.rules';
 import { getAnswer } from './thread.service';
 
 const HISTORY_MESSAGE_COUNT = 4;
@@ -31,14 +31,20 @@ export async function answerQuestion(
   const { userId } = actor;
   const garden = await getGardenSnapshot(context, actor);
   const history = await listRecentMessages(context, userId);
-  const plantReferences = resolvePlants(input, garden, history[0]);
-  const questionContext = createQuestionContext(input.text, garden, plantReferences);
-  const modelAnswer = await requestModelReply(
-    context,
-    actor,
-    buildPrompt(questionContext, history),
-  );
-  const content = composeAnswer(modelAnswer, questionContext);
+  const { references: plantReferences, choices } = resolveQuestionPlants(input.text, garden, {
+    selected: getSelectedPlant(input, garden),
+    previous: history[0]?.plantReferences,
+  });
+
+  let content: AnswerContent;
+  if (choices) {
+    await admitRequest(context, actor);
+    content = composeClarification(input.text, choices, garden);
+  } else {
+    const questionContext = createQuestionContext(input.text, garden, plantReferences);
+    const prompt = buildPrompt(questionContext, history);
+    content = composeAnswer(await requestModelReply(context, actor, prompt), questionContext);
+  }
   const text = [...content.facts, content.advice, ...content.notes].filter(Boolean).join('\n\n');
 
   await runInUserTransaction(context, userId, async ({ database, clock }) => {
@@ -72,18 +78,10 @@ function listRecentMessages(
   });
 }
 
-/** A question that names no plant follows up on the previous answer, unless it is garden-wide. */
-function resolvePlants(
-  { text, plantId }: QuestionInput,
+function getSelectedPlant(
+  { plantId, speciesName }: QuestionInput,
   garden: GardenSnapshot,
-  previousMessage?: ChatMessageEntity,
-): PlantReference[] {
-  const namedPlants = findNamedPlants(text, garden);
-  if (plantId)
-    return [{ plantId, speciesName: getLivingPlant(garden, plantId).speciesName }, ...namedPlants];
-  if (namedPlants.length > 0) return namedPlants;
-
-  const { topics } = findTerms(text, garden.language);
-  const isAboutGarden = topics.length > 0 && topics.every((topic) => GARDEN_TOPICS.includes(topic));
-  return isAboutGarden ? [] : (previousMessage?.plantReferences ?? []);
+): PlantReference | undefined {
+  if (plantId) return { plantId, speciesName: getLivingPlant(garden, plantId).speciesName };
+  return speciesName ? { speciesName } : undefined;
 }

@@ -1,7 +1,7 @@
 import type { AnswerContent, ChatMessage } from '@plotling/contract';
 import { Check, Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
 import { TimestampColumn } from '../../../database/columns';
-import type { PlantReference } from './facts/subjects';
+import type { PlantReference } from '../../knowledge/species/names/mention-matches';
 
 @Entity('chat_messages')
 @Index(['userId', 'createdAt', 'id'])

@@ -6,21 +6,15 @@ import {
   type PageQuery,
   type Task,
 } from '@plotling/contract';
+import { Any } from 'typeorm';
 import type { Actor, AppContext } from '../../../context';
-import { queryRows } from '../../../database/query';
-import { queryTimePage } from '../../../database/time-page';
+import { findEntityPage } from '../../../database/entity-page';
 import { createNotFoundError } from '../../../lib/api-error';
 import { getGardenDay } from '../agenda/garden-day';
 import { createCustomTask } from '../agenda/task.service';
 import { requireGardenId } from '../../access/garden-access';
 import { ChatMessageEntity } from './chat-message.entity';
-
-type MessageRow = ChatMessageEntity & { isTaskAdded: boolean };
-
-// A suggested task takes the id of its answer, so that it is added at most once.
-const SELECT_OWN_MESSAGES = `
-  SELECT *, EXISTS (SELECT FROM tasks WHERE tasks.id = chat_messages.id) AS "isTaskAdded"
-  FROM chat_messages WHERE "userId" = $1 AND NOT hidden`;
+import { TaskEntity } from '../agenda/task.entity';
 
 /** Newest first. */
 export async function listMessages(
@@ -28,12 +22,11 @@ export async function listMessages(
   actor: Actor,
   query: PageQuery,
 ): Promise<Page<ChatMessage>> {
-  const page = await queryTimePage<MessageRow>(context.database, query, {
-    sql: SELECT_OWN_MESSAGES,
-    parameters: [actor.userId],
-    timeColumn: 'createdAt',
-  });
-  return { ...page, items: page.items.map(toChatMessage) };
+  const builder = context.database
+    .createQueryBuilder(ChatMessageEntity, 'message')
+    .where({ userId: actor.userId, hidden: false });
+  const page = await findEntityPage(builder, query, { timeColumn: 'createdAt' });
+  return { ...page, items: await presentMessages(context, page.items) };
 }
 
 export async function getAnswer(
@@ -41,11 +34,12 @@ export async function getAnswer(
   actor: Actor,
   id: string,
 ): Promise<AnswerMessage> {
-  const rows = await queryRows<MessageRow>(context.database, `${SELECT_OWN_MESSAGES} AND id = $2`, [
-    actor.userId,
+  const rows = await context.database.findBy(ChatMessageEntity, {
     id,
-  ]);
-  const [message] = rows.map(toChatMessage);
+    userId: actor.userId,
+    hidden: false,
+  });
+  const [message] = await presentMessages(context, rows);
   if (message?.role !== 'assistant') throw createNotFoundError('answer', id);
   return message;
 }
@@ -68,16 +62,20 @@ export async function addSuggestedTask(
   });
 }
 
-function toChatMessage({
-  id,
-  userId,
-  text,
-  createdAt,
-  content,
-  isTaskAdded,
-}: MessageRow): ChatMessage {
-  const message = { id, userId, text, createdAt: createdAt.toISOString() };
-  return content
-    ? { ...message, ...content, role: 'assistant', isTaskAdded }
-    : { ...message, role: 'user' };
+async function presentMessages(
+  { database }: AppContext,
+  rows: ChatMessageEntity[],
+): Promise<ChatMessage[]> {
+  // A suggested task takes the id of its answer, so that it is added at most once.
+  const tasks = await database.find(TaskEntity, {
+    select: { id: true },
+    where: { id: Any(rows.map(({ id }) => id)) },
+  });
+  return rows.map(({ id, userId, text, createdAt, content }) => {
+    const message = { id, userId, text, createdAt: createdAt.toISOString() };
+    const isTaskAdded = tasks.some((task) => task.id === id);
+    return content
+      ? { ...message, ...content, role: 'assistant', isTaskAdded }
+      : { ...message, role: 'user' };
+  });
 }

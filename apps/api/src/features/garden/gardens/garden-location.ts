@@ -1,6 +1,6 @@
 import type { Coordinates } from '@plotling/contract';
 import { KoppenLookup } from 'koppen-climate-lookup';
-import { findNearestTown } from '../../knowledge/towns/town.service';
+import { findNearestTown, roundCoordinates } from '../../knowledge/towns/town.service';
 import { getWeatherCell } from '../../knowledge/weather/weather-cell';
 import { getClimateZone } from '../../knowledge/climate/climate.rules';
 
@@ -10,8 +10,8 @@ const koppenLookup = KoppenLookup.getInstance();
 
 /** Every garden column that follows from its coordinates. */
 export async function resolveGardenLocation({ lat, lng }: Coordinates) {
-  const rounded = { lat: roundCoordinate(lat), lng: roundCoordinate(lng) };
-  const town = await findNearestTown(rounded);
+  const rounded = roundCoordinates({ lat, lng });
+  const town = await findNearestTown({ lat, lng });
   const climateCell = koppenLookup.findNearest(rounded.lat, rounded.lng, CLIMATE_SEARCH_RADIUS_KM);
   return {
     lat,
@@ -19,15 +19,11 @@ export async function resolveGardenLocation({ lat, lng }: Coordinates) {
     roundedLat: rounded.lat,
     roundedLng: rounded.lng,
     weatherCell: getWeatherCell(rounded),
-    climateZone: getClimateZone(rounded.lat, climateCell?.koppenClass ?? ''),
+    climateZone: getClimateZone(rounded.lat, town.elevationM, climateCell?.koppenClass ?? ''),
+    elevationM: town.elevationM,
     townName: town.name,
     regionCode: town.regionCode,
     regionName: town.regionName,
     timeZone: town.timeZone,
   };
-}
-
-/** Two decimals are about 1 km. */
-function roundCoordinate(degrees: number): number {
-  return Math.round(degrees * 100) / 100;
 }

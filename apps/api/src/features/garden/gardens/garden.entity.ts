@@ -56,6 +56,10 @@ export class GardenEntity {
   @Column('double precision')
   roundedLng!: number;
 
+  /** Of the nearest town. Null for a garden that 0.2.0 placed: `findNearestTown` has it. */
+  @Column('smallint', { nullable: true })
+  elevationM!: number | null;
+
   @Column('text')
   weatherCell!: string;
 

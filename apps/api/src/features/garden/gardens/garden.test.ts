@@ -13,6 +13,18 @@ test.each([
     { lat: -1.29, lng: 36.82 },
     { climateZone: 'tropical', timeZone: 'Africa/Nairobi' },
   ],
+  [
+    { lat: -16.5, lng: -68.15 },
+    { townName: 'La Paz', climateZone: 'highland' },
+  ],
+  [
+    { lat: -13.52, lng: -71.97 },
+    { townName: 'Cusco', climateZone: 'highland' },
+  ],
+  [
+    { lat: 4.61, lng: -74.08 },
+    { townName: 'Bogotá', climateZone: 'highland' },
+  ],
 ])('zone, region and time zone follow from %o', async (location, expected) => {
   const { garden } = await server.createGardener(location);
 

@@ -58,7 +58,7 @@ function describeProgress({ items, date, today, translate }: RoundView): string 
 
 /** Zones and their items in alphabetical order. The zone '' holds the items without one. */
 function groupByZone({ items, language }: RoundView): Map<string, RoundItem[]> {
-  const { compare } = new Intl.Collator(language);
+  const { compare } = new Intl.Collator(language, { numeric: true });
   const sortedItems = items.toSorted(
     (first, second) =>
       compare(getZone(first), getZone(second)) ||

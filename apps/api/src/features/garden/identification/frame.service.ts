@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import type { SpeciesDetection } from '../../../adapters/recognizer/recognizer';
 import type { Actor, AppContext } from '../../../context';
 import { uploadPhoto } from '../../account/media/photo.service';
-import { getSpeciesLocale } from '../../knowledge/species/species.service';
+import { getSpeciesLocale } from '../species/species.service';
 import { analyzePhoto } from './analysis.service';
 import { toCandidate } from './identification.service';
 

@@ -1,6 +1,7 @@
 import {
   MIN_CERTAIN_CONFIDENCE,
   type Candidate,
+  type CareSheet,
   type Identification,
   type Language,
   type Species,
@@ -13,10 +14,10 @@ import {
   localizeCareSheet,
   type SpeciesLocale,
 } from '../../knowledge/species/species-catalog';
-import { getSpeciesLocale } from '../../knowledge/species/species.service';
+import { getSpeciesLocale } from '../species/species.service';
 import { analyzePhoto } from './analysis.service';
 import { IdentificationEntity } from './identification.entity';
-import { getPhotoToxicity } from './toxicity.rules';
+import { removeSafeLevels } from '../../knowledge/species/toxicity.rules';
 
 export async function createIdentification(
   context: AppContext,
@@ -53,8 +54,13 @@ export function toCandidate(
     species,
     confidence,
     isUncertain: confidence < MIN_CERTAIN_CONFIDENCE,
-    careSheet: { ...localizeCareSheet(sheet, locale), toxicity: getPhotoToxicity(sheet) },
+    careSheet: toPhotoSpecies(sheet, locale),
   };
+}
+
+/** A photo may show a poisonous plant that only looks like this one, so no level is `safe`. */
+export function toPhotoSpecies(sheet: CareSheet, locale: SpeciesLocale): Species {
+  return { ...localizeCareSheet(sheet, locale), toxicity: removeSafeLevels(sheet.toxicity) };
 }
 
 function buildCareText(species: Species, language: Language): string {

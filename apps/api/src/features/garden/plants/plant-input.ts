@@ -1,11 +1,26 @@
-import { normalizeSearchText, type Language, type UpdatePlantInput } from '@plotling/contract';
+import {
+  getZoneKey,
+  type CreatePlantInput,
+  type Language,
+  type UpdatePlantInput,
+} from '@plotling/contract';
 import { ApiError } from '../../../lib/api-error';
-import { resolveCareSheet } from '../../knowledge/species/species-search';
 import type { PlantEntity } from './plant.entity';
+import { resolvePlantName } from '../../knowledge/species/names/resolve-plant-name';
+import { hasOwnCareSheet } from '../../knowledge/species/species-catalog';
 
-/** The care sheet's name for what the gardener typed, or the text itself. */
-export function resolveSpeciesName(typedName: string, language: Language): string {
-  return resolveCareSheet(typedName, language)?.speciesName ?? typedName;
+/** A name that is unknown or doubtful is kept as typed. A cultivar in the name is its variety. */
+export function resolveSpeciesColumns(
+  { speciesName, variety }: Pick<CreatePlantInput, 'speciesName' | 'variety'>,
+  language: Language,
+): { speciesName: string; variety?: string } {
+  if (hasOwnCareSheet(speciesName)) return { speciesName };
+  const { sheet, variety: typedVariety } = resolvePlantName(speciesName, language);
+  if (!sheet) return { speciesName };
+  return {
+    speciesName: sheet.speciesName,
+    ...(!variety && typedVariety && { variety: typedVariety }),
+  };
 }
 
 /** Maps the optional fields that create and update share. An absent field stays undefined. */
@@ -19,6 +34,7 @@ export function toPlantColumns(
   }
   return {
     customName: input.commonName === '' ? null : input.commonName,
+    variety: input.variety === '' ? null : input.variety,
     zone: typeof input.zone === 'string' ? matchZone(input.zone, garden.zones) : input.zone,
     exposure: input.exposure,
     isInGround: input.isInGround,
@@ -31,6 +47,6 @@ export function toPlantColumns(
 /** Reuses the spelling of an existing zone, so "greenhouse" joins "Greenhouse". */
 function matchZone(typedZone: string, existingZones: string[]): string | null {
   if (typedZone === '') return null;
-  const normalizedZone = normalizeSearchText(typedZone);
-  return existingZones.find((zone) => normalizeSearchText(zone) === normalizedZone) ?? typedZone;
+  const zoneKey = getZoneKey(typedZone);
+  return existingZones.find((zone) => getZoneKey(zone) === zoneKey) ?? typedZone;
 }

@@ -18,7 +18,7 @@ import { listClosedTasks } from '../agenda/task-list.service';
 import { getLinkExpiry } from '../../account/media/media-links';
 import { signSelectedPhoto } from '../../account/media/photo-selection';
 import { toPlantSummary } from '../../knowledge/species/plant-summary';
-import { findCareSheet } from '../../knowledge/species/species-catalog';
+import { findCareSheet, getCommonName } from '../../knowledge/species/species-catalog';
 import { requireGardenId } from '../../access/garden-access';
 import { PlantEntity } from './plant.entity';
 import { findPlantPageRows, findPlantRows, type PlantRow } from './plant.queries';
@@ -96,6 +96,8 @@ function presentPlants(context: AppContext, actor: Actor, rows: PlantRow[]): Pla
   return rows.map((row) => ({
     gardenId: row.gardenId,
     speciesName: row.speciesName,
+    speciesCommonName: getCommonName(row.speciesName, actor.language),
+    variety: row.variety,
     customName: row.customName,
     exposure: row.exposure,
     isInGround: row.isInGround,

@@ -13,12 +13,15 @@ export class PlantEntity {
   @ForeignKey('gardens', { onDelete: 'CASCADE' })
   gardenId!: string;
 
-  /** The name of a care sheet, or free text. */
+  /** The name of a care sheet, a species of a sheet's genus, or free text. */
   @Column('text')
   speciesName!: string;
 
   @Column('text', { nullable: true })
   customName!: string | null;
+
+  @Column('text', { nullable: true })
+  variety!: string | null;
 
   @Column('text', { nullable: true })
   zone!: string | null;

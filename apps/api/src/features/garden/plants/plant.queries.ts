@@ -24,7 +24,7 @@ export const LATEST_PHOTO_ID: SqlExpression<string | null> = `(
 )`;
 
 const SELECT_PLANT_ROWS = `
-  SELECT ${PLANT_SUMMARY_COLUMNS}, "gardenId", exposure, "isInGround", "plantedOn", "createdAt",
+  SELECT ${PLANT_SUMMARY_COLUMNS}, "gardenId", variety, exposure, "isInGround", "plantedOn", "createdAt",
     ${LAST_WATERED_ON} AS "lastWateredOn",
     (SELECT "dueOn" FROM tasks WHERE ${IS_NEXT_WATERING}) AS "nextWateringOn",
     ${selectPhoto(LATEST_PHOTO_ID)} AS photo

@@ -19,7 +19,7 @@ import { awardPoints, revokeTodaysPoints } from '../score/score.service';
 import { findCareSheet } from '../../knowledge/species/species-catalog';
 import { setLastWatering } from '../agenda/watering-log.service';
 import { listPlantDiagnoses, revivePlant } from './plant-health.service';
-import { resolveSpeciesName, toPlantColumns } from './plant-input';
+import { resolveSpeciesColumns, toPlantColumns } from './plant-input';
 import { findPlants, getOwnPlantEntity, getPlant } from './plant-list.service';
 import { PlantPhotoEntity } from './plant-photo.entity';
 import { PlantEntity } from './plant.entity';
@@ -64,7 +64,8 @@ export async function updatePlant(
     const changes = toPlantColumns(input, { today: day.today, zones });
 
     if (input.speciesName) {
-      changes.speciesName = resolveSpeciesName(input.speciesName, actor.language);
+      const { speciesName, variety } = input;
+      Object.assign(changes, resolveSpeciesColumns({ speciesName, variety }, actor.language));
     }
     if (input.wateringEveryDays && input.wateringEveryDays !== plant.wateringEveryDays) {
       changes.intervalSeason = getSeason(day.today, day.climate);
@@ -117,13 +118,13 @@ function insertPlants(context: AppContext, actor: Actor, plants: NewPlant[]): Pr
     const zones = await listOtherPlantsZones(transaction, gardenId, plantIds);
     const season = getSeason(today, climate);
     const rows = plants.map((plant) => {
-      const speciesName = resolveSpeciesName(plant.speciesName, actor.language);
-      const sheetInterval = findCareSheet(speciesName)?.wateringDays[season];
+      const species = resolveSpeciesColumns(plant, actor.language);
+      const sheetInterval = findCareSheet(species.speciesName)?.wateringDays[season];
       return {
         ...toPlantColumns(plant, { today, zones }),
         id: plant.id,
         gardenId,
-        speciesName,
+        ...species,
         wateringEveryDays:
           plant.wateringEveryDays ?? sheetInterval ?? INTERVAL_WITHOUT_CARE_SHEET_DAYS,
         intervalSeason: season,

@@ -1,6 +1,10 @@
 import type { ClimateZone, MonthWindow, Season } from '@plotling/contract';
 
 const TROPIC_LATITUDE = 23.44;
+/** Above this, the tropics are cool all year and can have night frost. */
+const MIN_HIGHLAND_ELEVATION_M = 2000;
+/** Closer to the equator, a highland has no cold season. */
+const MIN_SEASONAL_HIGHLAND_LATITUDE = 10;
 
 /** The first matching Köppen-Geiger pattern wins; what remains (Cfb, Cfc, Cwb, Cwc) is oceanic. */
 const ZONES_BY_KOPPEN_PATTERN: [RegExp, ClimateZone][] = [
@@ -17,6 +21,7 @@ const ZONES_BY_KOPPEN_PATTERN: [RegExp, ClimateZone][] = [
 /** Days by which a zone's seasons follow the care sheets' months. */
 export const SEASON_SHIFT_DAYS: Record<ClimateZone, number> = {
   tropical: 0,
+  highland: 0,
   desert: -14,
   mediterranean: -14,
   subtropical: -14,
@@ -32,12 +37,17 @@ export interface GardenClimate {
   climateZone: ClimateZone;
 }
 
-export function getClimateZone(lat: number, koppenClass: string): ClimateZone {
-  if (Math.abs(lat) < TROPIC_LATITUDE) return 'tropical';
+export function getClimateZone(lat: number, elevationM: number, koppenClass: string): ClimateZone {
+  if (Math.abs(lat) < TROPIC_LATITUDE) {
+    return elevationM >= MIN_HIGHLAND_ELEVATION_M ? 'highland' : 'tropical';
+  }
   return ZONES_BY_KOPPEN_PATTERN.find(([pattern]) => pattern.test(koppenClass))?.[1] ?? 'oceanic';
 }
 
 export function hasSeasons(climate: GardenClimate): boolean {
+  if (climate.climateZone === 'highland') {
+    return Math.abs(climate.lat) >= MIN_SEASONAL_HIGHLAND_LATITUDE;
+  }
   return climate.climateZone !== 'tropical';
 }
 

@@ -6,8 +6,15 @@ import {
   localizeWindows,
   type GardenClimate,
 } from '../climate/climate.rules';
+import { createMultimap } from '../../../lib/multimap';
+import { removeSafeLevels } from './toxicity.rules';
+
+const GENUS_OR_BINOMIAL = /^[A-Z][a-z]+( [a-z-]+)?$/;
 
 const careSheetsByName = new Map(careSheets.map((sheet) => [sheet.speciesName, sheet]));
+const careSheetsByGenus = createMultimap(careSheets, (sheet) =>
+  [sheet.speciesName, ...sheet.synonyms].map((name) => getGenus(name).toLowerCase()),
+);
 
 export interface SpeciesLocale {
   language: Language;
@@ -15,8 +22,57 @@ export interface SpeciesLocale {
   today: string;
 }
 
+/** The species' own sheet, or else one derived from its genus's. */
 export function findCareSheet(speciesName: string): CareSheet | undefined {
-  return careSheetsByName.get(speciesName);
+  return careSheetsByName.get(speciesName) ?? findGenusSheet(speciesName);
+}
+
+export function hasOwnCareSheet(speciesName: string): boolean {
+  return careSheetsByName.has(speciesName);
+}
+
+/** A relative may be poisonous, so it inherits the care, but no `safe` level and no harvest. */
+export function findGenusSheet(speciesName: string): CareSheet | undefined {
+  if (!GENUS_OR_BINOMIAL.test(speciesName) || hasOwnCareSheet(speciesName)) return undefined;
+  const sheet = findFallbackSheet(getGenus(speciesName));
+  return (
+    sheet && {
+      ...sheet,
+      speciesName,
+      scientificName: undefined,
+      kindOf: sheet.speciesName,
+      // Its answers are sheets with a toxicity of their own.
+      kindQuestion: undefined,
+      toxicity: removeSafeLevels(sheet.toxicity),
+      ediblePart: undefined,
+      harvestWindows: [],
+      regionalWindows: undefined,
+      ripeness: undefined,
+      sowing: undefined,
+    }
+  );
+}
+
+/** The sheet that is marked for it, or else a sheet for the whole genus that is its only one. */
+export function findFallbackSheet(genus: string): CareSheet | undefined {
+  const sheets = listGenusSheets(genus).filter((sheet) => getGenus(sheet.speciesName) === genus);
+  return sheets.find(
+    (sheet) => sheet.isGenusFallback || (sheets.length === 1 && sheet.speciesName === genus),
+  );
+}
+
+/** Undefined for a species' own sheet. */
+export function getFallbackGenus({ speciesName }: CareSheet): string | undefined {
+  return hasOwnCareSheet(speciesName) ? undefined : getGenus(speciesName);
+}
+
+/** Includes the sheets that have a synonym in `genus`. Case is ignored. */
+export function listGenusSheets(genus: string): CareSheet[] {
+  return careSheetsByGenus.get(genus.toLowerCase()) ?? [];
+}
+
+export function getGenus(scientificName: string): string {
+  return scientificName.replace(/ .*/, '');
 }
 
 /** The kinds among which a general sheet's question chooses, commonest first. */
@@ -36,6 +92,7 @@ export function localizeCareSheet(sheet: CareSheet, locale: SpeciesLocale): Spec
   return {
     ...sheet,
     commonName: getCommonName(sheet.speciesName, language),
+    fallbackGenus: getFallbackGenus(sheet),
     isSeasonal: hasSeasons(climate),
     season: getSeason(today, climate),
     pruneWindows: localizeWindows(sheet.pruneWindows, climate),

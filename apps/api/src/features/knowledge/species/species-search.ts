@@ -1,138 +1,74 @@
-import {
-  DEFAULT_LANGUAGE,
-  getSearchSpellings,
-  normalizeSearchText,
-  type CareSheet,
-  type Language,
-} from '@plotling/contract';
-import { careSheets, commonNames } from '@plotling/data';
-import { getSimilarity, listBigrams } from './text-similarity';
+import type { CareSheet, Language, SpeciesMatch } from '@plotling/contract';
+import { createMultimap } from '../../../lib/multimap';
+import { catalogNames, LATIN } from './names/catalog-names';
+import { splitNameWords } from './names/name-index';
+import type { OwnPlant } from './names/name-resolution';
+import { resolvePlantName } from './names/resolve-plant-name';
+import { getCommonName, getFallbackGenus } from './species-catalog';
 
-const LATIN = 'la';
+const MAX_RESULTS = 20;
 const MIN_INFIX_LENGTH = 4;
-const MIN_STEM_LENGTH = 4;
-const MIN_LAST_WORD_STEM_LENGTH = 3;
-const MAX_ENDING_LENGTH = 3;
-const MIN_CONTAINED_NAME_LENGTH = 3;
-const MIN_CLOSE_SIMILARITY = 0.8;
-const MIN_FALLBACK_SIMILARITY = 0.6;
+const PREFIX_LENGTHS = [1, 2, 3];
 
-interface IndexedName {
-  sheet: CareSheet;
-  language: string;
-  text: string;
-  bigrams: string[];
-  isPreferred: boolean;
-}
+/** Preferred names first, then short ones. `text` starts with a space, as each of its words does. */
+const rankedNames = catalogNames
+  .map((name) => ({ text: ` ${name.words.join(' ')}`, ...name }))
+  .sort(
+    (first, second) =>
+      Number(second.isPreferred) - Number(first.isPreferred) ||
+      first.text.length - second.text.length,
+  );
+const namesByLanguage = createMultimap(rankedNames, (name) => [name.language]);
+const namesByWordPrefix = createMultimap(rankedNames, ({ words }) =>
+  words.flatMap((word) => PREFIX_LENGTHS.map((length) => word.slice(0, length))),
+);
 
-const nameIndex: IndexedName[] = careSheets.flatMap((sheet) => [
-  ...indexNames(sheet, LATIN, [sheet.speciesName, ...sheet.synonyms]),
-  ...Object.entries(commonNames).flatMap(([language, namesBySpecies]) =>
-    indexNames(sheet, language, namesBySpecies[sheet.speciesName] ?? []),
-  ),
-]);
-
-/** Matches names in every language, best match first. `language` only affects the order. */
-export function searchCareSheets(query: string, language: Language): CareSheet[] {
-  const text = normalizeSearchText(query);
-  if (!text) return [];
-
-  const names = nameIndex.filter((name) => name.text.includes(text)).sort(compareNames);
-  const exactMatches = names.filter((name) => name.text === text);
-  const wordMatches = names.filter((name) => ` ${name.text}`.includes(` ${text}`));
-  const infixMatches = text.length >= MIN_INFIX_LENGTH ? names : [];
-  const isInUserLanguage = (name: IndexedName) => name.language === language;
-  const userNames = nameIndex.filter((name) => isInUserLanguage(name) || name.language === LATIN);
-
-  const rankedNames = [
-    ...exactMatches.filter(isInUserLanguage),
-    ...exactMatches,
-    ...wordMatches.filter(isInUserLanguage),
+/** What `query` resolves to, and the names in any language that it begins. Best match first. */
+export function searchSpeciesNames(
+  query: string,
+  language: Language,
+  ownPlants: OwnPlant[] = [],
+): SpeciesMatch[] {
+  const resolution = resolvePlantName(query, language, ownPlants);
+  const text = splitNameWords(query).join(' ');
+  const wordMatches = (
+    namesByWordPrefix.get(text.split(' ', 1).join().slice(0, PREFIX_LENGTHS.length)) ?? []
+  ).filter((name) => name.text.includes(` ${text}`));
+  const infixMatches =
+    text.length >= MIN_INFIX_LENGTH
+      ? (namesByLanguage.get(language) ?? []).filter((name) => name.text.includes(text))
+      : [];
+  const completions = [
+    ...wordMatches.filter((name) => name.language === language),
     ...wordMatches.filter((name) => name.language === LATIN),
-    ...infixMatches.filter(isInUserLanguage),
-    ...wordMatches,
-    ...(wordMatches.some(isInUserLanguage) ? [] : findNameVariants(text, userNames)),
-    ...findNamesInside(text, userNames),
-  ];
-  const matches =
-    rankedNames.length > 0
-      ? rankedNames
-      : findSimilarNames(text, userNames, MIN_FALLBACK_SIMILARITY);
-  return [...new Set(matches.map((name) => name.sheet))];
+    ...infixMatches,
+  ].map((name) => name.target);
+
+  // While a word is being typed, its completions are likelier than the resolver's guesses.
+  const isComplete =
+    resolution.sheet || wordMatches.some((name) => `${name.text} `.includes(` ${text} `));
+  const sheets = new Set([
+    ...(isComplete ? resolution.candidates : []),
+    ...completions,
+    ...resolution.candidates,
+    ...wordMatches.map((name) => name.target),
+  ]);
+  return [...sheets].slice(0, MAX_RESULTS).map((sheet) => ({
+    variety: resolution.candidates.includes(sheet) ? resolution.variety : null,
+    isExactMatch: sheet === resolution.sheet,
+    ...describeSheet(sheet, language),
+  }));
 }
 
-/**
- * The sheet that `name` denotes beyond doubt. Other languages are left out, because the same word
- * can name another plant there, with another toxicity.
- */
-export function resolveCareSheet(name: string, language: Language): CareSheet | undefined {
-  const text = normalizeSearchText(name);
-  const exactMatches = nameIndex.filter((entry) => entry.text === text);
-  for (const nameLanguage of [LATIN, language, DEFAULT_LANGUAGE]) {
-    const matches = exactMatches.filter((entry) => entry.language === nameLanguage);
-    const sheets = [...new Set(matches.map((entry) => entry.sheet))];
-    if (sheets.length > 0) return sheets.length === 1 ? sheets[0] : undefined;
-  }
-  return undefined;
-}
-
-function indexNames(sheet: CareSheet, language: string, names: string[]): IndexedName[] {
-  return names.flatMap((name, index) =>
-    getSearchSpellings(name).map((text) => ({
-      sheet,
-      language,
-      text,
-      bigrams: listBigrams(text),
-      isPreferred: index === 0,
-    })),
-  );
-}
-
-function findNameVariants(text: string, names: IndexedName[]): IndexedName[] {
-  return [...findNamesByStem(text, names), ...findSimilarNames(text, names, MIN_CLOSE_SIMILARITY)];
-}
-
-/** Finds "fuchsia" for "fuschia" and "sunflower" for "sun flower", most similar first. */
-function findSimilarNames(
-  text: string,
-  names: IndexedName[],
-  minSimilarity: number,
-): IndexedName[] {
-  const bigrams = new Set(listBigrams(text));
-  return names
-    .map((name) => ({ name, similarity: getSimilarity(bigrams, name.bigrams) }))
-    .filter(({ similarity }) => similarity >= minSimilarity)
-    .sort((first, second) => second.similarity - first.similarity)
-    .map(({ name }) => name);
-}
-
-/** Finds "strawberry" for "strawberries" and "lavender" for "lavendar", by the longest stem. */
-function findNamesByStem(text: string, names: IndexedName[]): IndexedName[] {
-  const lastWordIndex = text.lastIndexOf(' ') + 1;
-  const minLength = Math.max(
-    MIN_STEM_LENGTH,
-    lastWordIndex + MIN_LAST_WORD_STEM_LENGTH,
-    text.length - MAX_ENDING_LENGTH,
-  );
-
-  for (let length = text.length; length >= minLength; length -= 1) {
-    const matches = names.filter((name) => name.text.startsWith(text.slice(0, length)));
-    if (matches.length > 0) return matches.sort(compareNames);
-  }
-  return [];
-}
-
-/** Finds "tomato" in "cherry tomatoes" and "Rosa" in "Rosa gallica", longest name first. */
-function findNamesInside(text: string, names: IndexedName[]): IndexedName[] {
-  return names
-    .filter(
-      (name) =>
-        name.text.length >= MIN_CONTAINED_NAME_LENGTH && ` ${text}`.includes(` ${name.text}`),
-    )
-    .sort((first, second) => second.text.length - first.text.length);
-}
-
-function compareNames(first: IndexedName, second: IndexedName): number {
-  if (first.isPreferred !== second.isPreferred) return first.isPreferred ? -1 : 1;
-  return first.text.length - second.text.length;
+function describeSheet(sheet: CareSheet, language: Language) {
+  return {
+    speciesName: sheet.speciesName,
+    scientificName: sheet.scientificName,
+    commonName: getCommonName(sheet.speciesName, language),
+    fallbackGenus: getFallbackGenus(sheet),
+    toxicity: sheet.toxicity,
+    toxicitySeverity: sheet.toxicitySeverity,
+    growthForm: sheet.growthForm,
+    accentColor: sheet.accentColor,
+  };
 }

@@ -1,49 +1,131 @@
-import { readFile } from 'node:fs/promises';
 import {
   getLocaleTag,
-  normalizeSearchText,
+  LANGUAGES,
   type Coordinates,
   type Language,
   type Page,
   type Town,
 } from '@plotling/contract';
+import { find as findTimeZones, setCache } from 'geo-tz/all';
 import { createSinglePage } from '../../../database/keyset';
 import { getDistanceKm, KM_PER_LATITUDE_DEGREE } from '../../../lib/distance';
-import { NAME_SEPARATOR, TOWN_INDEX_PATH, type IndexedTown } from './town-index';
+import { normalizeSearchText } from '../../../lib/search-text';
+import {
+  getRegionName,
+  getTownName,
+  loadTownIndex,
+  NAME_SEPARATOR,
+  TOWN_INDEX_PATH,
+  type IndexedTown,
+} from './town-index';
 
 const MAX_RESULTS = 12;
+const MAX_TOWN_DISTANCE_KM = 100;
 const MAX_AREA_CANDIDATES = 500;
 /** Each word can cost one scan of the index. */
 const MAX_NAME_WORDS = 5;
+/** The towns of about 10,000 people or more, which neighbors know by name. */
+const LANDMARK_TOWN_COUNT = 40_000;
+/** Postal codes with letters of their own: `LV-1050`, the Dutch `5611 EM`, the Maltese `VLT 1117`. */
+const LETTERED_POSTAL_CODE =
+  /\b[A-Za-z]{1,3}-\d{3,}|\b\d{4} [A-Za-z]{2}(?=[ ,]|$)|\b[A-Z]{2,3} \d{4}\b/g;
 
-let townIndex: Promise<IndexedTown[]> | undefined;
+// Lookups are rare, and the default cache grows without a limit.
+setCache({ store: { get: () => undefined, set: () => undefined } });
 
-export function loadTownIndex(): Promise<IndexedTown[]> {
-  townIndex ??= readFile(TOWN_INDEX_PATH, 'utf8').then((json) => JSON.parse(json) as IndexedTown[]);
-  return townIndex;
+const countryNamesByLanguage = new Map(
+  LANGUAGES.map((language) => [
+    language,
+    new Intl.DisplayNames(getLocaleTag(language), { type: 'region' }),
+  ]),
+);
+
+/**
+ * `query` is a town name or its prefix, optionally followed by a region or country in any language.
+ * Those only affect the order. A postal code is ignored.
+ */
+export async function searchTowns(query: string, language: Language): Promise<Page<Town>> {
+  const index = await loadTownIndex();
+  const { matches, area } = matchQuery(query, index);
+  const areaMatches = area ? filterByArea(matches.slice(0, MAX_AREA_CANDIDATES), area) : [];
+  const towns = [...new Set([...areaMatches, ...matches.slice(0, MAX_RESULTS)])].slice(
+    0,
+    MAX_RESULTS,
+  );
+
+  return createSinglePage(
+    towns.map((town) => {
+      const hasNamesake = towns.some(
+        (other) =>
+          other !== town && other.name === town.name && other.regionCode === town.regionCode,
+      );
+      const landmark = hasNamesake ? findLandmark(town, index) : undefined;
+      return { ...toTown(town, language), nearbyTown: landmark && toTown(landmark, language).name };
+    }),
+  );
 }
 
 /**
- * `query` is a town name or its prefix, optionally followed by a region or country. Those only
- * affect the order, because the index has regions in English alone. A postal code is ignored.
+ * The nearest town in the same country. A district is returned under the name of its city. Only
+ * the country follows from the exact position; the town follows from the rounded one.
  */
-export async function searchTowns(query: string, language: Language): Promise<Page<Town>> {
-  const { matches, area } = matchLongestName(query, await loadTownIndex());
-  const countryNames = new Intl.DisplayNames(getLocaleTag(language), { type: 'region' });
-  const towns = matches.slice(0, area ? MAX_AREA_CANDIDATES : MAX_RESULTS).map((match) => ({
-    ...match,
-    region: match.regionName,
-    countryName: countryNames.of(match.countryCode) ?? match.countryCode,
-  }));
-  const rankedTowns = new Set([...towns.filter((town) => isInArea(town, area)), ...towns]);
-  return createSinglePage([...rankedTowns].slice(0, MAX_RESULTS));
+export async function findNearestTown(location: Coordinates): Promise<IndexedTown> {
+  const index = await loadTownIndex();
+  const rounded = roundCoordinates(location);
+  // Time zones follow national borders exactly, and every country has its own.
+  const timeZones = findTimeZones(location.lat, location.lng);
+  const town =
+    findNearest(
+      rounded,
+      index.filter(
+        (other) =>
+          timeZones.includes(other.timeZone) &&
+          getDistanceKm(rounded, other) < MAX_TOWN_DISTANCE_KM,
+      ),
+    ) ?? findNearest(rounded, index);
+  if (!town) throw new Error(`town index ${TOWN_INDEX_PATH} is empty`);
+  return { ...town, name: town.cityName ?? town.name };
 }
 
-/** A district is returned under the name of its city. */
-export async function findNearestTown(location: Coordinates): Promise<IndexedTown> {
+export async function getNearestTown(location: Coordinates, language: Language): Promise<Town> {
+  return toTown(await findNearestTown(location), language);
+}
+
+/** Two decimals are about 1 km. */
+export function roundCoordinates({ lat, lng }: Coordinates): Coordinates {
+  return { lat: Math.round(lat * 100) / 100, lng: Math.round(lng * 100) / 100 };
+}
+
+function toTown(town: IndexedTown, language: Language): Town {
+  const { name, regionCode, countryCode, lat, lng } = town;
+  return {
+    name: getTownName({ townName: name, regionCode }, language),
+    region: getRegionName(town, language),
+    countryCode,
+    countryName: getCountryName(countryCode, language),
+    lat,
+    lng,
+  };
+}
+
+function getCountryName(countryCode: string, language: Language): string {
+  return countryNamesByLanguage.get(language)?.of(countryCode) ?? countryCode;
+}
+
+function findLandmark(town: IndexedTown, index: IndexedTown[]): IndexedTown | undefined {
+  const landmarks = index
+    .slice(0, LANDMARK_TOWN_COUNT)
+    .filter(
+      (other) =>
+        other.countryCode === town.countryCode && other.name !== town.name && !other.cityName,
+    );
+  return findNearest(town, landmarks);
+}
+
+function findNearest(location: Coordinates, towns: IndexedTown[]): IndexedTown | undefined {
   let nearestTown: IndexedTown | undefined;
   let nearestDistanceKm = Infinity;
-  for (const town of await loadTownIndex()) {
+  for (const town of towns) {
     // The latitude difference is a cheap lower bound of the distance.
     if (Math.abs(town.lat - location.lat) * KM_PER_LATITUDE_DEGREE > nearestDistanceKm) continue;
     const distanceKm = getDistanceKm(location, town);
@@ -52,21 +134,33 @@ export async function findNearestTown(location: Coordinates): Promise<IndexedTow
       nearestDistanceKm = distanceKm;
     }
   }
-  if (!nearestTown) throw new Error(`town index ${TOWN_INDEX_PATH} is empty`);
-  return { ...nearestTown, name: nearestTown.cityName ?? nearestTown.name };
+  return nearestTown;
+}
+
+/** In "8420 De Haan" the two letters are no postal code, because they begin a longer name. */
+function matchQuery(query: string, index: IndexedTown[]) {
+  const match = matchLongestName(query, index);
+  const withoutPostalCode = query.replace(LETTERED_POSTAL_CODE, ' ');
+  return withoutPostalCode === query || match.wordCount > 1
+    ? match
+    : matchLongestName(withoutPostalCode, index);
 }
 
 /** The towns that the most leading words of `query` name, and the remaining words as `area`. */
 function matchLongestName(query: string, index: IndexedTown[]) {
   const words = splitQuery(query);
-  const [textBeforeComma = ''] = query.split(',');
-  const maxWordCount = Math.min(splitQuery(textBeforeComma).length, MAX_NAME_WORDS);
+  const wordsBeforeComma =
+    query
+      .split(',')
+      .map(splitQuery)
+      .find((part) => part.length > 0) ?? [];
+  const maxWordCount = Math.min(wordsBeforeComma.length, MAX_NAME_WORDS);
 
   for (let wordCount = maxWordCount; wordCount > 0; wordCount -= 1) {
     const matches = findTownsByName(words.slice(0, wordCount).join(' '), index);
-    if (matches.length > 0) return { matches, area: words.slice(wordCount).join(' ') };
+    if (matches.length > 0) return { matches, wordCount, area: words.slice(wordCount).join(' ') };
   }
-  return { matches: [], area: '' };
+  return { matches: [], wordCount: 0, area: '' };
 }
 
 function splitQuery(text: string): string[] {
@@ -87,7 +181,24 @@ function findTownsByName(name: string, index: IndexedTown[]): IndexedTown[] {
   return [...rankedMatches];
 }
 
-function isInArea(town: Town, area: string): boolean {
-  const areaNames = [town.region, town.countryName, town.countryCode];
-  return areaNames.some((areaName) => normalizeSearchText(areaName).startsWith(area));
+/** The towns whose region or country `area` names, then those where it begins such a name. */
+function filterByArea(towns: IndexedTown[], area: string): IndexedTown[] {
+  const namesByRegion = new Map<string, string[]>();
+  for (const town of towns) {
+    if (namesByRegion.has(town.regionCode)) continue;
+    const names = LANGUAGES.flatMap((language) => [
+      getRegionName(town, language),
+      getCountryName(town.countryCode, language),
+    ]);
+    namesByRegion.set(
+      town.regionCode,
+      [town.countryCode, ...new Set(names)].map(normalizeSearchText),
+    );
+  }
+  const filterByName = (isMatch: (name: string) => boolean) =>
+    towns.filter((town) => namesByRegion.get(town.regionCode)?.some(isMatch));
+  return [
+    ...filterByName((name) => name === area),
+    ...filterByName((name) => name.startsWith(area) || area.startsWith(`${name} `)),
+  ];
 }

@@ -10,5 +10,4 @@ export const styles = StyleSheet.create({
     paddingHorizontal: spacing.xxs,
   },
   text: { alignSelf: 'stretch' },
-  zone: { paddingVertical: spacing.xs },
 });

@@ -4,8 +4,9 @@ import type { QuestionContext } from '../facts/fact';
 import { createSubjects } from '../facts/subjects';
 import { findPlantNames, hasPossessive } from '../text/plant-names';
 import { splitSentences } from '../text/sentences';
-import { countCommonWords, findTerms, splitWords, type Terms } from '../text/terms';
+import { countCommonWords, findTerms, type Terms } from '../text/terms';
 import { agreesWithCareSheet, findTimingTerms, listMeasuredTopics } from './timing.rules';
+import { splitWords } from '../../../../lib/search-text';
 
 export type ProseViolation = 'language' | 'markup' | 'safety' | 'dose' | 'inventedPlant' | 'timing';
 

@@ -3,7 +3,8 @@ import { getSeason } from '../../../knowledge/climate/climate.rules';
 import { listQuestionKinds, localizeCareSheet } from '../../../knowledge/species/species-catalog';
 import { WINDOW_TOPICS, type GardenSnapshot } from '../facts/fact';
 import { splitClauses } from '../text/sentences';
-import { findTerms, splitWords, type Terms, type Topic } from '../text/terms';
+import { findTerms, type Terms, type Topic } from '../text/terms';
+import { splitWords } from '../../../../lib/search-text';
 
 /** The topics on which a care sheet states a month or a number. */
 const MEASURED_TOPICS = [...WINDOW_TOPICS, 'water', 'hardiness'] as const satisfies Topic[];

@@ -16,6 +16,7 @@ export interface GardenPlant {
   id: string;
   speciesName: string;
   customName: string | null;
+  variety: string | null;
   exposure: Exposure;
   wateringEveryDays: number;
 }

@@ -1,6 +1,7 @@
 import {
   convertToFahrenheit,
   convertToInches,
+  createMonthFormatter,
   getLocaleTag,
   type MonthWindow,
 } from '@plotling/contract';
@@ -15,8 +16,7 @@ export function createFactFormatters({
   const localeTag = getLocaleTag(language);
   const formatDate = (date: Date, options: Intl.DateTimeFormatOptions) =>
     date.toLocaleDateString(localeTag, { ...options, timeZone: 'UTC' });
-  const formatMonth = (month: number) =>
-    formatDate(new Date(Date.UTC(2000, month - 1)), { month: 'long' });
+  const formatMonth = createMonthFormatter(localeTag);
   const formatUnit = (value: number, unit: string, maximumFractionDigits: number) =>
     value.toLocaleString(localeTag, {
       style: 'unit',

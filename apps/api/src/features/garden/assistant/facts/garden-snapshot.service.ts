@@ -1,10 +1,14 @@
 import { LIVING_STATUSES } from '@plotling/contract';
+import { In, IsNull, Not } from 'typeorm';
 import type { Actor, AppContext } from '../../../../context';
-import { queryRows } from '../../../../database/query';
 import { getPlannedGardenDay } from '../../agenda/planning.service';
 import { getOwnGarden } from '../../gardens/garden.service';
 import { getUser } from '../../../account/users/user.service';
 import type { GardenSnapshot } from './fact';
+import { PlantEntity } from '../../plants/plant.entity';
+import { TaskEntity } from '../../agenda/task.entity';
+import { DiagnosisEntity } from '../../diagnoses/diagnosis.entities';
+import { getRegionName } from '../../../knowledge/towns/town-index';
 
 const FORECAST_DAY_COUNT = 4;
 
@@ -23,27 +27,33 @@ export async function getGardenSnapshot(
     measurementSystem,
     today,
     climate,
-    region: garden.regionName,
+    region: getRegionName(garden, actor.language),
     regionCode: garden.regionCode,
     soilType: garden.soilType,
     forecast: forecast.slice(0, FORECAST_DAY_COUNT),
-    plants: await queryRows(
-      database,
-      `SELECT id, "speciesName", "customName", exposure, "wateringEveryDays" FROM plants
-       WHERE "gardenId" = $1 AND status = ANY($2) ORDER BY "createdAt", id`,
-      [garden.id, LIVING_STATUSES],
-    ),
-    openTasks: await queryRows(
-      database,
-      `SELECT "plantId", type, "dueOn" FROM tasks
-       WHERE "gardenId" = $1 AND "closedOn" IS NULL AND state <> 'skipped' ORDER BY "dueOn", id`,
-      [garden.id],
-    ),
-    openDiagnoses: await queryRows(
-      database,
-      `SELECT "plantId", "problemCode" FROM diagnoses JOIN plants ON plants.id = "plantId"
-       WHERE "gardenId" = $1 AND state <> 'resolved' ORDER BY severity DESC`,
-      [garden.id],
-    ),
+    plants: await database.find(PlantEntity, {
+      select: {
+        id: true,
+        speciesName: true,
+        customName: true,
+        variety: true,
+        exposure: true,
+        wateringEveryDays: true,
+      },
+      where: { gardenId: garden.id, status: In(LIVING_STATUSES) },
+      order: { createdAt: 'ASC', id: 'ASC' },
+    }),
+    openTasks: await database.find(TaskEntity, {
+      select: { id: true, plantId: true, type: true, dueOn: true },
+      where: { gardenId: garden.id, closedOn: IsNull(), state: Not('skipped' as const) },
+      order: { dueOn: 'ASC', id: 'ASC' },
+    }),
+    openDiagnoses: await database
+      .createQueryBuilder(DiagnosisEntity, 'diagnosis')
+      .innerJoin(PlantEntity, 'plant', 'plant.id = diagnosis.plantId')
+      .where({ state: Not('resolved') })
+      .andWhere('plant.gardenId = :gardenId', { gardenId: garden.id })
+      .orderBy('diagnosis.severity', 'DESC')
+      .getMany(),
   };
 }

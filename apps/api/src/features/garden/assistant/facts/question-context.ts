@@ -1,8 +1,9 @@
+import type { PlantReference } from '../../../knowledge/species/names/mention-matches';
 import { findTerms, type Topic } from '../text/terms';
 import type { Fact, GardenSnapshot, QuestionContext } from './fact';
 import { listGardenFacts } from './garden-facts';
 import { listPlantFacts } from './plant-facts';
-import { createSubjects, type PlantReference } from './subjects';
+import { createSubjects } from './subjects';
 
 const OVERVIEW_TOPICS: Topic[] = ['water', 'light', 'diagnosis'];
 

@@ -1,28 +1,8 @@
 import { findCareSheet } from '../../../knowledge/species/species-catalog';
-import { findForeignPlantNames, findPlantNames } from '../text/plant-names';
+import type { PlantReference } from '../../../knowledge/species/names/mention-matches';
 import type { GardenSnapshot, Subject } from './fact';
 
 const MAX_SUBJECTS = 4;
-
-/** Without `plantId`, it stands for every plant of the species. */
-export interface PlantReference {
-  speciesName: string;
-  plantId?: string;
-}
-
-export function findNamedPlants(question: string, garden: GardenSnapshot): PlantReference[] {
-  const matches = findPlantNames(question, garden.language, garden.plants);
-  const foreignMatches = findForeignPlantNames(question, garden.language, garden.plants).filter(
-    (foreign) =>
-      !matches.some(
-        (match) => foreign.startIndex < match.endIndex && match.startIndex < foreign.endIndex,
-      ),
-  );
-  return [...matches, ...foreignMatches].map(({ speciesName, plantId }) => ({
-    speciesName,
-    plantId,
-  }));
-}
 
 /** One subject for each of the first species in `references`. */
 export function createSubjects(references: PlantReference[], garden: GardenSnapshot): Subject[] {

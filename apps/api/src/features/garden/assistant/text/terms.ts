@@ -1,11 +1,6 @@
-import {
-  getSearchSpellings,
-  normalizeSearchText,
-  SEASONS,
-  type Language,
-  type Season,
-} from '@plotling/contract';
+import { SEASONS, type Language, type Season } from '@plotling/contract';
 import { lexicons, type Lexicon } from '@plotling/data';
+import { getSearchSpellings, splitWords } from '../../../../lib/search-text';
 
 export type Topic = keyof Lexicon['topics'];
 
@@ -27,11 +22,6 @@ const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);
 const PERCENTAGE_OR_RATIO = /%|\b1\s*:\s*\d/;
 
 const patternsByTermList = new WeakMap<string[], RegExp>();
-
-/** Normalized words. A number is a word of its own, so "5ml" is `5` and `ml`. */
-export function splitWords(text: string): string[] {
-  return normalizeSearchText(text).match(/[a-z]+|\d+/g) ?? [];
-}
 
 /** A term matches whole words; `*` stands for any letters. */
 export function containsTerm(words: string[], termList: string[]): boolean {
@@ -56,11 +46,13 @@ export function countCommonWords(words: string[], language: string): number {
 
 /** `userLanguage`, and the language that `words` resemble more, if there is one. */
 export function detectLanguages(words: string[], userLanguage: Language): string[] {
-  const closestLanguage = Object.keys(lexicons).reduce(
-    (best, language) =>
-      countCommonWords(words, language) > countCommonWords(words, best) ? language : best,
-    userLanguage,
-  );
+  const closestLanguage = Object.entries(lexicons)
+    .filter(([, { commonWords }]) => containsTerm(words, commonWords))
+    .reduce(
+      (best: string, [language]) =>
+        countCommonWords(words, language) > countCommonWords(words, best) ? language : best,
+      userLanguage,
+    );
   return [...new Set([userLanguage, closestLanguage])];
 }
 

@@ -3,26 +3,22 @@ import type { Actor, AppContext } from '../../../context';
 import { createSinglePage } from '../../../database/keyset';
 import { createNotFoundError } from '../../../lib/api-error';
 import { getLocalDate } from '../../../lib/local-time';
-import { getOwnGarden } from '../../garden/gardens/garden.service';
-import { findCareSheet, localizeCareSheet, type SpeciesLocale } from './species-catalog';
-import { resolveCareSheet, searchCareSheets } from './species-search';
-
-const MAX_RESULTS = 20;
+import { getOwnGarden } from '../gardens/garden.service';
+import {
+  findCareSheet,
+  localizeCareSheet,
+  type SpeciesLocale,
+} from '../../knowledge/species/species-catalog';
+import { searchSpeciesNames } from '../../knowledge/species/species-search';
+import { listOwnPlantNames } from './own-plants.queries';
 
 export async function searchSpecies(
   context: AppContext,
   actor: Actor,
   query: string,
 ): Promise<Page<SpeciesMatch>> {
-  const locale = await getSpeciesLocale(context, actor);
-  const sheets = searchCareSheets(query, actor.language).slice(0, MAX_RESULTS);
-  const exactSheet = resolveCareSheet(query, actor.language);
-  return createSinglePage(
-    sheets.map((sheet) => ({
-      ...localizeCareSheet(sheet, locale),
-      isExactMatch: sheet === exactSheet,
-    })),
-  );
+  const ownPlants = actor.gardenId ? await listOwnPlantNames(context, actor.gardenId) : [];
+  return createSinglePage(searchSpeciesNames(query, actor.language, ownPlants));
 }
 
 export async function getSpecies(

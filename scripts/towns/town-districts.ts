@@ -1,6 +1,6 @@
 // GeoNames has no boundaries, so a district's city is inferred from its codes and its distance.
 import type { Coordinates } from '@plotling/contract';
-import { getDistanceKm } from '../apps/api/src/lib/distance';
+import { getDistanceKm } from '../../apps/api/src/lib/distance';
 
 const SECTION_FEATURE_CODE = 'PPLX';
 /** Places that are not the seat of an administrative division. */

@@ -1,0 +1,27 @@
+// Hermes has no Intl.PluralRules. Forcing the polyfill makes tests and browsers use it too.
+import '@formatjs/intl-pluralrules/polyfill-force.js';
+import '@formatjs/intl-pluralrules/locale-data/en.js';
+import '@formatjs/intl-pluralrules/locale-data/bg.js';
+import '@formatjs/intl-pluralrules/locale-data/cs.js';
+import '@formatjs/intl-pluralrules/locale-data/da.js';
+import '@formatjs/intl-pluralrules/locale-data/de.js';
+import '@formatjs/intl-pluralrules/locale-data/el.js';
+import '@formatjs/intl-pluralrules/locale-data/es.js';
+import '@formatjs/intl-pluralrules/locale-data/et.js';
+import '@formatjs/intl-pluralrules/locale-data/fi.js';
+import '@formatjs/intl-pluralrules/locale-data/fr.js';
+import '@formatjs/intl-pluralrules/locale-data/ga.js';
+import '@formatjs/intl-pluralrules/locale-data/hr.js';
+import '@formatjs/intl-pluralrules/locale-data/hu.js';
+import '@formatjs/intl-pluralrules/locale-data/it.js';
+import '@formatjs/intl-pluralrules/locale-data/lt.js';
+import '@formatjs/intl-pluralrules/locale-data/lv.js';
+import '@formatjs/intl-pluralrules/locale-data/mt.js';
+import '@formatjs/intl-pluralrules/locale-data/nl.js';
+import '@formatjs/intl-pluralrules/locale-data/pl.js';
+import '@formatjs/intl-pluralrules/locale-data/pt.js';
+import '@formatjs/intl-pluralrules/locale-data/pt-PT.js';
+import '@formatjs/intl-pluralrules/locale-data/ro.js';
+import '@formatjs/intl-pluralrules/locale-data/sk.js';
+import '@formatjs/intl-pluralrules/locale-data/sl.js';
+import '@formatjs/intl-pluralrules/locale-data/sv.js';
