@@ -63,8 +63,15 @@ describe.each(VISIBILITIES)('a %s garden', (visibility) => {
   );
 
   test.each(ROLES.filter((role) => role !== 'signedOut'))('socket events for %s', async (role) => {
-    const { owner, gardenId, post, topic } = scenario;
-    const channels = [`garden:${gardenId}`, `post:${post.id}`, `topic:${topic.id}`, 'forum'];
+    const { owner, gardenId, post } = scenario;
+    const topic = await addTopic(owner);
+    const channels = [
+      `garden:${gardenId}`,
+      `post:${post.id}`,
+      `topic:${topic.id}`,
+      'forum',
+      'feed',
+    ];
     const client = await connectSocket(server, scenario.users[role], channels);
     await client.readEvents();
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { authorSchema } from './author';
+import { listingEventSchema } from './listing';
 import { reportReasonSchema, reportTargetTypeSchema } from './moderation';
 import { createPageSchema } from './pagination';
 import { dateTimeSchema, idSchema } from './primitives';
@@ -12,7 +13,13 @@ const ACTIVITY_KINDS = [
   'gardenComment', // garden
   'postComment', // post
   'reply', // topic
+  'rating', // garden
   'message', // thread
+  'listingEvent', // thread, or the listing once it is deleted
+  'reviewRequested', // the moderator
+  'suspended', // the user
+  'reinstated', // the user
+  'contentHeld', // record of `details.targetType`
   'contentHidden', // record of `details.targetType`
   'contentRestored', // record of `details.targetType`
 ] as const;
@@ -21,12 +28,25 @@ export type ActivityKind = (typeof ACTIVITY_KINDS)[number];
 const activitySchema = z.object({
   id: idSchema,
   kind: z.enum(ACTIVITY_KINDS),
-  /** Null for a moderation notice. */
+  /** Null for a moderation notice and for a rating. */
   actor: authorSchema.nullable(),
   subjectId: idSchema,
-  /** The start of the comment, reply or moderated text; otherwise empty. */
+  /** The comment, reply or message that `excerpt` quotes. */
+  sourceId: idSchema.nullable(),
+  /** Null unless `kind` is `reply`. */
+  topicTitle: z.string().nullable(),
+  /** The start of the text, a listing's title or a moderator's note; otherwise empty. */
   excerpt: z.string(),
-  details: z.object({ targetType: reportTargetTypeSchema, reason: reportReasonSchema }).partial(),
+  details: z
+    .object({
+      targetType: reportTargetTypeSchema,
+      reason: reportReasonSchema,
+      /** The record whose screen shows a moderated comment, reply or message. */
+      parent: z.object({ type: z.enum(['garden', 'post', 'topic', 'thread']), id: idSchema }),
+      listingEvent: listingEventSchema,
+      stars: z.int(),
+    })
+    .partial(),
   isRead: z.boolean(),
   createdAt: dateTimeSchema,
 });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { authorSchema } from './author';
 import { LIMITS } from './limits';
-import { pageQuerySchema } from './pagination';
+import { anchoredPageQuerySchema } from './pagination';
 import { createTextSchema, dateTimeSchema, idSchema } from './primitives';
 
 export const commentSchema = z.object({
@@ -30,5 +30,5 @@ export type UpdateCommentInput = z.infer<typeof updateCommentSchema>;
 export const createCommentSchema = updateCommentSchema.extend(commentParentSchema.shape);
 export type CreateCommentInput = z.infer<typeof createCommentSchema>;
 
-export const commentQuerySchema = pageQuerySchema.extend(commentParentSchema.shape);
+export const commentQuerySchema = anchoredPageQuerySchema.extend(commentParentSchema.shape);
 export type CommentQuery = z.infer<typeof commentQuerySchema>;

@@ -36,6 +36,7 @@ export const ERROR_STATUS_BY_CODE = {
   reelPhotosDeleted: 409,
 
   rulesNotAccepted: 409,
+  accountSuspended: 403,
   listingClosed: 409,
   dateAfterExpiry: 400,
 

@@ -35,6 +35,8 @@ export const forumTopicSchema = forumEntrySchema.extend({
   replyCount: z.int(),
   /** When the topic or its newest reply was written. Lists are sorted by it. */
   lastActiveAt: dateTimeSchema,
+  /** Set when a search found the topic only through a reply. */
+  matchingReply: z.object({ id: idSchema, excerpt: z.string() }).optional(),
 });
 export type ForumTopic = z.infer<typeof forumTopicSchema>;
 
@@ -57,5 +59,7 @@ export type UpdateTopicInput = z.infer<typeof updateTopicSchema>;
 export const topicQuerySchema = pageQuerySchema.extend({
   category: forumCategorySchema.optional(),
   q: searchQuerySchema.shape.q.optional(),
+  /** `own` selects the topics that the user started or replied in. */
+  scope: z.enum(['own']).optional(),
 });
 export type TopicQuery = z.infer<typeof topicQuerySchema>;

@@ -137,12 +137,23 @@ export const createGardenSchema = z.object({
 });
 export type CreateGardenInput = z.infer<typeof createGardenSchema>;
 
+/** Who sees a garden. */
+export const audienceSchema = gardenSchema.pick({ visibility: true, showOnMap: true }).extend({
+  /**
+   * For a change from `public` to `followers`: true approves every follower, and false removes
+   * them. Without it, those who were never approved become requests.
+   */
+  keepFollowers: z.boolean().optional(),
+});
+export type Audience = z.infer<typeof audienceSchema>;
+
 export const updateGardenSchema = createGardenSchema
   .extend({
     climateZone: climateZoneSchema,
     soilAwareWatering: z.boolean(),
     description: createOptionalTextSchema(LIMITS.gardenDescriptionLength),
     coverPhotoId: idSchema.nullable(),
+    keepFollowers: audienceSchema.shape.keepFollowers,
   })
   .partial()
   .refine(

@@ -73,14 +73,32 @@ export type NearbyFilter = z.infer<typeof nearbyFilterSchema>;
 export const nearbyQuerySchema = pageQuerySchema.extend(nearbyFilterSchema.shape);
 export type NearbyQuery = z.infer<typeof nearbyQuerySchema>;
 
+/** A change of a listing that its guests are told about. */
+export const listingEventSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('rescheduled'), startsAt: dateTimeSchema }),
+  z.object({ type: z.enum(['relocated', 'open', 'taken', 'closed', 'deleted']) }),
+]);
+export type ListingEvent = z.infer<typeof listingEventSchema>;
+
 /** The private conversation between a listing's owner and one interested user. */
 export const threadSchema = z.object({
   id: idSchema,
-  listing: listingSchema.pick({ id: true, ownerId: true, type: true, title: true, state: true }),
+  /** While the listing is hidden, nobody can write and the guest gets an empty title. */
+  listing: listingSchema.pick({
+    id: true,
+    ownerId: true,
+    type: true,
+    title: true,
+    state: true,
+    isExpired: true,
+    hidden: true,
+  }),
   /** The participant who is not the viewer. */
   partner: authorSchema,
   /** The start of the newest message. */
   excerpt: z.string(),
+  /** Set when the newest message is an event. */
+  lastEvent: listingEventSchema.nullable(),
   unreadCount: z.int(),
   /** Null until the first message. */
   lastMessageAt: dateTimeSchema.nullable(),
@@ -95,6 +113,8 @@ export const threadMessageSchema = z.object({
   threadId: idSchema,
   authorId: idSchema,
   text: z.string(),
+  /** Set on a line that the server wrote. Its `text` is empty. */
+  event: listingEventSchema.nullable(),
   /** Only its author receives a hidden message. */
   hidden: z.boolean(),
   createdAt: dateTimeSchema,

@@ -15,6 +15,7 @@ const REPORT_TARGET_TYPES = [
   'reply',
   'listing',
   'message',
+  'profile',
 ] as const;
 export const reportTargetTypeSchema = z.enum(REPORT_TARGET_TYPES);
 export type ReportTargetType = z.infer<typeof reportTargetTypeSchema>;
@@ -33,10 +34,16 @@ const reportTargetSchema = z.object({
 export type ReportTarget = z.infer<typeof reportTargetSchema>;
 
 export const createReportSchema = reportTargetSchema.extend({
+  /** A display name is reported through anything that its user wrote. */
+  targetType: reportTargetTypeSchema.exclude(['profile']),
   reason: reportReasonSchema,
   note: createOptionalTextSchema(LIMITS.reportNoteLength).optional(),
 });
 export type CreateReportInput = z.infer<typeof createReportSchema>;
+
+/** Unless `state` is `open`, a moderator has already decided this user's report of this content. */
+export const reportReceiptSchema = z.object({ state: reportStateSchema });
+export type ReportReceipt = z.infer<typeof reportReceiptSchema>;
 
 export const moderationQuerySchema = pageQuerySchema.extend({
   state: reportStateSchema.default('open'),
@@ -55,6 +62,8 @@ export const moderationItemSchema = reportTargetSchema.extend({
   /** What it answers: the post's text or the topic's body. */
   contextText: z.string().nullable(),
   hidden: z.boolean(),
+  /** Set while the record waits because of its text, and not because of reports. */
+  holdReason: reportReasonSchema.nullable(),
   /** The record is gone, and the content is shown as it was reported. */
   isDeleted: z.boolean(),
   reports: z.array(
@@ -79,12 +88,24 @@ export type ModerationDecision = z.infer<typeof moderationDecisionSchema>;
 
 export const moderationActionSchema = reportTargetSchema.extend({
   id: idSchema,
-  action: z.enum(['autoHide', 'hide', 'restore']),
+  action: z.enum(['hold', 'autoHide', 'hide', 'restore', 'suspend', 'reinstate']),
+  /** No later action concerns the same target. */
+  isLatest: z.boolean(),
   reason: reportReasonSchema.nullable(),
   excerpt: z.string(),
   author: authorSchema,
-  /** Null for `autoHide` and for a deleted account. */
+  /** Null for `hold`, `autoHide` and a deleted account. */
   moderator: authorSchema.nullable(),
   createdAt: dateTimeSchema,
 });
 export type ModerationAction = z.infer<typeof moderationActionSchema>;
+
+/** The suspended user reads both fields. */
+export const suspensionSchema = z.object({
+  reason: reportReasonSchema,
+  note: createOptionalTextSchema(LIMITS.reportNoteLength),
+});
+export type Suspension = z.infer<typeof suspensionSchema>;
+
+export const suspendedUserSchema = authorSchema.extend(suspensionSchema.shape);
+export type SuspendedUser = z.infer<typeof suspendedUserSchema>;

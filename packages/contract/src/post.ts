@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { authorSchema } from './author';
+import { audienceSchema } from './garden';
 import { LIMITS } from './limits';
 import { pageQuerySchema } from './pagination';
 import { photoSchema } from './photo';
@@ -34,22 +35,29 @@ export const postSchema = z.object({
 });
 export type Post = z.infer<typeof postSchema>;
 
-export const updatePostSchema = z.object({ text: createOptionalTextSchema(LIMITS.bodyLength) });
+export const postTextSchema = z.object({ text: createOptionalTextSchema(LIMITS.bodyLength) });
+
+export const updatePostSchema = postTextSchema.extend({
+  /** Any of the user's photos: new uploads or a plant's. */
+  photoIds: z
+    .array(idSchema)
+    .max(LIMITS.photosPerPost)
+    .refine((ids) => new Set(ids).size === ids.length, 'must not contain duplicates')
+    .optional(),
+});
 export type UpdatePostInput = z.infer<typeof updatePostSchema>;
 
+export const createReelPostSchema = postTextSchema.extend({
+  /** Saved on the garden together with the post, or not at all. */
+  audience: audienceSchema.optional(),
+});
+export type CreateReelPostInput = z.infer<typeof createReelPostSchema>;
+
 export const createPostSchema = updatePostSchema
-  .extend({
-    kind: z.enum(POST_KINDS),
-    /** Any of the user's photos: new uploads or a plant's. */
-    photoIds: z.array(idSchema).max(LIMITS.photosPerPost).optional(),
-  })
+  .extend({ ...createReelPostSchema.shape, kind: z.enum(POST_KINDS) })
   .refine(({ text, photoIds = [] }) => text !== '' || photoIds.length > 0, {
     path: ['text'],
     message: 'must not be empty in a post without photos',
-  })
-  .refine(({ photoIds = [] }) => new Set(photoIds).size === photoIds.length, {
-    path: ['photoIds'],
-    message: 'must not contain duplicates',
   })
   .refine(({ kind, photoIds }) => kind !== 'beforeAfter' || photoIds?.length === 2, {
     path: ['photoIds'],

@@ -16,7 +16,7 @@ export const SOCKET_CLOSE_CODES = {
 
 /** What a screen is showing. Events for the user personally need no subscription. */
 const channelSchema = z.union([
-  z.enum(['forum', 'map']),
+  z.enum(['feed', 'forum', 'map', 'nearby']),
   z.templateLiteral([z.enum(['garden', 'post', 'topic', 'listing', 'thread']), ':', idSchema]),
 ]);
 export type Channel = z.infer<typeof channelSchema>;
@@ -33,12 +33,13 @@ export type ContentChange = 'created' | 'updated' | 'removed';
 
 /** Events carry no content; the app fetches what changed over REST. */
 export type SocketEvent =
-  /** The user may have gained or lost access to a garden. */
+  /** The user may have gained or lost access to anything that is on screen. */
   | { type: 'accessChanged' }
   | { type: 'activityChanged' }
   | { type: 'badgeEarned'; code: BadgeCode }
   | { type: 'holidayRoundChanged' }
   | { type: 'mapChanged' }
+  | { type: 'moderationChanged' }
   | { type: 'listingChanged'; listingId: string }
   | { type: 'threadChanged'; threadId: string }
   | { type: 'reelChanged'; reelId: string; state: Reel['state']; percent: number }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { languageSchema } from './languages';
 import { LIMITS } from './limits';
+import { suspensionSchema } from './moderation';
 import { createTextSchema, dateSchema, dateTimeSchema, idSchema } from './primitives';
 
 const preferencesSchema = z.object({
@@ -29,6 +30,8 @@ export const userSchema = preferencesSchema.extend({
   gardenId: idSchema.nullable(),
   /** Set by `PUT /me/community-rules`, and required to post, comment or write in the forum. */
   hasAcceptedRules: z.boolean(),
+  /** While set, the user cannot reach other users. */
+  suspension: suspensionSchema.nullable(),
 });
 export type User = z.infer<typeof userSchema>;
 

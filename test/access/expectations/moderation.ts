@@ -26,4 +26,16 @@ export const expectations: Expectations = {
     },
   },
   'GET /moderation/actions': { status },
+  'GET /moderation/suspensions': { status },
+  'PUT /moderation/suspensions/{userId}': {
+    status,
+    prepareRequest: async ({ server }) => ({
+      params: { userId: (await server.signIn()).userId },
+      body: { reason: 'spam', note: '' },
+    }),
+  },
+  'DELETE /moderation/suspensions/{userId}': {
+    status,
+    prepareRequest: ({ owner }) => ({ params: { userId: owner.userId } }),
+  },
 };

@@ -6,7 +6,7 @@ export abstract class ContentColumns {
   @PrimaryColumn('uuid')
   id!: string;
 
-  /** By reports or a moderator. */
+  /** By reports, a moderator, the text filter or its author's suspension. */
   @Column('boolean', { default: false })
   hidden!: boolean;
 

@@ -10,6 +10,8 @@ type ComputedColumns<Computed> = { [Name in keyof Computed]: SqlExpression<Compu
 
 interface EntityPageOptions<Entity, Computed> {
   timeColumn: keyof Entity & string;
+  /** For a table without the column `id`. */
+  idColumn?: keyof Entity & string;
   order?: 'ASC' | 'DESC';
   computed?: ComputedColumns<Computed>;
 }
@@ -29,14 +31,22 @@ export async function findWithComputed<Entity extends ObjectLiteral, Computed>(
 }
 
 /** One keyset page, sorted by a timestamp and the id. The default order is newest first. */
-export async function findEntityPage<Entity extends { id: string }, Computed>(
+export async function findEntityPage<Entity extends ObjectLiteral, Computed>(
   builder: SelectQueryBuilder<Entity>,
   query: PageQuery,
-  { timeColumn, order = 'DESC', computed }: EntityPageOptions<Entity, Computed>,
+  { timeColumn, idColumn = 'id', order = 'DESC', computed }: EntityPageOptions<Entity, Computed>,
 ): Promise<Page<Entity & Computed>> {
-  sortAfterKey(builder, timeColumn, order, decodeCursor(query.cursor, timeSortKeySchema));
+  sortAfterKey(
+    builder,
+    [timeColumn, idColumn],
+    order,
+    decodeCursor(query.cursor, timeSortKeySchema),
+  );
   const rows = await findWithComputed(builder.limit(query.limit + 1), computed);
-  return createPage(rows, query.limit, (row) => [(row[timeColumn] as Date).toISOString(), row.id]);
+  return createPage(rows, query.limit, (row) => [
+    (row[timeColumn] as Date).toISOString(),
+    String(row[idColumn]),
+  ]);
 }
 
 /** As `findEntityPage`, but the first page ends with the row `anchorId` if that is further down. */
@@ -53,12 +63,15 @@ export async function findAnchoredPage<Entity extends { id: string }, Computed>(
   const reversedOrder = order === 'DESC' ? 'ASC' : 'DESC';
   const lastSkipped =
     anchor &&
-    (await sortAfterKey(builder.clone(), timeColumn, reversedOrder, [anchor[timeColumn], anchor.id])
+    (await sortAfterKey(builder.clone(), [timeColumn, 'id'], reversedOrder, [
+      anchor[timeColumn],
+      anchor.id,
+    ])
       .offset(query.limit - 1)
       .limit(1)
       .getOne());
   if (lastSkipped) {
-    sortAfterKey(builder, timeColumn, order, [lastSkipped[timeColumn], lastSkipped.id]);
+    sortAfterKey(builder, [timeColumn, 'id'], order, [lastSkipped[timeColumn], lastSkipped.id]);
   }
   const page = await findEntityPage(builder, query, options);
   return { ...page, hasSkippedItems: lastSkipped !== null };
@@ -66,12 +79,12 @@ export async function findAnchoredPage<Entity extends { id: string }, Computed>(
 
 function sortAfterKey<Entity extends ObjectLiteral>(
   builder: SelectQueryBuilder<Entity>,
-  timeColumn: string,
+  [timeColumn, idColumn]: [string, string],
   order: 'ASC' | 'DESC',
   sortKey: [time: unknown, id: string] | null,
 ): SelectQueryBuilder<Entity> {
   const time = `${builder.alias}.${timeColumn}`;
-  const id = `${builder.alias}.id`;
+  const id = `${builder.alias}.${idColumn}`;
   builder.orderBy(time, order).addOrderBy(id, order);
   if (!sortKey) return builder;
   const [keyTime, keyId] = sortKey;

@@ -1,11 +1,14 @@
 import type { Channel, SocketEvent } from '@plotling/contract';
 import type { AppContext } from '../context';
-import type { AccessRequirement } from '../features/access/access.service';
+import type { AccessRequirement } from '../features/access/access.queries';
 
 export const EVENT_NOTIFICATION = 'socket_event';
 
-/** `user:<id>` reaches every socket of that user. */
-export type ServerChannel = Channel | `user:${string}`;
+/**
+ * `user:<userId>` reaches every socket of that user, `owner:<userId>` the subscribers of any of
+ * that user's records, and `followers:<gardenId>` the `feed` of that garden's followers and owner.
+ */
+export type ServerChannel = Channel | `${'user' | 'owner' | 'followers'}:${string}`;
 
 /** The subscribers of `channels` who meet the access requirement when the event is delivered. */
 export interface Audience extends AccessRequirement {

@@ -2,17 +2,24 @@ import { useTranslation } from 'react-i18next';
 import type { DiscardGuard } from '../hooks/useDiscardGuard';
 import { Dialog } from './Dialog';
 
-export function DiscardDialog({ guard }: { guard: DiscardGuard }) {
+interface DiscardDialogProps {
+  guard: DiscardGuard;
+  /** A running save continues after leaving, so the dialog must not offer to discard it. */
+  isSaving?: boolean;
+}
+
+export function DiscardDialog({ guard, isSaving }: DiscardDialogProps) {
   const { t } = useTranslation();
+  const topic = isSaving ? 'sending' : 'discard';
 
   return (
     <Dialog
       isVisible={guard.isConfirming}
       isDestructive
-      title={t('discard.title')}
-      message={t('discard.message')}
-      confirmLabel={t('discard.confirm')}
-      cancelLabel={t('discard.cancel')}
+      title={t(`${topic}.title`)}
+      message={t(`${topic}.message`)}
+      confirmLabel={t(`${topic}.confirm`)}
+      cancelLabel={t(`${topic}.cancel`)}
       onConfirm={guard.discardChanges}
       onCancel={guard.keepEditing}
     />

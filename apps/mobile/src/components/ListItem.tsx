@@ -11,13 +11,14 @@ interface ListItemProps {
   leading?: ReactNode;
   /** Shown below the subtitle. */
   children?: ReactNode;
-  onPress(): void;
+  /** Without it, the row only shows its texts. */
+  onPress?(): void;
 }
 
 /** An outlined row that opens or selects something. */
 export function ListItem({ title, subtitle, leading, children, onPress }: ListItemProps) {
   return (
-    <Touchable onPress={() => onPress()} style={styles.item}>
+    <Touchable disabled={!onPress} onPress={() => onPress?.()} style={styles.item}>
       {leading}
       <View style={styles.texts}>
         <AppText variant="bodyStrong">{title}</AppText>
@@ -28,7 +29,7 @@ export function ListItem({ title, subtitle, leading, children, onPress }: ListIt
         )}
         {children}
       </View>
-      <Icon name="chevron-forward" size={18} color="secondary" />
+      {onPress && <Icon name="chevron-forward" size={18} color="secondary" />}
     </Touchable>
   );
 }

@@ -3,9 +3,13 @@ import { useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { restartQueries } from '../offline/restart-queries';
 import { useSocketEvents } from './useSocketEvents';
 
-/** Subscribes to `channel`, and refetches `queryKey` after each event that `isAffectedBy` accepts. */
+/**
+ * Subscribes to `channel`, and refetches `queryKey` after each event that `isAffectedBy` accepts.
+ * Pass null for events that are addressed to the user. A loss of access needs no handling here:
+ * the subscription also brings `accessChanged`, after which every mounted query refetches.
+ */
 export function useLiveInvalidation(
-  channel: Channel,
+  channel: Channel | null,
   queryKey: QueryKey,
   isAffectedBy: (event: SocketEvent) => boolean,
 ): void {

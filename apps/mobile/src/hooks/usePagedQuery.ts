@@ -1,6 +1,6 @@
-import type { Page } from '@plotling/contract';
+import type { AnchoredPage, Page } from '@plotling/contract';
 import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { Cursor } from '../services/call-api';
 import { LIVE_QUERY_OPTIONS } from '../offline/query-client';
@@ -8,7 +8,8 @@ import { LIVE_QUERY_OPTIONS } from '../offline/query-client';
 /** A list that loads as it scrolls. Render the result in a `PagedList`. */
 export function usePagedQuery<Item>(
   queryKey: QueryKey,
-  fetchItems: (cursor: Cursor) => Promise<Page<Item>>,
+  fetchItems: (cursor: Cursor) => Promise<Page<Item> & Partial<AnchoredPage<Item>>>,
+  { keepsPreviousData = false } = {},
 ) {
   const query = useInfiniteQuery({
     queryKey,
@@ -17,6 +18,7 @@ export function usePagedQuery<Item>(
     getNextPageParam: (page) => page.nextCursor,
     // A refetch requests every loaded page, so a covered screen defers it.
     enabled: useIsFocused(),
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     ...LIVE_QUERY_OPTIONS,
   });
   const { data, error, isPaused, hasNextPage, refetch } = query;
@@ -31,12 +33,6 @@ export function usePagedQuery<Item>(
     }
   }
 
-  async function loadAllPages() {
-    await refetch({ cancelRefetch: false });
-    let result = await query.fetchNextPage();
-    while (result.isSuccess && result.hasNextPage) result = await query.fetchNextPage();
-  }
-
   return {
     data,
     error,
@@ -45,7 +41,7 @@ export function usePagedQuery<Item>(
     items,
     hasNextPage,
     loadNextPage,
-    loadAllPages,
+    isPlaceholderData: query.isPlaceholderData,
   };
 }
 

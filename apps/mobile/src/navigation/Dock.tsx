@@ -32,7 +32,8 @@ export function Dock({
             key={name}
             tab={tab}
             isSelected={name === selectedName}
-            onPress={() => navigation.navigate(name)}
+            // Without `merge`, the tab would lose its params, such as Community's segment.
+            onPress={() => navigation.navigate(name, undefined, { merge: true })}
           />
         ))}
       </GlassSurface>

@@ -1,14 +1,18 @@
 import type {
+  AnchoredPage,
   Comment,
   CommentParent,
   CreateCommentInput,
-  Page,
   UpdateCommentInput,
 } from '@plotling/contract';
 import { callApi, type Cursor } from './call-api';
 
-export function fetchComments(parent: CommentParent, cursor: Cursor): Promise<Page<Comment>> {
-  return callApi('GET /comments', { query: { ...parent, cursor } });
+export function fetchComments(
+  parent: CommentParent,
+  cursor: Cursor,
+  anchorId?: string,
+): Promise<AnchoredPage<Comment>> {
+  return callApi('GET /comments', { query: { ...parent, cursor, anchorId } });
 }
 
 export function createComment(input: CreateCommentInput, idempotencyKey: string): Promise<Comment> {

@@ -1,4 +1,5 @@
 import type {
+  AnchoredPage,
   CreateTopicInput,
   ForumReply,
   ForumTopic,
@@ -9,7 +10,7 @@ import type {
 } from '@plotling/contract';
 import { callApi, type Cursor } from './call-api';
 
-export type TopicFilter = Pick<TopicQuery, 'category' | 'q'>;
+export type TopicFilter = Pick<TopicQuery, 'category' | 'q' | 'scope'>;
 
 export function fetchTopics(filter: TopicFilter, cursor: Cursor): Promise<Page<ForumTopic>> {
   return callApi('GET /forum', { query: { ...filter, cursor } });
@@ -31,8 +32,15 @@ export async function deleteTopic(topicId: string): Promise<void> {
   await callApi('DELETE /forum/:id', { params: { id: topicId } });
 }
 
-export function fetchReplies(topicId: string, cursor: Cursor): Promise<Page<ForumReply>> {
-  return callApi('GET /forum/:id/replies', { params: { id: topicId }, query: { cursor } });
+export function fetchReplies(
+  topicId: string,
+  cursor: Cursor,
+  anchorId?: string,
+): Promise<AnchoredPage<ForumReply>> {
+  return callApi('GET /forum/:id/replies', {
+    params: { id: topicId },
+    query: { cursor, anchorId },
+  });
 }
 
 export function createReply(

@@ -37,6 +37,10 @@ export function rateGarden(gardenId: string, stars: number): Promise<GardenPage>
   return callApi('PUT /ratings/:gardenId', { params: { gardenId }, body: { stars } });
 }
 
+export async function deleteRating(gardenId: string): Promise<void> {
+  await callApi('DELETE /ratings/:gardenId', { params: { gardenId } });
+}
+
 export function fetchFollowers(state: FollowerState, cursor: Cursor): Promise<Page<Follower>> {
   return callApi('GET /followers', { query: { state, cursor } });
 }

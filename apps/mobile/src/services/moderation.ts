@@ -5,7 +5,10 @@ import type {
   ModerationDecision,
   ModerationItem,
   Page,
+  ReportReceipt,
   ReportState,
+  SuspendedUser,
+  Suspension,
   User,
 } from '@plotling/contract';
 import { callApi, type Cursor } from './call-api';
@@ -14,8 +17,8 @@ export function acceptRules(): Promise<User> {
   return callApi('PUT /me/community-rules');
 }
 
-export async function createReport(input: CreateReportInput): Promise<void> {
-  await callApi('POST /reports', { body: input });
+export function createReport(input: CreateReportInput): Promise<ReportReceipt> {
+  return callApi('POST /reports', { body: input });
 }
 
 export function fetchBlockedUsers(cursor: Cursor): Promise<Page<Author>> {
@@ -43,4 +46,16 @@ export function fetchModerationActions(cursor: Cursor): Promise<Page<ModerationA
 
 export async function submitDecision(decision: ModerationDecision): Promise<void> {
   await callApi('POST /moderation/actions', { body: decision });
+}
+
+export function fetchSuspendedUsers(cursor: Cursor): Promise<Page<SuspendedUser>> {
+  return callApi('GET /moderation/suspensions', { query: { cursor } });
+}
+
+export async function suspendUser(userId: string, suspension: Suspension): Promise<void> {
+  await callApi('PUT /moderation/suspensions/:userId', { params: { userId }, body: suspension });
+}
+
+export async function reinstateUser(userId: string): Promise<void> {
+  await callApi('DELETE /moderation/suspensions/:userId', { params: { userId } });
 }

@@ -1,5 +1,6 @@
 import type {
   CreateReelInput,
+  CreateReelPostInput,
   Page,
   Post,
   Reel,
@@ -49,10 +50,14 @@ export async function deleteReel(reelId: string): Promise<void> {
   await callApi('DELETE /reels/:id', { params: { id: reelId } });
 }
 
-export function postReel(reelId: string, text: string, idempotencyKey: string): Promise<Post> {
+export function postReel(
+  reelId: string,
+  input: CreateReelPostInput,
+  idempotencyKey: string,
+): Promise<Post> {
   return callApi('POST /reels/:id/posts', {
     params: { id: reelId },
-    body: { text },
+    body: input,
     idempotencyKey,
   });
 }

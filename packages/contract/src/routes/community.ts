@@ -45,8 +45,16 @@ import {
   moderationDecisionSchema,
   moderationItemSchema,
   moderationQuerySchema,
+  reportReceiptSchema,
+  suspendedUserSchema,
+  suspensionSchema,
 } from '../moderation';
-import { createPageSchema, pageQuerySchema } from '../pagination';
+import {
+  anchoredPageQuerySchema,
+  createAnchoredPageSchema,
+  createPageSchema,
+  pageQuerySchema,
+} from '../pagination';
 import { createPostSchema, postQuerySchema, postSchema, updatePostSchema } from '../post';
 import { leaderboardSchema, progressSchema } from '../progress';
 import type { RouteTable } from './route-definition';
@@ -70,7 +78,7 @@ export const COMMUNITY_ROUTES = {
   'GET /posts/:id': { reply: postSchema },
   'PATCH /posts/:id': { body: updatePostSchema, reply: postSchema },
   'DELETE /posts/:id': {},
-  'GET /comments': { query: commentQuerySchema, reply: createPageSchema(commentSchema) },
+  'GET /comments': { query: commentQuerySchema, reply: createAnchoredPageSchema(commentSchema) },
   'POST /comments': { body: createCommentSchema, reply: commentSchema },
   'PATCH /comments/:id': { body: updateCommentSchema, reply: commentSchema },
   'DELETE /comments/:id': {},
@@ -80,7 +88,10 @@ export const COMMUNITY_ROUTES = {
   'GET /forum/:id': { reply: forumTopicSchema },
   'PATCH /forum/:id': { body: updateTopicSchema, reply: forumTopicSchema },
   'DELETE /forum/:id': {},
-  'GET /forum/:id/replies': { query: pageQuerySchema, reply: createPageSchema(forumReplySchema) },
+  'GET /forum/:id/replies': {
+    query: anchoredPageQuerySchema,
+    reply: createAnchoredPageSchema(forumReplySchema),
+  },
   'POST /forum/:id/replies': { body: replyInputSchema, reply: forumReplySchema },
   'PATCH /forum/replies/:id': { body: replyInputSchema, reply: forumReplySchema },
   'DELETE /forum/replies/:id': {},
@@ -117,10 +128,16 @@ export const COMMUNITY_ROUTES = {
   'PUT /blocks/:userId': {},
   'DELETE /blocks/:userId': {},
   'GET /reports': { query: moderationQuerySchema, reply: createPageSchema(moderationItemSchema) },
-  'POST /reports': { body: createReportSchema },
+  'POST /reports': { body: createReportSchema, reply: reportReceiptSchema },
   'GET /moderation/actions': {
     query: pageQuerySchema,
     reply: createPageSchema(moderationActionSchema),
   },
   'POST /moderation/actions': { body: moderationDecisionSchema },
+  'GET /moderation/suspensions': {
+    query: pageQuerySchema,
+    reply: createPageSchema(suspendedUserSchema),
+  },
+  'PUT /moderation/suspensions/:userId': { body: suspensionSchema },
+  'DELETE /moderation/suspensions/:userId': {},
 } satisfies RouteTable;

@@ -1,5 +1,5 @@
 import { createPageSchema, pageQuerySchema } from '../pagination';
-import { postSchema, updatePostSchema } from '../post';
+import { postSchema, createReelPostSchema } from '../post';
 import {
   createReelSchema,
   reelSchema,
@@ -22,5 +22,5 @@ export const STUDIO_ROUTES = {
   'PATCH /reels/:id': { body: updateReelSchema, reply: reelSchema },
   'DELETE /reels/:id': {},
   'POST /reels/:id/retry': { reply: reelSchema },
-  'POST /reels/:id/posts': { body: updatePostSchema, reply: postSchema },
+  'POST /reels/:id/posts': { body: createReelPostSchema, reply: postSchema },
 } satisfies RouteTable;

@@ -15,6 +15,7 @@ import { IndexPhotoDates } from './1799451937901-index-photo-dates';
 import { AddStorageUsageAndAccountPurge } from './1799493877853-add-storage-usage-and-account-purge';
 import { AddTaskProblemAndSnoozeOrigin } from './1799493889118-add-task-problem-and-snooze-origin';
 import { AddVarietyAndElevation } from './1799494151867-add-variety-and-elevation';
+import { AddScreeningAndSuspension } from './1799493891939-add-screening-and-suspension';
 
 export const migrations = [
   CreateCoreTables,
@@ -34,4 +35,5 @@ export const migrations = [
   AddStorageUsageAndAccountPurge,
   AddTaskProblemAndSnoozeOrigin,
   AddVarietyAndElevation,
+  AddScreeningAndSuspension,
 ];

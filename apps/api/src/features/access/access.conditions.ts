@@ -1,6 +1,7 @@
-// Who may see what, as SQL conditions. `viewer` is an SQL expression for a user id, such as `$1`.
+// Who may see what, as SQL conditions. `viewer` is an SQL expression for a user id, `$1` or `:viewerId`.
 // Each condition reads the row of its table under the table's own name, without an alias.
-import { PIN_TYPES } from '@plotling/contract';
+import { PIN_TYPES, type Author } from '@plotling/contract';
+import type { SqlExpression } from '../../database/entity-page';
 
 /** All that a signed-out visitor may see. */
 export const IS_GARDEN_PUBLIC = `(gardens.visibility = 'public' AND NOT gardens.hidden)`;
@@ -103,12 +104,12 @@ export function canReadListingAt(viewer: string, time: string): string {
 
 /** Only the two participants; a moderator sees just the messages that are reported. */
 export function canSeeThread(viewer: string): string {
-  return `((listings."ownerId" = ${viewer} OR (threads."guestId" = ${viewer} AND NOT listings.hidden))
+  return `(${viewer} IN (listings."ownerId", threads."guestId")
     AND ${isNotBlocked('listings."ownerId"', 'threads."guestId"')})`;
 }
 
 /** An SQL expression for the contract's `Author`, or NULL if `user` is NULL. */
-export function selectAuthor(viewer: string, user: string): string {
+export function selectAuthor(viewer: string, user: string): SqlExpression<Author> {
   return `(
     SELECT json_build_object(
       'id', author.id,

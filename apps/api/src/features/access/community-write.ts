@@ -1,8 +1,8 @@
 import type { Actor, AppContext } from '../../context';
-import { queryRows } from '../../database/query';
-import { runInUserTransaction, type TransactionBody } from '../../database/transaction';
+import { runInUserTransaction } from '../../database/transaction';
 import { ApiError } from '../../lib/api-error';
 import { enforceRateLimit, type RateLimit } from '../../lib/rate-limit';
+import { UserEntity } from '../account/users/user.entity';
 
 export const COMMUNITY_WRITE_LIMIT: RateLimit = {
   name: 'community-write',
@@ -10,28 +10,42 @@ export const COMMUNITY_WRITE_LIMIT: RateLimit = {
   windowSeconds: 600,
 };
 
+type CommunityWrite<Result> = (transaction: AppContext, author: UserEntity) => Promise<Result>;
+
 /** A rate-limited user transaction, for any write that reaches other users. */
 export async function runCommunityWrite<Result>(
   context: AppContext,
   actor: Actor,
-  write: TransactionBody<Result>,
+  write: CommunityWrite<Result>,
 ): Promise<Result> {
   await enforceRateLimit(context, COMMUNITY_WRITE_LIMIT, actor.userId);
-  return runInUserTransaction(context, actor.userId, write);
+  return runInUserTransaction(context, actor.userId, async (transaction) =>
+    write(transaction, await getUnsuspendedUser(transaction, actor)),
+  );
 }
 
 /** As `runCommunityWrite`, for new text or photos: these require the accepted community rules. */
 export function runContentCreation<Result>(
   context: AppContext,
   actor: Actor,
-  create: TransactionBody<Result>,
+  create: CommunityWrite<Result>,
 ): Promise<Result> {
-  return runCommunityWrite(context, actor, async (transaction) => {
-    const sql = 'SELECT FROM users WHERE id = $1 AND "hasAcceptedRules"';
-    const rows = await queryRows(transaction.database, sql, [actor.userId]);
-    if (rows.length === 0) {
+  return runCommunityWrite(context, actor, (transaction, author) => {
+    if (!author.hasAcceptedRules) {
       throw new ApiError('rulesNotAccepted', 'accept the rules with PUT /me/community-rules');
     }
-    return create(transaction);
+    return create(transaction, author);
   });
+}
+
+/** Throws `accountSuspended` for a user who may not reach others. */
+export async function getUnsuspendedUser(
+  { database }: AppContext,
+  actor: Actor,
+): Promise<UserEntity> {
+  const user = await database.findOneByOrFail(UserEntity, { id: actor.userId });
+  if (user.suspension) {
+    throw new ApiError('accountSuspended', `user ${user.id} is suspended; GET /me has the reason`);
+  }
+  return user;
 }

@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useCreateComment, type CommentThread } from '../../hooks/queries/comments';
 import { CommunityComposer } from './CommunityComposer';
 
-export function CommentComposer({ thread, onSent }: { thread: CommentThread; onSent(): void }) {
+export function CommentComposer({
+  thread,
+  onSent,
+}: {
+  thread: CommentThread;
+  onSent(commentId: string): void;
+}) {
   const { t } = useTranslation('community');
   const createComment = useCreateComment(thread);
 
@@ -12,7 +18,9 @@ export function CommentComposer({ thread, onSent }: { thread: CommentThread; onS
       draftKey={`${thread.type}:${thread.id}`}
       label={t('comments.write')}
       maxLength={LIMITS.commentLength}
-      onSend={(message) => createComment.mutateAsync(message, { onSuccess: onSent })}
+      onSend={(message) =>
+        createComment.mutateAsync(message, { onSuccess: ({ id }) => onSent(id) })
+      }
     />
   );
 }

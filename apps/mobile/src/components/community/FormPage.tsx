@@ -8,6 +8,8 @@ interface FormPageProps {
   submitLabel: string;
   isSubmitting: boolean;
   guard: DiscardGuard;
+  /** Stays in view, above the submit button. */
+  notice?: ReactNode;
   onSubmit(): void;
   children: ReactNode;
 }
@@ -17,6 +19,7 @@ export function FormPage({
   submitLabel,
   isSubmitting,
   guard,
+  notice,
   onSubmit,
   children,
 }: FormPageProps) {
@@ -25,10 +28,15 @@ export function FormPage({
   return (
     <Page
       header={<Header title={title} onBack={navigation.goBack} />}
-      footer={<Button label={submitLabel} isLoading={isSubmitting} onPress={onSubmit} />}
+      footer={
+        <>
+          {notice}
+          <Button label={submitLabel} isLoading={isSubmitting} onPress={onSubmit} />
+        </>
+      }
     >
       {children}
-      <DiscardDialog guard={guard} />
+      <DiscardDialog guard={guard} isSaving={isSubmitting} />
     </Page>
   );
 }

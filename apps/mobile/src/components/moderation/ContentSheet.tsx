@@ -1,4 +1,4 @@
-import { createReportSchema, type ReportTarget } from '@plotling/contract';
+import { createReportSchema, type CreateReportInput } from '@plotling/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon, ListItem, Sheet } from '..';
@@ -11,7 +11,7 @@ import { ReportForm } from './ReportForm';
 
 type Step = 'menu' | 'report' | 'block' | 'delete';
 
-export interface ContentActions extends ReportTarget {
+export interface ContentActions extends Pick<CreateReportInput, 'targetType' | 'targetId'> {
   /** Omit for content that no user wrote; nobody can then be blocked. */
   author?: BlockableUser;
   /** Offers "Edit" to the author. */

@@ -1,10 +1,10 @@
 import type { CreateReportInput } from '@plotling/contract';
-import { useController, type UseFormReturn } from 'react-hook-form';
+import { type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, ChipGroup, ErrorNotice, Field, TextField } from '..';
+import { Button, ErrorNotice, TextField } from '..';
 import { useCreateReport } from '../../hooks/queries/moderation';
 import { showToast } from '../../utils/toasts';
-import { useReasonOptions } from '../../hooks/moderation/useReasonOptions';
+import { ReasonField } from './ReasonField';
 
 interface ReportFormProps {
   form: UseFormReturn<CreateReportInput, unknown>;
@@ -13,14 +13,12 @@ interface ReportFormProps {
 
 export function ReportForm({ form, onReported }: ReportFormProps) {
   const { t } = useTranslation('moderation');
-  const reasonOptions = useReasonOptions();
   const createReport = useCreateReport();
-  const reason = useController({ control: form.control, name: 'reason' });
 
   const submitForm = form.handleSubmit((input) =>
     createReport.mutate(input, {
-      onSuccess: () => {
-        showToast(t('report.done'));
+      onSuccess: ({ state }) => {
+        showToast(t(state === 'open' ? 'report.done' : 'report.reviewed'));
         onReported();
       },
     }),
@@ -28,14 +26,7 @@ export function ReportForm({ form, onReported }: ReportFormProps) {
 
   return (
     <>
-      <Field label={t('report.reason')} error={reason.fieldState.error?.message}>
-        <ChipGroup
-          label={t('report.reason')}
-          options={reasonOptions}
-          value={reason.field.value}
-          onChange={reason.field.onChange}
-        />
-      </Field>
+      <ReasonField control={form.control} name="reason" />
       <TextField
         multiline
         control={form.control}

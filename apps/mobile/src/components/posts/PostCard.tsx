@@ -32,13 +32,7 @@ export function PostCard({ post, screen }: PostCardProps) {
   const kindTag = <Tag {...POST_KIND_TAGS[kind]} label={t(`post.kinds.${kind}`)} />;
 
   const openPost = () => navigation.push('Post', { postId: id });
-  const openEditor = () =>
-    navigation.navigate('EditText', {
-      type: 'post',
-      id,
-      text,
-      hasMedia: post.mediaUrls.length > 0,
-    });
+  const openEditor = () => navigation.navigate('EditPost', { post });
 
   return (
     <Card style={styles.card}>

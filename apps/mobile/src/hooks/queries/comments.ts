@@ -1,9 +1,9 @@
 import type { OutgoingMessage } from '../../components';
 import { createComment, deleteComment, fetchComments } from '../../services/comments';
 import { useLiveInvalidation } from '../useLiveInvalidation';
-import { usePagedQuery } from '../usePagedQuery';
 import { useAppMutation } from '../useAppMutation';
 import { POST_QUERIES } from './query-groups';
+import { useAnchoredQuery } from '../community/useAnchoredQuery';
 
 /** The garden page or the post that comments belong to. */
 export interface CommentThread {
@@ -16,14 +16,18 @@ function getCommentParent({ type, id }: CommentThread) {
 }
 
 /** Newest first. */
-export function useComments(thread: CommentThread) {
+export function useComments(thread: CommentThread, initialCommentId?: string) {
   const queryKey = ['comments', thread] as const;
   useLiveInvalidation(
     `${thread.type}:${thread.id}`,
     queryKey,
     (event) => event.type === 'commentChanged' && (event.postId ?? event.gardenId) === thread.id,
   );
-  return usePagedQuery(queryKey, (cursor) => fetchComments(getCommentParent(thread), cursor));
+  return useAnchoredQuery(
+    queryKey,
+    (cursor, anchorId) => fetchComments(getCommentParent(thread), cursor, anchorId),
+    initialCommentId,
+  );
 }
 
 export function useCreateComment(thread: CommentThread) {

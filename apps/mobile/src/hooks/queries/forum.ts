@@ -19,6 +19,7 @@ import { useLiveInvalidation } from '../useLiveInvalidation';
 import { usePagedQuery } from '../usePagedQuery';
 import { usePhotoIdResolver } from '../usePhotoIdResolver';
 import { useAppMutation } from '../useAppMutation';
+import { useAnchoredQuery } from '../community/useAnchoredQuery';
 
 const forumKeys = {
   all: ['forum'] as const,
@@ -30,9 +31,13 @@ const forumKeys = {
 export function useTopics(filter: TopicFilter) {
   const queryKey = forumKeys.topics(filter);
   const query = usePagedQuery(queryKey, (cursor) => fetchTopics(filter, cursor));
-  // Beyond the first page, a live update would shift the rows that the user is reading.
+  // Beyond the first page, a new topic or reply would shift the rows that the user is reading.
   const isOnFirstPage = query.data?.pages.length === 1;
-  useLiveInvalidation('forum', queryKey, (event) => event.type === 'topicChanged' && isOnFirstPage);
+  useLiveInvalidation('forum', queryKey, (event) => {
+    if (!('topicId' in event)) return false;
+    if (event.change === 'created') return isOnFirstPage;
+    return query.items.some((topic) => topic.id === event.topicId);
+  });
   return query;
 }
 
@@ -48,8 +53,12 @@ export function useTopic(topicId: string) {
 }
 
 /** Oldest first. */
-export function useReplies(topicId: string) {
-  return usePagedQuery(forumKeys.replies(topicId), (cursor) => fetchReplies(topicId, cursor));
+export function useReplies(topicId: string, initialReplyId?: string) {
+  return useAnchoredQuery(
+    forumKeys.replies(topicId),
+    (cursor, anchorId) => fetchReplies(topicId, cursor, anchorId),
+    initialReplyId,
+  );
 }
 
 /** Creates a topic when `topicId` is undefined. */

@@ -2,6 +2,7 @@ import type { UpdateGardenInput } from '@plotling/contract';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import {
   approveFollower,
+  deleteRating,
   fetchFollowedGardens,
   fetchFollowers,
   fetchGardenPage,
@@ -41,7 +42,9 @@ export function useGardenPage(gardenId: string) {
   useLiveInvalidation(
     `garden:${gardenId}`,
     queryKey,
-    (event) => event.type === 'gardenChanged' && event.gardenId === gardenId,
+    (event) =>
+      (event.type === 'gardenChanged' || event.type === 'postChanged') &&
+      event.gardenId === gardenId,
   );
   return useQuery({ queryKey, queryFn: () => fetchGardenPage(gardenId), ...LIVE_QUERY_OPTIONS });
 }
@@ -103,6 +106,14 @@ export function useRateGarden(gardenId: string) {
     // Mutations of one scope run in order, so the last tap wins.
     scope: { id: `rating:${gardenId}` },
     onSuccess: (garden) => queryClient.setQueryData(gardenPageKeys.detail(gardenId), garden),
+    invalidates: [gardenPageKeys.all],
+  });
+}
+
+export function useDeleteRating(gardenId: string) {
+  return useAppMutation({
+    mutationFn: () => deleteRating(gardenId),
+    scope: { id: `rating:${gardenId}` },
     invalidates: [gardenPageKeys.all],
   });
 }

@@ -1,5 +1,5 @@
 import type { CreateListingInput, ListingState, NearbyFilter } from '@plotling/contract';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import {
   createListing,
   deleteListing,
@@ -14,8 +14,8 @@ import type { DraftPhoto } from '../../utils/local-photo';
 import { useIdempotentRequest } from '../useIdempotentRequest';
 import { usePagedQuery } from '../usePagedQuery';
 import { usePhotoIdResolver } from '../usePhotoIdResolver';
-import { useSocketEvents } from '../useSocketEvents';
 import { useAppMutation } from '../useAppMutation';
+import { useLiveInvalidation } from '../useLiveInvalidation';
 
 const listingKeys = {
   nearby: (filter: NearbyFilter) => ['listings', 'nearby', filter] as const,
@@ -25,10 +25,20 @@ const listingKeys = {
 
 interface ListingDraft extends Omit<CreateListingInput, 'photoId'> {
   photos: DraftPhoto[];
+  /** Only for an update. */
+  state?: ListingState;
 }
 
 export function useNearbyListings(filter: NearbyFilter) {
-  return usePagedQuery(listingKeys.nearby(filter), (cursor) => fetchNearbyListings(filter, cursor));
+  const queryKey = listingKeys.nearby(filter);
+  const query = usePagedQuery(queryKey, (cursor) => fetchNearbyListings(filter, cursor));
+  useLiveInvalidation(
+    'nearby',
+    queryKey,
+    (event) =>
+      event.type === 'listingChanged' && query.items.some(({ id }) => id === event.listingId),
+  );
+  return query;
 }
 
 export function useOwnListings() {
@@ -36,11 +46,12 @@ export function useOwnListings() {
 }
 
 export function useListing(listingId: string) {
-  const queryClient = useQueryClient();
   const queryKey = listingKeys.detail(listingId);
-  useSocketEvents(`listing:${listingId}`, (event) => {
-    if (event.type === 'listingChanged') void queryClient.invalidateQueries({ queryKey });
-  });
+  useLiveInvalidation(
+    `listing:${listingId}`,
+    queryKey,
+    (event) => event.type === 'listingChanged' && event.listingId === listingId,
+  );
   return useQuery({ queryKey, queryFn: () => fetchListing(listingId), ...LIVE_QUERY_OPTIONS });
 }
 

@@ -1,12 +1,12 @@
-import type { CreatePostInput, Garden } from '@plotling/contract';
+import type { CreatePostInput, Post, SocketEvent } from '@plotling/contract';
 import { useQuery } from '@tanstack/react-query';
-import { updateGarden } from '../../services/gardens';
 import {
   createPost,
   deletePost,
   fetchFeed,
   fetchGardenPosts,
   fetchPost,
+  updatePost,
   type PostFilter,
 } from '../../services/posts';
 import { LIVE_QUERY_OPTIONS } from '../../offline/query-client';
@@ -17,13 +17,10 @@ import { usePagedQuery } from '../usePagedQuery';
 import { usePhotoIdResolver } from '../usePhotoIdResolver';
 import { useAppMutation } from '../useAppMutation';
 import { GARDEN_PROFILE_QUERIES, POST_QUERIES } from './query-groups';
+import { homeKeys, useHome } from './home';
 
-export type Audience = Pick<Garden, 'visibility' | 'showOnMap'>;
-
-interface PostDraft extends Pick<CreatePostInput, 'kind' | 'text'> {
+interface PostDraft extends Pick<CreatePostInput, 'kind' | 'text' | 'audience'> {
   photos: DraftPhoto[];
-  /** Saved on the garden before the post is created. */
-  audience?: Audience;
 }
 
 const postKeys = {
@@ -33,18 +30,40 @@ const postKeys = {
   detail: (postId: string) => ['posts', 'detail', postId] as const,
 };
 
+/** Whether `event` changes a list of posts, or the garden name or comment count on one of them. */
+function affectsPosts(event: SocketEvent, posts: Post[]): boolean {
+  if (event.type === 'commentChanged') return posts.some((post) => post.id === event.postId);
+  if (event.type === 'gardenChanged') return posts.some((post) => post.gardenId === event.gardenId);
+  return event.type === 'postChanged';
+}
+
 export function useFeed() {
-  return usePagedQuery(postKeys.feed, fetchFeed);
+  const query = usePagedQuery(postKeys.feed, fetchFeed);
+  useLiveInvalidation('feed', postKeys.feed, (event) => affectsPosts(event, query.items));
+  return query;
+}
+
+/** Home, with its posts kept up to date. It shows no comment counts. */
+export function useHomeWithLiveFeed() {
+  const query = useHome();
+  useLiveInvalidation(
+    'feed',
+    homeKeys.summary,
+    (event) => event.type !== 'commentChanged' && affectsPosts(event, query.data?.feed ?? []),
+  );
+  return query;
 }
 
 export function useGardenPosts(filter: PostFilter) {
   const queryKey = postKeys.list(filter);
+  const query = usePagedQuery(queryKey, (cursor) => fetchGardenPosts(filter, cursor));
   useLiveInvalidation(
     `garden:${filter.gardenId}`,
     queryKey,
-    (event) => event.type === 'postChanged' && event.gardenId === filter.gardenId,
+    (event) =>
+      'gardenId' in event && event.gardenId === filter.gardenId && affectsPosts(event, query.items),
   );
-  return usePagedQuery(queryKey, (cursor) => fetchGardenPosts(filter, cursor));
+  return query;
 }
 
 /** Also keeps the post's card in the lists up to date. */
@@ -58,16 +77,24 @@ export function usePost(postId: string) {
   return useQuery({ queryKey, queryFn: () => fetchPost(postId), ...LIVE_QUERY_OPTIONS });
 }
 
-export function useCreatePost(gardenId: string) {
+export function useCreatePost() {
   const sendPost = useIdempotentRequest(createPost);
   const resolvePhotoIds = usePhotoIdResolver('story');
   return useAppMutation({
-    mutationFn: async ({ photos, audience, ...input }: PostDraft) => {
+    mutationFn: async ({ photos, ...input }: PostDraft) => {
       const photoIds = await resolvePhotoIds(photos);
-      if (audience) await updateGarden(gardenId, audience);
       return sendPost({ ...input, photoIds });
     },
     invalidates: GARDEN_PROFILE_QUERIES,
+  });
+}
+
+export function useUpdatePost(postId: string) {
+  const resolvePhotoIds = usePhotoIdResolver('story');
+  return useAppMutation({
+    mutationFn: async ({ text, photos }: Pick<PostDraft, 'text' | 'photos'>) =>
+      updatePost(postId, { text, photoIds: await resolvePhotoIds(photos) }),
+    invalidates: [...POST_QUERIES, 'mapPins'],
   });
 }
 

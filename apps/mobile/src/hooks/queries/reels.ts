@@ -1,11 +1,11 @@
 import {
   isReelUnfinished,
+  type CreateReelPostInput,
   type Reel,
   type ReelMood,
   type StudioPhotoFilter,
 } from '@plotling/contract';
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
-import { updateGarden } from '../../services/gardens';
 import { LIVE_QUERY_OPTIONS } from '../../offline/query-client';
 import {
   changeReelMood,
@@ -24,7 +24,6 @@ import { useIdempotentRequest } from '../useIdempotentRequest';
 import { usePagedQuery } from '../usePagedQuery';
 import { usePhotoIdResolver } from '../usePhotoIdResolver';
 import { useSocketEvents } from '../useSocketEvents';
-import type { Audience } from './posts';
 import { useAppMutation } from '../useAppMutation';
 import { GARDEN_PROFILE_QUERIES } from './query-groups';
 
@@ -133,15 +132,12 @@ export function useDeleteReel(reelId: string) {
   });
 }
 
-export function usePostReel(reelId: string, gardenId: string) {
-  const sendPost = useIdempotentRequest((text: string, idempotencyKey) =>
-    postReel(reelId, text, idempotencyKey),
+export function usePostReel(reelId: string) {
+  const sendPost = useIdempotentRequest((input: CreateReelPostInput, idempotencyKey) =>
+    postReel(reelId, input, idempotencyKey),
   );
   return useAppMutation({
-    mutationFn: async ({ text, audience }: { text: string; audience?: Audience }) => {
-      if (audience) await updateGarden(gardenId, audience);
-      return sendPost(text);
-    },
+    mutationFn: sendPost,
     invalidates: GARDEN_PROFILE_QUERIES,
   });
 }

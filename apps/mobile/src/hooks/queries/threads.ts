@@ -1,6 +1,6 @@
 import type { Thread } from '@plotling/contract';
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { LIVE_QUERY_OPTIONS } from '../../offline/query-client';
 import {
@@ -13,8 +13,8 @@ import {
   type OutgoingMessage,
 } from '../../services/threads';
 import { usePagedQuery } from '../usePagedQuery';
-import { useSocketEvents } from '../useSocketEvents';
 import { useAppMutation } from '../useAppMutation';
+import { useLiveInvalidation } from '../useLiveInvalidation';
 
 const threadKeys = {
   all: ['threads'] as const,
@@ -25,12 +25,9 @@ const threadKeys = {
 
 /** All of the user's threads, or those of one listing. */
 export function useThreads(listingId?: string) {
-  const queryClient = useQueryClient();
   const queryKey = threadKeys.list(listingId);
   // Each incoming message records an activity.
-  useSocketEvents(null, (event) => {
-    if (event.type === 'activityChanged') void queryClient.invalidateQueries({ queryKey });
-  });
+  useLiveInvalidation(null, queryKey, (event) => event.type === 'activityChanged');
   return usePagedQuery(queryKey, (cursor) => fetchThreads(listingId, cursor));
 }
 
@@ -44,14 +41,17 @@ export function useThread(threadId: string) {
 
 /** Newest first. Also keeps the thread itself up to date. */
 export function useThreadMessages({ id, listing }: Thread) {
-  const queryClient = useQueryClient();
-  const refetchThread = () => queryClient.invalidateQueries({ queryKey: threadKeys.detail(id) });
-  useSocketEvents(`thread:${id}`, (event) => {
-    if (event.type === 'threadChanged') void refetchThread();
-  });
-  useSocketEvents(`listing:${listing.id}`, (event) => {
-    if (event.type === 'listingChanged') void refetchThread();
-  });
+  const threadKey = threadKeys.detail(id);
+  useLiveInvalidation(
+    `thread:${id}`,
+    threadKey,
+    (event) => event.type === 'threadChanged' && event.threadId === id,
+  );
+  useLiveInvalidation(
+    `listing:${listing.id}`,
+    threadKey,
+    (event) => event.type === 'listingChanged' && event.listingId === listing.id,
+  );
   return usePagedQuery(threadKeys.messages(id), (cursor) => fetchThreadMessages(id, cursor));
 }
 

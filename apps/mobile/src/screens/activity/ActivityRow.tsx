@@ -8,10 +8,12 @@ import { useRelativeTime } from '../../hooks/useRelativeTime';
 import { joinDetails } from '../../utils/details';
 import { styles } from '../../components/community/styles/Content.styles';
 import { useActivityOpener } from './useActivityOpener';
+import { useListingEventText } from '../../hooks/nearby/useListingEventText';
 
 export function ActivityRow({ activity }: { activity: Activity }) {
   const { t } = useTranslation(['activity', 'moderation']);
   const openActivity = useActivityOpener();
+  const subtitle = useSubtitle(activity);
   const age = useRelativeTime(activity.createdAt);
   const { kind, actor, excerpt, details } = activity;
   // Opening the list marks it read, so the tag reflects the state at that moment.
@@ -28,9 +30,7 @@ export function ActivityRow({ activity }: { activity: Activity }) {
     <ListItem
       leading={actor ? <Avatar user={actor} /> : <Sprite source={spotImages.signpost} size={40} />}
       title={title}
-      subtitle={
-        details.reason && t('reason', { reason: t(`moderation:reasons.${details.reason}`) })
-      }
+      subtitle={subtitle}
       onPress={() => openActivity(activity)}
     >
       {excerpt !== '' && (
@@ -49,4 +49,14 @@ export function ActivityRow({ activity }: { activity: Activity }) {
       </View>
     </ListItem>
   );
+}
+
+function useSubtitle({ topicTitle, details }: Activity): string | undefined {
+  const { t } = useTranslation(['activity', 'moderation', 'gardenPage']);
+  const describeListingEvent = useListingEventText();
+
+  if (details.reason) return t('reason', { reason: t(`moderation:reasons.${details.reason}`) });
+  if (details.stars) return t('gardenPage:rating.stars', { count: details.stars });
+  if (details.listingEvent) return describeListingEvent(details.listingEvent);
+  return topicTitle ?? undefined;
 }

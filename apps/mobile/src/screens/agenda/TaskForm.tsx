@@ -115,7 +115,7 @@ export function TaskForm({ heading, submitLabel, initialTask, mutation, onSaved 
         onChange={(instant) => setTime(getLocalTime(instant))}
         onClear={() => setTime(null)}
       />
-      <DiscardDialog guard={guard} />
+      <DiscardDialog guard={guard} isSaving={mutation.isPending} />
     </Page>
   );
 }

@@ -1,4 +1,4 @@
-import { replyInputSchema, updateCommentSchema, updatePostSchema } from '@plotling/contract';
+import { replyInputSchema, updateCommentSchema } from '@plotling/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -8,8 +8,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { FormPage } from '../../components/community/FormPage';
 
-const REQUIRED_TEXT_SCHEMAS = {
-  post: z.object({ text: updatePostSchema.shape.text.min(1) }),
+const TEXT_SCHEMAS = {
   comment: updateCommentSchema,
   reply: z.object({ text: replyInputSchema.shape.body }),
 };
@@ -18,16 +17,13 @@ type EditTextParams = {
   type: EditableType;
   id: string;
   text: string;
-  /** Set for a post with photos or a video, whose text may be empty. */
-  hasMedia?: boolean;
 };
 
 export function EditTextScreen({ route }: StaticScreenProps<EditTextParams>) {
   const { t } = useTranslation(['community', 'common', 'moderation']);
-  const { type, id, text, hasMedia } = route.params;
-  const schema = hasMedia ? updatePostSchema : REQUIRED_TEXT_SCHEMAS[type];
+  const { type, id, text } = route.params;
   const updateText = useUpdateText(type, id);
-  const { control, formState, handleSubmit } = useSchemaForm(schema, { text });
+  const { control, formState, handleSubmit } = useSchemaForm(TEXT_SCHEMAS[type], { text });
   const guard = useDiscardGuard(formState.isDirty);
 
   return (

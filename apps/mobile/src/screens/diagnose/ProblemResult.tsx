@@ -89,7 +89,7 @@ export function ProblemResult({
       <AppText variant="caption" color="secondary" isCentered>
         {t('disclaimer')}
       </AppText>
-      <DiscardDialog guard={guard} />
+      <DiscardDialog guard={guard} isSaving={isSaving} />
       <DiscardDialog guard={retakeGuard} />
     </Page>
   );

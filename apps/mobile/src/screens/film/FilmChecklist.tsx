@@ -88,7 +88,7 @@ export function FilmChecklist({ header, film }: { header: ReactNode; film: FilmA
           </AppText>
         </>
       )}
-      <DiscardDialog guard={form.guard} />
+      <DiscardDialog guard={form.guard} isSaving={form.isSaving} />
     </Page>
   );
 }

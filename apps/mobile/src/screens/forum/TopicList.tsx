@@ -1,3 +1,4 @@
+import type { ForumCategory } from '@plotling/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -20,6 +21,8 @@ import { useCommunityParams } from '../../hooks/community/useCommunityParams';
 import { TopicRow } from './TopicRow';
 import { useCategoryOptions } from './useCategoryOptions';
 
+type TopicListFilter = ForumCategory | 'own' | undefined;
+
 export function TopicList() {
   const { t } = useTranslation('forum');
   const navigation = useAppNavigation();
@@ -27,7 +30,13 @@ export function TopicList() {
   const { forumCategory: category, setParams } = useCommunityParams();
   const [inputText, setInputText] = useState('');
   const searchText = useDebouncedValue(inputText.trim());
-  const topicsQuery = useTopics({ category, q: searchText || undefined });
+  const [scope, setScope] = useState<'own'>();
+  const topicsQuery = useTopics({ category, scope, q: searchText || undefined });
+
+  function selectFilter(filter: TopicListFilter) {
+    setScope(filter === 'own' ? filter : undefined);
+    setParams({ forumCategory: filter === 'own' ? undefined : filter });
+  }
 
   return (
     <PagedList
@@ -39,12 +48,16 @@ export function TopicList() {
         <View style={styles.listHeader}>
           <SearchField label={t('search')} value={inputText} onChange={setInputText} />
           <View style={styles.fullBleed}>
-            <ChipGroup
+            <ChipGroup<TopicListFilter>
               isScrollable
               label={t('category')}
-              options={[{ value: undefined, label: t('allCategories') }, ...categoryOptions]}
-              value={category}
-              onChange={(forumCategory) => setParams({ forumCategory })}
+              options={[
+                { value: undefined, label: t('allCategories') },
+                { value: 'own', label: t('ownTopics') },
+                ...categoryOptions,
+              ]}
+              value={scope ?? category}
+              onChange={selectFilter}
             />
           </View>
         </View>

@@ -9,19 +9,26 @@ import { HiddenNotice } from '../../components/community/HiddenNotice';
 import { styles } from '../../components/community/styles/Content.styles';
 
 export function TopicRow({ topic }: { topic: ForumTopic }) {
-  const { t } = useTranslation(['forum', 'community']);
+  const { t } = useTranslation(['forum', 'community', 'moderation']);
   const navigation = useAppNavigation();
   const age = useRelativeTime(topic.lastActiveAt);
+  const { matchingReply } = topic;
   const name = topic.author.displayName;
 
   return (
-    <Touchable onPress={() => navigation.navigate('Topic', { topicId: topic.id })}>
+    <Touchable
+      onPress={() =>
+        navigation.navigate('Topic', { topicId: topic.id, replyId: matchingReply?.id })
+      }
+    >
       <Card style={styles.card}>
         <View style={styles.row}>
           <View style={styles.texts}>
             <AppText variant="bodyStrong">{topic.title}</AppText>
             <AppText variant="caption" numberOfLines={2}>
-              {topic.body}
+              {matchingReply
+                ? joinDetails(t('moderation:targetTypes.reply'), matchingReply.excerpt)
+                : topic.body}
             </AppText>
             <AppText variant="caption" color="secondary">
               {joinDetails(name, age)}

@@ -1,9 +1,9 @@
 import { LIMITS, type ForumReply } from '@plotling/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Header, Page, PagedList, QueryPage } from '../../components';
+import { Header, Page, QueryPage } from '../../components';
 import { useCreateReply, useDeleteReply, useReplies, useTopic } from '../../hooks/queries/forum';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { CommunityComposer } from '../../components/community/CommunityComposer';
@@ -11,20 +11,16 @@ import { EmptyThread } from '../../components/community/EmptyThread';
 import { MessageCard } from '../../components/community/MessageCard';
 import { SectionHeading } from '../../components/community/SectionHeading';
 import { TopicCard } from './TopicCard';
+import { AnchoredList } from '../../components/community/AnchoredList';
 
-export function TopicScreen({ route }: StaticScreenProps<{ topicId: string }>) {
-  const { t } = useTranslation('forum');
+export function TopicScreen({ route }: StaticScreenProps<{ topicId: string; replyId?: string }>) {
+  const { t } = useTranslation(['forum', 'activity']);
   const navigation = useAppNavigation();
-  const { topicId } = route.params;
+  const { topicId, replyId } = route.params;
   const topicQuery = useTopic(topicId);
-  const repliesQuery = useReplies(topicId);
+  const repliesQuery = useReplies(topicId, replyId);
   const createReply = useCreateReply(topicId);
   const listRef = useRef<FlashListRef<ForumReply>>(null);
-
-  const isSentReplyLoaded = repliesQuery.items.some((reply) => reply.id === createReply.data?.id);
-  useEffect(() => {
-    if (isSentReplyLoaded) listRef.current?.scrollToEnd({ animated: true });
-  }, [isSentReplyLoaded]);
 
   return (
     <QueryPage title={t('title')} query={topicQuery}>
@@ -38,18 +34,20 @@ export function TopicScreen({ route }: StaticScreenProps<{ topicId: string }>) {
               label={t('writeReply')}
               maxLength={LIMITS.bodyLength}
               onSend={(message) =>
-                createReply.mutateAsync(message, { onSuccess: repliesQuery.loadAllPages })
+                createReply.mutateAsync(message, {
+                  onSuccess: ({ id }) => repliesQuery.setAnchorId(id),
+                })
               }
             />
           }
         >
-          <PagedList
-            ref={listRef}
+          <AnchoredList
+            listRef={listRef}
             query={repliesQuery}
-            keyExtractor={(reply) => reply.id}
+            skippedItemsLabel={t('activity:showOlder')}
             renderItem={({ item }) => <ReplyCard reply={item} />}
             emptyState={<EmptyThread />}
-            ListHeaderComponent={
+            header={
               <>
                 <TopicCard topic={topic} />
                 <SectionHeading>{t('replyCount', { count: topic.replyCount })}</SectionHeading>

@@ -1,10 +1,9 @@
-import { updateGardenSchema, type Garden } from '@plotling/contract';
+import { updateGardenSchema, type Audience, type Garden } from '@plotling/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryPage, TextField } from '../../components';
 import { useUpdateGardenPage } from '../../hooks/queries/garden-pages';
 import { useOwnGarden } from '../../hooks/queries/gardens';
-import type { Audience } from '../../hooks/queries/posts';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { pickDirtyValues } from '../../utils/forms';
@@ -12,6 +11,7 @@ import { FormPage } from '../../components/community/FormPage';
 import { PhotoField } from '../../components/community/PhotoField';
 import { useOptionalPhoto } from '../../hooks/community/useOptionalPhoto';
 import { AudienceField } from '../../components/posts/AudienceField';
+import { AudienceNotice } from '../../components/posts/AudienceNotice';
 
 export function EditGardenPageScreen() {
   const { t } = useTranslation('gardenPage');
@@ -53,12 +53,13 @@ function GardenPageEditor({ garden }: { garden: Garden }) {
       submitLabel={t('common:actions.save')}
       isSubmitting={updatePage.isPending}
       guard={guard}
+      notice={<AudienceNotice garden={garden} audience={audience} />}
       onSubmit={submitForm}
     >
       <PhotoField label={t('edit.cover')} photos={photos} maxCount={1} onChange={setPhotos} />
       <TextField control={control} name="name" label={t('garden:name')} />
       <TextField multiline control={control} name="description" label={t('edit.description')} />
-      <AudienceField value={audience ?? garden} onChange={setAudience} />
+      <AudienceField garden={garden} value={audience} onChange={setAudience} />
     </FormPage>
   );
 }

@@ -6,7 +6,7 @@ import { useUser } from '../../hooks/queries/user';
 import { GardenShowcase, type ShowcaseSegment } from './GardenShowcase';
 import { LockedGardenPage } from './LockedGardenPage';
 
-type GardenPageParams = { gardenId: string; segment?: ShowcaseSegment };
+type GardenPageParams = { gardenId: string; segment?: ShowcaseSegment; commentId?: string };
 
 export function GardenPageScreen({ route }: StaticScreenProps<GardenPageParams>) {
   return <GardenPage {...route.params} />;
@@ -17,7 +17,7 @@ export function MyPageScreen() {
   return gardenId ? <GardenPage gardenId={gardenId} /> : null;
 }
 
-function GardenPage({ gardenId, segment = 'posts' }: GardenPageParams) {
+function GardenPage({ gardenId, segment = 'posts', commentId }: GardenPageParams) {
   const { t } = useTranslation('garden');
   const gardenQuery = useGardenPage(gardenId);
 
@@ -31,7 +31,7 @@ function GardenPage({ gardenId, segment = 'posts' }: GardenPageParams) {
         garden.access === 'locked' ? (
           <LockedGardenPage garden={garden} />
         ) : (
-          <GardenShowcase garden={garden} initialSegment={segment} />
+          <GardenShowcase garden={garden} initialSegment={segment} initialCommentId={commentId} />
         )
       }
     </QueryPage>

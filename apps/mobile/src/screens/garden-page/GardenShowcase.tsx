@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { EmptyState, PagedList, Segments } from '../../components';
+import { EmptyState, Segments } from '../../components';
 import { spotImages } from '../../constants/art';
 import { useComments, type CommentThread } from '../../hooks/queries/comments';
 import { useGardenPosts } from '../../hooks/queries/posts';
@@ -22,16 +22,18 @@ import { GardenToolbar } from './GardenToolbar';
 import type { Showcase } from '../../utils/showcase';
 import { styles } from './styles/GardenShowcase.styles';
 import { useStories } from './useStories';
+import { AnchoredList } from '../../components/community/AnchoredList';
 
 export type ShowcaseSegment = 'posts' | 'comments';
 
 interface GardenShowcaseProps {
   garden: Showcase;
   initialSegment: ShowcaseSegment;
+  initialCommentId?: string;
 }
 
-export function GardenShowcase({ garden, initialSegment }: GardenShowcaseProps) {
-  const { t } = useTranslation(['gardenPage', 'community']);
+export function GardenShowcase({ garden, initialSegment, initialCommentId }: GardenShowcaseProps) {
+  const { t } = useTranslation(['gardenPage', 'community', 'nearby']);
   const isFocused = useIsFocused();
   const bottomInset = useBottomInset();
   const homeBarHeight = useSafeAreaInsets().bottom;
@@ -41,12 +43,15 @@ export function GardenShowcase({ garden, initialSegment }: GardenShowcaseProps) 
 
   const thread: CommentThread = { type: 'garden', id: garden.id };
   const postsQuery = useGardenPosts({ gardenId: garden.id });
-  const commentsQuery = useComments(thread);
+  const commentsQuery = useComments(thread, initialCommentId);
   const { stories, isLoading: areStoriesLoading } = useStories(garden.id);
 
   // The comments start below the first screen, at an offset that depends on the stories.
   const shouldScrollToComments =
-    segment === 'comments' && commentsQuery.data !== undefined && !areStoriesLoading;
+    segment === 'comments' &&
+    commentsQuery.data !== undefined &&
+    !areStoriesLoading &&
+    !commentsQuery.anchorId;
   useEffect(() => {
     if (shouldScrollToComments) scrollToFirstItem();
   }, [shouldScrollToComments, scrollToFirstItem]);
@@ -67,17 +72,17 @@ export function GardenShowcase({ garden, initialSegment }: GardenShowcaseProps) 
     >
       {isFocused && <StatusBar style="light" />}
       <GardenToolbar garden={garden} scrollOffset={scrollOffset} />
-      <PagedList<Post | Comment>
-        ref={listRef}
+      <AnchoredList<Post | Comment>
+        listRef={listRef}
         query={segment === 'posts' ? postsQuery : commentsQuery}
-        keyExtractor={(item) => item.id}
+        skippedItemsLabel={t('nearby:threads.showMore')}
         getItemType={(item) => ('kind' in item ? getPostLayoutType(item) : 'comment')}
         renderItem={({ item }) =>
           'kind' in item ? <PostCard post={item} screen="garden" /> : <CommentCard comment={item} />
         }
         onScroll={({ nativeEvent }) => scrollOffset.set(nativeEvent.contentOffset.y)}
         emptyState={segment === 'posts' ? emptyFeed : <EmptyThread />}
-        ListHeaderComponent={
+        header={
           <View style={styles.header}>
             <GardenOverview garden={garden} stories={stories} />
             <Segments<ShowcaseSegment>
@@ -94,7 +99,7 @@ export function GardenShowcase({ garden, initialSegment }: GardenShowcaseProps) 
       />
       {segment === 'comments' && (
         <View style={[styles.composer, { paddingBottom: bottomInset }]}>
-          <CommentComposer thread={thread} onSent={scrollToFirstItem} />
+          <CommentComposer thread={thread} onSent={commentsQuery.setAnchorId} />
         </View>
       )}
     </KeyboardAvoidingView>

@@ -1,15 +1,16 @@
 import type { VisitedGarden } from '@plotling/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Card, Sprite, Touchable } from '../../components';
+import { AppText, Button, Card, Sprite, Touchable } from '../../components';
 import { iconImages } from '../../constants/art';
-import { useRateGarden } from '../../hooks/queries/garden-pages';
+import { useDeleteRating, useRateGarden } from '../../hooks/queries/garden-pages';
 import { STAR_VALUES } from '../../components/garden-page/RatingSummary';
 import { styles } from '../../components/garden-page/styles/Rating.styles';
 
 export function RatingCard({ garden }: { garden: VisitedGarden }) {
   const { t } = useTranslation('gardenPage');
   const rateGarden = useRateGarden(garden.id);
+  const deleteRating = useDeleteRating(garden.id);
   const stars = rateGarden.isPending ? rateGarden.variables : (garden.myRating ?? 0);
 
   return (
@@ -29,6 +30,14 @@ export function RatingCard({ garden }: { garden: VisitedGarden }) {
           </Touchable>
         ))}
       </View>
+      {garden.myRating !== null && (
+        <Button
+          variant="plain"
+          label={t('rating.withdraw')}
+          isLoading={deleteRating.isPending}
+          onPress={deleteRating.mutate}
+        />
+      )}
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import type { Coordinates, MapCluster } from '@plotling/contract';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,6 +19,7 @@ import {
 } from './map-camera';
 import { createClusterMarker, createHomeMarker, createPinMarker } from './map-markers';
 import { MapStatus } from './MapStatus';
+import { mergeOverlappingMarkers } from './merge-markers';
 import { PinListSheet } from './PinListSheet';
 import { SelectedPinCard } from './SelectedPinCard';
 import { styles } from './styles/MapScene.styles';
@@ -46,7 +47,10 @@ export function MapScene({
   const [camera, setCamera] = useState(targetCamera);
   const visibleArea = getVisibleArea(camera, useWindowDimensions());
   const pageQuery = useMapPage({ ...filter, ...visibleArea });
-  const { items: pins = [], clusters = [] } = pageQuery.data ?? {};
+  const { pins, clusters } = useMemo(
+    () => mergeOverlappingMarkers(pageQuery.data ?? { items: [], clusters: [] }, camera.zoom),
+    [camera.zoom, pageQuery.data],
+  );
 
   const [selectedPinId, setSelectedPinId] = useState<string | null>(null);
   const selectedPin = pins.find((pin) => pin.id === selectedPinId);

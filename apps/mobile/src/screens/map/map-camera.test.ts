@@ -1,5 +1,6 @@
 import { expect, test } from '@jest/globals';
 import { createHomeCamera, createWorldCamera, getVisibleArea } from './map-camera';
+import { mergeOverlappingMarkers } from './merge-markers';
 
 const PHONE_SIZE = { width: 390, height: 844 };
 const LEIPZIG = { lat: 51.33962, lng: 12.37129 };
@@ -23,4 +24,14 @@ test('an area across the date line has a west edge greater than its east edge', 
 
 test('the world camera requests all pins', () => {
   expect(getVisibleArea(createWorldCamera(LEIPZIG), PHONE_SIZE)).toEqual({ zoom: 0 });
+});
+
+test.each([
+  [9.5, { pins: [], clusters: [{ pinCount: 4, isSinglePosition: false }] }],
+  [11.5, { pins: [{ id: 'pin' }], clusters: [{ pinCount: 3, isSinglePosition: true }] }],
+])('at zoom %d, a pin and a cluster 2 km apart do not cover each other', (zoom, expected) => {
+  const items = [{ id: 'pin', lat: 51.34, lng: 12.37 }];
+  const clusters = [{ lat: 51.36, lng: 12.37, pinCount: 3, isSinglePosition: true }];
+
+  expect(mergeOverlappingMarkers({ items, clusters }, zoom)).toMatchObject(expected);
 });

@@ -9,6 +9,7 @@ const CLUSTER_ZOOM_STEP = 2;
 /** Below this zoom the map is visibly a globe, which no box describes. */
 const MIN_BOX_ZOOM = 3;
 const TILE_SIZE = 512;
+const RADIANS_PER_DEGREE = Math.PI / 180;
 /** Pins just outside the screen are loaded too, so that a short pan shows them at once. */
 const BOX_MARGIN = 48;
 
@@ -56,15 +57,27 @@ export function createPointBox({ lat, lng }: Coordinates): BoundingBox {
   return [lng, lat, lng, lat];
 }
 
+/** The Web Mercator position in points. Only differences between two results have a meaning. */
+export function projectPosition({ lat, lng }: Coordinates, zoom: number) {
+  const pointsPerRadian = (TILE_SIZE * 2 ** zoom) / (2 * Math.PI);
+  return {
+    x: lng * RADIANS_PER_DEGREE * pointsPerRadian,
+    y: -projectLatitude(lat) * pointsPerRadian,
+  };
+}
+
+function projectLatitude(lat: number): number {
+  return Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE));
+}
+
 function wrapLongitude(lng: number): number {
   return roundDegrees(lng - 360 * Math.round(lng / 360));
 }
 
 /** `offset` is in projected degrees, which equal degrees of latitude only at the equator. */
 function shiftLatitude(lat: number, offset: number): number {
-  const radiansPerDegree = Math.PI / 180;
-  const projectedY = Math.asinh(Math.tan(lat * radiansPerDegree)) + offset * radiansPerDegree;
-  return roundDegrees(Math.atan(Math.sinh(projectedY)) / radiansPerDegree);
+  const projectedY = projectLatitude(lat) + offset * RADIANS_PER_DEGREE;
+  return roundDegrees(Math.atan(Math.sinh(projectedY)) / RADIANS_PER_DEGREE);
 }
 
 /** To the precision of a pin, so that no request contains the garden's exact position. */

@@ -5,10 +5,9 @@ import { AppText, Sprite, Touchable } from '../../components';
 import { pinImages } from '../../constants/art';
 import type { MapMarker } from '../../types/map-view';
 import { styles } from './styles/map-markers.styles';
+import { CLUSTER_SIZE, PIN_SIZE } from './merge-markers';
 
-const PIN_SIZE = 48;
 const SELECTED_PIN_SIZE = 64;
-const CLUSTER_SIZE = 56;
 const MAX_SHOWN_COUNT = 999;
 
 export function createHomeMarker({ lat, lng }: Coordinates): MapMarker {

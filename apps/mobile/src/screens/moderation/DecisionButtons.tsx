@@ -1,11 +1,10 @@
-import type { ModerationItem, ReportReason } from '@plotling/contract';
+import type { ModerationItem } from '@plotling/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, OptionSheet } from '../../components';
+import { Button } from '../../components';
 import { useSubmitDecision } from '../../hooks/queries/moderation';
-import { useDisclosure } from '../../hooks/useDisclosure';
 import { styles } from '../../components/community/styles/Content.styles';
-import { useReasonOptions } from '../../hooks/moderation/useReasonOptions';
+import { HideButton } from './HideButton';
 
 export function DecisionButtons({
   item,
@@ -15,41 +14,27 @@ export function DecisionButtons({
   hasOpenReports: boolean;
 }) {
   const { t } = useTranslation('moderation');
-  const { mutate: submitDecision, isPending, variables } = useSubmitDecision();
-  const reasonOptions = useReasonOptions();
-  const reasonSheet = useDisclosure();
-  const target = { targetType: item.targetType, targetId: item.targetId };
-  const pendingAction = isPending ? variables.action : null;
+  const { mutate: submitDecision, isPending } = useSubmitDecision();
+  const { targetType, targetId } = item;
   if (item.isDeleted && !hasOpenReports) return null;
+
+  const restoreLabel = item.holdReason ? t('queue.allow') : t('queue.restore');
 
   return (
     <View style={styles.buttonRow}>
       <View style={styles.buttonCell}>
         <Button
           variant="outline"
-          label={item.hidden ? t('queue.restore') : t('queue.dismiss')}
-          isLoading={pendingAction === 'restore'}
-          onPress={() => submitDecision({ ...target, action: 'restore' })}
+          label={item.hidden ? restoreLabel : t('queue.dismiss')}
+          isLoading={isPending}
+          onPress={() => submitDecision({ targetType, targetId, action: 'restore' })}
         />
       </View>
       {hasOpenReports && (
         <View style={styles.buttonCell}>
-          <Button
-            variant="danger"
-            label={item.hidden ? t('queue.keepHidden') : t('queue.hide')}
-            isLoading={pendingAction === 'hide'}
-            onPress={reasonSheet.open}
-          />
+          <HideButton target={item} label={item.hidden ? t('queue.keepHidden') : t('queue.hide')} />
         </View>
       )}
-      <OptionSheet<ReportReason>
-        isVisible={reasonSheet.isOpen}
-        label={t('report.reason')}
-        options={reasonOptions}
-        value={undefined}
-        onChange={(reason) => submitDecision({ ...target, action: 'hide', reason })}
-        onClose={reasonSheet.close}
-      />
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { AppText, Card, Tag } from '../../components';
 import { useRelativeTime } from '../../hooks/useRelativeTime';
 import { joinDetails } from '../../utils/details';
 import { styles } from '../../components/community/styles/Content.styles';
+import { HideButton } from './HideButton';
 
 export function ModerationActionCard({ entry }: { entry: ModerationAction }) {
   const { t } = useTranslation('moderation');
@@ -12,10 +13,10 @@ export function ModerationActionCard({ entry }: { entry: ModerationAction }) {
   const { action, reason, moderator } = entry;
 
   return (
-    <Card accessible style={styles.card}>
+    <Card style={styles.card}>
       <View style={styles.inline}>
         <Tag
-          tone={action === 'restore' ? 'leaf' : 'danger'}
+          tone={action === 'restore' || action === 'reinstate' ? 'leaf' : 'danger'}
           label={joinDetails(t(`actions.${action}`), reason && t(`reasons.${reason}`))}
         />
       </View>
@@ -28,6 +29,9 @@ export function ModerationActionCard({ entry }: { entry: ModerationAction }) {
       <AppText variant="caption" color="secondary">
         {joinDetails(moderator && t('queue.decidedBy', { name: moderator.displayName }), age)}
       </AppText>
+      {action === 'restore' && entry.isLatest && (
+        <HideButton key={entry.id} target={entry} label={t('queue.hide')} />
+      )}
     </Card>
   );
 }

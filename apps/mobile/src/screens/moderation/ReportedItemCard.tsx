@@ -7,6 +7,8 @@ import { getPhotoStyle } from '../../components/community/photo-style';
 import { styles as contentStyles } from '../../components/community/styles/Content.styles';
 import { DecisionButtons } from './DecisionButtons';
 import { styles } from './styles/ReportedItemCard.styles';
+import { joinDetails } from '../../utils/details';
+import { SuspendButton } from './SuspendButton';
 
 export function ReportedItemCard({
   item,
@@ -58,11 +60,23 @@ export function ReportedItemCard({
         />
       ))}
       <View style={styles.reports}>
+        {item.holdReason && (
+          <View style={contentStyles.inline}>
+            <Tag
+              tone="danger"
+              icon="funnel-outline"
+              label={joinDetails(t('actions.hold'), t(`reasons.${item.holdReason}`))}
+            />
+          </View>
+        )}
         {item.reports.map((report) => (
           <ReportRow key={report.id} report={report} />
         ))}
       </View>
       <DecisionButtons key={item.targetId} item={item} hasOpenReports={hasOpenReports} />
+      {item.targetType !== 'answer' && (
+        <SuspendButton key={`suspend:${item.author.id}`} user={item.author} />
+      )}
     </Card>
   );
 }

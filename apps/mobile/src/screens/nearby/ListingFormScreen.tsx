@@ -12,14 +12,17 @@ import { PhotoField } from '../../components/community/PhotoField';
 import { useOptionalPhoto } from '../../hooks/community/useOptionalPhoto';
 import { RulesSheet } from '../../components/moderation/RulesSheet';
 import { useRulesGate } from '../../hooks/moderation/useRulesGate';
-import { listingFormSchema, needsStartTime } from './listing-form';
+import { createListingFormSchema, needsStartTime } from './listing-form';
 import { StartTimeFields } from './StartTimeFields';
 
 /** Edits `listing`, or creates one when there are no params. */
 export function ListingFormScreen({
   route,
-}: StaticScreenProps<{ listing: NearbyListing } | undefined>) {
+}: StaticScreenProps<{ listing: NearbyListing; isReopening?: boolean } | undefined>) {
   const listing = route.params?.listing;
+  const state = route.params?.isReopening ? 'open' : undefined;
+  // The server renews a listing that an edit returns to Nearby.
+  const isRenewal = state === 'open' || (listing?.state === 'open' && listing.isExpired);
   const { t } = useTranslation(['nearby', 'common', 'community']);
   const navigation = useAppNavigation();
   const rulesGate = useRulesGate();
@@ -27,7 +30,7 @@ export function ListingFormScreen({
 
   const { photos, setPhotos, isPhotoChanged } = useOptionalPhoto(listing?.photo ?? null);
   const { control, formState, handleSubmit } = useSchemaForm(
-    listingFormSchema,
+    createListingFormSchema(isRenewal ? undefined : listing),
     listing ?? { type: 'cutting', direction: 'offer', title: '', body: '', startsAt: null },
   );
   const { field: typeField } = useController({ control, name: 'type' });
@@ -42,13 +45,15 @@ export function ListingFormScreen({
   const submitForm = handleSubmit(async (values) => {
     if (!(await rulesGate.confirmRules())) return;
     const startsAt = needsStartTime(values) ? values.startsAt : null;
-    saveListing.mutate({ ...values, startsAt, photos }, { onSuccess: showListing });
+    saveListing.mutate({ ...values, startsAt, photos, state }, { onSuccess: showListing });
   });
+
+  const saveLabel = t(isRenewal ? 'owner.reopen' : 'common:actions.save');
 
   return (
     <FormPage
       title={t(listing ? 'form.editTitle' : 'form.newTitle')}
-      submitLabel={t(listing ? 'common:actions.save' : 'community:publish')}
+      submitLabel={listing ? saveLabel : t('community:publish')}
       isSubmitting={saveListing.isPending}
       guard={guard}
       onSubmit={submitForm}
@@ -67,7 +72,7 @@ export function ListingFormScreen({
       />
       <TextField control={control} name="title" label={t('form.title')} />
       {needsStartTime({ type: typeField.value, direction: directionField.value }) && (
-        <StartTimeFields control={control} expiresAt={listing?.expiresAt} />
+        <StartTimeFields control={control} expiresAt={isRenewal ? undefined : listing?.expiresAt} />
       )}
       <TextField
         multiline

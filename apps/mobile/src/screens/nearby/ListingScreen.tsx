@@ -56,8 +56,8 @@ function ListingPage({ listing }: { listing: NearbyListing }) {
       }
     >
       {listing.hidden && <HiddenNotice />}
-      <ListingCard listing={listing} isOwn={isOwn} />
       {isOwn && <ListingThreads listingId={listing.id} />}
+      <ListingCard listing={listing} isOwn={isOwn} />
     </Page>
   );
 }

@@ -6,7 +6,7 @@ import { useRenewListing, useSetListingState } from '../../hooks/queries/listing
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { showToast } from '../../utils/toasts';
 import { canBeTaken } from './listing-appearance';
-import { needsStartTime } from './listing-form';
+import { isUpcoming, needsStartTime } from './listing-form';
 import { styles } from './styles/Listing.styles';
 
 export function OwnerActions({ listing }: { listing: NearbyListing }) {
@@ -17,11 +17,15 @@ export function OwnerActions({ listing }: { listing: NearbyListing }) {
   const pendingState = stateChange.isPending ? stateChange.variables : null;
   const isOpen = listing.state === 'open' && !listing.isExpired;
 
-  function finishRenewal(renewedListing: NearbyListing) {
-    showToast(t('owner.renewed'));
-    // Renewal drops an open garden's past date, so the form asks for the next one.
-    if (needsStartTime(renewedListing) && renewedListing.startsAt === null) {
-      navigation.navigate('ListingForm', { listing: renewedListing });
+  function renewListing() {
+    if (!isOpen && needsStartTime(listing) && !isUpcoming(listing.startsAt)) {
+      // It stays unlisted until the form saves its next date.
+      navigation.navigate('ListingForm', {
+        listing: { ...listing, startsAt: null },
+        isReopening: true,
+      });
+    } else {
+      renewal.mutate(undefined, { onSuccess: () => showToast(t('owner.renewed')) });
     }
   }
 
@@ -31,7 +35,7 @@ export function OwnerActions({ listing }: { listing: NearbyListing }) {
       icon="refresh"
       label={t(isOpen ? 'owner.renew' : 'owner.reopen')}
       isLoading={renewal.isPending}
-      onPress={() => renewal.mutate(undefined, { onSuccess: finishRenewal })}
+      onPress={renewListing}
     />
   );
   if (!isOpen) return renewButton;

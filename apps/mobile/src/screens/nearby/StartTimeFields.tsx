@@ -13,7 +13,7 @@ import { getCalendarDate, parseCalendarDate } from '../../utils/dates';
 
 interface StartTimeFieldsProps {
   control: Control<CreateListingInput>;
-  /** Undefined for a new listing. */
+  /** Undefined for a new or renewed listing. */
   expiresAt?: string;
 }
 
@@ -23,10 +23,12 @@ export function StartTimeFields({ control, expiresAt }: StartTimeFieldsProps) {
   const { formatTime } = useFormatters();
   const { field, fieldState } = useController({ control, name: 'startsAt' });
   const startsAt = field.value ? new Date(field.value) : null;
-  const today = getCalendarDate(new Date(useNow()));
-  const expiryDate = expiresAt
-    ? getCalendarDate(new Date(expiresAt))
-    : addDays(today, LISTING_LIFETIME_DAYS);
+  const now = useNow();
+  const today = getCalendarDate(new Date(now));
+  const expiryDate =
+    expiresAt && Date.parse(expiresAt) > now
+      ? getCalendarDate(new Date(expiresAt))
+      : addDays(today, LISTING_LIFETIME_DAYS);
 
   function setStartTime(date: string, time: Date | null) {
     const instant = parseCalendarDate(date);

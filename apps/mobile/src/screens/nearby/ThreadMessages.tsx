@@ -1,14 +1,15 @@
-import type { Author, Thread, ThreadMessage } from '@plotling/contract';
-import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
+import type { Author, ListingEvent, Thread, ThreadMessage } from '@plotling/contract';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { AppText, EmptyState, QueryView } from '../../components';
+import { AppText, EmptyState, QueryView, Tag } from '../../components';
 import { spotImages } from '../../constants/art';
 import { useThreadMessages } from '../../hooks/queries/threads';
 import { useRelativeTime } from '../../hooks/useRelativeTime';
 import { ContentMenu } from '../../components/moderation/ContentMenu';
 import { styles } from './styles/Thread.styles';
+import { useListingEventText } from '../../hooks/nearby/useListingEventText';
 
 const CHAT_SCROLL_BEHAVIOR = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.3 };
 
@@ -16,6 +17,14 @@ export function ThreadMessages({ thread }: { thread: Thread }) {
   const { t } = useTranslation('nearby');
   const query = useThreadMessages(thread);
   const messages = useMemo(() => [...query.items].reverse(), [query.items]);
+  const listRef = useRef<FlashListRef<ThreadMessage>>(null);
+
+  // The list follows new messages only near its end, but a sent one must always come into view.
+  const [newest] = query.items;
+  const sentMessageId = newest?.authorId === thread.partner.id ? undefined : newest?.id;
+  useEffect(() => {
+    if (sentMessageId) listRef.current?.scrollToEnd({ animated: true });
+  }, [sentMessageId]);
 
   if (messages.length === 0) {
     return (
@@ -35,14 +44,31 @@ export function ThreadMessages({ thread }: { thread: Thread }) {
 
   return (
     <FlashList
+      ref={listRef}
       data={messages}
       keyExtractor={(message) => message.id}
-      renderItem={({ item }) => <MessageBubble message={item} partner={thread.partner} />}
+      renderItem={({ item }) =>
+        item.event ? (
+          <EventLine event={item.event} />
+        ) : (
+          <MessageBubble message={item} partner={thread.partner} />
+        )
+      }
       maintainVisibleContentPosition={CHAT_SCROLL_BEHAVIOR}
       onStartReached={query.loadNextPage}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.messages}
     />
+  );
+}
+
+function EventLine({ event }: { event: ListingEvent }) {
+  const describeListingEvent = useListingEventText();
+
+  return (
+    <View style={[styles.messageRow, styles.eventRow]}>
+      <Tag tone="water" icon="megaphone-outline" label={describeListingEvent(event)} />
+    </View>
   );
 }
 

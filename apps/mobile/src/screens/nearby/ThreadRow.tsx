@@ -5,9 +5,11 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRelativeTime } from '../../hooks/useRelativeTime';
 import { styles } from './styles/Thread.styles';
 import { UnreadCount } from './UnreadCount';
+import { useListingEventText } from '../../hooks/nearby/useListingEventText';
 
 export function ThreadRow({ thread, subtitle }: { thread: Thread; subtitle?: string }) {
   const navigation = useAppNavigation();
+  const describeListingEvent = useListingEventText();
 
   return (
     <ListItem
@@ -22,7 +24,7 @@ export function ThreadRow({ thread, subtitle }: { thread: Thread; subtitle?: str
           numberOfLines={1}
           style={styles.excerpt}
         >
-          {thread.excerpt}
+          {thread.lastEvent ? describeListingEvent(thread.lastEvent) : thread.excerpt}
         </AppText>
         {thread.lastMessageAt && <MessageAge sentAt={thread.lastMessageAt} />}
         <UnreadCount count={thread.unreadCount} />

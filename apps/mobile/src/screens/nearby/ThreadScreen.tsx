@@ -2,12 +2,12 @@ import { LIMITS, type Thread } from '@plotling/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Header, ListItem, Page, QueryPage, Sprite } from '../../components';
+import { Button, Header, ListItem, Notice, Page, QueryPage, Sprite } from '../../components';
 import { useSetListingState } from '../../hooks/queries/listings';
 import { useMarkThreadRead, useSendThreadMessage, useThread } from '../../hooks/queries/threads';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { CommunityComposer } from '../../components/community/CommunityComposer';
-import { canBeTaken, LISTING_IMAGES } from './listing-appearance';
+import { canBeTaken, getListingStatus, LISTING_IMAGES } from './listing-appearance';
 import { styles } from './styles/Thread.styles';
 import { ThreadMessages } from './ThreadMessages';
 
@@ -29,29 +29,38 @@ function ThreadPage({ thread }: { thread: Thread }) {
   const sendMessage = useSendThreadMessage(thread.id);
   const stateChange = useSetListingState(listing.id);
   const isOwner = listing.ownerId !== partner.id;
+  const status = getListingStatus(listing);
+  const canOpenListing = isOwner || !(listing.hidden || listing.isExpired);
   useMarkThreadRead(thread);
+
+  const openListing = () =>
+    navigation.navigate('Listing', { listingId: listing.id }, { pop: true });
 
   return (
     <Page
       isScrollable={false}
       header={<Header title={partner.displayName} onBack={navigation.goBack} />}
       footer={
-        <CommunityComposer
-          draftKey={`thread:${thread.id}`}
-          label={t('threads.input')}
-          maxLength={LIMITS.messageLength}
-          onSend={sendMessage.mutateAsync}
-        />
+        listing.hidden ? (
+          <Notice tone="care" icon="eye-off-outline" message={t('threads.paused')} />
+        ) : (
+          <CommunityComposer
+            draftKey={`thread:${thread.id}`}
+            label={t('threads.input')}
+            maxLength={LIMITS.messageLength}
+            onSend={sendMessage.mutateAsync}
+          />
+        )
       }
     >
       <View style={styles.listing}>
         <ListItem
           leading={<Sprite source={LISTING_IMAGES[listing.type]} size={40} />}
-          title={listing.title}
-          subtitle={listing.state === 'open' ? undefined : t(`statuses.${listing.state}`)}
-          onPress={() => navigation.navigate('Listing', { listingId: listing.id }, { pop: true })}
+          title={listing.title || t(`types.${listing.type}`)}
+          subtitle={status === 'open' ? undefined : t(`statuses.${status}`)}
+          onPress={canOpenListing ? openListing : undefined}
         />
-        {isOwner && canBeTaken(listing) && (
+        {isOwner && status === 'open' && canBeTaken(listing) && (
           <Button
             variant="plain"
             icon="checkmark"

@@ -9,7 +9,11 @@ export const LISTING_IMAGES: Record<ListingType, number> = {
 
 type ListingStatus = ListingState | 'expired' | 'hidden';
 
-export function getListingStatus({ state, isExpired, hidden }: NearbyListing): ListingStatus {
+export function getListingStatus({
+  state,
+  isExpired,
+  hidden,
+}: Pick<NearbyListing, 'state' | 'isExpired' | 'hidden'>): ListingStatus {
   if (hidden) return 'hidden';
   return state === 'open' && isExpired ? 'expired' : state;
 }

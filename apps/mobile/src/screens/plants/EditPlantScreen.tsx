@@ -105,7 +105,7 @@ function PlantEditor({ plant }: { plant: Plant }) {
         />
       </Field>
       <DeletePlantButton plant={plant} onDeleted={showDock} />
-      <DiscardDialog guard={guard} />
+      <DiscardDialog guard={guard} isSaving={updatePlant.isPending} />
     </Page>
   );
 }

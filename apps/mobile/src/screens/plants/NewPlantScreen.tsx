@@ -66,7 +66,7 @@ export function NewPlantScreen({ route }: Props) {
         <ToxicityGrid toxicity={species?.toxicity} />
       </Card>
       <PlantFields control={control} namePlaceholder={displayName} />
-      <DiscardDialog guard={guard} />
+      <DiscardDialog guard={guard} isSaving={createPlant.isPending} />
     </Page>
   );
 }

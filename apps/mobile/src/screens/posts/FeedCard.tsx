@@ -11,7 +11,7 @@ import {
   Skeleton,
   VideoPoster,
 } from '../../components';
-import { useHome } from '../../hooks/queries/home';
+import { useHomeWithLiveFeed } from '../../hooks/queries/posts';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { styles as contentStyles } from '../../components/community/styles/Content.styles';
 import { styles } from '../../components/home/styles/TodayCard.styles';
@@ -19,7 +19,7 @@ import { styles } from '../../components/home/styles/TodayCard.styles';
 /** The newest posts of the Following feed, on Home. */
 export function FeedCard() {
   const { t } = useTranslation('community');
-  const { data: home, isFetching } = useHome();
+  const { data: home, isFetching } = useHomeWithLiveFeed();
   if (!home?.feed) return isFetching ? <Skeleton rowCount={1} /> : null;
 
   return (

@@ -1,7 +1,7 @@
 import type { Comment } from '@plotling/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Header, Page, PagedList, QueryPage } from '../../components';
+import { Header, Page, QueryPage } from '../../components';
 import { useComments, type CommentThread } from '../../hooks/queries/comments';
 import { usePost } from '../../hooks/queries/posts';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -11,14 +11,15 @@ import { EmptyThread } from '../../components/community/EmptyThread';
 import { SectionHeading } from '../../components/community/SectionHeading';
 import { useListScroll } from '../../hooks/community/useListScroll';
 import { PostCard } from '../../components/posts/PostCard';
+import { AnchoredList } from '../../components/community/AnchoredList';
 
-export function PostScreen({ route }: StaticScreenProps<{ postId: string }>) {
-  const { t } = useTranslation('community');
+export function PostScreen({ route }: StaticScreenProps<{ postId: string; commentId?: string }>) {
+  const { t } = useTranslation(['community', 'nearby']);
   const navigation = useAppNavigation();
   const thread: CommentThread = { type: 'post', id: route.params.postId };
   const postQuery = usePost(thread.id);
-  const commentsQuery = useComments(thread);
-  const { listRef, scrollToFirstItem } = useListScroll<Comment>();
+  const commentsQuery = useComments(thread, route.params.commentId);
+  const { listRef } = useListScroll<Comment>();
 
   return (
     <QueryPage title={t('post.title')} query={postQuery}>
@@ -26,15 +27,15 @@ export function PostScreen({ route }: StaticScreenProps<{ postId: string }>) {
         <Page
           isScrollable={false}
           header={<Header title={t('post.title')} onBack={navigation.goBack} />}
-          footer={<CommentComposer thread={thread} onSent={scrollToFirstItem} />}
+          footer={<CommentComposer thread={thread} onSent={commentsQuery.setAnchorId} />}
         >
-          <PagedList
-            ref={listRef}
+          <AnchoredList
+            listRef={listRef}
             query={commentsQuery}
-            keyExtractor={(comment) => comment.id}
+            skippedItemsLabel={t('nearby:threads.showMore')}
             renderItem={({ item }) => <CommentCard comment={item} />}
             emptyState={<EmptyThread />}
-            ListHeaderComponent={
+            header={
               <>
                 <PostCard post={post} screen="post" />
                 <SectionHeading>{t('comments.title')}</SectionHeading>

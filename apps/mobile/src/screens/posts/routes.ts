@@ -1,4 +1,5 @@
+import { EditPostScreen } from './EditPostScreen';
 import { NewPostScreen } from './NewPostScreen';
 import { PostScreen } from './PostScreen';
 
-export const postRoutes = { Post: PostScreen, NewPost: NewPostScreen };
+export const postRoutes = { Post: PostScreen, NewPost: NewPostScreen, EditPost: EditPostScreen };

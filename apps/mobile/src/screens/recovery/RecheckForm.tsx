@@ -109,7 +109,7 @@ export function RecheckForm({
         <Notice tone="leaf" icon="checkmark-circle" message={t('recheck.resolves')} />
       )}
       <TextField control={control} name="note" label={t('recheck.note')} multiline />
-      <DiscardDialog guard={guard} />
+      <DiscardDialog guard={guard} isSaving={createCheck.isPending} />
     </Page>
   );
 }

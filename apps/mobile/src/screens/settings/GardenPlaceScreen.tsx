@@ -54,7 +54,7 @@ function PlaceEditor({ garden }: { garden: Garden }) {
     >
       <AppText color="secondary">{t('place.moveHint')}</AppText>
       <PlacePicker value={place} onChange={setPlace} />
-      <DiscardDialog guard={guard} />
+      <DiscardDialog guard={guard} isSaving={updateGarden.isPending} />
     </Page>
   );
 }

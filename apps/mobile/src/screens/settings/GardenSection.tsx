@@ -5,6 +5,7 @@ import { useOwnGarden, useUpdateGarden } from '../../hooks/queries/gardens';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useGardenOptions } from '../../hooks/garden-setup/useGardenOptions';
 import { ShowOnMapRow } from '../../components/map/ShowOnMapRow';
+import { VisibilityRow } from '../../components/garden-page/VisibilityRow';
 
 export function GardenSection() {
   const gardenQuery = useOwnGarden();
@@ -19,7 +20,7 @@ export function GardenSection() {
 function GardenRows({ savedGarden }: { savedGarden: Garden }) {
   const { t } = useTranslation('garden');
   const navigation = useAppNavigation();
-  const { soilOptions, climateZoneOptions, visibilityOptions } = useGardenOptions();
+  const { soilOptions, climateZoneOptions } = useGardenOptions();
   const { mutate: updateGarden, isPending, variables } = useUpdateGarden(savedGarden.id);
   const garden = isPending ? { ...savedGarden, ...variables } : savedGarden;
 
@@ -47,12 +48,7 @@ function GardenRows({ savedGarden }: { savedGarden: Garden }) {
         value={garden.climateZone}
         onChange={(climateZone) => updateGarden({ climateZone })}
       />
-      <OptionRow
-        label={t('visibility')}
-        options={visibilityOptions}
-        value={garden.visibility}
-        onChange={(visibility) => updateGarden({ visibility })}
-      />
+      <VisibilityRow garden={garden} onChange={updateGarden} />
       <ShowOnMapRow garden={garden} onChange={(showOnMap) => updateGarden({ showOnMap })} />
     </RowGroup>
   );

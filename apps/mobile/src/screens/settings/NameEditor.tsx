@@ -57,7 +57,7 @@ export function NameEditor({
         enterKeyHint="done"
         onSubmitEditing={submitForm}
       />
-      <DiscardDialog guard={guard} />
+      <DiscardDialog guard={guard} isSaving={isSaving} />
     </Page>
   );
 }

@@ -94,7 +94,7 @@ function ReelEditor({ template, plants = [] }: ReelEditorProps) {
           <MoodField value={draft.mood} onChange={draft.setMood} />
         </Page>
       )}
-      <DiscardDialog guard={guard} />
+      <DiscardDialog guard={guard} isSaving={createReel.isPending} />
     </>
   );
 }

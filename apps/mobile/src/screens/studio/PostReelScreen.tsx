@@ -1,10 +1,9 @@
-import { updatePostSchema, type Garden } from '@plotling/contract';
+import { postTextSchema, type Audience, type Garden } from '@plotling/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryPage, TextField, VideoPoster } from '../../components';
 import { useOwnGarden } from '../../hooks/queries/gardens';
-import type { Audience } from '../../hooks/queries/posts';
 import { usePostReel, useReel } from '../../hooks/queries/reels';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -12,8 +11,9 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { FormPage } from '../../components/community/FormPage';
 import { RulesSheet } from '../../components/moderation/RulesSheet';
 import { useRulesGate } from '../../hooks/moderation/useRulesGate';
-import { AudienceField, shouldOfferAudience } from '../../components/posts/AudienceField';
+import { PostAudienceField } from '../../components/posts/AudienceField';
 import { styles } from './styles/PostReelScreen.styles';
+import { AudienceNotice } from '../../components/posts/AudienceNotice';
 
 export function PostReelScreen({ route }: StaticScreenProps<{ reelId: string }>) {
   const { t } = useTranslation('studio');
@@ -30,11 +30,11 @@ function ReelPostEditor({ reelId, garden }: { reelId: string; garden: Garden }) 
   const { t } = useTranslation(['studio', 'community']);
   const navigation = useAppNavigation();
   const video = useReel(reelId).data?.video;
-  const postReel = usePostReel(reelId, garden.id);
+  const postReel = usePostReel(reelId);
   const rulesGate = useRulesGate();
   const [audience, setAudience] = useState<Audience>();
-  const { control, formState, handleSubmit } = useSchemaForm(updatePostSchema, { text: '' });
-  const guard = useDiscardGuard(formState.isDirty);
+  const { control, formState, handleSubmit } = useSchemaForm(postTextSchema, { text: '' });
+  const guard = useDiscardGuard(formState.isDirty || audience !== undefined);
 
   const submitForm = handleSubmit(async ({ text }) => {
     if (!(await rulesGate.confirmRules())) return;
@@ -55,6 +55,7 @@ function ReelPostEditor({ reelId, garden }: { reelId: string; garden: Garden }) 
       submitLabel={t('community:publish')}
       isSubmitting={postReel.isPending}
       guard={guard}
+      notice={<AudienceNotice garden={garden} audience={audience} />}
       onSubmit={submitForm}
     >
       {video && <VideoPoster video={video} style={styles.poster} />}
@@ -65,9 +66,7 @@ function ReelPostEditor({ reelId, garden }: { reelId: string; garden: Garden }) 
         label={t('post.caption')}
         placeholder={t('community:post.placeholder')}
       />
-      {shouldOfferAudience(garden) && (
-        <AudienceField value={audience ?? garden} onChange={setAudience} />
-      )}
+      <PostAudienceField kind="reel" garden={garden} value={audience} onChange={setAudience} />
       <RulesSheet gate={rulesGate} />
     </FormPage>
   );

@@ -1,8 +1,10 @@
 import type { Language, User } from '@plotling/contract';
-import { Column, Entity, PrimaryColumn } from 'typeorm';
+import { Column, Entity, Index, PrimaryColumn } from 'typeorm';
 import { TimestampColumn } from '../../../database/columns';
 
 @Entity('users')
+@Index(['role'], { where: `role = 'moderator'` })
+@Index(['createdAt', 'id'], { where: 'suspension IS NOT NULL' })
 export class UserEntity {
   @PrimaryColumn('uuid')
   id!: string;
@@ -12,6 +14,13 @@ export class UserEntity {
 
   @Column('text', { default: '' })
   displayName!: string;
+
+  /** The chosen name while it is held or hidden. `displayName` is then a mask. */
+  @Column('text', { nullable: true })
+  hiddenDisplayName!: string | null;
+
+  @Column('jsonb', { nullable: true })
+  suspension!: User['suspension'];
 
   @Column('text', { default: 'member' })
   role!: User['role'];

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import type { Activity, ActivityPage, PageQuery, UnreadCount } from '@plotling/contract';
+import type { ActivityPage, PageQuery, UnreadCount } from '@plotling/contract';
 import { LessThanOrEqual, type FindOptionsWhere } from 'typeorm';
 import type { Actor, AppContext } from '../../../context';
-import { queryPreparedRows } from '../../../database/prepared-query';
-import { queryTimePage } from '../../../database/time-page';
+import { findEntityPage } from '../../../database/entity-page';
 import { publishEvent } from '../../../events/publish-event';
 import { createExcerpt } from '../../../lib/excerpt';
 import { selectAuthor } from '../../access/access.conditions';
+import { filterPermittedUsers, type RecordReference } from '../../access/access.queries';
 import { ActivityEntity } from './activity.entity';
+import { selectTopicTitle } from './activity.queries';
 
 type NewActivity = Pick<ActivityEntity, 'userId' | 'kind' | 'subjectId'> &
   Partial<Pick<ActivityEntity, 'actorId' | 'sourceId' | 'details'> & { text: string }>;
@@ -26,6 +27,18 @@ export async function recordActivity(
     createdAt: context.clock.now(),
   });
   await publishActivityChange(context, activity.userId);
+}
+
+/** Tells those of `userIds` about the record `source` who may see it. */
+export async function notifyViewers(
+  context: AppContext,
+  userIds: string[],
+  source: RecordReference,
+  activity: Omit<NewActivity, 'userId' | 'sourceId'>,
+): Promise<void> {
+  for (const userId of await filterPermittedUsers(context, userIds, source)) {
+    await recordActivity(context, { ...activity, userId, sourceId: source.id });
+  }
 }
 
 export async function updateActivityExcerpts(
@@ -52,34 +65,31 @@ export async function listActivities(
   actor: Actor,
   query: PageQuery,
 ): Promise<ActivityPage> {
-  const page = await queryTimePage<ActivityEntity & Pick<Activity, 'actor'>>(
-    context.database,
-    query,
-    {
-      sql: `SELECT *, ${selectAuthor('$1', '"actorId"')} AS actor FROM activities WHERE "userId" = $1`,
-      parameters: [actor.userId],
-      timeColumn: 'createdAt',
+  const builder = context.database
+    .createQueryBuilder(ActivityEntity, 'activities')
+    .where({ userId: actor.userId })
+    .setParameter('viewerId', actor.userId);
+  const page = await findEntityPage(builder, query, {
+    timeColumn: 'createdAt',
+    computed: {
+      actor: selectAuthor(':viewerId', 'activities."actorId"'),
+      topicTitle: selectTopicTitle(':viewerId'),
     },
-  );
+  });
   return {
     ...page,
-    items: page.items.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() })),
+    items: page.items.map((row) => ({
+      ...row,
+      // Ratings are anonymous.
+      actor: row.kind === 'rating' ? null : row.actor,
+      createdAt: row.createdAt.toISOString(),
+    })),
     unreadCount: await countUnreadActivities(context, actor),
   };
 }
 
-/** An SQL expression. `user` is an SQL expression for a user id. */
-export function selectUnreadCount(user: string): string {
-  return `(SELECT count(*)::int FROM activities WHERE "userId" = ${user} AND NOT "isRead")`;
-}
-
-async function countUnreadActivities(context: AppContext, actor: Actor): Promise<number> {
-  const [row] = await queryPreparedRows<{ count: number }>(
-    context.database,
-    `SELECT ${selectUnreadCount('$1')} AS count`,
-    [actor.userId],
-  );
-  return row?.count ?? 0;
+function countUnreadActivities({ database }: AppContext, actor: Actor): Promise<number> {
+  return database.countBy(ActivityEntity, { userId: actor.userId, isRead: false });
 }
 
 export async function markActivitiesRead(

@@ -2,7 +2,7 @@ import {
   commentQuerySchema,
   commentSchema,
   createCommentSchema,
-  createPageSchema,
+  createAnchoredPageSchema,
   idParamsSchema,
   noContentSchema,
   updateCommentSchema,
@@ -14,7 +14,7 @@ import { createComment, deleteComment, listComments, updateComment } from './com
 export const registerCommentRoutes: RouteModule = (router, context) => {
   const params = idParamsSchema;
   const response = { 200: commentSchema };
-  const pageResponse = { 200: createPageSchema(commentSchema) };
+  const pageResponse = { 200: createAnchoredPageSchema(commentSchema) };
 
   router.get(
     '/comments',

@@ -1,51 +1,53 @@
 import type {
+  AnchoredPage,
   Comment,
   CommentParent,
   CommentQuery,
   ContentChange,
   CreateCommentInput,
-  Page,
   UpdateCommentInput,
 } from '@plotling/contract';
+import { IsNull } from 'typeorm';
 import type { Actor, AppContext } from '../../../context';
 import { formatTimestamps } from '../../../database/content-columns';
-import { queryRows } from '../../../database/query';
-import { queryTimePage } from '../../../database/time-page';
+import { findAnchoredPage, findWithComputed } from '../../../database/entity-page';
 import { runInTransaction } from '../../../database/transaction';
 import { publishEvent } from '../../../events/publish-event';
 import { ApiError, createNotFoundError } from '../../../lib/api-error';
 import { canSeeComment, selectAuthor } from '../../access/access.conditions';
-import { assertVisible, lockVisible } from '../../access/access.service';
+import { lockVisible } from '../../access/access.queries';
+import { assertVisible } from '../../access/access.service';
 import { runCommunityWrite, runContentCreation } from '../../access/community-write';
 import {
   deleteActivities,
-  recordActivity,
+  notifyViewers,
   updateActivityExcerpts,
 } from '../activity/activity.service';
 import { GardenEntity } from '../../garden/gardens/garden.entity';
 import type { PostEntity } from '../posts/post.entities';
+import { listPostChannels } from '../posts/post.events';
+import { getEditChange, screenContent } from '../review/screening.service';
 import { CommentEntity } from './comment.entity';
 
-type CommentRow = CommentEntity & Pick<Comment, 'author'>;
-
-const SELECT_COMMENT_ROWS = `
-  SELECT comments.*, ${selectAuthor('$1', '"authorId"')} AS author
-  FROM comments JOIN gardens ON gardens.id = comments."gardenId"`;
+const COMPUTED_COLUMNS = { author: selectAuthor(':viewerId', 'comments."authorId"') };
 
 /** Newest first. */
 export async function listComments(
   context: AppContext,
   actor: Actor,
   query: CommentQuery,
-): Promise<Page<Comment>> {
+): Promise<AnchoredPage<Comment>> {
   const parent = parseParent(query);
   await assertVisible(context, actor, parent);
-  const parentCondition =
-    parent.type === 'post' ? '"postId" = $2' : '"gardenId" = $2 AND "postId" IS NULL';
-  const page = await queryTimePage<CommentRow>(context.database, query, {
-    sql: `${SELECT_COMMENT_ROWS} WHERE ${parentCondition} AND ${canSeeComment('$1')}`,
-    parameters: [actor.userId, parent.id],
+  const builder = createCommentBuilder(context, actor)
+    .innerJoin(GardenEntity, 'gardens', 'gardens.id = comments.gardenId')
+    .where(
+      parent.type === 'post' ? { postId: parent.id } : { gardenId: parent.id, postId: IsNull() },
+    )
+    .andWhere(canSeeComment(':viewerId'));
+  const page = await findAnchoredPage(builder, query, {
     timeColumn: 'createdAt',
+    computed: COMPUTED_COLUMNS,
   });
   return { ...page, items: page.items.map(formatTimestamps) };
 }
@@ -56,38 +58,31 @@ export function createComment(
   id: string,
   input: CreateCommentInput,
 ): Promise<Comment> {
-  return runContentCreation(context, actor, async (transaction) => {
+  return runContentCreation(context, actor, async (transaction, author) => {
     const { database, clock } = transaction;
     const isRetry = await database.existsBy(CommentEntity, { id });
     if (isRetry) return getOwnComment(transaction, actor, id);
 
-    const parent = await lockVisible<PostEntity | GardenEntity>(
-      transaction,
-      actor,
-      parseParent(input),
-    );
-    const isOnPost = 'gardenId' in parent;
-    const garden = isOnPost
-      ? await database.findOneByOrFail(GardenEntity, { id: parent.gardenId })
-      : parent;
+    const parent = parseParent(input);
+    const parentRow = await lockVisible<PostEntity | GardenEntity>(transaction, actor, parent);
+    const isOnPost = 'gardenId' in parentRow;
     const comment = {
       id,
-      gardenId: garden.id,
-      postId: isOnPost ? parent.id : null,
+      gardenId: isOnPost ? parentRow.gardenId : parentRow.id,
+      postId: isOnPost ? parentRow.id : null,
       authorId: actor.userId,
       text: input.text,
+      hidden: await screenContent(transaction, author, {
+        targetType: 'comment',
+        targetId: id,
+        texts: [input.text],
+        parent,
+      }),
       createdAt: clock.now(),
+      editedAt: null,
     };
     await database.insert(CommentEntity, comment);
-    await recordActivity(transaction, {
-      userId: garden.ownerId,
-      kind: isOnPost ? 'postComment' : 'gardenComment',
-      actorId: actor.userId,
-      subjectId: parent.id,
-      sourceId: id,
-      text: input.text,
-    });
-    await publishCommentChange(transaction, comment, 'created');
+    await propagateCommentChange(transaction, comment, 'created');
     return getOwnComment(transaction, actor, id);
   });
 }
@@ -98,16 +93,24 @@ export function updateComment(
   id: string,
   { text }: UpdateCommentInput,
 ): Promise<Comment> {
-  return runCommunityWrite(context, actor, async (transaction) => {
-    const comment = await getOwnComment(transaction, actor, id);
-    await assertVisible(transaction, actor, { type: 'comment', id });
-    await transaction.database.update(
-      CommentEntity,
-      { id },
-      { text, editedAt: context.clock.now() },
-    );
-    await updateActivityExcerpts(transaction, id, text);
-    await publishCommentChange(transaction, comment, 'updated');
+  return runCommunityWrite(context, actor, async (transaction, author) => {
+    const comment = await lockVisible<CommentEntity>(transaction, actor, { type: 'comment', id });
+    if (comment.authorId !== actor.userId) throw createNotFoundError('comment', id);
+    if (text !== comment.text) {
+      const hidden = await screenContent(transaction, author, {
+        targetType: 'comment',
+        targetId: id,
+        texts: [text],
+        parent: getParent(comment),
+      });
+      const changes = { text, hidden, editedAt: context.clock.now() };
+      await transaction.database.save(CommentEntity, { id, ...changes });
+      await propagateCommentChange(
+        transaction,
+        { ...comment, ...changes },
+        getEditChange(comment.hidden, hidden),
+      );
+    }
     return getOwnComment(transaction, actor, id);
   });
 }
@@ -115,32 +118,55 @@ export function updateComment(
 /** For the garden's owner, and for the author even after losing access to the garden. */
 export function deleteComment(context: AppContext, actor: Actor, id: string): Promise<void> {
   return runInTransaction(context, async (transaction) => {
-    const [comment] = await queryRows<CommentEntity>(
-      transaction.database,
-      'DELETE FROM comments WHERE id = $1 AND ("authorId" = $2 OR "gardenId" = $3) RETURNING *',
-      [id, actor.userId, actor.gardenId],
-    );
-    if (!comment) throw createNotFoundError('comment', id);
-    await deleteActivities(transaction, { sourceId: id });
-    await publishCommentChange(transaction, comment, 'removed');
+    const comment = await transaction.database.findOneBy(CommentEntity, { id });
+    if (!comment || (comment.authorId !== actor.userId && comment.gardenId !== actor.gardenId)) {
+      throw createNotFoundError('comment', id);
+    }
+    await transaction.database.delete(CommentEntity, { id });
+    await propagateCommentChange(transaction, comment, 'removed');
   });
 }
 
-export function publishCommentChange(
-  context: AppContext,
-  { id, gardenId, postId, authorId }: Pick<Comment, 'id' | 'gardenId' | 'postId' | 'authorId'>,
+export async function propagateCommentChange(
+  transaction: AppContext,
+  comment: CommentEntity,
   change: ContentChange,
 ): Promise<void> {
-  const parent = parseParent(postId ? { postId } : { gardenId });
-  return publishEvent(
-    context,
+  const { id, gardenId, postId, authorId, text } = comment;
+  const parent = getParent(comment);
+  if (change === 'removed') await deleteActivities(transaction, { sourceId: id });
+  if (change === 'updated') await updateActivityExcerpts(transaction, id, text);
+  if (change === 'created' && !comment.hidden) await notifyGardenOwner(transaction, comment);
+
+  await publishEvent(
+    transaction,
     { type: 'commentChanged', change, commentId: id, gardenId, postId },
     {
-      channels: [`${parent.type}:${parent.id}`],
+      channels: postId ? listPostChannels({ id: postId, gardenId }) : [`garden:${gardenId}`],
       record: change === 'removed' ? parent : { type: 'comment', id },
       authorId,
     },
   );
+}
+
+async function notifyGardenOwner(transaction: AppContext, comment: CommentEntity): Promise<void> {
+  const { id, gardenId, postId, authorId, text } = comment;
+  const { ownerId } = await transaction.database.findOneByOrFail(GardenEntity, { id: gardenId });
+  await notifyViewers(
+    transaction,
+    [ownerId],
+    { type: 'comment', id },
+    {
+      kind: postId ? 'postComment' : 'gardenComment',
+      actorId: authorId,
+      subjectId: postId ?? gardenId,
+      text,
+    },
+  );
+}
+
+function getParent({ postId, gardenId }: CommentEntity) {
+  return parseParent(postId ? { postId } : { gardenId });
 }
 
 function parseParent({ postId, gardenId }: CommentParent) {
@@ -149,9 +175,15 @@ function parseParent({ postId, gardenId }: CommentParent) {
   throw new ApiError('invalidRequest', 'expected exactly one of postId and gardenId');
 }
 
-async function getOwnComment({ database }: AppContext, actor: Actor, id: string): Promise<Comment> {
-  const sql = `${SELECT_COMMENT_ROWS} WHERE "authorId" = $1 AND comments.id = $2`;
-  const [row] = await queryRows<CommentRow>(database, sql, [actor.userId, id]);
+function createCommentBuilder({ database }: AppContext, actor: Actor) {
+  return database
+    .createQueryBuilder(CommentEntity, 'comments')
+    .setParameter('viewerId', actor.userId);
+}
+
+async function getOwnComment(context: AppContext, actor: Actor, id: string): Promise<Comment> {
+  const builder = createCommentBuilder(context, actor).where({ id, authorId: actor.userId });
+  const [row] = await findWithComputed(builder, COMPUTED_COLUMNS);
   if (!row) throw createNotFoundError('comment', id);
   return formatTimestamps(row);
 }

@@ -1,18 +1,17 @@
-import type { Author, Follower, FollowerQuery, GardenPage, Page } from '@plotling/contract';
+import type { Follower, FollowerQuery, GardenPage, Page } from '@plotling/contract';
 import { In } from 'typeorm';
 import type { Actor, AppContext } from '../../../context';
-import { queryTimePage } from '../../../database/time-page';
+import { findEntityPage } from '../../../database/entity-page';
 import { runInUserTransaction } from '../../../database/transaction';
-import { publishEvent } from '../../../events/publish-event';
 import { ApiError, createNotFoundError } from '../../../lib/api-error';
 import { IS_FOLLOW_ACTIVE, selectAuthor } from '../../access/access.conditions';
-import { lockVisible } from '../../access/access.service';
-import { runCommunityWrite } from '../../access/community-write';
+import { lockVisible } from '../../access/access.queries';
+import { getUnsuspendedUser, runCommunityWrite } from '../../access/community-write';
 import { deleteActivities, recordActivity } from '../activity/activity.service';
 import { awardBadges } from '../badges/badge.service';
 import { getGardenPage } from '../garden-pages/garden-page.queries';
-import type { GardenEntity } from '../../garden/gardens/garden.entity';
-import { publishGardenChange } from '../garden-pages/garden.events';
+import { GardenEntity } from '../../garden/gardens/garden.entity';
+import { publishGardenChange, publishOwnAccessChange } from '../garden-pages/garden.events';
 import { requireGardenId } from '../../access/garden-access';
 import { FollowEntity } from './follow.entity';
 
@@ -55,6 +54,7 @@ export function approveFollower(
 ): Promise<void> {
   const gardenId = requireGardenId(actor);
   return runInUserTransaction(context, followerId, async (transaction) => {
+    await getUnsuspendedUser(transaction, actor);
     const follow = await transaction.database.findOneBy(FollowEntity, { followerId, gardenId });
     if (!follow) throw createNotFoundError('follow request of user', followerId);
     if (follow.isApproved) return;
@@ -101,22 +101,60 @@ export async function listFollowers(
   actor: Actor,
   query: FollowerQuery,
 ): Promise<Page<Follower>> {
-  const page = await queryTimePage<{ id: string; createdAt: Date; user: Author }>(
-    context.database,
-    query,
-    {
-      sql: `SELECT "followerId" AS id, follows."createdAt", ${selectAuthor('$1', '"followerId"')} AS "user"
-      FROM follows JOIN gardens ON gardens.id = follows."gardenId"
-      WHERE gardens.id = $2 AND ${IS_FOLLOW_ACTIVE} = $3`,
-      parameters: [actor.userId, requireGardenId(actor), query.state === 'following'],
-      timeColumn: 'createdAt',
-    },
-  );
+  const builder = context.database
+    .createQueryBuilder(FollowEntity, 'follows')
+    .innerJoin(GardenEntity, 'gardens', 'gardens.id = follows.gardenId')
+    .where({ gardenId: requireGardenId(actor) })
+    .andWhere(`${IS_FOLLOW_ACTIVE} = :isActive`, { isActive: query.state === 'following' })
+    .setParameter('viewerId', actor.userId);
+  const page = await findEntityPage(builder, query, {
+    timeColumn: 'createdAt',
+    idColumn: 'followerId',
+    computed: { user: selectAuthor(':viewerId', 'follows."followerId"') },
+  });
   const items = page.items.map((row) => ({ ...row.user, createdAt: row.createdAt.toISOString() }));
   return { ...page, items };
 }
 
+/** Approves or removes every follower of the garden. Call `publishAccessChange` before it. */
+export async function settleFollowers(
+  transaction: AppContext,
+  gardenId: string,
+  keepFollowers: boolean,
+): Promise<void> {
+  const { database } = transaction;
+  if (keepFollowers) {
+    await database.update(FollowEntity, { gardenId, isApproved: false }, { isApproved: true });
+    await deleteActivities(transaction, { kind: 'followRequest', subjectId: gardenId });
+    return;
+  }
+  await database.delete(FollowEntity, { gardenId });
+  await deleteActivities(transaction, {
+    kind: In(['follow', 'followRequest', 'followApproved']),
+    subjectId: gardenId,
+  });
+}
+
+/** The users whose feed may show the garden's posts, without an access check. */
+export async function listFeedReaderIds(
+  { database }: AppContext,
+  gardenId: string,
+): Promise<string[]> {
+  const follows = await database.find(FollowEntity, {
+    select: { followerId: true, gardenId: true },
+    where: { gardenId },
+  });
+  const gardens = await database.find(GardenEntity, {
+    select: { ownerId: true },
+    where: { id: gardenId },
+  });
+  return [
+    ...follows.map((follow) => follow.followerId),
+    ...gardens.map((garden) => garden.ownerId),
+  ];
+}
+
 async function publishFollowChange(context: AppContext, { followerId, gardenId }: FollowKey) {
   await publishGardenChange(context, { id: gardenId });
-  await publishEvent(context, { type: 'accessChanged' }, { channels: [`user:${followerId}`] });
+  await publishOwnAccessChange(context, followerId);
 }

@@ -88,3 +88,19 @@ test('leaving public turns followers who were never approved into requests', asy
   expect(garden).toMatchObject({ followerCount: 1, followRequestCount: 1 });
   expect(await unapproved.get(path)).toMatchObject({ access: 'locked', followState: 'requested' });
 });
+
+test.each([
+  [true, { access: 'visitor', followState: 'following' }],
+  [false, { access: 'locked', followState: 'none' }],
+])(
+  'leaving public with keepFollowers %s leaves no request',
+  async (keepFollowers, expectedPage) => {
+    const [owner, follower] = await createMembers(server, 2);
+    const path = `/gardens/${owner.garden.id}`;
+    await follower.put(`/follows/${owner.garden.id}`);
+
+    await owner.patch(path, { visibility: 'followers', keepFollowers });
+
+    expect(await follower.get(path)).toMatchObject(expectedPage);
+  },
+);

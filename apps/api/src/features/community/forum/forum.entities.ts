@@ -42,6 +42,7 @@ export class ForumTopicEntity extends ContentColumns {
 
 @Entity('forum_replies')
 @Index(['topicId', 'createdAt', 'id'])
+@Index(['createdAt'])
 export class ForumReplyEntity extends ContentColumns {
   @Column('uuid')
   @ForeignKey('forum_topics', { onDelete: 'CASCADE' })
@@ -54,4 +55,8 @@ export class ForumReplyEntity extends ContentColumns {
 
   @Column('text')
   body!: string;
+
+  @Column('tsvector', { default: '', select: false })
+  @Index({ type: 'gin' })
+  searchVector?: string;
 }

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import {
   addReply,
   addTopic,
@@ -85,4 +85,92 @@ test('paging returns each of 1,000 topics once, in order, despite equal timestam
   );
 
   expect(await listItems(member, '/forum?category=fruit')).toMatchObject(expected);
+});
+
+describe('a member who replied in a topic', () => {
+  async function createAnsweredTopic() {
+    const [author, replier, answerer] = await createMembers(server, 3);
+    const topic = await addTopic(author);
+    await addReply(replier, topic.id);
+    return { topic, replier, answerer };
+  }
+
+  test('gets a notice that names the topic and the next reply', async () => {
+    const { topic, replier, answerer } = await createAnsweredTopic();
+
+    const answer = await addReply(answerer, topic.id);
+
+    expect(await listItems(replier, '/activity')).toMatchObject([
+      { kind: 'reply', topicTitle: topic.title, subjectId: topic.id, sourceId: answer.id },
+    ]);
+  });
+
+  test('gets no notice from a blocked user', async () => {
+    const { topic, replier, answerer } = await createAnsweredTopic();
+    await replier.put(`/blocks/${answerer.userId}`);
+
+    await addReply(answerer, topic.id);
+
+    expect(await listItems(replier, '/activity')).toEqual([]);
+  });
+
+  test('finds it among their own topics', async () => {
+    const { topic, replier, answerer } = await createAnsweredTopic();
+    const ownTopic = await addTopic(replier);
+    await addTopic(answerer);
+
+    expect(await listItems(replier, '/forum?scope=own')).toMatchObject([
+      { id: ownTopic.id },
+      { id: topic.id },
+    ]);
+  });
+});
+
+test('search finds a topic through a reply, without case or accents', async () => {
+  const member = await createMember(server);
+  const topic = await addTopic(member);
+  const reply = await addReply(member, topic.id, 'Try Nützlinge');
+
+  expect(await listItems(member, '/forum?q=nutzl')).toMatchObject([
+    { id: topic.id, matchingReply: { id: reply.id, excerpt: 'Try Nützlinge' } },
+  ]);
+});
+
+test("search does not read a blocked user's reply", async () => {
+  const [member, blocked] = await createMembers(server, 2);
+  await addReply(blocked, (await addTopic(member)).id, 'Hedgehogs');
+  await member.put(`/blocks/${blocked.userId}`);
+
+  expect(await listItems(member, '/forum?q=hedgehogs')).toEqual([]);
+});
+
+describe('a page of 2 among 5 replies', () => {
+  let member, path, replyIds;
+
+  beforeAll(async () => {
+    member = await createMember(server);
+    const topic = await addTopic(member);
+    path = `/forum/${topic.id}/replies?limit=2`;
+    replyIds = [];
+    for (const body of '01234') replyIds.push((await addReply(member, topic.id, body)).id);
+  });
+
+  test.each([
+    [1, '01', false],
+    [2, '12', true],
+    [4, '34', true],
+  ])('anchored at reply %i holds %s', async (index, expectedBodies, hasSkippedItems) => {
+    const page = await member.get(`${path}&anchorId=${replyIds[index]}`);
+
+    expect(page).toMatchObject({
+      items: [...expectedBodies].map((body) => ({ body })),
+      hasSkippedItems,
+    });
+  });
+
+  test('continues after its anchor', async () => {
+    const replies = await listItems(member, `${path}&anchorId=${replyIds[2]}`);
+
+    expect(replies.map((reply) => reply.body).join('')).toBe('1234');
+  });
 });

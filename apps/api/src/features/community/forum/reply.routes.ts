@@ -1,9 +1,9 @@
 import {
-  createPageSchema,
+  createAnchoredPageSchema,
   forumReplySchema,
   idParamsSchema,
   noContentSchema,
-  pageQuerySchema,
+  anchoredPageQuerySchema,
   replyInputSchema,
 } from '@plotling/contract';
 import { createRecordId } from '../../../http/record-id';
@@ -13,11 +13,11 @@ import { createReply, deleteReply, listReplies, updateReply } from './reply.serv
 export const registerReplyRoutes: RouteModule = (router, context) => {
   const params = idParamsSchema;
   const writeSchema = { params, body: replyInputSchema, response: { 200: forumReplySchema } };
-  const pageResponse = { 200: createPageSchema(forumReplySchema) };
+  const pageResponse = { 200: createAnchoredPageSchema(forumReplySchema) };
 
   router.get(
     '/forum/:id/replies',
-    { schema: { params, querystring: pageQuerySchema, response: pageResponse } },
+    { schema: { params, querystring: anchoredPageQuerySchema, response: pageResponse } },
     (request) => listReplies(context, request.actor, request.params.id, request.query),
   );
 

@@ -1,39 +1,52 @@
-import type { ContentChange, ForumReply, Page, PageQuery, ReplyInput } from '@plotling/contract';
+import type {
+  AnchoredPage,
+  AnchoredPageQuery,
+  ContentChange,
+  ForumReply,
+  ReplyInput,
+} from '@plotling/contract';
+import { LessThan } from 'typeorm';
 import type { Actor, AppContext } from '../../../context';
 import { formatTimestamps } from '../../../database/content-columns';
-import { queryRows } from '../../../database/query';
-import { queryTimePage } from '../../../database/time-page';
+import { findAnchoredPage, findWithComputed } from '../../../database/entity-page';
+import { toSearchVector } from '../../../database/text-search';
 import { runInUserTransaction } from '../../../database/transaction';
 import { publishEvent } from '../../../events/publish-event';
 import { createNotFoundError } from '../../../lib/api-error';
 import { canSeeContent, selectAuthor } from '../../access/access.conditions';
-import { assertVisible, lockVisible } from '../../access/access.service';
+import { lockVisible } from '../../access/access.queries';
+import { assertVisible } from '../../access/access.service';
 import { runCommunityWrite, runContentCreation } from '../../access/community-write';
+import type { UserEntity } from '../../account/users/user.entity';
 import {
   deleteActivities,
-  recordActivity,
+  notifyViewers,
   updateActivityExcerpts,
 } from '../activity/activity.service';
 import { awardBadges } from '../badges/badge.service';
+import { getEditChange, screenContent } from '../review/screening.service';
 import { ForumReplyEntity, ForumTopicEntity } from './forum.entities';
 
-type ReplyRow = ForumReplyEntity & Pick<ForumReply, 'author'>;
+/** The authors of this many latest replies are told of a new one, which bounds its cost. */
+const NOTIFIED_REPLY_COUNT = 50;
 
-const SELECT_REPLY_ROWS = `SELECT *, ${selectAuthor('$1', '"authorId"')} AS author FROM forum_replies`;
+const COMPUTED_COLUMNS = { author: selectAuthor(':viewerId', 'forum_replies."authorId"') };
 
 /** Oldest first. */
 export async function listReplies(
   context: AppContext,
   actor: Actor,
   topicId: string,
-  query: PageQuery,
-): Promise<Page<ForumReply>> {
+  query: AnchoredPageQuery,
+): Promise<AnchoredPage<ForumReply>> {
   await assertVisible(context, actor, { type: 'topic', id: topicId });
-  const page = await queryTimePage<ReplyRow>(context.database, query, {
-    sql: `${SELECT_REPLY_ROWS} WHERE "topicId" = $2 AND ${canSeeContent('$1', 'forum_replies')}`,
-    parameters: [actor.userId, topicId],
+  const builder = createReplyBuilder(context, actor)
+    .where({ topicId })
+    .andWhere(canSeeContent(':viewerId', 'forum_replies'));
+  const page = await findAnchoredPage(builder, query, {
     timeColumn: 'createdAt',
     order: 'ASC',
+    computed: COMPUTED_COLUMNS,
   });
   return { ...page, items: page.items.map(formatTimestamps) };
 }
@@ -44,7 +57,7 @@ export function createReply(
   id: string,
   { topicId, body }: ReplyInput & { topicId: string },
 ): Promise<ForumReply> {
-  return runContentCreation(context, actor, async (transaction) => {
+  return runContentCreation(context, actor, async (transaction, author) => {
     const { database, clock } = transaction;
     const isRetry = await database.existsBy(ForumReplyEntity, { id });
     if (isRetry) return getOwnReply(transaction, actor, id);
@@ -53,19 +66,17 @@ export function createReply(
       type: 'topic',
       id: topicId,
     });
-    const reply = { id, topicId: topic.id, authorId: actor.userId, body, createdAt: clock.now() };
+    const reply = {
+      ...(await screenBody(transaction, author, { id, topicId, body })),
+      id,
+      topicId: topic.id,
+      authorId: actor.userId,
+      createdAt: clock.now(),
+      editedAt: null,
+    };
     await database.insert(ForumReplyEntity, reply);
-    await database.update(ForumTopicEntity, { id: topicId }, { lastActiveAt: reply.createdAt });
-    await recordActivity(transaction, {
-      userId: topic.authorId,
-      kind: 'reply',
-      actorId: actor.userId,
-      subjectId: topicId,
-      sourceId: id,
-      text: body,
-    });
     await awardBadges(transaction, actor.userId, ['answeredTopicCount']);
-    await publishReplyChange(transaction, reply, 'created');
+    await propagateReplyChange(transaction, reply, 'created');
     return getOwnReply(transaction, actor, id);
   });
 }
@@ -76,52 +87,108 @@ export function updateReply(
   id: string,
   { body }: ReplyInput,
 ): Promise<ForumReply> {
-  return runCommunityWrite(context, actor, async (transaction) => {
-    const reply = await getOwnReply(transaction, actor, id);
-    await assertVisible(transaction, actor, { type: 'reply', id });
-    await transaction.database.update(
-      ForumReplyEntity,
-      { id },
-      { body, editedAt: context.clock.now() },
-    );
-    await updateActivityExcerpts(transaction, id, body);
-    await publishReplyChange(transaction, reply, 'updated');
+  return runCommunityWrite(context, actor, async (transaction, author) => {
+    const reply = await lockVisible<ForumReplyEntity>(transaction, actor, { type: 'reply', id });
+    if (reply.authorId !== actor.userId) throw createNotFoundError('reply', id);
+    if (body !== reply.body) {
+      const changes = await screenBody(transaction, author, { ...reply, body });
+      await transaction.database.save(ForumReplyEntity, {
+        id,
+        ...changes,
+        editedAt: context.clock.now(),
+      });
+      await propagateReplyChange(
+        transaction,
+        { ...reply, ...changes },
+        getEditChange(reply.hidden, changes.hidden),
+      );
+    }
     return getOwnReply(transaction, actor, id);
   });
 }
 
 export function deleteReply(context: AppContext, actor: Actor, id: string): Promise<void> {
   return runInUserTransaction(context, actor.userId, async (transaction) => {
-    const reply = await getOwnReply(transaction, actor, id);
+    const reply = await transaction.database.findOneBy(ForumReplyEntity, {
+      id,
+      authorId: actor.userId,
+    });
+    if (!reply) throw createNotFoundError('reply', id);
     await transaction.database.delete(ForumReplyEntity, { id });
-    await deleteActivities(transaction, { sourceId: id });
-    await publishReplyChange(transaction, reply, 'removed');
+    await propagateReplyChange(transaction, reply, 'removed');
   });
 }
 
-export function publishReplyChange(
-  context: AppContext,
-  { id, topicId, authorId }: Pick<ForumReply, 'id' | 'topicId' | 'authorId'>,
+export async function propagateReplyChange(
+  transaction: AppContext,
+  reply: ForumReplyEntity,
   change: ContentChange,
 ): Promise<void> {
-  return publishEvent(
-    context,
+  const { id, topicId, authorId, body } = reply;
+  if (change === 'removed') await deleteActivities(transaction, { sourceId: id });
+  if (change === 'updated') await updateActivityExcerpts(transaction, id, body);
+  if (change === 'created' && !reply.hidden) {
+    await transaction.database.update(
+      ForumTopicEntity,
+      { id: topicId, lastActiveAt: LessThan(reply.createdAt) },
+      { lastActiveAt: reply.createdAt },
+    );
+    await notifyParticipants(transaction, reply);
+  }
+
+  await publishEvent(
+    transaction,
     { type: 'replyChanged', change, replyId: id, topicId },
     {
-      channels: [`topic:${topicId}`],
+      channels: ['forum', `topic:${topicId}`],
       record: change === 'removed' ? { type: 'topic', id: topicId } : { type: 'reply', id },
       authorId,
     },
   );
 }
 
-async function getOwnReply(
-  { database }: AppContext,
-  actor: Actor,
-  id: string,
-): Promise<ForumReply> {
-  const sql = `${SELECT_REPLY_ROWS} WHERE "authorId" = $1 AND id = $2`;
-  const [row] = await queryRows<ReplyRow>(database, sql, [actor.userId, id]);
+async function screenBody(
+  transaction: AppContext,
+  author: UserEntity,
+  { id, topicId, body }: Pick<ForumReplyEntity, 'id' | 'topicId' | 'body'>,
+) {
+  const hidden = await screenContent(transaction, author, {
+    targetType: 'reply',
+    targetId: id,
+    texts: [body],
+    parent: { type: 'topic', id: topicId },
+  });
+  return { body, searchVector: toSearchVector(body), hidden };
+}
+
+async function notifyParticipants(transaction: AppContext, reply: ForumReplyEntity): Promise<void> {
+  const { database } = transaction;
+  const { id, topicId, authorId, body } = reply;
+  const topic = await database.findOneByOrFail(ForumTopicEntity, { id: topicId });
+  const latestReplies = await database.find(ForumReplyEntity, {
+    select: { id: true, authorId: true },
+    where: { topicId, hidden: false },
+    order: { createdAt: 'DESC' },
+    take: NOTIFIED_REPLY_COUNT,
+  });
+  const participantIds = [topic, ...latestReplies].map((entry) => entry.authorId);
+  await notifyViewers(
+    transaction,
+    participantIds,
+    { type: 'reply', id },
+    { kind: 'reply', actorId: authorId, subjectId: topicId, text: body },
+  );
+}
+
+function createReplyBuilder({ database }: AppContext, actor: Actor) {
+  return database
+    .createQueryBuilder(ForumReplyEntity, 'forum_replies')
+    .setParameter('viewerId', actor.userId);
+}
+
+async function getOwnReply(context: AppContext, actor: Actor, id: string): Promise<ForumReply> {
+  const builder = createReplyBuilder(context, actor).where({ id, authorId: actor.userId });
+  const [row] = await findWithComputed(builder, COMPUTED_COLUMNS);
   if (!row) throw createNotFoundError('reply', id);
   return formatTimestamps(row);
 }

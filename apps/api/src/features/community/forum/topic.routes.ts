@@ -9,7 +9,8 @@ import {
 } from '@plotling/contract';
 import { createRecordId } from '../../../http/record-id';
 import type { RouteModule } from '../../../http/route-module';
-import { createTopic, deleteTopic, getTopic, listTopics, updateTopic } from './topic.service';
+import { getTopic, listTopics } from './topic.queries';
+import { createTopic, deleteTopic, updateTopic } from './topic.service';
 
 export const registerTopicRoutes: RouteModule = (router, context) => {
   const params = idParamsSchema;

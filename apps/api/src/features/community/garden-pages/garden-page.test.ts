@@ -121,3 +121,25 @@ describe('suggestions', () => {
     expect((await user.get('/gardens/suggestions')).topRated[0].id).toBe(owner.garden.id);
   });
 });
+
+describe("a rating's notice", () => {
+  test('gives the owner the latest stars and not the rater', async () => {
+    const [owner, rater] = await createMembers(server, 2);
+
+    await rater.put(`/ratings/${owner.garden.id}`, { stars: 4 });
+    await rater.put(`/ratings/${owner.garden.id}`, { stars: 2 });
+
+    expect(await listItems(owner, '/activity')).toMatchObject([
+      { kind: 'rating', actor: null, details: { stars: 2 } },
+    ]);
+  });
+
+  test('is withdrawn with the rating', async () => {
+    const [owner, rater] = await createMembers(server, 2);
+    await rater.put(`/ratings/${owner.garden.id}`, { stars: 4 });
+
+    await rater.delete(`/ratings/${owner.garden.id}`);
+
+    expect(await listItems(owner, '/activity')).toEqual([]);
+  });
+});

@@ -1,26 +1,51 @@
 import type { AppContext } from '../../../context';
-import { publishEvent } from '../../../events/publish-event';
+import { publishEvent, type ServerChannel } from '../../../events/publish-event';
 import { syncWeeklyScores } from '../../garden/score/weekly-score.service';
 import { syncMapPins } from '../map/map-pin.service';
-import type { GardenEntity } from '../../garden/gardens/garden.entity';
+import { GardenEntity } from '../../garden/gardens/garden.entity';
+
+/** NOTIFY refuses 8,000 bytes. */
+const CHANNELS_PER_EVENT = 150;
 
 type GardenKey = Pick<GardenEntity, 'id' | 'ownerId'>;
 
-export function publishGardenChange(context: AppContext, { id }: { id: string }): Promise<void> {
+export function publishGardenChange(
+  context: AppContext,
+  { id }: { id: string },
+  furtherChannels: ServerChannel[] = [],
+): Promise<void> {
   return publishEvent(
     context,
     { type: 'gardenChanged', gardenId: id },
-    { channels: [`garden:${id}`], record: { type: 'garden', id } },
+    { channels: [`garden:${id}`, ...furtherChannels], record: { type: 'garden', id } },
   );
 }
 
-/** Also reaches the viewers who have just lost access, so that their open page closes. */
-export function publishVisibilityChange(context: AppContext, garden: GardenKey): Promise<void> {
-  return publishEvent(
-    context,
-    { type: 'accessChanged' },
-    { channels: [`garden:${garden.id}`], authorId: garden.ownerId },
-  );
+/**
+ * Tells every screen that shows a record of the user to refetch. Unlike other events, it also
+ * reaches the viewers who have just lost access.
+ */
+export async function publishAccessChange(context: AppContext, ownerId: string): Promise<void> {
+  // Followers are read now, because the same transaction may delete their follows.
+  const followers = await context.database
+    .createQueryBuilder(GardenEntity, 'gardens')
+    .innerJoin('follows', 'follows', 'follows.gardenId = gardens.id')
+    .select('follows.followerId', 'id')
+    .where({ ownerId })
+    .getRawMany<{ id: string }>();
+  const channels: ServerChannel[] = [
+    `owner:${ownerId}`,
+    ...followers.map(({ id }) => `user:${id}` as const),
+  ];
+  while (channels.length > 0) {
+    const audience = { channels: channels.splice(0, CHANNELS_PER_EVENT), authorId: ownerId };
+    await publishEvent(context, { type: 'accessChanged' }, audience);
+  }
+}
+
+/** For a change of what the user may see or do. */
+export function publishOwnAccessChange(context: AppContext, userId: string): Promise<void> {
+  return publishEvent(context, { type: 'accessChanged' }, { channels: [`user:${userId}`] });
 }
 
 /** For a change that may affect the garden's visibility or position. */
@@ -30,5 +55,5 @@ export async function propagateGardenChange(
 ): Promise<void> {
   await syncMapPins(transaction, garden.id);
   await syncWeeklyScores(transaction, garden.ownerId);
-  await publishGardenChange(transaction, garden);
+  await publishGardenChange(transaction, garden, [`followers:${garden.id}`]);
 }

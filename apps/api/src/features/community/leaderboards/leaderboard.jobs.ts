@@ -1,5 +1,7 @@
+import { LessThan } from 'typeorm';
 import { compactCounters } from '../../../database/delta-counters';
 import type { JobDefinition } from '../../../jobs/job';
+import { WeeklyScoreEntity } from '../../garden/score/score.entities';
 import type { WeeklyScoreCountEntity } from './leaderboard.entities';
 import { getEarliestCurrentWeek } from '../../garden/score/weekly-score.service';
 
@@ -8,9 +10,9 @@ export const compactLeaderboardsJob: JobDefinition = {
   name: 'compact-leaderboards',
   cron: '* * * * *',
   async run({ database, clock }) {
-    await database.query('DELETE FROM weekly_scores WHERE "weekStartsOn" < $1', [
-      getEarliestCurrentWeek(clock.now()),
-    ]);
+    await database.delete(WeeklyScoreEntity, {
+      weekStartsOn: LessThan(getEarliestCurrentWeek(clock.now())),
+    });
     await compactCounters<WeeklyScoreCountEntity>(database, {
       table: 'weekly_score_counts',
       keyColumns: ['weekStartsOn', 'regionCode', 'points'],

@@ -1,4 +1,4 @@
-import type { ListingDirection, ListingState, ListingType } from '@plotling/contract';
+import type { ListingDirection, ListingEvent, ListingState, ListingType } from '@plotling/contract';
 import { Check, Column, Entity, ForeignKey, Index, PrimaryColumn, Unique } from 'typeorm';
 import { TimestampColumn } from '../../../database/columns';
 import { ContentColumns } from '../../../database/content-columns';
@@ -81,6 +81,9 @@ export class ThreadMessageEntity extends ContentColumns {
 
   @Column('text')
   text!: string;
+
+  @Column('jsonb', { nullable: true })
+  event!: ListingEvent | null;
 
   /** By the recipient. */
   @Column('boolean', { default: false })

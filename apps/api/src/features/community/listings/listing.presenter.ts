@@ -1,22 +1,13 @@
 import type { NearbyListing } from '@plotling/contract';
 import type { AppContext } from '../../../context';
 import { formatTimestamps } from '../../../database/content-columns';
-import { selectAuthor } from '../../access/access.conditions';
-import {
-  selectPhoto,
-  signSelectedPhoto,
-  type SelectedPhoto,
-} from '../../account/media/photo-selection';
+import { signSelectedPhoto, type SelectedPhoto } from '../../account/media/photo-selection';
 import type { ListingEntity } from './listing.entities';
 import { isListingExpired } from './listing.rules';
 
 export interface ListingRow extends ListingEntity, Pick<NearbyListing, 'owner' | 'distanceKm'> {
   photo: SelectedPhoto | null;
 }
-
-/** Every column of `ListingRow` except `distanceKm`. `$1` is the viewer's user id. */
-export const LISTING_COLUMNS = `listings.*, ${selectAuthor('$1', 'listings."ownerId"')} AS owner,
-  ${selectPhoto('listings."photoId"')} AS photo`;
 
 export function toListing(context: AppContext, row: ListingRow): NearbyListing {
   return {

@@ -7,38 +7,48 @@ import type {
 } from '@plotling/contract';
 import { Any } from 'typeorm';
 import type { Actor, AppContext } from '../../../context';
-import { queryRows } from '../../../database/query';
-import { queryTimePage } from '../../../database/time-page';
+import {
+  findEntityPage,
+  findWithComputed,
+  type SqlExpression,
+} from '../../../database/entity-page';
 import { runInUserTransaction } from '../../../database/transaction';
 import { publishEvent } from '../../../events/publish-event';
 import { createNotFoundError } from '../../../lib/api-error';
+import { hasChangedFields } from '../../../lib/changed-fields';
 import { buildDistanceKmSql } from '../../../lib/distance';
-import { canReadListingAt, SHARED_POSITION } from '../../access/access.conditions';
+import { canReadListingAt, selectAuthor, SHARED_POSITION } from '../../access/access.conditions';
 import { runCommunityWrite, runContentCreation } from '../../access/community-write';
 import { deleteActivities } from '../activity/activity.service';
 import { awardBadges } from '../badges/badge.service';
 import { getOwnGarden } from '../../garden/gardens/garden.service';
+import { GardenEntity } from '../../garden/gardens/garden.entity';
 import { assertOwnPhotos } from '../../account/media/photo.service';
 import { requireGardenId } from '../../access/garden-access';
+import { selectPhoto, type SelectedPhoto } from '../../account/media/photo-selection';
+import { screenContent } from '../review/screening.service';
+import { notifyGuests } from './listing-event.service';
 import { ListingEntity, ThreadEntity } from './listing.entities';
-import { LISTING_COLUMNS, toListing, type ListingRow } from './listing.presenter';
-import { assertValidStart, getExpiryTime, getStartCutoff } from './listing.rules';
+import { toListing } from './listing.presenter';
+import { assertValidStart, getEditEvent, getExpiryAfterEdit, getExpiryTime } from './listing.rules';
 
-/** `$1` is the viewer's user id, `$2` their garden's id and `$3` the current time. */
-const SELECT_VISIBLE_LISTINGS = `
-  SELECT ${LISTING_COLUMNS},
-    ${buildDistanceKmSql(SHARED_POSITION, { lat: 'listings.lat', lng: 'listings.lng' })} AS "distanceKm"
-  FROM listings JOIN gardens ON gardens.id = $2 WHERE ${canReadListingAt('$1', '$3')}`;
+const COMPUTED_COLUMNS = {
+  owner: selectAuthor(':viewerId', 'listings."ownerId"'),
+  photo: selectPhoto('listings."photoId"') as SqlExpression<SelectedPhoto | null>,
+  distanceKm: buildDistanceKmSql(SHARED_POSITION, {
+    lat: 'listings.lat',
+    lng: 'listings.lng',
+  }) as SqlExpression<number>,
+};
 
 export async function getListing(
   context: AppContext,
   actor: Actor,
   id: string,
 ): Promise<NearbyListing> {
-  const [row] = await queryRows<ListingRow>(
-    context.database,
-    `${SELECT_VISIBLE_LISTINGS} AND listings.id = $4`,
-    [actor.userId, requireGardenId(actor), context.clock.now(), id],
+  const [row] = await findWithComputed(
+    createListingBuilder(context, actor).andWhere({ id }),
+    COMPUTED_COLUMNS,
   );
   if (!row) throw createNotFoundError('listing', id);
   return toListing(context, row);
@@ -50,10 +60,10 @@ export async function listOwnListings(
   actor: Actor,
   query: PageQuery,
 ): Promise<Page<NearbyListing>> {
-  const page = await queryTimePage<ListingRow>(context.database, query, {
-    sql: `${SELECT_VISIBLE_LISTINGS} AND listings."ownerId" = $1`,
-    parameters: [actor.userId, requireGardenId(actor), context.clock.now()],
+  const builder = createListingBuilder(context, actor).andWhere({ ownerId: actor.userId });
+  const page = await findEntityPage(builder, query, {
     timeColumn: 'createdAt',
+    computed: COMPUTED_COLUMNS,
   });
   return { ...page, items: page.items.map((row) => toListing(context, row)) };
 }
@@ -64,20 +74,26 @@ export function createListing(
   id: string,
   input: CreateListingInput,
 ): Promise<NearbyListing> {
-  return runContentCreation(context, actor, async (transaction) => {
+  return runContentCreation(context, actor, async (transaction, author) => {
     const { database, clock } = transaction;
     if (await database.existsBy(ListingEntity, { id })) return getListing(transaction, actor, id);
 
     const garden = await getOwnGarden(transaction, actor);
     const createdAt = clock.now();
     const expiresAt = getExpiryTime(createdAt);
-    await assertValidInput(transaction, actor, input, expiresAt);
+    if (input.startsAt) assertValidStart(new Date(input.startsAt), expiresAt, createdAt);
+    if (input.photoId) await assertOwnPhotos(transaction, actor, [input.photoId]);
     await database.insert(ListingEntity, {
       ...input,
       id,
       ownerId: actor.userId,
       lat: garden.roundedLat,
       lng: garden.roundedLng,
+      hidden: await screenContent(transaction, author, {
+        targetType: 'listing',
+        targetId: id,
+        texts: [input.title, input.body],
+      }),
       createdAt,
       expiresAt,
     });
@@ -89,22 +105,34 @@ export function updateListing(
   context: AppContext,
   actor: Actor,
   id: string,
-  changes: UpdateListingInput,
+  { state, ...input }: UpdateListingInput,
 ): Promise<NearbyListing> {
-  return runCommunityWrite(context, actor, async (transaction) => {
-    const { database, clock } = transaction;
-    const listing = await getOwnListing(transaction, actor, id);
-    await assertValidInput(transaction, actor, changes, listing.expiresAt);
-    await database.update(ListingEntity, { id }, { ...changes, editedAt: clock.now() });
-    if (changes.state === 'taken') {
+  return runCommunityWrite(context, actor, async (transaction, author) => {
+    const now = transaction.clock.now();
+    const saved = await lockOwnListing(transaction, actor, id);
+    const { title = saved.title, body = saved.body, startsAt = saved.startsAt } = input;
+    const content = { ...input, startsAt: startsAt === null ? null : new Date(startsAt) };
+    const edited = { ...saved, ...content, state: state ?? saved.state };
+    edited.expiresAt = getExpiryAfterEdit(saved, edited, now);
+    if (input.photoId) await assertOwnPhotos(transaction, actor, [input.photoId]);
+    if (hasChangedFields(saved, content)) edited.editedAt = now;
+    if (hasChangedFields(saved, { title, body })) {
+      edited.hidden = await screenContent(transaction, author, {
+        targetType: 'listing',
+        targetId: id,
+        texts: [title, body],
+      });
+    }
+
+    await saveListing(transaction, saved, edited);
+    if (state === 'taken') {
       await awardBadges(transaction, actor.userId, ['sharedCuttingCount']);
     }
-    await publishListingChange(transaction, listing);
     return getListing(transaction, actor, id);
   });
 }
 
-/** Opens the listing for a full lifetime from now, and drops a start time that is over. */
+/** Opens the listing for a full lifetime from now. An open garden that is over needs an edit. */
 export function renewListing(
   context: AppContext,
   actor: Actor,
@@ -112,18 +140,10 @@ export function renewListing(
 ): Promise<NearbyListing> {
   return runCommunityWrite(context, actor, async (transaction) => {
     const now = transaction.clock.now();
-    const listing = await getOwnListing(transaction, actor, id);
-    const isUpcoming = listing.startsAt !== null && listing.startsAt > getStartCutoff(now);
-    await transaction.database.update(
-      ListingEntity,
-      { id },
-      {
-        state: 'open',
-        expiresAt: getExpiryTime(now),
-        startsAt: isUpcoming ? listing.startsAt : null,
-      },
-    );
-    await publishListingChange(transaction, listing);
+    const saved = await lockOwnListing(transaction, actor, id);
+    const renewed: ListingEntity = { ...saved, state: 'open', expiresAt: getExpiryTime(now) };
+    const expiresAt = getExpiryAfterEdit(saved, renewed, now);
+    await saveListing(transaction, saved, { ...renewed, expiresAt });
     return getListing(transaction, actor, id);
   });
 }
@@ -131,8 +151,9 @@ export function renewListing(
 /** Also deletes the listing's threads. */
 export function deleteListing(context: AppContext, actor: Actor, id: string): Promise<void> {
   return runInUserTransaction(context, actor.userId, async (transaction) => {
-    const listing = await getOwnListing(transaction, actor, id);
+    const listing = await lockOwnListing(transaction, actor, id);
     const threads = await transaction.database.findBy(ThreadEntity, { listingId: id });
+    await notifyGuests(transaction, listing, { type: 'deleted' });
     await transaction.database.delete(ListingEntity, { id });
     await deleteActivities(transaction, { subjectId: Any(threads.map((thread) => thread.id)) });
     await publishListingChange(transaction, listing);
@@ -147,22 +168,32 @@ export function publishListingChange(
   return publishEvent(
     context,
     { type: 'listingChanged', listingId: id },
-    { channels: [`listing:${id}`], authorId: ownerId },
+    { channels: ['nearby', `listing:${id}`], authorId: ownerId },
   );
 }
 
-async function getOwnListing({ database }: AppContext, actor: Actor, id: string) {
-  const listing = await database.findOneBy(ListingEntity, { id, ownerId: actor.userId });
+async function lockOwnListing({ database }: AppContext, actor: Actor, id: string) {
+  const listing = await database.findOne(ListingEntity, {
+    where: { id, ownerId: actor.userId },
+    lock: { mode: 'for_no_key_update' },
+  });
   if (!listing) throw createNotFoundError('listing', id);
   return listing;
 }
 
-async function assertValidInput(
-  context: AppContext,
-  actor: Actor,
-  { photoId, startsAt }: UpdateListingInput,
-  expiresAt: Date,
-): Promise<void> {
-  if (startsAt) assertValidStart(new Date(startsAt), expiresAt, context.clock.now());
-  if (photoId) await assertOwnPhotos(context, actor, [photoId]);
+async function saveListing(transaction: AppContext, saved: ListingEntity, edited: ListingEntity) {
+  await transaction.database.save(ListingEntity, edited);
+  const event = getEditEvent(saved, edited);
+  if (event) await notifyGuests(transaction, edited, event);
+  await publishListingChange(transaction, edited);
+}
+
+/** The listings that the actor may read, joined to the actor's garden for the distance. */
+function createListingBuilder({ database, clock }: AppContext, actor: Actor) {
+  return database
+    .createQueryBuilder(ListingEntity, 'listings')
+    .innerJoin(GardenEntity, 'gardens', 'gardens.id = :gardenId', {
+      gardenId: requireGardenId(actor),
+    })
+    .where(canReadListingAt(':viewerId', ':now'), { viewerId: actor.userId, now: clock.now() });
 }

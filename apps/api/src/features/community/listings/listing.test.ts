@@ -13,8 +13,7 @@ import { startSuiteServer } from '../../../../../../test/support/suite-server';
 import { ATHENS } from '../../../../../../test/support/test-server';
 
 const server = await startSuiteServer();
-const [owner, ...reporters] = await createMembers(server, 4);
-const [viewer] = reporters;
+const [owner, viewer] = await createMembers(server, 2);
 
 const listNearby = (query = '', client = viewer) => listItems(client, `/listings?${query}`);
 const getTimeInDays = (dayCount) =>
@@ -103,7 +102,8 @@ describe('an open garden', () => {
   test.each([
     [31, 'dateAfterExpiry'],
     [-2, 'dateInPast'],
-  ])('%i days from now is refused with %s', async (dayCount, code) => {
+    [-0.05, 'dateInPast'],
+  ])('%f days from now is refused with %s', async (dayCount, code) => {
     const input = { type: 'openGarden', startsAt: getTimeInDays(dayCount) };
 
     await expect(addListing(owner, input)).rejects.toMatchObject({ code });
@@ -116,6 +116,23 @@ describe('an open garden', () => {
     const request = owner.patch(`/listings/${id}`, { startsAt: getTimeInDays(11) });
 
     await expect(request).rejects.toMatchObject({ code: 'dateAfterExpiry' });
+  });
+
+  test('that is over cannot be renewed without a new date', async () => {
+    const { id } = await addListing(owner, { type: 'openGarden', startsAt: getTimeInDays(1) });
+    server.clock.advanceBy(3 * MS_PER_DAY);
+
+    await expect(owner.post(`/listings/${id}/renew`)).rejects.toMatchObject({ code: 'dateInPast' });
+    expect(await listNearby()).toEqual([]);
+  });
+
+  test('is renewed by a new date after its 30 days', async () => {
+    const { id } = await addListing(owner, { type: 'openGarden', startsAt: getTimeInDays(1) });
+    server.clock.advanceBy(31 * MS_PER_DAY);
+
+    await owner.patch(`/listings/${id}`, { startsAt: getTimeInDays(20) });
+
+    expect(await listNearby()).toMatchObject([{ id, isExpired: false }]);
   });
 
   test('leaves Nearby a day after it starts', async () => {
@@ -176,7 +193,8 @@ describe('Nearby', () => {
     ['the viewer blocks its owner', () => viewer.put(`/blocks/${owner.userId}`)],
     [
       'three users report it',
-      (targetId) => addReports(reporters, { targetType: 'listing', targetId }),
+      async (targetId) =>
+        addReports(await createMembers(server, 3), { targetType: 'listing', targetId }),
     ],
     ['it is deleted', (id) => owner.delete(`/listings/${id}`)],
   ])('loses a listing when %s', async (_name, applyChange) => {

@@ -1,17 +1,25 @@
-import type { Page, PageQuery, ThreadMessage, ThreadMessageInput } from '@plotling/contract';
+import type {
+  ContentChange,
+  Page,
+  PageQuery,
+  ThreadMessage,
+  ThreadMessageInput,
+} from '@plotling/contract';
 import { Not } from 'typeorm';
 import type { Actor, AppContext } from '../../../context';
 import { formatTimestamps } from '../../../database/content-columns';
-import { queryTimePage } from '../../../database/time-page';
+import { findEntityPage } from '../../../database/entity-page';
 import { runInTransaction } from '../../../database/transaction';
 import { publishEvent } from '../../../events/publish-event';
+import { ApiError } from '../../../lib/api-error';
 import { canSeeContent } from '../../access/access.conditions';
-import { assertVisible, lockVisible } from '../../access/access.service';
+import { findOwnerIds, lockVisible } from '../../access/access.queries';
+import { assertVisible } from '../../access/access.service';
 import { runContentCreation } from '../../access/community-write';
-import { deleteActivities, recordActivity } from '../activity/activity.service';
+import { deleteActivities, notifyViewers } from '../activity/activity.service';
+import { screenContent } from '../review/screening.service';
 import { ListingEntity, ThreadEntity, ThreadMessageEntity } from './listing.entities';
 import { assertListingOpen } from './listing.rules';
-import { getThread } from './thread.service';
 
 /** Newest first. */
 export async function listMessages(
@@ -21,12 +29,11 @@ export async function listMessages(
   query: PageQuery,
 ): Promise<Page<ThreadMessage>> {
   await assertVisible(context, actor, { type: 'thread', id: threadId });
-  const page = await queryTimePage<ThreadMessageEntity>(context.database, query, {
-    sql: `SELECT * FROM thread_messages
-      WHERE "threadId" = $2 AND ${canSeeContent('$1', 'thread_messages')}`,
-    parameters: [actor.userId, threadId],
-    timeColumn: 'createdAt',
-  });
+  const builder = context.database
+    .createQueryBuilder(ThreadMessageEntity, 'thread_messages')
+    .where({ threadId })
+    .andWhere(canSeeContent(':viewerId', 'thread_messages'), { viewerId: actor.userId });
+  const page = await findEntityPage(builder, query, { timeColumn: 'createdAt' });
   return { ...page, items: page.items.map(formatTimestamps) };
 }
 
@@ -37,25 +44,36 @@ export function createMessage(
   id: string,
   { threadId, text }: ThreadMessageInput & { threadId: string },
 ): Promise<ThreadMessage> {
-  return runContentCreation(context, actor, async (transaction) => {
+  return runContentCreation(context, actor, async (transaction, author) => {
     const { database, clock } = transaction;
     const firstAttempt = await database.findOneBy(ThreadMessageEntity, { id });
     if (firstAttempt) return formatTimestamps(firstAttempt);
 
-    await lockVisible(transaction, actor, { type: 'thread', id: threadId });
-    const thread = await getThread(transaction, actor, threadId);
-    const createdAt = clock.now();
-    if (thread.lastMessageAt === null) {
-      const listing = await database.findOneByOrFail(ListingEntity, { id: thread.listing.id });
-      assertListingOpen(listing, createdAt);
-    }
+    const parent = { type: 'thread', id: threadId } as const;
+    const thread = await lockVisible<ThreadEntity>(transaction, actor, parent);
+    const listing = await database.findOneByOrFail(ListingEntity, { id: thread.listingId });
+    if (listing.hidden) throw new ApiError('listingClosed', `listing ${listing.id} is hidden`);
+    if (thread.lastMessageAt === null) assertListingOpen(listing, clock.now());
 
-    const message = { id, threadId: thread.id, authorId: actor.userId, text, hidden: false };
-    await database.insert(ThreadMessageEntity, { ...message, createdAt });
-    await database.update(ThreadEntity, { id: threadId }, { lastMessageAt: createdAt });
-    await notifyRecipient(transaction, thread.partner.id, message);
-    await publishMessageChange(transaction, message);
-    return { ...message, createdAt: createdAt.toISOString() };
+    const message: ThreadMessageEntity = {
+      id,
+      threadId: thread.id,
+      authorId: actor.userId,
+      text,
+      event: null,
+      hidden: await screenContent(transaction, author, {
+        targetType: 'message',
+        targetId: id,
+        texts: [text],
+        parent,
+      }),
+      isRead: false,
+      createdAt: clock.now(),
+      editedAt: null,
+    };
+    await database.insert(ThreadMessageEntity, message);
+    await propagateMessageChange(transaction, message, 'created');
+    return formatTimestamps(message);
   });
 }
 
@@ -71,10 +89,25 @@ export function markThreadRead(context: AppContext, actor: Actor, threadId: stri
   });
 }
 
-export function publishMessageChange(
-  context: AppContext,
-  { threadId }: Pick<ThreadMessage, 'id' | 'threadId'>,
+export async function propagateMessageChange(
+  transaction: AppContext,
+  message: ThreadMessageEntity,
+  change: ContentChange,
 ): Promise<void> {
+  const { id, threadId } = message;
+  if (change === 'removed') await deleteActivities(transaction, { sourceId: id });
+  if (change === 'created' && !message.hidden) {
+    await transaction.database.update(
+      ThreadEntity,
+      { id: threadId },
+      { lastMessageAt: transaction.clock.now() },
+    );
+    await notifyRecipient(transaction, message);
+  }
+  await publishThreadChange(transaction, threadId);
+}
+
+export function publishThreadChange(context: AppContext, threadId: string): Promise<void> {
   return publishEvent(
     context,
     { type: 'threadChanged', threadId },
@@ -85,16 +118,10 @@ export function publishMessageChange(
 /** The recipient's activity list keeps only the newest message of a thread. */
 async function notifyRecipient(
   transaction: AppContext,
-  userId: string,
-  { id, threadId, authorId, text }: Omit<ThreadMessage, 'createdAt'>,
+  { id, threadId, authorId, text }: ThreadMessageEntity,
 ): Promise<void> {
-  await deleteActivities(transaction, { userId, subjectId: threadId });
-  await recordActivity(transaction, {
-    userId,
-    kind: 'message',
-    actorId: authorId,
-    subjectId: threadId,
-    sourceId: id,
-    text,
-  });
+  const notice = { kind: 'message', actorId: authorId, subjectId: threadId } as const;
+  const participantIds = await findOwnerIds(transaction, { type: 'thread', id: threadId });
+  await deleteActivities(transaction, notice);
+  await notifyViewers(transaction, participantIds, { type: 'message', id }, { ...notice, text });
 }

@@ -12,10 +12,15 @@ import { createPage, decodeCursor } from '../../../database/keyset';
 import { queryPreparedRows } from '../../../database/prepared-query';
 import { buildDistanceKmSql } from '../../../lib/distance';
 import { buildRingSource, listSearchRings } from '../../../lib/search-rings';
-import { canFindListing } from '../../access/access.conditions';
+import { canFindListing, selectAuthor } from '../../access/access.conditions';
+import { selectPhoto } from '../../account/media/photo-selection';
 import { getOwnGarden } from '../../garden/gardens/garden.service';
-import { LISTING_COLUMNS, toListing, type ListingRow } from './listing.presenter';
+import { toListing, type ListingRow } from './listing.presenter';
 import { getStartCutoff } from './listing.rules';
+
+/** Every column of `ListingRow` except `distanceKm`. `$1` is the viewer's user id. */
+const LISTING_COLUMNS = `listings.*, ${selectAuthor('$1', 'listings."ownerId"')} AS owner,
+  ${selectPhoto('listings."photoId"')} AS photo`;
 
 const sortKeySchema = z.tuple([z.coerce.number(), idSchema]);
 

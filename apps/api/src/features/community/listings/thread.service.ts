@@ -1,60 +1,53 @@
 import { randomUUID } from 'node:crypto';
 import type { Page, Thread, ThreadQuery } from '@plotling/contract';
+import { Any, Brackets, IsNull, Not } from 'typeorm';
 import type { Actor, AppContext } from '../../../context';
-import { queryRows } from '../../../database/query';
-import { queryTimePage } from '../../../database/time-page';
+import { findEntityPage, findWithComputed } from '../../../database/entity-page';
 import { ApiError, createNotFoundError } from '../../../lib/api-error';
 import { createExcerpt } from '../../../lib/excerpt';
-import { canSeeThread, selectAuthor } from '../../access/access.conditions';
-import { lockVisible } from '../../access/access.service';
+import { canSeeThread } from '../../access/access.conditions';
+import { lockVisible } from '../../access/access.queries';
 import { runCommunityWrite } from '../../access/community-write';
-import { ThreadEntity, type ListingEntity } from './listing.entities';
-import { assertListingOpen } from './listing.rules';
+import { ListingEntity, ThreadEntity } from './listing.entities';
+import { assertListingOpen, isListingExpired } from './listing.rules';
+import { THREAD_COLUMNS, type ThreadRow } from './thread.queries';
 
-interface ThreadRow extends ThreadEntity, Pick<Thread, 'listing' | 'partner' | 'unreadCount'> {
-  lastText: string | null;
-}
-
-const PARTNER_ID =
-  'CASE WHEN threads."guestId" = $1 THEN listings."ownerId" ELSE threads."guestId" END';
-const SHOWN_MESSAGES =
-  'thread_messages WHERE "threadId" = threads.id AND NOT thread_messages.hidden';
-
-const SELECT_VISIBLE_THREADS = `
-  SELECT threads.*, ${selectAuthor('$1', PARTNER_ID)} AS partner,
-    json_build_object(
-      'id', listings.id, 'ownerId', "ownerId", 'type', type, 'title', title, 'state', state
-    ) AS listing,
-    (SELECT text FROM ${SHOWN_MESSAGES} ORDER BY "createdAt" DESC, id DESC LIMIT 1) AS "lastText",
-    (SELECT count(*)::int FROM ${SHOWN_MESSAGES} AND "authorId" <> $1 AND NOT "isRead") AS "unreadCount"
-  FROM threads JOIN listings ON listings.id = threads."listingId" WHERE ${canSeeThread('$1')}`;
-
-export async function getThread(
-  { database }: AppContext,
-  actor: Actor,
-  id: string,
-): Promise<Thread> {
-  const sql = `${SELECT_VISIBLE_THREADS} AND threads.id = $2`;
-  const [row] = await queryRows<ThreadRow>(database, sql, [actor.userId, id]);
-  if (!row) throw createNotFoundError('thread', id);
-  return toThread(row);
+export async function getThread(context: AppContext, actor: Actor, id: string): Promise<Thread> {
+  const rows = await findWithComputed(
+    createThreadBuilder(context, actor).andWhere({ id }),
+    THREAD_COLUMNS,
+  );
+  const [thread] = await toThreads(context, actor, rows);
+  if (!thread) throw createNotFoundError('thread', id);
+  return thread;
 }
 
 /** The actor's threads that have a message, the most recently active first. */
 export async function listThreads(
-  { database }: AppContext,
+  context: AppContext,
   actor: Actor,
   query: ThreadQuery,
 ): Promise<Page<Thread>> {
-  const page = await queryTimePage<ThreadRow>(database, query, {
-    // The access condition alone spans two tables, so it cannot use an index.
-    sql: `${SELECT_VISIBLE_THREADS}
-      AND ("guestId" = $1 OR "listingId" = ANY(ARRAY(SELECT id FROM listings WHERE "ownerId" = $1)))
-      AND "lastMessageAt" IS NOT NULL AND ($2::uuid IS NULL OR "listingId" = $2)`,
-    parameters: [actor.userId, query.listingId],
-    timeColumn: 'lastMessageAt',
+  const ownListings = await context.database.find(ListingEntity, {
+    select: { id: true },
+    where: { ownerId: actor.userId },
   });
-  return { ...page, items: page.items.map(toThread) };
+  const builder = createThreadBuilder(context, actor)
+    .andWhere({ lastMessageAt: Not(IsNull()) })
+    // The access condition alone spans two tables, so it cannot use an index.
+    .andWhere(
+      new Brackets((participation) =>
+        participation
+          .where({ guestId: actor.userId })
+          .orWhere({ listingId: Any(ownListings.map((listing) => listing.id)) }),
+      ),
+    );
+  if (query.listingId) builder.andWhere({ listingId: query.listingId });
+  const page = await findEntityPage(builder, query, {
+    timeColumn: 'lastMessageAt',
+    computed: THREAD_COLUMNS,
+  });
+  return { ...page, items: await toThreads(context, actor, page.items) };
 }
 
 /** Returns the actor's thread with the listing's owner, and creates it while the listing is open. */
@@ -80,10 +73,31 @@ export function openThread(context: AppContext, actor: Actor, listingId: string)
   });
 }
 
-function toThread(row: ThreadRow): Thread {
-  return {
-    ...row,
-    excerpt: createExcerpt(row.lastText ?? ''),
-    lastMessageAt: row.lastMessageAt?.toISOString() ?? null,
-  };
+function createThreadBuilder({ database }: AppContext, actor: Actor) {
+  return database
+    .createQueryBuilder(ThreadEntity, 'threads')
+    .innerJoin(ListingEntity, 'listings', 'listings.id = threads.listingId')
+    .where(canSeeThread(':viewerId'), { viewerId: actor.userId });
+}
+
+async function toThreads(
+  { database, clock }: AppContext,
+  actor: Actor,
+  rows: ThreadRow[],
+): Promise<Thread[]> {
+  const listings = await database.findBy(ListingEntity, {
+    id: Any(rows.map((row) => row.listingId)),
+  });
+  return rows.flatMap((row) => {
+    const listing = listings.find(({ id }) => id === row.listingId);
+    if (!listing) return [];
+    const title = listing.hidden && row.guestId === actor.userId ? '' : listing.title;
+    return {
+      ...row,
+      listing: { ...listing, title, isExpired: isListingExpired(listing, clock.now()) },
+      excerpt: createExcerpt(row.lastMessage?.text ?? ''),
+      lastEvent: row.lastMessage?.event ?? null,
+      lastMessageAt: row.lastMessageAt?.toISOString() ?? null,
+    };
+  });
 }

@@ -1,4 +1,5 @@
-import { beforeEach, expect, test } from 'vitest';
+import { MS_PER_DAY } from '@plotling/contract';
+import { beforeEach, describe, expect, test } from 'vitest';
 import {
   addReports,
   createMembers,
@@ -20,6 +21,7 @@ let listing;
 let thread;
 
 beforeEach(async () => {
+  server.clock.setTime(new Date());
   await server.context.database.query(
     'DELETE FROM listings; DELETE FROM blocks; DELETE FROM activities',
   );
@@ -126,4 +128,90 @@ test('a moderator receives a reported message and no other', async () => {
   const queue = await listItems(moderator, '/reports');
   expect(queue).toMatchObject([{ text: 'Buy my seeds', contextTitle: listing.title }]);
   expect(JSON.stringify(queue)).not.toContain('Unreported');
+});
+
+describe('the guest of an open garden', () => {
+  const getTimeInDays = (dayCount) => new Date(Date.now() + dayCount * MS_PER_DAY).toISOString();
+  const startsAt = getTimeInDays(9);
+  const editListing = (changes) => owner.patch(`/listings/${listing.id}`, changes);
+
+  beforeEach(async () => {
+    await editListing({ type: 'openGarden', startsAt: getTimeInDays(2) });
+    await addMessage(guest, thread.id);
+  });
+
+  test.each([
+    [{ type: 'rescheduled', startsAt }, () => editListing({ startsAt })],
+    [{ type: 'closed' }, () => editListing({ state: 'closed' })],
+    [
+      { type: 'relocated' },
+      () => owner.patch(`/gardens/${owner.garden.id}`, { lat: 51.4, lng: 12.4 }),
+    ],
+  ])('gets a line and a notice for %j', async (event, applyChange) => {
+    await applyChange();
+
+    expect(await listItems(guest, `/threads/${thread.id}/messages`)).toMatchObject([
+      { event },
+      { event: null },
+    ]);
+    expect(await listItems(guest, '/activity')).toMatchObject([
+      { kind: 'listingEvent', subjectId: thread.id, details: { listingEvent: event } },
+    ]);
+  });
+
+  test('is not told of a corrected title', async () => {
+    await editListing({ title: 'Open day' });
+
+    expect(await listItems(guest, '/activity')).toEqual([]);
+  });
+
+  test('is told when it is deleted', async () => {
+    await owner.delete(`/listings/${listing.id}`);
+
+    expect(await listItems(guest, '/activity')).toMatchObject([
+      { excerpt: listing.title, details: { listingEvent: { type: 'deleted' } } },
+    ]);
+  });
+});
+
+describe.each([
+  ['owner', owner],
+  ['guest', guest],
+])('the %s', (_role, participant) => {
+  const hideListing = () =>
+    server.context.database.update('listings', { id: listing.id }, { hidden: true });
+
+  beforeEach(async () => {
+    await addMessage(guest, thread.id);
+  });
+
+  test('sees that the listing is hidden', async () => {
+    await hideListing();
+
+    expect(await participant.get(`/threads/${thread.id}`)).toMatchObject({
+      listing: { hidden: true, title: participant === owner ? listing.title : '' },
+    });
+  });
+
+  test('cannot write while the listing is hidden', async () => {
+    await hideListing();
+
+    await expect(addMessage(participant, thread.id)).rejects.toMatchObject({
+      code: 'listingClosed',
+    });
+  });
+
+  test('sees that the listing has expired', async () => {
+    server.clock.advanceBy(31 * MS_PER_DAY);
+
+    expect(await participant.get(`/threads/${thread.id}`)).toMatchObject({
+      listing: { isExpired: true },
+    });
+  });
+
+  test('cannot write once the listing is deleted', async () => {
+    await owner.delete(`/listings/${listing.id}`);
+
+    await expect(addMessage(participant, thread.id)).rejects.toMatchObject({ code: 'notFound' });
+  });
 });

@@ -1,52 +1,61 @@
+import { Any, Not } from 'typeorm';
 import type { AppContext } from '../../../context';
-import { queryRows } from '../../../database/query';
 import { publishEvent } from '../../../events/publish-event';
-import { IS_POST_ON_MAP, SHARED_POSITION } from '../../access/access.conditions';
-import { getWindowStart, GRID_UNITS_PER_DEGREE } from './map-grid.rules';
+import { IS_POST_ON_MAP } from '../../access/access.conditions';
+import { GardenEntity } from '../../garden/gardens/garden.entity';
+import { getWindowStart, toCellIndex } from './map-grid.rules';
 import { MapPinEntity } from './map.entities';
-
-/** `$1` is the owner's user id and `$2` the start of the longest window. */
-const SELECT_EXPECTED_PINS = `
-  SELECT posts.id, posts."gardenId", gardens."ownerId", posts.kind, posts."createdAt",
-    round(${SHARED_POSITION.lng} * ${GRID_UNITS_PER_DEGREE})::int AS "gridX",
-    round(${SHARED_POSITION.lat} * ${GRID_UNITS_PER_DEGREE})::int AS "gridY"
-  FROM posts JOIN gardens ON gardens.id = posts."gardenId"
-  WHERE gardens."ownerId" = $1 AND posts."createdAt" > $2 AND ${IS_POST_ON_MAP}`;
 
 /** Call it in every transaction that changes a garden's position or what it shows on the map. */
 export async function syncMapPins(transaction: AppContext, gardenId: string): Promise<void> {
   const { database, clock } = transaction;
   // The lock orders the owner's changes and a moderator's.
-  const [garden] = await queryRows<{ ownerId: string }>(
-    database,
-    'SELECT "ownerId" FROM gardens WHERE id = $1 FOR NO KEY UPDATE',
-    [gardenId],
-  );
+  const garden = await database.findOne(GardenEntity, {
+    where: { id: gardenId },
+    lock: { mode: 'for_no_key_update' },
+  });
   if (!garden) return;
 
-  const parameters = [garden.ownerId, getWindowStart('7d', clock.now())];
-  const deletedPins = await queryRows(
-    database,
-    `DELETE FROM map_pins WHERE "ownerId" = $1 AND (id, "gridX", "gridY") NOT IN (
-       SELECT id, "gridX", "gridY" FROM (${SELECT_EXPECTED_PINS}) expected
-     ) RETURNING id`,
-    parameters,
+  const { ownerId } = garden;
+  const gridX = toCellIndex(garden.roundedLng, 0);
+  const gridY = toCellIndex(garden.roundedLat, 0);
+  const posts = await listPostsOnMap(transaction, gardenId, getWindowStart('7d', clock.now()));
+  const postIds = new Set(posts.map((post) => post.id));
+  const pins = await database.findBy(MapPinEntity, { ownerId });
+  const currentIds = new Set(
+    pins
+      .filter((pin) => postIds.has(pin.id) && pin.gridX === gridX && pin.gridY === gridY)
+      .map((pin) => pin.id),
   );
-  const insertedPins = await queryRows(
-    database,
-    `INSERT INTO map_pins (id, "gardenId", "ownerId", type, "createdAt", "gridX", "gridY")
-     ${SELECT_EXPECTED_PINS} ON CONFLICT DO NOTHING RETURNING id`,
-    parameters,
+  if (currentIds.size === pins.length && currentIds.size === posts.length) return;
+
+  await database.delete(MapPinEntity, { ownerId, id: Not(Any([...currentIds])) });
+  await database.insert(
+    MapPinEntity,
+    posts
+      .filter((post) => !currentIds.has(post.id))
+      .map((post) => ({ ...post, gardenId, ownerId, gridX, gridY })),
   );
-  if (deletedPins.length + insertedPins.length > 0) {
-    await publishMapChange(transaction, garden.ownerId);
-  }
+  await publishMapChange(transaction, ownerId);
 }
 
-/** Call it before deleting a post or, without `id`, a user. Foreign keys then delete the pins. */
+/** The table is named, since the posts feature imports this one. */
+function listPostsOnMap({ database }: AppContext, gardenId: string, since: Date) {
+  return database
+    .createQueryBuilder(GardenEntity, 'gardens')
+    .innerJoin('posts', 'posts', 'posts.gardenId = gardens.id')
+    .select('posts.id', 'id')
+    .addSelect('posts.kind', 'type')
+    .addSelect('posts.createdAt', 'createdAt')
+    .where({ id: gardenId })
+    .andWhere(`${IS_POST_ON_MAP} AND posts.createdAt > :since`, { since })
+    .getRawMany<Pick<MapPinEntity, 'id' | 'type' | 'createdAt'>>();
+}
+
+/** Call it before deleting a post. A foreign key then deletes its pin. */
 export async function publishPinRemoval(
   transaction: AppContext,
-  pin: { id?: string; ownerId: string },
+  pin: { id: string; ownerId: string },
 ): Promise<void> {
   const isOnMap = await transaction.database.existsBy(MapPinEntity, pin);
   if (isOnMap) await publishMapChange(transaction, pin.ownerId);

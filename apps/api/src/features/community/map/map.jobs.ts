@@ -1,25 +1,25 @@
+import { Any, LessThanOrEqual, type EntityManager, type FindOptionsWhere } from 'typeorm';
 import { compactCounters } from '../../../database/delta-counters';
 import type { JobDefinition } from '../../../jobs/job';
 import { getWindowStart } from './map-grid.rules';
-import type { MapCellEntity } from './map.entities';
+import { MapPinEntity, type MapCellEntity } from './map.entities';
 
 /** Keeps map reads cheap. Their results are the same whether or not it has run. */
 export const compactMapJob: JobDefinition = {
   name: 'compact-map',
   cron: '*/5 * * * *',
   async run({ database, clock }) {
-    // SKIP LOCKED leaves pins that a user is changing to the next run, which rules out a deadlock.
-    await database.query(
-      `DELETE FROM map_pins
-       WHERE id IN (SELECT id FROM map_pins WHERE "createdAt" <= $1 FOR UPDATE SKIP LOCKED)`,
-      [getWindowStart('7d', clock.now())],
-    );
-    await database.query(
-      `UPDATE map_pins SET "isRecent" = false WHERE id IN (
-         SELECT id FROM map_pins WHERE "isRecent" AND "createdAt" <= $1 FOR UPDATE SKIP LOCKED
-       )`,
-      [getWindowStart('24h', clock.now())],
-    );
+    await database.transaction(async (transaction) => {
+      const expiredIds = await lockIdlePins(transaction, {
+        createdAt: LessThanOrEqual(getWindowStart('7d', clock.now())),
+      });
+      await transaction.delete(MapPinEntity, { id: Any(expiredIds) });
+      const agedIds = await lockIdlePins(transaction, {
+        isRecent: true,
+        createdAt: LessThanOrEqual(getWindowStart('24h', clock.now())),
+      });
+      await transaction.update(MapPinEntity, { id: Any(agedIds) }, { isRecent: false });
+    });
     await compactCounters<MapCellEntity>(database, {
       table: 'map_cells',
       keyColumns: ['level', 'cellY', 'cellX', 'type', 'isRecent'],
@@ -28,3 +28,13 @@ export const compactMapJob: JobDefinition = {
     });
   },
 };
+
+/** Leaves pins that a user is changing to the next run, which rules out a deadlock. */
+async function lockIdlePins(transaction: EntityManager, where: FindOptionsWhere<MapPinEntity>) {
+  const pins = await transaction.find(MapPinEntity, {
+    select: { id: true },
+    where,
+    lock: { mode: 'pessimistic_write', onLocked: 'skip_locked' },
+  });
+  return pins.map((pin) => pin.id);
+}

@@ -1,35 +1,25 @@
-import { randomUUID } from 'node:crypto';
-import type {
-  ModerationAction,
-  ModerationDecision,
-  Page,
-  PageQuery,
-  ReportReason,
-  ReportTarget,
-} from '@plotling/contract';
+import type { ModerationAction, ModerationDecision, Page, PageQuery } from '@plotling/contract';
 import { Not } from 'typeorm';
 import type { Actor, AppContext } from '../../../context';
-import { queryTimePage } from '../../../database/time-page';
+import { findEntityPage } from '../../../database/entity-page';
 import { runInTransaction } from '../../../database/transaction';
 import { createNotFoundError } from '../../../lib/api-error';
 import { createExcerpt } from '../../../lib/excerpt';
 import { selectAuthor } from '../../access/access.conditions';
 import { assertModerator } from '../../access/access.service';
-import { deleteActivities, recordActivity } from '../activity/activity.service';
 import { ModerationActionEntity, ReportEntity } from '../review/review.entities';
+import {
+  findLatestAction,
+  notifyAuthor,
+  recordAction,
+  type ContentAction,
+} from '../review/review.service';
+import { IS_LATEST_ACTION } from './moderation-queue.queries';
 import { getDisplayedAuthor } from './reported-content';
-import { lockTarget, setTargetHidden } from './target.queries';
+import { isHiddenBySuspension } from './suspension.service';
+import { applyTargetChange, findTargets, lockTarget } from './target.queries';
 
-type ActionRow = ModerationActionEntity & Pick<ModerationAction, 'author' | 'moderator'>;
-
-interface NewAction extends ReportTarget, Pick<ModerationAction, 'action'> {
-  moderatorId?: string;
-  reason?: ReportReason;
-}
-
-type TargetSummary = Pick<ModerationActionEntity, 'authorId' | 'excerpt'>;
-
-/** A moderator can act only on what was reported. Repeating a decision changes nothing. */
+/** A moderator can act only on what was reported or held. Repeating a decision changes nothing. */
 export function applyDecision(
   context: AppContext,
   actor: Actor,
@@ -42,14 +32,26 @@ export function applyDecision(
   return runInTransaction(context, async (transaction) => {
     const { database } = transaction;
     await lockTarget(transaction, target);
-    const latestOptions = { where: target, order: { createdAt: 'DESC' } } as const;
-    const latestReport = await database.findOne(ReportEntity, latestOptions);
-    const latestAction = await database.findOne(ModerationActionEntity, latestOptions);
+    const latestReport = await database.findOne(ReportEntity, {
+      where: target,
+      order: { createdAt: 'DESC' },
+    });
+    const latestAction = await findLatestAction(transaction, target);
+    const isHeld = latestAction?.action === 'hold';
     // Reports are deleted with their reporters' accounts, so a hidden record may have none left.
-    const summary = latestReport ? summarizeReport(latestReport) : latestAction;
+    const summary = latestReport && !isHeld ? summarizeReport(latestReport) : latestAction;
     if (!summary) throw createNotFoundError(`report on ${target.targetType}`, target.targetId);
 
-    const hasChanged = await setTargetHidden(transaction, target, hidden);
+    const { authorId, excerpt } = summary;
+    const staysHidden =
+      hidden || (await isHiddenBySuspension(transaction, target.targetType, authorId));
+    // Nobody has been told of a held record yet.
+    const restoration = isHeld ? 'created' : 'updated';
+    const hasChanged = await applyTargetChange(
+      transaction,
+      target,
+      staysHidden ? 'removed' : restoration,
+    );
     // Hiding overrules earlier dismissals too, which keeps the record listed under `actioned`.
     const state = hidden ? 'actioned' : 'dismissed';
     const { affected } = await database.update(
@@ -59,10 +61,10 @@ export function applyDecision(
     );
     if (!affected && latestAction?.action === decision.action) return;
 
-    const action = { ...decision, moderatorId: actor.userId };
-    await recordAction(transaction, action, summary);
+    const action = { ...decision, authorId, excerpt, moderatorId: actor.userId };
+    await recordAction(transaction, action);
     // An author is not told of reports that were dismissed without ever hiding anything.
-    if (hasChanged || hidden) await notifyAuthor(transaction, action, summary);
+    if (hasChanged || hidden) await notifyTargetAuthor(transaction, action);
   });
 }
 
@@ -72,11 +74,18 @@ export async function hidePendingReview(
   report: ReportEntity,
 ): Promise<void> {
   const { targetType, targetId, reason } = report;
-  if (!(await setTargetHidden(transaction, report, true))) return;
-  const action: NewAction = { targetType, targetId, reason, action: 'autoHide' };
-  const summary = summarizeReport(report);
-  await recordAction(transaction, action, summary);
-  await notifyAuthor(transaction, action, summary);
+  const latestAction = await findLatestAction(transaction, report);
+  if (latestAction && latestAction.action !== 'restore') return;
+  await applyTargetChange(transaction, report, 'removed');
+  const action: ContentAction = {
+    ...summarizeReport(report),
+    targetType,
+    targetId,
+    reason,
+    action: 'autoHide',
+  };
+  await recordAction(transaction, action);
+  await notifyTargetAuthor(transaction, action);
 }
 
 export async function listActions(
@@ -85,12 +94,16 @@ export async function listActions(
   query: PageQuery,
 ): Promise<Page<ModerationAction>> {
   assertModerator(actor);
-  const page = await queryTimePage<ActionRow>(context.database, query, {
-    sql: `SELECT *, ${selectAuthor('$1', '"authorId"')} AS author,
-        ${selectAuthor('$1', '"moderatorId"')} AS moderator
-      FROM moderation_actions`,
-    parameters: [actor.userId],
+  const builder = context.database
+    .createQueryBuilder(ModerationActionEntity, 'actions')
+    .setParameter('viewerId', actor.userId);
+  const page = await findEntityPage(builder, query, {
     timeColumn: 'createdAt',
+    computed: {
+      author: selectAuthor(':viewerId', 'actions."authorId"'),
+      moderator: selectAuthor(':viewerId', 'actions."moderatorId"'),
+      isLatest: IS_LATEST_ACTION,
+    },
   });
   const items = page.items.map((row) => ({
     ...row,
@@ -100,37 +113,11 @@ export async function listActions(
   return { ...page, items };
 }
 
-function summarizeReport({ authorId, content }: ReportEntity): TargetSummary {
+function summarizeReport({ authorId, content }: ReportEntity) {
   return { authorId, excerpt: createExcerpt(content.title ?? content.text) };
 }
 
-async function recordAction(
-  transaction: AppContext,
-  action: NewAction,
-  { authorId, excerpt }: TargetSummary,
-) {
-  await transaction.database.insert(ModerationActionEntity, {
-    ...action,
-    id: randomUUID(),
-    authorId,
-    excerpt,
-    createdAt: transaction.clock.now(),
-  });
-}
-
-/** Replaces an earlier notice of the same kind, as when a moderator confirms an `autoHide`. */
-async function notifyAuthor(
-  transaction: AppContext,
-  { action, targetType, targetId, reason }: NewAction,
-  { authorId, excerpt }: TargetSummary,
-) {
-  const kind = action === 'restore' ? 'contentRestored' : 'contentHidden';
-  await deleteActivities(transaction, { kind, subjectId: targetId });
-  await recordActivity(transaction, {
-    userId: authorId,
-    kind,
-    subjectId: targetId,
-    text: excerpt,
-    details: { targetType, reason },
-  });
+async function notifyTargetAuthor(transaction: AppContext, action: ContentAction): Promise<void> {
+  const [target] = await findTargets(transaction, action.targetType, [action.targetId]);
+  await notifyAuthor(transaction, action, target?.parent ?? undefined);
 }

@@ -1,61 +1,22 @@
-import type {
-  Author,
-  ModerationItem,
-  ModerationQuery,
-  Page,
-  ReportState,
-  ReportTargetType,
-} from '@plotling/contract';
+import type { ModerationItem, ModerationQuery, Page } from '@plotling/contract';
 import { Any } from 'typeorm';
 import type { Actor, AppContext } from '../../../context';
-import { queryTimePage } from '../../../database/time-page';
-import { selectAuthor } from '../../access/access.conditions';
 import { assertModerator } from '../../access/access.service';
 import { getPhotosById } from '../../account/media/photo.service';
 import { toVideo } from '../../account/media/video.service';
 import { ReportEntity, type ReportedContent } from '../review/review.entities';
 import { getDisplayedAuthor, getOriginalText, restrictToTitle } from './reported-content';
 import { findTargets, type TargetRow } from './target.queries';
+import { listQueueRows, type QueueRow } from './moderation-queue.queries';
 
-/** `id` is the target's id. */
-interface QueueRow {
-  id: string;
-  targetType: ReportTargetType;
-  state: ReportState;
-  createdAt: Date;
-  author: Author;
-  content: ReportedContent;
-}
-
-/** The first report on each target. `$2` is the reports' state. */
-const SELECT_FIRST_REPORTS = `
-  SELECT DISTINCT ON ("targetId") "targetId" AS id,
-    "targetType", state, "createdAt", "authorId", content
-  FROM reports WHERE state = $2 ORDER BY "targetId", "createdAt"`;
-
-/** Hidden targets whose reporters have all deleted their accounts, with the same columns. */
-const SELECT_ORPHANED_TARGETS = `
-  SELECT "targetId", "targetType", $2, "createdAt", "authorId",
-    jsonb_build_object('title', NULL, 'text', excerpt, 'photoIds', '[]'::jsonb, 'videoId', NULL)
-  FROM (
-    SELECT DISTINCT ON ("targetId") * FROM moderation_actions ORDER BY "targetId", "createdAt" DESC
-  ) latest_actions
-  WHERE (action, $2) IN (('autoHide', 'open'), ('hide', 'actioned'))
-    AND NOT EXISTS (SELECT FROM reports WHERE "targetId" = latest_actions."targetId" AND state = $2)`;
-
-/** Reported records, newest first. Only here does a moderator see more than a member does. */
+/** Reported and held records, newest first. Only here does a moderator see more than a member does. */
 export async function listReportedItems(
   context: AppContext,
   actor: Actor,
   query: ModerationQuery,
 ): Promise<Page<ModerationItem>> {
   assertModerator(actor);
-  const page = await queryTimePage<QueueRow>(context.database, query, {
-    sql: `SELECT *, ${selectAuthor('$1', '"authorId"')} AS author
-      FROM ((${SELECT_FIRST_REPORTS}) UNION ALL (${SELECT_ORPHANED_TARGETS})) queue`,
-    parameters: [actor.userId, query.state],
-    timeColumn: 'createdAt',
-  });
+  const page = await listQueueRows(context, actor, query);
   const reports = await context.database.find(ReportEntity, {
     where: { targetId: Any(page.items.map((row) => row.id)), state: query.state },
     order: { createdAt: 'ASC' },
@@ -94,7 +55,9 @@ function toQueueEntry(row: QueueRow, target: TargetRow | undefined, reports: Rep
   const readableTarget = row.state === 'dismissed' ? undefined : target;
   const latestContent = readableTarget?.content ?? row.content;
   const isTitleOnly =
-    row.targetType === 'garden' && reports.every((report) => report.content.isTitleOnly);
+    row.targetType === 'garden' &&
+    !row.holdReason &&
+    reports.every((report) => report.content.isTitleOnly);
   const content = isTitleOnly ? restrictToTitle(latestContent) : latestContent;
   return {
     ...content,
@@ -102,6 +65,7 @@ function toQueueEntry(row: QueueRow, target: TargetRow | undefined, reports: Rep
     targetId: row.id,
     author: getDisplayedAuthor(row),
     hidden: target?.hidden ?? false,
+    holdReason: row.holdReason,
     isDeleted: !target,
     contextTitle: readableTarget?.contextTitle ?? null,
     contextText: readableTarget?.contextText ?? null,

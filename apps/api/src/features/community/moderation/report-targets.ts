@@ -1,14 +1,14 @@
-import type { ContentChange, ReportTargetType } from '@plotling/contract';
+import type { ContentChange, CreateReportInput } from '@plotling/contract';
 import type { AppContext } from '../../../context';
 import type { RecordType } from '../../access/access-policies';
-import { publishCommentChange } from '../comments/comment.service';
-import { publishReplyChange } from '../forum/reply.service';
+import { propagateCommentChange } from '../comments/comment.service';
+import { propagateReplyChange } from '../forum/reply.service';
 import { publishTopicChange } from '../forum/topic.service';
 import type { GardenEntity } from '../../garden/gardens/garden.entity';
-import { propagateGardenChange, publishVisibilityChange } from '../garden-pages/garden.events';
+import { propagateGardenChange, publishAccessChange } from '../garden-pages/garden.events';
 import { publishListingChange } from '../listings/listing.service';
-import { publishMessageChange } from '../listings/message.service';
-import { propagatePostChange } from '../posts/post.service';
+import { propagateMessageChange } from '../listings/message.service';
+import { propagatePostChange } from '../posts/post.events';
 
 interface TargetDefinition {
   /** The access policy that a reporter must pass. Its table has the columns `id` and `hidden`. */
@@ -22,14 +22,16 @@ interface TargetDefinition {
     videoId?: string;
     contextTitle?: string;
     contextText?: string;
+    /** The arguments of `json_build_object` for an activity's `parent`. */
+    parent?: string;
   };
   /** For a record that belongs to a user who did not write it. */
   isReportableByAuthor?: boolean;
   /** Receives the table's whole row after it was hidden or restored. */
-  publishChange?(context: AppContext, row: { id: string }, change: ContentChange): Promise<void>;
+  propagateChange?(context: AppContext, row: { id: string }, change: ContentChange): Promise<void>;
 }
 
-export const REPORT_TARGETS: Record<ReportTargetType, TargetDefinition> = {
+export const REPORT_TARGETS: Record<CreateReportInput['targetType'], TargetDefinition> = {
   answer: {
     recordType: 'answer',
     columns: { authorId: 'chat_messages."userId"', text: 'chat_messages.text' },
@@ -43,9 +45,9 @@ export const REPORT_TARGETS: Record<ReportTargetType, TargetDefinition> = {
       text: 'gardens.description',
       photoIds: 'ARRAY[gardens."coverPhotoId"]',
     },
-    async publishChange(context, garden: GardenEntity) {
+    async propagateChange(context, garden: GardenEntity) {
       await propagateGardenChange(context, garden);
-      await publishVisibilityChange(context, garden);
+      await publishAccessChange(context, garden.ownerId);
     },
   },
   post: {
@@ -58,7 +60,7 @@ export const REPORT_TARGETS: Record<ReportTargetType, TargetDefinition> = {
       videoId: 'posts."videoId"',
       contextTitle: 'gardens.name',
     },
-    publishChange: propagatePostChange,
+    propagateChange: propagatePostChange,
   },
   comment: {
     recordType: 'comment',
@@ -67,8 +69,10 @@ export const REPORT_TARGETS: Record<ReportTargetType, TargetDefinition> = {
       text: 'comments.text',
       contextTitle: 'gardens.name',
       contextText: 'posts.text',
+      parent: `'type', CASE WHEN posts.id IS NULL THEN 'garden' ELSE 'post' END,
+        'id', coalesce(posts.id, gardens.id)`,
     },
-    publishChange: publishCommentChange,
+    propagateChange: propagateCommentChange,
   },
   topic: {
     recordType: 'topic',
@@ -78,7 +82,7 @@ export const REPORT_TARGETS: Record<ReportTargetType, TargetDefinition> = {
       text: 'forum_topics.body',
       photoIds: 'ARRAY[forum_topics."photoId"]',
     },
-    publishChange: publishTopicChange,
+    propagateChange: publishTopicChange,
   },
   reply: {
     recordType: 'reply',
@@ -87,8 +91,9 @@ export const REPORT_TARGETS: Record<ReportTargetType, TargetDefinition> = {
       text: 'forum_replies.body',
       contextTitle: 'forum_topics.title',
       contextText: 'forum_topics.body',
+      parent: `'type', 'topic', 'id', forum_topics.id`,
     },
-    publishChange: publishReplyChange,
+    propagateChange: propagateReplyChange,
   },
   listing: {
     recordType: 'listing',
@@ -98,7 +103,7 @@ export const REPORT_TARGETS: Record<ReportTargetType, TargetDefinition> = {
       text: 'listings.body',
       photoIds: 'ARRAY[listings."photoId"]',
     },
-    publishChange: publishListingChange,
+    propagateChange: publishListingChange,
   },
   message: {
     recordType: 'message',
@@ -106,7 +111,8 @@ export const REPORT_TARGETS: Record<ReportTargetType, TargetDefinition> = {
       authorId: 'thread_messages."authorId"',
       text: 'thread_messages.text',
       contextTitle: 'listings.title',
+      parent: `'type', 'thread', 'id', threads.id`,
     },
-    publishChange: publishMessageChange,
+    propagateChange: propagateMessageChange,
   },
 };

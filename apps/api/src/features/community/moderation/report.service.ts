@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import type { CreateReportInput } from '@plotling/contract';
+import type { CreateReportInput, ReportReceipt } from '@plotling/contract';
 import type { Actor, AppContext } from '../../../context';
 import { ApiError, createNotFoundError } from '../../../lib/api-error';
-import { assertVisible, isVisible } from '../../access/access.service';
+import { isVisible } from '../../access/access.queries';
+import { assertVisible } from '../../access/access.service';
 import { runCommunityWrite } from '../../access/community-write';
+import { requestReview } from '../review/review.service';
 import { hidePendingReview } from './moderation-action.service';
 import { ReportEntity, type ReportedContent } from '../review/review.entities';
 import { REPORT_TARGETS } from './report-targets';
@@ -13,12 +15,12 @@ import { findTargets, lockTarget } from './target.queries';
 
 const HIDING_REPORT_COUNT = 3;
 
-/** A repeated report succeeds and changes nothing. */
+/** A repeated report changes nothing, and returns the state of the first. */
 export function createReport(
   context: AppContext,
   actor: Actor,
   input: CreateReportInput,
-): Promise<void> {
+): Promise<ReportReceipt> {
   const { targetType, targetId } = input;
   const { recordType, isReportableByAuthor } = REPORT_TARGETS[targetType];
   const reporterId = actor.userId;
@@ -41,7 +43,8 @@ export function createReport(
     const content = isLockedGarden ? restrictToTitle(target.content) : target.content;
 
     const ownReports = await database.findBy(ReportEntity, { targetType, targetId, reporterId });
-    if (ownReports.some((report) => isDuplicateReport(report, content))) return;
+    const duplicate = findDuplicateReport(ownReports, content);
+    if (duplicate) return { state: duplicate.state };
     await database.insert(ReportEntity, {
       ...input,
       id: randomUUID(),
@@ -59,12 +62,17 @@ export function createReport(
     if (openReports.length >= HIDING_REPORT_COUNT) {
       await hidePendingReview(transaction, findReportWithMostFrequentReason(openReports));
     }
+    await requestReview(transaction);
+    return { state: 'open' };
   });
 }
 
 /** After a dismissal, the same account can report again only if the content has changed. */
-function isDuplicateReport(report: ReportEntity, content: ReportedContent): boolean {
-  return report.state === 'open' || isDeepStrictEqual(report.content, content);
+function findDuplicateReport(reports: ReportEntity[], content: ReportedContent) {
+  return (
+    reports.find((report) => report.state === 'open') ??
+    reports.find((report) => isDeepStrictEqual(report.content, content))
+  );
 }
 
 function findReportWithMostFrequentReason(reports: ReportEntity[]): ReportEntity {

@@ -1,11 +1,16 @@
-import type { ContentChange, CreatePostInput, Post, UpdatePostInput } from '@plotling/contract';
+import {
+  createPostSchema,
+  type CreatePostInput,
+  type Post,
+  type UpdatePostInput,
+} from '@plotling/contract';
 import type { Actor, AppContext } from '../../../context';
 import { runInUserTransaction } from '../../../database/transaction';
-import { publishEvent } from '../../../events/publish-event';
 import { ApiError, createNotFoundError } from '../../../lib/api-error';
+import { hasChangedFields } from '../../../lib/changed-fields';
 import { runCommunityWrite, runContentCreation } from '../../access/community-write';
 import { deleteActivities } from '../activity/activity.service';
-import { publishPinRemoval, syncMapPins } from '../map/map-pin.service';
+import { publishPinRemoval } from '../map/map-pin.service';
 import { assertOwnPhotos } from '../../account/media/photo.service';
 import { deleteVideo } from '../../account/media/video.service';
 import { awardPoints, revokeTodaysPoints } from '../../garden/score/score.service';
@@ -13,6 +18,10 @@ import { requireGardenId } from '../../access/garden-access';
 import { awardBadges } from '../badges/badge.service';
 import { getPost } from './post.queries';
 import { PostEntity, PostPhotoEntity } from './post.entities';
+import { getEditChange } from '../review/screening.service';
+import { changeAudience } from './audience.service';
+import { screenPost } from './post-screening.service';
+import { propagatePostChange, publishPostChange } from './post.events';
 
 interface NewPost extends Omit<CreatePostInput, 'kind'>, Pick<Post, 'kind'> {
   videoId?: string;
@@ -22,19 +31,18 @@ export function createPost(
   context: AppContext,
   actor: Actor,
   id: string,
-  { photoIds = [], ...input }: NewPost,
+  { photoIds = [], audience, ...input }: NewPost,
 ): Promise<Post> {
   const gardenId = requireGardenId(actor);
-  return runContentCreation(context, actor, async (transaction) => {
+  return runContentCreation(context, actor, async (transaction, author) => {
     const { database, clock } = transaction;
+    if (audience) await changeAudience(transaction, actor, audience);
     if (await database.existsBy(PostEntity, { id })) return getPost(transaction, actor, id);
 
     await assertOwnPhotos(transaction, actor, photoIds);
-    await database.insert(PostEntity, { ...input, id, gardenId, createdAt: clock.now() });
-    await database.insert(
-      PostPhotoEntity,
-      photoIds.map((photoId, position) => ({ postId: id, position, photoId })),
-    );
+    const hidden = await screenPost(transaction, author, { id, gardenId, text: input.text });
+    await database.insert(PostEntity, { ...input, id, gardenId, hidden, createdAt: clock.now() });
+    await insertPhotos(transaction, id, photoIds);
     await awardPoints(transaction, actor, { action: 'post', subjectIds: [id] });
     await awardBadges(transaction, actor.userId, ['postCount', 'bloomCount', 'harvestCount']);
     await propagatePostChange(transaction, { id, gardenId }, 'created');
@@ -46,27 +54,31 @@ export function updatePost(
   context: AppContext,
   actor: Actor,
   id: string,
-  { text }: UpdatePostInput,
+  changes: UpdatePostInput,
 ): Promise<Post> {
-  return runCommunityWrite(context, actor, async (transaction) => {
+  return runCommunityWrite(context, actor, async (transaction, author) => {
     const { database, clock } = transaction;
-    const post = await getOwnPost(transaction, actor, id);
-    if (
-      text === '' &&
-      !post.videoId &&
-      !(await database.existsBy(PostPhotoEntity, { postId: id }))
-    ) {
-      throw new ApiError('invalidRequest', 'text must not be empty in a post without photos');
-    }
-    await database.update(PostEntity, { id }, { text, editedAt: clock.now() });
-    await publishPostChange(transaction, post, 'updated');
+    await lockOwnPost(transaction, actor, id);
+    const post = await getPost(transaction, actor, id);
+    const savedPhotoIds = post.photos.map((photo) => photo.id);
+    if (!hasChangedFields({ text: post.text, photoIds: savedPhotoIds }, changes)) return post;
+
+    const { text, photoIds = savedPhotoIds } = changes;
+    assertValidContent({ kind: post.kind, text, photoIds });
+    await assertOwnPhotos(transaction, actor, photoIds);
+    const hidden =
+      text === post.text ? post.hidden : await screenPost(transaction, author, { ...post, text });
+    await database.update(PostEntity, { id }, { text, hidden, editedAt: clock.now() });
+    await database.delete(PostPhotoEntity, { postId: id });
+    await insertPhotos(transaction, id, photoIds);
+    await propagatePostChange(transaction, post, getEditChange(post.hidden, hidden));
     return getPost(transaction, actor, id);
   });
 }
 
 export function deletePost(context: AppContext, actor: Actor, id: string): Promise<void> {
   return runInUserTransaction(context, actor.userId, async (transaction) => {
-    const post = await getOwnPost(transaction, actor, id);
+    const post = await lockOwnPost(transaction, actor, id);
     await publishPinRemoval(transaction, { id, ownerId: actor.userId });
     await transaction.database.delete(PostEntity, { id });
     if (post.videoId) await deleteVideo(transaction, post.videoId);
@@ -76,33 +88,28 @@ export function deletePost(context: AppContext, actor: Actor, id: string): Promi
   });
 }
 
-/** For a post that was created, hidden or restored. */
-export async function propagatePostChange(
-  transaction: AppContext,
-  post: Pick<PostEntity, 'id' | 'gardenId'>,
-  change: ContentChange,
-): Promise<void> {
-  await syncMapPins(transaction, post.gardenId);
-  await publishPostChange(transaction, post, change);
+/** An edited post must meet the rules of a new one. */
+function assertValidContent(content: Pick<Required<NewPost>, 'kind' | 'text' | 'photoIds'>): void {
+  if (content.kind === 'reel') {
+    if (content.photoIds.length === 0) return;
+    throw new ApiError('invalidRequest', 'photoIds must be empty for kind reel');
+  }
+  const issue = createPostSchema.safeParse(content).error?.issues[0];
+  if (issue) throw new ApiError('invalidRequest', `${issue.path.join('.')} ${issue.message}`);
 }
 
-function publishPostChange(
-  context: AppContext,
-  { id, gardenId }: Pick<PostEntity, 'id' | 'gardenId'>,
-  change: ContentChange,
-): Promise<void> {
-  return publishEvent(
-    context,
-    { type: 'postChanged', change, postId: id, gardenId },
-    {
-      channels: [`garden:${gardenId}`, `post:${id}`],
-      record: change === 'removed' ? { type: 'garden', id: gardenId } : { type: 'post', id },
-    },
+async function insertPhotos({ database }: AppContext, postId: string, photoIds: string[]) {
+  await database.insert(
+    PostPhotoEntity,
+    photoIds.map((photoId, position) => ({ postId, position, photoId })),
   );
 }
 
-async function getOwnPost({ database }: AppContext, actor: Actor, id: string) {
-  const post = await database.findOneBy(PostEntity, { id, gardenId: requireGardenId(actor) });
+async function lockOwnPost({ database }: AppContext, actor: Actor, id: string) {
+  const post = await database.findOne(PostEntity, {
+    where: { id, gardenId: requireGardenId(actor) },
+    lock: { mode: 'for_no_key_update' },
+  });
   if (!post) throw createNotFoundError('post', id);
   return post;
 }

@@ -2,12 +2,15 @@ import { describe, expect, test } from 'vitest';
 import {
   addComment,
   addPost,
+  addReply,
+  addTopic,
   createMember,
   createMembers,
   listItems,
   MIXED_TEXT,
 } from '../../../../../../test/support/community-fixtures';
 import { uploadTestPhoto } from '../../../../../../test/support/diagnosis-fixtures';
+import { addListing } from '../../../../../../test/support/listing-fixtures';
 import { startSuiteServer } from '../../../../../../test/support/suite-server';
 import { enforceRateLimit } from '../../../lib/rate-limit';
 import { COMMUNITY_WRITE_LIMIT } from '../../access/community-write';
@@ -195,5 +198,70 @@ describe('comments', () => {
 
     expect(await owner.get('/home')).toMatchObject({ unreadActivityCount: 0 });
     expect(await owner.get(`/posts/${post.id}`)).toMatchObject({ commentCount: 0 });
+  });
+});
+
+describe("a post that changes its garden's audience", () => {
+  const audience = { visibility: 'public', showOnMap: true };
+
+  test('saves the audience', async () => {
+    const owner = await createMember(server, { visibility: 'private' });
+
+    await addPost(owner, { audience });
+
+    expect(await owner.get(`/gardens/${owner.garden.id}`)).toMatchObject(audience);
+  });
+
+  test('leaves the garden private when it fails', async () => {
+    const owner = await createMember(server, { visibility: 'private' });
+
+    const request = addPost(owner, { audience, photoIds: [crypto.randomUUID()] });
+
+    await expect(request).rejects.toMatchObject({ code: 'notFound' });
+    expect(await owner.get(`/gardens/${owner.garden.id}`)).toMatchObject({
+      visibility: 'private',
+      showOnMap: false,
+    });
+  });
+});
+
+describe('editing', () => {
+  async function createComparison() {
+    const owner = await createMember(server);
+    const photoIds = [(await uploadTestPhoto(owner)).id, (await uploadTestPhoto(owner)).id];
+    const post = await addPost(owner, { kind: 'beforeAfter', photoIds });
+    const savePhotos = (ids) =>
+      owner.patch(`/posts/${post.id}`, { text: post.text, photoIds: ids });
+    return { owner, photoIds, savePhotos };
+  }
+
+  test('replaces a photo of a before/after post', async () => {
+    const { owner, photoIds, savePhotos } = await createComparison();
+    const newPhotoIds = [(await uploadTestPhoto(owner)).id, photoIds[0]];
+
+    const edited = await savePhotos(newPhotoIds);
+
+    expect(edited.photos.map((photo) => photo.id)).toEqual(newPhotoIds);
+  });
+
+  test('cannot leave a before/after post with one photo', async () => {
+    const { photoIds, savePhotos } = await createComparison();
+
+    await expect(savePhotos([photoIds[0]])).rejects.toMatchObject({ code: 'invalidRequest' });
+  });
+
+  test.each([
+    ['/posts', 'text', (author) => addPost(author)],
+    ['/comments', 'text', (author) => addComment(author, { gardenId: author.garden.id })],
+    ['/forum', 'body', (author) => addTopic(author)],
+    ['/forum/replies', 'body', async (author) => addReply(author, (await addTopic(author)).id)],
+    ['/listings', 'body', (author) => addListing(author)],
+  ])('under %s without a change leaves no mark', async (path, field, addRecord) => {
+    const author = await createMember(server);
+    const record = await addRecord(author);
+
+    const saved = await author.patch(`${path}/${record.id}`, { [field]: ` ${record[field]} ` });
+
+    expect(saved.editedAt).toBeNull();
   });
 });

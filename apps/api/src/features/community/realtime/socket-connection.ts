@@ -28,9 +28,8 @@ export function serveSocket(context: AppContext, hub: SocketHub, socket: WebSock
     clearTimeout(authenticationTimer);
     const { sessionId, userId } = await authenticateToken(context, token);
     if (!isOpen()) return;
-    connection = { socket, sessionId, channels: new Set() };
+    connection = { socket, sessionId, userId, channels: new Set() };
     hub.addConnection(connection);
-    hub.subscribe(connection, `user:${userId}`);
     sendMessage([connection], { type: 'ready' });
   }
 
@@ -45,7 +44,7 @@ export function serveSocket(context: AppContext, hub: SocketHub, socket: WebSock
     if (connection.channels.size > LIMITS.channelsPerSocket) {
       return socket.close(SOCKET_CLOSE_CODES.tooManyChannels);
     }
-    hub.subscribe(connection, message.channel);
+    await hub.subscribe(connection, message.channel);
     sendMessage([connection], { type: 'subscribed', channel: message.channel });
   }
 

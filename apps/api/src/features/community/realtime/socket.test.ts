@@ -1,8 +1,9 @@
 import { SOCKET_CLOSE_CODES } from '@plotling/contract';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import {
   addApprovedFollower,
   addComment,
+  addPost,
   addReply,
   addReports,
   addTopic,
@@ -16,6 +17,7 @@ import { startServer } from '../../../server';
 import { publishGardenChange } from '../garden-pages/garden.events';
 
 const server = await startSuiteServer();
+const reporters = await createMembers(server, 3);
 
 async function createViewedGarden(socketServer = server) {
   const [owner, viewer] = await createMembers(server, 2);
@@ -85,10 +87,81 @@ test("a blocked user's comment on a third garden is not delivered", async () => 
   const { viewer, gardenId, client } = await createViewedGarden();
   const blocked = await createMember(server);
   await viewer.put(`/blocks/${blocked.userId}`);
+  await client.readEvents();
 
   await addComment(blocked, { gardenId });
 
   expect(await client.readEvents()).toEqual([]);
+});
+
+describe.each([
+  ['the feed', () => 'feed'],
+  ['a post', (post) => `post:${post.id}`],
+  ['a garden page', (post) => `garden:${post.gardenId}`],
+])('a follower who has %s open', (_screen, getChannel) => {
+  test.each([
+    [
+      'the garden turns private',
+      'accessChanged',
+      ({ owner, post }) => owner.patch(`/gardens/${post.gardenId}`, { visibility: 'private' }),
+    ],
+    [
+      'the owner blocks them',
+      'accessChanged',
+      ({ owner, follower }) => owner.put(`/blocks/${follower.userId}`),
+    ],
+    ['the owner deletes their account', 'accessChanged', ({ owner }) => owner.delete('/me')],
+    ['the post is deleted', 'postChanged', ({ owner, post }) => owner.delete(`/posts/${post.id}`)],
+    [
+      'the post is edited',
+      'postChanged',
+      ({ owner, post }) => owner.patch(`/posts/${post.id}`, { text: 'Edited' }),
+    ],
+    [
+      'reports hide the post',
+      'postChanged',
+      ({ post }) => addReports(reporters, { targetType: 'post', targetId: post.id }),
+    ],
+    [
+      'the post gets a comment',
+      'commentChanged',
+      ({ owner, post }) => addComment(owner, { postId: post.id }),
+    ],
+  ])('is told when %s', async (_change, expectedType, applyChange) => {
+    const owner = await createMember(server);
+    const [follower] = reporters;
+    const post = await addPost(owner);
+    await follower.put(`/follows/${post.gardenId}`);
+    const client = await connectSocket(server, follower, [getChannel(post)]);
+    onTestFinished(() => client.socket.close());
+    await client.readEvents();
+
+    await applyChange({ owner, follower, post });
+
+    expect((await client.readEvents()).map((event) => event.type)).toContain(expectedType);
+  });
+});
+
+test('a new post reaches the feed of a follower and of nobody else', async () => {
+  const [owner, follower, stranger] = await createMembers(server, 3);
+  await follower.put(`/follows/${owner.garden.id}`);
+  const followerClient = await connectSocket(server, follower, ['feed']);
+  const strangerClient = await connectSocket(server, stranger, ['feed']);
+
+  await addPost(owner);
+
+  expect(await followerClient.readEvents()).toMatchObject([
+    { type: 'postChanged', change: 'created' },
+  ]);
+  expect(await strangerClient.readEvents()).toEqual([]);
+});
+
+test('a blocked visitor who never followed gets accessChanged', async () => {
+  const { owner, viewer, client } = await createViewedGarden();
+
+  await owner.put(`/blocks/${viewer.userId}`);
+
+  expect(await client.readEvents()).toEqual([{ type: 'accessChanged' }]);
 });
 
 test('unsubscribing stops events', async () => {

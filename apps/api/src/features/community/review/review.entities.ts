@@ -60,6 +60,7 @@ export class ReportEntity extends TargetColumns {
 
 @Entity('moderation_actions')
 @Index(['createdAt', 'id'])
+@Index(['targetId', 'createdAt'])
 export class ModerationActionEntity extends TargetColumns {
   @Column('text')
   action!: ModerationAction['action'];

@@ -1,8 +1,11 @@
 import type { CreateGardenInput, Garden, UpdateGardenInput } from '@plotling/contract';
 import type { Actor, AppContext } from '../../../context';
+import { hasChangedFields } from '../../../lib/changed-fields';
+import { GardenEntity } from '../../garden/gardens/garden.entity';
 import { createGarden, updateGarden } from '../../garden/gardens/garden.service';
 import { getOwnGardenPage } from '../garden-pages/garden-page.queries';
-import { propagateGardenChange, publishVisibilityChange } from '../garden-pages/garden.events';
+import { notifyGuestsOfRelocation } from '../listings/listing-event.service';
+import { shareSavedGarden } from '../posts/audience.service';
 
 export async function createGardenWithPage(
   context: AppContext,
@@ -10,9 +13,10 @@ export async function createGardenWithPage(
   id: string,
   input: CreateGardenInput,
 ): Promise<Garden> {
-  await createGarden(context, actor, id, input, (transaction) =>
-    propagateGardenChange(transaction, { id, ownerId: actor.userId }),
-  );
+  await createGarden(context, actor, id, input, async (transaction, previous) => {
+    const garden = await transaction.database.findOneByOrFail(GardenEntity, { id });
+    await shareSavedGarden(transaction, { garden, previous });
+  });
   return getOwnGardenPage(context, actor, id);
 }
 
@@ -20,13 +24,14 @@ export async function updateGardenWithPage(
   context: AppContext,
   actor: Actor,
   id: string,
-  changes: UpdateGardenInput,
+  { keepFollowers, ...changes }: UpdateGardenInput,
 ): Promise<Garden> {
   await updateGarden(context, actor, id, changes, async (transaction, previous) => {
-    const garden = { id, ownerId: actor.userId };
-    await propagateGardenChange(transaction, garden);
-    if (changes.visibility && changes.visibility !== previous?.visibility) {
-      await publishVisibilityChange(transaction, garden);
+    const garden = await transaction.database.findOneByOrFail(GardenEntity, { id });
+    await shareSavedGarden(transaction, { garden, previous, keepFollowers });
+    const { roundedLat, roundedLng } = garden;
+    if (previous && hasChangedFields(previous, { roundedLat, roundedLng })) {
+      await notifyGuestsOfRelocation(transaction, garden.ownerId);
     }
   });
   return getOwnGardenPage(context, actor, id);

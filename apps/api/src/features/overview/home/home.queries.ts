@@ -14,7 +14,7 @@ import { FIRST_DUE_TASKS, type TaskRow } from '../../garden/agenda/task.queries'
 import { NEWEST_PLANTS, type NewestPlantRow } from '../../garden/plants/plant.queries';
 import { selectScore, type SelectedScore } from '../../garden/score/score.queries';
 import { toScoreSummary } from '../../garden/score/score.service';
-import { selectUnreadCount } from '../../community/activity/activity.service';
+import { selectUnreadCount } from '../../community/activity/activity.queries';
 import { getWeek, isWeekend } from '../../studio/reels/reel.rules';
 import { selectRecapOffer } from '../../studio/reels/garden-photo.queries';
 

@@ -6,8 +6,8 @@ import {
 } from '@plotling/contract';
 import type { RouteModule } from '../../../http/route-module';
 import { createSession } from '../../account/auth/session.service';
-import { acceptCommunityRules, getUser, updateUser } from '../../account/users/user.service';
-import { presentUser } from './profile.service';
+import { acceptCommunityRules, getUser } from '../../account/users/user.service';
+import { presentUser, updateProfile } from './profile.service';
 
 /** The routes that reply with a `User`, which spans the account, its garden and its score. */
 export const registerProfileRoutes: RouteModule = (router, context) => {
@@ -27,7 +27,7 @@ export const registerProfileRoutes: RouteModule = (router, context) => {
   );
 
   router.patch('/me', { schema: { body: updateUserSchema, response } }, async (request) =>
-    presentUser(context, await updateUser(context, request.actor.userId, request.body)),
+    presentUser(context, await updateProfile(context, request.actor, request.body)),
   );
 
   router.put('/me/community-rules', { schema: { response } }, async (request) =>

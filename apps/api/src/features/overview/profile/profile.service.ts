@@ -1,7 +1,10 @@
-import type { User } from '@plotling/contract';
-import type { AppContext } from '../../../context';
+import type { UpdateUserInput, User } from '@plotling/contract';
+import type { Actor, AppContext } from '../../../context';
+import { runInUserTransaction } from '../../../database/transaction';
 import { selectCurrentGardenId } from '../../access/garden-access.queries';
 import type { UserEntity } from '../../account/users/user.entity';
+import { updateUser } from '../../account/users/user.service';
+import { changeDisplayName } from '../../community/review/display-name.service';
 import { GardenEntity } from '../../garden/gardens/garden.entity';
 import { getScoreSummary } from '../../garden/score/score.service';
 
@@ -21,4 +24,16 @@ export async function presentUser(context: AppContext, user: Readonly<UserEntity
     homeLng: garden?.lng ?? null,
     createdAt: user.createdAt.toISOString(),
   };
+}
+
+/** Others read the display name, so it is screened. */
+export function updateProfile(
+  context: AppContext,
+  actor: Actor,
+  { displayName, ...preferences }: UpdateUserInput,
+): Promise<UserEntity> {
+  return runInUserTransaction(context, actor.userId, async (transaction) => {
+    if (displayName !== undefined) await changeDisplayName(transaction, actor, displayName);
+    return updateUser(transaction, actor.userId, preferences);
+  });
 }

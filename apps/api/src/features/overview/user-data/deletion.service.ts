@@ -8,7 +8,7 @@ import { UserEntity } from '../../account/users/user.entity';
 import { GardenEntity } from '../../garden/gardens/garden.entity';
 import {
   propagateGardenChange,
-  publishVisibilityChange,
+  publishAccessChange,
 } from '../../community/garden-pages/garden.events';
 import { HolidayLinkEntity } from '../../garden/holiday/holiday.entities';
 import { deleteRenderJobs } from '../../studio/reels/reel.jobs';
@@ -61,6 +61,7 @@ async function closeAccount(transaction: AppContext, userId: string): Promise<vo
 
   await setShortLockTimeout(database);
   await hideGardens(transaction, userId);
+  await publishAccessChange(transaction, userId);
   await deleteRenderJobs(transaction, userId);
   await deleteDependentRows(transaction, userId);
   await deleteEmailCodes(transaction, user.email);
@@ -77,7 +78,6 @@ async function hideGardens(transaction: AppContext, ownerId: string): Promise<vo
   for (const garden of await database.findBy(GardenEntity, { ownerId })) {
     await database.delete(HolidayLinkEntity, { gardenId: garden.id });
     await propagateGardenChange(transaction, garden);
-    await publishVisibilityChange(transaction, garden);
   }
 }
 

@@ -38,7 +38,7 @@ const VIDEO_FILES: RowFiles = {
 
 /** Every table that holds a user's records. A test compares this list with the database catalog. */
 export const USER_TABLES: UserTable[] = [
-  { name: 'activities', condition: '"userId" = $1', omittedColumns: ['excerpt'] },
+  { name: 'activities', condition: '"userId" = $1', omittedColumns: ['actorId', 'excerpt'] },
   { name: 'agenda_plans', condition: IS_IN_GARDEN },
   {
     name: 'authorization_codes',

@@ -9,7 +9,7 @@ import {
   studioPhotoQuerySchema,
   studioPhotoSchema,
   studioPlantSchema,
-  updatePostSchema,
+  createReelPostSchema,
   updateReelSchema,
 } from '@plotling/contract';
 import { createRecordId } from '../../../http/record-id';
@@ -70,7 +70,7 @@ export const registerReelRoutes: RouteModule = (router, context) => {
 
   router.post(
     '/reels/:id/posts',
-    { schema: { params, body: updatePostSchema, response: { 200: postSchema } } },
+    { schema: { params, body: createReelPostSchema, response: { 200: postSchema } } },
     (request) => {
       const post = { ...request.body, id: createRecordId(request) };
       return postReel(context, request.actor, request.params.id, post);

@@ -3,6 +3,7 @@ import {
   REEL_LIMITS,
   sortByCaptureTime,
   type CreateReelInput,
+  type CreateReelPostInput,
   type Page,
   type PageQuery,
   type Post,
@@ -117,13 +118,13 @@ export async function postReel(
   context: AppContext,
   actor: Actor,
   reelId: string,
-  post: Pick<Post, 'id' | 'text'>,
+  { id, ...input }: CreateReelPostInput & { id: string },
 ): Promise<Post> {
   const reel = await getOwnReel(context, actor, reelId);
   if (!reel.videoId) throw new ApiError('reelNotReady', `reel ${reelId} is ${reel.state}`);
   await enforceRateLimit(context, STUDIO_LIMIT, actor.userId);
   const videoId = await copyVideo(context, actor.userId, reel.videoId);
-  return createPost(context, actor, post.id, { kind: 'reel', text: post.text, videoId });
+  return createPost(context, actor, id, { ...input, kind: 'reel', videoId });
 }
 
 async function queueRender(transaction: AppContext, actor: Actor, reel: ReelEntity): Promise<Reel> {

@@ -146,6 +146,16 @@ describe('posting a reel', () => {
     expect(await listItems(moderator, '/reports')).toMatchObject([{ video: post.video }]);
   });
 
+  test('saves a new audience with the post', async () => {
+    const author = await createMember(server, { visibility: 'private' });
+    const reel = await addReadyReel(server, author);
+    const audience = { visibility: 'public', showOnMap: false };
+
+    await author.post(`/reels/${reel.id}/posts`, { text: '', audience });
+
+    expect(await author.get(`/gardens/${author.garden.id}`)).toMatchObject(audience);
+  });
+
   test('is refused before the first render has finished', async () => {
     const author = await createMember(server);
     const reel = await addReel(author);

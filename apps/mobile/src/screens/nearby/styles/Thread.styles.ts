@@ -19,6 +19,7 @@ export const styles = StyleSheet.create({
   listing: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
   messages: { paddingHorizontal: spacing.gutter },
   messageRow: { flexDirection: 'row', alignItems: 'center', paddingBottom: spacing.md },
+  eventRow: { justifyContent: 'center' },
   ownMessageRow: { justifyContent: 'flex-end', paddingLeft: sizes.touchTarget },
   bubble: {
     flexShrink: 1,
