@@ -1,4 +1,4 @@
-import { normalizeSearchText, MS_PER_DAY, type ReportReason } from '@plotling/contract';
+import { MS_PER_DAY, type ReportReason } from '@plotling/contract';
 import { find as findLinks } from 'linkifyjs';
 import {
   DataSet,
@@ -8,6 +8,7 @@ import {
   type EnglishProfaneWord,
   type MatchPayload,
 } from 'obscenity';
+import { normalizeSearchText } from '../../../lib/search-text';
 import { ABUSIVE_TERMS, ABUSIVE_WORDS, AMBIGUOUS_WORDS } from './abusive-terms';
 
 const NEW_ACCOUNT_AGE_MS = 2 * MS_PER_DAY;
