@@ -1,4 +1,4 @@
-// Exports the iOS and Android bundles, and fails if they hold development code.
+// Exports the iOS and Android bundles, and fails if they hold development code or server data.
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { APP_DIRECTORY, runExpo } from './run-expo';
@@ -7,7 +7,7 @@ const PLATFORMS = ['ios', 'android'];
 
 /** Source map paths start at the repository's root. */
 const ENTRY_SOURCE = '/apps/mobile/index.ts';
-const FORBIDDEN_SOURCE = /^\/(dev|test)\/|\.test\.tsx?$/;
+const FORBIDDEN_SOURCE = /^\/(data|dev|test)\/|\.test\.tsx?$/;
 
 function readSources(sourceMapPath: string): string[] {
   return (JSON.parse(readFileSync(sourceMapPath, 'utf8')) as { sources: string[] }).sources;
@@ -42,5 +42,5 @@ if (violations.length > 0) {
   console.error(violations.join('\n'));
   process.exitCode = 1;
 } else {
-  console.log('The iOS and Android bundles hold no development code.');
+  console.log('The iOS and Android bundles hold no development code or server data.');
 }

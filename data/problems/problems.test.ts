@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { careSheets } from '../care-sheets';
-import { listHostProblems, problems, symptomsByGroup } from './index';
+import { listTaxa } from '../taxa';
+import { listHostProblems, PROBLEM_FREQUENCIES, problems, symptomsByGroup } from './index';
 import { problemTexts } from './locales';
 import stepsByLevel from './treatment-steps.json' with { type: 'json' };
 
@@ -17,8 +18,8 @@ function getLevelIndex(stepCode) {
   return Object.values(stepsByLevel).findIndex((codes) => codes.includes(stepCode));
 }
 
-test('the catalog has at least 45 problems', () => {
-  expect(problems.length).toBeGreaterThanOrEqual(45);
+test('the catalog has at least 100 problems', () => {
+  expect(problems.length).toBeGreaterThanOrEqual(100);
 });
 
 test('problem codes are unique', () => {
@@ -26,11 +27,7 @@ test('problem codes are unique', () => {
 });
 
 test('every host is the family, genus or species of a care sheet', () => {
-  const taxa = careSheets.flatMap(({ family, speciesName }) => [
-    family,
-    speciesName,
-    speciesName.split(' ')[0],
-  ]);
+  const taxa = careSheets.flatMap(listTaxa);
   const hosts = problems.flatMap((problem) => (problem.hosts === 'any' ? [] : problem.hosts));
 
   expect(hosts.filter((host) => !taxa.includes(host))).toEqual([]);
@@ -55,6 +52,7 @@ test('the texts have exactly the codes of the catalog', () => {
 
   expect(Object.keys(texts.names)).toEqual(problemCodes);
   expect(Object.keys(texts.descriptions)).toEqual(problemCodes);
+  expect(Object.keys(texts.signs)).toEqual(problemCodes);
   expect(Object.keys(texts.symptomGroups)).toEqual(Object.keys(symptomsByGroup));
   expect(Object.keys(texts.symptoms)).toEqual(symptomCodes);
   expect(new Set(Object.keys(texts.steps))).toEqual(new Set(stepCodes));
@@ -76,4 +74,38 @@ test.each([
   ["Gran's bean", 'corn-leaf-blight'],
 ])('%s cannot have %s', (speciesName, problemCode) => {
   expect(listHostProblemCodes(speciesName)).not.toContain(problemCode);
+});
+
+test('a kind has the problems of its general sheet', () => {
+  const sheet = {
+    speciesName: 'Solanum tuberosum (early)',
+    kindOf: 'Solanum tuberosum',
+    family: 'Solanaceae',
+    problems: [],
+  };
+
+  expect(listHostProblems(sheet).map(({ code }) => code)).toContain('late-blight');
+});
+
+test('a problem that a care sheet lists applies without a matching host', () => {
+  const sheet = { speciesName: 'Cornus alba', family: 'Cornaceae', problems: ['black-spot'] };
+
+  expect(listHostProblems(sheet).map(({ code }) => code)).toContain('black-spot');
+});
+
+test('mottling on an indoor monstera has curable causes more frequent than mosaic virus', () => {
+  const sheet = { speciesName: 'Monstera', family: 'Araceae', problems: [] };
+  const causes = listHostProblems(sheet).filter(({ symptoms }) => symptoms.includes('mottling'));
+  const getRank = ({ frequency }) => PROBLEM_FREQUENCIES.indexOf(frequency.indoor);
+  const virusRank = getRank(causes.find(({ code }) => code === 'mosaic-virus'));
+
+  expect(
+    causes.filter((cause) => cause.isCurable && getRank(cause) > virusRank).map(({ code }) => code),
+  ).toEqual(expect.arrayContaining(['spider-mites', 'thrips', 'overwatering']));
+});
+
+test('watering is postponed exactly where the treatment lets the soil dry', () => {
+  expect(problems.filter(({ postponesWatering }) => postponesWatering)).toEqual(
+    problems.filter(({ treatment }) => treatment.includes('letSoilDry')),
+  );
 });

@@ -1,5 +1,6 @@
 import { DEFAULT_LANGUAGE, LANGUAGES, type Language } from '@plotling/contract';
 import { checkFontCoverage } from './font-coverage';
+import { checkGuideFields, checkNumbers, flattenGuides, type GuideLocale } from './guide-rules';
 import { checkMonthNames, checkTerms, joinTerms } from './lexicon-rules';
 import { LOCALE_DIRECTORIES, readLocale, type Locale } from './locale-files';
 import {
@@ -24,12 +25,14 @@ export function listAppLanguages(): Language[] {
 
 /** Returns one message for each error in the locales of `language`. */
 export function checkLanguage(language: Language): string[] {
-  const { app, server, permissionPrompts, problems, lexicons, plantNames } = LOCALE_DIRECTORIES;
+  const { app, server, permissionPrompts, problems, guides, lexicons, plantNames } =
+    LOCALE_DIRECTORIES;
   return [
     ...applyRules(app, language, [checkTexts, createUsageRule('apps/mobile/src')]),
     ...applyRules(server, language, [checkTexts, createUsageRule('apps/api/src')]),
     ...applyRules(permissionPrompts, language, [checkTexts]),
     ...applyRules(problems, language, [checkTexts, checkTreatmentSteps]),
+    ...applyRules(guides, language, [checkGuides]),
     ...applyRules(lexicons, language, [checkLexicon]),
     ...applyRules(plantNames, language, [checkPlantNames]),
   ];
@@ -52,6 +55,13 @@ function checkTexts(texts: Locale, english: Locale, language: Language): string[
     ...checkFontCoverage(texts),
     ...(language === DEFAULT_LANGUAGE ? [] : checkTranslated(texts, english)),
   ];
+}
+
+function checkGuides(guides: GuideLocale, english: GuideLocale, language: Language): string[] {
+  const fieldErrors = checkGuideFields(guides);
+  if (fieldErrors.length > 0) return fieldErrors;
+  const [texts, englishTexts] = [flattenGuides(guides), flattenGuides(english)];
+  return [...checkTexts(texts, englishTexts, language), ...checkNumbers(texts, englishTexts)];
 }
 
 function checkLexicon(

@@ -10,6 +10,7 @@ export const LOCALE_DIRECTORIES = {
   permissionPrompts: 'apps/mobile/permission-prompts',
   server: 'apps/api/src/locales',
   problems: 'data/problems/locales',
+  guides: 'data/guides/locales',
   lexicons: 'data/lexicons',
   plantNames: 'data/names',
 };

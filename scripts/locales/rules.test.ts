@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { checkFontCoverage } from './font-coverage';
+import { checkGuideFields, checkNumbers, flattenGuides } from './guide-rules';
 import { checkMonthNames, checkTerms } from './lexicon-rules';
 import {
   checkKeys,
@@ -113,4 +114,38 @@ test("checkMonthNames reports a list without the month's name", () => {
   expect(checkMonthNames({ 'months.0': ['januar'] }, 'fi')).toContain(
     'months.0: no term matches "tammikuu"',
   );
+});
+
+describe('guide rules', () => {
+  test.each([
+    ['repot.steps', 'One text'],
+    ['repot.keywords', ['umtopfen']],
+    ['repot.lead', ['A list']],
+  ])('checkGuideFields rejects %s = %j', (key, value) => {
+    expect(checkGuideFields({ [key]: value })).toHaveLength(1);
+  });
+
+  test('an omitted step is a missing key', () => {
+    const english = flattenGuides({ 'repot.steps': ['Water.', 'Lift.'] });
+    const german = flattenGuides({ 'repot.steps': ['Gieß.'] });
+
+    expect(checkKeys(german, english, 'de')).toEqual(['repot.steps.1: missing key']);
+  });
+
+  test('the number of keywords may differ from English', () => {
+    const english = flattenGuides({ 'repot.keywords': ['repot', 'pot bound'] });
+    const german = flattenGuides({ 'repot.keywords': ['umtopfen'] });
+
+    expect(checkKeys(german, english, 'de')).toEqual([]);
+  });
+
+  test('checkNumbers reports a changed number', () => {
+    expect(checkNumbers({ lead: '50 cm tief' }, { lead: '5 cm deep' })).toEqual([
+      'lead: missing number 5',
+    ]);
+  });
+
+  test('checkNumbers accepts a decimal comma', () => {
+    expect(checkNumbers({ lead: '1,2 m breit' }, { lead: '1.2 m wide' })).toEqual([]);
+  });
 });

@@ -21,6 +21,7 @@ export * from './film';
 export * from './follow';
 export * from './forum';
 export * from './garden';
+export * from './guide';
 export * from './holiday';
 export * from './home';
 export * from './identification';

@@ -15,6 +15,7 @@ const GROUP_ICONS: Record<string, IconName> = {
   drooping: 'trending-down-outline',
   growth: 'git-branch-outline',
   rot: 'nutrition-outline',
+  ground: 'layers-outline',
 };
 
 interface SymptomQuestionProps extends Question {
