@@ -109,3 +109,9 @@ test('watering is postponed exactly where the treatment lets the soil dry', () =
     problems.filter(({ treatment }) => treatment.includes('letSoilDry')),
   );
 });
+
+test('every problem of a care sheet is in the catalog', () => {
+  const listedCodes = careSheets.flatMap((sheet) => sheet.problems);
+
+  expect(listedCodes.filter((code) => !problemCodes.includes(code))).toEqual([]);
+});
