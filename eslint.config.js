@@ -17,6 +17,38 @@ const NO_DEVICE_IMPORTS = {
   message: 'Only entry points import device services; use the ones that <App> was given.',
 };
 const NO_NETWORK_IMPORTS = { regex: '^axios$', message: 'Network calls belong in services/.' };
+const NO_SCREEN_IMPORTS = {
+  regex: '/screens/',
+  message: 'Only registries/ and navigation/ import screens; move what is shared to components/.',
+};
+const NO_RAW_MUTATIONS = {
+  regex: '^@tanstack/react-query$',
+  importNames: ['useMutation'],
+  message: 'Use useAppMutation, which requires the queries to invalidate.',
+};
+const RAW_SQL_MESSAGE = 'Use TypeORM, or move the SQL to a *.queries.ts file.';
+const NO_SQL_IMPORTS = { regex: '/database/(prepared-)?query$', message: RAW_SQL_MESSAGE };
+const APP_RESTRICTIONS = [
+  NO_DEV_IMPORTS,
+  NO_DEVICE_IMPORTS,
+  NO_NETWORK_IMPORTS,
+  NO_RAW_MUTATIONS,
+  NO_SCREEN_IMPORTS,
+];
+
+/** For a file `depth` directories below `screens/`. */
+function restrictOtherFlows(depth) {
+  const files = [`apps/mobile/src/screens/${'*/'.repeat(depth)}*.{ts,tsx}`];
+  return restrictImports(files, ...APP_RESTRICTIONS, {
+    regex: `^(\\.\\./){${depth}}[a-z]`,
+    message: 'A flow imports no other flow; move what they share to components/ or hooks/.',
+  });
+}
+
+function allowInApp(file, restriction) {
+  const others = APP_RESTRICTIONS.filter((other) => other !== restriction);
+  return restrictImports([`apps/mobile/src/${file}`], ...others);
+}
 
 function restrictImports(files, ...patterns) {
   return {
@@ -68,8 +100,23 @@ export default defineConfig(
   },
 
   restrictImports(['{apps,packages}/**/*.{ts,tsx}'], NO_DEV_IMPORTS),
-  restrictImports(['apps/mobile/src/**'], NO_DEV_IMPORTS, NO_DEVICE_IMPORTS, NO_NETWORK_IMPORTS),
-  restrictImports(['apps/mobile/src/services/**'], NO_DEV_IMPORTS, NO_DEVICE_IMPORTS),
+  {
+    files: ['apps/api/src/features/**/*.ts'],
+    ignores: [...TEST_FILES, '**/*.queries.ts'],
+    rules: {
+      'no-restricted-imports': ['error', { patterns: [NO_DEV_IMPORTS, NO_SQL_IMPORTS] }],
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'CallExpression[callee.property.name="query"]', message: RAW_SQL_MESSAGE },
+      ],
+    },
+  },
+  restrictImports(['apps/mobile/src/**'], ...APP_RESTRICTIONS),
+  restrictOtherFlows(1),
+  restrictOtherFlows(2),
+  allowInApp('services/**', NO_NETWORK_IMPORTS),
+  allowInApp('{navigation,registries}/**', NO_SCREEN_IMPORTS),
+  allowInApp('hooks/useAppMutation.ts', NO_RAW_MUTATIONS),
   {
     files: ['apps/mobile/src/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
