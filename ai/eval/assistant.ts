@@ -30,7 +30,10 @@ export async function evaluateAssistant(): Promise<Measurement[]> {
     return [];
   }
 
-  const model = createChatCompletionsClient(url, modelName);
+  const model = createChatCompletionsClient(url, {
+    model: modelName,
+    apiKey: process.env.CHAT_API_KEY,
+  });
   const outcomes: string[] = [];
   const startTime = performance.now();
   for (const [language, questions] of Object.entries(questionsByLanguage)) {

@@ -1,5 +1,8 @@
-import { FORECAST_DAYS, PAST_DAYS } from '../../apps/api/src/adapters/weather/open-meteo-client';
-import type { WeatherDay } from '../../apps/api/src/adapters/weather/weather-client';
+import {
+  FORECAST_DAYS,
+  PAST_DAYS,
+  type WeatherDay,
+} from '../../apps/api/src/adapters/weather/weather-client';
 import { planAgenda } from '../../apps/api/src/features/garden/agenda/planner/plan-agenda';
 import type { PlannerPlant } from '../../apps/api/src/features/garden/agenda/planner/planner-types';
 import {

@@ -4,12 +4,12 @@ import { useEffect, useState } from 'react';
 import { Text, View } from 'react-native';
 import { styles } from './styles/DevApp.styles';
 
-const STAND_INS_PORT = 4001;
+const STAND_IN_URL = process.env.EXPO_PUBLIC_STAND_IN_URL;
 const POLL_INTERVAL_MS = 10_000;
 const NOTICE = 'Stand-in recogniser: scan results are not real';
 
-async function fetchIsRecognizerStandIn(apiUrl: string): Promise<boolean> {
-  const response = await fetch(`http://${new URL(apiUrl).hostname}:${STAND_INS_PORT}/status`);
+async function fetchIsRecognizerStandIn(): Promise<boolean> {
+  const response = await fetch(`${STAND_IN_URL}/status`);
   const status: { isRecognizerStandIn: boolean } = await response.json();
   return status.isRecognizerStandIn;
 }
@@ -25,15 +25,15 @@ export function DevApp({ services, usesDevServer }: DevAppProps) {
   const [isRecognizerStandIn, setIsRecognizerStandIn] = useState(false);
 
   useEffect(() => {
-    if (!usesDevServer) return;
+    if (!usesDevServer || !STAND_IN_URL) return;
 
     // Polled, because the server changes recognizer when the model's download ends.
     const refreshStatus = () =>
-      fetchIsRecognizerStandIn(services.apiUrl).then(setIsRecognizerStandIn, console.debug);
+      fetchIsRecognizerStandIn().then(setIsRecognizerStandIn, console.debug);
     void refreshStatus();
     const timer = setInterval(refreshStatus, POLL_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [services.apiUrl, usesDevServer]);
+  }, [usesDevServer]);
 
   return (
     <View style={styles.root}>

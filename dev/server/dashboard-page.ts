@@ -49,10 +49,10 @@ export function renderDashboard(messages: InboxMessage[], forecast: StandInForec
               </table>`
             : html`<p>No e-mail yet. Sign in with any address and its code appears here.</p>`
         }
-        <h2>Forecast</h2>
+        <h2>Forecast for Leipzig</h2>
         <p>
-          Set it with <code>PUT /forecast</code> and <code>[{date, precipMm, maxC, minC}]</code>, or
-          <code>null</code> for an outage.
+          Set it for every place with <code>PUT /forecast</code> and
+          <code>[{date, precipMm, maxC, minC}]</code>, or <code>null</code> for an outage.
         </p>
         ${
           forecast

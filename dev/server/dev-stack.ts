@@ -16,8 +16,12 @@ import {
   createMildForecast,
   registerWeatherStandIn,
   standInForecastSchema,
+  type ForecastRequest,
   type StandInForecast,
 } from './stand-ins/weather-server';
+
+/** Leipzig, where the sample gardeners live. */
+const DASHBOARD_FORECAST_REQUEST = { lat: 51.3, lng: 12.4, pastDays: 0 };
 
 export interface DevStackOptions {
   standInPort: number;
@@ -26,6 +30,8 @@ export interface DevStackOptions {
   clock: Clock;
   recognizer: Recognizer;
   isRecognizerStandIn: () => boolean;
+  /** The weather until `setForecast` is called. The default triggers no weather rule. */
+  createForecast?: (now: Date, request: ForecastRequest) => StandInForecast;
 }
 
 export interface DevStack {
@@ -41,7 +47,7 @@ export interface DevStack {
 
 /** Starts the stand-in services, and the real server with its real clients pointed at them. */
 export async function startDevStack(options: DevStackOptions): Promise<DevStack> {
-  const { clock } = options;
+  const { clock, createForecast = createMildForecast } = options;
   const inbox = await startMailInbox();
   const standInUrl = `http://127.0.0.1:${options.standInPort}`;
   const overrides = Object.entries(options.environment).filter(([, value]) => value);
@@ -57,19 +63,23 @@ export async function startDevStack(options: DevStackOptions): Promise<DevStack>
     ...Object.fromEntries(overrides),
   });
 
-  let getForecast = () => createMildForecast(clock.now());
+  let getForecast = (request: ForecastRequest) => createForecast(clock.now(), request);
   async function setForecast(forecast: StandInForecast): Promise<void> {
     getForecast = () => forecast;
-    await server.context.database.updateAll(ForecastEntity, { expiresAt: clock.now() });
+    // A new forecast also replaces the accumulated past days; an outage keeps them.
+    const changes = { expiresAt: clock.now(), ...(forecast && { weatherSeries: [] }) };
+    await server.context.database.updateAll(ForecastEntity, changes);
     await refreshAgendasJob.run(server.context, {});
   }
 
   const standIns = Fastify({ forceCloseConnections: true }).withTypeProvider<ZodTypeProvider>();
   standIns.setValidatorCompiler(validatorCompiler);
-  registerWeatherStandIn(standIns, () => getForecast());
+  registerWeatherStandIn(standIns, (request) => getForecast(request));
   const chatStandIn = registerChatStandIn(standIns);
   standIns.get('/', (_request, reply) =>
-    reply.type('text/html').send(renderDashboard(inbox.messages, getForecast())),
+    reply
+      .type('text/html')
+      .send(renderDashboard(inbox.messages, getForecast(DASHBOARD_FORECAST_REQUEST))),
   );
   standIns.get('/inbox', () => inbox.messages);
   standIns.put('/forecast', { schema: { body: standInForecastSchema } }, async (request) => {

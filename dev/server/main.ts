@@ -12,6 +12,7 @@ import { startDevStack } from './dev-stack';
 import { API_PORT, BUNDLER_PORT, STAND_IN_PORT } from './ports';
 import { SAMPLE_MODERATOR_EMAIL, seedCommunity } from './seed/seed-community';
 import { APP_REDIRECT_URI } from './sign-in-client';
+import { createSeasonalForecast } from './stand-ins/seasonal-weather';
 
 const DEV_DATABASE_NAME = 'plotling_dev';
 const STAND_IN_NAMES_BY_SETTING = {
@@ -25,6 +26,7 @@ await runProcess(async () => {
   await assertPortsFree();
 
   const browserUrl = `http://localhost:${BUNDLER_PORT}`;
+  const host = isPhone ? findLanAddress() : 'localhost';
   const stack = await startDevStack({
     standInPort: STAND_IN_PORT,
     environment: {
@@ -32,13 +34,17 @@ await runProcess(async () => {
       DATABASE_URL: process.env.DATABASE_URL || (await createDevDatabase()),
       HOST: isPhone ? '0.0.0.0' : '127.0.0.1',
       PORT: String(API_PORT),
-      PUBLIC_URL: `http://${isPhone ? findLanAddress() : 'localhost'}:${API_PORT}`,
+      PUBLIC_URL: `http://${host}:${API_PORT}`,
       REDIRECT_URIS: `${APP_REDIRECT_URI},${browserUrl}/${OAUTH_REDIRECT_PATH}`,
     },
     clock: { now: () => new Date() },
+    createForecast: createSeasonalForecast,
     ...startDevRecognizer(),
   });
-  const bundler = startBundler(isPhone ? 'phone' : 'browser', stack.apiUrl);
+  const bundler = startBundler(isPhone ? 'phone' : 'browser', {
+    apiUrl: stack.apiUrl,
+    standInUrl: `http://${host}:${STAND_IN_PORT}`,
+  });
   // The sample gardeners sign in through the dev inbox, which a real mail server would bypass.
   if (!process.env.SMTP_URL) seedCommunity(stack).catch(console.error);
 
@@ -62,9 +68,11 @@ Plotling is running.
 });
 
 async function assertPortsFree(): Promise<void> {
-  for (const port of [API_PORT, STAND_IN_PORT, BUNDLER_PORT]) {
+  for (const [setting, port] of Object.entries({ PORT: API_PORT, STAND_IN_PORT, BUNDLER_PORT })) {
     if ((await getPort({ port, host: '127.0.0.1' })) !== port) {
-      throw new StartupError(`Port ${port} is in use: stop the program that listens on it.`);
+      throw new StartupError(
+        `Port ${port} is in use: stop the program that listens on it, or set ${setting}.`,
+      );
     }
   }
 }

@@ -18,7 +18,9 @@ const settingsSchema = z.object({
 
   OPERATOR_IDENTITY: z.string().trim().optional(),
   REDIRECT_URIS: listSchema.default([`${APP_SCHEME}://${OAUTH_REDIRECT_PATH}`]),
+  WEATHER_API_KEY: z.string().optional(),
   CHAT_URL: httpUrlSchema.optional(),
+  CHAT_API_KEY: z.string().optional(),
   CHAT_MODEL: z.string().optional(),
   CHAT_VISION: z.stringbool().default(false),
   MODEL_DIR: z.string().default(DEFAULT_MODEL_DIRECTORY),

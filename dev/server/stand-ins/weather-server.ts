@@ -1,4 +1,4 @@
-import { addDays, dailyForecastSchema } from '@plotling/contract';
+import { addDays, dailyForecastSchema, type Coordinates } from '@plotling/contract';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
@@ -7,6 +7,16 @@ export const standInForecastSchema = z
   .array(dailyForecastSchema.partial().required({ date: true }))
   .nullable();
 export type StandInForecast = z.infer<typeof standInForecastSchema>;
+
+export interface ForecastRequest extends Coordinates {
+  pastDays: number;
+}
+
+const querySchema = z.object({
+  latitude: z.coerce.number().default(0),
+  longitude: z.coerce.number().default(0),
+  past_days: z.coerce.number().int().min(0).max(92).default(0),
+});
 
 const PAST_DAYS = 30;
 const FORECAST_DAYS = 17;
@@ -22,13 +32,14 @@ export function createMildForecast(now: Date): StandInForecast {
   }));
 }
 
-/** Serves one forecast for every location, in the Open-Meteo protocol. */
+/** Serves the Open-Meteo protocol. */
 export function registerWeatherStandIn(
   app: FastifyInstance,
-  getForecast: () => StandInForecast,
+  getForecast: (request: ForecastRequest) => StandInForecast,
 ): void {
-  app.get('/v1/forecast', (_request, reply) => {
-    const days = getForecast();
+  app.get('/v1/forecast', (request, reply) => {
+    const { latitude: lat, longitude: lng, past_days: pastDays } = querySchema.parse(request.query);
+    const days = getForecast({ lat, lng, pastDays });
     if (!days) return reply.status(503).send({ error: true, reason: 'simulated outage' });
     return {
       utc_offset_seconds: 0,

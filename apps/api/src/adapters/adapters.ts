@@ -25,13 +25,16 @@ export interface Adapters {
 export function createAdapters(settings: Settings, recognizer: Recognizer | null): Adapters {
   return {
     chatModel: settings.CHAT_URL
-      ? createChatCompletionsClient(settings.CHAT_URL, settings.CHAT_MODEL)
+      ? createChatCompletionsClient(settings.CHAT_URL, {
+          model: settings.CHAT_MODEL,
+          apiKey: settings.CHAT_API_KEY,
+        })
       : null,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     mediaStore: createMediaStore(settings),
     recognizer,
     videoRenderer: createFfmpegRenderer({ ffmpegPath: settings.FFMPEG_PATH }),
-    weather: createOpenMeteoClient(settings.WEATHER_URL),
+    weather: createOpenMeteoClient(settings.WEATHER_URL, { apiKey: settings.WEATHER_API_KEY }),
   };
 }
 

@@ -3,7 +3,7 @@ import { DataSource } from 'typeorm';
 import { StartupError } from '../settings';
 import { entities } from './entities';
 import { migrations } from './migrations';
-import { runWithStartupLock } from './startup-lock';
+import { runWithStartupLock } from './startup-lock.queries';
 
 /** A new connection plans every statement again, so pg's default of 10 s slows each burst. */
 const IDLE_CONNECTION_TIMEOUT_MS = 180_000;

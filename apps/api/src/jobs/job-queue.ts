@@ -2,8 +2,9 @@ import type { FastifyBaseLogger } from 'fastify';
 import PgBoss from 'pg-boss';
 import type { DataSource } from 'typeorm';
 import type { AppContext } from '../context';
-import { runWithStartupLock } from '../database/startup-lock';
-import { toJobDatabase, type JobDefinition } from './job';
+import { runWithStartupLock } from '../database/startup-lock.queries';
+import type { JobDefinition } from './job';
+import { toJobDatabase } from './job.queries';
 
 /** A worker opens no port, so this log line is its only sign of readiness. */
 export const WORKERS_STARTED_MESSAGE = 'job workers started';

@@ -1,13 +1,20 @@
+import type PgBoss from 'pg-boss';
 import type { EntityManager } from 'typeorm';
-import type { JobDefinition } from './job';
+import { queryRows } from '../database/query';
+
+export function toJobDatabase(database: EntityManager): PgBoss.Db {
+  return {
+    executeSql: async (sql, parameters) => ({ rows: await queryRows(database, sql, parameters) }),
+  };
+}
 
 /** pg-boss has no method that selects jobs by payload. */
-export async function deleteJobsByPayload<Payload extends object>(
+export async function deleteJobsByPayload(
   database: EntityManager,
-  job: JobDefinition<Payload>,
-  field: keyof Payload,
+  jobName: string,
+  field: string,
   values: string[],
 ): Promise<void> {
   const sql = 'DELETE FROM pgboss.job WHERE name = $1 AND data->>$2 = ANY($3)';
-  await database.query(sql, [job.name, field, values]);
+  await database.query(sql, [jobName, field, values]);
 }

@@ -1,7 +1,6 @@
 import type PgBoss from 'pg-boss';
-import type { EntityManager } from 'typeorm';
 import type { AppContext } from '../context';
-import { queryRows } from '../database/query';
+import { toJobDatabase } from './job.queries';
 
 /** A job may run more than once, so `run` must be idempotent. */
 export interface JobDefinition<Payload extends object = object> {
@@ -10,12 +9,6 @@ export interface JobDefinition<Payload extends object = object> {
   cron?: string;
   queueOptions?: Omit<PgBoss.Queue, 'name'>;
   run(context: AppContext, payload: Payload): Promise<void>;
-}
-
-export function toJobDatabase(database: EntityManager): PgBoss.Db {
-  return {
-    executeSql: async (sql, parameters) => ({ rows: await queryRows(database, sql, parameters) }),
-  };
 }
 
 /** Inside a transaction, the job exists only if that transaction commits. */

@@ -5,13 +5,24 @@ import type { ChatModel, ChatRequest } from './chat-model';
 /** With a prompt of 2,500 tokens, this fits Ollama's default context of 4,096. */
 const MAX_REPLY_TOKENS = 700;
 const TEMPERATURE = 0.2;
+/**
+ * llama.cpp and vLLM read the first field and Ollama the second; each ignores the other.
+ * Older vLLM refuses the standard `reasoning_effort: 'none'`, and older llama.cpp ignores it.
+ */
+const NO_REASONING_FIELDS = {
+  chat_template_kwargs: { enable_thinking: false },
+  reasoning: { effort: 'none' },
+};
 
 /** `baseUrl` may end in `/v1`. llama.cpp serves one model and accepts any `model` name. */
-export function createChatCompletionsClient(baseUrl: string, model = 'default'): ChatModel {
+export function createChatCompletionsClient(
+  baseUrl: string,
+  { model = 'default', apiKey = 'unused' }: { model?: string; apiKey?: string } = {},
+): ChatModel {
   // Explicit values keep the client from reading its vendor's host and account from the environment.
   const client = new OpenAI({
     baseURL: baseUrl.replace(/(\/v1)?\/*$/, '/v1'),
-    apiKey: 'unused',
+    apiKey,
     organization: null,
     project: null,
     maxRetries: 0,
@@ -32,7 +43,7 @@ export function createChatCompletionsClient(baseUrl: string, model = 'default'):
           },
           max_tokens: MAX_REPLY_TOKENS,
           temperature: TEMPERATURE,
-          reasoning_effort: 'none',
+          ...NO_REASONING_FIELDS,
         },
         { signal },
       );

@@ -18,7 +18,7 @@ async function createClientFor(handleRequest, timeoutMs?) {
   const server = createServer(handleRequest).listen(0, '127.0.0.1');
   await once(server, 'listening');
   onTestFinished(() => server.close().closeAllConnections());
-  return createOpenMeteoClient(`http://127.0.0.1:${server.address().port}`, timeoutMs);
+  return createOpenMeteoClient(`http://127.0.0.1:${server.address().port}`, { timeoutMs });
 }
 
 test('parallel arrays become days and a null stays null', async () => {
@@ -51,7 +51,7 @@ test('the request asks for past days and evapotranspiration', async () => {
     );
   });
 
-  const { days } = await client.fetchForecast(location);
+  const { days } = await client.fetchForecast(location, 60);
 
   expect(requestedUrl).toMatch(/et0_fao_evapotranspiration.*past_days=60/);
   expect(days).toMatchObject([{ et0Mm: 4.2 }]);
@@ -72,10 +72,30 @@ test('requests are sent one at a time', async () => {
   expect(events).toEqual(['request', 'response', 'request', 'response']);
 });
 
-test('a 429 rejects', async () => {
-  const client = await createClientFor((_request, response) => response.writeHead(429).end('{}'));
+test('hours at 90% humidity or more are counted for each complete day', async () => {
+  const hourly = {
+    time: ['2027-06-10T21:00', '2027-06-10T22:00', '2027-06-10T23:00', '2027-06-11T00:00'],
+    relative_humidity_2m: [89, 90, 97, null],
+  };
+  const reply = JSON.stringify({ ...JSON.parse(validReply), hourly });
+  const client = await createClientFor((_request, response) => response.end(reply));
 
+  const { days } = await client.fetchForecast(location);
+
+  expect(days.map((day) => day.humidHourCount)).toEqual([2, undefined]);
+});
+
+test('a 429 pauses further requests', async () => {
+  let requestCount = 0;
+  const client = await createClientFor((_request, response) => {
+    requestCount++;
+    response.writeHead(429).end('{}');
+  });
+
+  await expect(client.fetchForecast(location)).rejects.toMatchObject({ retryAfterMs: 60_000 });
   await expect(client.fetchForecast(location)).rejects.toThrow('HTTP 429');
+
+  expect(requestCount).toBe(1);
 });
 
 test('a 200 with truncated JSON rejects', async () => {

@@ -21,6 +21,14 @@ test.each([
   expect(channels.map(({ mean }) => mean)).toEqual([expectedLevel, expectedLevel, expectedLevel]);
 });
 
+test('transparent areas become white', async () => {
+  const image = sharp({ create: { width: 8, height: 8, channels: 4, background: '#0000' } });
+
+  const { full } = await encodePhoto(await image.png().toBuffer());
+
+  expect((await sharp(full).stats()).channels.map(({ min }) => min)).toEqual([255, 255, 255]);
+});
+
 // The round trip through a print profile is lossy, so this compares the hue only.
 test('a red CMYK JPEG becomes a red RGB image', async () => {
   const image = sharp({ create: { width: 80, height: 60, channels: 3, background: 'red' } });

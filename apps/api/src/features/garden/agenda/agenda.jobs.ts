@@ -4,7 +4,7 @@ import { NIL as NIL_UUID } from 'uuid';
 import type { AppContext } from '../../../context';
 import type { JobDefinition } from '../../../jobs/job';
 import { getLocalDate } from '../../../lib/local-time';
-import { refreshForecast } from '../../knowledge/weather/weather.service';
+import { refreshForecastPaced } from '../../knowledge/weather/weather.service';
 import { getPlanFingerprint } from './garden-day';
 import { getPlannedGardenDay } from './planning.service';
 import { TaskEntity } from './task.entity';
@@ -55,6 +55,6 @@ async function refreshAgenda(context: AppContext, garden: GardenPlanRow): Promis
   const fingerprint = getPlanFingerprint(garden, getLocalDate(now, garden.timeZone));
   if (isForecastFresh && fingerprint === garden.plannedFingerprint) return;
 
-  if (!isForecastFresh) await refreshForecast(context, garden.weatherCell);
+  if (!isForecastFresh) await refreshForecastPaced(context, garden.weatherCell);
   await getPlannedGardenDay(context, garden.id);
 }

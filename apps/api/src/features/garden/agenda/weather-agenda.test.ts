@@ -106,7 +106,7 @@ test('gardens in one cell share one request a day, for the center of the cell', 
   await server.createGardener({ lat: 48.12, lng: 11.61 });
   await refreshAgendasJob.run(server.context, {});
 
-  expect(fetchForecast.mock.calls).toEqual([[{ lat: 48.1, lng: 11.6 }]]);
+  expect(fetchForecast.mock.calls).toEqual([[{ lat: 48.1, lng: 11.6 }, expect.any(Number)]]);
 });
 
 test('the job fetches a new forecast on the next day', async () => {
@@ -117,7 +117,7 @@ test('the job fetches a new forecast on the next day', async () => {
 
   await refreshAgendasJob.run(server.context, {});
 
-  expect(fetchForecast).toHaveBeenCalledWith({ lat: 51.3, lng: 12.4 });
+  expect(fetchForecast).toHaveBeenCalledWith({ lat: 51.3, lng: 12.4 }, expect.any(Number));
 });
 
 test('GET /weather returns the daily forecast', async () => {

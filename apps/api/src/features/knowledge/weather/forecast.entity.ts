@@ -16,11 +16,11 @@ export class ForecastEntity {
   @Column('jsonb')
   days!: DailyForecast[];
 
-  /** Past and forecast days for the soil water balance. Hot reads load only `days`. */
+  /** Accumulated past days, then the forecast, for the soil balance. Hot reads load only `days`. */
   @Column('jsonb', { default: [] })
   weatherSeries!: WeatherDay[];
 
-  /** The cell's date at the fetch; null when it failed. */
+  /** The cell's date at the last successful fetch. */
   @Column('date', { nullable: true })
   fetchedOn!: string | null;
 

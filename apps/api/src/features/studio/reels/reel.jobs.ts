@@ -45,7 +45,7 @@ export function countOtherUnfinishedReels(
 
 export async function deleteRenderJobs({ database }: AppContext, ownerId: string): Promise<void> {
   const reelIds = (await database.findBy(ReelEntity, { ownerId })).map(({ id }) => id);
-  await deleteJobsByPayload(database, renderReelJob, 'reelId', reelIds);
+  await deleteJobsByPayload(database, renderReelJob.name, 'reelId', reelIds);
 }
 
 async function recoverStalledReels(transaction: AppContext): Promise<void> {
