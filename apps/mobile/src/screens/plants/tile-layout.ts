@@ -1,7 +1,8 @@
 import { typography } from '../../constants/theme';
 
-/** The name font's average advance in Greek and Cyrillic, which are wider than Latin. */
-const CHARACTER_WIDTH_EM = 0.62;
+/** The name font's average advance in a wide word. */
+const CHARACTER_WIDTHS_EM = { latin: 0.61, other: 0.68 };
+const GREEK_OR_CYRILLIC = /[\u0370-\u04ff]/;
 const GRID_GUTTERS = 40;
 const TILE_PADDING = 4;
 const MIN_FONT_SIZE = 12;
@@ -32,6 +33,7 @@ export function getNameFontSize(name: string, columnCount: number, window: Windo
 
 function getFittingFontSize(name: string, columnCount: number, { width, fontScale }: WindowSize) {
   const wordLength = Math.max(MIN_WORD_LENGTH, ...name.split(/[ -]/).map((word) => word.length));
+  const characterWidth = CHARACTER_WIDTHS_EM[GREEK_OR_CYRILLIC.test(name) ? 'other' : 'latin'];
   const textWidth = (width - GRID_GUTTERS) / columnCount - TILE_PADDING;
-  return textWidth / (wordLength * CHARACTER_WIDTH_EM * Math.min(fontScale, MAX_NAME_FONT_SCALE));
+  return textWidth / (wordLength * characterWidth * Math.min(fontScale, MAX_NAME_FONT_SCALE));
 }

@@ -31,9 +31,10 @@ export function searchSpeciesNames(
 ): SpeciesMatch[] {
   const resolution = resolvePlantName(query, language, ownPlants);
   const text = splitNameWords(query).join(' ');
+  const wordStart = ` ${text}`;
   const wordMatches = (
     namesByWordPrefix.get(text.split(' ', 1).join().slice(0, PREFIX_LENGTHS.length)) ?? []
-  ).filter((name) => name.text.includes(` ${text}`));
+  ).filter((name) => name.text.includes(wordStart));
   const infixMatches =
     text.length >= MIN_INFIX_LENGTH
       ? (namesByLanguage.get(language) ?? []).filter((name) => name.text.includes(text))
@@ -46,7 +47,8 @@ export function searchSpeciesNames(
 
   // While a word is being typed, its completions are likelier than the resolver's guesses.
   const isComplete =
-    resolution.sheet || wordMatches.some((name) => `${name.text} `.includes(` ${text} `));
+    (resolution.sheet && !resolution.variety && resolution.certainty !== 'genus') ||
+    wordMatches.some((name) => name.text.endsWith(wordStart));
   const sheets = new Set([
     ...(isComplete ? resolution.candidates : []),
     ...completions,

@@ -77,7 +77,7 @@ function toMention(group: MatchGroup<PlantMatch>, matches: PlantMatch[]): PlantM
   const isOwnedName = certainty === 'exact' && chosen.some((match) => match.isOwned);
   const otherMatches = isOwnedName ? [] : group;
   const namesakes = otherMatches.flatMap(({ sheetName, fit }): CareSheet[] =>
-    sheetName && fit === 'whole' ? listNamesakes(sheetName) : [],
+    sheetName && fit === 'whole' && certainty !== 'unsure' ? listNamesakes(sheetName) : [],
   );
 
   const references = listReferences(chosen);
