@@ -28,6 +28,14 @@ export async function queryPreparedRows<Row>(
   }
 }
 
+/**
+ * `ANY` of an array parameter whose length is hidden from the planner. Given a short array,
+ * PostgreSQL would plan the statement again on every call.
+ */
+export function matchAnyId(parameter: string): string {
+  return `ANY((SELECT ${parameter}::uuid[])::uuid[])`;
+}
+
 // TypeORM's `query` takes no statement name, so this uses its pg connection.
 function executeStatement<Row>(database: EntityManager, sql: string, parameters: unknown[]) {
   const name = statementNamesBySql.get(sql) ?? randomUUID();

@@ -6,20 +6,19 @@ import {
   type TaskBatchInput,
   type TaskBatchResult,
 } from '@plotling/contract';
-import { Any, IsNull, type FindOptionsWhere } from 'typeorm';
+import { Any, IsNull } from 'typeorm';
 import type { Actor, AppContext } from '../../../context';
 import { ApiError, createNotFoundError } from '../../../lib/api-error';
 import { clamp } from '../../../lib/clamp';
 import { getLocalDate } from '../../../lib/local-time';
 import { awardPoints, revokeTodaysPoints } from '../score/score.service';
-import { requireGardenId } from '../../access/garden-access';
 import type { GardenDay } from './garden-day';
 import { runWithReplan } from './planning.service';
 import { getTaskBatch } from './task-list.service';
 import { TaskEntity } from './task.entity';
 import { TASK_RULES } from './planner/task-rules';
 import { cancelObsoleteTasks } from './task.queries';
-import { findUnwateredPlantIds } from './watering-log.service';
+import { findCompletableTasks, saveCompletions } from './completion.queries';
 
 const MAX_BACKDATING_MS = 7 * MS_PER_DAY;
 
@@ -35,12 +34,8 @@ export async function completeTasks(
   const completedAt = clampCompletionTime(input.completedAt, context.clock.now());
 
   await runWithReplan(context, actor, async (transaction, day, scope) => {
-    const requestedTasks = await findBatchTasks(transaction, actor, input, { closedOn: IsNull() });
-    const tasks = await omitRepeatedWaterings(
-      transaction,
-      requestedTasks.filter((task) => task.state !== 'done'),
-      getLocalDate(completedAt, day.timeZone),
-    );
+    const date = getLocalDate(completedAt, day.timeZone);
+    const tasks = await findCompletableTasks(transaction.database, day.gardenId, input, date);
     scope.addTasks(tasks);
     if (tasks.length === 0) return;
 
@@ -57,30 +52,6 @@ export async function completeTasks(
   return getTaskBatch(context, actor, input.taskIds);
 }
 
-/** The tasks of `taskIds`, and the waterings of `wateredPlantIds` that match `wateringFilter`. */
-function findBatchTasks(
-  { database }: AppContext,
-  actor: Actor,
-  { taskIds, wateredPlantIds = [] }: TaskBatchInput,
-  wateringFilter: FindOptionsWhere<TaskEntity>,
-): Promise<TaskEntity[]> {
-  const gardenId = requireGardenId(actor);
-  const where: FindOptionsWhere<TaskEntity>[] = [{ gardenId, id: Any(taskIds) }];
-  if (wateredPlantIds.length > 0) {
-    where.push({ ...wateringFilter, gardenId, type: 'water', plantId: Any(wateredPlantIds) });
-  }
-  return database.find(TaskEntity, { where, order: { dueOn: 'ASC', id: 'ASC' } });
-}
-
-async function omitRepeatedWaterings(context: AppContext, tasks: TaskEntity[], date: string) {
-  const plantIds = tasks.flatMap((task) => (task.type === 'water' ? (task.plantId ?? []) : []));
-  const unwateredPlantIds = new Set<string | null>(
-    await findUnwateredPlantIds(context, plantIds, date),
-  );
-  // Deleting also omits a plant's second watering within the batch.
-  return tasks.filter((task) => task.type !== 'water' || unwateredPlantIds.delete(task.plantId));
-}
-
 /** Awards no points. Call it inside `runWithReplan`. */
 export async function markTasksDone(
   { database }: AppContext,
@@ -88,12 +59,7 @@ export async function markTasksDone(
   taskIds: string[],
   completedAt: Date,
 ): Promise<void> {
-  const closedOn = getLocalDate(completedAt, day.timeZone);
-  await database.update(
-    TaskEntity,
-    { id: Any(taskIds) },
-    { state: 'done', completedAt, closedOn, skipReason: null },
-  );
+  await saveCompletions(database, taskIds, completedAt, getLocalDate(completedAt, day.timeZone));
 }
 
 /** Takes no points back. Call it inside `runWithReplan`. */
@@ -142,8 +108,19 @@ export async function undoCompletions(
   const userToday = getLocalDate(context.clock.now(), actor.timeZone);
 
   await runWithReplan(context, actor, async (transaction, day, scope) => {
-    const tasks = await findBatchTasks(transaction, actor, input, { closedOn: day.today });
-    const doneTasks = tasks.filter((task) => task.state === 'done');
+    const isDone = { gardenId: day.gardenId, state: 'done' } as const;
+    const doneTasks = await transaction.database.find(TaskEntity, {
+      where: [
+        { ...isDone, id: Any(input.taskIds) },
+        {
+          ...isDone,
+          type: 'water',
+          plantId: Any(input.wateredPlantIds ?? []),
+          closedOn: day.today,
+        },
+      ],
+      order: { dueOn: 'ASC', id: 'ASC' },
+    });
     const expiredTask = doneTasks.find(
       ({ completedAt }) => completedAt && getLocalDate(completedAt, actor.timeZone) !== userToday,
     );

@@ -3,7 +3,7 @@ import { getTaskRank, HOME_TASK_LIMIT, LIVING_STATUSES, TASK_KINDS } from '@plot
 import { Any, IsNull, LessThan, LessThanOrEqual, type EntityManager } from 'typeorm';
 import { createNotFoundError } from '../../../lib/api-error';
 import { findCareSheet } from '../../knowledge/species/species-catalog';
-import { queryPreparedRows } from '../../../database/prepared-query';
+import { matchAnyId, queryPreparedRows } from '../../../database/prepared-query';
 import { WET_SOIL_PROBLEM_CODES } from '../../knowledge/problems/problem-catalog';
 import type { GardenDay } from './garden-day';
 import type { PlanChanges } from './planner/diff-plan';
@@ -80,7 +80,7 @@ export async function loadPlannerPlants(
        WHERE "plantId" = plants.id AND type = 'water' AND state = 'skipped' AND "closedOn" IS NOT NULL
        ORDER BY "closedOn" DESC LIMIT 1
      ) last_skip ON true
-     WHERE ${plantIds ? 'id = ANY($1)' : '"gardenId" = $1'} AND status = ANY($2)`,
+     WHERE ${plantIds ? `id = ${matchAnyId('$1')}` : '"gardenId" = $1'} AND status = ANY($2)`,
     [plantIds ?? gardenId, LIVING_STATUSES, WET_SOIL_PROBLEM_CODES],
   );
   const plants = rows.filter((row) => row.gardenId === gardenId);
@@ -114,9 +114,9 @@ const SELECT_GARDEN_TASKS = `
 const SELECT_PLANT_TASKS = `
   SELECT * FROM tasks WHERE "plantId" IS NULL AND "gardenId" = $1 AND "closedOn" IS NULL
   UNION ALL
-  SELECT * FROM tasks WHERE "plantId" = ANY($3) AND "closedOn" IS NULL
+  SELECT * FROM tasks WHERE "plantId" = ${matchAnyId('$3')} AND "closedOn" IS NULL
   UNION ALL
-  SELECT * FROM tasks WHERE "plantId" = ANY($3) AND state = 'done' AND "windowEndsOn" >= $2`;
+  SELECT * FROM tasks WHERE "plantId" = ${matchAnyId('$3')} AND state = 'done' AND "windowEndsOn" >= $2`;
 
 /** With `plantIds`, which must belong to the garden, it is the input of `planPartialAgenda`. */
 export async function loadPlannerInput(

@@ -1,7 +1,7 @@
 // Hot reads, and the joins with `plants` and `diagnoses`, whose features import this one.
 import { addDays, LIVING_STATUSES, TASK_LIST_DAYS, type TaskQuery } from '@plotling/contract';
 import type { EntityManager } from 'typeorm';
-import { queryPreparedRows } from '../../../database/prepared-query';
+import { matchAnyId, queryPreparedRows } from '../../../database/prepared-query';
 import { PLANT_SUMMARY_COLUMNS, type PlantSummaryRow } from '../../knowledge/species/plant-summary';
 import type { GardenDay } from './garden-day';
 import type { ReminderInput } from './reminder.rules';
@@ -94,7 +94,7 @@ export async function findTaskRows(
   taskIds: string[],
 ): Promise<TaskRow[]> {
   // With the garden in the SQL, a generic plan may scan the garden's index for a few tasks.
-  const sql = `${selectTaskRows('tasks')} WHERE tasks.id = ANY($1) ORDER BY "dueOn", id`;
+  const sql = `${selectTaskRows('tasks')} WHERE tasks.id = ${matchAnyId('$1')} ORDER BY "dueOn", id`;
   const rows = await queryPreparedRows<TaskRow>(database, sql, [taskIds]);
   return rows.filter((row) => row.gardenId === gardenId);
 }

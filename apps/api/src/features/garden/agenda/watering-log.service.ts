@@ -59,7 +59,7 @@ export async function setLastWatering(
   await insertWaterings(context, day, [plantId], wateredOn);
 }
 
-export async function findUnwateredPlantIds(
+async function findUnwateredPlantIds(
   { database }: AppContext,
   plantIds: string[],
   date: string,

@@ -61,7 +61,7 @@ export async function updateGarden(
   afterSave: GardenSaveHook,
 ): Promise<void> {
   const garden = await getOwnGarden(context, actor, id);
-  const { lat = garden.lat, lng = garden.lng, visibility = garden.visibility } = changes;
+  const { lat = garden.lat, lng = garden.lng } = changes;
   const hasMoved = lat !== garden.lat || lng !== garden.lng;
   const location = hasMoved ? await resolveGardenLocation({ lat, lng }) : undefined;
   if (location) await refreshForecast(context, location.weatherCell);

@@ -39,7 +39,7 @@ test("a visitor's completion earns no points and no streak", async () => {
 });
 
 test("a visitor's harvest does not count for a badge", async () => {
-  const { owner, link, getState } = await createHoliday({ speciesName: 'Lactuca sativa' });
+  const { owner, link } = await createHoliday({ speciesName: 'Lactuca sativa' });
   const harvest = (await listTasks(owner)).find((task) => task.type === 'harvest');
 
   await submitRoundForm(link, 'complete', [harvest]);

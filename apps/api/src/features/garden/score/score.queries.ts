@@ -100,20 +100,20 @@ export async function saveScore(
   );
 }
 
-/** Leaves no row for a user whose garden is not public. */
-export async function replaceWeeklyScores(
+/** Writes no row for a week without points, or for a user whose garden is not public. */
+export async function upsertWeeklyScores(
   database: EntityManager,
   userId: string,
   firstDate: string,
 ): Promise<void> {
-  await queryPreparedRows(database, 'DELETE FROM weekly_scores WHERE "userId" = $1', [userId]);
   await queryPreparedRows(
     database,
     `INSERT INTO weekly_scores ("userId", "regionCode", "weekStartsOn", points)
      SELECT "userId", "regionCode", date_trunc('week', date::timestamp) AS week, sum(points)
      FROM gardens JOIN score_days ON "userId" = "ownerId"
      WHERE "ownerId" = $1 AND ${IS_GARDEN_PUBLIC} AND date >= $2 AND points > 0
-     GROUP BY "userId", "regionCode", week`,
+     GROUP BY "userId", "regionCode", week
+     ON CONFLICT ("userId", "weekStartsOn") DO UPDATE SET points = EXCLUDED.points`,
     [userId, firstDate],
   );
 }

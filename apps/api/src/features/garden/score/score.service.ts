@@ -3,14 +3,14 @@ import { Any, Not } from 'typeorm';
 import type { Actor, AppContext } from '../../../context';
 import { getLocalDate } from '../../../lib/local-time';
 import { getEarliestCurrentWeek } from './weekly-score.service';
-import { ScoreAwardEntity, ScoreDayEntity } from './score.entities';
+import { ScoreAwardEntity, ScoreDayEntity, WeeklyScoreEntity } from './score.entities';
 import { applyDayChange, getCurrentStreak, summarizeAwards, summarizeDays } from './score.rules';
 import {
   findScore,
   insertAwards,
   loadScoreDay,
   lockScoreTotal,
-  replaceWeeklyScores,
+  upsertWeeklyScores,
   saveScore,
   type SelectedScore,
 } from './score.queries';
@@ -95,5 +95,6 @@ async function updateScore({ database, clock }: AppContext, userId: string, date
     applyDayChange(storedTotal, previous, day) ??
     summarizeDays([day, ...(await database.findBy(ScoreDayEntity, { userId, date: Not(date) }))]);
   await saveScore(database, userId, day, total);
-  await replaceWeeklyScores(database, userId, getEarliestCurrentWeek(clock.now()));
+  if (day.points === 0) await database.delete(WeeklyScoreEntity, { userId });
+  await upsertWeeklyScores(database, userId, getEarliestCurrentWeek(clock.now()));
 }

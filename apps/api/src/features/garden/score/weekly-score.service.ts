@@ -1,7 +1,8 @@
 import { addDays, getWeekStart } from '@plotling/contract';
 import type { AppContext } from '../../../context';
 import { getLocalDate } from '../../../lib/local-time';
-import { lockScoreTotal, replaceWeeklyScores } from './score.queries';
+import { lockScoreTotal, upsertWeeklyScores } from './score.queries';
+import { WeeklyScoreEntity } from './score.entities';
 
 /** Call it in every transaction that changes a garden's region or visibility. */
 export async function syncWeeklyScores(
@@ -10,7 +11,8 @@ export async function syncWeeklyScores(
 ): Promise<void> {
   // The lock orders the owner's changes and a moderator's.
   await lockScoreTotal(database, userId);
-  await replaceWeeklyScores(database, userId, getEarliestCurrentWeek(clock.now()));
+  await database.delete(WeeklyScoreEntity, { userId });
+  await upsertWeeklyScores(database, userId, getEarliestCurrentWeek(clock.now()));
 }
 
 /** The Monday of the oldest week that may still be running in some time zone. */
