@@ -39,11 +39,13 @@ function createAppConfig({ projectDirectory, apiUrl }) {
     ),
     ios: {
       bundleIdentifier: 'app.plotling.garden',
+      appStoreUrl: process.env.APP_STORE_URL || undefined,
       config: { usesNonExemptEncryption: false },
       infoPlist: { CFBundleAllowMixedLocalizations: true },
     },
     android: {
       package: 'app.plotling.garden',
+      playStoreUrl: 'https://play.google.com/store/apps/details?id=app.plotling.garden',
       adaptiveIcon: {
         foregroundImage: resolveFile('./assets/adaptive-icon.png'),
         backgroundColor: SKY_COLOR,

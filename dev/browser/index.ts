@@ -1,4 +1,5 @@
 import { readApiUrl } from '@plotling/mobile/src/device/api-url';
+import { appRelease } from '@plotling/mobile/src/device/app-release';
 import type { DeviceServices } from '@plotling/mobile/src/types/device-services';
 import { registerRootComponent } from 'expo';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
@@ -21,6 +22,8 @@ const apiUrlOverride = localStorage.getItem(API_URL_KEY);
 
 const services: DeviceServices = {
   apiUrl: apiUrlOverride ?? readApiUrl(),
+  appRelease,
+  linkPrefixes: [],
   tokenStore,
   shareLink,
   fileExporter,

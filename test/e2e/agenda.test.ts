@@ -97,7 +97,9 @@ test("tapping a treat task shows the diagnosis's treatment steps", async () => {
 test('retrying a failed load shows the empty agenda', async () => {
   const page = await openApp(await server.createGardener());
   await page.route(TASK_LIST_URL, (route) => route.abort());
-  await page.addInitScript(() => localStorage.removeItem('plotling.queries/index'));
+  await page.addInitScript(() =>
+    localStorage.removeItem('plotling.query/["agenda","tasks"]/index'),
+  );
   await page.reload();
   await openTab(page, 'Agenda');
   await findText(page, 'Try again').waitFor();

@@ -14,6 +14,8 @@ jest.mock(
 // React Native provides this global on a device; here it never connects.
 globalThis.WebSocket = class {
   static OPEN = 1;
+  addEventListener() {}
+  send() {}
   close() {}
 };
 // These libraries ship no mock.
@@ -46,6 +48,8 @@ jest.mock('expo-secure-store', () => {
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: () => jest.requireActual('node:crypto').randomUUID(),
+  digestStringAsync: async (_algorithm, text) =>
+    jest.requireActual('node:crypto').createHash('sha256').update(text).digest('hex'),
 }));
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),

@@ -16,6 +16,7 @@ import type { AppContext } from './context';
 import { registerAuthentication } from './features/account/auth/authentication';
 import { registerDeletedAccountHandler } from './features/overview/user-data/deleted-account';
 import { routeModules } from './features/registry';
+import { registerAppVersionCheck } from './http/app-version';
 import { registerErrorHandlers } from './http/error-handlers';
 import { compileReplySerializer } from './http/reply-serializer';
 
@@ -62,6 +63,7 @@ export async function buildApp(context: AppContext): Promise<FastifyInstance> {
   await app.register(websocket, { options: { maxPayload: LIMITS.socketMessageBytes } });
   await app.register(staticFiles, { root: ASSETS_DIRECTORY, prefix: '/assets/', maxAge: '1d' });
 
+  registerAppVersionCheck(app, settings.MINIMUM_APP_VERSION);
   await app.register(async (authenticatedScope) => {
     registerAuthentication(authenticatedScope, context);
     registerDeletedAccountHandler(authenticatedScope, context);

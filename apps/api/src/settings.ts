@@ -1,4 +1,5 @@
 import { APP_SCHEME, OAUTH_REDIRECT_PATH } from '@plotling/contract';
+import { validateStrict } from 'compare-versions';
 import { z } from 'zod';
 
 export const DEFAULT_MODEL_DIRECTORY = '.local/models';
@@ -19,6 +20,10 @@ const settingsSchema = z.object({
   OPERATOR_IDENTITY: z.string().trim().optional(),
   REDIRECT_URIS: listSchema.default([`${APP_SCHEME}://${OAUTH_REDIRECT_PATH}`]),
   WEATHER_API_KEY: z.string().optional(),
+  MINIMUM_APP_VERSION: z
+    .string()
+    .refine(validateStrict, 'expected a version such as 1.2.0')
+    .default('0.2.0'),
   CHAT_URL: httpUrlSchema.optional(),
   CHAT_API_KEY: z.string().optional(),
   CHAT_MODEL: z.string().optional(),

@@ -1,6 +1,6 @@
 const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
 
-/** Android's default is 6 MB. This must exceed the limit in `src/services/serialize-cache.ts`. */
+/** Android's default is 6 MB. This must exceed the limit in `src/offline/query-persister.ts`. */
 const DATABASE_SIZE_MB = 100;
 
 /** Raises the size limit of AsyncStorage's database on Android. */

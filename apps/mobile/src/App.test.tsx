@@ -174,7 +174,9 @@ test('opens a garden link that arrived while signed out after the sign-in', asyn
   for (const [, handleLink] of Linking.addEventListener.mock.calls) {
     handleLink({ url: `plotling://gardens/${LINKED_GARDEN_ID}` });
   }
-  await act(() => startSession(deviceServices.tokenStore, 'new-token'));
+  await act(() =>
+    startSession(deviceServices.tokenStore, { token: 'new-token', user: REPLIES['/me'] }),
+  );
 
   expect(await screen.findByText('Linked garden')).toBeOnTheScreen();
 });

@@ -8,6 +8,7 @@ import { ToastHost } from './components';
 import { useAppStartup } from './hooks/useAppStartup';
 import { DeviceServicesContext } from './hooks/useDeviceServices';
 import { RootNavigator } from './navigation/RootNavigator';
+import { ScreenBoundary } from './navigation/ScreenBoundary';
 import { persistOptions, queryClient } from './offline/query-client';
 import type { DeviceServices } from './types/device-services';
 
@@ -23,8 +24,10 @@ export function App({ services }: { services: DeviceServices }) {
         <GestureHandlerRootView>
           <SafeAreaProvider>
             <StatusBar style="dark" />
-            <RootNavigator onReady={SplashScreen.hide} />
-            <AgendaSync />
+            <ScreenBoundary onError={SplashScreen.hide}>
+              <RootNavigator onReady={SplashScreen.hide} />
+              <AgendaSync />
+            </ScreenBoundary>
             <ToastHost />
           </SafeAreaProvider>
         </GestureHandlerRootView>

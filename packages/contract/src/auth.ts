@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dateTimeSchema } from './primitives';
+import { createTextSchema, dateTimeSchema, idSchema } from './primitives';
 import { userSchema } from './user';
 
 export const APP_SCHEME = 'plotling';
@@ -19,3 +19,16 @@ export const sessionSchema = z.object({
   user: userSchema,
 });
 export type Session = z.infer<typeof sessionSchema>;
+
+/** The SHA-256 of a session token in hexadecimal. It can end that session, but cannot use it. */
+export const revocationSchema = z.object({ tokenHash: z.string().regex(/^[\da-f]{64}$/) });
+
+export const emailSchema = z.string().trim().toLowerCase().pipe(z.email().max(254));
+
+export const newEmailSchema = z.object({ email: emailSchema });
+
+export const emailCodeReceiptSchema = z.object({ codeId: idSchema, email: z.string() });
+export type EmailCodeReceipt = z.infer<typeof emailCodeReceiptSchema>;
+
+export const confirmEmailSchema = z.object({ codeId: idSchema, code: createTextSchema(20) });
+export type ConfirmEmailInput = z.infer<typeof confirmEmailSchema>;

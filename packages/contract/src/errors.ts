@@ -7,6 +7,7 @@ export const ERROR_STATUS_BY_CODE = {
   forbidden: 403,
   notFound: 404,
   bodyTooLarge: 413,
+  appOutdated: 426,
   rateLimited: 429,
   internalError: 500,
   databaseUnavailable: 503,
@@ -14,6 +15,10 @@ export const ERROR_STATUS_BY_CODE = {
 
   invalidAuthorizationCode: 400,
   mailUnavailable: 503,
+  invalidEmail: 400,
+  wrongCode: 400,
+  expiredCode: 400,
+  emailTaken: 409,
 
   gardenRequired: 409,
   gardenExists: 409,

@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { APP_REDIRECT_URI, createSignInFlow } from '../../../dev/server/sign-in-client';
+import type { EmailCodeReceipt } from '@plotling/contract';
+import {
+  APP_REDIRECT_URI,
+  createSignInFlow,
+  readEmailCode,
+} from '../../../dev/server/sign-in-client';
 import { allowWithoutSession, expectAnyUser, isAnyone, type Expectations } from '../expectation';
 import { type Scenario } from '../scenario';
 
@@ -38,4 +43,20 @@ export const expectations: Expectations = {
   'POST /auth/logout': expectAnyUser(async ({ server }, caller) => ({
     token: (await server.signIn(caller.email)).token,
   })),
+  'POST /auth/revocations': {
+    status: allowWithoutSession(isAnyone),
+    prepareRequest: () => ({ body: { tokenHash: '0'.repeat(64) } }),
+  },
+  // These two use a new account, since they would end or rename the one that other cases share.
+  'DELETE /me/other-sessions': expectAnyUser(async ({ server }) => ({
+    token: (await server.signIn(createEmail())).token,
+  })),
+  'PUT /me/email': expectAnyUser(async ({ server }) => {
+    const user = await server.signIn(createEmail());
+    const { codeId, email } = await user.post<EmailCodeReceipt>('/me/email-codes', {
+      email: createEmail(),
+    });
+    return { token: user.token, body: { codeId, code: await readEmailCode(server, email) } };
+  }),
+  'POST /me/email-codes': expectAnyUser(() => ({ body: { email: createEmail() } })),
 };

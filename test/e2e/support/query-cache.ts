@@ -1,15 +1,14 @@
 import type { Page } from 'playwright-core';
 
-/** A page expression for the rows of the stored query cache, joined in key order. */
+/** A page expression for the joined rows of the stored query cache. */
 const CACHE_TEXT = `Object.keys(localStorage)
-  .filter((key) => key.startsWith('plotling.queries/'))
-  .sort(new Intl.Collator('en', { numeric: true }).compare)
+  .filter((key) => key.startsWith('plotling.query/'))
   .map((key) => localStorage[key])
   .join('')`;
 
 export async function waitForStoredQuery(page: Page, queryKey: string[]): Promise<void> {
-  const keyLiteral = JSON.stringify(JSON.stringify(queryKey));
-  await page.waitForFunction(`${CACHE_TEXT}.includes(${keyLiteral})`);
+  const rowKey = `plotling.query/${JSON.stringify(queryKey)}/index`;
+  await page.waitForFunction(`${JSON.stringify(rowKey)} in localStorage`);
 }
 
 export function getStoredCacheLength(page: Page): Promise<number> {

@@ -11,6 +11,7 @@ import { registerTaskRoutes } from './garden/agenda/task.routes';
 import { registerWateringLogRoutes } from './garden/agenda/watering-log.routes';
 import { registerAssistantRoutes } from './garden/assistant/assistant.routes';
 import { deleteExpiredCredentialsJob } from './account/auth/auth.jobs';
+import { registerEmailChangeRoutes } from './account/auth/email-change.routes';
 import { registerSessionRoutes } from './account/auth/session.routes';
 import { registerSignInRoutes } from './account/auth/sign-in.routes';
 import { registerBadgeRoutes } from './community/badges/badge.routes';
@@ -65,6 +66,7 @@ export const routeModules: RouteModule[] = [
   registerCommentRoutes,
   registerDeletionPageRoutes,
   registerDiagnosisRoutes,
+  registerEmailChangeRoutes,
   registerFollowRoutes,
   registerGardenPageRoutes,
   registerGardenSharingRoutes,

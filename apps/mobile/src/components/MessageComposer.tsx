@@ -2,8 +2,7 @@ import { useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, TextInput, View } from 'react-native';
 import { colors } from '../constants/theme';
-import { useIdempotencyKey } from '../hooks/useIdempotencyKey';
-import { removeSentText, saveDraft, useDraftStore } from '../stores/draft-store';
+import { editDraft, removeSentText, replaceDraft, useDraftStore } from '../stores/draft-store';
 import { FieldError } from './FieldError';
 import { Icon } from './Icon';
 import { styles } from './styles/MessageComposer.styles';
@@ -19,6 +18,8 @@ export interface MessageComposerProps {
   draftKey: string;
   label: string;
   maxLength: number;
+  /** `onSend` applies edited text to the record of an earlier attempt with the same key. */
+  isRevisable?: boolean;
   /** Resolves to false to cancel sending. */
   confirmSend?(): Promise<boolean>;
   /** A mutation's `mutateAsync`. The mutation shows its own error, and the draft is then kept. */
@@ -30,30 +31,24 @@ export function MessageComposer({
   draftKey,
   label,
   maxLength,
+  isRevisable,
   confirmSend,
   onSend,
 }: MessageComposerProps) {
   const { t } = useTranslation();
-  const draft = useDraftStore((drafts) => drafts[draftKey] ?? '');
-  const { idempotencyKey, renewKey } = useIdempotencyKey();
+  const draft = useDraftStore((drafts) => drafts[draftKey]);
+  const saveDraft = isRevisable ? editDraft : replaceDraft;
   const [isSending, startSending] = useTransition();
 
-  const text = draft.trim();
+  const text = draft?.text.trim() ?? '';
   const isTooLong = text.length > maxLength;
   const isValid = text !== '' && !isTooLong;
 
-  function changeDraft(newDraft: string) {
-    saveDraft(draftKey, newDraft);
-    renewKey();
-  }
-
   async function sendDraft() {
-    if (confirmSend && !(await confirmSend())) return;
+    if (!draft || (confirmSend && !(await confirmSend()))) return;
     startSending(async () => {
-      const [result] = await Promise.allSettled([onSend({ text, idempotencyKey })]);
-      if (result.status === 'rejected') return;
-      removeSentText(draftKey, draft);
-      renewKey();
+      const [result] = await Promise.allSettled([onSend({ ...draft, text })]);
+      if (result.status === 'fulfilled') removeSentText(draftKey, draft.text);
     });
   }
 
@@ -69,8 +64,8 @@ export function MessageComposer({
           placeholder={label}
           placeholderTextColor={colors.placeholder}
           cursorColor={colors.primary}
-          value={draft}
-          onChangeText={changeDraft}
+          value={draft?.text ?? ''}
+          onChangeText={(newText) => saveDraft(draftKey, newText)}
           style={[styles.input, isTooLong && styles.invalidInput]}
         />
         <Touchable

@@ -14,13 +14,14 @@ interface PlantSpriteProps {
 }
 
 export function PlantSprite({ plant, mood = 'content', size }: PlantSpriteProps) {
+  // A newer server may name a growth form or a colour that has no image here.
+  const imagesByColor = plantImages[plant.growthForm] ?? plantImages.herb;
+  const plantImage = imagesByColor[plant.accentColor] ?? imagesByColor.white;
+
   return (
     <View aria-hidden style={{ width: size, height: size }}>
       <Image source={potImages[mood]} style={styles.layer} />
-      <Image
-        source={plantImages[plant.growthForm][plant.accentColor]}
-        style={[styles.layer, mood === 'dead' && styles.faded]}
-      />
+      <Image source={plantImage} style={[styles.layer, mood === 'dead' && styles.faded]} />
     </View>
   );
 }

@@ -1,5 +1,7 @@
+import { APP_SCHEME } from '@plotling/contract';
 import type { DeviceServices } from '../types/device-services';
 import { readApiUrl } from './api-url';
+import { appRelease } from './app-release';
 import { DatePicker } from './DatePicker';
 import { fileExporter } from './file-exporter';
 import { frameExtractor } from './frame-extractor';
@@ -11,6 +13,8 @@ import { createUploadPart } from './upload-part';
 
 export const deviceServices: DeviceServices = {
   apiUrl: readApiUrl(),
+  appRelease,
+  linkPrefixes: [`${APP_SCHEME}://`],
   tokenStore,
   shareLink,
   fileExporter,

@@ -5,15 +5,12 @@ import { activateLanguage } from '../locales/i18n';
 import { subscribeToDeviceState } from '../offline/query-client';
 import { restoreSession } from '../services/session';
 import { restoreCompletionQueue } from '../offline/completion-queue-store';
-import { subscribeToGardenLinks } from '../stores/garden-link-store';
 import { restorePreferences, usePreferencesStore } from '../stores/preferences-store';
 import type { DeviceServices } from '../types/device-services';
 
 /** Loads what the first screen needs, and returns true once it can render. */
 export function useAppStartup(services: DeviceServices): boolean {
   const [isReady, setIsReady] = useState(false);
-
-  useEffect(() => subscribeToGardenLinks(), []);
 
   useEffect(() => {
     subscribeToDeviceState();

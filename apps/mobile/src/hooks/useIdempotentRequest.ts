@@ -1,19 +1,57 @@
 import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
+import { isRefusal } from '../services/api-error';
 
 /**
- * Sends equal input with the same idempotency key, so that a retry creates no duplicate. Edited
- * input gets a new key, because the server answers a known key with the first attempt's record.
+ * How the record of an earlier attempt gets edited input: it is updated, or removed and created
+ * again. With `upsert`, the creating route applies the input itself.
  */
-export function useIdempotentRequest<Input, Result>(
-  sendRequest: (input: Input, idempotencyKey: string) => Promise<Result>,
-) {
-  const keysByInputRef = useRef(new Map<string, string>());
+type Revision<Input, Result> =
+  | { update(record: Result, input: Input): Promise<Result> }
+  | { remove(record: Result): Promise<unknown> }
+  | 'upsert';
 
-  return function sendIdempotentRequest(input: Input): Promise<Result> {
+interface Submission<Result> {
+  idempotencyKey: string;
+  /** The serialized inputs that the server may have stored under `idempotencyKey`. */
+  sentInputs: Set<string>;
+  outcome?: { serializedInput: string; record: Result };
+}
+
+/** Makes all attempts to submit one form create one record, with the latest input. */
+export function useIdempotentRequest<Input, Result>(
+  createRecord: (input: Input, idempotencyKey: string) => Promise<Result>,
+  revision: Revision<NoInfer<Input>, NoInfer<Result>>,
+) {
+  const submissionRef = useRef<Submission<Result>>(undefined);
+
+  return async function sendIdempotentRequest(input: Input): Promise<Result> {
     const serializedInput = JSON.stringify(input);
-    const idempotencyKey = keysByInputRef.current.get(serializedInput) ?? randomUUID();
-    keysByInputRef.current.set(serializedInput, idempotencyKey);
-    return sendRequest(input, idempotencyKey);
+    const outcome = submissionRef.current?.outcome;
+    if (outcome?.serializedInput === serializedInput) return outcome.record;
+    if (outcome || !submissionRef.current) {
+      submissionRef.current = { idempotencyKey: randomUUID(), sentInputs: new Set() };
+    }
+    const submission = submissionRef.current;
+    const { idempotencyKey, sentInputs } = submission;
+
+    const isNewInput = !sentInputs.has(serializedInput);
+    sentInputs.add(serializedInput);
+    let record: Result = await createRecord(input, idempotencyKey).catch((error: unknown) => {
+      if (isNewInput && isRefusal(error)) sentInputs.delete(serializedInput);
+      throw error;
+    });
+
+    // The server answers a known key with the record of the first input that it received.
+    if (sentInputs.size > 1 && revision !== 'upsert') {
+      if ('remove' in revision) {
+        await revision.remove(record);
+        submissionRef.current = undefined;
+        return sendIdempotentRequest(input);
+      }
+      record = await revision.update(record, input);
+    }
+    submission.outcome = { serializedInput, record };
+    return record;
   };
 }

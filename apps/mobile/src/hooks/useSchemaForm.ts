@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
+import { useForm, type DefaultValues, type FieldValues, type Mode } from 'react-hook-form';
 import type { z } from 'zod';
 import { i18n } from '../locales/i18n';
 
@@ -25,10 +25,11 @@ function translateIssue(issue: z.core.$ZodRawIssue): string {
 export function useSchemaForm<Input extends FieldValues, Output extends FieldValues>(
   schema: z.ZodType<Output, Input>,
   defaultValues: DefaultValues<NoInfer<Input>>,
+  mode: Mode = 'onChange',
 ) {
   return useForm<Input, unknown, Output>({
     resolver: zodResolver(schema, { error: translateIssue }),
     defaultValues,
-    mode: 'onChange',
+    mode,
   });
 }

@@ -16,6 +16,9 @@ void i18n.use(initReactI18next).init({
   defaultNS: 'common',
   // A test checks that every language has every key.
   fallbackLng: false,
+  // A key can be missing only if it holds an enum value that a newer server has added.
+  parseMissingKeyHandler: (_key, defaultValue): string =>
+    defaultValue ?? i18n.getResource(i18n.language ?? '', 'common', 'unknownValue'),
   initAsync: false,
   interpolation: { escapeValue: false },
 });

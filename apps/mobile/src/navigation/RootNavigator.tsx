@@ -6,29 +6,41 @@ import { colors } from '../constants/theme';
 import { useLanguageSync } from '../hooks/useLanguageSync';
 import { useOfflineAnnouncement } from '../hooks/useOfflineAnnouncement';
 import { useSocketConnection } from '../hooks/useSocketConnection';
+import { useRevocationSync } from '../offline/useRevocationSync';
 import { DOCK_TABS } from '../registries/dock-tabs';
 import { ROUTES } from '../registries/routes';
 import { AccountLoadingScreen } from '../screens/landing/AccountLoadingScreen';
 import { LandingScreen } from '../screens/landing/LandingScreen';
+import { UpdateRequiredScreen } from '../screens/landing/UpdateRequiredScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { BadgeAnnouncement } from '../screens/progress/BadgeAnnouncement';
 import {
   useHasGarden,
   useIsLoadingAccount,
   useIsOnboarding,
+  useIsOutdated,
   useIsSignedOut,
 } from './account-stage';
 import { Dock } from './Dock';
+import { ScreenBoundary } from './ScreenBoundary';
+import { useLinkingOptions } from './useLinkingOptions';
 
 const DockTabs = createBottomTabNavigator({
   tabBar: (props) => <Dock {...props} tabs={DOCK_TABS} />,
   screenOptions: { headerShown: false },
+  screenLayout: ({ children }) => <ScreenBoundary>{children}</ScreenBoundary>,
   screens: DOCK_TABS,
 });
 
 export const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
+  screenLayout: ({ children, navigation }) => (
+    <ScreenBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
+      {children}
+    </ScreenBoundary>
+  ),
   screens: {
+    UpdateRequired: { if: useIsOutdated, screen: UpdateRequiredScreen },
     Landing: { if: useIsSignedOut, screen: LandingScreen },
     AccountLoading: { if: useIsLoadingAccount, screen: AccountLoadingScreen },
     Onboarding: { if: useIsOnboarding, screen: OnboardingScreen },
@@ -48,14 +60,17 @@ const THEME = {
 export function RootNavigator({ onReady }: { onReady(): void }) {
   const isRestoringCache = useIsRestoring();
   const hasGarden = useHasGarden();
+  const linking = useLinkingOptions(hasGarden);
   useLanguageSync();
   useOfflineAnnouncement();
+  useRevocationSync();
   useSocketConnection();
 
   if (isRestoringCache) return null;
   return (
     <>
-      <Navigation theme={THEME} onReady={onReady} />
+      {/* The navigator reads its initial URL once, so the garden gets a new one. */}
+      <Navigation key={String(hasGarden)} linking={linking} theme={THEME} onReady={onReady} />
       {hasGarden && <BadgeAnnouncement />}
     </>
   );

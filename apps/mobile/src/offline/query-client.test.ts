@@ -1,6 +1,18 @@
-import { afterEach, expect, test } from '@jest/globals';
+import { afterEach, expect, jest, test } from '@jest/globals';
+import { onlineManager } from '@tanstack/react-query';
 import { ApiError } from '../services/api-error';
-import { queryClient } from './query-client';
+import { queryClient, subscribeToDeviceState } from './query-client';
+
+// The library's own code, over a native module that reports no reachability, as on iOS.
+jest.mock('@react-native-community/netinfo', () => {
+  Object.assign(jest.requireActual('react-native').NativeModules.RNCNetInfo, {
+    configure() {},
+    addListener() {},
+    removeListeners() {},
+    getCurrentState: async () => ({ type: 'wifi', isConnected: true }),
+  });
+  return jest.requireActual('@react-native-community/netinfo');
+});
 
 const queryKey = ['post'];
 
@@ -22,4 +34,15 @@ test('keeps the cached data after a timeout', async () => {
   await failRefetch('timeout');
 
   expect(queryClient.getQueryData(queryKey)).toBe('cached');
+});
+
+test('detects the connection without a request', async () => {
+  globalThis.fetch = jest.fn(() => new Promise(() => {}));
+  onlineManager.setOnline(false);
+
+  subscribeToDeviceState();
+  await new Promise((resolve) => setTimeout(resolve));
+
+  expect(onlineManager.isOnline()).toBe(true);
+  expect(globalThis.fetch).not.toHaveBeenCalled();
 });

@@ -1,5 +1,7 @@
-import { addEventListener as addNetworkListener } from '@react-native-community/netinfo';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import {
+  addEventListener as addNetworkListener,
+  configure as configureNetInfo,
+} from '@react-native-community/netinfo';
 import {
   focusManager,
   MutationCache,
@@ -11,11 +13,8 @@ import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-cl
 import { AppState, type AppStateStatus } from 'react-native';
 import { removeErrorToast, showErrorToast } from '../utils/toasts';
 import { getErrorCode, isUnavailableError } from '../services/api-error';
-import { chunkedStorage } from './chunked-storage';
-import { serializeCache } from './serialize-cache';
+import { QueryPersister } from './query-persister';
 
-/** Increment when a cached reply changes shape, so that the old cache is fetched again. */
-const CACHE_VERSION = '3';
 const STALE_TIME_MS = 30_000;
 const TRANSIENT_GC_TIME_MS = 60_000;
 
@@ -52,12 +51,7 @@ export const queryClient: QueryClient = new QueryClient({
 });
 
 export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
-  persister: createAsyncStoragePersister({
-    storage: chunkedStorage,
-    key: 'plotling.queries',
-    serialize: serializeCache,
-  }),
-  buster: CACHE_VERSION,
+  persister: new QueryPersister(),
   maxAge: Infinity,
   dehydrateOptions: {
     // The default drops a query whose last refetch failed, which is when its data is needed most.
@@ -67,6 +61,8 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
 };
 
 export function subscribeToDeviceState(): void {
+  // By default, NetInfo polls a Google server on iOS to set `isInternetReachable`, which is unused.
+  configureNetInfo({ reachabilityShouldRun: () => false });
   onlineManager.setEventListener((setOnline) =>
     addNetworkListener(({ isConnected }) => setOnline(isConnected !== false)),
   );

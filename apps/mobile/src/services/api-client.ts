@@ -1,6 +1,9 @@
-import { LIMITS } from '@plotling/contract';
+import { APP_VERSION_HEADER, LIMITS } from '@plotling/contract';
 import { create, isAxiosError } from 'axios';
+import { useAppVersionStore } from '../stores/app-version-store';
+import { usePreferencesStore } from '../stores/preferences-store';
 import { useSessionStore } from '../stores/session-store';
+import type { DeviceServices } from '../types/device-services';
 import { convertAxiosError } from './api-error';
 
 /** Every request rejects with an `ApiError`. */
@@ -22,12 +25,17 @@ export function createAuthorizedRequest(path: string) {
   };
 }
 
-export function configureApiClient(apiUrl: string, onUnauthorized: () => Promise<void>): void {
+export function configureApiClient(
+  { apiUrl, appRelease }: DeviceServices,
+  onUnauthorized: () => Promise<void>,
+): void {
   apiClient.defaults.baseURL = apiUrl;
 
   apiClient.interceptors.request.clear();
   apiClient.interceptors.request.use((config) => {
     config.headers.Authorization ??= getAuthorizationHeader();
+    config.headers['Accept-Language'] = usePreferencesStore.getState().language;
+    config.headers[APP_VERSION_HEADER] = appRelease.version;
     return config;
   });
 
@@ -40,6 +48,8 @@ export function configureApiClient(apiUrl: string, onUnauthorized: () => Promise
     const isCurrentSession = Boolean(sentHeader) && sentHeader === getAuthorizationHeader();
     if (error.response?.status === 401 && isCurrentSession) await onUnauthorized();
 
-    throw convertAxiosError(error);
+    const apiError = convertAxiosError(error);
+    if (apiError.code === 'appOutdated') useAppVersionStore.setState({ isOutdated: true });
+    throw apiError;
   });
 }

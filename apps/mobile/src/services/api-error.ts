@@ -44,3 +44,8 @@ export function isUnavailableError(error: unknown): boolean {
   const code = getErrorCode(error);
   return code === 'notFound' || code === 'forbidden';
 }
+
+/** The server answered 4xx, so the request changed nothing. */
+export function isRefusal(error: unknown): boolean {
+  return error instanceof ApiError && error.status !== undefined && error.status < 500;
+}

@@ -2,6 +2,8 @@ import {
   APP_SCHEME,
   OAUTH_CLIENT_ID,
   OAUTH_REDIRECT_PATH,
+  type ConfirmEmailInput,
+  type EmailCodeReceipt,
   type Language,
   type Session,
 } from '@plotling/contract';
@@ -35,4 +37,20 @@ export async function requestSession(language: Language): Promise<Session | null
 
 export async function revokeSession(token: string): Promise<void> {
   await callApi('POST /auth/logout', { headers: { Authorization: `Bearer ${token}` } });
+}
+
+export async function revokeSessionByHash(tokenHash: string): Promise<void> {
+  await callApi('POST /auth/revocations', { body: { tokenHash } });
+}
+
+export async function revokeOtherSessions(): Promise<void> {
+  await callApi('DELETE /me/other-sessions');
+}
+
+export function requestEmailCode(email: string): Promise<EmailCodeReceipt> {
+  return callApi('POST /me/email-codes', { body: { email } });
+}
+
+export async function confirmEmail(input: ConfirmEmailInput): Promise<void> {
+  await callApi('PUT /me/email', { body: input });
 }

@@ -3,6 +3,7 @@ import { BackgroundTaskResult } from 'expo-background-task';
 import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { registerBackgroundRefresh } from '../device/background-task';
+import { appRelease } from '../device/app-release';
 import { notifications } from '../device/notifications';
 import { activateLanguage } from '../locales/i18n';
 import { createQueueIndex } from '../offline/queued-tasks';
@@ -83,7 +84,12 @@ test('a digest that became due offline replaces the earlier one', () => {
 test('the background task schedules the reminders from the server', async () => {
   apiClient.defaults.adapter = async () => ({ status: 200, data: { due: [], upcoming: [DIGEST] } });
   const tokenStore = { readToken: async () => 'stored-token' };
-  registerBackgroundRefresh({ apiUrl: 'https://api.plotling.test', tokenStore, notifications });
+  registerBackgroundRefresh({
+    apiUrl: 'https://api.plotling.test',
+    appRelease,
+    tokenStore,
+    notifications,
+  });
   const [, runTask] = defineTask.mock.lastCall;
 
   expect(await runTask()).toBe(BackgroundTaskResult.Success);

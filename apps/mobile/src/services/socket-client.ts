@@ -6,10 +6,11 @@ import {
   type ServerMessage,
   type SocketEvent,
 } from '@plotling/contract';
+import { ExponentialBackoff, WebsocketBuilder, type Websocket } from 'websocket-ts';
 
 const POLL_INTERVAL_MS = 30_000;
-const INITIAL_BACKOFF_MS = 2000;
-const MAX_BACKOFF_MS = 60_000;
+const UNAUTHORIZED_DELAY_MS = 2000;
+const MAX_BACKOFF_EXPONENT = 6;
 
 export type SocketListener = (event: SocketEvent) => void;
 
@@ -21,46 +22,39 @@ interface ConnectionOptions {
   onUnauthorized(): void;
 }
 
-/** Exponential, with jitter so that clients do not all return to a restarted server at once. */
-function getBackoffMs(failureCount: number): number {
-  const maxDelayMs = Math.min(INITIAL_BACKOFF_MS * 2 ** failureCount, MAX_BACKOFF_MS);
-  return (maxDelayMs * (1 + Math.random())) / 2;
+/** Doubles from 1–2 s to 32–64 s. The jitter spreads the clients' return to a restarted server. */
+function createBackoff(): ExponentialBackoff {
+  return new ExponentialBackoff(Math.round(500 * (1 + Math.random())), MAX_BACKOFF_EXPONENT);
 }
 
 /** Listeners and subscriptions outlive connections. */
 export class SocketClient {
   private readonly listeners = new Set<SocketListener>();
   private readonly subscriberCounts = new Map<Channel, number>();
-  private socket: WebSocket | undefined;
-  private failureCount = 0;
+  private socket: Websocket | undefined;
   private hasMissedEvents = false;
-  private backoffTimer: ReturnType<typeof setTimeout> | undefined;
+  private unauthorizedTimer: ReturnType<typeof setTimeout> | undefined;
   private pollTimer: ReturnType<typeof setInterval> | undefined;
 
   connect(options: ConnectionOptions): void {
     this.startPolling(options);
-    this.socket = new WebSocket(options.apiUrl.replace(/^http/, 'ws') + SOCKET_PATH);
-    this.socket.onopen = () => {
-      this.sendMessage({ type: 'authenticate', token: options.token });
-      for (const channel of this.subscriberCounts.keys()) {
-        this.sendMessage({ type: 'subscribe', channel });
-      }
-    };
-    this.socket.onmessage = ({ data }) => this.handleMessage(JSON.parse(data), options);
-    this.socket.onclose = ({ code }) => this.handleClose(code, options);
+    this.socket = new WebsocketBuilder(options.apiUrl.replace(/^http/, 'ws') + SOCKET_PATH)
+      .withBackoff(createBackoff())
+      .onOpen(() => this.handleOpen(options))
+      .onMessage((socket, { data }) => {
+        if (!socket.closedByUser) this.handleMessage(JSON.parse(data), options);
+      })
+      .onClose((socket, { code }) => {
+        if (!socket.closedByUser) this.handleClose(code, options);
+      })
+      .build();
   }
 
   disconnect(): void {
-    clearTimeout(this.backoffTimer);
+    clearTimeout(this.unauthorizedTimer);
     this.stopPolling();
-    this.failureCount = 0;
     this.hasMissedEvents = true;
-    if (!this.socket) return;
-
-    this.socket.onopen = null;
-    this.socket.onmessage = null;
-    this.socket.onclose = null;
-    this.socket.close();
+    this.socket?.close();
     this.socket = undefined;
   }
 
@@ -88,15 +82,22 @@ export class SocketClient {
     this.sendMessage({ type: 'unsubscribe', channel });
   }
 
+  /** Dropped while disconnected, since `handleOpen` sends the current subscriptions. */
   private sendMessage(message: ClientMessage): void {
-    if (this.socket?.readyState === WebSocket.OPEN) this.socket.send(JSON.stringify(message));
+    this.socket?.send(JSON.stringify(message));
+  }
+
+  private handleOpen({ token }: ConnectionOptions): void {
+    this.sendMessage({ type: 'authenticate', token });
+    for (const channel of this.subscriberCounts.keys()) {
+      this.sendMessage({ type: 'subscribe', channel });
+    }
   }
 
   private handleMessage(message: ServerMessage, { onResync }: ConnectionOptions): void {
     switch (message.type) {
       case 'ready':
         this.stopPolling();
-        this.failureCount = 0;
         if (this.hasMissedEvents) onResync();
         this.hasMissedEvents = false;
         break;
@@ -114,12 +115,10 @@ export class SocketClient {
     this.hasMissedEvents = true;
     this.startPolling(options);
 
-    // `onUnauthorized` is delayed too, so that a sign-out on this device finishes first.
-    this.backoffTimer = setTimeout(() => {
-      if (code === SOCKET_CLOSE_CODES.unauthorized) options.onUnauthorized();
-      else this.connect(options);
-    }, getBackoffMs(this.failureCount));
-    this.failureCount += 1;
+    if (code !== SOCKET_CLOSE_CODES.unauthorized) return;
+    this.socket?.close();
+    // Delayed, so that a sign-out on this device finishes first.
+    this.unauthorizedTimer = setTimeout(options.onUnauthorized, UNAUTHORIZED_DELAY_MS);
   }
 
   private startPolling({ onResync }: ConnectionOptions): void {

@@ -67,9 +67,18 @@ export interface NotificationService {
   subscribeToTaps(listener: () => void): () => void;
 }
 
+export interface AppRelease {
+  version: string;
+  /** The app's page in the phone's store, if the build names one. */
+  storeUrl: string | undefined;
+}
+
 /** Everything that an entry point hands to `<App>`. */
 export interface DeviceServices {
   apiUrl: string;
+  appRelease: AppRelease;
+  /** The beginnings of the links that open a screen. */
+  linkPrefixes: string[];
   tokenStore: TokenStore;
   /** Opens the system's share sheet. */
   shareLink(url: string): Promise<void>;

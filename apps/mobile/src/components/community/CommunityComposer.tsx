@@ -12,7 +12,7 @@ export function CommunityComposer(props: Omit<MessageComposerProps, 'confirmSend
 
   return (
     <>
-      <MessageComposer {...props} confirmSend={rulesGate.confirmRules} />
+      <MessageComposer {...props} isRevisable confirmSend={rulesGate.confirmRules} />
       <RulesSheet gate={rulesGate} />
     </>
   );

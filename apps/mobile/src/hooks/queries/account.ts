@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { deleteAccount, fetchAbout, shareExport } from '../../services/account';
 import { endSession } from '../../services/session';
 import { listQueueItems, removeItems } from '../../offline/completion-queue-store';
-import { usePreferencesStore } from '../../stores/preferences-store';
+import { useAppVersionStore } from '../../stores/app-version-store';
+import { deleteUserPreferences, usePreferencesStore } from '../../stores/preferences-store';
 import { showToast } from '../../utils/toasts';
 import { useDeviceServices } from '../useDeviceServices';
 import { useAppMutation } from '../useAppMutation';
@@ -22,6 +23,7 @@ export function useDeleteAccount(userId: string) {
       await deleteAccount();
       removeItems(listQueueItems(userId).map((item) => item.id));
       await endSession(deviceServices);
+      deleteUserPreferences(userId);
     },
     onSuccess: () => showToast(t('deletion.done')),
     invalidates: [],
@@ -31,4 +33,14 @@ export function useDeleteAccount(userId: string) {
 export function useAbout() {
   const language = usePreferencesStore((state) => state.language);
   return useQuery({ queryKey: ['about', language], queryFn: () => fetchAbout(language) });
+}
+
+/** Lets the app continue if the server serves its version again. */
+export function useCheckAppVersion() {
+  const language = usePreferencesStore((state) => state.language);
+  return useAppMutation({
+    mutationFn: () => fetchAbout(language),
+    onSuccess: () => useAppVersionStore.setState({ isOutdated: false }),
+    invalidates: ['user'],
+  });
 }

@@ -96,7 +96,7 @@ export function useAgendaDay(date: string) {
 
 export function useCreateTask() {
   return useAppMutation({
-    mutationFn: useIdempotentRequest(createTask),
+    mutationFn: useIdempotentRequest(createTask, { remove: ({ id }) => deleteTask(id) }),
     invalidates: TASK_QUERIES,
   });
 }

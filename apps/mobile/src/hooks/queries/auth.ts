@@ -1,4 +1,13 @@
-import { requestSession, revokeSession } from '../../services/auth';
+import { useQueryClient } from '@tanstack/react-query';
+import { restartQueries } from '../../offline/restart-queries';
+import { enqueueRevocation, removeRevocation } from '../../offline/revocation-queue';
+import {
+  confirmEmail,
+  requestEmailCode,
+  requestSession,
+  revokeOtherSessions,
+  revokeSession,
+} from '../../services/auth';
 import { endSession, startSession } from '../../services/session';
 import { usePreferencesStore } from '../../stores/preferences-store';
 import { useSessionStore } from '../../stores/session-store';
@@ -12,7 +21,7 @@ export function useSignIn() {
   return useAppMutation({
     mutationFn: async () => {
       const session = await requestSession(language);
-      if (session) await startSession(tokenStore, session.token);
+      if (session) await startSession(tokenStore, session);
     },
     invalidates: [],
   });
@@ -24,10 +33,32 @@ export function useSignOut() {
 
   return useAppMutation({
     mutationFn: async () => {
+      if (!token) return;
+      const revocationKey = await enqueueRevocation(token);
       await endSession(deviceServices);
-      // Signing out must work offline. The device has deleted the token, which expires by itself.
-      if (token) await revokeSession(token).catch(() => undefined);
+      // Signing out works offline: after a failure, `useRevocationSync` ends the session later.
+      const [result] = await Promise.allSettled([revokeSession(token)]);
+      if (result.status === 'fulfilled') await removeRevocation(revocationKey);
     },
     invalidates: [],
+  });
+}
+
+export function useSignOutOtherDevices() {
+  return useAppMutation({ mutationFn: revokeOtherSessions, invalidates: [] });
+}
+
+export function useRequestEmailCode() {
+  return useAppMutation({ mutationFn: requestEmailCode, invalidates: [] });
+}
+
+/** Stays pending until the user is refetched, also after a failure, whose cause may be a lost reply. */
+export function useConfirmEmail() {
+  const queryClient = useQueryClient();
+  return useAppMutation({
+    mutationFn: confirmEmail,
+    onSettled: () => restartQueries(queryClient, ['user']),
+    invalidates: [],
+    hasInlineError: true,
   });
 }

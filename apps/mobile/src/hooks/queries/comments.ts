@@ -1,5 +1,10 @@
 import type { OutgoingMessage } from '../../components';
-import { createComment, deleteComment, fetchComments } from '../../services/comments';
+import {
+  createComment,
+  deleteComment,
+  fetchComments,
+  updateComment,
+} from '../../services/comments';
 import { useLiveInvalidation } from '../useLiveInvalidation';
 import { useAppMutation } from '../useAppMutation';
 import { POST_QUERIES } from './query-groups';
@@ -32,8 +37,10 @@ export function useComments(thread: CommentThread, initialCommentId?: string) {
 
 export function useCreateComment(thread: CommentThread) {
   return useAppMutation({
-    mutationFn: ({ text, idempotencyKey }: OutgoingMessage) =>
-      createComment({ ...getCommentParent(thread), text }, idempotencyKey),
+    mutationFn: async ({ text, idempotencyKey }: OutgoingMessage) => {
+      const comment = await createComment({ ...getCommentParent(thread), text }, idempotencyKey);
+      return comment.text === text ? comment : updateComment(comment.id, { text });
+    },
     invalidates: thread.type === 'post' ? ['comments', ...POST_QUERIES] : ['comments'],
   });
 }

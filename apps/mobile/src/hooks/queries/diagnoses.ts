@@ -29,7 +29,7 @@ export function useAssessPhoto(diagnosisId: string) {
 
 export function useCreateDiagnosis() {
   return useAppMutation({
-    mutationFn: useIdempotentRequest(createDiagnosis),
+    mutationFn: useIdempotentRequest(createDiagnosis, { remove: ({ id }) => deleteDiagnosis(id) }),
     invalidates: DIAGNOSIS_QUERIES,
   });
 }
@@ -40,6 +40,7 @@ export function useCreateRecoveryCheck() {
       { diagnosisId, ...input }: CreateRecoveryCheckInput & { diagnosisId: string },
       idempotencyKey,
     ) => createRecoveryCheck(diagnosisId, input, idempotencyKey),
+    'upsert',
   );
   return useAppMutation({ mutationFn: sendCheck, invalidates: DIAGNOSIS_QUERIES });
 }

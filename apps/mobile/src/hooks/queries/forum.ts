@@ -9,6 +9,7 @@ import {
   fetchReplies,
   fetchTopic,
   fetchTopics,
+  updateReply,
   updateTopic,
   type TopicFilter,
 } from '../../services/forum';
@@ -63,7 +64,9 @@ export function useReplies(topicId: string, initialReplyId?: string) {
 
 /** Creates a topic when `topicId` is undefined. */
 export function useSaveTopic(topicId: string | undefined) {
-  const sendTopic = useIdempotentRequest(createTopic);
+  const sendTopic = useIdempotentRequest(createTopic, {
+    update: ({ id }, input) => updateTopic(id, input),
+  });
   const resolvePhotoIds = usePhotoIdResolver('story');
   return useAppMutation({
     mutationFn: async ({ photos, ...fields }: CreateTopicInput & { photos: DraftPhoto[] }) => {
@@ -85,8 +88,10 @@ export function useDeleteTopic(topicId: string) {
 
 export function useCreateReply(topicId: string) {
   return useAppMutation({
-    mutationFn: ({ text, idempotencyKey }: OutgoingMessage) =>
-      createReply(topicId, { body: text }, idempotencyKey),
+    mutationFn: async ({ text: body, idempotencyKey }: OutgoingMessage) => {
+      const reply = await createReply(topicId, { body }, idempotencyKey);
+      return reply.body === body ? reply : updateReply(reply.id, { body });
+    },
     invalidates: ['forum'],
   });
 }

@@ -1,10 +1,9 @@
 import type { CreateGardenInput, UpdateGardenInput } from '@plotling/contract';
 import { keepPreviousData, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useRef } from 'react';
 import { createGarden, fetchGarden, searchTowns, updateGarden } from '../../services/gardens';
 import { TRANSIENT_QUERY_OPTIONS } from '../../offline/query-client';
 import { updateUser } from '../../services/user';
-import { useIdempotencyKey } from '../useIdempotencyKey';
+import { useIdempotentRequest } from '../useIdempotentRequest';
 import { userKeys, useUser } from './user';
 import { useAppMutation } from '../useAppMutation';
 import { GARDEN_PROFILE_QUERIES, GARDEN_SITE_QUERIES } from './query-groups';
@@ -34,18 +33,14 @@ export function useTownSearch(searchText: string) {
 /** Saves the display name and creates the garden. The navigator then replaces onboarding. */
 export function useCompleteOnboarding() {
   const queryClient = useQueryClient();
-  const { idempotencyKey } = useIdempotencyKey();
-  const attemptCountRef = useRef(0);
+  const sendGarden = useIdempotentRequest(createGarden, {
+    update: ({ id }, input) => updateGarden(id, input),
+  });
 
   return useAppMutation({
     mutationFn: async ({ displayName, ...input }: CreateGardenInput & { displayName: string }) => {
       const user = await updateUser({ displayName });
-      attemptCountRef.current += 1;
-      const garden = await createGarden(input, idempotencyKey);
-      // A user has one garden, so a retry may return an earlier attempt's, without later edits.
-      if (attemptCountRef.current > 1)
-        return { user, garden: await updateGarden(garden.id, input) };
-      return { user, garden };
+      return { user, garden: await sendGarden(input) };
     },
     onSuccess: ({ user, garden }) => {
       queryClient.setQueryData(gardenKeys.own, garden);

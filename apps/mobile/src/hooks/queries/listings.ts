@@ -57,7 +57,9 @@ export function useListing(listingId: string) {
 
 /** Creates a listing, or updates the one with `listingId`. */
 export function useSaveListing(listingId?: string) {
-  const sendListing = useIdempotentRequest(createListing);
+  const sendListing = useIdempotentRequest(createListing, {
+    update: ({ id }, input) => updateListing(id, input),
+  });
   const resolvePhotoIds = usePhotoIdResolver('story');
 
   return useAppMutation({

@@ -77,14 +77,18 @@ export function usePlantHistory(plantId: string) {
 
 export function useCreatePlant() {
   return useAppMutation({
-    mutationFn: useIdempotentRequest(createPlant),
+    mutationFn: useIdempotentRequest(createPlant, { remove: ({ id }) => deletePlant(id) }),
     invalidates: INVENTORY_QUERIES,
   });
 }
 
 export function useCreatePlantBatch() {
   return useAppMutation({
-    mutationFn: useIdempotentRequest(createPlantBatch),
+    mutationFn: useIdempotentRequest(createPlantBatch, {
+      remove: async (plants) => {
+        for (const { id } of plants) await deletePlant(id);
+      },
+    }),
     invalidates: INVENTORY_QUERIES,
   });
 }

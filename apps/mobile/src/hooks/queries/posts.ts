@@ -78,7 +78,7 @@ export function usePost(postId: string) {
 }
 
 export function useCreatePost() {
-  const sendPost = useIdempotentRequest(createPost);
+  const sendPost = useIdempotentRequest(createPost, { remove: ({ id }) => deletePost(id) });
   const resolvePhotoIds = usePhotoIdResolver('story');
   return useAppMutation({
     mutationFn: async ({ photos, ...input }: PostDraft) => {

@@ -19,6 +19,7 @@ import {
   postReel,
   retryReel,
 } from '../../services/reels';
+import { deletePost } from '../../services/posts';
 import type { DraftPhoto } from '../../utils/local-photo';
 import { useIdempotentRequest } from '../useIdempotentRequest';
 import { usePagedQuery } from '../usePagedQuery';
@@ -100,7 +101,7 @@ export function useAllStudioPhotos(filter: StudioPhotoFilter | null) {
 }
 
 export function useCreateReel() {
-  const sendReel = useIdempotentRequest(createReel);
+  const sendReel = useIdempotentRequest(createReel, { remove: ({ id }) => deleteReel(id) });
   const resolvePhotoIds = usePhotoIdResolver('story');
   return useAppMutation({
     mutationFn: async ({ photos, ...input }: NewReel) =>
@@ -135,6 +136,7 @@ export function useDeleteReel(reelId: string) {
 export function usePostReel(reelId: string) {
   const sendPost = useIdempotentRequest((input: CreateReelPostInput, idempotencyKey) =>
     postReel(reelId, input, idempotencyKey),
+    { remove: ({ id }) => deletePost(id) },
   );
   return useAppMutation({
     mutationFn: sendPost,

@@ -5,7 +5,7 @@ import { GardenPageScreen, MyPageScreen } from './GardenPageScreen';
 import { StoryViewerScreen } from './StoryViewerScreen';
 
 export const gardenPageRoutes = {
-  GardenPage: GardenPageScreen,
+  GardenPage: { screen: GardenPageScreen, linking: 'gardens/:gardenId([0-9a-f-]{36})' },
   MyPage: MyPageScreen,
   EditGardenPage: EditGardenPageScreen,
   StoryViewer: StoryViewerScreen,

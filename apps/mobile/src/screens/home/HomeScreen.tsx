@@ -7,7 +7,6 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useSky } from '../../hooks/useSky';
 import { HOME_CARDS } from '../../registries/home-cards';
 import { BellButton } from '../../components/bell/BellButton';
-import { useGardenLinks } from '../../hooks/garden-page/useGardenLinks';
 import { useReminderTaps } from '../../hooks/reminders/useReminderTaps';
 import { GardenStatus } from './GardenStatus';
 import { Meadow } from './Meadow';
@@ -25,7 +24,6 @@ export function HomeScreen() {
   const refreshProps = usePullToRefresh();
   useOfflinePrefetch();
   useReminderTaps();
-  useGardenLinks();
 
   return (
     <Scene

@@ -21,5 +21,5 @@ export function getAbout({ settings }: AppContext, language: Language): About {
     title: translate(`${section}.title`),
     paragraphs: translate(`${section}.text`, { operator, contactEmail }).split('\n\n'),
   }));
-  return { contactEmail, privacyNotice };
+  return { contactEmail, privacyNotice, minimumAppVersion: settings.MINIMUM_APP_VERSION };
 }

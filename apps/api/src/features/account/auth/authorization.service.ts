@@ -1,6 +1,5 @@
 import type { CreateSessionInput } from '@plotling/contract';
 import type { AppContext } from '../../../context';
-import { queryRows } from '../../../database/query';
 import { runInTransaction } from '../../../database/transaction';
 import { ApiError } from '../../../lib/api-error';
 import { generateToken, hashToken } from '../../../lib/secrets';
@@ -45,12 +44,11 @@ export async function redeemAuthorizationCode(
   context: AppContext,
   input: CreateSessionInput,
 ): Promise<string> {
-  const [authorization] = await queryRows<AuthorizationCodeEntity>(
-    context.database,
-    'DELETE FROM authorization_codes WHERE "codeHash" = $1 RETURNING *',
-    [hashToken(input.code)],
-  );
-  if (!authorization || authorization.expiresAt <= context.clock.now()) {
+  const key = { codeHash: hashToken(input.code) };
+  const authorization = await context.database.findOneBy(AuthorizationCodeEntity, key);
+  // Of concurrent attempts, only one deletes the row.
+  const { affected } = await context.database.delete(AuthorizationCodeEntity, key);
+  if (!authorization || !affected || authorization.expiresAt <= context.clock.now()) {
     throw new ApiError('invalidAuthorizationCode', 'code is unknown, used or expired');
   }
   if (authorization.redirectUri !== input.redirectUri) {

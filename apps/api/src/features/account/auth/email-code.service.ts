@@ -1,6 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import type { Language } from '@plotling/contract';
-import { z } from 'zod';
+import { emailSchema, type Language } from '@plotling/contract';
 import type { AppContext } from '../../../context';
 import { runInTransaction } from '../../../database/transaction';
 import { ApiError } from '../../../lib/api-error';
@@ -17,10 +16,8 @@ const IP_LIMIT: RateLimit = { name: 'code-ip', maxRequests: 300, windowSeconds: 
 const EMAIL_BURST_LIMIT: RateLimit = { name: 'code-burst', maxRequests: 5, windowSeconds: 900 };
 const EMAIL_DAILY_LIMIT: RateLimit = { name: 'code-daily', maxRequests: 20, windowSeconds: 86_400 };
 
-const emailSchema = z.string().trim().toLowerCase().pipe(z.email().max(254));
-
 /** A code is valid only for the purpose that its e-mail states. Each purpose is a text namespace. */
-export type CodePurpose = 'signIn' | 'accountDeletion';
+export type CodePurpose = 'signIn' | 'accountDeletion' | 'emailChange';
 
 type SendCodeResult =
   | { status: 'sent'; codeId: string; email: string }

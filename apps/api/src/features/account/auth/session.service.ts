@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { MS_PER_DAY, type CreateSessionInput, type Session } from '@plotling/contract';
+import { Not } from 'typeorm';
 import type { Actor, AppContext } from '../../../context';
-import { queryPreparedRows } from '../../../database/prepared-query';
 import { ApiError } from '../../../lib/api-error';
 import { generateToken, hashToken } from '../../../lib/secrets';
 import { getUser } from '../users/user.service';
 import type { UserEntity } from '../users/user.entity';
-import { selectCurrentGardenId } from '../../access/garden-access.queries';
+import { AuthorizationCodeEntity } from './authorization-code.entity';
 import { redeemAuthorizationCode } from './authorization.service';
 import { SessionEntity } from './session.entity';
+import { findLiveSession } from './session.queries';
 
 const SESSION_LIFETIME_MS = 90 * MS_PER_DAY;
 const RENEWAL_THRESHOLD_MS = 83 * MS_PER_DAY;
@@ -34,15 +35,7 @@ export async function createSession(
 /** Throws `unauthorized` unless `token` is a live session. A session in use is renewed weekly. */
 export async function authenticateToken(context: AppContext, token: string): Promise<Actor> {
   const now = context.clock.now();
-  const [row] = await queryPreparedRows<Actor & { expiresAt: Date }>(
-    context.database,
-    `SELECT sessions.id AS "sessionId", sessions."expiresAt", sessions."userId",
-       users.language, users."timeZone", users.role, ${selectCurrentGardenId('users.id')} AS "gardenId"
-     FROM sessions
-     JOIN users ON users.id = sessions."userId"
-     WHERE sessions."tokenHash" = $1 AND sessions."expiresAt" > $2`,
-    [hashToken(token), now],
-  );
+  const row = await findLiveSession(context, hashToken(token));
   if (!row) throw new ApiError('unauthorized', 'the session token is unknown, revoked or expired');
 
   const { expiresAt, ...actor } = row;
@@ -58,4 +51,18 @@ export async function authenticateToken(context: AppContext, token: string): Pro
 
 export async function revokeSession(context: AppContext, sessionId: string): Promise<void> {
   await context.database.delete(SessionEntity, { id: sessionId });
+}
+
+export async function revokeSessionByHash(context: AppContext, hexHash: string): Promise<void> {
+  const tokenHash = Buffer.from(hexHash, 'hex').toString('base64url');
+  await context.database.delete(SessionEntity, { tokenHash });
+}
+
+/** Also cancels the sign-ins that have not yet become a session. */
+export async function revokeOtherSessions(
+  { database }: AppContext,
+  { userId, sessionId }: Actor,
+): Promise<void> {
+  await database.delete(AuthorizationCodeEntity, { userId });
+  await database.delete(SessionEntity, { userId, id: Not(sessionId) });
 }

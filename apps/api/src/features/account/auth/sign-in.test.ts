@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { MS_PER_DAY } from '@plotling/contract';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { createSignInFlow, readEmailCode } from '../../../../../../dev/server/sign-in-client';
@@ -188,5 +188,94 @@ describe('session', () => {
     server.clock.advanceBy(60 * MS_PER_DAY);
 
     expect(await user.get('/me')).toMatchObject({ id: user.userId });
+  });
+});
+
+describe('revocation', () => {
+  test("a token's hash ends that session only", async () => {
+    const email = createEmail();
+    const [phone, tablet] = [await server.signIn(email), await server.signIn(email)];
+    const tokenHash = createHash('sha256').update(phone.token).digest('hex');
+
+    await server.anonymous.post('/auth/revocations', { tokenHash });
+
+    await expect(phone.get('/me')).rejects.toMatchObject({ status: 401 });
+    expect(await tablet.get('/me')).toMatchObject({ authId: email });
+  });
+
+  test("signing out other devices keeps the caller's and other users' sessions", async () => {
+    const email = createEmail();
+    const [phone, tablet] = [await server.signIn(email), await server.signIn(email)];
+    const otherUser = await server.signIn(createEmail());
+
+    await phone.delete('/me/other-sessions');
+
+    await expect(tablet.get('/me')).rejects.toMatchObject({ status: 401 });
+    expect(await phone.get('/me')).toMatchObject({ authId: email });
+    expect(await otherUser.get('/me')).toMatchObject({ authId: otherUser.email });
+  });
+});
+
+describe('e-mail change', () => {
+  async function requestChange(email = createEmail()) {
+    const user = await server.signIn(createEmail());
+    const { codeId } = await user.post('/me/email-codes', { email: ` ${email.toUpperCase()} ` });
+    return { user, email, confirmation: { codeId, code: await readEmailCode(server, email) } };
+  }
+
+  test('the new address signs in to the same account, and the old one does not', async () => {
+    const { user, email, confirmation } = await requestChange();
+    const { id } = await user.get('/me');
+
+    await user.put('/me/email', confirmation);
+
+    expect(await (await server.signIn(email)).get('/me')).toMatchObject({ id });
+    expect(await (await server.signIn(user.email)).get('/me')).not.toMatchObject({ id });
+  });
+
+  test('the old address gets a notice that names the new one', async () => {
+    const { user, email, confirmation } = await requestChange();
+
+    await user.put('/me/email', confirmation);
+
+    expect(server.inbox.messages[0].to).toBe(user.email);
+    expect(server.inbox.messages[0].text).toContain(email);
+  });
+
+  test('five wrong codes use up the code', async () => {
+    const { user, confirmation } = await requestChange();
+    const errorCodes = [];
+
+    for (const code of [...Array(5).fill('wrong'), confirmation.code]) {
+      await user
+        .put('/me/email', { ...confirmation, code })
+        .catch((error) => errorCodes.push(error.code));
+    }
+
+    expect(errorCodes).toEqual([...Array(4).fill('wrongCode'), 'expiredCode', 'expiredCode']);
+  });
+
+  test("another account's address is refused only after its code was entered", async () => {
+    const otherUser = await server.signIn(createEmail());
+    const { user, confirmation } = await requestChange(otherUser.email);
+
+    await expect(user.put('/me/email', confirmation)).rejects.toMatchObject({ code: 'emailTaken' });
+  });
+});
+
+describe('app version', () => {
+  test.each([
+    ['0.1.9', 426],
+    ['0.2.0', 200],
+    ['0.10.0', 200],
+    ['latest', 400],
+  ])('%s gets HTTP %i', async (version, expectedStatus) => {
+    const response = await fetch(`${server.apiUrl}/about`, { headers: { 'App-Version': version } });
+
+    expect(response.status).toBe(expectedStatus);
+  });
+
+  test('the server names the oldest version that it serves', async () => {
+    expect(await server.anonymous.get('/about')).toMatchObject({ minimumAppVersion: '0.2.0' });
   });
 });
