@@ -134,8 +134,8 @@ export function useDeleteReel(reelId: string) {
 }
 
 export function usePostReel(reelId: string) {
-  const sendPost = useIdempotentRequest((input: CreateReelPostInput, idempotencyKey) =>
-    postReel(reelId, input, idempotencyKey),
+  const sendPost = useIdempotentRequest(
+    (input: CreateReelPostInput, idempotencyKey) => postReel(reelId, input, idempotencyKey),
     { remove: ({ id }) => deletePost(id) },
   );
   return useAppMutation({

@@ -17,7 +17,7 @@ import { findOwnerIds, lockVisible } from '../../access/access.queries';
 import { assertVisible } from '../../access/access.service';
 import { runContentCreation } from '../../access/community-write';
 import { deleteActivities, notifyViewers } from '../activity/activity.service';
-import { screenContent } from '../review/screening.service';
+import { getEditChange, screenContent } from '../review/screening.service';
 import { ListingEntity, ThreadEntity, ThreadMessageEntity } from './listing.entities';
 import { assertListingOpen } from './listing.rules';
 
@@ -46,8 +46,11 @@ export function createMessage(
 ): Promise<ThreadMessage> {
   return runContentCreation(context, actor, async (transaction, author) => {
     const { database, clock } = transaction;
-    const firstAttempt = await database.findOneBy(ThreadMessageEntity, { id });
-    if (firstAttempt) return formatTimestamps(firstAttempt);
+    const firstAttempt = await database.findOne(ThreadMessageEntity, {
+      where: { id },
+      lock: { mode: 'for_no_key_update' },
+    });
+    if (firstAttempt?.text === text) return formatTimestamps(firstAttempt);
 
     const parent = { type: 'thread', id: threadId } as const;
     const thread = await lockVisible<ThreadEntity>(transaction, actor, parent);
@@ -71,6 +74,18 @@ export function createMessage(
       createdAt: clock.now(),
       editedAt: null,
     };
+    if (firstAttempt) {
+      // A retry with edited text edits the first attempt's message.
+      const changes = { text, hidden: message.hidden, editedAt: clock.now() };
+      const editedMessage = { ...firstAttempt, ...changes };
+      await database.update(ThreadMessageEntity, { id }, changes);
+      await propagateMessageChange(
+        transaction,
+        editedMessage,
+        getEditChange(firstAttempt.hidden, changes.hidden),
+      );
+      return formatTimestamps(editedMessage);
+    }
     await database.insert(ThreadMessageEntity, message);
     await propagateMessageChange(transaction, message, 'created');
     return formatTimestamps(message);

@@ -41,6 +41,15 @@ test('both participants read the messages, newest first', async () => {
   }
 });
 
+test('a message that is retried with edited text is stored once, with that text', async () => {
+  const path = `/threads/${thread.id}/messages`;
+  await guest.post(path, { text: 'Monday?' }, { 'idempotency-key': 'draft' });
+
+  await guest.post(path, { text: 'Tuesday?' }, { 'idempotency-key': 'draft' });
+
+  expect(await listItems(owner, path)).toMatchObject([{ text: 'Tuesday?' }]);
+});
+
 test('opening a thread again returns the same one', async () => {
   expect(await openThread(guest, listing.id)).toEqual(thread);
 });

@@ -75,6 +75,7 @@ export async function createRecoveryCheck(
 ): Promise<Diagnosis> {
   await enforceRateLimit(context, WRITE_LIMIT, actor.userId);
   await runWithReplan(context, actor, async (transaction, day, scope) => {
+    await removeEditedCheck(transaction, actor, id, input);
     if (await transaction.database.existsBy(RecoveryCheckEntity, { id })) return;
     const { plantId, state, checks } = await getDiagnosis(transaction, actor, diagnosisId);
     if (state === 'resolved') {
@@ -129,6 +130,31 @@ export function deleteDiagnosis(context: AppContext, actor: Actor, id: string): 
     await transaction.database.delete(DiagnosisEntity, { id });
     await refreshPlantStatus(transaction, plantId);
   });
+}
+
+/** A retry with edited input replaces its first attempt's check, unless the diagnosis has moved on. */
+async function removeEditedCheck(
+  transaction: AppContext,
+  actor: Actor,
+  id: string,
+  input: CreateRecoveryCheckInput,
+): Promise<void> {
+  const check = await transaction.database.findOneBy(RecoveryCheckEntity, { id });
+  if (!check) return;
+  const { diagnosisId, severity, photoId, note } = check;
+  const { state, checks } = await getDiagnosis(transaction, actor, diagnosisId);
+  const isEdited =
+    severity !== input.severity || photoId !== input.photoId || (note ?? '') !== (input.note ?? '');
+  const isClosedByUser = state === 'resolved' && severity !== RESOLVED_SEVERITY;
+  if (!isEdited || isClosedByUser || check.sequenceNumber !== checks.length) return;
+
+  await transaction.database.delete(RecoveryCheckEntity, { id });
+  await transaction.database.update(
+    DiagnosisEntity,
+    { id: diagnosisId },
+    { state: 'recovering', resolvedOn: null },
+  );
+  await revokeTodaysPoints(transaction, actor, [diagnosisId]);
 }
 
 function getHostProblem(speciesName: string, problemCode: string) {

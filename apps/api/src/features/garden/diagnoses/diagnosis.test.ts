@@ -149,6 +149,19 @@ describe('a recovery check', () => {
     expect((await sendCheck()).checks).toHaveLength(1);
   });
 
+  test('that is retried with another severity is replaced', async () => {
+    const { gardener, diagnosis } = await prepareSickPlant();
+    const sendCheck = (severity) =>
+      gardener.post(
+        `/diagnoses/${diagnosis.id}/checks`,
+        { photoId: diagnosis.photoId, severity },
+        { 'idempotency-key': 'retry' },
+      );
+    await sendCheck(1);
+
+    expect(await sendCheck(3)).toMatchObject({ state: 'recovering', checks: [{ severity: 3 }] });
+  });
+
   test('is refused for a resolved diagnosis', async () => {
     const { addCheck, closeDiagnosis } = await prepareSickPlant();
     await closeDiagnosis();

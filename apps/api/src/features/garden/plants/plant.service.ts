@@ -47,7 +47,10 @@ export async function createPlantBatch(
 ): Promise<Page<Plant>> {
   const plants = inputs.map((input, index) => ({ ...input, id: deriveUuid(`${index}`, batchId) }));
   await insertPlants(context, actor, plants);
-  const plantIds = plants.map((plant) => plant.id);
+  // A retry returns the whole batch of the first attempt, which may have been longer.
+  const plantIds = Array.from({ length: LIMITS.plantsPerBatch }, (_, index) =>
+    deriveUuid(`${index}`, batchId),
+  );
   return createSinglePage(await findPlants(context, actor, plantIds));
 }
 

@@ -55,6 +55,19 @@ describe('adding', () => {
     expect((await gardener.get('/plants')).items).toHaveLength(1);
   });
 
+  test('a batch that is retried with fewer plants returns all of the first attempt', async () => {
+    const gardener = await server.createGardener();
+    const sendBatch = (length) =>
+      gardener.post(
+        '/plants/batch',
+        { plants: Array(length).fill({ speciesName: 'Rosa' }) },
+        { 'idempotency-key': 'form-1' },
+      );
+    await sendBatch(3);
+
+    expect((await sendBatch(1)).items).toHaveLength(3);
+  });
+
   test('lastWateredOn in the future is refused', async () => {
     const gardener = await server.createGardener();
 
