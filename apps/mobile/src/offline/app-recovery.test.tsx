@@ -1,14 +1,36 @@
-import { describe, expect, test } from '@jest/globals';
+import { beforeEach, describe, expect, jest, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
-import { fillField, findText, openTab, pressButton } from '../../../../test/native/actions';
-import { closeApp, network, openApp, server } from '../../../../test/native/app-suite';
+import { View } from 'react-native';
+import {
+  fillField,
+  findText,
+  openMenuItem,
+  openTab,
+  pressButton,
+  pressRole,
+} from '../../../../test/native/actions';
+import { closeApp, network, openApp, server, setOffline } from '../../../../test/native/app-suite';
 import releasedCache from '../../../../test/native/query-cache-0.2.0.json';
+import { addPlant } from '../../../../test/support/garden-fixtures';
 import {
   loadUserPreferences,
   unloadUserPreferences,
   usePreferencesStore,
 } from '../stores/preferences-store';
+
+// Home's menu opens once its button is measured.
+View.prototype.measureInWindow.mockImplementation((reportFrame) => reportFrame(0, 0, 44, 44));
+
+beforeEach(() => onlineManager.setOnline(true));
+
+function replaceInReply(pattern, searchText, replacement) {
+  return network.stub(pattern, async (_request, forward) => {
+    const reply = await forward();
+    return { ...reply, data: reply.data.replaceAll(searchText, replacement) };
+  });
+}
 
 test('a kept draft that is edited after a lost reply and a restart gives one comment', async () => {
   const gardener = await server.createGardener();
@@ -37,6 +59,25 @@ test('a kept draft that is edited after a lost reply and a restart gives one com
   });
 });
 
+test('signing out offline warns about a tick, and revokes the session on reconnection', async () => {
+  const gardener = await server.createGardener();
+  await addPlant(gardener);
+  await openApp(gardener);
+  await findText('Test plant');
+  await setOffline(true);
+  await pressRole('checkbox', /Test plant/);
+  await openMenuItem('Settings');
+
+  await pressButton('Sign out');
+  await findText(/haven't been sent yet/);
+  await pressButton('Sign out');
+  await findText('Continue with e-mail');
+  await waitFor(() => expect(network.listRequests('POST /auth/logout')).toHaveLength(1));
+  await setOffline(false);
+
+  await waitFor(() => expect(gardener.get('/me')).rejects.toMatchObject({ status: 401 }));
+});
+
 test("shows release 0.2.0's stored agenda and plants without a connection", async () => {
   await AsyncStorage.multiSet([
     [
@@ -55,6 +96,39 @@ test("shows release 0.2.0's stored agenda and plants without a connection", asyn
   await pressButton('Edit plant');
 
   expect(await findText('Save')).toBeOnTheScreen();
+});
+
+describe('a newer server', () => {
+  test('that refuses this version makes the app ask for an update', async () => {
+    network.stub(/./, () => ({ status: 426, data: { code: 'appOutdated', message: 'too old' } }));
+
+    await openApp(await server.createGardener());
+
+    expect(await findText('Time to update')).toBeOnTheScreen();
+  });
+
+  test('with an unknown task type shows no raw key', async () => {
+    const gardener = await server.createGardener();
+    await addPlant(gardener);
+    replaceInReply(/^GET \/(home|tasks)/, /"(water|interval)"/g, '"mist"');
+
+    await openApp(gardener);
+
+    expect(await findText(/Update the app to see this/)).toBeOnTheScreen();
+  });
+
+  test('whose reply breaks a screen leaves a retry that recovers', async () => {
+    const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    const removeStub = replaceInReply('GET /home', '"gardenName":', '"gardenName":{},"name":');
+    await openApp(await server.createGardener());
+    await findText("This didn't load");
+    removeStub();
+
+    await pressButton('Try again');
+
+    expect(await findText('No plants yet')).toBeOnTheScreen();
+    logError.mockRestore();
+  });
 });
 
 describe('preferences', () => {
