@@ -10,7 +10,7 @@ class FakeWebSocket {
   OPEN = 1;
   listeners = {};
   addEventListener = (type, listener) => (this.listeners[type] = listener);
-  removeEventListener = (type) => delete this.listeners[type];
+  removeEventListener = (type) => (this.listeners[type] = undefined);
   sentMessages = [];
   close = jest.fn();
 
