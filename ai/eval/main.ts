@@ -4,6 +4,7 @@ import { evaluateCareSheets } from './care-sheets';
 import { evaluateFao56 } from './fao56';
 import { evaluateForecasts } from './forecasts';
 import { evaluateFrames } from './frames';
+import { evaluateFrostDates } from './frost-dates';
 import { evaluateHeldOutHosts } from './held-out-hosts';
 import type { EvaluationSuite } from './measurement';
 import { evaluatePhonePhotos } from './phone-photos';
@@ -17,6 +18,7 @@ const SUITES: Record<string, EvaluationSuite> = {
   'care-sheets': evaluateCareSheets,
   'plant-names': evaluatePlantNames,
   forecasts: evaluateForecasts,
+  'frost-dates': evaluateFrostDates,
   fao56: evaluateFao56,
   'soil-replay': evaluateSoilReplay,
   'phone-photos': evaluatePhonePhotos,

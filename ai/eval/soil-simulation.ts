@@ -50,7 +50,7 @@ export function listPlannedWateringDates({ speciesName, lat, days }: CropSeason)
     const weatherSeries = days.slice(Math.max(0, index - PAST_DAYS), index + FORECAST_DAYS);
     const tasks = planAgenda({
       today,
-      climate: { lat, climateZone: 'oceanic' },
+      climate: { lat, lng: 0, elevationM: 0, climateZone: 'oceanic' },
       forecast: days.slice(index, index + FORECAST_DAYS),
       soil: { soilType: 'loam', soilAwareWatering: true, weatherSeries, fetchedOn: today },
       plants: [{ ...plant, lastWateredOn: wateringDates.at(-1) ?? null }],

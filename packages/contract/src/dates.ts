@@ -15,6 +15,10 @@ export function getLaterDate(first: string, second: string): string {
   return first > second ? first : second;
 }
 
+export function getEarlierDate(first: string, second: string): string {
+  return first < second ? first : second;
+}
+
 /** The Monday on or before `date`. */
 export function getWeekStart(date: string): string {
   const daysSinceMonday = (new Date(date).getUTCDay() + 6) % 7;

@@ -6,6 +6,7 @@ export * from './assistant';
 export * from './auth';
 export * from './author';
 export * from './badge';
+export * from './care-settings';
 export * from './care-sheet';
 export * from './care-sheet-kinds';
 export * from './care-sheet-pruning';

@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { careSheetSummarySchema, seasonSchema } from './care-sheet';
 
 /**
- * A care sheet as it applies to the user's garden: month windows are flipped south of the
- * equator, and empty where `isSeasonal` is false.
+ * A care sheet as it applies to the user's garden: month windows are those of its region,
+ * flipped south of the equator.
  */
 export const speciesSchema = z.object({
   ...careSheetSummarySchema.shape,

@@ -1,7 +1,7 @@
 import type { DailyForecast, SoilType } from '@plotling/contract';
 import type { EntityManager } from 'typeorm';
 import { queryPreparedRows } from '../../../database/prepared-query';
-import type { GardenClimate } from '../../knowledge/climate/climate.rules';
+import type { GardenClimate, GardenSite } from '../../knowledge/climate/climate.rules';
 
 export interface GardenPlanRow extends GardenClimate {
   id: string;
@@ -23,13 +23,14 @@ export const GARDEN_PLAN_TABLES = `gardens
   LEFT JOIN forecasts ON forecasts.cell = gardens."weatherCell"
   LEFT JOIN agenda_plans ON agenda_plans."gardenId" = gardens.id`;
 
-export interface GardenDayRow extends GardenPlanRow {
+export interface GardenDayRow extends GardenPlanRow, GardenSite {
   name: string;
   ownerId: string;
   days: DailyForecast[] | null;
 }
 
-export const GARDEN_DAY_COLUMNS = `${GARDEN_PLAN_COLUMNS}, gardens.name, gardens."ownerId", forecasts.days`;
+export const GARDEN_DAY_COLUMNS = `${GARDEN_PLAN_COLUMNS}, gardens.name, gardens."ownerId",
+  gardens.lng, gardens."elevationM", forecasts.days`;
 
 export async function findGardenDayRow(
   database: EntityManager,

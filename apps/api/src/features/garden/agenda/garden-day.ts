@@ -2,14 +2,14 @@ import { MS_PER_DAY, type DailyForecast, type GardenDate } from '@plotling/contr
 import type { AppContext } from '../../../context';
 import { createNotFoundError } from '../../../lib/api-error';
 import { getDateAndOffset } from '../../../lib/local-time';
-import type { GardenClimate } from '../../knowledge/climate/climate.rules';
+import type { GardenSite } from '../../knowledge/climate/climate.rules';
 import { findGardenDayRow, type GardenDayRow, type GardenPlanRow } from './garden-day.queries';
 
 /**
  * Increment when a replan stores something new. A plan that another release wrote, before or
  * during an upgrade, then has another fingerprint and is replanned.
  */
-const PLAN_VERSION = 3;
+const PLAN_VERSION = 4;
 
 /** A garden with its local date and forecast at this moment. */
 export interface GardenDay extends GardenDate {
@@ -17,7 +17,7 @@ export interface GardenDay extends GardenDate {
   gardenName: string;
   ownerId: string;
   timeZone: string;
-  climate: GardenClimate;
+  climate: GardenSite;
   /** From today on. */
   forecast: DailyForecast[];
   fingerprint: string;
@@ -42,7 +42,12 @@ export function toGardenDay(row: GardenDayRow, now: Date): GardenDay {
     gardenName: row.name,
     ownerId: row.ownerId,
     timeZone: row.timeZone,
-    climate: { lat: row.lat, climateZone: row.climateZone },
+    climate: {
+      lat: row.lat,
+      lng: row.lng,
+      elevationM: row.elevationM,
+      climateZone: row.climateZone,
+    },
     today,
     utcOffsetMinutes,
     forecast: usableDays.filter((day) => day.date >= today),

@@ -1,10 +1,16 @@
-import type { ClimateZone, MonthWindow, Season } from '@plotling/contract';
+import type { ClimateZone, Season, WindowRegion } from '@plotling/contract';
 
 const TROPIC_LATITUDE = 23.44;
 /** Above this, the tropics are cool all year and can have night frost. */
 const MIN_HIGHLAND_ELEVATION_M = 2000;
 /** Closer to the equator, a highland has no cold season. */
 const MIN_SEASONAL_HIGHLAND_LATITUDE = 10;
+/** São Paulo and Taipei lie just outside the tropics, and grow the same crops in the same months. */
+const MAX_NEAR_TROPICAL_LATITUDE = 26;
+/** Sydney has a Mediterranean winter; Milan, in the same zone, does not. */
+const MAX_MILD_SUBTROPICAL_LATITUDE = 35;
+const MIN_COLD_LATITUDE = 55;
+const MIN_COLD_OCEANIC_LATITUDE = 59;
 
 /** The first matching Köppen-Geiger pattern wins; what remains (Cfb, Cfc, Cwb, Cwc) is oceanic. */
 const ZONES_BY_KOPPEN_PATTERN: [RegExp, ClimateZone][] = [
@@ -18,23 +24,15 @@ const ZONES_BY_KOPPEN_PATTERN: [RegExp, ClimateZone][] = [
   [/^E/, 'alpine'],
 ];
 
-/** Days by which a zone's seasons follow the care sheets' months. */
-export const SEASON_SHIFT_DAYS: Record<ClimateZone, number> = {
-  tropical: 0,
-  highland: 0,
-  desert: -14,
-  mediterranean: -14,
-  subtropical: -14,
-  steppe: 0,
-  oceanic: 0,
-  continental: 7,
-  subarctic: 14,
-  alpine: 14,
-};
-
 export interface GardenClimate {
   lat: number;
   climateZone: ClimateZone;
+}
+
+/** What the estimate of frost dates needs. */
+export interface GardenSite extends GardenClimate {
+  lng: number;
+  elevationM: number | null;
 }
 
 export function getClimateZone(lat: number, elevationM: number, koppenClass: string): ClimateZone {
@@ -61,16 +59,23 @@ export function getSeason(date: string, climate: GardenClimate): Season {
   return 'winter';
 }
 
-/** Converts a care sheet's northern windows to the garden's hemisphere. */
-export function localizeWindows(windows: MonthWindow[], climate: GardenClimate): MonthWindow[] {
-  if (!hasSeasons(climate)) return [];
-  return windows.map(({ from, to }) => ({
-    from: convertHemisphereMonth(from, climate),
-    to: convertHemisphereMonth(to, climate),
-  }));
+/** Null for a temperate garden, to which the care sheets' own months apply. */
+export function getWindowRegion({ lat, climateZone }: GardenClimate): WindowRegion | null {
+  const latitude = Math.abs(lat);
+  if (climateZone === 'tropical') return 'tropical';
+  if (climateZone === 'highland') return null;
+  if (climateZone === 'subarctic' || climateZone === 'alpine') return 'cold';
+  if (climateZone === 'mediterranean' || climateZone === 'desert') return 'mediterranean';
+  if (latitude < MAX_NEAR_TROPICAL_LATITUDE) return 'tropical';
+  if (climateZone === 'subtropical') {
+    return latitude < MAX_MILD_SUBTROPICAL_LATITUDE ? 'mediterranean' : null;
+  }
+  const coldLatitude = climateZone === 'oceanic' ? MIN_COLD_OCEANIC_LATITUDE : MIN_COLD_LATITUDE;
+  return latitude >= coldLatitude ? 'cold' : null;
 }
 
-function convertHemisphereMonth(month: number, { lat }: GardenClimate): number {
+/** Converts a northern month to the garden's hemisphere, or back. */
+export function convertHemisphereMonth(month: number, { lat }: GardenClimate): number {
   if (lat >= 0) return month;
   return month > 6 ? month - 6 : month + 6;
 }

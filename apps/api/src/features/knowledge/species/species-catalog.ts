@@ -1,11 +1,7 @@
 import type { CareSheet, Language, Species } from '@plotling/contract';
 import { careSheets, commonNames } from '@plotling/data';
-import {
-  getSeason,
-  hasSeasons,
-  localizeWindows,
-  type GardenClimate,
-} from '../climate/climate.rules';
+import { getSeason, hasSeasons, type GardenClimate } from '../climate/climate.rules';
+import { getGardenWindows } from '../climate/garden-windows.rules';
 import { createMultimap } from '../../../lib/multimap';
 import { removeSafeLevels } from './toxicity.rules';
 
@@ -95,8 +91,8 @@ export function localizeCareSheet(sheet: CareSheet, locale: SpeciesLocale): Spec
     fallbackGenus: getFallbackGenus(sheet),
     isSeasonal: hasSeasons(climate),
     season: getSeason(today, climate),
-    pruneWindows: localizeWindows(sheet.pruneWindows, climate),
-    harvestWindows: localizeWindows(sheet.harvestWindows, climate),
-    bloomWindows: localizeWindows(sheet.bloomWindows, climate),
+    pruneWindows: getGardenWindows(sheet, 'prune', climate).months,
+    harvestWindows: getGardenWindows(sheet, 'harvest', climate).months,
+    bloomWindows: getGardenWindows(sheet, 'bloom', climate).months,
   };
 }

@@ -8,7 +8,7 @@ import {
   type TaskKind,
 } from '@plotling/contract';
 import type { WeatherDay } from '../../../../adapters/weather/weather-client';
-import type { GardenClimate } from '../../../knowledge/climate/climate.rules';
+import type { GardenSite } from '../../../knowledge/climate/climate.rules';
 
 export interface PlannerPlant {
   id: string;
@@ -24,9 +24,7 @@ export interface PlannerPlant {
   lastSkipForecastMm: number | null;
   /** Set while a diagnosis says to let the soil dry. */
   dryingPeriod?: { problemCode: string; startsOn: string; endsOn: string } | null;
-  careSheet:
-    | Pick<CareSheet, 'speciesName' | 'growthForm' | 'minTempC' | 'pruneWindows' | 'harvestWindows'>
-    | undefined;
+  careSheet: CareSheet | undefined;
 }
 
 export interface PlannedTask extends Pick<
@@ -68,7 +66,7 @@ export interface GardenSoil {
 
 export interface PlannerInput {
   today: string;
-  climate: GardenClimate;
+  climate: GardenSite;
   forecast: DailyForecast[];
   /** Without it, waterings follow only their interval and the forecast. */
   soil?: GardenSoil;
