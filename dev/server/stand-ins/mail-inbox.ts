@@ -25,7 +25,7 @@ export async function startMailInbox(): Promise<MailInbox> {
     disableReverseLookup: true,
     closeTimeout: 100,
     onData(stream, session, callback) {
-      simpleParser(stream).then(({ subject = '', text = '' }) => {
+      simpleParser(stream, { skipTextToHtml: true }).then(({ subject = '', text = '' }) => {
         if (inbox.isDown) return callback(new Error('simulated mail outage'));
         for (const { address } of session.envelope.rcptTo) {
           inbox.messages.unshift({ to: address, subject, text });

@@ -79,6 +79,7 @@ export async function findNearestTown(location: Coordinates): Promise<IndexedTow
       rounded,
       index.filter(
         (other) =>
+          Math.abs(other.lat - rounded.lat) * KM_PER_LATITUDE_DEGREE < MAX_TOWN_DISTANCE_KM &&
           timeZones.includes(other.timeZone) &&
           getDistanceKm(rounded, other) < MAX_TOWN_DISTANCE_KM,
       ),
