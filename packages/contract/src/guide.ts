@@ -66,3 +66,14 @@ export const guideTextSchema = z.strictObject({
   keywords: z.array(textSchema).min(4),
 });
 export type GuideText = z.infer<typeof guideTextSchema>;
+
+export const localizedGuideSchema = z.object({
+  id: z.string(),
+  category: guideCategorySchema,
+  ...guideTextSchema.omit({ keywords: true }).shape,
+  relatedIds: z.array(z.string()),
+});
+export type LocalizedGuide = z.infer<typeof localizedGuideSchema>;
+
+export const guideSummarySchema = localizedGuideSchema.pick({ id: true, title: true, lead: true });
+export type GuideSummary = z.infer<typeof guideSummarySchema>;

@@ -42,6 +42,7 @@ export * from './reel';
 export type { ApiReply, ApiRequest, ApiRoute } from './routes';
 export * from './score';
 export * from './search-text';
+export * from './snapshot';
 export * from './socket';
 export * from './soil';
 export * from './species';

@@ -51,6 +51,7 @@ import { registerSoilRoutes } from './garden/soil/soil.routes';
 import { registerSpeciesRoutes } from './garden/species/species.routes';
 import { deleteExpiredRateLimitsJob } from './account/system/system.jobs';
 import { registerSystemRoutes } from './account/system/system.routes';
+import { registerGuideRoutes } from './knowledge/guides/guide.routes';
 import { registerTownRoutes } from './knowledge/towns/town.routes';
 import { registerProfileRoutes } from './overview/profile/profile.routes';
 import { registerWeatherRoutes } from './knowledge/weather/weather.routes';
@@ -70,6 +71,7 @@ export const routeModules: RouteModule[] = [
   registerFollowRoutes,
   registerGardenPageRoutes,
   registerGardenSharingRoutes,
+  registerGuideRoutes,
   registerHolidayLinkRoutes,
   registerHomeRoutes,
   registerIdentificationRoutes,

@@ -27,6 +27,7 @@ export * from './MessageComposer';
 export * from './MonthCalendar';
 export * from './NeedsConnection';
 export * from './Notice';
+export * from './NumberedSteps';
 export * from './OfflineNotice';
 export * from './OptionList';
 export * from './OptionRow';

@@ -8,6 +8,7 @@ import { filmRoutes } from '../screens/film/routes';
 import { forumRoutes } from '../screens/forum/routes';
 import { gardenPageRoutes } from '../screens/garden-page/routes';
 import { holidayRoutes } from '../screens/holiday/routes';
+import { libraryRoutes } from '../screens/library/routes';
 import { moderationRoutes } from '../screens/moderation/routes';
 import { nearbyRoutes } from '../screens/nearby/routes';
 import { plantRoutes } from '../screens/plants/routes';
@@ -30,6 +31,7 @@ export const ROUTES = {
   ...forumRoutes,
   ...gardenPageRoutes,
   ...holidayRoutes,
+  ...libraryRoutes,
   ...moderationRoutes,
   ...nearbyRoutes,
   ...plantRoutes,

@@ -11,6 +11,7 @@ export type QueryRoot =
   | 'forum'
   | 'gardenPages'
   | 'gardens'
+  | 'guides'
   | 'holiday-link'
   | 'home'
   | 'listings'

@@ -1,10 +1,17 @@
 import { positionSchema, townSchema } from '../garden';
+import { guideSummarySchema, localizedGuideSchema } from '../guide';
 import { createPageSchema } from '../pagination';
 import { searchQuerySchema } from '../primitives';
+import { createSnapshotReplySchema, snapshotQuerySchema } from '../snapshot';
 import { speciesMatchSchema, speciesSchema } from '../species';
 import type { RouteTable } from './route-definition';
 
 export const KNOWLEDGE_ROUTES = {
+  'GET /guides': {
+    query: snapshotQuerySchema,
+    reply: createSnapshotReplySchema(localizedGuideSchema),
+  },
+  'GET /guides/search': { query: searchQuerySchema, reply: createPageSchema(guideSummarySchema) },
   'GET /species': { query: searchQuerySchema, reply: createPageSchema(speciesMatchSchema) },
   'GET /species/:name': { reply: speciesSchema },
   'GET /towns': { query: searchQuerySchema, reply: createPageSchema(townSchema) },

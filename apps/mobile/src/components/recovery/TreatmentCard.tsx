@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Card } from '..';
+import { AppText, Card, NumberedSteps } from '..';
 import { styles } from './styles/TreatmentCard.styles';
 
 export function TreatmentCard({ steps }: { steps: string[] }) {
@@ -21,16 +21,7 @@ export function TreatmentSteps({ steps }: { steps: string[] }) {
       <AppText variant="label" color="secondary">
         {t('treatment.order')}
       </AppText>
-      {steps.map((step, index) => (
-        <View key={step} accessible style={styles.step}>
-          <View style={styles.number}>
-            <AppText variant="label" color="primary">
-              {index + 1}
-            </AppText>
-          </View>
-          <AppText style={styles.text}>{step}</AppText>
-        </View>
-      ))}
+      <NumberedSteps steps={steps} />
     </View>
   );
 }

@@ -68,6 +68,7 @@ export const LOCALIZED_QUERIES: QueryTargets = [
   'chatMessages',
   'diagnoses',
   'gardens',
+  'guides',
   'holiday-link',
   'reels',
   'species',

@@ -1,15 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { colors, radii, spacing } from '../../../constants/theme';
+import { spacing } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
   steps: { gap: spacing.md },
-  step: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  number: {
-    alignItems: 'center',
-    minWidth: 24,
-    padding: spacing.xs,
-    borderRadius: radii.round,
-    backgroundColor: colors.tint,
-  },
-  text: { flex: 1 },
 });

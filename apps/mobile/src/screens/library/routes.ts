@@ -1,0 +1,7 @@
+import { GuideScreen } from './GuideScreen';
+import { SpeciesScreen } from './SpeciesScreen';
+
+export const libraryRoutes = {
+  Guide: GuideScreen,
+  Species: SpeciesScreen,
+};
