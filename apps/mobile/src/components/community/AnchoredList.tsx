@@ -9,6 +9,7 @@ import {
 } from 'react';
 import { View } from 'react-native';
 import { Button, PagedList } from '..';
+import { spacing } from '../../constants/theme';
 import type { AnchoredQuery } from '../../hooks/community/useAnchoredQuery';
 import type { PagedQuery } from '../../hooks/usePagedQuery';
 import { styles } from './styles/Content.styles';
@@ -41,7 +42,7 @@ export function AnchoredList<Item extends { id: string }>({
     const index = items.findIndex((item) => item.id === anchorId);
     if (index < 0) return;
     shownAnchorIdRef.current = anchorId;
-    void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+    void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, viewOffset: spacing.cardGap });
   }, [anchorId, isLaidOut, isPlaceholderData, items, listRef]);
 
   return (

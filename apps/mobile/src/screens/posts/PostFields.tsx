@@ -1,6 +1,6 @@
 import { LIMITS } from '@plotling/contract';
 import { useTranslation } from 'react-i18next';
-import { TextField } from '../../components';
+import { Button, TextField } from '../../components';
 import { PhotoField } from '../../components/community/PhotoField';
 import type { PostForm } from './usePostForm';
 
@@ -24,6 +24,14 @@ export function PostFields({ form }: { form: PostForm }) {
           photos={photos}
           maxCount={isComparison ? COMPARISON_PHOTO_COUNT : LIMITS.photosPerPost}
           onChange={setPhotos}
+        />
+      )}
+      {isComparison && photos.length === COMPARISON_PHOTO_COUNT && (
+        <Button
+          variant="plain"
+          icon="swap-horizontal"
+          label={t('post.swapPhotos')}
+          onPress={() => setPhotos([...photos].reverse())}
         />
       )}
       <TextField
