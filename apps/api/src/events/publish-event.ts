@@ -3,6 +3,8 @@ import type { AppContext } from '../context';
 import type { AccessRequirement } from '../features/access/access.queries';
 
 export const EVENT_NOTIFICATION = 'socket_event';
+/** NOTIFY refuses 8,000 bytes. */
+const CHANNELS_PER_NOTIFICATION = 150;
 
 /**
  * `user:<userId>` reaches every socket of that user, `owner:<userId>` the subscribers of any of
@@ -26,6 +28,12 @@ export async function publishEvent(
   event: SocketEvent,
   audience: Audience,
 ): Promise<void> {
-  const envelope: EventEnvelope = { event, audience };
-  await database.query('SELECT pg_notify($1, $2)', [EVENT_NOTIFICATION, JSON.stringify(envelope)]);
+  for (let start = 0; start < audience.channels.length; start += CHANNELS_PER_NOTIFICATION) {
+    const channels = audience.channels.slice(start, start + CHANNELS_PER_NOTIFICATION);
+    const envelope: EventEnvelope = { event, audience: { ...audience, channels } };
+    await database.query('SELECT pg_notify($1, $2)', [
+      EVENT_NOTIFICATION,
+      JSON.stringify(envelope),
+    ]);
+  }
 }

@@ -9,7 +9,6 @@ import {
 } from 'react';
 import { View } from 'react-native';
 import { Button, PagedList } from '..';
-import { spacing } from '../../constants/theme';
 import type { AnchoredQuery } from '../../hooks/community/useAnchoredQuery';
 import type { PagedQuery } from '../../hooks/usePagedQuery';
 import { styles } from './styles/Content.styles';
@@ -33,7 +32,7 @@ export function AnchoredList<Item extends { id: string }>({
   skippedItemsLabel,
   ...listProps
 }: AnchoredListProps<Item>) {
-  const { items, anchorId, setAnchorId, isPlaceholderData } = query;
+  const { items, anchorId, setAnchorId, isPlaceholderData, hasNextPage } = query;
   const [isLaidOut, setIsLaidOut] = useState(false);
   const shownAnchorIdRef = useRef<string>(undefined);
 
@@ -42,8 +41,10 @@ export function AnchoredList<Item extends { id: string }>({
     const index = items.findIndex((item) => item.id === anchorId);
     if (index < 0) return;
     shownAnchorIdRef.current = anchorId;
-    void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, viewOffset: spacing.cardGap });
-  }, [anchorId, isLaidOut, isPlaceholderData, items, listRef]);
+    // `scrollToIndex` stops short of the list's bottom padding.
+    if (index === items.length - 1 && !hasNextPage) listRef.current?.scrollToEnd();
+    else void listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+  }, [anchorId, hasNextPage, isLaidOut, isPlaceholderData, items, listRef]);
 
   return (
     <PagedList

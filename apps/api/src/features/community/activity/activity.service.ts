@@ -14,19 +14,11 @@ type NewActivity = Pick<ActivityEntity, 'userId' | 'kind' | 'subjectId'> &
   Partial<Pick<ActivityEntity, 'actorId' | 'sourceId' | 'details'> & { text: string }>;
 
 /** Does nothing for the recipient's own action. */
-export async function recordActivity(
+export function recordActivity(
   context: AppContext,
-  { text = '', details = {}, ...activity }: NewActivity,
+  { userId, ...activity }: NewActivity,
 ): Promise<void> {
-  if (activity.actorId === activity.userId) return;
-  await context.database.insert(ActivityEntity, {
-    ...activity,
-    id: randomUUID(),
-    excerpt: createExcerpt(text),
-    details,
-    createdAt: context.clock.now(),
-  });
-  await publishActivityChange(context, activity.userId);
+  return insertActivities(context, [userId], activity);
 }
 
 /** Tells those of `userIds` about the record `source` who may see it. */
@@ -36,9 +28,27 @@ export async function notifyViewers(
   source: RecordReference,
   activity: Omit<NewActivity, 'userId' | 'sourceId'>,
 ): Promise<void> {
-  for (const userId of await filterPermittedUsers(context, userIds, source)) {
-    await recordActivity(context, { ...activity, userId, sourceId: source.id });
-  }
+  const viewerIds = await filterPermittedUsers(context, userIds, source);
+  await insertActivities(context, viewerIds, { ...activity, sourceId: source.id });
+}
+
+async function insertActivities(
+  context: AppContext,
+  userIds: string[],
+  { text = '', details = {}, ...activity }: Omit<NewActivity, 'userId'>,
+): Promise<void> {
+  const recipientIds = userIds.filter((userId) => userId !== activity.actorId);
+  const fields = {
+    ...activity,
+    excerpt: createExcerpt(text),
+    details,
+    createdAt: context.clock.now(),
+  };
+  await context.database.insert(
+    ActivityEntity,
+    recipientIds.map((userId) => ({ ...fields, id: randomUUID(), userId })),
+  );
+  await publishActivityChange(context, recipientIds);
 }
 
 export async function updateActivityExcerpts(
@@ -54,10 +64,12 @@ export async function deleteActivities(
   criteria: FindOptionsWhere<ActivityEntity>,
 ): Promise<void> {
   const activities = await context.database.findBy(ActivityEntity, criteria);
+  if (activities.length === 0) return;
   await context.database.delete(ActivityEntity, criteria);
-  for (const userId of new Set(activities.map((activity) => activity.userId))) {
-    await publishActivityChange(context, userId);
-  }
+  await publishActivityChange(
+    context,
+    activities.map((activity) => activity.userId),
+  );
 }
 
 export async function listActivities(
@@ -102,10 +114,11 @@ export async function markActivitiesRead(
     { userId: actor.userId, isRead: false, createdAt: LessThanOrEqual(new Date(until)) },
     { isRead: true },
   );
-  if (affected) await publishActivityChange(context, actor.userId);
+  if (affected) await publishActivityChange(context, [actor.userId]);
   return { unreadCount: await countUnreadActivities(context, actor) };
 }
 
-function publishActivityChange(context: AppContext, userId: string): Promise<void> {
-  return publishEvent(context, { type: 'activityChanged' }, { channels: [`user:${userId}`] });
+function publishActivityChange(context: AppContext, userIds: string[]): Promise<void> {
+  const channels = [...new Set(userIds)].map((userId) => `user:${userId}` as const);
+  return publishEvent(context, { type: 'activityChanged' }, { channels });
 }

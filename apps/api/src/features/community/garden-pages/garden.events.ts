@@ -4,9 +4,6 @@ import { syncWeeklyScores } from '../../garden/score/weekly-score.service';
 import { syncMapPins } from '../map/map-pin.service';
 import { GardenEntity } from '../../garden/gardens/garden.entity';
 
-/** NOTIFY refuses 8,000 bytes. */
-const CHANNELS_PER_EVENT = 150;
-
 type GardenKey = Pick<GardenEntity, 'id' | 'ownerId'>;
 
 export function publishGardenChange(
@@ -37,10 +34,7 @@ export async function publishAccessChange(context: AppContext, ownerId: string):
     `owner:${ownerId}`,
     ...followers.map(({ id }) => `user:${id}` as const),
   ];
-  while (channels.length > 0) {
-    const audience = { channels: channels.splice(0, CHANNELS_PER_EVENT), authorId: ownerId };
-    await publishEvent(context, { type: 'accessChanged' }, audience);
-  }
+  await publishEvent(context, { type: 'accessChanged' }, { channels, authorId: ownerId });
 }
 
 /** For a change of what the user may see or do. */

@@ -78,9 +78,8 @@ export async function requestReview(transaction: AppContext): Promise<void> {
 }
 
 export async function publishQueueChange(context: AppContext): Promise<void> {
-  for (const userId of await listModeratorIds(context)) {
-    await publishEvent(context, { type: 'moderationChanged' }, { channels: [`user:${userId}`] });
-  }
+  const channels = (await listModeratorIds(context)).map((userId) => `user:${userId}` as const);
+  await publishEvent(context, { type: 'moderationChanged' }, { channels });
 }
 
 async function listModeratorIds({ database }: AppContext): Promise<string[]> {
