@@ -1,5 +1,6 @@
 import { expect, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
+import { View } from 'react-native';
 import {
   fillField,
   findText,
@@ -112,6 +113,7 @@ test('Settings can remove the followers of a garden that stops being public', as
   const [owner, follower] = [await createMember(), await createMember()];
   await follower.put(`/follows/${owner.garden.id}`);
   await openApp(owner);
+  View.prototype.measureInWindow.mockImplementation((callback) => callback(0, 0, 60, 60));
   await openMenuItem('Settings');
   await pressButton(/Public/);
   await selectOption(/^Followers/);

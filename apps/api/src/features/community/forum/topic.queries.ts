@@ -57,16 +57,19 @@ function buildListSource({ userId }: Actor, { category, q, scope }: TopicQuery) 
     return { sql: SELECT_VISIBLE_TOPICS, parameters: [userId], isPrepared: true };
   }
   // As arrays, the subqueries leave PostgreSQL an index for each side of the OR.
-  const matchingReplies = `forum_replies
-    WHERE forum_replies."searchVector" @@ $3 AND ${canSeeContent('$1', 'forum_replies')}`;
+  // Replies are limited before their access check, which costs a lookup for each.
+  const matchingReplies = 'forum_replies WHERE forum_replies."searchVector" @@ $3';
+  const canSeeReply = canSeeContent('$1', 'forum_replies');
   return {
     sql: `SELECT ${TOPIC_COLUMNS}, CASE WHEN NOT "searchVector" @@ $3::tsquery THEN (
         SELECT json_build_object('id', id, 'body', body) FROM ${matchingReplies}
-          AND "topicId" = forum_topics.id ORDER BY "createdAt" LIMIT 1
+          AND "topicId" = forum_topics.id AND ${canSeeReply} ORDER BY "createdAt" LIMIT 1
       ) END AS "matchingReply"
       FROM ${VISIBLE_TOPICS} AND ($2::text IS NULL OR category = $2)
         AND ($3 IS NULL OR "searchVector" @@ $3 OR id = ANY(ARRAY(
-          SELECT "topicId" FROM ${matchingReplies} ORDER BY "createdAt" DESC LIMIT ${MATCHING_REPLY_LIMIT}
+          SELECT "topicId" FROM (
+            SELECT * FROM ${matchingReplies} ORDER BY "createdAt" DESC LIMIT ${MATCHING_REPLY_LIMIT}
+          ) forum_replies WHERE ${canSeeReply}
         )))
         AND (NOT $4 OR "authorId" = $1 OR id = ANY(ARRAY(
           SELECT DISTINCT "topicId" FROM forum_replies WHERE "authorId" = $1
