@@ -24,6 +24,7 @@ import { useAnchoredQuery } from '../community/useAnchoredQuery';
 
 const forumKeys = {
   all: ['forum'] as const,
+  topicLists: ['forum', 'topics'] as const,
   topics: (filter: TopicFilter) => ['forum', 'topics', filter] as const,
   topic: (topicId: string) => ['forum', 'topic', topicId] as const,
   replies: (topicId: string) => ['forum', 'topic', topicId, 'replies'] as const,
@@ -34,7 +35,7 @@ export function useTopics(filter: TopicFilter) {
   const query = usePagedQuery(queryKey, (cursor) => fetchTopics(filter, cursor));
   // Beyond the first page, a new topic or reply would shift the rows that the user is reading.
   const isOnFirstPage = query.data?.pages.length === 1;
-  useLiveInvalidation('forum', queryKey, (event) => {
+  useLiveInvalidation('forum', forumKeys.topicLists, (event) => {
     if (!('topicId' in event)) return false;
     if (event.change === 'created') return isOnFirstPage;
     return query.items.some((topic) => topic.id === event.topicId);

@@ -18,6 +18,7 @@ import { useAppMutation } from '../useAppMutation';
 import { useLiveInvalidation } from '../useLiveInvalidation';
 
 const listingKeys = {
+  nearbyLists: ['listings', 'nearby'] as const,
   nearby: (filter: NearbyFilter) => ['listings', 'nearby', filter] as const,
   own: ['listings', 'own'] as const,
   detail: (listingId: string) => ['listings', 'detail', listingId] as const,
@@ -34,7 +35,7 @@ export function useNearbyListings(filter: NearbyFilter) {
   const query = usePagedQuery(queryKey, (cursor) => fetchNearbyListings(filter, cursor));
   useLiveInvalidation(
     'nearby',
-    queryKey,
+    listingKeys.nearbyLists,
     (event) =>
       event.type === 'listingChanged' && query.items.some(({ id }) => id === event.listingId),
   );
