@@ -36,6 +36,8 @@ const localizedProblemSchema = z.object({
   problem: z.string(),
   kind: problemKindSchema,
   description: z.string(),
+  /** The check that tells it from similar problems. */
+  sign: z.string(),
   /** Gentlest first. */
   treatment: z.array(z.string()),
 });
@@ -53,6 +55,7 @@ export type ProblemCandidate = z.infer<typeof problemCandidateSchema>;
 const symptomGroupSchema = z.object({
   code: z.string(),
   label: z.string(),
+  /** `problemCodes` has the likeliest cause first. */
   symptoms: z.array(
     z.object({ code: z.string(), label: z.string(), problemCodes: z.array(z.string()) }),
   ),

@@ -53,10 +53,11 @@ export function SymptomQuestion({
         {t(`questions.${question}`)}
       </AppText>
       <View style={styles.options}>
-        {options.map(({ code, label }) => (
+        {options.map(({ code, label, detail }) => (
           <ListItem
             key={code}
             title={label}
+            subtitle={detail}
             leading={isFirstQuestion && <GroupIcon code={code} />}
             onPress={() => onAnswer(code)}
           />

@@ -20,10 +20,10 @@ test('a symptom of one problem ends the questions after two answers', () => {
   expect(step).toEqual({ candidate: { problemCode: 'rust' } });
 });
 
-test("a shared symptom asks a third question, in the recognizer's order", () => {
+test('a shared symptom asks a third question, with the likeliest cause first', () => {
   const step = getQuestionnaireStep(PROPOSAL, ['spots', 'smallSpots']);
 
-  expect(step).toMatchObject({ options: [{ code: 'leaf-spot' }, { code: 'black-spot' }] });
+  expect(step).toMatchObject({ options: [{ code: 'black-spot' }, { code: 'leaf-spot' }] });
 });
 
 test('the third answer names the problem', () => {

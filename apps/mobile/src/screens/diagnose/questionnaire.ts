@@ -2,7 +2,7 @@ import type { DiagnosisProposal, ProblemCandidate } from '@plotling/contract';
 
 export interface Question {
   question: 'group' | 'symptom' | 'problem';
-  options: { code: string; label: string }[];
+  options: { code: string; label: string; detail?: string }[];
 }
 
 /** The next question after `answers`, or the problem once only one fits them. */
@@ -16,11 +16,17 @@ export function getQuestionnaireStep(
   const symptom = group.symptoms.find(({ code }) => code === symptomCode);
   if (!symptom) return { question: 'symptom', options: group.symptoms };
 
-  const matches = candidates.filter((match) => symptom.problemCodes.includes(match.problemCode));
+  const matches = symptom.problemCodes.flatMap((code) =>
+    candidates.filter((match) => match.problemCode === code),
+  );
   const candidate =
     matches.length === 1 ? matches[0] : matches.find((match) => match.problemCode === problemCode);
   if (candidate) return { candidate };
 
-  const options = matches.map((match) => ({ code: match.problemCode, label: match.description }));
+  const options = matches.map((match) => ({
+    code: match.problemCode,
+    label: match.problem,
+    detail: match.sign,
+  }));
   return { question: 'problem', options };
 }

@@ -1,4 +1,4 @@
-import { createTopicSchema, type ForumCategory, type ForumTopic } from '@plotling/contract';
+import { createTopicSchema, LIMITS, type ForumCategory, type ForumTopic } from '@plotling/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,8 +14,11 @@ import { RulesSheet } from '../../components/moderation/RulesSheet';
 import { useRulesGate } from '../../hooks/moderation/useRulesGate';
 import { useCategoryOptions } from './useCategoryOptions';
 
-export function NewTopicScreen({ route }: StaticScreenProps<{ category?: ForumCategory }>) {
-  return <TopicEditor initialCategory={route.params.category ?? 'general'} />;
+type NewTopicProps = StaticScreenProps<{ category?: ForumCategory; question?: string }>;
+
+export function NewTopicScreen({ route }: NewTopicProps) {
+  const { category = 'general', question } = route.params;
+  return <TopicEditor initialCategory={category} question={question} />;
 }
 
 export function EditTopicScreen({ route }: StaticScreenProps<{ topicId: string }>) {
@@ -32,9 +35,11 @@ export function EditTopicScreen({ route }: StaticScreenProps<{ topicId: string }
 interface TopicEditorProps {
   topic?: ForumTopic;
   initialCategory: ForumCategory;
+  /** Fills in the title and text of a new topic. */
+  question?: string;
 }
 
-function TopicEditor({ topic, initialCategory }: TopicEditorProps) {
+function TopicEditor({ topic, initialCategory, question = '' }: TopicEditorProps) {
   const { t } = useTranslation(['forum', 'community', 'common']);
   const navigation = useAppNavigation();
   const categoryOptions = useCategoryOptions();
@@ -42,8 +47,8 @@ function TopicEditor({ topic, initialCategory }: TopicEditorProps) {
   const rulesGate = useRulesGate();
   const { photos, setPhotos, isPhotoChanged } = useOptionalPhoto(topic?.photo ?? null);
   const { control, formState, handleSubmit } = useSchemaForm(createTopicSchema, {
-    title: topic?.title ?? '',
-    body: topic?.body ?? '',
+    title: topic?.title ?? question.replace(/\s+/g, ' ').slice(0, LIMITS.topicTitleLength),
+    body: topic?.body ?? question,
     category: initialCategory,
   });
   const { field: category } = useController({ control, name: 'category' });

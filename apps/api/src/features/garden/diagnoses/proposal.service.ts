@@ -9,11 +9,12 @@ import {
 import { listHostProblems } from '@plotling/data';
 import type { ProblemPrediction } from '../../../adapters/recognizer/recognizer';
 import type { Actor, AppContext } from '../../../context';
-import { getGardenDay } from '../agenda/garden-day';
+import { getPriorWeight } from '../../knowledge/problems/likely-causes.rules';
 import { analyzePhoto } from '../identification/analysis.service';
 import { getLivingPlantEntity } from '../plants/plant-health.service';
 import { findCareSheet } from '../../knowledge/species/species-catalog';
 import { getDiagnosis } from './diagnosis-list.service';
+import { getPlantSituation } from './plant-situation.service';
 import { assessCheckPhoto, estimateSeverity } from './diagnosis.rules';
 import {
   getProblem,
@@ -37,14 +38,17 @@ export async function proposeDiagnosis(
   input: DiagnoseInput,
 ): Promise<DiagnosisProposal> {
   const { plant, hostProblems, prediction } = await predictPlantProblem(context, actor, input);
-  const { today } = await getGardenDay(context, plant.gardenId);
+  const situation = await getPlantSituation(context, plant);
 
   const candidates = hostProblems
+    .toSorted(
+      (first, second) => getPriorWeight(second, situation) - getPriorWeight(first, situation),
+    )
     .map((problem) => ({
       ...localizeProblem(problem, actor.language),
       confidence: prediction.problems.find(({ code }) => code === problem.code)?.confidence ?? null,
       severity: estimateSeverity(problem.threat, prediction.affectedFraction),
-      followUpOn: addDays(today, problem.followUpDays),
+      followUpOn: addDays(situation.today, problem.followUpDays),
     }))
     .toSorted((first, second) => (second.confidence ?? 0) - (first.confidence ?? 0));
 
@@ -52,7 +56,7 @@ export async function proposeDiagnosis(
     ...summarizePrediction(prediction, candidates),
     outcome: prediction.outcome,
     candidates,
-    symptomGroups: listSymptomGroups(hostProblems, actor.language),
+    symptomGroups: listSymptomGroups(situation, actor.language),
   };
 }
 

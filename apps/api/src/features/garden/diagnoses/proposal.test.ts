@@ -71,6 +71,22 @@ test('the symptom questions reach every problem of the species', async () => {
   );
 });
 
+test('a mottled Monstera gets curable causes before mosaic virus', async () => {
+  const uncertain = { outcome: 'uncertain', problems: [] };
+  const { gardener, plantId, requestProposal } = await prepareAnalysis(
+    uncertain,
+    'Monstera deliciosa',
+  );
+  await gardener.patch(`/plants/${plantId}`, { exposure: 'indoor' });
+
+  const { symptomGroups } = await requestProposal();
+
+  const symptoms = symptomGroups.flatMap((group) => group.symptoms);
+  const { problemCodes } = symptoms.find(({ code }) => code === 'mottling');
+  expect(problemCodes.slice(0, 3).sort()).toEqual(['overwatering', 'spider-mites', 'thrips']);
+  expect(problemCodes.at(-1)).toBe('mosaic-virus');
+});
+
 test.each([
   ['low', 0.34, 2],
   ['low', 0.35, 3],

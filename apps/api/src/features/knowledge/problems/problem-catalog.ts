@@ -11,6 +11,7 @@ import {
   type Problem,
   type ProblemTextSection,
 } from '@plotling/data';
+import { rankLikelyCauses, type PlantSituation } from './likely-causes.rules';
 
 const problemsByCode = new Map(problems.map((problem) => [problem.code, problem]));
 
@@ -35,18 +36,17 @@ export function localizeProblem(problem: Problem, language: Language): Localized
     problem: getText(language, 'names', problem.code),
     kind: problem.kind,
     description: getText(language, 'descriptions', problem.code),
+    sign: getText(language, 'signs', problem.code),
     treatment: problem.treatment.map((step) => getText(language, 'steps', step)),
   };
 }
 
-/** The symptom questions' answers, without those that lead to none of `hostProblems`. */
-export function listSymptomGroups(hostProblems: Problem[], language: Language): SymptomGroup[] {
+/** The symptom questions' answers, each with its likeliest cause first. Those without a cause are left out. */
+export function listSymptomGroups(situation: PlantSituation, language: Language): SymptomGroup[] {
   const toSymptom = (code: string) => ({
     code,
     label: getText(language, 'symptoms', code),
-    problemCodes: hostProblems
-      .filter((problem) => problem.symptoms.includes(code))
-      .map((problem) => problem.code),
+    problemCodes: rankLikelyCauses([code], situation).map(({ problem }) => problem.code),
   });
 
   return Object.entries(symptomsByGroup)
@@ -59,7 +59,8 @@ export function listSymptomGroups(hostProblems: Problem[], language: Language): 
 }
 
 function getText(language: Language, section: ProblemTextSection, code: string): string {
-  const text = (problemTexts[language] ?? problemTexts[DEFAULT_LANGUAGE])?.[section][code];
+  const text =
+    problemTexts[language]?.[section]?.[code] ?? problemTexts[DEFAULT_LANGUAGE]?.[section][code];
   if (!text) throw new Error(`the problem catalog has no "${language}" text ${section}.${code}`);
   return text;
 }
