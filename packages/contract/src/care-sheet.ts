@@ -89,6 +89,8 @@ export const careSheetSummarySchema = z.strictObject({
   speciesName: z.string().min(1),
   /** The scientific name to display. Absent: `speciesName`. */
   scientificName: z.string().min(1).optional(),
+  /** A sheet with a question has no prune windows, because its kinds are pruned differently. */
+  kindQuestion: kindQuestionSchema.optional(),
   family: z.string().min(1),
   lifecycle: z.enum(['annual', 'biennial', 'perennial']),
   /** Days between waterings at `usualExposure` when no rain falls. */
@@ -104,6 +106,9 @@ export const careSheetSummarySchema = z.strictObject({
   bloomWindows: monthWindowsSchema,
   toxicity: toxicitySchema,
   toxicitySeverity: toxicitySeveritySchema.default({ cats: null, dogs: null, people: null }),
+  toxicParts: z.array(z.enum(TOXIC_PARTS)).default([]),
+  ediblePart: z.enum(EDIBLE_PARTS).optional(),
+  contactHazard: z.enum(CONTACT_HAZARDS).optional(),
   /** A food plant that a photo cannot reliably tell from a poisonous plant. */
   hasToxicLookalike: z.boolean().default(false),
   isWeed: z.boolean(),
@@ -135,8 +140,6 @@ export const careSheetSchema = careSheetSummarySchema.extend({
   isGenusFallback: z.boolean().default(false),
   /** The `speciesName` of the general sheet of which this is a kind. */
   kindOf: z.string().min(1).optional(),
-  /** A sheet with a question has no prune windows, because its kinds are pruned differently. */
-  kindQuestion: kindQuestionSchema.optional(),
 
   foliage: z.enum(FOLIAGE_TYPES).optional(),
   /** Mature size as usually grown: a houseplant's is its size indoors. */
@@ -179,8 +182,5 @@ export const careSheetSchema = careSheetSummarySchema.extend({
 
   /** Codes of the problem catalogue, commonest first. */
   problems: z.array(z.string().min(1)).default([]),
-  toxicParts: z.array(z.enum(TOXIC_PARTS)).default([]),
-  ediblePart: z.enum(EDIBLE_PARTS).optional(),
-  contactHazard: z.enum(CONTACT_HAZARDS).optional(),
 });
 export type CareSheet = z.infer<typeof careSheetSchema>;

@@ -39,6 +39,8 @@ export type PlantSummary = z.infer<typeof plantSummarySchema>;
 export const plantSchema = plantSummarySchema.extend({
   gardenId: idSchema,
   speciesName: z.string(),
+  /** The scientific name to display. Absent: `speciesName`. */
+  scientificName: z.string().optional(),
   /** The species' name in the user's language, whatever the plant's own name is. */
   speciesCommonName: z.string(),
   variety: z.string().nullable(),

@@ -51,7 +51,7 @@ function OpinionResult({ speciesName, careSheet, photo }: SecondOpinion & { phot
         commonName={species?.commonName ?? speciesName}
         speciesName={speciesName}
       />
-      <ToxicityGrid toxicity={species?.toxicity} />
+      <ToxicityGrid species={species} />
       <Button
         variant="outline"
         label={t('opinion.accept')}

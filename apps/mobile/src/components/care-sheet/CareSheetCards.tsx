@@ -25,7 +25,7 @@ export function CareSheetCards({ speciesName }: { speciesName: string }) {
           <GenusNotice species={species} />
           <NeedsCard species={species} />
           <SeasonsCard species={species} />
-          <ToxicityCard toxicity={species.toxicity} />
+          <ToxicityCard species={species} />
         </>
       )}
     </QueryView>

@@ -1,3 +1,4 @@
+import type { Species } from '@plotling/contract';
 import { View } from 'react-native';
 import { AppText, PlantSprite, Sprite, type PlantAppearance } from '..';
 import { spotImages } from '../../constants/art';
@@ -6,12 +7,15 @@ import { styles } from './styles/SpeciesHeading.styles';
 const SPRITE_SIZE = 64;
 
 interface SpeciesHeadingProps {
-  appearance?: PlantAppearance;
+  /** A species or a plant. Its `scientificName` is shown in place of `speciesName`. */
+  appearance?: PlantAppearance & Pick<Species, 'scientificName'>;
   commonName: string;
   speciesName: string;
 }
 
 export function SpeciesHeading({ appearance, commonName, speciesName }: SpeciesHeadingProps) {
+  const scientificName = appearance?.scientificName ?? speciesName;
+
   return (
     <View style={styles.heading}>
       {appearance ? (
@@ -21,9 +25,9 @@ export function SpeciesHeading({ appearance, commonName, speciesName }: SpeciesH
       )}
       <View style={styles.names}>
         <AppText variant="heading">{commonName}</AppText>
-        {speciesName !== commonName && (
+        {scientificName !== commonName && (
           <AppText variant="caption" color="secondary">
-            {speciesName}
+            {scientificName}
           </AppText>
         )}
       </View>

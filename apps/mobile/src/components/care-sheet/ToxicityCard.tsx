@@ -1,20 +1,14 @@
-import type { Toxicity } from '@plotling/contract';
+import type { Species } from '@plotling/contract';
 import { useTranslation } from 'react-i18next';
 import { AppText, Card } from '..';
 import { ToxicityGrid } from './ToxicityGrid';
 
-export function ToxicityCard({ toxicity }: { toxicity?: Toxicity }) {
+export function ToxicityCard({ species }: { species?: Species }) {
   const { t } = useTranslation('care');
-  const isToxic = Object.values(toxicity ?? {}).includes('toxic');
 
   return (
     <Card title={t('toxicity.title')}>
-      <ToxicityGrid toxicity={toxicity} />
-      {isToxic && (
-        <AppText variant="caption" color="secondary">
-          {t('toxicity.parts')}
-        </AppText>
-      )}
+      <ToxicityGrid species={species} />
       <AppText variant="caption" color="secondary">
         {t('toxicity.advice')}
       </AppText>

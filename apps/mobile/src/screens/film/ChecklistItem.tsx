@@ -60,7 +60,7 @@ export function ChecklistItem({ row, exposure, isChecked, onToggle }: ChecklistI
         />
       </View>
       <LookalikeNotice species={careSheet} />
-      <ToxicityGrid toxicity={careSheet.toxicity} />
+      <ToxicityGrid species={careSheet} />
     </Touchable>
   );
 }

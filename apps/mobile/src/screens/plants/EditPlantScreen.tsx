@@ -68,7 +68,9 @@ function PlantEditor({ plant }: { plant: Plant }) {
     updatePlant.mutate(pickDirtyValues(values, dirtyFields), { onSuccess: guard.leaveScreen }),
   );
 
-  const savedSpeciesLabel = plant.customName ? plant.speciesName : plant.commonName;
+  const savedSpeciesLabel = plant.customName
+    ? (plant.scientificName ?? plant.speciesName)
+    : plant.commonName;
   return (
     <Page
       header={<Header title={t('form.editTitle')} onBack={navigation.goBack} />}

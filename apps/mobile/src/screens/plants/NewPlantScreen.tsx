@@ -63,7 +63,7 @@ export function NewPlantScreen({ route }: Props) {
       <Card>
         <SpeciesHeading appearance={species} commonName={displayName} speciesName={speciesName} />
         <GenusNotice species={species} />
-        <ToxicityGrid toxicity={species?.toxicity} />
+        <ToxicityGrid species={species} />
       </Card>
       <PlantFields control={control} namePlaceholder={displayName} />
       <DiscardDialog guard={guard} isSaving={createPlant.isPending} />

@@ -23,7 +23,7 @@ export function PlantSummaryCard({ plant, today }: { plant: Plant; today: string
   }
 
   return (
-    <Card title={formatCultivarName(plant.speciesName, plant.variety)}>
+    <Card title={formatCultivarName(plant.scientificName ?? plant.speciesName, plant.variety)}>
       <View style={styles.tags}>
         <Tag tone={tone} label={label} />
         <Tag tone="neutral" label={t(`exposures.${plant.exposure}.label`)} />

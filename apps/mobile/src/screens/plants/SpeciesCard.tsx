@@ -44,7 +44,7 @@ export function SpeciesCard({ plant, correction, onChange, children }: SpeciesCa
         commonName={commonName}
         speciesName={speciesName}
       />
-      {correction && <ToxicityGrid toxicity={correction.species?.toxicity} />}
+      {correction && <ToxicityGrid species={correction.species} />}
       {children}
       <Button
         variant="outline"

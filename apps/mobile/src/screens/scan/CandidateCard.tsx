@@ -47,7 +47,7 @@ export function CandidateCard({ candidate, isSelected, onSelect }: CandidateCard
       />
       <LookalikeNotice species={careSheet} />
       {isSelected && <CareSummary species={careSheet} />}
-      <ToxicityGrid toxicity={careSheet.toxicity} />
+      <ToxicityGrid species={careSheet} />
     </Touchable>
   );
 }

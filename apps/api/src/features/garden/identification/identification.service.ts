@@ -60,7 +60,11 @@ export function toCandidate(
 
 /** A photo may show a poisonous plant that only looks like this one, so no level is `safe`. */
 export function toPhotoSpecies(sheet: CareSheet, locale: SpeciesLocale): Species {
-  return { ...localizeCareSheet(sheet, locale), toxicity: removeSafeLevels(sheet.toxicity) };
+  return {
+    ...localizeCareSheet(sheet, locale),
+    toxicity: removeSafeLevels(sheet.toxicity),
+    ediblePart: undefined,
+  };
 }
 
 function buildCareText(species: Species, language: Language): string {

@@ -50,6 +50,15 @@ test.each(['Daucus carota', 'Fragaria', 'Rosa'])(
   },
 );
 
+test('a scan names the toxic parts, but no edible part', async () => {
+  scriptCandidates([{ species: 'Solanum lycopersicum', confidence: 0.99 }]);
+
+  const [{ careSheet }] = (await (await prepareScan()).requestScan()).candidates;
+
+  expect(careSheet.toxicParts).toContain('leaves');
+  expect(careSheet.ediblePart).toBeUndefined();
+});
+
 test('a non-plant has no candidates and no care text', async () => {
   scriptCandidates([]);
 

@@ -96,6 +96,7 @@ function presentPlants(context: AppContext, actor: Actor, rows: PlantRow[]): Pla
   return rows.map((row) => ({
     gardenId: row.gardenId,
     speciesName: row.speciesName,
+    scientificName: findCareSheet(row.speciesName)?.scientificName,
     speciesCommonName: getCommonName(row.speciesName, actor.language),
     variety: row.variety,
     customName: row.customName,

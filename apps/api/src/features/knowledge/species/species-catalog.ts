@@ -77,10 +77,15 @@ export function listQuestionKinds(speciesName: string): CareSheet[] {
   return answers.flatMap((answer) => findCareSheet(answer.speciesName) ?? []);
 }
 
-/** Falls back to `speciesName` for free text and where the language has no name. */
+/** `speciesName` without the label of a kind. Free text stays as it is. */
+export function getScientificName(speciesName: string): string {
+  return careSheetsByName.get(speciesName)?.scientificName ?? speciesName;
+}
+
+/** Falls back to the scientific name where the language has no name. */
 export function getCommonName(speciesName: string, language: Language): string {
   const name = commonNames[language]?.[speciesName]?.[0];
-  return name ? name.charAt(0).toUpperCase() + name.slice(1) : speciesName;
+  return name ? name.charAt(0).toUpperCase() + name.slice(1) : getScientificName(speciesName);
 }
 
 export function localizeCareSheet(sheet: CareSheet, locale: SpeciesLocale): Species {

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { radii, spacing } from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
+  summary: { gap: spacing.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   cell: {
     flexGrow: 1,
