@@ -5,6 +5,7 @@ import { evaluateFao56 } from './fao56';
 import { evaluateForecasts } from './forecasts';
 import { evaluateFrames } from './frames';
 import { evaluateFrostDates } from './frost-dates';
+import { evaluateGardenYear, evaluateOtherGardenYears } from './garden-year/evaluate';
 import { evaluateHeldOutHosts } from './held-out-hosts';
 import type { EvaluationSuite } from './measurement';
 import { evaluatePhonePhotos } from './phone-photos';
@@ -21,6 +22,8 @@ const SUITES: Record<string, EvaluationSuite> = {
   'frost-dates': evaluateFrostDates,
   fao56: evaluateFao56,
   'soil-replay': evaluateSoilReplay,
+  'garden-year': evaluateGardenYear,
+  'other-garden-years': evaluateOtherGardenYears,
   'phone-photos': evaluatePhonePhotos,
   species: evaluateSpecies,
   problems: evaluateProblems,

@@ -1,6 +1,4 @@
-import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { parse } from 'csv-parse/sync';
 import type { WeatherDay } from '../../apps/api/src/adapters/weather/weather-client';
 import type { Measurement } from './measurement';
 import {
@@ -9,6 +7,7 @@ import {
   listPlannedWateringDates,
   type CropSeason,
 } from './soil-simulation';
+import { readWeatherSeries } from './weather-series';
 
 /** The temperate series; Maricopa is in a desert. */
 const LATITUDES_BY_SITE = { de_bilt: 52.1, muenchen: 48.16, perpignan: 42.74, seattle: 47.45 };
@@ -21,7 +20,7 @@ const BED_SPECIES = [
   'Solanum tuberosum',
 ];
 
-type WeatherRow = Record<'date' | 'precip_mm' | 'tmax_c' | 'tmin_c', string>;
+const DRY_DAYS_TARGET = { comparison: 'atMost', value: 2 } as const;
 
 /** How one crop fares under one watering schedule. */
 interface ScheduleResult {
@@ -37,20 +36,31 @@ interface SeasonResult {
   crops: ({ speciesName: string } & Record<Schedule, ScheduleResult>)[];
 }
 
-/** Simulates a vegetable bed on loam under recorded weather, with soil-aware watering on. */
-export async function evaluateSoilReplay(dataDirectory: string): Promise<Measurement[]> {
+/** Simulates a vegetable bed on loam under recorded weather. */
+async function simulateSeasons(dataDirectory: string): Promise<SeasonResult[]> {
   const seasons: SeasonResult[] = [];
   for (const [site, lat] of Object.entries(LATITUDES_BY_SITE)) {
     for (const days of await readSeasons(path.join(dataDirectory, 'weather', `${site}.csv`))) {
-      const crops = BED_SPECIES.map((speciesName) => simulateCrop({ speciesName, lat, days }));
+      const crops = [...listPlannedWateringDates(BED_SPECIES, lat, days)].map(
+        ([speciesName, wateringDates]) => simulateCrop({ speciesName, lat, days }, wateringDates),
+      );
       seasons.push({ site, crops });
     }
   }
+  return seasons;
+}
 
+export async function evaluateSoilReplayDryDays(dataDirectory: string): Promise<Measurement> {
+  const seasons = await simulateSeasons(dataDirectory);
+  return { ...measureDryDays('Soil replay', seasons, 'planned'), target: DRY_DAYS_TARGET };
+}
+
+export async function evaluateSoilReplay(dataDirectory: string): Promise<Measurement[]> {
+  const seasons = await simulateSeasons(dataDirectory);
   const label = `simulated bed, ${seasons.length} seasons`;
   return [
     { ...measureWaterings(label, seasons), target: { comparison: 'atMost', value: 50 } },
-    { ...measureDryDays(label, seasons, 'planned'), target: { comparison: 'atMost', value: 2 } },
+    { ...measureDryDays(label, seasons, 'planned'), target: DRY_DAYS_TARGET },
     {
       name: `${label}: too-dry days in the worst season`,
       value: Math.max(...seasons.map((season) => countDryDays(season, 'planned'))),
@@ -67,14 +77,14 @@ export async function evaluateSoilReplay(dataDirectory: string): Promise<Measure
   ];
 }
 
-function simulateCrop(season: CropSeason): SeasonResult['crops'][number] {
+function simulateCrop(season: CropSeason, plannedDates: string[]): SeasonResult['crops'][number] {
   const simulateSchedule = (wateringDates: string[]) => ({
     wateringCount: wateringDates.length,
     dryDates: listDryDates(season, wateringDates),
   });
   return {
     speciesName: season.speciesName,
-    planned: simulateSchedule(listPlannedWateringDates(season)),
+    planned: simulateSchedule(plannedDates),
     fixed: simulateSchedule(listFixedWateringDates(season)),
   };
 }
@@ -112,19 +122,9 @@ function measureDryDays(label: string, seasons: SeasonResult[], schedule: Schedu
 
 /** April to October of each year. */
 async function readSeasons(filePath: string): Promise<WeatherDay[][]> {
-  const rows = parse<WeatherRow>(await readFile(filePath), { columns: true });
-  const days = rows
-    .filter(({ date }) => date.slice(5) >= '04-01' && date.slice(5) <= '10-31')
-    .map((row) => ({
-      date: row.date,
-      precipMm: parseValue(row.precip_mm),
-      maxC: parseValue(row.tmax_c),
-      minC: parseValue(row.tmin_c),
-    }));
+  const days = (await readWeatherSeries(filePath)).filter(
+    ({ date }) => date.slice(5) >= '04-01' && date.slice(5) <= '10-31',
+  );
   const years = new Set(days.map((day) => day.date.slice(0, 4)));
   return [...years].map((year) => days.filter((day) => day.date.startsWith(year)));
-}
-
-function parseValue(text: string): number | null {
-  return text === '' ? null : Number(text);
 }

@@ -1,9 +1,9 @@
+import { DEFAULT_WATERING_WEEKDAYS } from '@plotling/contract';
 import {
   FORECAST_DAYS,
   PAST_DAYS,
   type WeatherDay,
 } from '../../apps/api/src/adapters/weather/weather-client';
-import { planAgenda } from '../../apps/api/src/features/garden/agenda/planner/plan-agenda';
 import type { PlannerPlant } from '../../apps/api/src/features/garden/agenda/planner/planner-types';
 import {
   advanceDepletion,
@@ -14,6 +14,8 @@ import {
   AVAILABLE_WATER_BY_SOIL,
   getCropProperties,
 } from '../../apps/api/src/features/garden/agenda/planner/soil/water-properties';
+import { planWaterings } from '../../apps/api/src/features/garden/agenda/planner/watering/plan-waterings';
+import type { GardenPlant } from '../../apps/api/src/features/knowledge/climate/life-stage.rules';
 import { findCareSheet } from '../../apps/api/src/features/knowledge/species/species-catalog';
 
 const INTERVAL_DAYS = 3;
@@ -31,42 +33,69 @@ export function listFixedWateringDates({ days }: CropSeason): string[] {
   return days.filter((_, index) => index % INTERVAL_DAYS === 0).map((day) => day.date);
 }
 
-/** The gardener waters on the first day, and then on each morning when the planner says so. */
-export function listPlannedWateringDates({ speciesName, lat, days }: CropSeason): string[] {
-  const wateringDates = days.slice(0, 1).map((day) => day.date);
-  const plant: Omit<PlannerPlant, 'lastWateredOn'> = {
-    id: 'plant',
-    exposure: 'open',
-    isInGround: true,
-    wateringEveryDays: INTERVAL_DAYS,
-    addedOn: '1990-01-01',
-    plantedOn: null,
-    lastSkippedOn: null,
-    lastSkipForecastMm: null,
-    careSheet: findCareSheet(speciesName),
-  };
+/** By species. The gardener waters on the first day, and then whenever the planner says so. */
+export function listPlannedWateringDates(
+  speciesNames: string[],
+  lat: number,
+  days: WeatherDay[],
+): Map<string, string[]> {
+  const firstDates = days.slice(0, 1).map((day) => day.date);
+  const datesBySpecies = new Map(speciesNames.map((name) => [name, [...firstDates]]));
+  const plants = speciesNames.map((name) => createMatureCrop(name, firstDates[0] ?? null));
+  const climate = { lat, lng: 0, elevationM: 0, climateZone: 'oceanic' } as const;
 
   for (const [index, { date: today }] of days.entries()) {
-    const weatherSeries = days.slice(Math.max(0, index - PAST_DAYS), index + FORECAST_DAYS);
-    const tasks = planAgenda({
+    const waterings = planWaterings({
       today,
-      climate: { lat, lng: 0, elevationM: 0, climateZone: 'oceanic' },
+      climate,
       forecast: days.slice(index, index + FORECAST_DAYS),
-      soil: { soilType: 'loam', soilAwareWatering: true, weatherSeries, fetchedOn: today },
-      plants: [{ ...plant, lastWateredOn: wateringDates.at(-1) ?? null }],
+      soil: {
+        soilType: 'loam',
+        soilAwareWatering: true,
+        wateringWeekdays: DEFAULT_WATERING_WEEKDAYS,
+        weatherSeries: days.slice(Math.max(0, index - PAST_DAYS), index + FORECAST_DAYS),
+        fetchedOn: today,
+      },
+      plants,
       openTasks: [],
       doneTasks: [],
     });
-    const watering = tasks.find((task) => task.type === 'water' && task.dueOn <= today);
-    if (watering?.state === 'skipped') {
-      plant.lastSkippedOn = today;
-      plant.lastSkipForecastMm =
-        watering.skipReason === 'rain expected' ? watering.forecastValue : null;
-    } else if (watering) {
-      wateringDates.push(today);
+    for (const plant of plants) {
+      const watering = waterings.find((task) => task.plantId === plant.id && task.dueOn <= today);
+      if (watering?.state === 'skipped') {
+        plant.lastSkippedOn = today;
+        plant.lastSkipForecastMm =
+          watering.skipReason === 'rain expected' ? watering.forecastValue : null;
+      } else if (watering) {
+        plant.lastWateredOn = today;
+        datesBySpecies.get(plant.id)?.push(today);
+      }
     }
   }
-  return wateringDates;
+  return datesBySpecies;
+}
+
+/** A crop with full roots that stands all season. */
+function createMatureCrop(
+  speciesName: string,
+  lastWateredOn: string | null,
+): PlannerPlant & GardenPlant {
+  return {
+    id: speciesName,
+    careSheet: findCareSheet(speciesName),
+    careSettings: { skippedUntil: { clear: '2999-12-31' } },
+    exposure: 'open',
+    isInGround: true,
+    isEstablished: true,
+    potSize: null,
+    hasCustomInterval: false,
+    wateringEveryDays: INTERVAL_DAYS,
+    addedOn: '1990-01-01',
+    plantedOn: null,
+    lastWateredOn,
+    lastSkippedOn: null,
+    lastSkipForecastMm: null,
+  };
 }
 
 /** Dates that end with more than the readily available water gone from the simulated soil. */

@@ -15,7 +15,7 @@ export function createWeatherSeries(
   }));
 }
 
-/** An established tomato in open ground, whose interval ends today. */
+/** A grown tomato in open ground, whose typed interval ends today. */
 export function addBedPlant(gardener: TestGardener, overrides: Partial<CreatePlantInput> = {}) {
   return addPlant(gardener, {
     speciesName: 'Solanum lycopersicum',

@@ -3,7 +3,15 @@ export const MS_PER_MINUTE = 60_000;
 export const MS_PER_DAY = 86_400_000;
 
 export function addDays(date: string, dayCount: number): string {
-  return new Date(Date.parse(date) + dayCount * MS_PER_DAY).toISOString().slice(0, 10);
+  return formatUtcDate(Date.parse(date) + dayCount * MS_PER_DAY);
+}
+
+/** Several times faster than `toISOString`, which would dominate a replan. */
+export function formatUtcDate(timeMs: number): string {
+  const date = new Date(timeMs);
+  const year = String(date.getUTCFullYear()).padStart(4, '0');
+  const month = String(date.getUTCMonth() + 1).padStart(2, '0');
+  return `${year}-${month}-${String(date.getUTCDate()).padStart(2, '0')}`;
 }
 
 /** Negative when `to` is before `from`. */

@@ -13,6 +13,7 @@ import {
   longitudeSchema,
   searchQuerySchema,
 } from './primitives';
+import { weekdaysSchema } from './watering-cycle';
 
 export const CLIMATE_ZONES = [
   'tropical',
@@ -92,8 +93,10 @@ export const gardenSchema = showcaseSchema.extend({
   climateZone: climateZoneSchema,
   timeZone: z.string(),
   showOnMap: z.boolean(),
-  /** Postpones waterings in open ground while the soil is estimated to be moist. */
+  /** Moves waterings in open ground to the day on which the soil is estimated to dry. */
   soilAwareWatering: z.boolean(),
+  /** The days on which waterings gather, from 1 for Monday to 7. */
+  wateringWeekdays: weekdaysSchema,
   followRequestCount: z.int(),
   /** Hidden from everyone else by reports or a moderator. */
   hidden: z.boolean(),
@@ -151,6 +154,7 @@ export const updateGardenSchema = createGardenSchema
   .extend({
     climateZone: climateZoneSchema,
     soilAwareWatering: z.boolean(),
+    wateringWeekdays: weekdaysSchema,
     description: createOptionalTextSchema(LIMITS.gardenDescriptionLength),
     coverPhotoId: idSchema.nullable(),
     keepFollowers: audienceSchema.shape.keepFollowers,

@@ -3,11 +3,11 @@ import {
   accentColorSchema,
   exposureSchema,
   growthFormSchema,
-  seasonSchema,
   wateringIntervalSchema,
 } from './care-sheet';
 import { LIMITS } from './limits';
 import { photoSchema } from './photo';
+import { potSizeSchema } from './planting';
 import {
   createOptionalTextSchema,
   createTextSchema,
@@ -50,9 +50,17 @@ export const plantSchema = plantSummarySchema.extend({
   hasCareSheet: z.boolean(),
   exposure: exposureSchema,
   isInGround: z.boolean(),
+  /** Ignored in the ground. Null for a plant that was added before pots had sizes. */
+  potSize: potSizeSchema.nullable(),
+  /** As the gardener gave it. */
+  isEstablished: z.boolean(),
+  /** Whether a perennial in the ground has its full roots by now. */
+  isEstablishedInGround: z.boolean(),
+  /** False while `wateringEveryDays` follows the season and the pot. */
+  hasCustomInterval: z.boolean(),
   plantedOn: dateSchema.nullable(),
   lastWateredOn: dateSchema.nullable(),
-  /** Due date of the open watering; null when it is skipped or the plant is not living. */
+  /** Due date of the open watering; null when it is skipped or the plant needs none. */
   nextWateringOn: dateSchema.nullable(),
   /** The most recently taken photo. */
   photo: photoSchema.nullable(),
@@ -67,10 +75,15 @@ export const createPlantSchema = z.object({
   variety: createOptionalTextSchema(LIMITS.nameLength).nullish(),
   /** Empty or null uses the species' name. */
   commonName: createOptionalTextSchema(LIMITS.nameLength).nullish(),
-  wateringEveryDays: wateringIntervalSchema.optional(),
+  /** Null lets the interval follow the season and the pot, as it does by default. */
+  wateringEveryDays: wateringIntervalSchema.nullish(),
   exposure: exposureSchema.optional(),
-  /** False by default, since a pot that is taken for a bed would be watered too late. */
+  /** By default true for an `open` plant whose species usually grows in the ground. */
   isInGround: z.boolean().optional(),
+  /** `medium` by default. */
+  potSize: potSizeSchema.optional(),
+  /** Whether it has been growing in its place for long. `plantedOn` takes precedence. */
+  isEstablished: z.boolean().optional(),
   lastWateredOn: dateSchema.nullish(),
   plantedOn: dateSchema.nullish(),
   zone: createOptionalTextSchema(LIMITS.nameLength).nullish(),
@@ -89,15 +102,3 @@ export const updatePlantSchema = createPlantSchema
   .extend({ status: z.enum(['healthy', 'dead', 'removed']) })
   .partial();
 export type UpdatePlantInput = z.infer<typeof updatePlantSchema>;
-
-/** Plants whose care sheet suggests another interval since the season turned. */
-export const seasonalIntervalsSchema = z.object({
-  season: seasonSchema,
-  changes: z.array(z.object({ plant: plantSummarySchema, suggestedDays: z.int() })),
-});
-export type SeasonalIntervals = z.infer<typeof seasonalIntervalsSchema>;
-
-/** Plants left out keep their interval and are not offered again this season. */
-export const applySeasonalIntervalsSchema = z.object({
-  plantIds: z.array(idSchema).max(LIMITS.plantsPerGarden),
-});

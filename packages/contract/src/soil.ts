@@ -15,7 +15,6 @@ export type MoistureEstimate = z.infer<typeof moistureEstimateSchema>;
 /** An estimate, or the reason why the plant has none. */
 export const soilMoistureSchema = z.discriminatedUnion('status', [
   moistureEstimateSchema,
-  z.object({ status: z.literal('establishing'), establishedOn: dateSchema }),
   z.object({ status: z.literal('notInOpenGround') }),
   z.object({ status: z.literal('weatherUnavailable') }),
 ]);

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { careSheetSummarySchema, seasonSchema } from './care-sheet';
+import { careSheetSchema, careSheetSummarySchema, seasonSchema } from './care-sheet';
 
 /**
  * A care sheet as it applies to the user's garden: month windows are those of its region,
@@ -7,12 +7,18 @@ import { careSheetSummarySchema, seasonSchema } from './care-sheet';
  */
 export const speciesSchema = z.object({
   ...careSheetSummarySchema.shape,
+  ...careSheetSchema.pick({
+    needsWatering: true,
+    droughtTolerance: true,
+    yearsToEstablish: true,
+    overwintering: true,
+  }).shape,
   /** In the user's language, or the scientific name where that language has none. */
   commonName: z.string(),
   /** Set where the species has no sheet, and this one is derived from that genus's. */
   fallbackGenus: z.string().optional(),
   isSeasonal: z.boolean(),
-  /** The garden's current season; `wateringDays[season]` is the default interval. */
+  /** The garden's current season. */
   season: seasonSchema,
 });
 export type Species = z.infer<typeof speciesSchema>;

@@ -4,6 +4,7 @@ import { LIMITS } from './limits';
 import { bulkPageQuerySchema } from './pagination';
 import { plantSummarySchema } from './plant';
 import { createTextSchema, dateSchema, dateTimeSchema, idSchema } from './primitives';
+import { wateringCycleSchema } from './watering-cycle';
 
 const taskTypeSchema = z.enum(['water', 'prune', 'harvest', 'treat', 'check', 'custom']);
 export type TaskType = z.infer<typeof taskTypeSchema>;
@@ -37,6 +38,10 @@ export const taskSchema = z.object({
   moistUntil: dateSchema.nullable(),
   /** Set for a watering that returned because the rain behind its skip did not come. */
   missedRain: z.object({ forecastMm: z.number(), fallenMm: z.number() }).nullable(),
+  /** Why a watering is not due by its plain interval. `round` moved it to a shared weekday. */
+  wateringReason: z.enum(['soilMoist', 'soilDry', 'drought', 'rainFell', 'round']).nullable(),
+  /** Null unless further waterings are projected. */
+  wateringCycle: wateringCycleSchema.nullable(),
   /** Last day of the prune or harvest window, or of the cold spell. */
   windowEndsOn: dateSchema.nullable(),
   /** The plants that a frost task asks to protect. */

@@ -14,14 +14,25 @@ const { database } = server.context;
 
 let owner, expectedRows, expectedHome;
 
-/** The upgrade estimates the sizes of photos. */
-const omitByteCount = (row) => ({ ...row, byteCount: undefined });
+/** Columns that the upgrade estimates, or leaves to the first replan. */
+const DERIVED_COLUMNS = [
+  'byteCount',
+  'elevationM',
+  'hasCustomInterval',
+  'intervalSeason',
+  'potSize',
+  'wateringCycle',
+  'wateringReason',
+];
+
+const omitDerivedColumns = (row) =>
+  Object.fromEntries(Object.entries(row).filter(([name]) => !DERIVED_COLUMNS.includes(name)));
 
 /** Plans and revisions are filled by use after the upgrade, and `migrations` gets new ids. */
 async function readRecords() {
   const tables = Object.entries(await readAllTables(server))
     .filter(([name]) => !['agenda_plans', 'plant_revisions', 'migrations'].includes(name))
-    .map(([name, rows]) => [name, new Set(rows.map(omitByteCount))]);
+    .map(([name, rows]) => [name, new Set(rows.map(omitDerivedColumns))]);
   return Object.fromEntries(tables);
 }
 
@@ -49,7 +60,7 @@ beforeAll(async () => {
   owner = members[0];
   await addInteractions(members[1], await addOwnRecords(server, owner, 'Own'), 'Visit');
   await owner.patch(`/plants/${(await addPlant(owner)).id}`, { status: 'dead' });
-  await addPlant(owner);
+  await addPlant(owner, { wateringEveryDays: 5 });
   expectedHome = await owner.get('/home');
   expectedRows = await readRecords();
 
@@ -91,6 +102,35 @@ test('a sync token gives the whole list once its table was recreated, as by a re
 
   const changes = await gardener.get(`/plants/changes?syncToken=${syncToken}`);
   expect(changes.changedPlantIds).toBeNull();
+});
+
+test('the upgrade keeps typed intervals, and makes prefilled ones automatic', async () => {
+  const gardener = await server.createGardener();
+  const plants = [
+    { commonName: 'Prefilled in winter', speciesName: 'Monstera', wateringEveryDays: 14 },
+    { commonName: 'Prefilled free text', speciesName: 'Test plant', wateringEveryDays: 7 },
+    { commonName: 'Typed', speciesName: 'Monstera', wateringEveryDays: 3 },
+    { commonName: 'Kept from autumn', speciesName: 'Monstera', wateringEveryDays: 10 },
+    { commonName: 'Typed free text', speciesName: 'Test plant', wateringEveryDays: 5 },
+  ];
+  for (const plant of plants) await addPlant(gardener, plant);
+  await revertToFirstRelease();
+  await database.query(`UPDATE plants SET "intervalSeason" = 'winter'`);
+
+  await runMigrations();
+
+  const { items } = await gardener.get('/plants');
+  expect(
+    Object.fromEntries(
+      items.map((plant) => [plant.commonName, [plant.hasCustomInterval, plant.wateringEveryDays]]),
+    ),
+  ).toEqual({
+    'Prefilled in winter': [false, 7],
+    'Prefilled free text': [false, 7],
+    Typed: [true, 3],
+    'Kept from autumn': [true, 10],
+    'Typed free text': [true, 5],
+  });
 });
 
 test("the upgrade does not deadlock with a running server's write", async () => {

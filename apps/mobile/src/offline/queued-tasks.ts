@@ -1,5 +1,5 @@
-import { addDays, type Plant, type Task } from '@plotling/contract';
-import { createNextWatering } from '../utils/provisional-watering';
+import type { Plant, Task } from '@plotling/contract';
+import { createNextWatering, findNextDueDate } from '../utils/provisional-watering';
 import type { QueueItem } from './completion-queue-store';
 
 /** The latest queue item of each task, by task id. */
@@ -46,8 +46,6 @@ function applyItem(task: Task, item: QueueItem | undefined): Task {
 /** `watering` is the plant's queued watering, from the result of `applyQueueToTasks`. */
 export function applyWateringToPlant(plant: Plant, watering: Task | undefined): Plant {
   if (!watering || watering.state === 'skipped') return plant;
-  const nextWateringOn = watering.completedOn
-    ? addDays(watering.completedOn, plant.wateringEveryDays)
-    : watering.dueOn;
+  const nextWateringOn = watering.completedOn ? findNextDueDate(watering, plant) : watering.dueOn;
   return { ...plant, nextWateringOn };
 }

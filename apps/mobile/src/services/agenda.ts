@@ -5,7 +5,6 @@ import type {
   ListChanges,
   LogWateringsInput,
   ProjectionQuery,
-  SeasonalIntervals,
   Task,
   TaskBatchResult,
   UpdateTaskInput,
@@ -71,12 +70,4 @@ export async function correctWatering(taskId: string, wateredOn: string | null):
   const params = { id: taskId };
   if (wateredOn) await callApi('PATCH /waterings/:id', { params, body: { wateredOn } });
   else await callApi('DELETE /waterings/:id', { params });
-}
-
-export function fetchSeasonalIntervals(): Promise<SeasonalIntervals> {
-  return callApi('GET /plants/seasonal-intervals');
-}
-
-export async function applySeasonalIntervals(plantIds: string[]): Promise<void> {
-  await callApi('POST /plants/seasonal-intervals', { body: { plantIds } });
 }

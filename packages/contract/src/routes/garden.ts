@@ -31,11 +31,9 @@ import { changesQuerySchema, createListChangesSchema } from '../list-changes';
 import { bulkPageQuerySchema, createPageSchema, pageQuerySchema } from '../pagination';
 import { photoReferenceSchema, photoSchema } from '../photo';
 import {
-  applySeasonalIntervalsSchema,
   createPlantBatchSchema,
   createPlantSchema,
   plantSchema,
-  seasonalIntervalsSchema,
   updatePlantSchema,
 } from '../plant';
 import { soilMoistureSchema, wateringSavingsSchema } from '../soil';
@@ -69,8 +67,6 @@ export const GARDEN_ROUTES = {
   'GET /plants/:id/photos': { query: bulkPageQuerySchema, reply: createPageSchema(photoSchema) },
   'PUT /plants/:id/photos/:photoId': {},
   'DELETE /plants/:id/photos/:photoId': {},
-  'GET /plants/seasonal-intervals': { reply: seasonalIntervalsSchema },
-  'POST /plants/seasonal-intervals': { body: applySeasonalIntervalsSchema },
 
   'GET /agenda': { reply: agendaOverviewSchema },
   'GET /agenda/calendar': {

@@ -16,6 +16,7 @@ import { AddStorageUsageAndAccountPurge } from './1799493877853-add-storage-usag
 import { AddTaskProblemAndSnoozeOrigin } from './1799493889118-add-task-problem-and-snooze-origin';
 import { AddVarietyAndElevation } from './1799494151867-add-variety-and-elevation';
 import { AddScreeningAndSuspension } from './1799493891939-add-screening-and-suspension';
+import { AddPlantingAndWateringDays } from './1799496026095-add-planting-and-watering-days';
 
 export const migrations = [
   CreateCoreTables,
@@ -36,4 +37,5 @@ export const migrations = [
   AddTaskProblemAndSnoozeOrigin,
   AddVarietyAndElevation,
   AddScreeningAndSuspension,
+  AddPlantingAndWateringDays,
 ];

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText, Button, Card, Sprite } from '..';
 import { styles } from './styles/OfferCard.styles';
@@ -12,7 +11,6 @@ interface OfferCardProps {
   isSaving?: boolean;
   onAccept(): void;
   onDecline(): void;
-  children?: ReactNode;
 }
 
 /** A suggestion above the agenda that one tap accepts or declines. */
@@ -25,7 +23,6 @@ export function OfferCard({
   isSaving,
   onAccept,
   onDecline,
-  children,
 }: OfferCardProps) {
   return (
     <Card style={styles.card}>
@@ -40,7 +37,6 @@ export function OfferCard({
           </AppText>
         </View>
       </View>
-      {children}
       <View style={styles.actions}>
         <View style={styles.action}>
           <Button variant="plain" label={declineLabel} isDisabled={isSaving} onPress={onDecline} />

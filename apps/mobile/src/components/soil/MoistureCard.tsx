@@ -3,14 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Button, Card, QueryView, Skeleton } from '..';
 import { useUpdatePlant } from '../../hooks/queries/plants';
 import { useSoilMoisture } from '../../hooks/queries/soil';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { MoistureGauge } from './MoistureGauge';
 
 /** For a living plant whose exposure is `open`. Offline, the estimate would miss queued waterings. */
 export function MoistureCard({ plantId, today }: { plantId: string; today: string }) {
   const { t } = useTranslation('soil');
-  const { formatDate } = useFormatters();
   const isOnline = useIsOnline();
   const query = useSoilMoisture(plantId);
   const updatePlant = useUpdatePlant(plantId);
@@ -20,12 +18,6 @@ export function MoistureCard({ plantId, today }: { plantId: string; today: strin
     switch (moisture.status) {
       case 'estimated':
         return <MoistureGauge estimate={moisture} today={today} />;
-      case 'establishing':
-        return (
-          <AppText color="secondary">
-            {t('gauge.establishing', { date: formatDate(moisture.establishedOn) })}
-          </AppText>
-        );
       case 'weatherUnavailable':
         return <AppText color="secondary">{t('gauge.weatherUnavailable')}</AppText>;
       case 'notInOpenGround':

@@ -28,6 +28,11 @@ test.each([
   ['Every 7 days; 3 days late', { dueOn: '2027-06-07' }],
   ['Root rot: water only once the soil has dried', { problem: 'Root rot', dueOn: '2027-06-07' }],
   ['Root rot', { type: 'treat', origin: 'diagnosis', problem: 'Root rot' }],
+  ['Earlier: the soil is dry', { wateringReason: 'soilDry', moistUntil: TODAY }],
+  ['Every 7 days', { dueOn: '2027-06-07', moistUntil: '2027-06-12' }],
+  ['Every 7 days; Later: it has rained', { wateringReason: 'rainFell' }],
+  ['Every 7 days; Moved to your watering day', { wateringReason: 'round' }],
+  ['Long dry spell: water deeply', { wateringReason: 'drought', moistUntil: TODAY }],
   ['Every 7 days; Snoozed', { state: 'snoozed' }],
   ['Every 7 days; Weather unavailable', { weatherTag: 'weather unavailable' }],
   [

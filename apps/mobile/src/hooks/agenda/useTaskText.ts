@@ -5,9 +5,9 @@ import { useFormatters } from '../useFormatters';
 import { useIsOnline } from '../useIsOnline';
 import { useUnitFormatters } from '../useUnitFormatters';
 import { useCompletionQueueStore } from '../../offline/completion-queue-store';
-import { useStillMoistText } from '../soil/useStillMoistText';
+import { useWateringReasons } from '../soil/useWateringReasons';
 import { getTaskAppearance } from '../../constants/task-appearances';
-import { isAwaitingDrySoil } from '../../utils/task-state';
+import { isSoilMoist } from '../../utils/plant-mood';
 
 interface TaskReason {
   text: string;
@@ -32,7 +32,7 @@ export function useTaskText(task: Task, today: string) {
   const { formatDayAndMonth, formatTime } = useFormatters();
   const { formatRainfall, formatTemperature } = useUnitFormatters();
   const isAwaitingSync = useIsAwaitingSync(task.id);
-  const stillMoistText = useStillMoistText(task.moistUntil, today);
+  const watering = useWateringReasons(task, today);
   const { canBeLate, gardenSubject } = getTaskAppearance(task);
 
   function appendForecast(text: string): string {
@@ -45,9 +45,7 @@ export function useTaskText(task: Task, today: string) {
     const { problem, remindAt } = task;
     switch (getTaskKind(task)) {
       case 'water':
-        return problem
-          ? { text: t('origins.wetSoil', { problem }), color: 'care' }
-          : { text: t('care:interval', { count: task.plant?.wateringEveryDays }) };
+        return watering.origin;
       case 'prune':
       case 'harvest':
         return {
@@ -76,23 +74,16 @@ export function useTaskText(task: Task, today: string) {
 
     const reasons = [describeOrigin()];
     const overdueDays = countDaysBetween(task.dueOn, today);
-    if (overdueDays > 0 && canBeLate && !isAwaitingDrySoil(task)) {
+    if (overdueDays > 0 && canBeLate && !isSoilMoist(task, today)) {
       reasons.push({ text: t('overdue', { count: overdueDays }), color: 'danger' });
     } else if (task.state === 'snoozed') {
       reasons.push({ text: t('states.snoozed'), color: 'care' });
     }
     if (task.weatherTag)
       reasons.push({ text: appendForecast(t(`reasons.${task.weatherTag}`)), color: 'care' });
-    // A watering that is due shows this text in its `MoistSnoozeButton`.
-    if (stillMoistText && task.dueOn > today)
-      reasons.push({ text: stillMoistText, color: 'waterText' });
-    if (task.missedRain) {
-      const forecast = formatRainfall(task.missedRain.forecastMm);
-      const fallen = formatRainfall(task.missedRain.fallenMm);
-      reasons.push({ text: t('soil:missedRain', { forecast, fallen }), color: 'care' });
-    }
+    reasons.push(...watering.adjustments);
     if (task.hasToxicLookalike) reasons.push({ text: t('lookalikeWarning'), color: 'care' });
-    return reasons;
+    return reasons.filter((reason) => reason.text !== '');
   }
 
   const reasons = listReasons();

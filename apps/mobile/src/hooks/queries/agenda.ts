@@ -8,7 +8,6 @@ import {
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import {
-  applySeasonalIntervals,
   cancelSnooze,
   correctWatering,
   createTask,
@@ -16,7 +15,6 @@ import {
   fetchAgendaOverview,
   fetchCalendarDays,
   fetchProjections,
-  fetchSeasonalIntervals,
   fetchTaskChanges,
   fetchTasks,
   logWaterings,
@@ -34,7 +32,6 @@ export const agendaKeys = {
   overview: ['agenda', 'overview'] as const,
   tasks: ['agenda', 'tasks'] as const,
   reminders: ['agenda', 'reminders'] as const,
-  seasonalIntervals: ['agenda', 'seasonal-intervals'] as const,
   calendar: (range: ProjectionQuery) => ['agenda', 'calendar', range] as const,
   day: (date: string) => ['agenda', 'day', date] as const,
 };
@@ -146,12 +143,4 @@ export function useDeleteTask(taskId: string) {
     invalidates: [...TASK_QUERIES, 'progress'],
     hasInlineError: true,
   });
-}
-
-export function useSeasonalIntervals() {
-  return useQuery({ queryKey: agendaKeys.seasonalIntervals, queryFn: fetchSeasonalIntervals });
-}
-
-export function useApplySeasonalIntervals() {
-  return useAppMutation({ mutationFn: applySeasonalIntervals, invalidates: CARE_QUERIES });
 }

@@ -26,6 +26,13 @@ export function useCanWateringWait(plantId: string, today: string): boolean {
   );
 }
 
+export function useIsWateringSkipped(plantId: string): boolean {
+  const { data: tasks = [] } = useQuery(tasksQueryOptions);
+  return tasks.some(
+    (task) => task.plantId === plantId && task.type === 'water' && task.state === 'skipped',
+  );
+}
+
 export function useWateringSavings() {
   return useQuery({ queryKey: soilKeys.savings, queryFn: fetchWateringSavings });
 }

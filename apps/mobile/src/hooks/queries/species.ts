@@ -8,10 +8,11 @@ const speciesKeys = {
   search: (searchText: string) => ['species', 'search', searchText] as const,
 };
 
-export function useSpecies(speciesName: string) {
+export function useSpecies(speciesName: string, enabled = true) {
   return useQuery({
     queryKey: speciesKeys.detail(speciesName),
     queryFn: () => fetchSpecies(speciesName),
+    enabled,
   });
 }
 

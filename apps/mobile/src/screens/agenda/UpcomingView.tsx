@@ -4,14 +4,13 @@ import { useTasks } from '../../hooks/queries/agenda';
 import { ReminderOffer } from '../../components/reminders/ReminderOffer';
 import { buildAgendaRows } from '../../utils/agenda-rows';
 import { AgendaList } from './AgendaList';
-import { SeasonOffer } from './SeasonOffer';
 import { styles } from './styles/AgendaScreen.styles';
 import { WeatherCredit } from '../../components/agenda/WeatherCredit';
 
 const ListHeader = memo(function ListHeader() {
   return (
     <View style={styles.section}>
-      <SeasonOffer fallback={<ReminderOffer />} />
+      <ReminderOffer />
       <WeatherCredit />
     </View>
   );

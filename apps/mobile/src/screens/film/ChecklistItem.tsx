@@ -1,4 +1,4 @@
-import type { Exposure } from '@plotling/contract';
+import type { Planting } from '@plotling/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, CachedPhoto, Icon, Tag, Touchable } from '../../components';
@@ -15,16 +15,20 @@ const RESERVED_WIDTH = 200;
 
 interface ChecklistItemProps {
   row: ChecklistRow;
-  exposure: Exposure;
+  planting: Pick<Planting, 'exposure' | 'isInGround'>;
   isChecked: boolean;
   onToggle(): void;
 }
 
-export function ChecklistItem({ row, exposure, isChecked, onToggle }: ChecklistItemProps) {
-  const { t } = useTranslation(['film', 'plants']);
+export function ChecklistItem({ row, planting, isChecked, onToggle }: ChecklistItemProps) {
+  const { t } = useTranslation(['film', 'plants', 'soil']);
   const getConfidenceLabel = useConfidenceLabel();
   const { careSheet, confidence } = row.candidate;
   const fitsColumn = useFitsColumn(careSheet.commonName, RESERVED_WIDTH);
+  const exposureLabel = t(`plants:exposures.${planting.exposure}.label`);
+  const containerLabel = planting.isInGround ? t('soil:planting.ground') : t('soil:planting.pot');
+  const placeLabel =
+    planting.exposure === 'indoor' ? exposureLabel : `${exposureLabel} · ${containerLabel}`;
   const heading = <AppText variant="heading">{careSheet.commonName}</AppText>;
 
   return (
@@ -50,7 +54,7 @@ export function ChecklistItem({ row, exposure, isChecked, onToggle }: ChecklistI
           {row.isInGarden ? (
             <Tag tone="water" label={t('alreadyInGarden')} />
           ) : (
-            <Tag tone="neutral" label={t(`plants:exposures.${exposure}.label`)} />
+            <Tag tone="neutral" label={placeLabel} />
           )}
         </View>
         <Icon

@@ -20,13 +20,18 @@ import { useChecklistForm } from './useChecklistForm';
 import type { FilmAnalysis } from './useFilmAnalysis';
 
 export function FilmChecklist({ header, film }: { header: ReactNode; film: FilmAnalysis }) {
-  const { t } = useTranslation(['film', 'plants', 'scan', 'common']);
+  const { t } = useTranslation(['film', 'plants', 'scan', 'soil', 'common']);
   const form = useChecklistForm(film.frames);
   const { rows, checkedCount } = form;
   const isComplete = film.frames.every((frame) => frame.analysis);
   const exposureOptions = [
     { value: null, label: t('usualExposure') },
     ...EXPOSURES.map((value) => ({ value, label: t(`plants:exposures.${value}.label`) })),
+  ];
+  const plantingOptions = [
+    { value: null, label: t('usualExposure') },
+    { value: true, label: t('soil:planting.ground') },
+    { value: false, label: t('soil:planting.pot') },
   ];
 
   function renderFooter() {
@@ -59,7 +64,7 @@ export function FilmChecklist({ header, film }: { header: ReactNode; film: FilmA
         <ChecklistItem
           key={row.candidate.species}
           row={row}
-          exposure={form.getExposure(row)}
+          planting={form.getPlanting(row)}
           isChecked={form.isChecked(row)}
           onToggle={() => form.toggleRow(row)}
         />
@@ -83,6 +88,16 @@ export function FilmChecklist({ header, film }: { header: ReactNode; film: FilmA
               onChange={form.setSharedExposure}
             />
           </Field>
+          {rows.some((row) => form.getPlanting(row).exposure !== 'indoor') && (
+            <Field label={t('soil:planting.label')}>
+              <ChipGroup
+                label={t('soil:planting.label')}
+                options={plantingOptions}
+                value={form.sharedIsInGround}
+                onChange={form.setSharedIsInGround}
+              />
+            </Field>
+          )}
           <AppText variant="caption" color="secondary" isCentered>
             {t('scan:safetyNote')}
           </AppText>

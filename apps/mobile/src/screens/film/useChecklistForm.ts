@@ -1,4 +1,9 @@
-import { updatePlantSchema, type Exposure, type Plant } from '@plotling/contract';
+import {
+  getPlantingDefaults,
+  updatePlantSchema,
+  type Exposure,
+  type Plant,
+} from '@plotling/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCreatePlantBatch, usePlants } from '../../hooks/queries/plants';
@@ -17,6 +22,7 @@ export function useChecklistForm(frames: FilmFrame[]) {
   const { control, handleSubmit } = useSchemaForm(updatePlantSchema, { zone: '' });
   // Null gives each plant the usual exposure of its species.
   const [sharedExposure, setSharedExposure] = useState<Exposure | null>(null);
+  const [sharedIsInGround, setSharedIsInGround] = useState<boolean | null>(null);
   const [choicesBySpecies, setChoicesBySpecies] = useState<Record<string, boolean>>({});
 
   function isChecked({ candidate, isInGarden }: ChecklistRow): boolean {
@@ -27,8 +33,10 @@ export function useChecklistForm(frames: FilmFrame[]) {
     setChoicesBySpecies({ ...choicesBySpecies, [row.candidate.species]: !isChecked(row) });
   }
 
-  function getExposure({ candidate }: ChecklistRow): Exposure {
-    return sharedExposure ?? candidate.careSheet.usualExposure;
+  function getPlanting({ candidate: { careSheet } }: ChecklistRow) {
+    const exposure = sharedExposure ?? careSheet.usualExposure;
+    const isInGround = sharedIsInGround ?? getPlantingDefaults(careSheet, exposure).isInGround;
+    return { exposure, isInGround: isInGround && exposure !== 'indoor' };
   }
 
   const checkedRows = rows.filter(isChecked);
@@ -44,7 +52,9 @@ export function useChecklistForm(frames: FilmFrame[]) {
     const plants = checkedRows.map((row) => ({
       speciesName: row.candidate.species,
       photoId: row.photo.id,
-      exposure: getExposure(row),
+      ...getPlanting(row),
+      // What is filmed is already growing, so it needs no first watering.
+      isEstablished: true,
       zone,
     }));
     createPlants.mutate({ plants }, { onSuccess: showInventory });
@@ -56,11 +66,13 @@ export function useChecklistForm(frames: FilmFrame[]) {
     control,
     guard,
     sharedExposure,
+    sharedIsInGround,
     isSaving: createPlants.isPending,
     isChecked,
-    getExposure,
+    getPlanting,
     toggleRow,
     setSharedExposure,
+    setSharedIsInGround,
     submitForm,
   };
 }

@@ -4,11 +4,12 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { usePlant, usePlants, useUpdatePlant } from '../../hooks/queries/plants';
-import { useSpeciesSearch } from '../../hooks/queries/species';
+import { useSpecies, useSpeciesSearch } from '../../hooks/queries/species';
 import { activateLanguage } from '../../locales/i18n';
 import { EditPlantScreen } from './EditPlantScreen';
 
 jest.mock('../../components/Icon');
+jest.mock('../../hooks/queries/gardens', () => ({ useOwnGarden: () => ({}) }));
 jest.mock('../../hooks/queries/plants');
 jest.mock('../../hooks/queries/species');
 jest.mock('../../hooks/queries/user', () => ({ useUser: () => ({}) }));
@@ -25,6 +26,7 @@ const PLANT = {
   commonName: 'Tulip',
   exposure: 'indoor',
   wateringEveryDays: 9,
+  createdAt: '2027-06-01T08:00:00Z',
 };
 const LILY = {
   ...APPEARANCE,
@@ -49,6 +51,7 @@ function renderEditor() {
   const mutate = jest.fn();
   usePlant.mockReturnValue({ data: PLANT });
   usePlants.mockReturnValue({ data: [] });
+  useSpecies.mockReturnValue({});
   useUpdatePlant.mockReturnValue({ mutate });
   useSpeciesSearch.mockImplementation((searchText) => ({ data: { searchText, matches: [LILY] } }));
   render(
@@ -95,11 +98,11 @@ test('saves a new species with the nickname typed before, and leaves the interva
   expect(saveChanges.mock.lastCall[0]).toEqual({ speciesName: 'Lilium', commonName: 'Audrey' });
 });
 
-test("saves the new species' interval once the gardener accepts it", async () => {
+test("a typed interval starts from the new species' interval", async () => {
   const saveChanges = renderEditor();
 
   await selectLily();
-  await pressText('Use this interval');
+  await pressText('My own interval');
   await pressText('Save');
 
   expect(saveChanges.mock.lastCall[0]).toEqual({ speciesName: 'Lilium', wateringEveryDays: 4 });

@@ -5,12 +5,12 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, DiscardDialog, Field, Header, Page, QueryPage, Segments } from '../../components';
 import { usePlant, useUpdatePlant } from '../../hooks/queries/plants';
+import { useSpecies } from '../../hooks/queries/species';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { pickDirtyValues } from '../../utils/forms';
 import { DeletePlantButton } from './DeletePlantButton';
-import { IntervalOffer } from './IntervalOffer';
 import { PlantFields } from './PlantFields';
 import { SpeciesCard, type SpeciesCorrection } from './SpeciesCard';
 
@@ -32,6 +32,7 @@ function PlantEditor({ plant }: { plant: Plant }) {
   const { t } = useTranslation(['plants', 'common']);
   const navigation = useAppNavigation();
   const updatePlant = useUpdatePlant(plant.id);
+  const { data: savedSpecies } = useSpecies(plant.speciesName, plant.hasCareSheet);
   const [correction, setCorrection] = useState<SpeciesCorrection | null>(null);
 
   const { control, formState, handleSubmit, setValue } = useSchemaForm(updatePlantSchema, {
@@ -41,7 +42,9 @@ function PlantEditor({ plant }: { plant: Plant }) {
     zone: plant.zone ?? '',
     exposure: plant.exposure,
     isInGround: plant.isInGround,
-    wateringEveryDays: plant.wateringEveryDays,
+    potSize: plant.potSize ?? undefined,
+    isEstablished: plant.isEstablished,
+    wateringEveryDays: plant.hasCustomInterval ? plant.wateringEveryDays : null,
     lastWateredOn: plant.lastWateredOn,
     plantedOn: plant.plantedOn,
     status: plant.status === 'dead' || plant.status === 'removed' ? plant.status : 'healthy',
@@ -83,20 +86,12 @@ function PlantEditor({ plant }: { plant: Plant }) {
         />
       }
     >
-      <SpeciesCard plant={plant} correction={correction} onChange={correctSpecies}>
-        {correction?.species && (
-          <IntervalOffer
-            control={control}
-            species={correction.species}
-            onAccept={(intervalDays) =>
-              setValue('wateringEveryDays', intervalDays, USER_EDIT_OPTIONS)
-            }
-          />
-        )}
-      </SpeciesCard>
+      <SpeciesCard plant={plant} correction={correction} onChange={correctSpecies} />
       <PlantFields
         control={control}
         namePlaceholder={correction?.commonName ?? savedSpeciesLabel}
+        species={correction ? correction.species : savedSpecies}
+        addedOn={plant.createdAt.slice(0, 10)}
       />
       <Field label={t('form.status')} hint={t('form.statusHint')}>
         <Segments

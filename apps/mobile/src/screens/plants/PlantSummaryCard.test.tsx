@@ -4,6 +4,7 @@ import { useCanWateringWait } from '../../hooks/queries/soil';
 import { activateLanguage } from '../../locales/i18n';
 import { PlantSummaryCard } from './PlantSummaryCard';
 
+jest.mock('../../hooks/queries/gardens', () => ({ useOwnGarden: () => ({}) }));
 jest.mock('../../hooks/queries/soil');
 
 const TODAY = '2027-06-10';

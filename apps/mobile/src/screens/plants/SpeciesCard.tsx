@@ -1,5 +1,4 @@
 import type { Plant, Species } from '@plotling/contract';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Button, Card, Sheet } from '../../components';
@@ -21,11 +20,10 @@ interface SpeciesCardProps {
   /** Null while the plant keeps its saved species. */
   correction: SpeciesCorrection | null;
   onChange(correction: SpeciesCorrection | null): void;
-  children?: ReactNode;
 }
 
 /** The search opens in a sheet, so that the form around this card keeps its input. */
-export function SpeciesCard({ plant, correction, onChange, children }: SpeciesCardProps) {
+export function SpeciesCard({ plant, correction, onChange }: SpeciesCardProps) {
   const { t } = useTranslation('plants');
   const sheet = useDisclosure();
   const { height: windowHeight } = useWindowDimensions();
@@ -45,7 +43,6 @@ export function SpeciesCard({ plant, correction, onChange, children }: SpeciesCa
         speciesName={speciesName}
       />
       {correction && <ToxicityGrid species={correction.species} />}
-      {children}
       <Button
         variant="outline"
         icon="search"

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { LinkRow, RowGroup, SwitchRow } from '../../components';
 import { useOwnGarden, useUpdateGarden } from '../../hooks/queries/gardens';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { WateringDaysRow } from './WateringDaysRow';
 
 export function WateringSection() {
   const { t } = useTranslation(['soil', 'holiday']);
@@ -11,6 +12,7 @@ export function WateringSection() {
 
   return (
     <RowGroup icon="water-outline" title={t('settings.title')}>
+      {garden && <WateringDaysRow garden={garden} />}
       {garden && <SoilAwareWateringRow garden={garden} />}
       <LinkRow label={t('holiday:title')} onPress={() => navigation.navigate('Holiday')} />
     </RowGroup>

@@ -9,6 +9,7 @@ export interface GardenPlanRow extends GardenClimate {
   weatherCell: string;
   soilType: SoilType;
   soilAwareWatering: boolean;
+  wateringWeekdays: number[];
   forecastRevision: string | null;
   forecastExpiresAt: Date | null;
   plannedFingerprint: string | null;
@@ -16,7 +17,7 @@ export interface GardenPlanRow extends GardenClimate {
 
 export const GARDEN_PLAN_COLUMNS = `gardens.id, gardens."timeZone", gardens."weatherCell",
   gardens.lat, gardens."climateZone", gardens."soilType", gardens."soilAwareWatering",
-  forecasts.revision AS "forecastRevision",
+  gardens."wateringWeekdays", forecasts.revision AS "forecastRevision",
   forecasts."expiresAt" AS "forecastExpiresAt", agenda_plans.fingerprint AS "plannedFingerprint"`;
 
 export const GARDEN_PLAN_TABLES = `gardens

@@ -66,6 +66,7 @@ export function getPlanFingerprint(garden: GardenPlanRow, today: string): string
     hemisphere,
     garden.soilType,
     garden.soilAwareWatering,
+    garden.wateringWeekdays,
     PLAN_VERSION,
   ].join(' ');
 }

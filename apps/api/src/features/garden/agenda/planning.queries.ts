@@ -14,6 +14,7 @@ import type {
   PlannerPlant,
   StoredTask,
 } from './planner/planner-types';
+import { getCurrentInterval } from './planner/watering/interval.rules';
 import { TaskEntity } from './task.entity';
 
 /** SQL for the last watering date of a row of `plants`. */
@@ -71,6 +72,7 @@ export async function loadPlannerPlants(
   >(
     database,
     `SELECT id, "gardenId", "speciesName", exposure, "isInGround", "wateringEveryDays", "addedOn",
+       "potSize", "isEstablished", "hasCustomInterval",
        "plantedOn", ${LAST_WATERED_ON} AS "lastWateredOn", ${DRYING_PERIOD} AS "dryingPeriod",
        last_skip.*
      FROM plants LEFT JOIN LATERAL (
@@ -93,14 +95,16 @@ export async function loadGardenSoil(
 ): Promise<GardenSoil> {
   const [soil] = await queryPreparedRows<GardenSoil>(
     database,
-    `SELECT "soilType", "soilAwareWatering", "fetchedOn",
+    `SELECT "soilType", "soilAwareWatering", "wateringWeekdays", "fetchedOn",
        coalesce("weatherSeries", '[]') AS "weatherSeries"
      FROM gardens LEFT JOIN forecasts ON forecasts.cell = gardens."weatherCell" WHERE id = $1`,
     [gardenId],
   );
   if (!soil) throw createNotFoundError('garden', gardenId);
-  // The series expires together with the forecast.
-  return forecast.length > 0 ? soil : { ...soil, weatherSeries: [] };
+  if (forecast.length > 0) return soil;
+  // The series' forecast days expire together with the forecast.
+  const pastDays = soil.weatherSeries.filter(({ date }) => date < (soil.fetchedOn ?? date));
+  return { ...soil, weatherSeries: pastDays };
 }
 
 const SELECT_GARDEN_TASKS = `
@@ -159,6 +163,23 @@ export async function loadGardenActivity(
   return activity;
 }
 
+/** Stores the automatic intervals that the season or an edit has changed. */
+export async function saveCurrentIntervals(
+  database: EntityManager,
+  input: PlannerInput,
+): Promise<void> {
+  const changes = input.plants.flatMap((plant) => {
+    const days = getCurrentInterval(plant, input);
+    return days === plant.wateringEveryDays ? [] : { id: plant.id, days };
+  });
+  if (changes.length === 0) return;
+  await database.query(
+    `UPDATE plants SET "wateringEveryDays" = changed.days
+     FROM unnest($1::uuid[], $2::smallint[]) changed (id, days) WHERE plants.id = changed.id`,
+    [changes.map(({ id }) => id), changes.map(({ days }) => days)],
+  );
+}
+
 export async function savePlanChanges(
   database: EntityManager,
   { gardenId, today }: GardenDay,
@@ -186,6 +207,8 @@ export async function savePlanChanges(
        "weatherTag" = EXCLUDED."weatherTag",
        "forecastValue" = EXCLUDED."forecastValue",
        "missedRain" = EXCLUDED."missedRain",
+       "wateringReason" = EXCLUDED."wateringReason",
+       "wateringCycle" = EXCLUDED."wateringCycle",
        "moistUntil" = EXCLUDED."moistUntil",
        "intervalDueOn" = EXCLUDED."intervalDueOn",
        "intervalDays" = EXCLUDED."intervalDays",

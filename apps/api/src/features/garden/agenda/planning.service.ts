@@ -8,6 +8,7 @@ import {
   advanceTaskStates,
   loadGardenActivity,
   loadPlannerInput,
+  saveCurrentIntervals,
   savePlanChanges,
   savePlanSummary,
 } from './planning.queries';
@@ -54,19 +55,21 @@ async function replanGarden(
   day: GardenDay,
   scope: ReplanScope,
 ): Promise<void> {
-  await savePlanChanges(database, day, await computePlanChanges(database, day, scope));
+  const { input, tasks } = await planScope(database, day, scope);
+  await saveCurrentIntervals(database, input);
+  await savePlanChanges(database, day, diffPlan(input.openTasks, tasks));
   await savePlanSummary(database, day);
 }
 
-async function computePlanChanges(database: EntityManager, day: GardenDay, scope: ReplanScope) {
+async function planScope(database: EntityManager, day: GardenDay, scope: ReplanScope) {
   const plantIds = scope.listPlantIds();
   if (plantIds) {
     const partialInput = await loadPlannerInput(database, day, plantIds);
     if (!scope.hasEditedPlants || !affectsGardenWideTasks(partialInput)) {
       const activity = await loadGardenActivity(database, day, plantIds);
-      return diffPlan(partialInput.openTasks, planPartialAgenda(partialInput, activity));
+      return { input: partialInput, tasks: planPartialAgenda(partialInput, activity) };
     }
   }
   const input = await loadPlannerInput(database, day);
-  return diffPlan(input.openTasks, planAgenda(input));
+  return { input, tasks: planAgenda(input) };
 }

@@ -2,7 +2,7 @@ import type { Page, ProjectionQuery, WateringProjection } from '@plotling/contra
 import type { Actor, AppContext } from '../../../context';
 import { createSinglePage } from '../../../database/keyset';
 import { requireGardenId } from '../../access/garden-access';
-import { projectWateringDates } from './planner/watering.rules';
+import { projectWateringDates } from './planner/watering/projection.rules';
 import { getPlannedGardenDay } from './planning.service';
 import { findWateringSchedules } from './task.queries';
 

@@ -86,6 +86,12 @@ export class TaskEntity {
   @Column('jsonb', { nullable: true })
   missedRain!: Task['missedRain'];
 
+  @Column('text', { nullable: true })
+  wateringReason!: Task['wateringReason'];
+
+  @Column('jsonb', { nullable: true })
+  wateringCycle!: Task['wateringCycle'];
+
   @Column('date', { nullable: true })
   moistUntil!: string | null;
 

@@ -47,6 +47,8 @@ function toTask(
     forecastValue: task.forecastValue,
     moistUntil: task.moistUntil,
     missedRain: task.missedRain,
+    wateringReason: task.wateringReason,
+    wateringCycle: task.wateringCycle,
     windowEndsOn: task.windowEndsOn,
     state: task.state === 'cancelled' ? 'skipped' : task.state,
     plant: task.plantId ? toPlantSummary({ ...task, id: task.plantId }, language) : null,

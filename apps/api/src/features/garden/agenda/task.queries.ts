@@ -20,6 +20,7 @@ function selectTaskRows(source: string): string {
   return `
     SELECT tasks.id, tasks."gardenId", "plantId", type, origin, title, "dueOn", state, "closedOn",
       "skipReason", "weatherTag", "forecastValue", "missedRain", "moistUntil", "windowEndsOn",
+      "wateringReason", "wateringCycle",
       "problemCode", "frostPlantIds", "remindAt", "completedAt",
       "speciesName", "customName", zone, status, "isWorsening", "wateringEveryDays"
     FROM ${source} tasks LEFT JOIN plants ON plants.id = "plantId"`;
@@ -121,17 +122,16 @@ export function findReminderTasks(
   );
 }
 
-/** The open waterings, grouped by due date and interval. */
+/** The open waterings, grouped by due date and cycle. */
 export function findWateringSchedules(
   database: EntityManager,
   gardenId: string,
-): Promise<{ dueOn: string; wateringEveryDays: number; plantIds: string[] }[]> {
+): Promise<(Pick<TaskEntity, 'dueOn' | 'wateringCycle'> & { plantIds: string[] })[]> {
   return queryPreparedRows(
     database,
-    `SELECT tasks."dueOn", plants."wateringEveryDays", array_agg(plants.id) AS "plantIds"
-     FROM tasks JOIN plants ON plants.id = tasks."plantId"
-     WHERE tasks."gardenId" = $1 AND tasks."closedOn" IS NULL AND tasks.type = 'water'
-     GROUP BY tasks."dueOn", plants."wateringEveryDays"`,
+    `SELECT "dueOn", "wateringCycle", array_agg("plantId") AS "plantIds" FROM tasks
+     WHERE "gardenId" = $1 AND "closedOn" IS NULL AND type = 'water'
+     GROUP BY "dueOn", "wateringCycle"`,
     [gardenId],
   );
 }

@@ -1,4 +1,9 @@
-import type { ClimateZone, SoilType, Visibility } from '@plotling/contract';
+import {
+  DEFAULT_WATERING_WEEKDAYS,
+  type ClimateZone,
+  type SoilType,
+  type Visibility,
+} from '@plotling/contract';
 import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
 import { TimestampColumn } from '../../../database/columns';
 import { PhotoReference } from '../../account/media/photo.entity';
@@ -37,8 +42,11 @@ export class GardenEntity {
   @Column('text')
   soilType!: SoilType;
 
-  @Column('boolean', { default: false })
+  @Column('boolean', { default: true })
   soilAwareWatering!: boolean;
+
+  @Column('smallint', { array: true, default: DEFAULT_WATERING_WEEKDAYS })
+  wateringWeekdays!: number[];
 
   @Column('text')
   climateZone!: ClimateZone;

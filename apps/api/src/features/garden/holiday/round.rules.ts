@@ -1,6 +1,7 @@
 import { addDays, getLaterDate, getTaskKind, type Exposure } from '@plotling/contract';
 import type { GardenDay } from '../agenda/garden-day';
-import { findSkip, projectWateringDates } from '../agenda/planner/watering.rules';
+import { projectWateringDates } from '../agenda/planner/watering/projection.rules';
+import { findSkip } from '../agenda/planner/watering/weather.rules';
 import type { TaskEntity } from '../agenda/task.entity';
 import { TASK_RULES, type HolidayAction } from '../agenda/planner/task-rules';
 
@@ -9,7 +10,6 @@ export interface RoundPlant {
   name: string;
   zone: string | null;
   exposure: Exposure;
-  wateringEveryDays: number;
   hasToxicLookalike: boolean;
   photoId: string | null;
 }
@@ -78,15 +78,14 @@ function getAdjustment(task: TaskEntity): RoundItem['adjustment'] {
 }
 
 function projectWatering(
-  { dueOn }: TaskEntity,
+  task: TaskEntity,
   plant: RoundPlant,
   day: RoundDay,
   date: string,
 ): RoundItem[] {
   const weather = day.forecast.find((forecastDay) => forecastDay.date === date);
   const skipReason = weather && findSkip(plant, weather)?.skipReason;
-  const schedule = { dueOn, wateringEveryDays: plant.wateringEveryDays };
-  return projectWateringDates(schedule, day.today, { from: date, to: date }).map(() => ({
+  return projectWateringDates(task, day.today, { from: date, to: date }).map(() => ({
     taskId: null,
     action: 'water',
     plants: [plant],

@@ -1,13 +1,16 @@
 import {
+  getAutomaticInterval,
+  getPlantingDefaults,
   getZoneKey,
   type CreatePlantInput,
   type Language,
+  type Season,
   type UpdatePlantInput,
 } from '@plotling/contract';
 import { ApiError } from '../../../lib/api-error';
 import type { PlantEntity } from './plant.entity';
 import { resolvePlantName } from '../../knowledge/species/names/resolve-plant-name';
-import { hasOwnCareSheet } from '../../knowledge/species/species-catalog';
+import { findCareSheet, hasOwnCareSheet } from '../../knowledge/species/species-catalog';
 
 /** A name that is unknown or doubtful is kept as typed. A cultivar in the name is its variety. */
 export function resolveSpeciesColumns(
@@ -38,9 +41,37 @@ export function toPlantColumns(
     zone: typeof input.zone === 'string' ? matchZone(input.zone, garden.zones) : input.zone,
     exposure: input.exposure,
     isInGround: input.isInGround,
-    wateringEveryDays: input.wateringEveryDays,
+    potSize: input.potSize,
+    isEstablished: input.isEstablished,
+    wateringEveryDays: input.wateringEveryDays ?? undefined,
+    hasCustomInterval:
+      input.wateringEveryDays === undefined ? undefined : input.wateringEveryDays !== null,
     reportedWateredOn: input.lastWateredOn,
     plantedOn: input.plantedOn,
+  };
+}
+
+/** A new plant's place and interval, with defaults for what `input` leaves out. */
+export function toPlantingColumns(
+  input: CreatePlantInput,
+  speciesName: string,
+  day: { today: string; season: Season },
+) {
+  const sheet = findCareSheet(speciesName);
+  const { exposure = 'open', plantedOn = null, wateringEveryDays = null } = input;
+  const defaults = getPlantingDefaults(sheet, exposure);
+  const planting = {
+    exposure,
+    isInGround: input.isInGround ?? defaults.isInGround,
+    potSize: input.potSize ?? defaults.potSize,
+    isEstablished: input.isEstablished ?? defaults.isEstablished,
+    plantedOn,
+    addedOn: day.today,
+  };
+  return {
+    ...planting,
+    hasCustomInterval: wateringEveryDays !== null,
+    wateringEveryDays: wateringEveryDays ?? getAutomaticInterval(planting, sheet, day),
   };
 }
 

@@ -1,6 +1,7 @@
 import {
   dateTimeSchema,
   idSchema,
+  isEstablishedInGround,
   type ChangesQuery,
   type ListChanges,
   type Page,
@@ -12,6 +13,7 @@ import { z } from 'zod';
 import type { Actor, AppContext } from '../../../context';
 import { createPage, decodeCursor } from '../../../database/keyset';
 import { createNotFoundError } from '../../../lib/api-error';
+import { getLocalDate } from '../../../lib/local-time';
 import { getPlannedGardenDay } from '../agenda/planning.service';
 import { findChangedPlants } from '../agenda/plant-revision.queries';
 import { listClosedTasks } from '../agenda/task-list.service';
@@ -93,6 +95,7 @@ export async function listPlantHistory(
 }
 
 function presentPlants(context: AppContext, actor: Actor, rows: PlantRow[]): Plant[] {
+  const today = getLocalDate(context.clock.now(), actor.timeZone);
   return rows.map((row) => ({
     gardenId: row.gardenId,
     speciesName: row.speciesName,
@@ -102,6 +105,10 @@ function presentPlants(context: AppContext, actor: Actor, rows: PlantRow[]): Pla
     customName: row.customName,
     exposure: row.exposure,
     isInGround: row.isInGround,
+    potSize: row.potSize,
+    isEstablished: row.isEstablished,
+    isEstablishedInGround: isEstablishedInGround(row, findCareSheet(row.speciesName), today),
+    hasCustomInterval: row.hasCustomInterval,
     plantedOn: row.plantedOn,
     lastWateredOn: row.lastWateredOn,
     nextWateringOn: row.nextWateringOn,

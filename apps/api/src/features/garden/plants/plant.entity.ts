@@ -1,4 +1,4 @@
-import type { Exposure, PlantStatus, Season } from '@plotling/contract';
+import type { Exposure, PlantStatus, PotSize, Season } from '@plotling/contract';
 import { Check, Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
 import { TimestampColumn } from '../../../database/columns';
 
@@ -36,16 +36,26 @@ export class PlantEntity {
   @Column('text', { default: 'open' })
   exposure!: Exposure;
 
-  /** False for a pot, and while the gardener has not said. */
   @Column('boolean', { default: false })
   isInGround!: boolean;
 
+  @Column('text', { nullable: true })
+  potSize!: PotSize | null;
+
+  @Column('boolean', { default: false })
+  isEstablished!: boolean;
+
+  /** Every replan updates it, unless `hasCustomInterval` is true. */
   @Column('smallint')
   wateringEveryDays!: number;
 
-  /** The season in which the gardener last set or confirmed `wateringEveryDays`. */
-  @Column('text')
-  intervalSeason!: Season;
+  /** The default keeps an interval that a 0.2.0 process inserts during an upgrade. */
+  @Column('boolean', { default: true })
+  hasCustomInterval!: boolean;
+
+  /** Only 0.2.0 processes use it, during an upgrade. */
+  @Column('text', { nullable: true, select: false })
+  intervalSeason!: Season | null;
 
   /** The last watering before the plant was added; done tasks may be later. */
   @Column('date', { nullable: true })

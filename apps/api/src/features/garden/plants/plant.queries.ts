@@ -7,7 +7,7 @@ import { PLANT_SUMMARY_COLUMNS, type PlantSummaryRow } from '../../knowledge/spe
 import { LAST_WATERED_ON } from '../agenda/planning.queries';
 import type { PlantEntity } from './plant.entity';
 
-type InternalColumn = 'intervalSeason' | 'reportedWateredOn' | 'addedOn';
+type InternalColumn = 'intervalSeason' | 'reportedWateredOn';
 
 export interface PlantRow extends Omit<PlantEntity, InternalColumn> {
   lastWateredOn: string | null;
@@ -24,7 +24,8 @@ export const LATEST_PHOTO_ID: SqlExpression<string | null> = `(
 )`;
 
 const SELECT_PLANT_ROWS = `
-  SELECT ${PLANT_SUMMARY_COLUMNS}, "gardenId", variety, exposure, "isInGround", "plantedOn", "createdAt",
+  SELECT ${PLANT_SUMMARY_COLUMNS}, "gardenId", variety, exposure, "plantedOn", "addedOn", "createdAt",
+    "isInGround", "potSize", "isEstablished", "hasCustomInterval",
     ${LAST_WATERED_ON} AS "lastWateredOn",
     (SELECT "dueOn" FROM tasks WHERE ${IS_NEXT_WATERING}) AS "nextWateringOn",
     ${selectPhoto(LATEST_PHOTO_ID)} AS photo

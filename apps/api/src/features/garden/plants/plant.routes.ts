@@ -1,5 +1,4 @@
 import {
-  applySeasonalIntervalsSchema,
   bulkPageQuerySchema,
   changesQuerySchema,
   createListChangesSchema,
@@ -10,7 +9,6 @@ import {
   noContentSchema,
   pageQuerySchema,
   plantSchema,
-  seasonalIntervalsSchema,
   taskSchema,
   updatePlantSchema,
 } from '@plotling/contract';
@@ -18,7 +16,6 @@ import { createRecordId } from '../../../http/record-id';
 import type { RouteModule } from '../../../http/route-module';
 import { getPlant, listPlantChanges, listPlantHistory, listPlants } from './plant-list.service';
 import { createPlant, createPlantBatch, deletePlant, updatePlant } from './plant.service';
-import { applySeasonalIntervals, getSeasonalIntervals } from './seasonal-interval.service';
 
 export const registerPlantRoutes: RouteModule = (router, context) => {
   const params = idParamsSchema;
@@ -83,20 +80,5 @@ export const registerPlantRoutes: RouteModule = (router, context) => {
       },
     },
     (request) => listPlantHistory(context, request.actor, request.params.id, request.query),
-  );
-
-  router.get(
-    '/plants/seasonal-intervals',
-    { schema: { response: { 200: seasonalIntervalsSchema } } },
-    (request) => getSeasonalIntervals(context, request.actor),
-  );
-
-  router.post(
-    '/plants/seasonal-intervals',
-    { schema: { body: applySeasonalIntervalsSchema, response: emptyResponse } },
-    async (request, reply) => {
-      await applySeasonalIntervals(context, request.actor, request.body.plantIds);
-      return reply.status(204).send();
-    },
   );
 };

@@ -16,15 +16,12 @@ import { cancelPlantTasks, listDoneTaskIds } from '../agenda/task.service';
 import { getSeason } from '../../knowledge/climate/climate.rules';
 import { assertOwnPhotos } from '../../account/media/photo.service';
 import { awardPoints, revokeTodaysPoints } from '../score/score.service';
-import { findCareSheet } from '../../knowledge/species/species-catalog';
 import { setLastWatering } from '../agenda/watering-log.service';
 import { listPlantDiagnoses, revivePlant } from './plant-health.service';
-import { resolveSpeciesColumns, toPlantColumns } from './plant-input';
+import { resolveSpeciesColumns, toPlantColumns, toPlantingColumns } from './plant-input';
 import { findPlants, getOwnPlantEntity, getPlant } from './plant-list.service';
 import { PlantPhotoEntity } from './plant-photo.entity';
 import { PlantEntity } from './plant.entity';
-
-const INTERVAL_WITHOUT_CARE_SHEET_DAYS = 7;
 
 type NewPlant = CreatePlantInput & { id: string };
 
@@ -69,9 +66,6 @@ export async function updatePlant(
     if (input.speciesName) {
       const { speciesName, variety } = input;
       Object.assign(changes, resolveSpeciesColumns({ speciesName, variety }, actor.language));
-    }
-    if (input.wateringEveryDays && input.wateringEveryDays !== plant.wateringEveryDays) {
-      changes.intervalSeason = getSeason(day.today, day.climate);
     }
     if (input.lastWateredOn) {
       await setLastWatering(transaction, actor, day, {
@@ -122,16 +116,12 @@ function insertPlants(context: AppContext, actor: Actor, plants: NewPlant[]): Pr
     const season = getSeason(today, climate);
     const rows = plants.map((plant) => {
       const species = resolveSpeciesColumns(plant, actor.language);
-      const sheetInterval = findCareSheet(species.speciesName)?.wateringDays[season];
       return {
         ...toPlantColumns(plant, { today, zones }),
         id: plant.id,
         gardenId,
         ...species,
-        wateringEveryDays:
-          plant.wateringEveryDays ?? sheetInterval ?? INTERVAL_WITHOUT_CARE_SHEET_DAYS,
-        intervalSeason: season,
-        addedOn: today,
+        ...toPlantingColumns(plant, species.speciesName, { today, season }),
         createdAt: context.clock.now(),
       };
     });

@@ -1,3 +1,4 @@
+import { getWeekday } from '@plotling/contract';
 import { describe, expect, test } from 'vitest';
 import {
   addPlant,
@@ -17,7 +18,9 @@ describe('adding', () => {
   test('a plant takes its name and seasonal interval from its care sheet', async () => {
     const gardener = await server.createGardener();
 
-    expect(await gardener.post('/plants', { speciesName: 'Monstera deliciosa' })).toMatchObject({
+    expect(
+      await gardener.post('/plants', { speciesName: 'Monstera deliciosa', exposure: 'indoor' }),
+    ).toMatchObject({
       speciesName: 'Monstera',
       hasCareSheet: true,
       wateringEveryDays: monsteraIntervals.summer,
@@ -177,45 +180,60 @@ describe('editing', () => {
   });
 });
 
-describe('seasonal intervals', () => {
-  async function addMonsteraThenEnterAutumn() {
-    const gardener = await server.createGardener();
-    const plant = await gardener.post('/plants', { speciesName: 'Monstera' });
-    server.clock.setTime('2027-09-01T08:00:00Z');
-    return { gardener, plant };
-  }
+describe('watering defaults', () => {
+  const MONSTERA = { speciesName: 'Monstera', exposure: 'indoor' };
 
-  test('nothing is offered within the season', async () => {
+  test.each([
+    ['Betula pendula', 'open', true],
+    ['Betula pendula', 'covered', false],
+    ['Pelargonium', 'open', false],
+    ["Gran's mystery", 'open', false],
+  ])('%s with exposure %s has isInGround %s', async (speciesName, exposure, isInGround) => {
     const gardener = await server.createGardener();
-    await addPlant(gardener, { speciesName: 'Monstera', wateringEveryDays: 99 });
 
-    expect((await gardener.get('/plants/seasonal-intervals')).changes).toEqual([]);
+    expect(await gardener.post('/plants', { speciesName, exposure })).toMatchObject({ isInGround });
   });
 
-  test("the new season's interval is offered", async () => {
-    const { gardener } = await addMonsteraThenEnterAutumn();
+  test('a smaller pot shortens the interval', async () => {
+    const gardener = await server.createGardener();
+    const plant = await gardener.post('/plants', MONSTERA);
 
-    expect(await gardener.get('/plants/seasonal-intervals')).toMatchObject({
-      season: 'autumn',
-      changes: [{ suggestedDays: monsteraIntervals.autumn }],
+    const repotted = await gardener.patch(`/plants/${plant.id}`, { potSize: 'small' });
+
+    expect(repotted.wateringEveryDays).toBeLessThan(plant.wateringEveryDays);
+  });
+
+  test('a null interval restores the automatic one', async () => {
+    const gardener = await server.createGardener();
+    const plant = await gardener.post('/plants', { ...MONSTERA, wateringEveryDays: 99 });
+
+    expect(await gardener.patch(`/plants/${plant.id}`, { wateringEveryDays: null })).toMatchObject({
+      hasCustomInterval: false,
+      wateringEveryDays: monsteraIntervals.summer,
     });
   });
 
-  test('accepting applies the interval', async () => {
-    const { gardener, plant } = await addMonsteraThenEnterAutumn();
+  test('new watering days move an open watering', async () => {
+    const gardener = await server.createGardener();
+    const plant = await gardener.post('/plants', {
+      ...MONSTERA,
+      lastWateredOn: gardener.getDate(),
+    });
 
-    await gardener.post('/plants/seasonal-intervals', { plantIds: [plant.id] });
+    await gardener.patch(`/gardens/${gardener.garden.id}`, { wateringWeekdays: [6] });
 
-    expect((await gardener.get(`/plants/${plant.id}`)).wateringEveryDays).toBe(
-      monsteraIntervals.autumn,
-    );
+    expect(getWeekday((await gardener.get(`/plants/${plant.id}`)).nextWateringOn)).toBe(6);
   });
 
-  test('declining ends the offer for the season', async () => {
-    const { gardener } = await addMonsteraThenEnterAutumn();
+  test.each([
+    ['updates an automatic', undefined, monsteraIntervals.autumn],
+    ['keeps a typed', monsteraIntervals.summer, monsteraIntervals.summer],
+  ])('a new season %s interval', async (_name, wateringEveryDays, expected) => {
+    const gardener = await server.createGardener();
+    const plant = await gardener.post('/plants', { ...MONSTERA, wateringEveryDays });
 
-    await gardener.post('/plants/seasonal-intervals', { plantIds: [] });
+    server.clock.setTime('2027-09-01T08:00:00Z');
 
-    expect((await gardener.get('/plants/seasonal-intervals')).changes).toEqual([]);
+    expect((await gardener.get(`/plants/${plant.id}`)).wateringEveryDays).toBe(expected);
   });
 });

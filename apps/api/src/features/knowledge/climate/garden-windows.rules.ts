@@ -1,9 +1,10 @@
-import type {
-  CareSheet,
-  ClimateZone,
-  Exposure,
-  MonthWindow,
-  WindowRegion,
+import {
+  formatUtcDate,
+  type CareSheet,
+  type ClimateZone,
+  type Exposure,
+  type MonthWindow,
+  type WindowRegion,
 } from '@plotling/contract';
 import { clamp } from '../../../lib/clamp';
 import {
@@ -176,5 +177,5 @@ function getWindowEnd({ from, to }: MonthWindow, startYear: number, shiftDays: n
 
 /** Month 13 is January of the next year. */
 function addDaysToMonthStart(year: number, month: number, dayCount: number): string {
-  return new Date(Date.UTC(year, month - 1, 1 + dayCount)).toISOString().slice(0, 10);
+  return formatUtcDate(Date.UTC(year, month - 1, 1 + dayCount));
 }

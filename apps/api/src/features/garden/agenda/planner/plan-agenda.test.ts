@@ -23,6 +23,7 @@ function planOnePlant({ plant = {}, weatherByDate = {}, ...inputOverrides } = {}
         id: 'plant-1',
         exposure: 'open',
         wateringEveryDays: 7,
+        hasCustomInterval: true,
         addedOn: TODAY,
         lastWateredOn: '2027-06-06',
         lastSkippedOn: null,

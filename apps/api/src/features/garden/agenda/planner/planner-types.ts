@@ -2,7 +2,7 @@ import {
   TASK_KINDS,
   type CareSheet,
   type DailyForecast,
-  type Exposure,
+  type Planting,
   type SoilType,
   type Task,
   type TaskKind,
@@ -10,13 +10,11 @@ import {
 import type { WeatherDay } from '../../../../adapters/weather/weather-client';
 import type { GardenSite } from '../../../knowledge/climate/climate.rules';
 
-export interface PlannerPlant {
+export interface PlannerPlant extends Planting {
   id: string;
-  exposure: Exposure;
-  isInGround: boolean;
+  hasCustomInterval: boolean;
+  /** As stored. `getCurrentInterval` gives today's. */
   wateringEveryDays: number;
-  addedOn: string;
-  plantedOn: string | null;
   lastWateredOn: string | null;
   /** The latest skipped watering that is in the past. */
   lastSkippedOn: string | null;
@@ -39,6 +37,8 @@ export interface PlannedTask extends Pick<
   | 'forecastValue'
   | 'moistUntil'
   | 'missedRain'
+  | 'wateringReason'
+  | 'wateringCycle'
   | 'windowEndsOn'
 > {
   planKey: string | null;
@@ -58,6 +58,7 @@ export interface StoredTask extends PlannedTask {
 export interface GardenSoil {
   soilType: SoilType;
   soilAwareWatering: boolean;
+  wateringWeekdays: number[];
   /** Past days, then the forecast, in date order. */
   weatherSeries: WeatherDay[];
   /** The first date of `weatherSeries` that is a forecast. Null if there is no series. */
@@ -101,6 +102,8 @@ export function createPendingTask(
     forecastValue: null,
     moistUntil: null,
     missedRain: null,
+    wateringReason: null,
+    wateringCycle: null,
     intervalDueOn: null,
     intervalDays: null,
     windowEndsOn: null,

@@ -3,7 +3,7 @@ import type { GardenMetric } from '../../score/badge.queries';
 import { isFrostTaskAffected, planFrostTasks } from './frost.rules';
 import type { PlannedTask, PlannerInput } from './planner-types';
 import { planHarvests, planPruning } from './season.rules';
-import { planWaterings } from './soil/soil-watering.rules';
+import { planWaterings } from './watering/plan-waterings';
 
 /** Each `plan` returns all open tasks of its kind for `input.plants`. */
 type Planner =

@@ -1,11 +1,15 @@
 import {
   addDays,
   countDaysBetween,
+  getRootGrowth,
+  isEstablishedInGround,
+  wasEstablishedWhenAdded,
   type MoistureEstimate,
   type SoilMoisture,
   type SoilType,
 } from '@plotling/contract';
 import type { WeatherDay } from '../../../../../adapters/weather/weather-client';
+import { clamp } from '../../../../../lib/clamp';
 import type { PlannerInput, PlannerPlant } from '../planner-types';
 import {
   advanceDepletion,
@@ -13,14 +17,18 @@ import {
   computeHargreavesEt0,
   computeRootZone,
 } from './fao56.rules';
-import { AVAILABLE_WATER_BY_SOIL, getCropProperties, isWoody } from './water-properties';
+import {
+  AVAILABLE_WATER_BY_SOIL,
+  getCropWaterUse,
+  getEstablishedWaterUse,
+} from './water-properties';
 
-const ESTABLISHMENT_DAYS = 42;
-const WOODY_ESTABLISHMENT_DAYS = 365;
 /** Without a watering to start from, the balance needs this much past weather. */
 const MIN_HISTORY_DAYS = 21;
-/** A watering is due at this share of the readily available water; the rest is a safety margin. */
-const ALLOWED_DEPLETION_SHARE = 0.8;
+/** Less wets only the surface, so a watering waits for this, or for half of the available water. */
+const MIN_WATERING_MM = 10;
+/** Limits estimates in winter, when a plant uses almost no water. */
+const MAX_DRYING_DAYS = 45;
 /** Rain below this share of ET0 evaporates before it reaches the roots. */
 const MIN_EFFECTIVE_RAIN_SHARE = 0.2;
 
@@ -28,6 +36,11 @@ interface BalanceDay {
   date: string;
   rainMm: number;
   et0Mm: number;
+}
+
+export interface WaterBalance extends MoistureEstimate {
+  /** How long a watering lasts in the forecast's weather, without rain. */
+  dryingDays: number;
 }
 
 interface SoilConditions {
@@ -65,58 +78,77 @@ export function toBalanceDay(day: WeatherDay, lat: number): BalanceDay | null {
   return { date: day.date, rainMm, et0Mm };
 }
 
-export function estimateMoisture(plant: PlannerPlant, conditions: SoilConditions): SoilMoisture {
+export function estimateMoisture(
+  plant: PlannerPlant,
+  conditions: SoilConditions,
+): WaterBalance | Exclude<SoilMoisture, MoistureEstimate> {
   if (plant.exposure !== 'open' || !plant.isInGround) return { status: 'notInOpenGround' };
-
-  const establishedOn = addDays(
-    plant.plantedOn ?? plant.addedOn,
-    isWoody(plant.careSheet) ? WOODY_ESTABLISHMENT_DAYS : ESTABLISHMENT_DAYS,
-  );
-  if (conditions.today < establishedOn) return { status: 'establishing', establishedOn };
 
   return hasEnoughHistory(plant, conditions)
     ? runWaterBalance(plant, conditions)
     : { status: 'weatherUnavailable' };
 }
 
-function hasEnoughHistory(
-  { lastWateredOn }: PlannerPlant,
-  { today, days }: SoilConditions,
-): boolean {
+function hasEnoughHistory(plant: PlannerPlant, { today, days }: SoilConditions): boolean {
   const firstDate = days[0]?.date;
   if (firstDate === undefined) return false;
-  const includesWatering = lastWateredOn !== null && lastWateredOn >= firstDate;
-  return includesWatering || countDaysBetween(firstDate, today) >= MIN_HISTORY_DAYS;
+  const knownOn = plant.lastWateredOn ?? findAssumedMoistDate(plant);
+  return (
+    (knownOn !== null && knownOn >= firstDate) ||
+    countDaysBetween(firstDate, today) >= MIN_HISTORY_DAYS
+  );
 }
 
-/** The soil starts dry, and a watering fills it. */
+/** A plant that was cared for before it was added starts halfway to its next watering, at worst. */
+function findAssumedMoistDate(plant: PlannerPlant): string | null {
+  return plant.lastWateredOn === null && wasEstablishedWhenAdded(plant, plant.careSheet)
+    ? plant.addedOn
+    : null;
+}
+
+/** The soil is full on the first day of the series, and after a watering. */
 function runWaterBalance(
   plant: PlannerPlant,
   { today, soilType, days }: SoilConditions,
-): MoistureEstimate {
-  const crop = getCropProperties(plant.careSheet);
-  const zone = computeRootZone(AVAILABLE_WATER_BY_SOIL[soilType], crop);
-  const allowedDepletionMm = ALLOWED_DEPLETION_SHARE * zone.readilyAvailableMm;
+): WaterBalance {
+  const { careSheet } = plant;
+  const waterUse = isEstablishedInGround(plant, careSheet, today)
+    ? getEstablishedWaterUse(careSheet)
+    : getCropWaterUse(careSheet, getRootGrowth(plant, careSheet, today));
+  const zone = computeRootZone(AVAILABLE_WATER_BY_SOIL[soilType], waterUse);
+  const allowedDepletionMm = Math.max(
+    waterUse.wateringFraction * zone.totalWaterMm,
+    Math.min(MIN_WATERING_MM, zone.totalWaterMm / 2),
+  );
+  const assumedMoistOn = findAssumedMoistDate(plant);
 
-  let depletionMm = zone.totalWaterMm;
+  let depletionMm = 0;
   let todayDepletionMm = depletionMm;
   let drySince: string | null = null;
   for (const { date, rainMm, et0Mm } of days) {
     if (date === plant.lastWateredOn) depletionMm = 0;
+    if (date === assumedMoistOn) depletionMm = Math.min(depletionMm, allowedDepletionMm / 2);
     if (date === today) todayDepletionMm = depletionMm;
     if (depletionMm <= allowedDepletionMm) drySince = null;
     depletionMm = advanceDepletion(depletionMm, zone, {
       rainMm,
-      cropEtMm: crop.cropCoefficient * et0Mm,
+      cropEtMm: waterUse.cropCoefficient * et0Mm,
     });
     if (depletionMm > allowedDepletionMm) drySince ??= date;
   }
 
+  const forecastDays = days.filter((day) => day.date >= today);
+  const meanEt0Mm = forecastDays.reduce((sum, day) => sum + day.et0Mm, 0) / forecastDays.length;
+  const countDaysToUse = (waterMm: number) =>
+    clamp(Math.floor(waterMm / (waterUse.cropCoefficient * meanEt0Mm)), 1, MAX_DRYING_DAYS);
   return {
     status: 'estimated',
     moisture: 1 - todayDepletionMm / zone.totalWaterMm,
     wateringThreshold: 1 - allowedDepletionMm / zone.totalWaterMm,
-    moistUntil: drySince ?? days.at(-1)?.date ?? today,
+    moistUntil:
+      drySince ??
+      addDays(today, forecastDays.length - 1 + countDaysToUse(allowedDepletionMm - depletionMm)),
+    dryingDays: countDaysToUse(allowedDepletionMm),
   };
 }
 
