@@ -22,11 +22,15 @@ export interface Coordinates {
   lng: number;
 }
 
+/** Half of a cut emoji. PostgreSQL refuses it in `jsonb`. */
+const LONE_SURROGATE = /[\ud800-\udfff]/gu;
+
 /** Trimmed user text that may be empty. PostgreSQL cannot store U+0000. */
 export function createOptionalTextSchema(maxLength: number) {
   return z
     .string()
     .trim()
+    .overwrite((text) => text.replace(LONE_SURROGATE, '\ufffd'))
     .max(maxLength)
     .refine((text) => !text.includes('\u0000'), 'must not contain U+0000');
 }
