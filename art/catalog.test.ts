@@ -5,6 +5,7 @@ import { listFiles, renderIndexedImages } from './catalog';
 import { FACE_AREA } from './plants/pots';
 
 const images = renderIndexedImages();
+const landscapes = [images.meadowImages, images.terraceImages].flatMap(listFiles);
 
 function getRowColors(bitmap, y) {
   return [...new Set(Array.from({ length: bitmap.width }, (_, x) => bitmap.getPixel(x, y)))];
@@ -22,19 +23,16 @@ test('no plant covers the face of the pot', () => {
   expect(overlappingPaths).toEqual([]);
 });
 
-test.each(['meadowImage', 'terraceImage'])('the top row of %s is transparent', (name) => {
-  expect(getRowColors(images[name].bitmap, 0)).toEqual([undefined]);
+test.each(landscapes)('the top row of $path is transparent', ({ bitmap }) => {
+  expect(getRowColors(bitmap, 0)).toEqual([undefined]);
 });
 
-test.each(['meadowImage', 'terraceImage'])(
-  'the bottom row of %s is encoded as #63b25d',
-  async (name) => {
-    const image = await openAsset(images[name].path);
-    const { data, info } = await image.ensureAlpha().raw().toBuffer({ resolveWithObject: true });
+test.each(landscapes)('the bottom row of $path is encoded as #63b25d', async ({ path }) => {
+  const image = await openAsset(path);
+  const { data, info } = await image.ensureAlpha().raw().toBuffer({ resolveWithObject: true });
 
-    expect(data.subarray(-info.width * 4).toString('hex')).toBe('63b25dff'.repeat(info.width));
-  },
-);
+  expect(data.subarray(-info.width * 4).toString('hex')).toBe('63b25dff'.repeat(info.width));
+});
 
 test('the app icon is 1024 pixels square without an alpha channel', async () => {
   const icon = await openAsset('apps/mobile/assets/icon.png');

@@ -1,10 +1,11 @@
-import { ACCENT_COLORS, GROWTH_FORMS, SOIL_TYPES } from '@plotling/contract';
+import { ACCENT_COLORS, GROWTH_FORMS, SEASONS, SOIL_TYPES } from '@plotling/contract';
 import { renderAdaptiveIcon, renderAppIcon, renderMascot, renderNotificationIcon } from './brand';
 import { BADGE_STYLES, renderBadge } from './objects/badges';
 import { renderIcon } from './objects/glyph';
 import { CARE_GLYPHS } from './objects/glyphs/care';
 import { CREATURE_GLYPHS } from './objects/glyphs/creature';
 import { REWARD_GLYPHS } from './objects/glyphs/reward';
+import { TASK_GLYPHS } from './objects/glyphs/task';
 import { WEATHER_GLYPHS } from './objects/glyphs/weather';
 import { renderGuides } from './objects/guides';
 import { renderPins } from './objects/pins';
@@ -57,12 +58,13 @@ export function renderIndexedImages(): Record<string, ImageTree> {
     ),
     potImages: createImageGroup('pots', createRecord(MOODS, renderPot)),
     skyImages: createImageGroup('skies', mapValues(SKY_STYLES, renderSky)),
-    meadowImage: new PngFile(`${MOBILE_ASSETS}/scenes/meadow.png`, renderMeadow()),
-    terraceImage: new PngFile(`${MOBILE_ASSETS}/scenes/terrace.png`, renderTerrace()),
+    meadowImages: createImageGroup('scenes/meadow', createRecord(SEASONS, renderMeadow)),
+    terraceImages: createImageGroup('scenes/terrace', createRecord(SEASONS, renderTerrace)),
     spotImages: createImageGroup('spots', mapValues(SPOT_PAINTERS, renderSpot)),
     guideImages: createImageGroup('guides', renderGuides()),
     soilImages: createImageGroup('soils', createRecord(SOIL_TYPES, renderSoil)),
     iconImages: createImageGroup('icons', mapValues(ICON_GLYPHS, renderIcon)),
+    taskImages: createImageGroup('tasks', mapValues(TASK_GLYPHS, renderIcon)),
     pinImages: createImageGroup('pins', renderPins()),
     badgeImages: createImageGroup('badges', mapValues(BADGE_STYLES, renderBadge)),
   };
@@ -77,7 +79,7 @@ export function renderStandaloneImages(): PngFile[] {
     new PngFile(`${MOBILE_ASSETS}/notification-icon.png`, renderNotificationIcon()),
     new PngFile(`${API_ASSETS}/mascot.png`, renderMascot()),
     new PngFile(`${API_ASSETS}/sky.png`, renderSky(SKY_STYLES.clear)),
-    new PngFile(`${API_ASSETS}/meadow.png`, renderMeadow()),
+    new PngFile(`${API_ASSETS}/meadow.png`, renderMeadow('summer')),
   ];
 }
 

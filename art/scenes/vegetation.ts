@@ -1,4 +1,4 @@
-import { createRamp, WOOD, type Ramp } from '../palette';
+import { createRamp, PURE_WHITE, WOOD, type Ramp } from '../palette';
 import type { Bitmap, Point } from '../raster/bitmap';
 import { createStroke } from '../raster/curves';
 import { drawBeveled, fillShape } from '../raster/paint';
@@ -24,6 +24,7 @@ export const DISTANT_CANOPY = createRamp(
   '#98d08c',
 );
 
+const TWIG_TIPS = '-0.9,0.15 -0.7,-0.3 -0.35,-0.6 0,-0.75 0.3,-0.55 0.65,-0.3 0.9,0.15';
 const WILDFLOWER = '.4. 4y3 .3. .G. gG.';
 export const LARGE_WILDFLOWER = '.454. 44y33 4yYy3 .3y3. .3.2. ..G.l l.Gg. .gG.. ..G..';
 export const TALL_WILDFLOWER =
@@ -73,7 +74,8 @@ export function drawOrchardTree(
   x: number,
   groundY: number,
   radius: number,
-  fruit: Ramp,
+  /** Without a canopy, the tree is bare. */
+  { canopy, bloom, fruit }: { canopy?: Ramp; bloom?: Ramp; fruit?: Ramp },
 ): void {
   const crownY = groundY - radius * 1.75;
   shadeLawn(bitmap, createEllipse(x + 5, groundY, radius, radius / 5));
@@ -86,15 +88,27 @@ export function drawOrchardTree(
     ...createStroke([x, groundY - radius * 0.6, x + radius * 0.4, crownY, -2], 3),
     ...createStroke([x, groundY - radius * 0.7, x - radius * 0.5, crownY, -3], 3),
   ];
+  if (!canopy) {
+    for (const [dx, dy] of parsePoints(TWIG_TIPS)) {
+      const fork: Point = [x + dx * radius * 0.3, crownY + radius * (0.55 + dy * 0.4)];
+      const tip: Point = [x + dx * radius, crownY + dy * radius];
+      fillShape(bitmap, createStroke([...fork, ...tip, dx * 3], 1.5), WOOD.dark);
+      fillShape(bitmap, createEllipse(...tip, 2, 1), PURE_WHITE);
+    }
+  }
   drawBeveled(bitmap, trunk, WOOD, 2);
+  if (!canopy) return;
+
   for (const [dx, dy] of parsePoints('0,-0.42 0.5,0.12 -0.5,0.1 0.02,0.22')) {
     drawBush(
       bitmap,
       [Math.round(x + dx * radius), Math.round(crownY + dy * radius)],
       [radius * 0.6, radius * 0.48],
-      CANOPY,
+      canopy,
+      bloom,
     );
   }
+  if (!fruit) return;
   for (const [dx, dy] of parsePoints(
     '-0.2,-0.6 0.3,-0.5 0.05,-0.25 0.7,0 -0.45,-0.05 0.35,0.15 -0.15,0.35 0.6,0.35 -0.75,0.25',
   )) {

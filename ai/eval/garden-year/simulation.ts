@@ -15,6 +15,10 @@ import type {
   PlannedTask,
   StoredTask,
 } from '../../../apps/api/src/features/garden/agenda/planner/planner-types';
+import {
+  getPlantChanges,
+  removesPlant,
+} from '../../../apps/api/src/features/garden/agenda/planner/plant-effects.rules';
 import { resolveGardenLocation } from '../../../apps/api/src/features/garden/gardens/garden-location';
 import { readWeatherSeries } from '../weather-series';
 import { readGardenPlants, type SimulatedPlant } from './garden-file';
@@ -109,6 +113,8 @@ function closeTask(garden: GardenYear, task: StoredTask, today: string): void {
 
   if (state === 'done') {
     applyCompletion(plant, task, today);
+    if (removesPlant(getTaskKind(task)))
+      garden.plants = garden.plants.filter((other) => other !== plant);
   } else {
     plant.lastSkippedOn = today;
     plant.lastSkipForecastMm = task.skipReason === 'rain expected' ? task.forecastValue : null;
@@ -118,4 +124,7 @@ function closeTask(garden: GardenYear, task: StoredTask, today: string): void {
 /** What a completion changes about its plant in the database. */
 function applyCompletion(plant: SimulatedPlant, task: StoredTask, today: string): void {
   if (task.type === 'water') plant.lastWateredOn = today;
+  if (task.type === 'repot') plant.lastRepottedOn = today;
+  if (task.type === 'divide') plant.lastDividedOn = today;
+  Object.assign(plant, getPlantChanges(getTaskKind(task), plant));
 }

@@ -30,7 +30,7 @@ export async function drawScene({ sky, sprites, pot = 'content' }: SampleScene):
   });
   const scene = await sharp(getAssetPath(`skies/${sky}`))
     .extract({ left: 0, top: SKY_TOP, ...SCENE })
-    .composite([{ input: getAssetPath('scenes/meadow') }, ...plantLayers])
+    .composite([{ input: getAssetPath('scenes/meadow/summer') }, ...plantLayers])
     .jpeg({ quality: 95 })
     .toBuffer();
   return sprites.length > 1

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { countDaysBetween } from './dates';
 import { dateSchema, dateTimeSchema, idSchema } from './primitives';
 import { dailyForecastSchema } from './weather';
-import { taskSchema } from './task';
+import { taskTypeSchema } from './task';
 
 /** The garden's date. Offline, the app advances it from its own clock and the offset. */
 export const gardenDateSchema = z.object({ today: dateSchema, utcOffsetMinutes: z.int() });
@@ -31,11 +31,36 @@ export const wateringProjectionSchema = z.object({
 });
 export type WateringProjection = z.infer<typeof wateringProjectionSchema>;
 
+/** A later date of an open task that repeats. It is not a task yet. */
+export const repeatProjectionSchema = wateringProjectionSchema.extend({
+  type: taskTypeSchema,
+  title: z.string().nullable(),
+});
+export type RepeatProjection = z.infer<typeof repeatProjectionSchema>;
+
+const monthJobSchema = z.object({
+  guideId: z.string(),
+  /** The guide's title. */
+  title: z.string(),
+  /** Null for a general job that has no task. */
+  type: taskTypeSchema.nullable(),
+  /** The first few of the `plantCount` species that it concerns. */
+  plantNames: z.array(z.string()),
+  plantCount: z.int(),
+});
+export type MonthJob = z.infer<typeof monthJobSchema>;
+
+/** Five to ten jobs for the month that begins on `startsOn`; none for a garden without plants. */
+export const monthJobsSchema = z.object({ startsOn: dateSchema, jobs: z.array(monthJobSchema) });
+export type MonthJobs = z.infer<typeof monthJobsSchema>;
+
 /** What marks a day in the month grid. A day without a mark is left out. */
 export const calendarDaySchema = z.object({
   date: dateSchema,
   /** Of the tasks that were done that day, or are due then and not skipped or overdue. */
-  taskTypes: z.array(taskSchema.shape.type),
+  taskTypes: z.array(taskTypeSchema),
+  /** Of the repeats of open tasks that fall on that day. */
+  repeatTypes: z.array(taskTypeSchema),
   hasProjection: z.boolean(),
 });
 export type CalendarDay = z.infer<typeof calendarDaySchema>;

@@ -22,3 +22,17 @@ export function listWindowMonths(windows: MonthWindow[]): number[] {
     ),
   );
 }
+
+/** Joins consecutive months into windows, also over the new year. */
+export function groupMonths(months: number[]): MonthWindow[] {
+  const monthSet = new Set(months);
+  if (monthSet.size === 12) return [{ from: 1, to: 12 }];
+  const firstMonths = [...monthSet].filter((month) => !monthSet.has(((month + 10) % 12) + 1));
+  return firstMonths
+    .sort((first, second) => first - second)
+    .map((from) => {
+      let to = from;
+      while (monthSet.has((to % 12) + 1)) to = (to % 12) + 1;
+      return { from, to };
+    });
+}

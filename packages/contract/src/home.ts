@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { gardenDateSchema } from './agenda';
+import { seasonSchema } from './care-sheet';
 import { plantSummarySchema } from './plant';
 import { postSchema } from './post';
 import { taskSchema } from './task';
@@ -11,6 +12,8 @@ export const HOME_TASK_LIMIT = 5;
 
 export const homeSchema = gardenDateSchema.extend({
   gardenName: z.string(),
+  /** The season that the pixel garden shows. */
+  scenerySeason: seasonSchema,
   score: z.int(),
   pointsToday: z.int(),
   streakDays: z.int(),

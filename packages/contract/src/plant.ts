@@ -5,6 +5,7 @@ import {
   growthFormSchema,
   wateringIntervalSchema,
 } from './care-sheet';
+import { lifeStageSchema } from './care-settings';
 import { LIMITS } from './limits';
 import { photoSchema } from './photo';
 import { potSizeSchema } from './planting';
@@ -48,6 +49,7 @@ export const plantSchema = plantSummarySchema.extend({
   customName: z.string().nullable(),
   /** False for a plant that was added as free text. */
   hasCareSheet: z.boolean(),
+  lifeStage: lifeStageSchema,
   exposure: exposureSchema,
   isInGround: z.boolean(),
   /** Ignored in the ground. Null for a plant that was added before pots had sizes. */

@@ -1,16 +1,45 @@
 import { z } from 'zod';
 import { pruneMethodSchema } from './care-sheet-pruning';
+import { CONTACT_HAZARDS } from './care-sheet-toxicity';
 import { LIMITS } from './limits';
 import { bulkPageQuerySchema } from './pagination';
 import { plantSummarySchema } from './plant';
 import { createTextSchema, dateSchema, dateTimeSchema, idSchema } from './primitives';
 import { wateringCycleSchema } from './watering-cycle';
 
-const taskTypeSchema = z.enum(['water', 'prune', 'harvest', 'treat', 'check', 'custom']);
+export const taskTypeSchema = z.enum([
+  'water',
+  'prune',
+  'harvest',
+  'treat',
+  'check',
+  'custom',
+  'feed',
+  'repot',
+  'mulch',
+  'divide',
+  'mow',
+  'repairLawn',
+  'wrap',
+  'lift',
+  'plantOut',
+  'bringIn',
+  'putOut',
+  'clear',
+  'remove',
+]);
 export type TaskType = z.infer<typeof taskTypeSchema>;
 
 /** How far `GET /tasks` looks ahead by default. */
 export const TASK_LIST_DAYS = 14;
+
+export const MAX_REPEAT_DAYS = 365;
+
+export const taskRepeatSchema = z.discriminatedUnion('unit', [
+  z.object({ unit: z.literal('day'), every: z.int().min(1).max(MAX_REPEAT_DAYS) }),
+  z.object({ unit: z.enum(['month', 'year']), every: z.literal(1) }),
+]);
+export type TaskRepeat = z.infer<typeof taskRepeatSchema>;
 
 export const taskSchema = z.object({
   id: idSchema,
@@ -18,10 +47,17 @@ export const taskSchema = z.object({
   plantId: idSchema.nullable(),
   plant: plantSummarySchema.nullable(),
   type: taskTypeSchema,
-  /** Why the task exists. `frost` and `inspection` are `check` tasks for the whole garden. */
-  origin: z.enum(['interval', 'season', 'frost', 'inspection', 'diagnosis', 'user']),
+  /** Why the task exists. `frost`, `blossom` and `inspection` are `check` tasks for the whole garden. */
+  origin: z.enum(['interval', 'season', 'frost', 'blossom', 'inspection', 'diagnosis', 'user']),
   /** Set for `custom` tasks only. */
   title: z.string().nullable(),
+  /** The zone of a `custom` task that belongs to one, and to no plant. */
+  zone: z.string().nullable(),
+  repeat: taskRepeatSchema.nullable(),
+  /** The guide that says how to do it. */
+  guideId: z.string().nullable(),
+  /** Set where the task has the gardener cut or dig up a plant that harms the skin. */
+  contactHazard: z.enum(CONTACT_HAZARDS).nullable(),
   /** The diagnosed problem that the task treats or checks, or that a watering waits for. */
   problem: z.string().nullable(),
   /** Set for `prune` tasks only. */
@@ -42,9 +78,9 @@ export const taskSchema = z.object({
   wateringReason: z.enum(['soilMoist', 'soilDry', 'drought', 'rainFell', 'round']).nullable(),
   /** Null unless further waterings are projected. */
   wateringCycle: wateringCycleSchema.nullable(),
-  /** Last day of the prune or harvest window, or of the cold spell. */
+  /** Last day of a seasonal task's window, or of the cold spell. */
   windowEndsOn: dateSchema.nullable(),
-  /** The plants that a frost task asks to protect. */
+  /** The plants that a frost or blossom task asks to protect. */
   frostPlants: z.array(plantSummarySchema),
   remindAt: dateTimeSchema.nullable(),
   completedAt: dateTimeSchema.nullable(),
@@ -67,11 +103,14 @@ export const createTaskSchema = z.object({
   title: createTextSchema(LIMITS.taskTitleLength),
   dueOn: dateSchema,
   remindAt: dateTimeSchema.nullish(),
+  /** With neither `plantId` nor `zone`, it belongs to the garden. `plantId` takes precedence. */
   plantId: idSchema.nullish(),
+  zone: createTextSchema(LIMITS.nameLength).nullish(),
+  repeat: taskRepeatSchema.nullish(),
 });
 export type CreateTaskInput = z.infer<typeof createTaskSchema>;
 
-export const updateTaskSchema = createTaskSchema.omit({ plantId: true }).partial();
+export const updateTaskSchema = createTaskSchema.partial();
 export type UpdateTaskInput = z.infer<typeof updateTaskSchema>;
 
 /** `completedAt` is the time of the tap. It is clamped to the last 7 days, never refused. */

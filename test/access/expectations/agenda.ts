@@ -1,5 +1,5 @@
 import type { Task } from '@plotling/contract';
-import { completeTask, listTasks } from '../../support/garden-fixtures';
+import { addPlant, completeTask, listTasks } from '../../support/garden-fixtures';
 import { expectAnyUser, expectOwnerOnly, isOwner, type Expectations } from '../expectation';
 import { MARKERS, type Scenario } from '../scenario';
 
@@ -51,6 +51,23 @@ export const expectations: Expectations = {
   'GET /agenda/projections': expectAnyUser(({ owner }) => ({
     query: { from: owner.getDate(), to: owner.getDate(20) },
   })),
+  'GET /agenda/repeats': expectAnyUser(({ owner }) => ({
+    query: { from: owner.getDate(), to: owner.getDate(20) },
+  })),
+  'GET /agenda/month': expectAnyUser(),
+  'GET /agenda/settings': expectAnyUser(),
+  'PATCH /agenda/settings': expectAnyUser(() => ({ body: { kind: 'mow', isEnabled: true } })),
+  'GET /gardens/{id}/climate': expectOwnerOnly(({ plant }) => ({ params: { id: plant.gardenId } })),
+  'GET /plants/{id}/care-plan': expectOwnerOnly(({ plant }) => ({ params: { id: plant.id } })),
+  'PATCH /plants/{id}/care-plan': expectOwnerOnly(({ plant }) => ({
+    params: { id: plant.id },
+    body: { kind: 'mow', isEnabled: true },
+  })),
+  'POST /tasks/{id}/skip': expectOwnerOnly(async ({ owner }) => {
+    const weed = await addPlant(owner, { speciesName: 'Taraxacum' });
+    const task = (await listTasks(owner)).find(({ plantId }) => plantId === weed.id);
+    return { params: { id: String(task?.id) } };
+  }),
   'GET /agenda/reminders': expectAnyUser(),
   'GET /tasks': expectAnyUser(),
   'GET /tasks/changes': expectAnyUser(),

@@ -48,6 +48,7 @@ import { registerSocketRoutes } from './community/realtime/socket.routes';
 import { recoverStalledReelsJob, renderReelJob } from './studio/reels/reel.jobs';
 import { registerReelRoutes } from './studio/reels/reel.routes';
 import { registerSoilRoutes } from './garden/soil/soil.routes';
+import { registerSeasonalCareRoutes } from './garden/seasonal-care/seasonal-care.routes';
 import { registerSpeciesRoutes } from './garden/species/species.routes';
 import { deleteExpiredRateLimitsJob } from './account/system/system.jobs';
 import { registerSystemRoutes } from './account/system/system.routes';
@@ -90,6 +91,7 @@ export const routeModules: RouteModule[] = [
   registerReelRoutes,
   registerReplyRoutes,
   registerRoundRoutes,
+  registerSeasonalCareRoutes,
   registerSessionRoutes,
   registerSignInRoutes,
   registerSocketRoutes,

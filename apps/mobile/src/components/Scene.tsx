@@ -26,7 +26,7 @@ const SHADE_OPACITIES: Record<Sky, number> = {
 
 interface SceneProps extends Pick<ScrollViewProps, 'refreshControl'> {
   sky: Sky;
-  /** `meadowImage` or `terraceImage`. */
+  /** From `meadowImages` or `terraceImages`. */
   landscape: number;
   /** Stays at the top while the scene scrolls. */
   toolbar?: SceneToolbarProps;

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { Switch, View } from 'react-native';
 import { colors } from '../constants/theme';
 import { AppText } from './AppText';
@@ -6,14 +7,26 @@ import { styles } from './styles/Row.styles';
 interface SwitchRowProps {
   label: string;
   hint?: string;
+  leading?: ReactNode;
+  /** Leaves out the divider above it. */
+  isFirst?: boolean;
   value: boolean;
   isDisabled?: boolean;
   onChange(value: boolean): void;
 }
 
-export function SwitchRow({ label, hint, value, isDisabled, onChange }: SwitchRowProps) {
+export function SwitchRow({
+  label,
+  hint,
+  leading,
+  isFirst,
+  value,
+  isDisabled,
+  onChange,
+}: SwitchRowProps) {
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isFirst && styles.firstRow]}>
+      {leading}
       <View style={styles.labelAndHint}>
         <AppText>{label}</AppText>
         {hint !== undefined && (

@@ -16,6 +16,7 @@ import { postRoutes } from '../screens/posts/routes';
 import { progressRoutes } from '../screens/progress/routes';
 import { recoveryRoutes } from '../screens/recovery/routes';
 import { scanRoutes } from '../screens/scan/routes';
+import { seasonalCareRoutes } from '../screens/seasonal-care/routes';
 import { settingsRoutes } from '../screens/settings/routes';
 import { studioRoutes } from '../screens/studio/routes';
 
@@ -39,6 +40,7 @@ export const ROUTES = {
   ...progressRoutes,
   ...recoveryRoutes,
   ...scanRoutes,
+  ...seasonalCareRoutes,
   ...settingsRoutes,
   ...studioRoutes,
 };

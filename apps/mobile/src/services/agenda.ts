@@ -5,6 +5,7 @@ import type {
   ListChanges,
   LogWateringsInput,
   ProjectionQuery,
+  RepeatProjection,
   Task,
   TaskBatchResult,
   UpdateTaskInput,
@@ -31,6 +32,10 @@ export function fetchCalendarDays(range: ProjectionQuery): Promise<CalendarDay[]
 
 export function fetchProjections(range: ProjectionQuery): Promise<WateringProjection[]> {
   return fetchAllPages('GET /agenda/projections', { query: range });
+}
+
+export function fetchRepeats(range: ProjectionQuery): Promise<RepeatProjection[]> {
+  return fetchAllPages('GET /agenda/repeats', { query: range });
 }
 
 export function completeTasks(taskIds: string[], completedAt: string): Promise<TaskBatchResult> {

@@ -24,6 +24,7 @@ export type QueryRoot =
   | 'posts'
   | 'progress'
   | 'reels'
+  | 'seasonalCare'
   | 'storageUsage'
   | 'soil'
   | 'species'

@@ -5,6 +5,10 @@ export function isTaskOpen({ state }: Task): boolean {
   return state === 'pending' || state === 'snoozed';
 }
 
+export function getTaskZone(task: Task): string {
+  return task.plant?.zone ?? task.zone ?? '';
+}
+
 export function isTaskDue(task: Task, today: string): boolean {
   return isTaskOpen(task) && task.dueOn <= today;
 }
@@ -18,7 +22,7 @@ export function canSnoozeTask(task: Task): boolean {
   return isTaskOpen(task) && getTaskTiming(task) !== 'deadline' && !isProvisionalId(task.id);
 }
 
-/** Completing such a task closes its prune or harvest window for the rest of the season. */
+/** Completing such a task closes its window for the rest of the season. */
 export function isInSeasonAfter(task: Task, date: string): boolean {
   return getTaskTiming(task) === 'window' && (task.windowEndsOn ?? date) > date;
 }

@@ -4,7 +4,16 @@ import {
   projectionQuerySchema,
   remindersSchema,
   wateringProjectionSchema,
+  monthJobsSchema,
+  repeatProjectionSchema,
 } from '../agenda';
+import {
+  carePlanSchema,
+  frostDatesSchema,
+  gardenCareSettingsSchema,
+  updateCarePlanSchema,
+  updateGardenCareSchema,
+} from '../care-settings';
 import {
   answerMessageSchema,
   assistantOverviewSchema,
@@ -77,6 +86,16 @@ export const GARDEN_ROUTES = {
     query: projectionQuerySchema,
     reply: createPageSchema(wateringProjectionSchema),
   },
+  'GET /agenda/month': { reply: monthJobsSchema },
+  'GET /agenda/repeats': {
+    query: projectionQuerySchema,
+    reply: createPageSchema(repeatProjectionSchema),
+  },
+  'GET /agenda/settings': { reply: gardenCareSettingsSchema },
+  'PATCH /agenda/settings': { body: updateGardenCareSchema, reply: gardenCareSettingsSchema },
+  'GET /gardens/:id/climate': { reply: frostDatesSchema },
+  'GET /plants/:id/care-plan': { reply: carePlanSchema },
+  'PATCH /plants/:id/care-plan': { body: updateCarePlanSchema, reply: carePlanSchema },
   'GET /agenda/reminders': { reply: remindersSchema },
   'GET /agenda/savings': { reply: wateringSavingsSchema },
   'GET /tasks': { query: taskQuerySchema, reply: createPageSchema(taskSchema) },
@@ -84,6 +103,7 @@ export const GARDEN_ROUTES = {
   'POST /tasks': { body: createTaskSchema, reply: taskSchema },
   'PATCH /tasks/:id': { body: updateTaskSchema, reply: taskSchema },
   'DELETE /tasks/:id': {},
+  'POST /tasks/:id/skip': {},
   'POST /tasks/:id/snooze': { body: snoozeTaskSchema, reply: taskSchema },
   'DELETE /tasks/:id/snooze': { reply: taskSchema },
   'POST /tasks/complete': { body: completeTaskBatchSchema, reply: taskBatchResultSchema },

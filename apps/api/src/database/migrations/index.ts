@@ -17,6 +17,7 @@ import { AddTaskProblemAndSnoozeOrigin } from './1799493889118-add-task-problem-
 import { AddVarietyAndElevation } from './1799494151867-add-variety-and-elevation';
 import { AddScreeningAndSuspension } from './1799493891939-add-screening-and-suspension';
 import { AddPlantingAndWateringDays } from './1799496026095-add-planting-and-watering-days';
+import { AddSeasonalCare } from './1799496632977-add-seasonal-care';
 
 export const migrations = [
   CreateCoreTables,
@@ -38,4 +39,5 @@ export const migrations = [
   AddVarietyAndElevation,
   AddScreeningAndSuspension,
   AddPlantingAndWateringDays,
+  AddSeasonalCare,
 ];

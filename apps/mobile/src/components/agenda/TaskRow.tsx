@@ -29,14 +29,15 @@ export const TaskRow = memo(function TaskRow({ task, today, isLocked, onToggle }
   const { isDone, canToggle, toggleCompletion } = useTaskCompletion([task], today);
   // The sheet keeps its own task, since the list may recycle this row while it is open.
   const [sheet, setSheet] = useState<{ task: Task; isVisible: boolean } | null>(null);
-  const diagnosedPlantId = getTaskAppearance(task).tapTarget === 'plant' ? task.plantId : null;
+  const { tapTarget, isAnsweredElsewhere } = getTaskAppearance(task);
+  const targetPlantId = tapTarget === 'plant' ? task.plantId : null;
 
   function openSheet() {
     setSheet({ task, isVisible: true });
   }
 
   function openTask() {
-    if (diagnosedPlantId) navigation.navigate('PlantDetail', { plantId: diagnosedPlantId });
+    if (targetPlantId) navigation.navigate('PlantDetail', { plantId: targetPlantId });
     else openSheet();
   }
 
@@ -52,7 +53,7 @@ export const TaskRow = memo(function TaskRow({ task, today, isLocked, onToggle }
           <TaskSummary task={task} text={text} today={today} maxDetailLines={3} />
         </Touchable>
         <View style={styles.actions}>
-          {!isLocked && (
+          {!isLocked && !isAnsweredElsewhere && (
             <Touchable
               role="checkbox"
               aria-label={`${text.action}: ${text.subject}`}
@@ -66,7 +67,7 @@ export const TaskRow = memo(function TaskRow({ task, today, isLocked, onToggle }
               </View>
             </Touchable>
           )}
-          {diagnosedPlantId !== null && !isDone && (
+          {targetPlantId !== null && !isDone && (
             <IconButton
               icon="alarm-outline"
               color="secondary"

@@ -1,9 +1,12 @@
+import { getOptionalKind, getTaskKind } from '@plotling/contract';
 import { useTranslation } from 'react-i18next';
 import { Button, Dialog, ErrorNotice, Sheet } from '..';
 import { useDeleteTask } from '../../hooks/queries/agenda';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { canSnoozeTask, isTaskOpen } from '../../utils/task-state';
+import { GuideLink } from '../guides/GuideLink';
+import { SkipButtons } from './SkipButtons';
 import { TaskSummary } from './TaskSummary';
 import { useTaskText } from '../../hooks/agenda/useTaskText';
 import { SnoozeButtons, type TaskActionProps } from './SnoozeButtons';
@@ -15,6 +18,7 @@ export function TaskSheet({ isVisible, ...actionProps }: TaskActionProps & { isV
   const navigation = useAppNavigation();
   const text = useTaskText(task, today);
   const { plantId } = task;
+  const optionalKind = isTaskOpen(task) ? getOptionalKind(getTaskKind(task)) : undefined;
 
   function openPlant(id: string) {
     onClose();
@@ -29,7 +33,11 @@ export function TaskSheet({ isVisible, ...actionProps }: TaskActionProps & { isV
   return (
     <Sheet isVisible={isVisible} title={text.action} onClose={onClose}>
       <TaskSummary task={task} text={text} today={today} />
+      {task.guideId && <GuideLink guideId={task.guideId} onNavigate={onClose} />}
       {canSnoozeTask(task) && <SnoozeButtons {...actionProps} />}
+      {plantId !== null && optionalKind && (
+        <SkipButtons {...actionProps} plantId={plantId} kind={optionalKind} />
+      )}
       {plantId !== null && (
         <Button
           variant="outline"

@@ -1,7 +1,7 @@
 import type { Task } from '@plotling/contract';
 import { useWindowDimensions, View } from 'react-native';
 import { AppText, PlantSprite, Sprite } from '..';
-import { getTaskAppearance, TASK_TYPE_IMAGES } from '../../constants/task-appearances';
+import { getTaskAppearance, getTaskImage } from '../../constants/task-appearances';
 import { getPlantMood, indicatesThirst } from '../../utils/plant-mood';
 import { isTaskOpen } from '../../utils/task-state';
 import { styles } from './styles/TaskSummary.styles';
@@ -34,9 +34,7 @@ export function TaskSummary({ task, text, today, maxDetailLines }: TaskSummaryPr
           {text.subject}
         </AppText>
         <View style={styles.detail}>
-          {task.frostPlants.length === 0 && (
-            <Sprite source={TASK_TYPE_IMAGES[task.type]} size={16} />
-          )}
+          {task.frostPlants.length === 0 && <Sprite source={getTaskImage(task.type)} size={16} />}
           <AppText
             variant="caption"
             color="secondary"
@@ -71,7 +69,7 @@ function TaskSprite({ task, today }: Pick<TaskSummaryProps, 'task' | 'today'>) {
         />
       ) : (
         <Sprite
-          source={getTaskAppearance(task).gardenSubject?.image ?? TASK_TYPE_IMAGES[task.type]}
+          source={getTaskAppearance(task).gardenSubject?.image ?? getTaskImage(task.type)}
           size={SPRITE_SIZE}
         />
       )}

@@ -11,6 +11,7 @@ export const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
+  firstRow: { borderTopWidth: 0 },
   labelAndValue: {
     flex: 1,
     flexDirection: 'row',

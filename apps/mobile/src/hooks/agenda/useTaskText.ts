@@ -8,6 +8,7 @@ import { useCompletionQueueStore } from '../../offline/completion-queue-store';
 import { useWateringReasons } from '../soil/useWateringReasons';
 import { getTaskAppearance } from '../../constants/task-appearances';
 import { isSoilMoist } from '../../utils/plant-mood';
+import { getTaskZone } from '../../utils/task-state';
 
 interface TaskReason {
   text: string;
@@ -43,7 +44,8 @@ export function useTaskText(task: Task, today: string) {
 
   function describeOrigin(): TaskReason {
     const { problem, remindAt } = task;
-    switch (getTaskKind(task)) {
+    const kind = getTaskKind(task);
+    switch (kind) {
       case 'water':
         return watering.origin;
       case 'prune':
@@ -51,7 +53,25 @@ export function useTaskText(task: Task, today: string) {
         return {
           text: t('origins.season', { date: formatDayAndMonth(task.windowEndsOn ?? task.dueOn) }),
         };
+      case 'feed':
+      case 'repot':
+      case 'mulch':
+      case 'divide':
+      case 'mow':
+      case 'repairLawn':
+      case 'wrap':
+      case 'lift':
+      case 'clear':
+      case 'remove':
+      case 'kindQuestion':
+        return { text: t(`why.${kind}`) };
+      case 'plantOut':
+      case 'putOut':
+        return { text: t('why.spring') };
+      case 'bringIn':
+        return { text: appendForecast(t('why.bringIn')), color: 'waterText' };
       case 'frost':
+      case 'blossom':
         return { text: appendForecast(t('origins.frost')), color: 'waterText' };
       case 'inspection':
         return { text: t('origins.inspection') };
@@ -82,6 +102,15 @@ export function useTaskText(task: Task, today: string) {
     if (task.weatherTag)
       reasons.push({ text: appendForecast(t(`reasons.${task.weatherTag}`)), color: 'care' });
     reasons.push(...watering.adjustments);
+    if (task.repeat) {
+      const { unit, every } = task.repeat;
+      reasons.push({
+        text: unit === 'day' ? t('care:interval', { count: every }) : t(`repeat.${unit}`),
+      });
+    }
+    if (task.contactHazard === 'irritatesSkin')
+      reasons.push({ text: t('hazards.irritates'), color: 'care' });
+    else if (task.contactHazard) reasons.push({ text: t('hazards.burns'), color: 'danger' });
     if (task.hasToxicLookalike) reasons.push({ text: t('lookalikeWarning'), color: 'care' });
     return reasons.filter((reason) => reason.text !== '');
   }
@@ -100,7 +129,7 @@ export function useTaskText(task: Task, today: string) {
     detail:
       frostPlantNames.length > 0
         ? frostPlantNames.join(', ')
-        : [action, task.plant?.zone].filter(Boolean).join(' · '),
+        : [action, getTaskZone(task)].filter(Boolean).join(' · '),
     reasons,
   };
 }

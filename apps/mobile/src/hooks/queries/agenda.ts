@@ -15,6 +15,7 @@ import {
   fetchAgendaOverview,
   fetchCalendarDays,
   fetchProjections,
+  fetchRepeats,
   fetchTaskChanges,
   fetchTasks,
   logWaterings,
@@ -85,8 +86,12 @@ export function useAgendaDay(date: string) {
     ...TRANSIENT_QUERY_OPTIONS,
     queryKey: agendaKeys.day(date),
     queryFn: async () => {
-      const [tasks, projections] = await Promise.all([fetchTasks(range), fetchProjections(range)]);
-      return { tasks, projections };
+      const [tasks, projections, repeats] = await Promise.all([
+        fetchTasks(range),
+        fetchProjections(range),
+        fetchRepeats(range),
+      ]);
+      return { tasks, projections, repeats };
     },
   });
 }

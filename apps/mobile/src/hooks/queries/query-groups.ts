@@ -12,6 +12,7 @@ export const INVENTORY_QUERIES: QueryTargets = [
   'assistantOverview',
   'gardenPages',
   'progress',
+  'seasonalCare',
 ];
 
 export const PLANT_PHOTO_QUERIES: QueryTargets = [
@@ -45,6 +46,7 @@ export const GARDEN_SITE_QUERIES: QueryTargets = [
   ...CARE_QUERIES,
   'assistantOverview',
   'listings',
+  'seasonalCare',
   'species',
   'user',
 ];

@@ -6,10 +6,11 @@ import { Header, IconButton, Page, Segments } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useGardenToday } from '../../hooks/useGardenToday';
 import { CalendarView } from './CalendarView';
+import { MonthView } from './MonthView';
 import { styles } from './styles/AgendaScreen.styles';
 import { UpcomingView } from './UpcomingView';
 
-const VIEWS = ['list', 'calendar'] as const;
+const VIEWS = ['list', 'calendar', 'month'] as const;
 
 export type AgendaView = (typeof VIEWS)[number];
 
@@ -45,14 +46,17 @@ export function AgendaScreen({ route }: StaticScreenProps<AgendaParams>) {
       <View style={styles.views}>
         <Segments
           label={t('title')}
-          options={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
+          options={VIEWS.map((value) => ({
+            value,
+            label: t(value === 'month' ? 'month.title' : `views.${value}`),
+          }))}
           value={view}
           onChange={setView}
         />
       </View>
-      {view === 'list' ? (
-        <UpcomingView today={today} />
-      ) : (
+      {view === 'list' && <UpcomingView today={today} />}
+      {view === 'month' && <MonthView />}
+      {view === 'calendar' && (
         <CalendarView today={today} selectedDate={selectedDate} onSelect={setCalendarDate} />
       )}
     </Page>

@@ -2,11 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
-import { AppText, Card, FactRow, Notice, QueryView, Skeleton } from '../../components';
-import { iconImages } from '../../constants/art';
-import { usePlants } from '../../hooks/queries/plants';
+import { Notice, QueryView, Skeleton } from '../../components';
 import { buildDayRows, type AgendaRow } from '../../utils/agenda-rows';
 import { AgendaList } from './AgendaList';
+import { DayFooter } from './DayFooter';
 import { MonthGrid, type DateSelectionProps } from './MonthGrid';
 import { styles } from './styles/AgendaScreen.styles';
 import { useCalendarMonth } from './useCalendarMonth';
@@ -54,47 +53,16 @@ export function CalendarView(selection: DateSelectionProps) {
           <Notice tone="neutral" icon="cloud-offline-outline" message={t('calendar.offline')} />
         ) : (
           <QueryView query={dayQuery} skeleton={<Skeleton rowCount={1} />}>
-            {() => <DayFooter hasTasks={tasks.length > 0} projectedPlantIds={projectedPlantIds} />}
+            {({ repeats }) => (
+              <DayFooter
+                repeats={repeats}
+                hasTasks={tasks.length > 0}
+                projectedPlantIds={projectedPlantIds}
+              />
+            )}
           </QueryView>
         )
       }
     />
-  );
-}
-
-function DayFooter({
-  hasTasks,
-  projectedPlantIds,
-}: {
-  hasTasks: boolean;
-  projectedPlantIds: string[];
-}) {
-  const { t } = useTranslation('agenda');
-  const { data: plants = [] } = usePlants();
-  const projectedIds = new Set(projectedPlantIds);
-
-  if (projectedIds.size === 0) {
-    return (
-      !hasTasks && (
-        <Card>
-          <AppText color="secondary">{t('calendar.emptyDay')}</AppText>
-        </Card>
-      )
-    );
-  }
-
-  const names = plants
-    .filter((plant) => projectedIds.has(plant.id))
-    .map((plant) => plant.commonName);
-  return (
-    <Card>
-      <FactRow
-        image={iconImages.drop}
-        tone="water"
-        label={t('calendar.markers.projected')}
-        value={[...new Set(names)].join(', ')}
-        detail={t('calendar.projectionHint')}
-      />
-    </Card>
   );
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { CalendarDay } from '@plotling/contract';
 import { AppText, Sprite, Touchable } from '../../components';
+import { taskImages } from '../../constants/art';
 import { MAX_CHROME_FONT_SCALE } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { styles } from './styles/MonthGrid.styles';
@@ -9,6 +10,8 @@ import type { ForecastSummary } from './useForecastSummaries';
 
 /** A cell takes the tint of its first marker. */
 export const MARKERS = ['water', 'care', 'projected'] as const;
+/** These show their own picture, in place of the weather's. */
+export const PICTURED_TYPES = ['feed', 'repot'] as const;
 
 interface DayCellProps {
   day: CalendarDay;
@@ -18,10 +21,12 @@ interface DayCellProps {
   onPress(): void;
 }
 
-function listMarkers({ taskTypes, hasProjection }: CalendarDay) {
+function listMarkers({ taskTypes, repeatTypes, hasProjection }: CalendarDay) {
   const isPresent = {
     water: taskTypes.includes('water'),
-    care: taskTypes.some((type) => type !== 'water'),
+    care: [...taskTypes, ...repeatTypes].some(
+      (type) => !['water', ...PICTURED_TYPES].includes(type),
+    ),
     projected: hasProjection,
   };
   return MARKERS.filter((marker) => isPresent[marker]);
@@ -31,9 +36,14 @@ export function DayCell({ day, forecast, isToday, isSelected, onPress }: DayCell
   const { t } = useTranslation('agenda');
   const { formatDayAndMonth } = useFormatters();
   const markers = listMarkers(day);
+  const picturedTypes = PICTURED_TYPES.filter(
+    (type) => day.taskTypes.includes(type) || day.repeatTypes.includes(type),
+  );
+  const picturedType = picturedTypes.at(-1);
+  const image = picturedType ? taskImages[picturedType] : forecast?.image;
   const labelParts = [
     formatDayAndMonth(day.date),
-    ...markers.map((marker) => t(`calendar.markers.${marker}`)),
+    ...[...markers, ...picturedTypes].map((marker) => t(`calendar.markers.${marker}`)),
     forecast?.text,
   ];
 
@@ -59,7 +69,7 @@ export function DayCell({ day, forecast, isToday, isSelected, onPress }: DayCell
         </AppText>
       </View>
       <View style={styles.symbols}>
-        {forecast && <Sprite source={forecast.image} size={16} />}
+        {image !== undefined && <Sprite source={image} size={16} />}
         {markers.length > 0 && (
           <View style={styles.markers}>
             {markers.map((marker) => (

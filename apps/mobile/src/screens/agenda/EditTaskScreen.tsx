@@ -6,7 +6,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { TaskForm } from './TaskForm';
 
 export function EditTaskScreen({ route }: StaticScreenProps<{ task: Task }>) {
-  const { id, title, dueOn, remindAt } = route.params.task;
+  const { id, title, dueOn, remindAt, plantId, zone, repeat } = route.params.task;
   const { t } = useTranslation(['agenda', 'common']);
   const navigation = useAppNavigation();
   const updateTask = useUpdateTask(id);
@@ -15,7 +15,7 @@ export function EditTaskScreen({ route }: StaticScreenProps<{ task: Task }>) {
     <TaskForm
       heading={t('form.editTitle')}
       submitLabel={t('common:actions.save')}
-      initialTask={{ title: title ?? '', dueOn, remindAt }}
+      initialTask={{ title: title ?? '', dueOn, remindAt, plantId, zone, repeat }}
       mutation={updateTask}
       onSaved={() => navigation.goBack()}
     />

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { CalendarDay } from '@plotling/contract';
-import { AppText, MonthCalendar } from '../../components';
+import { AppText, MonthCalendar, Sprite } from '../../components';
+import { taskImages } from '../../constants/art';
 import { getMonthStart } from '../../utils/calendar-month';
-import { DayCell, MARKERS } from './DayCell';
+import { DayCell, MARKERS, PICTURED_TYPES } from './DayCell';
 import { styles } from './styles/MonthGrid.styles';
 import { useForecastSummaries } from './useForecastSummaries';
 
@@ -45,6 +46,14 @@ export function MonthGrid({ today, selectedDate, onSelect, getDay, onDayPress }:
           <View style={[styles.marker, styles[`${marker}Marker`]]} />
           <AppText variant="label" color="secondary">
             {t(`calendar.markers.${marker}`)}
+          </AppText>
+        </View>
+      ))}
+      {PICTURED_TYPES.map((type) => (
+        <View key={type} style={styles.legendItem}>
+          <Sprite source={taskImages[type]} size={16} />
+          <AppText variant="label" color="secondary">
+            {t(`calendar.markers.${type}`)}
           </AppText>
         </View>
       ))}

@@ -18,25 +18,28 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useGardenToday } from '../../hooks/useGardenToday';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { RepeatField } from './RepeatField';
+import { SubjectField, type TaskSubject } from './SubjectField';
 
 const INITIAL_TIME = '18:00';
 
 /** `time` is `HH:mm` on the device's clock. */
 const formSchema = createTaskSchema
-  .pick({ title: true, dueOn: true })
-  .extend({ time: z.string().nullable() });
+  .pick({ title: true, dueOn: true, repeat: true })
+  .extend({ time: z.string().nullable(), subject: z.custom<TaskSubject>() });
 
 function parseLocalTime(date: string, time: string): Date {
   return new Date(`${date}T${time}:00`);
 }
 
-type TaskInput = Pick<CreateTaskInput, 'title' | 'dueOn' | 'remindAt'>;
-
 interface TaskFormProps {
   heading: string;
   submitLabel: string;
-  initialTask: TaskInput;
-  mutation: { isPending: boolean; mutate(input: TaskInput, options: { onSuccess(): void }): void };
+  initialTask: CreateTaskInput;
+  mutation: {
+    isPending: boolean;
+    mutate(input: CreateTaskInput, options: { onSuccess(): void }): void;
+  };
   onSaved(dueOn: string): void;
 }
 
@@ -55,6 +58,8 @@ export function TaskForm({ heading, submitLabel, initialTask, mutation, onSaved 
   const { control, formState, handleSubmit, setError } = useSchemaForm(formSchema, {
     title: initialTask.title,
     dueOn: initialTask.dueOn,
+    repeat: initialTask.repeat ?? null,
+    subject: { plantId: initialTask.plantId ?? null, zone: initialTask.zone ?? null },
     time: initialTask.remindAt ? getLocalTime(new Date(initialTask.remindAt)) : null,
   });
   const { value: dueOn, onChange: setDueOn } = useController({
@@ -63,6 +68,11 @@ export function TaskForm({ heading, submitLabel, initialTask, mutation, onSaved 
     rules: { deps: 'time' },
   }).field;
   const { value: time, onChange: setTime } = useController({ control, name: 'time' }).field;
+  const { value: repeat, onChange: setRepeat } = useController({ control, name: 'repeat' }).field;
+  const { value: subject, onChange: setSubject } = useController({
+    control,
+    name: 'subject',
+  }).field;
   const remindAt = time ? parseLocalTime(dueOn, time) : null;
   const isRescheduled = dueOn !== initialTask.dueOn || time !== formState.defaultValues?.time;
   const guard = useDiscardGuard(formState.isDirty);
@@ -79,7 +89,7 @@ export function TaskForm({ heading, submitLabel, initialTask, mutation, onSaved 
       return;
     }
     mutation.mutate(
-      { title, dueOn, remindAt: remindAt?.toISOString() ?? null },
+      { ...subject, title, dueOn, repeat, remindAt: remindAt?.toISOString() ?? null },
       { onSuccess: closeForm },
     );
   });
@@ -115,6 +125,12 @@ export function TaskForm({ heading, submitLabel, initialTask, mutation, onSaved 
         onChange={(instant) => setTime(getLocalTime(instant))}
         onClear={() => setTime(null)}
       />
+      <RepeatField
+        value={repeat ?? null}
+        error={formState.errors.repeat?.every?.message}
+        onChange={setRepeat}
+      />
+      <SubjectField value={subject} onChange={setSubject} />
       <DiscardDialog guard={guard} isSaving={mutation.isPending} />
     </Page>
   );

@@ -30,6 +30,7 @@ export function useCalendarMonth(selectedDate: string, today: string) {
     return {
       date,
       taskTypes: [...(markedDay?.taskTypes ?? []), ...tasks.map((task) => task.type)],
+      repeatTypes: markedDay?.repeatTypes ?? [],
       hasProjection: markedDay?.hasProjection ?? false,
     };
   }

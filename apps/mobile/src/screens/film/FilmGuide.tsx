@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Icon, PlantSprite, type PlantAppearance } from '../../components';
-import { meadowImage } from '../../constants/art';
+import { meadowImages } from '../../constants/art';
 import { useLayoutWidth } from '../../hooks/useLayoutWidth';
 import { styles } from './styles/FilmGuide.styles';
 
@@ -27,7 +27,7 @@ export function FilmGuide() {
   return (
     <View style={styles.guide}>
       <View aria-hidden onLayout={onLayout} style={styles.illustration}>
-        <Image source={meadowImage} contentPosition="top" style={StyleSheet.absoluteFill} />
+        <Image source={meadowImages.summer} contentPosition="top" style={StyleSheet.absoluteFill} />
         {ILLUSTRATED_PLANTS.map((plant) => (
           <PlantSprite key={plant.growthForm} plant={plant} size={width * SPRITE_WIDTH_RATIO} />
         ))}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CachedPhoto, SceneText } from '../../components';
-import { meadowImage, skyImages } from '../../constants/art';
+import { meadowImages, skyImages } from '../../constants/art';
 import { colors } from '../../constants/theme';
 import { RatingSummary } from '../../components/garden-page/RatingSummary';
 import type { Showcase } from '../../utils/showcase';
@@ -25,7 +25,7 @@ export function GardenCover({ garden }: { garden: Showcase }) {
       ) : (
         <View aria-hidden style={StyleSheet.absoluteFill}>
           <Image source={skyImages.clear} style={StyleSheet.absoluteFill} />
-          <Image source={meadowImage} contentPosition="top" style={styles.meadow} />
+          <Image source={meadowImages.summer} contentPosition="top" style={styles.meadow} />
         </View>
       )}
       <LinearGradient

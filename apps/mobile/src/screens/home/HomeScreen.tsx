@@ -1,9 +1,10 @@
 import { RefreshControl, useWindowDimensions, View } from 'react-native';
 import { QueryView, Scene, Skeleton } from '../../components';
-import { meadowImage } from '../../constants/art';
+import { meadowImages } from '../../constants/art';
 import { colors } from '../../constants/theme';
 import { useHome } from '../../hooks/queries/home';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useGardenSeason } from '../../hooks/useGardenSeason';
 import { useSky } from '../../hooks/useSky';
 import { HOME_CARDS } from '../../registries/home-cards';
 import { BellButton } from '../../components/bell/BellButton';
@@ -20,6 +21,7 @@ const MIN_FULL_SKY_HEIGHT = 740;
 export function HomeScreen() {
   const homeQuery = useHome();
   const sky = useSky();
+  const season = useGardenSeason();
   const { height } = useWindowDimensions();
   const refreshProps = usePullToRefresh();
   useOfflinePrefetch();
@@ -28,7 +30,7 @@ export function HomeScreen() {
   return (
     <Scene
       sky={sky}
-      landscape={meadowImage}
+      landscape={meadowImages[season]}
       isCompact={height < MIN_FULL_SKY_HEIGHT}
       refreshControl={<RefreshControl {...refreshProps} tintColor={colors.inverse} />}
       skyContent={

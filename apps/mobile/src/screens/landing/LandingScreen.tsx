@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { AppText, Button, Card, GlassPill, PlantSprite, Scene, SceneText } from '../../components';
-import { meadowImage } from '../../constants/art';
+import { meadowImages } from '../../constants/art';
 import { useSignIn } from '../../hooks/queries/auth';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { LOCALES } from '../../locales';
@@ -22,7 +22,7 @@ export function LandingScreen() {
   return (
     <Scene
       sky="clear"
-      landscape={meadowImage}
+      landscape={meadowImages.summer}
       skyContent={
         <>
           <View style={styles.language}>

@@ -8,6 +8,7 @@ import { ToxicityCard } from '../../components/care-sheet/ToxicityCard';
 import { isCurrentDiagnosis } from '../../utils/diagnosis-state';
 import { DiagnosisCard } from '../../components/recovery/DiagnosisCard';
 import { PastDiagnosesCard } from '../../components/recovery/PastDiagnosesCard';
+import { PlantTasksRow } from '../../components/seasonal-care/PlantTasksRow';
 import { MoistureCard } from '../../components/soil/MoistureCard';
 import { PlantHistoryCard } from './PlantHistoryCard';
 import { PlantPhotoCards } from './PlantPhotoCards';
@@ -44,6 +45,7 @@ export function PlantCards({ plant, today, onAddPhoto }: PlantCardsProps) {
       {isLiving(plant.status) && plant.exposure === 'open' && (
         <MoistureCard plantId={plant.id} today={today} />
       )}
+      {isLiving(plant.status) && <PlantTasksRow plant={plant} />}
       {isLiving(plant.status) && <AskAboutPlantRow plantId={plant.id} />}
       <PlantPhotoCards plant={plant} onAddPhoto={onAddPhoto} />
       {plant.hasCareSheet ? <CareSheetCards speciesName={plant.speciesName} /> : <ToxicityCard />}

@@ -3,11 +3,12 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { GlassAction, PlantSprite, QueryPage, Scene, SceneText, SpeechBox } from '../../components';
-import { terraceImage } from '../../constants/art';
+import { terraceImages } from '../../constants/art';
 import { usePlant } from '../../hooks/queries/plants';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useGardenToday } from '../../hooks/useGardenToday';
+import { useGardenSeason } from '../../hooks/useGardenSeason';
 import { useSky } from '../../hooks/useSky';
 import { AddPhotoSheet } from './AddPhotoSheet';
 import { PlantActions } from './PlantActions';
@@ -36,6 +37,7 @@ function PlantScene({ plant }: { plant: Plant }) {
   const photoSheet = useDisclosure();
   const { width } = useWindowDimensions();
   const sky = useSky();
+  const season = useGardenSeason();
   const today = useGardenToday();
   const nameVariant = plant.commonName.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title';
   const { mood } = usePlantState(plant, today);
@@ -44,7 +46,7 @@ function PlantScene({ plant }: { plant: Plant }) {
   return (
     <Scene
       sky={sky}
-      landscape={terraceImage}
+      landscape={terraceImages[season]}
       toolbar={{
         title: plant.commonName,
         onBack: navigation.goBack,

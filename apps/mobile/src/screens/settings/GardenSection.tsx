@@ -18,7 +18,7 @@ export function GardenSection() {
 }
 
 function GardenRows({ savedGarden }: { savedGarden: Garden }) {
-  const { t } = useTranslation('garden');
+  const { t } = useTranslation(['garden', 'agenda']);
   const navigation = useAppNavigation();
   const { soilOptions, climateZoneOptions } = useGardenOptions();
   const { mutate: updateGarden, isPending, variables } = useUpdateGarden(savedGarden.id);
@@ -48,6 +48,7 @@ function GardenRows({ savedGarden }: { savedGarden: Garden }) {
         value={garden.climateZone}
         onChange={(climateZone) => updateGarden({ climateZone })}
       />
+      <LinkRow label={t('agenda:plan.title')} onPress={() => navigation.navigate('GardenTasks')} />
       <VisibilityRow garden={garden} onChange={updateGarden} />
       <ShowOnMapRow garden={garden} onChange={(showOnMap) => updateGarden({ showOnMap })} />
     </RowGroup>

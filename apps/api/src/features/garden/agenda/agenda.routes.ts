@@ -4,6 +4,7 @@ import {
   createPageSchema,
   projectionQuerySchema,
   remindersSchema,
+  repeatProjectionSchema,
   wateringProjectionSchema,
 } from '@plotling/contract';
 import type { RouteModule } from '../../../http/route-module';
@@ -12,6 +13,7 @@ import { getGardenDay } from './garden-day';
 import { listWateringProjections } from './projection.service';
 import { getReminders } from './reminder.service';
 import { listCalendarDays } from './calendar.service';
+import { listRepeatProjections } from './repeat.service';
 
 export const registerAgendaRoutes: RouteModule = (router, context) => {
   router.get('/agenda', { schema: { response: { 200: agendaOverviewSchema } } }, (request) =>
@@ -27,6 +29,17 @@ export const registerAgendaRoutes: RouteModule = (router, context) => {
       },
     },
     (request) => listWateringProjections(context, request.actor, request.query),
+  );
+
+  router.get(
+    '/agenda/repeats',
+    {
+      schema: {
+        querystring: projectionQuerySchema,
+        response: { 200: createPageSchema(repeatProjectionSchema) },
+      },
+    },
+    (request) => listRepeatProjections(context, request.actor, request.query),
   );
 
   router.get(

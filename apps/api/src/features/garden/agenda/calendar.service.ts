@@ -12,6 +12,7 @@ import { requireGardenId } from '../../access/garden-access';
 import { getPlannedGardenDay } from './planning.service';
 import { listWateringProjections } from './projection.service';
 import { TaskEntity } from './task.entity';
+import { listRepeatProjections } from './repeat.service';
 
 export async function listCalendarDays(
   context: AppContext,
@@ -35,12 +36,14 @@ export async function listCalendarDays(
     ])
     .getRawMany<{ date: string; type: TaskType }>();
   const projections = await listWateringProjections(context, actor, { from, to });
+  const repeats = (await listRepeatProjections(context, actor, { from, to })).items;
 
-  const dates = new Set([...marks, ...projections.items].map(({ date }) => date));
+  const dates = new Set([...marks, ...repeats, ...projections.items].map(({ date }) => date));
   return createSinglePage(
     [...dates].sort().map((date) => ({
       date,
       taskTypes: marks.filter((mark) => mark.date === date).map((mark) => mark.type),
+      repeatTypes: repeats.filter((repeat) => repeat.date === date).map((repeat) => repeat.type),
       hasProjection: projections.items.some((projection) => projection.date === date),
     })),
   );

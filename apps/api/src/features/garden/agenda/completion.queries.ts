@@ -4,7 +4,10 @@ import type { EntityManager } from 'typeorm';
 import { matchAnyId, queryPreparedRows } from '../../../database/prepared-query';
 import type { TaskEntity } from './task.entity';
 
-type CompletableTask = Pick<TaskEntity, 'id' | 'gardenId' | 'plantId' | 'type' | 'origin'>;
+export type CompletableTask = Pick<
+  TaskEntity,
+  'id' | 'gardenId' | 'plantId' | 'type' | 'origin' | 'seriesId'
+>;
 
 /** The batch's tasks that are not done, with at most one watering of a plant on `date`. */
 export async function findCompletableTasks(
@@ -16,7 +19,7 @@ export async function findCompletableTasks(
   const tasks = await queryPreparedRows<CompletableTask>(
     database,
     `SELECT DISTINCT ON (CASE WHEN type = 'water' THEN "plantId" ELSE id END)
-       id, "gardenId", "plantId", type, origin
+       id, "gardenId", "plantId", type, origin, "seriesId"
      FROM (
        SELECT * FROM tasks WHERE id = ${matchAnyId('$1')} AND state <> 'done'
        UNION ALL

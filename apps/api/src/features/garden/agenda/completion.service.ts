@@ -6,7 +6,7 @@ import {
   type TaskBatchInput,
   type TaskBatchResult,
 } from '@plotling/contract';
-import { Any, IsNull } from 'typeorm';
+import { Any, IsNull, Not } from 'typeorm';
 import type { Actor, AppContext } from '../../../context';
 import { ApiError, createNotFoundError } from '../../../lib/api-error';
 import { clamp } from '../../../lib/clamp';
@@ -18,7 +18,9 @@ import { getTaskBatch } from './task-list.service';
 import { TaskEntity } from './task.entity';
 import { TASK_RULES } from './planner/task-rules';
 import { cancelObsoleteTasks } from './task.queries';
-import { findCompletableTasks, saveCompletions } from './completion.queries';
+import { findCompletableTasks, saveCompletions, type CompletableTask } from './completion.queries';
+import { applyPlantEffects, revertPlantEffects } from './plant-effects.service';
+import { scheduleRepeats } from './repeat.service';
 
 const MAX_BACKDATING_MS = 7 * MS_PER_DAY;
 
@@ -41,7 +43,7 @@ export async function completeTasks(
 
     const subjectIds = tasks.map((task) => task.id);
     const kindMetrics = tasks.flatMap((task) => TASK_RULES[getTaskKind(task)].badgeMetric ?? []);
-    await markTasksDone(transaction, day, subjectIds, completedAt);
+    await markTasksDone(transaction, day, tasks, completedAt);
     await awardPoints(transaction, actor, {
       action: 'task',
       subjectIds,
@@ -54,12 +56,20 @@ export async function completeTasks(
 
 /** Awards no points. Call it inside `runWithReplan`. */
 export async function markTasksDone(
-  { database }: AppContext,
+  context: AppContext,
   day: GardenDay,
-  taskIds: string[],
+  tasks: CompletableTask[],
   completedAt: Date,
 ): Promise<void> {
-  await saveCompletions(database, taskIds, completedAt, getLocalDate(completedAt, day.timeZone));
+  const taskIds = tasks.map((task) => task.id);
+  await saveCompletions(
+    context.database,
+    taskIds,
+    completedAt,
+    getLocalDate(completedAt, day.timeZone),
+  );
+  await applyPlantEffects(context, day, tasks);
+  if (tasks.some((task) => task.seriesId)) await scheduleRepeats(context, day, taskIds);
 }
 
 /** Takes no points back. Call it inside `runWithReplan`. */
@@ -75,6 +85,7 @@ export async function markTasksOpen(
     { id: Any(logEntryIds) },
     { state: 'cancelled', completedAt: null },
   );
+  await revertPlantEffects(context, day, tasks);
   await reopenTasks(context, day.gardenId, tasks);
   await cancelObsoleteTasks(
     context.database,
@@ -136,18 +147,23 @@ export async function undoCompletions(
   return getTaskBatch(context, actor, input.taskIds);
 }
 
-/** A plan key has one open task, so the earliest of `tasks` replaces those that followed it. */
+/** A plan key or a series has one open task, so the earliest of `tasks` replaces those after it. */
 async function reopenTasks({ database }: AppContext, gardenId: string, tasks: TaskEntity[]) {
-  const planKeys = new Set<string>();
+  const keys = new Set<string>();
   const successorIds: string[] = [];
-  for (const { id, planKey } of tasks) {
-    if (planKey === null) continue;
-    if (planKeys.has(planKey)) successorIds.push(id);
-    planKeys.add(planKey);
+  for (const { id, planKey, seriesId } of tasks) {
+    const key = planKey ?? seriesId;
+    if (key === null) continue;
+    if (keys.has(key)) successorIds.push(id);
+    keys.add(key);
   }
 
+  const seriesIds = tasks.flatMap((task) => task.seriesId ?? []);
   await database.delete(TaskEntity, { id: Any(successorIds) });
-  await database.delete(TaskEntity, { gardenId, planKey: Any([...planKeys]), closedOn: IsNull() });
+  await database.delete(TaskEntity, { gardenId, planKey: Any([...keys]), closedOn: IsNull() });
+  if (seriesIds.length > 0) {
+    await database.delete(TaskEntity, { gardenId, seriesId: Any(seriesIds), state: Not('done') });
+  }
   await database.update(
     TaskEntity,
     { id: Any(tasks.map((task) => task.id)) },

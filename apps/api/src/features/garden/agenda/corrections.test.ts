@@ -148,7 +148,9 @@ describe('watering log', () => {
 
     const { items } = await gardener.get('/agenda/calendar?from=2027-05-01&to=2027-05-31');
 
-    expect(items).toEqual([{ date: '2027-05-08', taskTypes: ['water'], hasProjection: false }]);
+    expect(items).toEqual([
+      { date: '2027-05-08', taskTypes: ['water'], repeatTypes: [], hasProjection: false },
+    ]);
   });
 });
 

@@ -1,4 +1,4 @@
-import type { DailyForecast, SoilType } from '@plotling/contract';
+import type { DailyForecast, OptionalKind, SoilType } from '@plotling/contract';
 import type { EntityManager } from 'typeorm';
 import { queryPreparedRows } from '../../../database/prepared-query';
 import type { GardenClimate, GardenSite } from '../../knowledge/climate/climate.rules';
@@ -27,11 +27,14 @@ export const GARDEN_PLAN_TABLES = `gardens
 export interface GardenDayRow extends GardenPlanRow, GardenSite {
   name: string;
   ownerId: string;
+  disabledKinds: OptionalKind[];
+  upkeepStartsOn: string | null;
   days: DailyForecast[] | null;
 }
 
 export const GARDEN_DAY_COLUMNS = `${GARDEN_PLAN_COLUMNS}, gardens.name, gardens."ownerId",
-  gardens.lng, gardens."elevationM", forecasts.days`;
+  gardens.lng, gardens."elevationM", gardens."disabledKinds", gardens."upkeepStartsOn",
+  forecasts.days`;
 
 export async function findGardenDayRow(
   database: EntityManager,

@@ -9,10 +9,11 @@ import { findGardenDayRow, type GardenDayRow, type GardenPlanRow } from './garde
  * Increment when a replan stores something new. A plan that another release wrote, before or
  * during an upgrade, then has another fingerprint and is replanned.
  */
-const PLAN_VERSION = 4;
+const PLAN_VERSION = 6;
 
 /** A garden with its local date and forecast at this moment. */
-export interface GardenDay extends GardenDate {
+export interface GardenDay
+  extends GardenDate, Pick<GardenDayRow, 'disabledKinds' | 'upkeepStartsOn'> {
   gardenId: string;
   gardenName: string;
   ownerId: string;
@@ -48,6 +49,8 @@ export function toGardenDay(row: GardenDayRow, now: Date): GardenDay {
       elevationM: row.elevationM,
       climateZone: row.climateZone,
     },
+    disabledKinds: row.disabledKinds,
+    upkeepStartsOn: row.upkeepStartsOn,
     today,
     utcOffsetMinutes,
     forecast: usableDays.filter((day) => day.date >= today),

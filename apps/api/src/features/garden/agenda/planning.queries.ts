@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { getTaskRank, HOME_TASK_LIMIT, LIVING_STATUSES, TASK_KINDS } from '@plotling/contract';
+import {
+  getTaskRank,
+  HOME_TASK_LIMIT,
+  LIVING_STATUSES,
+  TASK_KINDS,
+  type TaskType,
+} from '@plotling/contract';
 import { Any, IsNull, LessThan, LessThanOrEqual, type EntityManager } from 'typeorm';
 import { createNotFoundError } from '../../../lib/api-error';
 import { findCareSheet } from '../../knowledge/species/species-catalog';
@@ -17,10 +23,13 @@ import type {
 import { getCurrentInterval } from './planner/watering/interval.rules';
 import { TaskEntity } from './task.entity';
 
+function selectLastDoneOn(type: TaskType): string {
+  return `(SELECT max("closedOn") FROM tasks
+    WHERE "plantId" = plants.id AND type = '${type}' AND state = 'done')`;
+}
+
 /** SQL for the last watering date of a row of `plants`. */
-export const LAST_WATERED_ON = `GREATEST(plants."reportedWateredOn", (
-  SELECT max("closedOn") FROM tasks WHERE "plantId" = plants.id AND type = 'water' AND state = 'done'
-))`;
+export const LAST_WATERED_ON = `GREATEST(plants."reportedWateredOn", ${selectLastDoneOn('water')})`;
 
 /** A `dryingPeriod` lasts until a check shows no worsening. `$3` holds the problem codes. */
 const DRYING_PERIOD = `(
@@ -74,7 +83,8 @@ export async function loadPlannerPlants(
     `SELECT id, "gardenId", "speciesName", exposure, "isInGround", "wateringEveryDays", "addedOn",
        "potSize", "isEstablished", "hasCustomInterval",
        "plantedOn", ${LAST_WATERED_ON} AS "lastWateredOn", ${DRYING_PERIOD} AS "dryingPeriod",
-       last_skip.*
+       "careSettings", "summerExposure", ${selectLastDoneOn('repot')} AS "lastRepottedOn",
+       ${selectLastDoneOn('divide')} AS "lastDividedOn", last_skip.*
      FROM plants LEFT JOIN LATERAL (
        SELECT "closedOn" AS "lastSkippedOn",
          CASE WHEN "skipReason" = 'rain expected' THEN "forecastValue" END AS "lastSkipForecastMm"
@@ -136,6 +146,8 @@ export async function loadPlannerInput(
     today,
     climate,
     forecast,
+    disabledKinds: day.disabledKinds,
+    upkeepStartsOn: day.upkeepStartsOn,
     soil: await loadGardenSoil(database, day),
     plants: await loadPlannerPlants(database, gardenId, plantIds),
     openTasks: tasks.filter((task) => task.closedOn === null),
@@ -212,6 +224,7 @@ export async function savePlanChanges(
        "moistUntil" = EXCLUDED."moistUntil",
        "intervalDueOn" = EXCLUDED."intervalDueOn",
        "intervalDays" = EXCLUDED."intervalDays",
+       repeat = EXCLUDED.repeat,
        "windowEndsOn" = EXCLUDED."windowEndsOn",
        "frostPlantIds" = EXCLUDED."frostPlantIds"`,
     [JSON.stringify(rows)],

@@ -1,4 +1,4 @@
-import { addDays, getTaskTiming, LIMITS, type Reminder, type Reminders } from '@plotling/contract';
+import { addDays, hasTaskWindow, LIMITS, type Reminder, type Reminders } from '@plotling/contract';
 import { getInstantAtHour, getLocalDate } from '../../../lib/local-time';
 import type { TaskEntity } from './task.entity';
 
@@ -8,7 +8,7 @@ export interface ReminderInput {
   reminderHour: number;
   /** Open tasks that are not skipped. */
   tasks: Pick<TaskEntity, 'id' | 'title' | 'type' | 'origin' | 'dueOn' | 'remindAt'>[];
-  /** Dates of projected waterings, so that digests continue while the app stays closed. */
+  /** Dates of projected waterings and repeats, so that digests continue while the app stays closed. */
   projectedDates: string[];
 }
 
@@ -40,8 +40,7 @@ function planDigests({
   const firstDate = hasHourPassed ? today : addDays(today, -1);
   for (const date of [firstDate, addDays(firstDate, 1)]) {
     // Work left undone is in the next digest too, but a window is announced only once.
-    if (tasks.some((task) => task.dueOn < date && getTaskTiming(task) !== 'window'))
-      dates.add(date);
+    if (tasks.some((task) => task.dueOn < date && !hasTaskWindow(task))) dates.add(date);
   }
 
   return [...dates]

@@ -1,6 +1,7 @@
 import type { Task } from '@plotling/contract';
 import { Check, Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
 import { TimestampColumn } from '../../../database/columns';
+import type { RepeatSchedule } from './repeat.rules';
 
 @Entity('tasks')
 @Index(['gardenId', 'closedOn', 'dueOn'])
@@ -52,6 +53,17 @@ export class TaskEntity {
 
   @Column('text', { nullable: true })
   title!: string | null;
+
+  /** The zone of a custom task that has no plant. */
+  @Column('text', { nullable: true })
+  ownZone!: string | null;
+
+  @Column('jsonb', { nullable: true })
+  repeat!: RepeatSchedule | null;
+
+  /** Shared by the occurrences of a custom task that repeats, of which one is open. */
+  @Column('uuid', { nullable: true })
+  seriesId!: string | null;
 
   @Column('date')
   dueOn!: string;

@@ -1,9 +1,12 @@
-import type { Language, PlantSummary, Task } from '@plotling/contract';
+import type { Language, PlantSummary, Task, TaskType } from '@plotling/contract';
 import type { AppContext } from '../../../context';
 import { toPlantSummary } from '../../knowledge/species/plant-summary';
 import { findCareSheet } from '../../knowledge/species/species-catalog';
 import { getProblemName } from '../../knowledge/problems/problem-catalog';
+import { findTaskGuideId } from './task-guide.rules';
 import { findPlantSummaryRows, type TaskRow } from './task.queries';
+
+const HANDLING_TYPES = new Set<TaskType>(['prune', 'divide', 'lift', 'remove']);
 
 export async function presentTasks(
   context: AppContext,
@@ -40,6 +43,10 @@ function toTask(
     type: task.type,
     origin: task.origin,
     title: task.title,
+    zone: task.ownZone,
+    repeat: task.repeat,
+    guideId: findTaskGuideId(task, sheet),
+    contactHazard: (HANDLING_TYPES.has(task.type) && sheet?.contactHazard) || null,
     problem: task.problemCode && getProblemName(task.problemCode, language),
     dueOn: task.dueOn,
     skipReason: task.skipReason,

@@ -1,5 +1,11 @@
 // Hot reads, and the joins with `plants` and `diagnoses`, whose features import this one.
-import { addDays, LIVING_STATUSES, TASK_LIST_DAYS, type TaskQuery } from '@plotling/contract';
+import {
+  addDays,
+  LIVING_STATUSES,
+  TASK_LIST_DAYS,
+  type Planting,
+  type TaskQuery,
+} from '@plotling/contract';
 import type { EntityManager } from 'typeorm';
 import { matchAnyId, queryPreparedRows } from '../../../database/prepared-query';
 import { PLANT_SUMMARY_COLUMNS, type PlantSummaryRow } from '../../knowledge/species/plant-summary';
@@ -10,10 +16,18 @@ import type { TaskEntity } from './task.entity';
 type SortKey = [date: string, id: string];
 
 type InternalColumn =
-  'diagnosisId' | 'planKey' | 'snoozedUntil' | 'snoozedFrom' | 'intervalDueOn' | 'intervalDays';
+  | 'diagnosisId'
+  | 'seriesId'
+  | 'planKey'
+  | 'snoozedUntil'
+  | 'snoozedFrom'
+  | 'intervalDueOn'
+  | 'intervalDays';
 
 /** The plant's columns are null if `plantId` is. */
-export type TaskRow = Omit<TaskEntity, InternalColumn> & Omit<PlantSummaryRow, 'id'>;
+export type TaskRow = Omit<TaskEntity, InternalColumn> &
+  Omit<PlantSummaryRow, 'id'> &
+  Pick<Planting, 'exposure' | 'isInGround'>;
 
 /** Selects a `TaskRow` for each row of `source`: the table `tasks`, or a subquery of it. */
 function selectTaskRows(source: string): string {
@@ -21,7 +35,8 @@ function selectTaskRows(source: string): string {
     SELECT tasks.id, tasks."gardenId", "plantId", type, origin, title, "dueOn", state, "closedOn",
       "skipReason", "weatherTag", "forecastValue", "missedRain", "moistUntil", "windowEndsOn",
       "wateringReason", "wateringCycle",
-      "problemCode", "frostPlantIds", "remindAt", "completedAt",
+      "problemCode", "frostPlantIds", "remindAt", "completedAt", "ownZone", repeat,
+      exposure, "isInGround",
       "speciesName", "customName", zone, status, "isWorsening", "wateringEveryDays"
     FROM ${source} tasks LEFT JOIN plants ON plants.id = "plantId"`;
 }

@@ -42,6 +42,8 @@ export async function createCustomTask(
       gardenId: day.gardenId,
       plantId: input.plantId ?? null,
       title: input.title,
+      ownZone: input.plantId ? null : input.zone,
+      ...(input.repeat && { repeat: { ...input.repeat, startsOn: input.dueOn }, seriesId: id }),
       dueOn: input.dueOn,
       remindAt: input.remindAt ? new Date(input.remindAt) : null,
     };
@@ -70,6 +72,15 @@ export async function updateCustomTask(
       Object.assign(changes, moveTask(task, dueOn, actor), NO_SNOOZE);
     }
     if (remindAt !== undefined) changes.remindAt = remindAt === null ? null : new Date(remindAt);
+    if (input.plantId !== undefined || input.zone !== undefined) {
+      if (input.plantId) await assertLivingPlants(transaction, day.gardenId, [input.plantId]);
+      changes.plantId = input.plantId ?? null;
+      changes.ownZone = input.plantId ? null : (input.zone ?? null);
+      scope.addTasks([{ ...task, ...changes }]);
+      // The trigger records one plant for each update, and the former plant's list changes too.
+      await transaction.database.update(TaskEntity, { id }, { plantId: null });
+    }
+    Object.assign(changes, getRepeatChanges(task, input));
     await transaction.database.update(TaskEntity, { id }, changes);
   });
   return getTask(context, actor, id);
@@ -169,8 +180,17 @@ export async function listDoneTaskIds(
   return tasks.map((task) => task.id);
 }
 
+/** A new interval or date restarts the schedule from that date. */
+function getRepeatChanges(task: TaskEntity, input: UpdateTaskInput): Partial<TaskEntity> {
+  const { repeat = task.repeat, dueOn = task.dueOn } = input;
+  const isSameInterval = repeat?.unit === task.repeat?.unit && repeat?.every === task.repeat?.every;
+  if (isSameInterval && dueOn === task.dueOn) return {};
+  if (!repeat) return { repeat: null };
+  return { repeat: { ...repeat, startsOn: dueOn }, seriesId: task.seriesId ?? task.id };
+}
+
 /** The reminder keeps its time of day. */
-function moveTask(task: TaskEntity, dueOn: string, { timeZone }: Actor) {
+export function moveTask(task: TaskEntity, dueOn: string, { timeZone }: { timeZone: string }) {
   const shiftDays = countDaysBetween(task.dueOn, dueOn);
   return { dueOn, remindAt: task.remindAt && addLocalDays(task.remindAt, shiftDays, timeZone) };
 }

@@ -1,6 +1,7 @@
 import {
   DEFAULT_WATERING_WEEKDAYS,
   type ClimateZone,
+  type OptionalKind,
   type SoilType,
   type Visibility,
 } from '@plotling/contract';
@@ -67,6 +68,14 @@ export class GardenEntity {
   /** Of the nearest town. Null for a garden that 0.2.0 placed: `findNearestTown` has it. */
   @Column('smallint', { nullable: true })
   elevationM!: number | null;
+
+  /** Kinds of task that no plant gets. */
+  @Column('text', { array: true, default: [] })
+  disabledKinds!: OptionalKind[];
+
+  /** For a garden from before feeding, mulching and the like were planned: the day of that upgrade. */
+  @Column('date', { nullable: true })
+  upkeepStartsOn!: string | null;
 
   @Column('text')
   weatherCell!: string;

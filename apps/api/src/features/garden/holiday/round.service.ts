@@ -153,14 +153,13 @@ async function completeRoundTasks(
       type,
       origin,
       dueOn: day.today,
+      seriesId: null,
     }));
   await context.database.insert(TaskEntity, copies);
-  const doneIds = [...copies, ...tasks.filter((task) => getTaskTiming(task) !== 'window')].map(
-    (task) => task.id,
-  );
+  const doneTasks = [...copies, ...tasks.filter((task) => getTaskTiming(task) !== 'window')];
 
-  await markTasksDone(context, day, doneIds, completedAt);
-  const completions = doneIds.map((taskId) => ({ taskId, linkId, completedAt }));
+  await markTasksDone(context, day, doneTasks, completedAt);
+  const completions = doneTasks.map(({ id }) => ({ taskId: id, linkId, completedAt }));
   await context.database.upsert(HolidayCompletionEntity, completions, ['taskId']);
   return tasks;
 }

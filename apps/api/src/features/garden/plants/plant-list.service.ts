@@ -14,11 +14,13 @@ import type { Actor, AppContext } from '../../../context';
 import { createPage, decodeCursor } from '../../../database/keyset';
 import { createNotFoundError } from '../../../lib/api-error';
 import { getLocalDate } from '../../../lib/local-time';
+import type { GardenDay } from '../agenda/garden-day';
 import { getPlannedGardenDay } from '../agenda/planning.service';
 import { findChangedPlants } from '../agenda/plant-revision.queries';
 import { listClosedTasks } from '../agenda/task-list.service';
 import { getLinkExpiry } from '../../account/media/media-links';
 import { signSelectedPhoto } from '../../account/media/photo-selection';
+import { getLifeStage } from '../../knowledge/climate/life-stage.rules';
 import { toPlantSummary } from '../../knowledge/species/plant-summary';
 import { findCareSheet, getCommonName } from '../../knowledge/species/species-catalog';
 import { requireGardenId } from '../../access/garden-access';
@@ -33,11 +35,11 @@ export async function listPlants(
   actor: Actor,
   query: PageQuery,
 ): Promise<Page<Plant>> {
-  const { gardenId } = await getPlannedGardenDay(context, requireGardenId(actor));
+  const day = await getPlannedGardenDay(context, requireGardenId(actor));
   const sortKey = decodeCursor(query.cursor, sortKeySchema);
-  const rows = await findPlantPageRows(context.database, gardenId, query.limit + 1, sortKey);
+  const rows = await findPlantPageRows(context.database, day.gardenId, query.limit + 1, sortKey);
   const page = createPage(rows, query.limit, (row) => [row.createdAt.toISOString(), row.id]);
-  return { ...page, items: presentPlants(context, actor, page.items) };
+  return { ...page, items: presentPlants(context, actor, day, page.items) };
 }
 
 /** The changes to `listPlants`. A token ends when the photo links are renewed. */
@@ -46,15 +48,15 @@ export async function listPlantChanges(
   actor: Actor,
   { syncToken }: ChangesQuery,
 ): Promise<ListChanges<Plant>> {
-  const { gardenId } = await getPlannedGardenDay(context, requireGardenId(actor));
+  const day = await getPlannedGardenDay(context, requireGardenId(actor));
   const changes = await findChangedPlants(
     context,
     actor,
     syncToken,
     String(getLinkExpiry(context)),
   );
-  const rows = await findPlantRows(context.database, gardenId, changes.changedPlantIds);
-  return { ...changes, items: presentPlants(context, actor, rows) };
+  const rows = await findPlantRows(context.database, day.gardenId, changes.changedPlantIds);
+  return { ...changes, items: presentPlants(context, actor, day, rows) };
 }
 
 /** In the order of `plantIds`; ids that are not the actor's plants are left out. */
@@ -63,9 +65,9 @@ export async function findPlants(
   actor: Actor,
   plantIds: string[],
 ): Promise<Plant[]> {
-  const { gardenId } = await getPlannedGardenDay(context, requireGardenId(actor));
-  const rows = await findPlantRows(context.database, gardenId, plantIds);
-  return presentPlants(context, actor, rows);
+  const day = await getPlannedGardenDay(context, requireGardenId(actor));
+  const rows = await findPlantRows(context.database, day.gardenId, plantIds);
+  return presentPlants(context, actor, day, rows);
 }
 
 export async function getPlant(context: AppContext, actor: Actor, id: string): Promise<Plant> {
@@ -94,7 +96,12 @@ export async function listPlantHistory(
   return listClosedTasks(context, actor, plant.id, query);
 }
 
-function presentPlants(context: AppContext, actor: Actor, rows: PlantRow[]): Plant[] {
+function presentPlants(
+  context: AppContext,
+  actor: Actor,
+  day: GardenDay,
+  rows: PlantRow[],
+): Plant[] {
   const today = getLocalDate(context.clock.now(), actor.timeZone);
   return rows.map((row) => ({
     gardenId: row.gardenId,
@@ -114,7 +121,18 @@ function presentPlants(context: AppContext, actor: Actor, rows: PlantRow[]): Pla
     nextWateringOn: row.nextWateringOn,
     ...toPlantSummary(row, actor.language),
     hasCareSheet: findCareSheet(row.speciesName) !== undefined,
+    lifeStage: getRowLifeStage(row, day),
     photo: row.photo && signSelectedPhoto(context, row.photo),
     createdAt: row.createdAt.toISOString(),
   }));
+}
+
+function getRowLifeStage(row: PlantRow, { climate, today }: GardenDay) {
+  const { exposure, summerExposure, careSettings, addedOn, plantedOn } = row;
+  const careSheet = findCareSheet(row.speciesName);
+  return getLifeStage(
+    { careSheet, exposure, summerExposure, careSettings, addedOn, plantedOn },
+    climate,
+    today,
+  );
 }

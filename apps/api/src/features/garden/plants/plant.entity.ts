@@ -1,4 +1,4 @@
-import type { Exposure, PlantStatus, PotSize, Season } from '@plotling/contract';
+import type { Exposure, PlantCareSettings, PlantStatus, PotSize, Season } from '@plotling/contract';
 import { Check, Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
 import { TimestampColumn } from '../../../database/columns';
 
@@ -35,6 +35,13 @@ export class PlantEntity {
 
   @Column('text', { default: 'open' })
   exposure!: Exposure;
+
+  /** The exposure to return to, while the plant is indoors or in storage for the winter. */
+  @Column('text', { nullable: true })
+  summerExposure!: Exposure | null;
+
+  @Column('jsonb', { default: {} })
+  careSettings!: PlantCareSettings;
 
   @Column('boolean', { default: false })
   isInGround!: boolean;

@@ -26,6 +26,7 @@ export const LATEST_PHOTO_ID: SqlExpression<string | null> = `(
 const SELECT_PLANT_ROWS = `
   SELECT ${PLANT_SUMMARY_COLUMNS}, "gardenId", variety, exposure, "plantedOn", "addedOn", "createdAt",
     "isInGround", "potSize", "isEstablished", "hasCustomInterval",
+    "summerExposure", "careSettings",
     ${LAST_WATERED_ON} AS "lastWateredOn",
     (SELECT "dueOn" FROM tasks WHERE ${IS_NEXT_WATERING}) AS "nextWateringOn",
     ${selectPhoto(LATEST_PHOTO_ID)} AS photo

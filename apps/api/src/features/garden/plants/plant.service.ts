@@ -67,6 +67,7 @@ export async function updatePlant(
       const { speciesName, variety } = input;
       Object.assign(changes, resolveSpeciesColumns({ speciesName, variety }, actor.language));
     }
+    if (input.exposure && input.exposure !== plant.exposure) changes.summerExposure = null;
     if (input.lastWateredOn) {
       await setLastWatering(transaction, actor, day, {
         plantId: plant.id,

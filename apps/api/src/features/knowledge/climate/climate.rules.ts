@@ -9,6 +9,7 @@ const MIN_SEASONAL_HIGHLAND_LATITUDE = 10;
 const MAX_NEAR_TROPICAL_LATITUDE = 26;
 /** Sydney has a Mediterranean winter; Milan, in the same zone, does not. */
 const MAX_MILD_SUBTROPICAL_LATITUDE = 35;
+const MIN_SNOW_LATITUDE = 43;
 const MIN_COLD_LATITUDE = 55;
 const MIN_COLD_OCEANIC_LATITUDE = 59;
 
@@ -57,6 +58,19 @@ export function getSeason(date: string, climate: GardenClimate): Season {
   if (month >= 6 && month <= 8) return 'summer';
   if (month >= 9 && month <= 11) return 'autumn';
   return 'winter';
+}
+
+/** The winter scenery has snow, so a garden with mild winters keeps its autumn until spring. */
+export function getScenerySeason(date: string, climate: GardenClimate): Season {
+  const region = getWindowRegion(climate);
+  if (region === 'tropical') return 'summer';
+  const season = getSeason(date, climate);
+  const isMild =
+    region === 'mediterranean' ||
+    (region === null &&
+      climate.climateZone !== 'continental' &&
+      Math.abs(climate.lat) < MIN_SNOW_LATITUDE);
+  return season === 'winter' && isMild ? 'autumn' : season;
 }
 
 /** Null for a temperate garden, to which the care sheets' own months apply. */

@@ -4,6 +4,7 @@ import { getWindowRegion, hasSeasons, type GardenSite } from './climate.rules';
 import frostModel from './frost-model.json';
 import { computeFrostPredictors, selectFrostModel } from './frost-predictors';
 import type { DatePeriod } from './garden-windows.rules';
+import { createSiteCache } from './site-cache';
 
 /** Days are days of a northern year. A frost is an air minimum of 0 °C or less. */
 export type FrostEstimate = Record<keyof typeof frostModel.europe, number>;
@@ -29,10 +30,15 @@ const MIDWINTER_DAYS_PER_DEGREE = 9;
 const HARD_WINTER_MARGIN_C = 2;
 const COLD_PERIOD_HALF_DAYS = { min: 30, max: 145 };
 
-const estimatesBySite = new WeakMap<GardenSite, FrostEstimate>();
+const getCachedEstimate = createSiteCache<FrostEstimate>();
+const getCachedWinter = createSiteCache<Winter | null>();
 
 /** The winter whose middle is nearest to `date`, or null in a garden without one. */
 export function findNearestWinter(site: GardenSite, date: string): Winter | null {
+  return getCachedWinter(site, date, () => computeNearestWinter(site, date));
+}
+
+function computeNearestWinter(site: GardenSite, date: string): Winter | null {
   if (!hasSeasons(site) || getWindowRegion(site) === 'tropical') return null;
   const estimate = getFrostEstimate(site);
   const midwinterOn =
@@ -99,11 +105,8 @@ export function computeFrostEstimate(
 }
 
 function getFrostEstimate(site: GardenSite): FrostEstimate {
-  let estimate = estimatesBySite.get(site);
-  if (!estimate) {
-    const model = selectFrostModel(site);
-    estimate = computeFrostEstimate(computeFrostPredictors(model, site), frostModel[model]);
-    estimatesBySite.set(site, estimate);
-  }
-  return estimate;
+  const model = selectFrostModel(site);
+  return getCachedEstimate(site, model, () =>
+    computeFrostEstimate(computeFrostPredictors(model, site), frostModel[model]),
+  );
 }

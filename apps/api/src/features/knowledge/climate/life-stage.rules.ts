@@ -18,6 +18,7 @@ import {
   type WindowPeriod,
   type WindowTopic,
 } from './garden-windows.rules';
+import { createSiteCache } from './site-cache';
 
 export interface GardenPlant {
   careSheet: CareSheet | undefined;
@@ -42,11 +43,15 @@ const MIN_PICKING_DAYS = 21;
 const DAYS_FROM_HARVEST_TO_END = 7;
 /** A tender crop whose harvest ends this close to the first frost stands until that frost. */
 const MAX_DAYS_UNTIL_FROST = 50;
+/** Where the coldest night is milder than this, a killing frost has no usual date. */
+const RELIABLE_FROST_C = -3;
 /** An unheated greenhouse or a roof keeps off the first frosts. */
 const COVER_DELAY_DAYS = 14;
 /** Leaves fall after the first frost, and buds break before the last. */
 const LEAF_FALL_DAYS = 14;
 const BUD_BREAK_DAYS = 21;
+
+const getCachedCropEnd = createSiteCache<CropEnd | null>();
 
 export function getLifeStage(plant: GardenPlant, site: GardenSite, date: string): LifeStage {
   if (plant.plantedOn && plant.plantedOn > date) return 'planned';
@@ -84,8 +89,9 @@ export function getPlantWindows(
 }
 
 /** Whether the plant ends after one season. Indoors nothing ends it but the gardener. */
-export function isSingleSeasonCrop({ careSheet, exposure }: GardenPlant): boolean {
-  return careSheet?.overwintering === 'clear' && exposure !== 'indoor';
+export function isSingleSeasonCrop({ careSheet, exposure, careSettings }: GardenPlant): boolean {
+  if (careSheet?.overwintering !== 'clear' || exposure === 'indoor') return false;
+  return !careSettings?.disabledKinds?.includes('clear');
 }
 
 /** The one harvest or flowering of a single-season crop. It follows the planting date, if known. */
@@ -122,9 +128,19 @@ export function findCropPeriod(
 /** Null for a plant that lives on, or whose end cannot be told. */
 export function findCropEnd(plant: GardenPlant, site: GardenSite): CropEnd | null {
   if (!isSingleSeasonCrop(plant)) return null;
+  const { careSheet, exposure, addedOn, plantedOn, careSettings } = plant;
+  const key = JSON.stringify([careSheet?.speciesName, exposure, addedOn, plantedOn, careSettings]);
+  return getCachedCropEnd(site, key, () => computeCropEnd(plant, site));
+}
+
+function computeCropEnd(plant: GardenPlant, site: GardenSite): CropEnd | null {
   const end = estimateCropEnd(plant, site);
-  const confirmedUntil = plant.careSettings?.skippedUntil?.clear;
-  return end && confirmedUntil && confirmedUntil > end.endsOn
+  // The gardener saw it growing when adding it, and when answering "It's still growing".
+  const confirmedUntil = getLaterDate(
+    addDays(plant.addedOn, DAYS_FROM_HARVEST_TO_END),
+    plant.careSettings?.skippedUntil?.clear ?? plant.addedOn,
+  );
+  return end && confirmedUntil > end.endsOn
     ? { endsOn: confirmedUntil, isEndedByFrost: false }
     : end;
 }
@@ -142,7 +158,9 @@ function estimateCropEnd(plant: GardenPlant, site: GardenSite): CropEnd | null {
 function findKillingFrostDate(plant: GardenPlant, site: GardenSite): string | undefined {
   if (!plant.careSheet || plant.careSheet.minTempC < 0) return undefined;
   const startedOn = plant.plantedOn ?? plant.addedOn;
-  const firstFrostOn = findNextWinter(site, startedOn)?.frost?.firstOn;
+  const winter = findNextWinter(site, startedOn);
+  if (!winter || winter.minC > RELIABLE_FROST_C) return undefined;
+  const firstFrostOn = winter.frost?.firstOn;
   // A tender plant that was started after the first frost is meant for the next season.
   const frostOn =
     firstFrostOn && firstFrostOn < startedOn ? addDays(firstFrostOn, 365) : firstFrostOn;

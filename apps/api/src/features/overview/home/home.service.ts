@@ -3,6 +3,7 @@ import type { Actor, AppContext } from '../../../context';
 import { getPlannedGardenDay } from '../../garden/agenda/planning.service';
 import { listFeed } from '../../community/posts/post.queries';
 import { presentTasks } from '../../garden/agenda/task.presenter';
+import { getScenerySeason } from '../../knowledge/climate/climate.rules';
 import { toPlantSummary } from '../../knowledge/species/plant-summary';
 import { loadHome } from './home.queries';
 
@@ -15,6 +16,7 @@ export async function getHome(context: AppContext, actor: Actor): Promise<HomeWi
     today: day.today,
     utcOffsetMinutes: day.utcOffsetMinutes,
     gardenName: day.gardenName,
+    scenerySeason: getScenerySeason(day.today, day.climate),
     weather: day.forecast.find((forecast) => forecast.date === day.today) ?? null,
     score: score.score,
     pointsToday: score.pointsToday,

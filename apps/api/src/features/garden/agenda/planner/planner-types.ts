@@ -2,6 +2,9 @@ import {
   TASK_KINDS,
   type CareSheet,
   type DailyForecast,
+  type Exposure,
+  type OptionalKind,
+  type PlantCareSettings,
   type Planting,
   type SoilType,
   type Task,
@@ -9,6 +12,7 @@ import {
 } from '@plotling/contract';
 import type { WeatherDay } from '../../../../adapters/weather/weather-client';
 import type { GardenSite } from '../../../knowledge/climate/climate.rules';
+import type { RepeatSchedule } from '../repeat.rules';
 
 export interface PlannerPlant extends Planting {
   id: string;
@@ -23,6 +27,10 @@ export interface PlannerPlant extends Planting {
   /** Set while a diagnosis says to let the soil dry. */
   dryingPeriod?: { problemCode: string; startsOn: string; endsOn: string } | null;
   careSheet: CareSheet | undefined;
+  careSettings?: PlantCareSettings;
+  summerExposure?: Exposure | null;
+  lastRepottedOn?: string | null;
+  lastDividedOn?: string | null;
 }
 
 export interface PlannedTask extends Pick<
@@ -44,6 +52,7 @@ export interface PlannedTask extends Pick<
   planKey: string | null;
   problemCode: string | null;
   frostPlantIds: string[] | null;
+  repeat: RepeatSchedule | null;
   intervalDueOn: string | null;
   intervalDays: number | null;
 }
@@ -71,6 +80,9 @@ export interface PlannerInput {
   forecast: DailyForecast[];
   /** Without it, waterings follow only their interval and the forecast. */
   soil?: GardenSoil;
+  /** Switched off for the whole garden. */
+  disabledKinds?: OptionalKind[];
+  upkeepStartsOn?: string | null;
   /** Living plants only. */
   plants: PlannerPlant[];
   openTasks: StoredTask[];
@@ -108,6 +120,7 @@ export function createPendingTask(
     intervalDays: null,
     windowEndsOn: null,
     frostPlantIds: null,
+    repeat: null,
     ...fields,
   };
 }

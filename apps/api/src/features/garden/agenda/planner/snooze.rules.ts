@@ -1,4 +1,4 @@
-import { getLaterDate, getTaskKind, getTaskTiming } from '@plotling/contract';
+import { getLaterDate, getTaskKind, hasTaskWindow } from '@plotling/contract';
 import type { PlannedTask, PlannerInput } from './planner-types';
 
 type SnoozeInput = Pick<PlannerInput, 'today' | 'openTasks'>;
@@ -28,9 +28,7 @@ export function findOutlastingSnoozes(
   { today, openTasks }: SnoozeInput,
 ): PlannedTask[] {
   return openTasks
-    .filter(
-      (task) => task.snoozedUntil && task.snoozedUntil >= today && getTaskTiming(task) === 'window',
-    )
+    .filter((task) => task.snoozedUntil && task.snoozedUntil >= today && hasTaskWindow(task))
     .filter((task) => {
       const successors = plannedTasks.filter(
         (planned) => planned.plantId === task.plantId && getTaskKind(planned) === getTaskKind(task),
