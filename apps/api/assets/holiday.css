@@ -35,12 +35,61 @@ nav a[aria-current='date'] {
   background: #e8f5e9;
   color: var(--primary);
 }
-.zone-heading {
-  display: flex;
+section {
+  margin-bottom: 10px;
+  padding: 0 10px;
+  border: 1.5px solid var(--border);
+  border-radius: 18px;
+  background: var(--card);
+}
+section.finished {
+  background: #f3f4ec;
+  color: var(--secondary);
+}
+section > form {
+  border-top: 1.5px solid var(--border);
+}
+summary {
+  display: grid;
+  grid-template-columns: auto 1fr auto;
   align-items: center;
-  justify-content: space-between;
-  gap: 12px;
-  min-height: 44px;
+  gap: 2px 10px;
+  padding: 14px 6px;
+  cursor: pointer;
+}
+summary::-webkit-details-marker {
+  display: none;
+}
+summary::after {
+  grid-area: 1 / 3;
+  width: 8px;
+  height: 8px;
+  border: solid var(--secondary);
+  border-width: 0 2px 2px 0;
+  content: '';
+  transform: rotate(45deg);
+}
+[open] > summary::after {
+  transform: rotate(225deg);
+}
+.count {
+  justify-self: start;
+  padding: 0 10px;
+  border-radius: 12px;
+  background: #e8f5e9;
+  color: var(--primary);
+  font-weight: bold;
+}
+.names {
+  grid-column: 1 / -1;
+  overflow: hidden;
+  color: var(--secondary);
+  font-size: 0.875rem;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+[open] .names {
+  display: none;
 }
 h2 {
   margin: 0;
@@ -118,7 +167,7 @@ nav a:active {
   opacity: 0.6;
 }
 .complete-all {
-  padding: 0 8px;
+  width: 100%;
   font-weight: bold;
 }
 [role='checkbox'] {

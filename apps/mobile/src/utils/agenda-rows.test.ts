@@ -27,6 +27,34 @@ test('groups a day by zone, after the tasks without one', () => {
   expect(listRowKeys(tasks)).toEqual([TODAY, 'b', `${TODAY}/Bed`, 'a', 'c']);
 });
 
+const createWaterings = (count, zone, overrides = {}) =>
+  Array.from({ length: count }, (_, index) => ({
+    id: `${zone}-${index}`,
+    type: 'water',
+    origin: 'interval',
+    dueOn: TODAY,
+    plant: { zone },
+    ...overrides,
+  }));
+
+test.each([
+  ["a zone's waterings", createWaterings(2, 'Bed'), ['round']],
+  ['three waterings without a zone', createWaterings(3, null), ['task', 'task', 'task']],
+  ['four waterings without a zone', createWaterings(4, null), ['round']],
+  [
+    "a zone's due and skipped waterings",
+    [...createWaterings(2, 'Bed'), ...createWaterings(2, 'Bed', { skipReason: 'rain expected' })],
+    ['zone', 'round', 'round'],
+  ],
+  [
+    "a zone's prune tasks",
+    createWaterings(2, 'Bed', { type: 'prune', origin: 'season' }),
+    ['zone', 'task', 'task'],
+  ],
+])('gives the row types of %s', (_name, tasks, expected) => {
+  expect(buildAgendaRows(tasks, TODAY).map((row) => row.type)).toEqual(['day', ...expected]);
+});
+
 test('sorts an accented name with its base letter', () => {
   const tasks = [
     { id: 'a', dueOn: TODAY, title: 'Zucchini' },

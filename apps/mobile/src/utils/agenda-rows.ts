@@ -1,9 +1,11 @@
 import { getLaterDate, getTaskRank, padNumbers, type Task } from '@plotling/contract';
+import { groupIntoRounds, groupTasks, type RoundEntry, type TaskEntry } from './task-rounds';
 
 export type AgendaRow =
   | { type: 'day'; key: string; date: string; tasks: Task[] }
   | { type: 'zone'; key: string; date: string; zone: string; tasks: Task[] }
-  | { type: 'task'; key: string; task: Task };
+  | RoundEntry
+  | TaskEntry;
 
 /** Overdue tasks are listed under today. A task that was done today stays where it was ticked. */
 function getListedDate(task: Task, today: string): string {
@@ -12,7 +14,7 @@ function getListedDate(task: Task, today: string): string {
 }
 
 /** The order is independent of state, so that a row does not move when it is completed. */
-function sortTasks(tasks: Task[]): Task[] {
+export function sortTasks(tasks: Task[]): Task[] {
   return tasks
     .map((task) => {
       const name = task.title ?? task.plant?.commonName;
@@ -26,29 +28,21 @@ function sortTasks(tasks: Task[]): Task[] {
     .map(({ task }) => task);
 }
 
-function groupTasks(tasks: Task[], getKey: (task: Task) => string): Map<string, Task[]> {
-  const groups = new Map<string, Task[]>();
-  for (const task of tasks) {
-    const key = getKey(task);
-    const group = groups.get(key) ?? [];
-    group.push(task);
-    groups.set(key, group);
-  }
-  return groups;
-}
-
 export function groupTasksByDate(tasks: Task[], today: string): Map<string, Task[]> {
   return groupTasks(tasks, (task) => getListedDate(task, today));
 }
 
-/** The day's heading, its tasks without a zone, then each zone's heading and tasks. */
+/** The day's heading, the rows that need no zone heading, then each other zone's heading and rows. */
 export function buildDayRows(date: string, tasks: Task[]): AgendaRow[] {
-  const rows: AgendaRow[] = [{ type: 'day', key: date, date, tasks }];
+  const firstRows: AgendaRow[] = [{ type: 'day', key: date, date, tasks }];
+  const zoneRows: AgendaRow[] = [];
   for (const [zone, zoneTasks] of groupTasks(sortTasks(tasks), (task) => task.plant?.zone ?? '')) {
-    if (zone) rows.push({ type: 'zone', key: `${date}/${zone}`, date, zone, tasks: zoneTasks });
-    for (const task of zoneTasks) rows.push({ type: 'task', key: task.id, task });
+    const rows = groupIntoRounds(zoneTasks, date);
+    // A single row names its zone itself.
+    if (!zone || rows.length === 1) firstRows.push(...rows);
+    else zoneRows.push({ type: 'zone', key: `${date}/${zone}`, date, zone, tasks: zoneTasks }, ...rows);
   }
-  return rows;
+  return [...firstRows, ...zoneRows];
 }
 
 /** The rows of every day from `today` on that has tasks. */

@@ -44,14 +44,20 @@ export function TaskSummary({ task, text, today, maxDetailLines }: TaskSummaryPr
             {text.detail}
           </AppText>
         </View>
-        <View style={styles.reasons}>
-          {text.reasons.map((reason) => (
-            <AppText key={reason.text} variant="label" color={reason.color ?? 'secondary'}>
-              {reason.text}
-            </AppText>
-          ))}
-        </View>
+        <TaskReasons reasons={text.reasons} />
       </View>
+    </View>
+  );
+}
+
+export function TaskReasons({ reasons }: Pick<TaskText, 'reasons'>) {
+  return (
+    <View style={styles.reasons}>
+      {reasons.map((reason) => (
+        <AppText key={reason.text} variant="label" color={reason.color ?? 'secondary'}>
+          {reason.text}
+        </AppText>
+      ))}
     </View>
   );
 }

@@ -5,12 +5,14 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { Button, EmptyState, QueryList } from '../../components';
 import type { QueryState } from '../../components/QueryView';
 import { spotImages } from '../../constants/art';
+import { useOpenRounds } from '../../hooks/agenda/useOpenRounds';
 import { useTasks } from '../../hooks/queries/agenda';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { findLockedTaskIds } from '../../utils/task-state';
 import type { AgendaRow } from '../../utils/agenda-rows';
 import { DayHeading } from './DayHeading';
 import { styles } from './styles/AgendaScreen.styles';
+import { RoundRow } from '../../components/agenda/RoundRow';
 import { TaskRow } from '../../components/agenda/TaskRow';
 import { ZoneHeading } from './ZoneHeading';
 
@@ -29,13 +31,21 @@ export function AgendaList({ query, rows, today, header, footer, ref }: AgendaLi
     () => findLockedTaskIds(upcomingTasks ?? [], today),
     [today, upcomingTasks],
   );
+  const { entries, openKeys, toggleRound } = useOpenRounds(rows);
 
   const renderRow = useCallback(
     ({ item: row }: { item: AgendaRow }) => {
       if (row.type === 'task') {
         return (
           <View style={styles.row}>
-            <TaskRow task={row.task} today={today} isLocked={lockedIds.has(row.task.id)} />
+            <TaskRow task={row.task} today={today} isLocked={lockedIds.has(row.task.id)} isInRound={row.isInRound} />
+          </View>
+        );
+      }
+      if (row.type === 'round') {
+        return (
+          <View style={styles.row}>
+            <RoundRow round={row} today={today} isExpanded={openKeys.includes(row.key)} lockedIds={lockedIds} onPress={toggleRound} />
           </View>
         );
       }
@@ -46,14 +56,14 @@ export function AgendaList({ query, rows, today, header, footer, ref }: AgendaLi
         <ZoneHeading zone={row.zone} date={row.date} tasks={tasks} today={today} />
       );
     },
-    [lockedIds, today],
+    [lockedIds, openKeys, today, toggleRound],
   );
 
   return (
     <QueryList
       ref={ref}
       query={query}
-      items={rows}
+      items={entries}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
       renderItem={renderRow}

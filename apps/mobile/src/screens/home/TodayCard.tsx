@@ -4,16 +4,22 @@ import { View } from 'react-native';
 import { AppText, Button, Card, Tag } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useGardenToday } from '../../hooks/useGardenToday';
+import { useOpenRounds } from '../../hooks/agenda/useOpenRounds';
+import { RoundRow } from '../../components/agenda/RoundRow';
 import { TaskRow } from '../../components/agenda/TaskRow';
 import { WeatherCredit } from '../../components/agenda/WeatherCredit';
 import { styles } from '../../components/home/styles/TodayCard.styles';
 import { useTodayTasks } from './useTodayTasks';
 
+/** Home is not a virtualized list, so the rest of a larger round is in the agenda. */
+const MAX_ROUND_TASK_COUNT = 30;
+
 export function TodayCard({ home }: { home: Home }) {
   const { t } = useTranslation(['home', 'plants']);
   const navigation = useAppNavigation();
   const today = useGardenToday();
-  const { tasks, dueTaskCount, retainTask } = useTodayTasks(home, today);
+  const { entries: closedEntries, dueTaskCount, retainTasks } = useTodayTasks(home, today);
+  const { entries, openKeys, toggleRound } = useOpenRounds(closedEntries, MAX_ROUND_TASK_COUNT);
   const hasPlants = home.plantCount > 0;
 
   return (
@@ -46,9 +52,13 @@ export function TodayCard({ home }: { home: Home }) {
         </AppText>
       )}
 
-      {tasks.map((task) => (
-        <TaskRow key={task.id} task={task} today={today} onToggle={retainTask} />
-      ))}
+      {entries.map((entry) =>
+        entry.type === 'round' ? (
+          <RoundRow key={entry.key} round={entry} today={today} isExpanded={openKeys.includes(entry.key)} onPress={toggleRound} onToggle={retainTasks} />
+        ) : (
+          <TaskRow key={entry.key} task={entry.task} today={today} isInRound={entry.isInRound} onToggle={retainTasks} />
+        ),
+      )}
       {dueTaskCount > HOME_TASK_LIMIT && (
         <Button
           variant="plain"

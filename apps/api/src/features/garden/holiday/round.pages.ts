@@ -11,6 +11,9 @@ interface RoundView extends Round {
   translate: Translate;
 }
 
+/** A longer round shows each zone as one row that opens. */
+const MAX_EXPANDED_ITEM_COUNT = 5;
+
 const HEAD = html`<link rel="stylesheet" href="/assets/holiday.css" />
   <meta name="robots" content="noindex, nofollow" />`;
 
@@ -96,14 +99,22 @@ function renderZone(zone: string, items: RoundItem[], anchor: string, view: Roun
   const openItems = items.filter((item) => item.state === 'open');
   const canCompleteAll = view.date === view.today && openItems.length > 1;
   const button = html`<button class="complete-all">${view.translate('completeAll')}</button>`;
-  return html`<section id="${anchor}">
-    <div class="zone-heading">
-      <h2 dir="auto">${zone || view.translate('noZone')}</h2>
-      ${canCompleteAll ? renderForm('complete', openItems, anchor, button, view) : null}
-    </div>
-    <ul>
-      ${items.map((item, index) => renderItem(item, `${anchor}-${index}`, view))}
-    </ul>
+  const isStarted = openItems.length > 0 && items.some((item) => item.state === 'done');
+  const isExpanded = isStarted || view.items.length <= MAX_EXPANDED_ITEM_COUNT;
+  const names = [...new Set(items.map(joinPlantNames))].join(', ');
+  const isFinished = openItems.length === 0;
+  return html`<section id="${anchor}" class="${isFinished ? 'finished' : 'open'}">
+    <details ${isExpanded ? 'open' : null}>
+      <summary>
+        <h2 dir="auto">${zone || view.translate('noZone')}</h2>
+        ${isFinished ? null : html`<span class="count">${String(openItems.length)}</span>`}
+        <span class="names" dir="auto">${names}</span>
+      </summary>
+      <ul>
+        ${items.map((item, index) => renderItem(item, `${anchor}-${index}`, view))}
+      </ul>
+    </details>
+    ${canCompleteAll ? renderForm('complete', openItems, anchor, button, view) : null}
   </section>`;
 }
 

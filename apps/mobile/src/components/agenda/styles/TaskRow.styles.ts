@@ -9,6 +9,7 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   mutedRow: { borderColor: colors.divider, backgroundColor: colors.muted },
+  nestedRow: { marginLeft: spacing.gutter },
   controls: { flexDirection: 'row' },
   summary: { flex: 1, justifyContent: 'center', padding: spacing.md, paddingRight: 0 },
   actions: { minWidth: spacing.md, alignItems: 'center' },
