@@ -34,7 +34,7 @@ test('ticking a zone completes only the tasks in it', async () => {
 
   await Promise.all([
     page.waitForResponse('**/tasks/complete'),
-    pressButton(page, 'Tick all: Bed'),
+    page.getByRole('checkbox', { name: 'Water: Bed' }).click(),
   ]);
 
   const doneTasks = (await listTasks(gardener)).filter((task) => task.state === 'done');

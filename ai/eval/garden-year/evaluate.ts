@@ -51,6 +51,12 @@ export async function evaluateGardenYear(dataDirectory: string): Promise<Measure
       measurements.push({ name, unit, value: measure(year), target });
     }
   }
+  const datedLeeds = { ...getScenario(dataDirectory, 'leeds'), hasPlantingDates: true };
+  measurements.push({
+    name: 'Leeds with planting dates: waterings',
+    unit: 'count',
+    value: countWaterings(await simulateGardenYear(datedLeeds)),
+  });
   return [...measurements, await evaluateSoilReplayDryDays(dataDirectory)];
 }
 

@@ -34,6 +34,17 @@ test('a reopened watering makes its plant due again', () => {
   expect(applyWateringToPlant(plant, OPEN_TASK).nextWateringOn).toBe(TODAY);
 });
 
+test.each([
+  [['2027-06-13'], { intervalDays: 4, weekdays: [3, 7], maxShiftDays: 1, endsOn: null }],
+  [[], null],
+])('a queued watering is followed by %j with the cycle %j', (expectedDates, wateringCycle) => {
+  const watering = { ...OPEN_TASK, wateringCycle, plant: { id: 'fern', wateringEveryDays: 4 } };
+
+  const [, ...nextWaterings] = applyQueueToTasks([watering], createQueue('complete'));
+
+  expect(nextWaterings.map((task) => task.dueOn)).toEqual(expectedDates);
+});
+
 describe('after a queued watering of a 2-day plant', () => {
   const watering = { ...OPEN_TASK, plant: { id: 'fern', wateringEveryDays: 2 } };
   const [, nextWatering] = applyQueueToTasks([watering], createQueue('complete'));

@@ -27,6 +27,7 @@ export function createNextWatering(task: Task): Task | null {
   if (type !== 'water' || !plant || !completedOn) return null;
   const dueOn = findNextDueDate(task, plant);
   if (!dueOn || dueOn > addDays(completedOn, TASK_LIST_DAYS)) return null;
+  const isDueBySoil = Boolean(task.wateringReason && task.moistUntil);
   return {
     ...task,
     id: `${ID_PREFIX}${plant.id}/${completedOn}`,
@@ -35,9 +36,9 @@ export function createNextWatering(task: Task): Task | null {
     problem: null,
     weatherTag: null,
     forecastValue: null,
-    moistUntil: null,
+    moistUntil: isDueBySoil ? dueOn : null,
     missedRain: null,
-    wateringReason: null,
+    wateringReason: isDueBySoil ? 'soilMoist' : null,
     completedAt: null,
     completedOn: null,
   };

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText, Icon, Sprite, Tag, Touchable } from '..';
 import { spotImages } from '../../constants/art';
 import { TASK_TYPE_IMAGES } from '../../constants/task-appearances';
@@ -11,7 +11,7 @@ import { styles } from './styles/RoundRow.styles';
 import { styles as rowStyles } from './styles/TaskRow.styles';
 import { styles as summaryStyles } from './styles/TaskSummary.styles';
 import { TaskCheckbox } from './TaskCheckbox';
-import { TaskReasons } from './TaskSummary';
+import { MAX_FONT_SCALE_WITH_SPRITE, SPRITE_SIZE, TaskReasons } from './TaskSummary';
 
 /** More would not fit in two lines. */
 const MAX_NAME_COUNT = 20;
@@ -30,6 +30,7 @@ interface RoundRowProps {
 export function RoundRow({ round, today, isExpanded, lockedIds, onPress, onToggle }: RoundRowProps) {
   const { t } = useTranslation('agenda');
   const { formatNumber } = useFormatters();
+  const { fontScale } = useWindowDimensions();
   const { tasks } = round;
   const [{ type, plant }] = tasks;
   const { reasons } = useTaskText(createRoundSummary(round), today);
@@ -46,19 +47,21 @@ export function RoundRow({ round, today, isExpanded, lockedIds, onPress, onToggl
         onPress={() => onPress(round.key)}
         style={[rowStyles.summary, summaryStyles.summary]}
       >
-        <View style={openCount === 0 && summaryStyles.mutedSprite}>
-          <Sprite source={type === 'water' ? spotImages.wateringCan : TASK_TYPE_IMAGES[type]} size={48} />
-        </View>
+        {fontScale <= MAX_FONT_SCALE_WITH_SPRITE && (
+          <View style={openCount === 0 && summaryStyles.mutedSprite}>
+            <Sprite source={type === 'water' ? spotImages.wateringCan : TASK_TYPE_IMAGES[type]} size={SPRITE_SIZE} />
+            {openCount > 0 && (
+              <View style={styles.count}>
+                <Tag tone={type === 'water' ? 'water' : 'leaf'} label={formatNumber(openCount)} />
+              </View>
+            )}
+          </View>
+        )}
         <View style={summaryStyles.texts}>
           <View style={styles.heading}>
             <AppText variant="bodyStrong" color={openCount > 0 ? 'text' : 'secondary'} style={styles.title}>
               {title}
             </AppText>
-            {openCount > 0 && (
-              <View>
-                <Tag tone={type === 'water' ? 'water' : 'leaf'} label={formatNumber(openCount)} />
-              </View>
-            )}
             <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="secondary" />
           </View>
           <AppText variant="caption" color="secondary" numberOfLines={2}>

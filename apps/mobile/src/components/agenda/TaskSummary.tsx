@@ -7,9 +7,9 @@ import { isTaskOpen } from '../../utils/task-state';
 import { styles } from './styles/TaskSummary.styles';
 import type { TaskText } from '../../hooks/agenda/useTaskText';
 
-const SPRITE_SIZE = 48;
+export const SPRITE_SIZE = 48;
 /** Larger text needs the sprite's width, or a long name breaks within a word. */
-const MAX_FONT_SCALE_WITH_SPRITE = 1.5;
+export const MAX_FONT_SCALE_WITH_SPRITE = 1.5;
 
 interface TaskSummaryProps {
   task: Task;

@@ -1,11 +1,12 @@
 import { expect, test } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   fillField,
   findText,
   openTab,
   pickDate,
   pressButton,
+  pressRole,
   selectOption,
 } from '../../../../../test/native/actions';
 import { openApp, server, setOffline } from '../../../../../test/native/app-suite';
@@ -33,6 +34,7 @@ test('adds a plant as free text, with its interval and last watering', async () 
   const gardener = await searchByName('Zzyzx');
 
   await pressButton(/^Add “Zzyzx”/);
+  await selectOption('My own interval');
   await pressButton('Increase');
   await pickDate(/^Last watered/, new Date(2027, 5, 6));
   await pressButton('Add to garden');
@@ -49,6 +51,27 @@ test("preselects the care sheet's exposure", async () => {
   await pressButton(/Dracaena trifasciata/);
 
   expect(await screen.findByRole('radio', { name: 'Indoors' })).toBeChecked();
+});
+
+test('a small pot shows its shorter interval', async () => {
+  await searchByName('Lavandula');
+  await pressButton(/^Lavender\W+Lavandula\b/);
+
+  await selectOption('In a pot');
+  await selectOption('Small');
+
+  expect(await findText(/^Every 3 days/)).toBeOnTheScreen();
+});
+
+test("a room's round on Home opens to its plants, which can be completed singly", async () => {
+  const gardener = await server.createGardener();
+  for (const commonName of ['Fern', 'Ivy']) await addPlant(gardener, { commonName, zone: 'Hall' });
+  await openApp(gardener);
+
+  await pressButton(/Water: Hall/);
+  await pressRole('checkbox', 'Water: Fern');
+
+  await waitFor(async () => expect((await gardener.get('/home')).dueTaskCount).toBe(1));
 });
 
 test('offers no free text for the exact name of a care sheet', async () => {

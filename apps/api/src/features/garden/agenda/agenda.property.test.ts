@@ -22,6 +22,12 @@ import { getPlannedGardenDay } from './planning.service';
 const server = await startSuiteServer();
 const seed = 20270610;
 const TODAY = '2027-06-10';
+const DRY_MONTH = Array.from({ length: 30 }, (_, index) => ({
+  date: addDays(TODAY, index - 30),
+  precipMm: 0,
+  maxC: 25,
+  minC: 14,
+}));
 
 const createNullableInteger = (min, max) => fc.option(fc.integer({ min, max }));
 const pastDate = fc.integer({ min: -40, max: 0 }).map((offset) => addDays(TODAY, offset));
@@ -41,6 +47,9 @@ test('replanning twice changes nothing', () => {
     id: fc.uuid(),
     exposure: fc.constantFrom(...EXPOSURES),
     wateringEveryDays: fc.integer({ min: 1, max: 30 }),
+    hasCustomInterval: fc.boolean(),
+    isInGround: fc.boolean(),
+    isEstablished: fc.boolean(),
     addedOn: pastDate,
     lastWateredOn: fc.option(pastDate),
     lastSkippedOn: fc.option(pastDate),
@@ -57,7 +66,14 @@ test('replanning twice changes nothing', () => {
 
   fc.assert(
     fc.property(garden, (generated) => {
-      const input = { ...generated, today: TODAY, openTasks: [], doneTasks: [] };
+      const soil = {
+        soilType: 'sandy',
+        soilAwareWatering: true,
+        wateringWeekdays: [3, 7],
+        weatherSeries: [...DRY_MONTH, ...generated.forecast],
+        fetchedOn: TODAY,
+      };
+      const input = { ...generated, soil, today: TODAY, openTasks: [], doneTasks: [] };
       const openTasks = planAgenda(input).map((task) => ({
         ...task,
         id: task.planKey,

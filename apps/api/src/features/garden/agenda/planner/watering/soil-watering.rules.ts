@@ -9,6 +9,7 @@ import {
   isAwaitingFirstWatering,
   type PlannedWatering,
 } from './interval.rules';
+import { findLastSoakingDate } from './past-rain.rules';
 
 /** Null: the plant needs no watering. */
 type SoilAdjuster = (
@@ -17,8 +18,9 @@ type SoilAdjuster = (
   stored: StoredTask | undefined,
 ) => PlannedTask | null;
 
-/** Field figures would keep garlic and onions wetter than a gardener wants them. */
+/** Of the summer interval. Field figures alone would keep garlic and onions too wet. */
 const MIN_INTERVAL_SHARE = 0.5;
+const WET_SURFACE_DAYS = 3;
 /** The balance counts no forecast rain, so a drought further ahead is too uncertain to list. */
 const DROUGHT_NOTICE_DAYS = 3;
 /** No drought starts within a weather outage this short. */
@@ -62,14 +64,15 @@ function planSoilWatering(
   // Default crop figures would overwater a drought-tolerant plant, so its interval is a minimum.
   const canAdvance = isListedCrop(plant.careSheet);
   const { intervalDays } = watering.wateringCycle;
-  const minIntervalDays = canAdvance ? Math.ceil(intervalDays * MIN_INTERVAL_SHARE) : intervalDays;
+  const summerDays = plant.careSheet?.wateringDays.summer ?? intervalDays;
+  const minIntervalDays = canAdvance ? Math.ceil(summerDays * MIN_INTERVAL_SHARE) : intervalDays;
   const wateringCycle = createRoundCycle(Math.max(minIntervalDays, dryingDays), plant, input);
   if (!canAdvance && moistUntil <= watering.dueOn) return { ...watering, wateringCycle };
 
   const earliestDate = canAdvance ? addDaysToLastWatering(plant, minIntervalDays) : watering.dueOn;
   const dryOn = getLaterDate(earliestDate, moistUntil);
   const roundDate = findRoundDate(dryOn, wateringCycle, 'earlier');
-  const dueOn = roundDate >= getLaterDate(earliestDate, input.today) ? roundDate : dryOn;
+  const dueOn = roundDate >= getLaterDate(earliestDate, getFirstRoundDate(input)) ? roundDate : dryOn;
   const soilReason = dryOn < watering.dueOn ? 'soilDry' : 'soilMoist';
   return {
     ...recordInterval(watering),
@@ -78,6 +81,12 @@ function planSoilWatering(
     wateringReason: dueOn < dryOn ? 'round' : soilReason,
     wateringCycle,
   };
+}
+
+/** Just after heavy rain, a watering that can wait is not advanced to a round. */
+function getFirstRoundDate(input: PlannerInput): string {
+  const soakedOn = findLastSoakingDate(input);
+  return soakedOn ? getLaterDate(input.today, addDays(soakedOn, WET_SURFACE_DAYS + 1)) : input.today;
 }
 
 /** An established plant can wait for the next round, and no further watering is projected. */
