@@ -51,16 +51,10 @@ export async function evaluateGardenYear(dataDirectory: string): Promise<Measure
       measurements.push({ name, unit, value: measure(year), target });
     }
   }
-  const datedLeeds = { ...getScenario(dataDirectory, 'leeds'), hasPlantingDates: true };
-  measurements.push({
-    name: 'Leeds with planting dates: waterings',
-    unit: 'count',
-    value: countWaterings(await simulateGardenYear(datedLeeds)),
-  });
   return [...measurements, await evaluateSoilReplayDryDays(dataDirectory)];
 }
 
-/** The same gardens under the other years of their weather series. */
+/** The same gardens under the other years of their weather series, and with planting dates. */
 export async function evaluateOtherGardenYears(dataDirectory: string): Promise<Measurement[]> {
   const measurements: Measurement[] = [];
   for (const [garden, figures] of FIGURES) {
@@ -78,6 +72,12 @@ export async function evaluateOtherGardenYears(dataDirectory: string): Promise<M
       );
     }
   }
+  const datedLeeds = { ...getScenario(dataDirectory, 'leeds'), hasPlantingDates: true };
+  measurements.push({
+    name: 'Leeds with planting dates: waterings',
+    unit: 'count',
+    value: countWaterings(await simulateGardenYear(datedLeeds)),
+  });
   return measurements;
 }
 

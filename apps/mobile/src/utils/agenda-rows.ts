@@ -1,5 +1,6 @@
 import { getLaterDate, getTaskRank, padNumbers, type Task } from '@plotling/contract';
 import { groupIntoRounds, groupTasks, type RoundEntry, type TaskEntry } from './task-rounds';
+import { getTaskZone } from './task-state';
 
 export type AgendaRow =
   | { type: 'day'; key: string; date: string; tasks: Task[] }
@@ -18,7 +19,7 @@ export function sortTasks(tasks: Task[]): Task[] {
   return tasks
     .map((task) => {
       const name = task.title ?? task.plant?.commonName;
-      const sortKey = [padNumbers(task.plant?.zone ?? ''), getTaskRank(task), name, task.id].join(
+      const sortKey = [padNumbers(getTaskZone(task) ?? ''), getTaskRank(task), name, task.id].join(
         '\n',
       );
       // NFD sorts an accented letter with its base letter.
@@ -36,11 +37,15 @@ export function groupTasksByDate(tasks: Task[], today: string): Map<string, Task
 export function buildDayRows(date: string, tasks: Task[]): AgendaRow[] {
   const firstRows: AgendaRow[] = [{ type: 'day', key: date, date, tasks }];
   const zoneRows: AgendaRow[] = [];
-  for (const [zone, zoneTasks] of groupTasks(sortTasks(tasks), (task) => task.plant?.zone ?? '')) {
+  for (const [zone, zoneTasks] of groupTasks(sortTasks(tasks), (task) => getTaskZone(task) ?? '')) {
     const rows = groupIntoRounds(zoneTasks, date);
     // A single row names its zone itself.
     if (!zone || rows.length === 1) firstRows.push(...rows);
-    else zoneRows.push({ type: 'zone', key: `${date}/${zone}`, date, zone, tasks: zoneTasks }, ...rows);
+    else
+      zoneRows.push(
+        { type: 'zone', key: `${date}/${zone}`, date, zone, tasks: zoneTasks },
+        ...rows,
+      );
   }
   return [...firstRows, ...zoneRows];
 }

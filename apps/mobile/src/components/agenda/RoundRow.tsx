@@ -27,7 +27,14 @@ interface RoundRowProps {
 }
 
 /** A zone's tasks of one kind as one row. The list shows them below it while it is expanded. */
-export function RoundRow({ round, today, isExpanded, lockedIds, onPress, onToggle }: RoundRowProps) {
+export function RoundRow({
+  round,
+  today,
+  isExpanded,
+  lockedIds,
+  onPress,
+  onToggle,
+}: RoundRowProps) {
   const { t } = useTranslation('agenda');
   const { formatNumber } = useFormatters();
   const { fontScale } = useWindowDimensions();
@@ -49,7 +56,10 @@ export function RoundRow({ round, today, isExpanded, lockedIds, onPress, onToggl
       >
         {fontScale <= MAX_FONT_SCALE_WITH_SPRITE && (
           <View style={openCount === 0 && summaryStyles.mutedSprite}>
-            <Sprite source={type === 'water' ? spotImages.wateringCan : TASK_TYPE_IMAGES[type]} size={SPRITE_SIZE} />
+            <Sprite
+              source={type === 'water' ? spotImages.wateringCan : TASK_TYPE_IMAGES[type]}
+              size={SPRITE_SIZE}
+            />
             {openCount > 0 && (
               <View style={styles.count}>
                 <Tag tone={type === 'water' ? 'water' : 'leaf'} label={formatNumber(openCount)} />
@@ -59,7 +69,11 @@ export function RoundRow({ round, today, isExpanded, lockedIds, onPress, onToggl
         )}
         <View style={summaryStyles.texts}>
           <View style={styles.heading}>
-            <AppText variant="bodyStrong" color={openCount > 0 ? 'text' : 'secondary'} style={styles.title}>
+            <AppText
+              variant="bodyStrong"
+              color={openCount > 0 ? 'text' : 'secondary'}
+              style={styles.title}
+            >
               {title}
             </AppText>
             <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="secondary" />

@@ -24,7 +24,13 @@ interface TaskRowProps {
   onToggle?(taskIds: string[]): void;
 }
 
-export const TaskRow = memo(function TaskRow({ task, today, isLocked, isInRound, onToggle }: TaskRowProps) {
+export const TaskRow = memo(function TaskRow({
+  task,
+  today,
+  isLocked,
+  isInRound,
+  onToggle,
+}: TaskRowProps) {
   const { t } = useTranslation('agenda');
   const navigation = useAppNavigation();
   const text = useTaskText(task, today);
@@ -50,7 +56,12 @@ export const TaskRow = memo(function TaskRow({ task, today, isLocked, isInRound,
         </Touchable>
         <View style={styles.actions}>
           {!isLocked && !isAnsweredElsewhere && (
-            <TaskCheckbox label={`${text.action}: ${text.subject}`} tasks={[task]} today={today} onToggle={onToggle} />
+            <TaskCheckbox
+              label={`${text.action}: ${text.subject}`}
+              tasks={[task]}
+              today={today}
+              onToggle={onToggle}
+            />
           )}
           {targetPlantId !== null && task.state !== 'done' && (
             <IconButton

@@ -12,7 +12,9 @@ export function useOpenRounds<Entry extends { type: string }>(
 ) {
   const [openKeys, setOpenKeys] = useState<string[]>([]);
   const toggleRound = useCallback((key: string) => {
-    setOpenKeys((keys) => (keys.includes(key) ? keys.filter((other) => other !== key) : [...keys, key]));
+    setOpenKeys((keys) =>
+      keys.includes(key) ? keys.filter((other) => other !== key) : [...keys, key],
+    );
   }, []);
 
   const entries = useMemo(

@@ -38,14 +38,25 @@ export function AgendaList({ query, rows, today, header, footer, ref }: AgendaLi
       if (row.type === 'task') {
         return (
           <View style={styles.row}>
-            <TaskRow task={row.task} today={today} isLocked={lockedIds.has(row.task.id)} isInRound={row.isInRound} />
+            <TaskRow
+              task={row.task}
+              today={today}
+              isLocked={lockedIds.has(row.task.id)}
+              isInRound={row.isInRound}
+            />
           </View>
         );
       }
       if (row.type === 'round') {
         return (
           <View style={styles.row}>
-            <RoundRow round={row} today={today} isExpanded={openKeys.includes(row.key)} lockedIds={lockedIds} onPress={toggleRound} />
+            <RoundRow
+              round={row}
+              today={today}
+              isExpanded={openKeys.includes(row.key)}
+              lockedIds={lockedIds}
+              onPress={toggleRound}
+            />
           </View>
         );
       }

@@ -54,9 +54,22 @@ export function TodayCard({ home }: { home: Home }) {
 
       {entries.map((entry) =>
         entry.type === 'round' ? (
-          <RoundRow key={entry.key} round={entry} today={today} isExpanded={openKeys.includes(entry.key)} onPress={toggleRound} onToggle={retainTasks} />
+          <RoundRow
+            key={entry.key}
+            round={entry}
+            today={today}
+            isExpanded={openKeys.includes(entry.key)}
+            onPress={toggleRound}
+            onToggle={retainTasks}
+          />
         ) : (
-          <TaskRow key={entry.key} task={entry.task} today={today} isInRound={entry.isInRound} onToggle={retainTasks} />
+          <TaskRow
+            key={entry.key}
+            task={entry.task}
+            today={today}
+            isInRound={entry.isInRound}
+            onToggle={retainTasks}
+          />
         ),
       )}
       {dueTaskCount > HOME_TASK_LIMIT && (

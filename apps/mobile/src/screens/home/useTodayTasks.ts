@@ -17,7 +17,10 @@ export function useTodayTasks(home: Home, today: string) {
   const queue = useCompletionQueue();
   const { data: allTasks } = useTasks();
   const [retainedIds, setRetainedIds] = useState(new Set<string>());
-  const retainTasks = useCallback((taskIds: string[]) => setRetainedIds((ids) => new Set([...ids, ...taskIds])), []);
+  const retainTasks = useCallback(
+    (taskIds: string[]) => setRetainedIds((ids) => new Set([...ids, ...taskIds])),
+    [],
+  );
   useFocusEffect(useCallback(() => () => setRetainedIds(new Set()), []));
 
   const knownTasks = allTasks ?? applyQueueToTasks(home.tasks, queue);

@@ -4,7 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { usePlant, usePlants, useUpdatePlant } from '../../hooks/queries/plants';
-import { useSpecies, useSpeciesSearch } from '../../hooks/queries/species';
+import { useSpecies, useSpeciesSearch, useSpeciesSelection } from '../../hooks/queries/species';
 import { activateLanguage } from '../../locales/i18n';
 import { EditPlantScreen } from './EditPlantScreen';
 
@@ -52,6 +52,7 @@ function renderEditor() {
   usePlant.mockReturnValue({ data: PLANT });
   usePlants.mockReturnValue({ data: [] });
   useSpecies.mockReturnValue({});
+  useSpeciesSelection.mockReturnValue({ mutate: (_name, { onSuccess }) => onSuccess(LILY) });
   useUpdatePlant.mockReturnValue({ mutate });
   useSpeciesSearch.mockImplementation((searchText) => ({ data: { searchText, matches: [LILY] } }));
   render(

@@ -1,5 +1,5 @@
 import { expect, test } from '@jest/globals';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   fillField,
   findText,
@@ -55,7 +55,7 @@ test("preselects the care sheet's exposure", async () => {
 
 test('a small pot shows its shorter interval', async () => {
   await searchByName('Lavandula');
-  await pressButton(/^Lavender\W+Lavandula\b/);
+  fireEvent.press(await findText('Lavender'));
 
   await selectOption('In a pot');
   await selectOption('Small');

@@ -29,7 +29,7 @@ const MAX_IGNORED_OUTAGE_DAYS = 7;
 /** Returns a function that moves a watering in open ground to the day on which the soil dries. */
 export function createSoilAdjuster(input: PlannerInput): SoilAdjuster {
   const { today, climate, soil } = input;
-  if (!soil) return (watering) => watering;
+  if (!soil || !input.plants.some((plant) => plant.isInGround)) return (watering) => watering;
   const conditions = getSoilConditions({ today, climate, soil });
   const hasRecentWeather = (soil.fetchedOn ?? '') >= addDays(today, -MAX_IGNORED_OUTAGE_DAYS);
 
@@ -72,7 +72,8 @@ function planSoilWatering(
   const earliestDate = canAdvance ? addDaysToLastWatering(plant, minIntervalDays) : watering.dueOn;
   const dryOn = getLaterDate(earliestDate, moistUntil);
   const roundDate = findRoundDate(dryOn, wateringCycle, 'earlier');
-  const dueOn = roundDate >= getLaterDate(earliestDate, getFirstRoundDate(input)) ? roundDate : dryOn;
+  const dueOn =
+    roundDate >= getLaterDate(earliestDate, getFirstRoundDate(input)) ? roundDate : dryOn;
   const soilReason = dryOn < watering.dueOn ? 'soilDry' : 'soilMoist';
   return {
     ...recordInterval(watering),
@@ -86,7 +87,9 @@ function planSoilWatering(
 /** Just after heavy rain, a watering that can wait is not advanced to a round. */
 function getFirstRoundDate(input: PlannerInput): string {
   const soakedOn = findLastSoakingDate(input);
-  return soakedOn ? getLaterDate(input.today, addDays(soakedOn, WET_SURFACE_DAYS + 1)) : input.today;
+  return soakedOn
+    ? getLaterDate(input.today, addDays(soakedOn, WET_SURFACE_DAYS + 1))
+    : input.today;
 }
 
 /** An established plant can wait for the next round, and no further watering is projected. */
