@@ -4,10 +4,10 @@ import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from '../dev/server/expo-cli';
 
 export const APP_DIRECTORY = path.resolve(import.meta.dirname, '../apps/mobile');
 
-/** Runs Expo's CLI in the app's directory, and returns its standard output. */
-export function runExpo(args: string[]): string {
+/** Runs Expo's CLI in `directory`, and returns its standard output. */
+export function runExpo(args: string[], directory = APP_DIRECTORY): string {
   return execFileSync(process.execPath, [EXPO_CLI_PATH, ...args], {
-    cwd: APP_DIRECTORY,
+    cwd: directory,
     encoding: 'utf8',
     env: {
       // The address goes into the native build, not the bundles, so any value serves here.

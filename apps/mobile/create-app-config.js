@@ -1,7 +1,11 @@
 const { readdirSync } = require('node:fs');
 const path = require('node:path');
+const { version } = require('./package.json');
 const { withStorageSize } = require('./plugins/with-storage-size');
+const { withoutUnusedCapabilities } = require('./plugins/without-unused-capabilities');
+const { PRIVACY_MANIFEST } = require('./privacy-manifest');
 
+const APPLICATION_ID = 'app.plotling.garden';
 const PAGE_COLOR = '#FAFFF0';
 const PRIMARY_COLOR = '#1F5D01';
 const SKY_COLOR = '#97C4E4';
@@ -19,6 +23,16 @@ const BLOCKED_ANDROID_PERMISSIONS = [
   'VIBRATE',
 ];
 
+/** Two digits each for minor, patch and `BUILD_REVISION`: revision 4 of 1.2.3 is 1020304. */
+function getBuildNumber() {
+  const revision = process.env.BUILD_REVISION || '0';
+  const parts = [...version.split('.'), revision];
+  if (!parts.every((part) => /^\d{1,2}$/.test(part))) {
+    throw new Error(`version ${version} and BUILD_REVISION ${revision} must consist of integers from 0 to 99`);
+  }
+  return Number(parts.map((part) => part.padStart(2, '0')).join(''));
+}
+
 /** The Expo config for an entry point in `projectDirectory` that talks to `apiUrl`. */
 function createAppConfig({ projectDirectory, apiUrl }) {
   const resolveFile = (file) => path.relative(projectDirectory, require.resolve(file));
@@ -27,7 +41,7 @@ function createAppConfig({ projectDirectory, apiUrl }) {
   return {
     name: 'Plotling',
     slug: 'plotling',
-    version: require('./package.json').version,
+    version,
     scheme: 'plotling',
     platforms: ['ios', 'android'],
     orientation: 'portrait',
@@ -38,14 +52,18 @@ function createAppConfig({ projectDirectory, apiUrl }) {
       LANGUAGES.map((language) => [language, resolveFile(`./permission-prompts/${language}.json`)]),
     ),
     ios: {
-      bundleIdentifier: 'app.plotling.garden',
+      bundleIdentifier: APPLICATION_ID,
+      buildNumber: String(getBuildNumber()),
+      appleTeamId: process.env.APPLE_TEAM_ID || undefined,
       appStoreUrl: process.env.APP_STORE_URL || undefined,
       config: { usesNonExemptEncryption: false },
       infoPlist: { CFBundleAllowMixedLocalizations: true },
+      privacyManifests: PRIVACY_MANIFEST,
     },
     android: {
-      package: 'app.plotling.garden',
-      playStoreUrl: 'https://play.google.com/store/apps/details?id=app.plotling.garden',
+      package: APPLICATION_ID,
+      versionCode: getBuildNumber(),
+      playStoreUrl: `https://play.google.com/store/apps/details?id=${APPLICATION_ID}`,
       adaptiveIcon: {
         foregroundImage: resolveFile('./assets/adaptive-icon.png'),
         backgroundColor: SKY_COLOR,
@@ -53,7 +71,10 @@ function createAppConfig({ projectDirectory, apiUrl }) {
       blockedPermissions: BLOCKED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
     },
     plugins: [
+      withoutUnusedCapabilities,
       withStorageSize,
+      // Without a scene manifest, an app built with Xcode 27 stops at launch on iOS 27.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       '@rnmapbox/maps',
       'expo-background-task',
       [
@@ -92,7 +113,8 @@ function createAppConfig({ projectDirectory, apiUrl }) {
           locationWhenInUsePermission: prompts.NSLocationWhenInUseUsageDescription,
           locationAlwaysPermission: false,
           locationAlwaysAndWhenInUsePermission: false,
-          motionUsagePermission: false,
+          // The library always links Core Motion, so App Store Connect requires this text.
+          motionUsagePermission: prompts.NSMotionUsageDescription,
         },
       ],
     ],
