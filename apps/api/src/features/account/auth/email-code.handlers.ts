@@ -15,11 +15,15 @@ export async function handleEmailForm(
   reply: FastifyReply,
   flow: EmailCodeFlow,
   { email }: z.infer<typeof emailFormSchema>,
+  onSent?: (codeId: string) => void,
 ): Promise<FastifyReply> {
   const { purpose, language } = flow;
   const ipAddress = reply.request.ip;
   const result = await sendEmailCode(context, purpose, { email, language, ipAddress });
-  if (result.status === 'sent') return sendWebPage(reply, renderCodePage(flow, result));
+  if (result.status === 'sent') {
+    onSent?.(result.codeId);
+    return sendWebPage(reply, renderCodePage(flow, result));
+  }
 
   const status = result.status === 'invalidEmail' ? 400 : ERROR_STATUS_BY_CODE[result.status];
   const page = renderEmailPage(flow, { email, errorKey: result.status });

@@ -1,5 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { emailSchema, type Language } from '@plotling/contract';
+import { MoreThan } from 'typeorm';
 import type { AppContext } from '../../../context';
 import { runInTransaction } from '../../../database/transaction';
 import { ApiError } from '../../../lib/api-error';
@@ -8,7 +9,7 @@ import { isSignatureValid, signMessage } from '../../../lib/secrets';
 import { getTranslator } from '../../../lib/translate';
 import { EmailCodeEntity } from './email-code.entity';
 
-const CODE_LIFETIME_MS = 10 * 60_000;
+export const CODE_LIFETIME_MS = 10 * 60_000;
 const MAX_ATTEMPTS = 5;
 
 // Many phones can share one IP address behind a carrier's NAT.
@@ -95,6 +96,12 @@ export function verifyEmailCode(
     await database.update(EmailCodeEntity, { id: codeId }, { attemptCount });
     return { status: 'wrongCode' };
   });
+}
+
+/** Returns the address that a code was sent to, while that code can still be entered. */
+export async function findCodeRecipient({ database, clock }: AppContext, codeId: string): Promise<string | undefined> {
+  const emailCode = await database.findOneBy(EmailCodeEntity, { id: codeId, expiresAt: MoreThan(clock.now()) });
+  return emailCode?.email;
 }
 
 export async function deleteEmailCodes({ database }: AppContext, email: string): Promise<void> {

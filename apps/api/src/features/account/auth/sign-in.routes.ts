@@ -1,6 +1,8 @@
+import cookie from '@fastify/cookie';
 import formBody from '@fastify/formbody';
 import { ERROR_STATUS_BY_CODE } from '@plotling/contract';
 import type { FastifyError } from 'fastify';
+import { z } from 'zod';
 import { reportError } from '../../../http/error-handlers';
 import type { RouteModule } from '../../../http/route-module';
 import { sendWebPage } from '../../../http/web-page';
@@ -9,19 +11,21 @@ import {
   type AuthorizationRequest,
 } from './authorization-request';
 import { authorizeWithEmailCode } from './authorization.service';
+import { findPendingCode, setPendingCodeCookie } from './pending-code-cookie';
 import {
   codeFormSchema,
   emailFormSchema,
   handleEmailForm,
   sendCodeRejection,
 } from './email-code.handlers';
-import { renderEmailPage, renderFailurePage, type EmailCodeFlow } from './email-code.pages';
+import { renderCodePage, renderEmailPage, renderFailurePage, type EmailCodeFlow } from './email-code.pages';
 
 /** The sign-in page. Each step carries the authorization request in its query. */
 export const registerSignInRoutes: RouteModule = async (router, context) => {
   const querystring = createAuthorizationRequestSchema(context.settings.REDIRECT_URIS);
   const schema = { security: [], querystring };
   await router.register(formBody);
+  await router.register(cookie);
 
   router.setErrorHandler<FastifyError>((error, request, reply) => {
     const status = ERROR_STATUS_BY_CODE[reportError(error, request).code];
@@ -30,14 +34,21 @@ export const registerSignInRoutes: RouteModule = async (router, context) => {
     return sendWebPage(reply.status(status), page);
   });
 
-  router.get('/auth/authorize', { schema }, ({ query }, reply) =>
-    sendWebPage(reply, renderEmailPage(getSignInFlow(query), { email: '' })),
+  router.get(
+    '/auth/authorize',
+    { schema: { ...schema, querystring: querystring.extend({ prompt: z.literal('login').optional() }) } },
+    async ({ query: { prompt, ...query }, cookies }, reply) => {
+      const flow = getSignInFlow(query);
+      const pendingCode = prompt ? undefined : await findPendingCode(context, cookies, query);
+      const page = pendingCode ? renderCodePage(flow, pendingCode) : renderEmailPage(flow, { email: '' });
+      return sendWebPage(reply, page);
+    },
   );
 
   router.post(
     '/auth/authorize',
     { schema: { ...schema, body: emailFormSchema } },
-    ({ query, body }, reply) => handleEmailForm(context, reply, getSignInFlow(query), body),
+    ({ query, body }, reply) => handleEmailForm(context, reply, getSignInFlow(query), body, (codeId) => setPendingCodeCookie(context, reply, query, codeId)),
   );
 
   router.post(
@@ -56,7 +67,8 @@ function getSignInFlow(request: AuthorizationRequest): EmailCodeFlow {
   return {
     purpose: 'signIn',
     language: request.ui_locales,
-    emailFormUrl: `/auth/authorize?${query}`,
+    // `prompt=login` shows the e-mail form even while a code is pending.
+    emailFormUrl: `/auth/authorize?${query}&prompt=login`,
     codeFormUrl: `/auth/verify?${query}`,
   };
 }

@@ -22,6 +22,34 @@ async function requestAuthorizationCode() {
   return { flow, authorizationCode };
 }
 
+describe('reopening the page after a code was sent', () => {
+  async function submitEmail() {
+    const { pageUrl } = createSignInFlow(server);
+    const body = new URLSearchParams({ email: createEmail() });
+    const response = await fetch(pageUrl, { method: 'POST', body });
+    return { pageUrl, cookie: response.headers.get('set-cookie').split(';')[0] };
+  }
+
+  async function fetchPage(url, cookie) {
+    return (await fetch(url, { headers: { cookie } })).text();
+  }
+
+  test('shows the code form in the same browser', async () => {
+    const { pageUrl, cookie } = await submitEmail();
+
+    expect(await fetchPage(pageUrl, cookie)).toContain('name="code"');
+  });
+
+  test.each([
+    ['in another browser', ({ pageUrl }) => fetchPage(pageUrl, '')],
+    ['with a malformed cookie', ({ pageUrl, cookie }) => fetchPage(pageUrl, `${cookie}x`)],
+    ['for another request', ({ cookie }) => fetchPage(createSignInFlow(server).pageUrl, cookie)],
+    ['with prompt=login', ({ pageUrl, cookie }) => fetchPage(`${pageUrl}&prompt=login`, cookie)],
+  ])('shows the e-mail form %s', async (_name, reopenPage) => {
+    expect(await reopenPage(await submitEmail())).toContain('type="email"');
+  });
+});
+
 describe('authorization request', () => {
   test.each([
     ['an unlisted redirect', { redirect_uri: 'https://other.example/signed-in' }],
