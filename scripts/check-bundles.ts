@@ -31,7 +31,9 @@ function findBundlePath(platform: string): string {
 }
 
 function checkSources(bundlePath: string): void {
-  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as { sources: string[] };
+  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as {
+    sources: string[];
+  };
   if (!sources.includes(ENTRY_SOURCE)) {
     throw new Error(`${bundlePath}.map does not list ${ENTRY_SOURCE}: its path format changed`);
   }
@@ -48,10 +50,19 @@ async function compileBundle(bundlePath: string): Promise<void> {
   const compilerPath = COMPILER_PATH_BY_HOST[host];
   if (!compilerPath) return console.warn(`Not compiled: there is no Hermes compiler for ${host}.`);
 
-  const compiler = createRequire(import.meta.url).resolve(`hermes-compiler/hermesc/${compilerPath}`);
+  const compiler = createRequire(import.meta.url).resolve(
+    `hermes-compiler/hermesc/${compilerPath}`,
+  );
   const bytecodePath = bundlePath.replace(/\.js$/, '.hbc');
   // -O0 skips the optimizer, which does not change the syntax that Hermes accepts.
-  await promisify(execFile)(compiler, ['-emit-binary', '-O0', '-w', '-out', bytecodePath, bundlePath]);
+  await promisify(execFile)(compiler, [
+    '-emit-binary',
+    '-O0',
+    '-w',
+    '-out',
+    bytecodePath,
+    bundlePath,
+  ]);
   console.log(`Compiled ${path.relative(APP_DIRECTORY, bytecodePath)}`);
 }
 

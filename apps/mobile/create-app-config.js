@@ -28,7 +28,9 @@ function getBuildNumber() {
   const revision = process.env.BUILD_REVISION || '0';
   const parts = [...version.split('.'), revision];
   if (!parts.every((part) => /^\d{1,2}$/.test(part))) {
-    throw new Error(`version ${version} and BUILD_REVISION ${revision} must consist of integers from 0 to 99`);
+    throw new Error(
+      `version ${version} and BUILD_REVISION ${revision} must consist of integers from 0 to 99`,
+    );
   }
   return Number(parts.map((part) => part.padStart(2, '0')).join(''));
 }

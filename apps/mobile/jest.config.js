@@ -12,8 +12,7 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
 ];
 
-module.exports = {
-  preset: 'jest-expo',
+const SHARED_OPTIONS = {
   resolver: 'react-native-worklets/jest/resolver',
   testEnvironment: '<rootDir>/../../test/native/environment.cjs',
   globalSetup: '<rootDir>/../../test/native/global-setup.cjs',
@@ -22,8 +21,21 @@ module.exports = {
     '@rnmapbox/maps/setup-jest',
     'react-native-gesture-handler/jestSetup',
     '<rootDir>/../../test/native/setup.js',
+    '<rootDir>/../../test/native/modules/install.js',
   ],
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+};
+
+module.exports = {
+  projects: [
+    {
+      ...SHARED_OPTIONS,
+      displayName: 'iOS',
+      preset: 'jest-expo',
+      testPathIgnorePatterns: ['\\.android\\.test\\.'],
+    },
+    { ...SHARED_OPTIONS, preset: 'jest-expo/android', testMatch: ['**/*.android.test.tsx'] },
+  ],
   maxWorkers: 2,
   testTimeout: 120_000,
 };

@@ -1,7 +1,12 @@
+import type { Coordinates } from '@plotling/contract';
+import { AppText, Sprite, Touchable } from '@plotling/mobile/src/components';
+import { pinImages } from '@plotling/mobile/src/constants/art';
 import type { MapMarker, MapViewProps } from '@plotling/mobile/src/types/map-view';
 import type { Map as MapLibreMap } from 'maplibre-gl';
-import { Suspense, use, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Suspense, use, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { drawLandPattern, LAND_PATTERN, loadOutlineMap } from './outline-map';
+import { styles } from './styles/OutlineMapView.styles';
 
 const CONTAINER_STYLE = { position: 'absolute', inset: 0 } as const;
 
@@ -13,7 +18,7 @@ export function OutlineMapView(props: MapViewProps) {
   );
 }
 
-function LoadedMap({ targetCamera, maxZoom, markers, onCameraIdle }: MapViewProps) {
+function LoadedMap({ targetCamera, maxZoom, home, markers, onCameraIdle }: MapViewProps) {
   const { library, style } = use(loadOutlineMap());
   const containerRef = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<MapLibreMap | null>(null);
@@ -48,15 +53,44 @@ function LoadedMap({ targetCamera, maxZoom, markers, onCameraIdle }: MapViewProp
 
   return (
     <div ref={containerRef} style={CONTAINER_STYLE}>
-      {map && markers.map((marker) => <MarkerView key={marker.key} map={map} marker={marker} />)}
+      {map && (
+        <MarkerView map={map} position={home} anchor="center">
+          <View style={styles.home} />
+        </MarkerView>
+      )}
+      {map &&
+        markers.map((marker) => (
+          <MarkerView key={marker.key} map={map} position={marker} anchor={marker.anchor}>
+            <MarkerButton marker={marker} />
+          </MarkerView>
+        ))}
     </div>
   );
 }
 
-function MarkerView({ map, marker }: { map: MapLibreMap; marker: MapMarker }) {
+function MarkerButton({ marker: { image, size, caption, label, onPress } }: { marker: MapMarker }) {
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.marker}>
+      <Sprite source={pinImages[image]} size={size} />
+      {caption && (
+        <AppText variant={caption.variant} allowFontScaling={false} style={styles.text}>
+          {caption.text}
+        </AppText>
+      )}
+    </Touchable>
+  );
+}
+
+interface MarkerViewProps {
+  map: MapLibreMap;
+  position: Coordinates;
+  anchor: MapMarker['anchor'];
+  children: ReactNode;
+}
+
+function MarkerView({ map, position: { lat, lng }, anchor, children }: MarkerViewProps) {
   const { library } = use(loadOutlineMap());
   const elementRef = useRef<HTMLDivElement>(null);
-  const { lat, lng, anchor, content } = marker;
 
   useEffect(() => {
     const element = elementRef.current;
@@ -72,7 +106,7 @@ function MarkerView({ map, marker }: { map: MapLibreMap; marker: MapMarker }) {
   // MapLibre moves the inner element, so React needs the outer one to remove.
   return (
     <div>
-      <div ref={elementRef}>{content}</div>
+      <div ref={elementRef}>{children}</div>
     </div>
   );
 }

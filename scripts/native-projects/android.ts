@@ -45,7 +45,11 @@ export async function checkAndroidProject(directory: string): Promise<void> {
   // The sign-in redirect must reach the running activity.
   assert.equal(Manifest.getMainActivityOrThrow(manifest).$['android:launchMode'], 'singleTask');
   const { $: application } = Manifest.getMainApplicationOrThrow(manifest);
-  assert.notEqual(application['android:usesCleartextTraffic'], 'true', 'cleartext traffic is allowed');
+  assert.notEqual(
+    application['android:usesCleartextTraffic'],
+    'true',
+    'cleartext traffic is allowed',
+  );
 
   const buildScript = readFileSync(path.join(directory, 'app/build.gradle'), 'utf8');
   assert.equal(/versionName "(.+)"/.exec(buildScript)?.[1], appPackage.version);

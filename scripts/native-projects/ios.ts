@@ -61,7 +61,11 @@ function checkPrompts(directory: string): void {
   for (const language of LANGUAGES) {
     const filePath = path.join(directory, `Supporting/${language}.lproj/InfoPlist.strings`);
     const translatedPrompts = readFileSync(filePath, 'utf8').match(/NS\w+UsageDescription/g);
-    assert.deepEqual(translatedPrompts?.toSorted(), EXPECTED_PROMPTS, `${filePath} has other prompts`);
+    assert.deepEqual(
+      translatedPrompts?.toSorted(),
+      EXPECTED_PROMPTS,
+      `${filePath} has other prompts`,
+    );
   }
 }
 
@@ -84,7 +88,10 @@ function checkPrivacyManifest(directory: string): void {
   const declaredReasons = listApiReasons(manifest);
   for (const filePath of libraryManifestPaths) {
     for (const reason of listApiReasons(readPlist(filePath))) {
-      assert.ok(declaredReasons.includes(reason), `privacy-manifest.js lacks ${reason} of ${filePath}`);
+      assert.ok(
+        declaredReasons.includes(reason),
+        `privacy-manifest.js lacks ${reason} of ${filePath}`,
+      );
     }
   }
 }

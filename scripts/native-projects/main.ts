@@ -10,7 +10,10 @@ const PROJECT_DIRECTORY = path.join(APP_DIRECTORY, '.expo/prebuild');
 
 rmSync(PROJECT_DIRECTORY, { recursive: true, force: true });
 mkdirSync(PROJECT_DIRECTORY, { recursive: true });
-copyFileSync(path.join(APP_DIRECTORY, 'package.json'), path.join(PROJECT_DIRECTORY, 'package.json'));
+copyFileSync(
+  path.join(APP_DIRECTORY, 'package.json'),
+  path.join(PROJECT_DIRECTORY, 'package.json'),
+);
 writeFileSync(
   path.join(PROJECT_DIRECTORY, 'app.config.js'),
   "module.exports = require('../../app.config');",

@@ -1,6 +1,7 @@
 import { expect } from '@jest/globals';
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 /** The last match, which is in the topmost overlay. */
 async function findByRole(role, name) {
@@ -43,6 +44,10 @@ export function openTab(name) {
 export async function openMenuItem(name) {
   await pressButton('Menu');
   await pressButton(name);
+}
+
+export function pressAndroidBack() {
+  return act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
 }
 
 export async function pickDate(fieldName, date) {

@@ -2,15 +2,16 @@
 import { toast } from '@backpackapp-io/react-native-toast';
 import { afterEach, beforeEach, jest } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import NetInfo from '@react-native-community/netinfo';
+import { onlineManager } from '@tanstack/react-query';
 import { act, cleanupAsync, configure, renderAsync } from '@testing-library/react-native';
-import * as SecureStore from 'expo-secure-store';
+import { DeviceEventEmitter, NativeModules } from 'react-native';
 import { App } from '../../apps/mobile/src/App';
 import { deviceServices } from '../../apps/mobile/src/device';
 import { activateLanguage } from '../../apps/mobile/src/locales/i18n';
 import { clearQueryCache } from '../../apps/mobile/src/offline/query-client';
 import { apiClient } from '../../apps/mobile/src/services/api-client';
-import { network, sendRequest, WebSocket } from './network';
+import { FormData, network, sendRequest, WebSocket } from './network';
+import { phone, resetPhone } from './phone';
 import { server } from './server';
 import { resetStores } from './stores';
 
@@ -35,12 +36,7 @@ export async function setTime(instant) {
 /** Launches the app; signed out when `user` is null. */
 export async function openApp(user) {
   if (user) await deviceServices.tokenStore.writeToken(user.token);
-  const services = {
-    ...deviceServices,
-    apiUrl: server.apiUrl,
-    // Node's FormData cannot stream a file from its URI as the phone's does.
-    createUploadPart: async () => new Blob([await server.createJpeg()]),
-  };
+  const services = { ...deviceServices, apiUrl: server.apiUrl };
   await renderAsync(<App services={services} />);
   // Replies arrive at any time, so React cannot demand `act` around their updates.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
@@ -52,16 +48,17 @@ export async function closeApp() {
   network.closeSockets();
 }
 
-/** Airplane mode, for an open app. */
+/** Airplane mode. */
 export async function setOffline(isOffline) {
   network.isOffline = isOffline;
   if (isOffline) network.closeSockets();
-  const [reportState] = NetInfo.addEventListener.mock.lastCall;
-  await act(async () => reportState({ isConnected: !isOffline }));
+  phone.isConnected = !isOffline;
+  const state = await NativeModules.RNCNetInfo.getCurrentState();
+  await act(async () => DeviceEventEmitter.emit('netInfo.networkStatusDidChange', state));
 }
 
 configure({ asyncUtilTimeout: 20_000 });
-globalThis.WebSocket = WebSocket;
+Object.assign(globalThis, { FormData, WebSocket });
 apiClient.defaults.adapter = (config) => sendRequest(config, apiClient.getUri(config));
 
 beforeEach(async () => {
@@ -81,5 +78,6 @@ afterEach(async () => {
   resetStores();
   await activateLanguage('en');
   await AsyncStorage.clear();
-  SecureStore.storedItems.clear();
+  resetPhone();
+  onlineManager.setOnline(true);
 });

@@ -1,5 +1,6 @@
 // The phone's HTTP and WebSocket clients, connected to the test server.
 import { AxiosError } from 'axios';
+import { server } from './server';
 
 const { fetch, WebSocket: NodeWebSocket } = globalThis.nodeNetwork;
 
@@ -41,8 +42,25 @@ function isMatch({ method, path }, pattern) {
   return typeof pattern === 'string' ? line === pattern : pattern.test(line);
 }
 
+/** Accepts a `{ uri, name, type }` part, as the phone's does. Each is sent as a test JPEG. */
+export class FormData extends globalThis.FormData {
+  localFiles = new Map();
+
+  append(fieldName, value, ...rest) {
+    if (value?.uri) this.localFiles.set(fieldName, value);
+    super.append(fieldName, value, ...rest);
+  }
+
+  async loadLocalFiles() {
+    for (const [fieldName, { name, type }] of this.localFiles) {
+      this.set(fieldName, new Blob([await server.createJpeg()], { type }), name);
+    }
+  }
+}
+
 async function forwardRequest({ method, url, headers }, body) {
   const isForm = body instanceof FormData;
+  if (isForm) await body.loadLocalFiles();
   const sentHeaders = headers.concat(isForm || !body ? { 'Content-Type': null } : {}).toJSON();
   const response = await fetch(url, { method, body, headers: sentHeaders });
   return {

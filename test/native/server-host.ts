@@ -23,6 +23,8 @@ const host = createServer(async (request, response) => {
   }
 });
 
+// A worker that is busy loading modules would not notice that its connection has been closed.
+host.keepAliveTimeout = 0;
 host.listen(0, '127.0.0.1', () => process.send(`http://127.0.0.1:${host.address().port}`));
 
 process.on('disconnect', async () => {

@@ -3,9 +3,6 @@
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
-jest.mock('@react-native-community/netinfo', () =>
-  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
-);
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
@@ -19,42 +16,12 @@ globalThis.WebSocket = class {
   close() {}
 };
 // These libraries ship no mock.
-jest.mock('expo-media-library', () => ({
-  Asset: { create: jest.fn() },
-  requestPermissionsAsync: jest.fn(),
-}));
 jest.mock('expo-video', () => ({ VideoView: 'VideoView', useVideoPlayer: jest.fn() }));
-jest.mock('expo-notifications', () => ({
-  SchedulableTriggerInputTypes: { DATE: 'date' },
-  setNotificationHandler: jest.fn(),
-  getPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: true })),
-  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
-  scheduleNotificationAsync: jest.fn(),
-  cancelScheduledNotificationAsync: jest.fn(),
-  getAllScheduledNotificationsAsync: jest.fn(async () => []),
-  getLastNotificationResponse: jest.fn(() => null),
-  clearLastNotificationResponse: jest.fn(),
-  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
-}));
-jest.mock('expo-secure-store', () => {
-  const storedItems = new Map();
-  return {
-    storedItems,
-    getItemAsync: jest.fn(async (key) => storedItems.get(key) ?? null),
-    setItemAsync: jest.fn(async (key, value) => void storedItems.set(key, value)),
-    deleteItemAsync: jest.fn(async (key) => void storedItems.delete(key)),
-  };
-});
-jest.mock('expo-crypto', () => ({
-  ...jest.requireActual('expo-crypto'),
-  randomUUID: () => jest.requireActual('node:crypto').randomUUID(),
-  digestStringAsync: async (_algorithm, text) =>
-    jest.requireActual('node:crypto').createHash('sha256').update(text).digest('hex'),
-}));
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
   __esModule: true,
   default: {
+    executionEnvironment: 'bare',
     expoConfig: {
       scheme: 'plotling',
       version: jest.requireActual('../../apps/mobile/package.json').version,

@@ -2,7 +2,6 @@ import {
   Atmosphere,
   Camera,
   MapView,
-  MarkerView,
   setAccessToken,
   setTelemetryEnabled,
   StyleURL,
@@ -13,13 +12,21 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { colors, spacing } from '../constants/theme';
 import { usePreferencesStore } from '../stores/preferences-store';
 import type { MapCamera, MapViewProps } from '../types/map-view';
+import { HomeLayer, MarkerLayer } from './MapboxLayers';
 
-const ANCHORS = { center: { x: 0.5, y: 0.5 }, bottom: { x: 0.5, y: 1 } };
 const CAMERA_DURATION_MS = 600;
 const LOGO_WIDTH = 92;
 /** The app's languages in which Mapbox Streets has place names. Its SDKs reject the others. */
 const LABEL_LANGUAGES = ['de', 'en', 'es', 'fr', 'it', 'pt'];
 const ATMOSPHERE_STYLE = { highColor: colors.sky, spaceColor: colors.waterTint, starIntensity: 0 };
+
+let isTelemetryDisabled = false;
+
+/** On Android, each `setTelemetryEnabled` call leaks a hidden map view, which requires the token. */
+function disableTelemetryOnce(): void {
+  if (!isTelemetryDisabled) setTelemetryEnabled(false);
+  isTelemetryDisabled = true;
+}
 
 function toCameraStop({ lat, lng, zoom }: MapCamera) {
   return { centerCoordinate: [lng, lat], zoomLevel: zoom };
@@ -31,9 +38,8 @@ function useMapboxSetup(accessToken: string | null): boolean {
 
   useEffect(() => {
     async function configureMapbox() {
-      // On Android, `setTelemetryEnabled` creates a map view, which requires the token.
       await setAccessToken(accessToken);
-      setTelemetryEnabled(false);
+      disableTelemetryOnce();
       setIsReady(true);
     }
     void configureMapbox();
@@ -46,6 +52,7 @@ export function MapboxView({
   accessToken,
   targetCamera,
   maxZoom,
+  home,
   markers,
   bottomInset,
   onCameraIdle,
@@ -84,11 +91,8 @@ export function MapboxView({
     >
       <Camera ref={cameraRef} defaultSettings={toCameraStop(targetCamera)} maxZoomLevel={maxZoom} />
       <Atmosphere style={ATMOSPHERE_STYLE} />
-      {markers.map(({ key, lat, lng, anchor, content }) => (
-        <MarkerView key={key} coordinate={[lng, lat]} anchor={ANCHORS[anchor]} allowOverlap>
-          {content}
-        </MarkerView>
-      ))}
+      <HomeLayer home={home} />
+      <MarkerLayer markers={markers} />
     </MapView>
   );
 }

@@ -5,6 +5,7 @@ import { activateLanguage } from '../locales/i18n';
 import { subscribeToDeviceState } from '../offline/query-client';
 import { restoreSession } from '../services/session';
 import { restoreCompletionQueue } from '../offline/completion-queue-store';
+import { restorePendingMedia } from '../stores/pending-media-store';
 import { restorePreferences, usePreferencesStore } from '../stores/preferences-store';
 import type { DeviceServices } from '../types/device-services';
 
@@ -20,6 +21,7 @@ export function useAppStartup(services: DeviceServices): boolean {
       loadFonts(FONT_ASSETS),
       restorePreferences(),
       restoreCompletionQueue(),
+      restorePendingMedia(),
       restoreSession(services),
     ];
     void Promise.all(steps.map((step) => step.catch(console.error))).then(() => setIsReady(true));

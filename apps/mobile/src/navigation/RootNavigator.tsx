@@ -14,6 +14,7 @@ import { LandingScreen } from '../screens/landing/LandingScreen';
 import { UpdateRequiredScreen } from '../screens/landing/UpdateRequiredScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { BadgeAnnouncement } from '../screens/progress/BadgeAnnouncement';
+import { usePendingMediaStore } from '../stores/pending-media-store';
 import {
   useHasGarden,
   useIsLoadingAccount,
@@ -33,7 +34,8 @@ const DockTabs = createBottomTabNavigator({
 });
 
 export const RootStack = createNativeStackNavigator({
-  screenOptions: { headerShown: false },
+  // From iOS 26 a swipe anywhere goes back by default, which conflicts with sliders and pagers.
+  screenOptions: { headerShown: false, fullScreenGestureEnabled: false },
   screenLayout: ({ children, navigation }) => (
     <ScreenBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
       {children}
@@ -61,6 +63,7 @@ export function RootNavigator({ onReady }: { onReady(): void }) {
   const isRestoringCache = useIsRestoring();
   const hasGarden = useHasGarden();
   const linking = useLinkingOptions(hasGarden);
+  const pendingMedia = usePendingMediaStore((state) => state.pendingMedia);
   useLanguageSync();
   useOfflineAnnouncement();
   useRevocationSync();
@@ -70,7 +73,13 @@ export function RootNavigator({ onReady }: { onReady(): void }) {
   return (
     <>
       {/* The navigator reads its initial URL once, so the garden gets a new one. */}
-      <Navigation key={String(hasGarden)} linking={linking} theme={THEME} onReady={onReady} />
+      <Navigation
+        key={String(hasGarden)}
+        initialState={hasGarden ? pendingMedia?.navigationState : undefined}
+        linking={linking}
+        theme={THEME}
+        onReady={onReady}
+      />
       {hasGarden && <BadgeAnnouncement />}
     </>
   );

@@ -1,7 +1,7 @@
-import { OAUTH_REDIRECT_PATH } from '@plotling/contract';
+import * as Linking from 'expo-linking';
 import { useEffect, useMemo, useRef } from 'react';
-import { Linking } from 'react-native';
 import { useDeviceServices } from '../hooks/useDeviceServices';
+import { isSignInRedirect } from '../services/sign-in';
 
 /**
  * React Navigation's `linking` option. Every linked screen needs a garden, so a link that arrives
@@ -9,13 +9,14 @@ import { useDeviceServices } from '../hooks/useDeviceServices';
  */
 export function useLinkingOptions(hasGarden: boolean) {
   const { linkPrefixes } = useDeviceServices();
-  /** Undefined stands for the link that launched the app, and null for a link that was opened. */
-  const deferredUrlRef = useRef<string | null>(undefined);
+  // React Native's `getInitialURL` misses a link that makes Android restore an ended activity.
+  const deferredUrlRef = useRef(Linking.getLinkingURL());
 
   useEffect(() => {
-    if (hasGarden) return;
     const subscription = Linking.addEventListener('url', ({ url }) => {
-      if (!url.includes(`/${OAUTH_REDIRECT_PATH}`)) deferredUrlRef.current = url;
+      // Otherwise a recreated activity opens the same link again.
+      if (hasGarden) Linking.clearInitialURL();
+      else if (!isSignInRedirect(url)) deferredUrlRef.current = url;
     });
     return () => subscription.remove();
   }, [hasGarden]);
@@ -28,7 +29,8 @@ export function useLinkingOptions(hasGarden: boolean) {
       getInitialURL() {
         const deferredUrl = deferredUrlRef.current;
         deferredUrlRef.current = null;
-        return deferredUrl === undefined ? Linking.getInitialURL() : deferredUrl;
+        Linking.clearInitialURL();
+        return deferredUrl;
       },
     }),
     [hasGarden, linkPrefixes],

@@ -1,8 +1,6 @@
-import { beforeEach, describe, expect, jest, test } from '@jest/globals';
+import { describe, expect, jest, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { onlineManager } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
-import { View } from 'react-native';
 import {
   fillField,
   findText,
@@ -19,11 +17,6 @@ import {
   unloadUserPreferences,
   usePreferencesStore,
 } from '../stores/preferences-store';
-
-// Home's menu opens once its button is measured.
-View.prototype.measureInWindow.mockImplementation((reportFrame) => reportFrame(0, 0, 44, 44));
-
-beforeEach(() => onlineManager.setOnline(true));
 
 function replaceInReply(pattern, searchText, replacement) {
   return network.stub(pattern, async (_request, forward) => {

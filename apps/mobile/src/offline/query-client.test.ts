@@ -3,17 +3,6 @@ import { onlineManager } from '@tanstack/react-query';
 import { ApiError } from '../services/api-error';
 import { queryClient, subscribeToDeviceState } from './query-client';
 
-// The library's own code, over a native module that reports no reachability, as on iOS.
-jest.mock('@react-native-community/netinfo', () => {
-  Object.assign(jest.requireActual('react-native').NativeModules.RNCNetInfo, {
-    configure() {},
-    addListener() {},
-    removeListeners() {},
-    getCurrentState: async () => ({ type: 'wifi', isConnected: true }),
-  });
-  return jest.requireActual('@react-native-community/netinfo');
-});
-
 const queryKey = ['post'];
 
 async function failRefetch(errorCode) {

@@ -1,6 +1,7 @@
 import type { Session, User } from '@plotling/contract';
 import { Image } from 'expo-image';
 import { clearDrafts } from '../stores/draft-store';
+import { clearPendingMedia } from '../stores/pending-media-store';
 import { loadUserPreferences, unloadUserPreferences } from '../stores/preferences-store';
 import { useSessionStore } from '../stores/session-store';
 import type { DeviceServices, TokenStore } from '../types/device-services';
@@ -32,6 +33,7 @@ export async function endSession({ tokenStore, fileExporter }: DeviceServices): 
   useSessionStore.setState({ token: null });
   unloadUserPreferences(queryClient.getQueryData<User>(['user'])?.id);
   clearDrafts();
+  clearPendingMedia();
   await Promise.all([
     tokenStore.deleteToken(),
     clearQueryCache(),

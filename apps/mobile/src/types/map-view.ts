@@ -1,5 +1,7 @@
 import type { Coordinates } from '@plotling/contract';
-import type { ComponentType, ReactElement } from 'react';
+import type { ComponentType } from 'react';
+import type { pinImages } from '../constants/art';
+import type { TextVariant } from '../constants/theme';
 
 export interface MapCamera extends Coordinates {
   zoom: number;
@@ -7,9 +9,16 @@ export interface MapCamera extends Coordinates {
 
 export interface MapMarker extends Coordinates {
   key: string;
-  /** The point of `content` that is placed on the coordinates. */
+  image: keyof typeof pinImages;
+  /** In points. */
+  size: number;
+  /** The point of the image that is placed on the coordinates. */
   anchor: 'center' | 'bottom';
-  content: ReactElement;
+  /** Drawn over the image. */
+  caption?: { text: string; variant: TextVariant };
+  /** The accessible name, where the renderer supports one. */
+  label: string;
+  onPress(): void;
 }
 
 export interface MapViewProps {
@@ -17,6 +26,7 @@ export interface MapViewProps {
   /** The view moves whenever this is a new object, even one with the same values. */
   targetCamera: MapCamera;
   maxZoom: number;
+  home: Coordinates;
   markers: MapMarker[];
   /** The height that the dock covers; the attribution stays above it. */
   bottomInset: number;

@@ -4,28 +4,13 @@ import { enqueueRevocation, removeRevocation } from '../../offline/revocation-qu
 import {
   confirmEmail,
   requestEmailCode,
-  requestSession,
   revokeOtherSessions,
   revokeSession,
 } from '../../services/auth';
-import { endSession, startSession } from '../../services/session';
-import { usePreferencesStore } from '../../stores/preferences-store';
+import { endSession } from '../../services/session';
 import { useSessionStore } from '../../stores/session-store';
 import { useDeviceServices } from '../useDeviceServices';
 import { useAppMutation } from '../useAppMutation';
-
-export function useSignIn() {
-  const { tokenStore } = useDeviceServices();
-  const language = usePreferencesStore((state) => state.language);
-
-  return useAppMutation({
-    mutationFn: async () => {
-      const session = await requestSession(language);
-      if (session) await startSession(tokenStore, session);
-    },
-    invalidates: [],
-  });
-}
 
 export function useSignOut() {
   const deviceServices = useDeviceServices();

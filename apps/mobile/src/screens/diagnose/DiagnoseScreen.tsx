@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDiagnosePhoto } from '../../hooks/queries/diagnoses';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useStepBack } from '../../hooks/useStepBack';
 import type { LocalPhoto } from '../../utils/local-photo';
 import { PhotoCapture } from '../../components/scan/PhotoCapture';
 import { DiagnoseHeader } from './DiagnoseHeader';
@@ -20,7 +21,6 @@ export interface SickScan {
 type Props = StaticScreenProps<{ plantId?: string; scan?: SickScan } | undefined>;
 
 export function DiagnoseScreen({ route: { params } }: Props) {
-  const navigation = useAppNavigation();
   const [chosenPlantId, setChosenPlantId] = useState<string>();
   const plantId = params?.plantId ?? chosenPlantId;
 
@@ -29,7 +29,7 @@ export function DiagnoseScreen({ route: { params } }: Props) {
     <PhotoSteps
       plantId={plantId}
       initialPhoto={params?.scan?.localPhoto}
-      onBack={chosenPlantId ? () => setChosenPlantId(undefined) : navigation.goBack}
+      onChangePlant={chosenPlantId ? () => setChosenPlantId(undefined) : undefined}
     />
   );
 }
@@ -37,13 +37,16 @@ export function DiagnoseScreen({ route: { params } }: Props) {
 interface PhotoStepsProps {
   plantId: string;
   initialPhoto?: LocalPhoto;
-  onBack(): void;
+  /** Set when the plant was chosen in an earlier step. */
+  onChangePlant?(): void;
 }
 
-function PhotoSteps({ plantId, initialPhoto, onBack }: PhotoStepsProps) {
+function PhotoSteps({ plantId, initialPhoto, onChangePlant }: PhotoStepsProps) {
   const { t } = useTranslation('diagnose');
+  const navigation = useAppNavigation();
   const analysis = useDiagnosePhoto(plantId);
   const { mutate: analyzePhoto } = analysis;
+  useStepBack(onChangePlant !== undefined && !analysis.isSuccess, () => onChangePlant?.());
 
   useEffect(() => {
     if (initialPhoto) analyzePhoto(initialPhoto);
@@ -54,7 +57,9 @@ function PhotoSteps({ plantId, initialPhoto, onBack }: PhotoStepsProps) {
   }
   return (
     <PhotoCapture
-      header={<DiagnoseHeader step={analysis.isIdle ? 'photo' : 'analysis'} onBack={onBack} />}
+      header={
+        <DiagnoseHeader step={analysis.isIdle ? 'photo' : 'analysis'} onBack={navigation.goBack} />
+      }
       analysis={analysis}
       guide={{ example: 'symptom', title: t('guide.title'), message: t('guide.message') }}
       waitingCaption={t('waiting')}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Button, Icon, ListItem, Notice, Page, type IconName } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useStepBack } from '../../hooks/useStepBack';
 import { DiagnoseHeader } from './DiagnoseHeader';
 import type { Question } from './questionnaire';
 import { styles } from './styles/SymptomQuestion.styles';
@@ -38,6 +39,7 @@ export function SymptomQuestion({
   const { t } = useTranslation(['diagnose', 'scan']);
   const navigation = useAppNavigation();
   const isFirstQuestion = question === 'group';
+  useStepBack(true, onBack);
 
   return (
     <Page header={<DiagnoseHeader step="analysis" onBack={onBack} />}>

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { AppText, Button, Card, GlassPill, PlantSprite, Scene, SceneText } from '../../components';
 import { meadowImages } from '../../constants/art';
-import { useSignIn } from '../../hooks/queries/auth';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { LOCALES } from '../../locales';
 import { usePreferencesStore } from '../../stores/preferences-store';
 import { LanguageSheet } from '../../components/settings/LanguageSheet';
 import { styles } from './styles/LandingScreen.styles';
+import { useSignIn } from './useSignIn';
 
 /** In a shorter window, the summary pushes the sign-in button out of view. */
 const MIN_SUMMARY_WINDOW_HEIGHT = 700;
@@ -52,7 +52,7 @@ export function LandingScreen() {
     >
       <Card style={styles.card}>
         {isSummaryVisible && <AppText isCentered>{t('summary')}</AppText>}
-        <Button label={t('signIn')} isLoading={signIn.isPending} onPress={signIn.mutate} />
+        <Button label={t('signIn')} isLoading={signIn.isPending} onPress={signIn.startSignIn} />
         <AppText variant="caption" color="secondary" isCentered>
           {t('signInHint')}
         </AppText>

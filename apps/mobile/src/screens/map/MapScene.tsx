@@ -17,7 +17,7 @@ import {
   getVisibleArea,
   MAX_ZOOM,
 } from './map-camera';
-import { createClusterMarker, createHomeMarker, createPinMarker } from './map-markers';
+import { createClusterMarker, createPinMarker } from './map-markers';
 import { MapStatus } from './MapStatus';
 import { mergeOverlappingMarkers } from './merge-markers';
 import { PinListSheet } from './PinListSheet';
@@ -75,8 +75,8 @@ export function MapScene({
         maxZoom={MAX_ZOOM}
         bottomInset={insets.bottom}
         onCameraIdle={setCamera}
+        home={createHomeCamera(home)}
         markers={[
-          createHomeMarker(createHomeCamera(home)),
           ...clusters.map((cluster) => createClusterMarker(cluster, () => openCluster(cluster))),
           ...pins.map((pin) =>
             createPinMarker(pin, pin === selectedPin, () => setSelectedPinId(pin.id)),

@@ -1,5 +1,5 @@
 import type { ReelTemplate, StudioPlant } from '@plotling/contract';
-import { usePreventRemove, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, DiscardDialog, Page, QueryPage, Skeleton, StepHeader } from '../../components';
@@ -7,13 +7,12 @@ import { useCreateReel, useStudioPlants } from '../../hooks/queries/reels';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useStepBack } from '../../hooks/useStepBack';
 import { MoodField } from './MoodField';
 import { OfflinePage } from './OfflinePage';
 import { PhotoOrderEditor } from './PhotoOrderEditor';
 import { PhotoStep } from './PhotoStep';
 import { useReelDraft } from './useReelDraft';
-
-const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 export function NewReelScreen({ route }: StaticScreenProps<{ template: ReelTemplate }>) {
   const { template } = route.params;
@@ -49,12 +48,7 @@ function ReelEditor({ template, plants = [] }: ReelEditorProps) {
   const [step, setStep] = useState<'photos' | 'order'>('photos');
   const isOrdering = isOnline && step === 'order';
   const guard = useDiscardGuard(draft.isDirty && !isOrdering);
-
-  // Android's back button and iOS's swipe return to the first step, as the header's button does.
-  usePreventRemove(isOrdering, ({ data: { action } }) => {
-    if (BACK_ACTION_TYPES.includes(action.type)) setStep('photos');
-    else navigation.dispatch(action);
-  });
+  useStepBack(isOrdering, () => setStep('photos'));
 
   function submitDraft() {
     createReel.mutate(

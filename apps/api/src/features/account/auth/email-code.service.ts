@@ -99,8 +99,14 @@ export function verifyEmailCode(
 }
 
 /** Returns the address that a code was sent to, while that code can still be entered. */
-export async function findCodeRecipient({ database, clock }: AppContext, codeId: string): Promise<string | undefined> {
-  const emailCode = await database.findOneBy(EmailCodeEntity, { id: codeId, expiresAt: MoreThan(clock.now()) });
+export async function findCodeRecipient(
+  { database, clock }: AppContext,
+  codeId: string,
+): Promise<string | undefined> {
+  const emailCode = await database.findOneBy(EmailCodeEntity, {
+    id: codeId,
+    expiresAt: MoreThan(clock.now()),
+  });
   return emailCode?.email;
 }
 

@@ -9,7 +9,12 @@ function getCookieName(request: AuthorizationRequest): string {
   return `code-${request.code_challenge}`;
 }
 
-export function setPendingCodeCookie({ settings }: AppContext, reply: FastifyReply, request: AuthorizationRequest, codeId: string): void {
+export function setPendingCodeCookie(
+  { settings }: AppContext,
+  reply: FastifyReply,
+  request: AuthorizationRequest,
+  codeId: string,
+): void {
   reply.setCookie(getCookieName(request), codeId, {
     path: '/auth/authorize',
     maxAge: CODE_LIFETIME_MS / 1000,
@@ -19,7 +24,11 @@ export function setPendingCodeCookie({ settings }: AppContext, reply: FastifyRep
   });
 }
 
-export async function findPendingCode(context: AppContext, cookies: FastifyRequest['cookies'], request: AuthorizationRequest): Promise<{ codeId: string; email: string } | undefined> {
+export async function findPendingCode(
+  context: AppContext,
+  cookies: FastifyRequest['cookies'],
+  request: AuthorizationRequest,
+): Promise<{ codeId: string; email: string } | undefined> {
   const { data: codeId } = idSchema.safeParse(cookies[getCookieName(request)]);
   if (!codeId) return undefined;
   const email = await findCodeRecipient(context, codeId);

@@ -18,7 +18,12 @@ import {
   handleEmailForm,
   sendCodeRejection,
 } from './email-code.handlers';
-import { renderCodePage, renderEmailPage, renderFailurePage, type EmailCodeFlow } from './email-code.pages';
+import {
+  renderCodePage,
+  renderEmailPage,
+  renderFailurePage,
+  type EmailCodeFlow,
+} from './email-code.pages';
 
 /** The sign-in page. Each step carries the authorization request in its query. */
 export const registerSignInRoutes: RouteModule = async (router, context) => {
@@ -36,11 +41,18 @@ export const registerSignInRoutes: RouteModule = async (router, context) => {
 
   router.get(
     '/auth/authorize',
-    { schema: { ...schema, querystring: querystring.extend({ prompt: z.literal('login').optional() }) } },
+    {
+      schema: {
+        ...schema,
+        querystring: querystring.extend({ prompt: z.literal('login').optional() }),
+      },
+    },
     async ({ query: { prompt, ...query }, cookies }, reply) => {
       const flow = getSignInFlow(query);
       const pendingCode = prompt ? undefined : await findPendingCode(context, cookies, query);
-      const page = pendingCode ? renderCodePage(flow, pendingCode) : renderEmailPage(flow, { email: '' });
+      const page = pendingCode
+        ? renderCodePage(flow, pendingCode)
+        : renderEmailPage(flow, { email: '' });
       return sendWebPage(reply, page);
     },
   );
@@ -48,7 +60,10 @@ export const registerSignInRoutes: RouteModule = async (router, context) => {
   router.post(
     '/auth/authorize',
     { schema: { ...schema, body: emailFormSchema } },
-    ({ query, body }, reply) => handleEmailForm(context, reply, getSignInFlow(query), body, (codeId) => setPendingCodeCookie(context, reply, query, codeId)),
+    ({ query, body }, reply) =>
+      handleEmailForm(context, reply, getSignInFlow(query), body, (codeId) =>
+        setPendingCodeCookie(context, reply, query, codeId),
+      ),
   );
 
   router.post(

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, radii, shadows } from '../../../constants/theme';
+import { colors, radii, shadows } from '@plotling/mobile/src/constants/theme';
 
 export const styles = StyleSheet.create({
   home: {
@@ -12,6 +12,6 @@ export const styles = StyleSheet.create({
     boxShadow: shadows.raised,
     pointerEvents: 'none',
   },
-  cluster: { alignItems: 'center', justifyContent: 'center' },
-  count: { position: 'absolute' },
+  marker: { alignItems: 'center', justifyContent: 'center' },
+  text: { position: 'absolute' },
 });
