@@ -1,5 +1,7 @@
 import { jobDefinitions } from '../../apps/api/src/features/registry';
+import { createApiClient } from '../../dev/server/api-client';
 import { createScriptedRecognizer } from '../../dev/server/stand-ins/scripted-recognizer';
+import { addPlantPhotos } from '../support/photo-fixtures';
 import { createSolidJpeg } from '../support/test-images';
 import { startTestServer } from '../support/test-server';
 
@@ -25,6 +27,8 @@ export async function startCommandServer() {
       server.recognizer[methodName] = async () => result;
     },
     createJpegBase64: async () => (await createSolidJpeg()).toString('base64'),
+    addPlantPhotos: (token, ...args) =>
+      addPlantPhotos(createApiClient(server.apiUrl, token), ...args),
     close: server.close,
   };
 }

@@ -29,6 +29,7 @@ export const server = {
   },
   setTime: (instant) => runCommand('setTime', instant),
   setForecast: (forecast) => runCommand('setForecast', forecast),
+  addPlantPhotos: ({ token }, ...args) => runCommand('addPlantPhotos', token, ...args),
   listMail: () => runCommand('listMail'),
   query: (sql, parameters) => runCommand('query', sql, parameters),
   runJob: (...args) => runCommand('runJob', ...args),

@@ -10,31 +10,10 @@ import { getVideoKeys } from '../../apps/api/src/features/account/media/video.se
 import { renderReelJob } from '../../apps/api/src/features/studio/reels/reel.jobs';
 import type { JobDefinition } from '../../apps/api/src/jobs/job';
 import type { ApiClient } from '../../dev/server/api-client';
-import { createSolidJpeg } from './test-images';
+import { TINY_JPEG, uploadTinyPhotos } from './photo-fixtures';
 import type { TestServer } from './test-server';
 
 export const STUB_VIDEO_CONTENT = '0123456789';
-
-const TINY_JPEG = await createSolidJpeg({ width: 8, height: 8 });
-
-export async function uploadTinyPhoto(client: ApiClient, takenAt?: string): Promise<string> {
-  return (await client.uploadPhoto(TINY_JPEG, takenAt ? { takenAt } : {})).id;
-}
-
-export function uploadTinyPhotos(client: ApiClient, photoCount = 3): Promise<string[]> {
-  return Promise.all(Array.from({ length: photoCount }, () => uploadTinyPhoto(client)));
-}
-
-/** Returns the ids of the plant's new photos, one for each capture time. */
-export function addPlantPhotos(client: ApiClient, plantId: string, captureTimes: string[]) {
-  return Promise.all(
-    captureTimes.map(async (takenAt) => {
-      const photoId = await uploadTinyPhoto(client, takenAt);
-      await client.put(`/plants/${plantId}/photos/${photoId}`);
-      return photoId;
-    }),
-  );
-}
 
 export async function addReel(client: ApiClient, overrides: Partial<CreateReelInput> = {}) {
   const photoIds = overrides.photoIds ?? (await uploadTinyPhotos(client));

@@ -7,13 +7,12 @@ import {
   createModerator,
   listItems,
 } from '../../../../../../test/support/community-fixtures';
+import { uploadTinyPhoto, uploadTinyPhotos } from '../../../../../../test/support/photo-fixtures';
 import {
   addReadyReel,
   addReel,
   renderWithStub,
   STUB_VIDEO_CONTENT,
-  uploadTinyPhoto,
-  uploadTinyPhotos,
 } from '../../../../../../test/support/reel-fixtures';
 import { startSuiteServer } from '../../../../../../test/support/suite-server';
 import { deleteUnusedPhotosJob } from '../../account/media/media.jobs';

@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { describe, expect, test, vi } from 'vitest';
 import { addPlant } from '../../../../../../test/support/garden-fixtures';
+import { addPlantPhotos } from '../../../../../../test/support/photo-fixtures';
 import {
-  addPlantPhotos,
   addReadyReel,
   addReel,
   listVideoKeys,

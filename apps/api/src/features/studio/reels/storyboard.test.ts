@@ -5,12 +5,8 @@ import {
   listItems,
 } from '../../../../../../test/support/community-fixtures';
 import { addPlant, completeTask, listTasks } from '../../../../../../test/support/garden-fixtures';
-import {
-  addPlantPhotos,
-  addReel,
-  renderWithStub,
-  uploadTinyPhoto,
-} from '../../../../../../test/support/reel-fixtures';
+import { addPlantPhotos, uploadTinyPhoto } from '../../../../../../test/support/photo-fixtures';
+import { addReel, renderWithStub } from '../../../../../../test/support/reel-fixtures';
 import { startSuiteServer, SUITE_START_TIME } from '../../../../../../test/support/suite-server';
 
 const server = await startSuiteServer();
