@@ -201,6 +201,14 @@ describe('own tasks', () => {
     await expect(gardener.patch(`/tasks/${task.id}`, { plantId: plant.id })).rejects.toMatchObject({ code: 'notFound' });
   });
 
+  test('a later date has its digest', async () => {
+    const { gardener } = await createWeeklyTask({ dueOn: '2027-05-12' });
+
+    const { upcoming } = await gardener.get('/agenda/reminders');
+
+    expect(upcoming.map((reminder) => reminder.id)).toContain('digest-2027-05-19');
+  });
+
   test('the calendar projects the later dates', async () => {
     const { gardener } = await createWeeklyTask();
 

@@ -5,5 +5,5 @@ export const styles = StyleSheet.create({
   views: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
   section: { gap: spacing.md, paddingTop: spacing.sm },
   row: { paddingBottom: spacing.sm },
-  monthHeading: { paddingBottom: spacing.md },
+  monthHeading: { paddingVertical: spacing.md },
 });
