@@ -1,4 +1,5 @@
 import { expect, test } from '@jest/globals';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   fillField,
   findText,
@@ -50,7 +51,8 @@ test('adds a weekly task for a zone', async () => {
   await fillField('What needs doing?', 'Hoe');
   await selectOption('Every week');
   await pressButton(/^The whole garden/);
-  await pressButton(/^Bed 1/);
+  // The zone is listed before its plants, whose rows name it too.
+  await fireEvent.press((await screen.findAllByRole('button', { name: 'Bed 1' }))[0]);
   await pressButton('Add task');
   await findText('Task added');
 

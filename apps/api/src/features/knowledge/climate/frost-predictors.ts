@@ -1,4 +1,5 @@
 import { KoppenLookup } from 'koppen-climate-lookup';
+import { memoizeByKey } from '../../../lib/memoize';
 import type { GardenSite } from './climate.rules';
 
 export type FrostModelName = 'europe' | 'world';
@@ -44,14 +45,17 @@ function computeCorrectionWeights({ lat, lng }: GardenSite): number[] {
   );
 }
 
-/** The share of sea among the nine cells around the site. The climate grid has land cells only. */
 function getSeaShare({ lat, lng }: GardenSite): number {
-  const getCellCenter = (degrees: number, offset: number) =>
-    (Math.floor(degrees / CLIMATE_CELL_DEGREES) + offset + 0.5) * CLIMATE_CELL_DEGREES;
-  const cells = NEIGHBOR_OFFSETS.flatMap((row) =>
-    NEIGHBOR_OFFSETS.map((column) => ({
-      lat: getCellCenter(lat, row),
-      lng: getCellCenter(lng, column),
+  return getCellSeaShare([lat, lng].map((degrees) => Math.floor(degrees / CLIMATE_CELL_DEGREES)).join());
+}
+
+/** The share of sea among a cell and its eight neighbours. The climate grid has land cells only. */
+const getCellSeaShare = memoizeByKey((cellKey: string) => {
+  const [row = 0, column = 0] = cellKey.split(',').map(Number);
+  const cells = NEIGHBOR_OFFSETS.flatMap((rowOffset) =>
+    NEIGHBOR_OFFSETS.map((columnOffset) => ({
+      lat: (row + rowOffset + 0.5) * CLIMATE_CELL_DEGREES,
+      lng: (column + columnOffset + 0.5) * CLIMATE_CELL_DEGREES,
     })),
   ).filter((cell) => Math.abs(cell.lat) < 90 && Math.abs(cell.lng) < 180);
   const lookup = KoppenLookup.getInstance();
@@ -59,4 +63,4 @@ function getSeaShare({ lat, lng }: GardenSite): number {
     (cell) => !lookup.findNearest(cell.lat, cell.lng, CELL_MATCH_RADIUS_KM),
   );
   return seaCells.length / cells.length;
-}
+});
