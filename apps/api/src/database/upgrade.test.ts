@@ -21,6 +21,7 @@ const DERIVED_COLUMNS = [
   'hasCustomInterval',
   'intervalSeason',
   'potSize',
+  'upkeepStartsOn',
   'wateringCycle',
   'wateringReason',
 ];

@@ -4,13 +4,6 @@ export class AddSeasonalCare implements MigrationInterface {
   name = 'AddSeasonalCare1799496632977';
 
   async up(queryRunner: QueryRunner): Promise<void> {
-    await queryRunner.query(
-      `ALTER TABLE "tasks" ADD "ownZone" text, ADD "repeat" jsonb, ADD "seriesId" uuid`,
-    );
-    await queryRunner.query(`
-      ALTER TABLE "plants"
-      ADD "summerExposure" text, ADD "careSettings" jsonb NOT NULL DEFAULT '{}'
-    `);
     // The default fills the existing gardens only, whose new tasks then start gradually.
     await queryRunner.query(`
       ALTER TABLE "gardens"
@@ -18,6 +11,13 @@ export class AddSeasonalCare implements MigrationInterface {
       ADD "upkeepStartsOn" date DEFAULT current_date
     `);
     await queryRunner.query(`ALTER TABLE "gardens" ALTER "upkeepStartsOn" DROP DEFAULT`);
+    await queryRunner.query(
+      `ALTER TABLE "tasks" ADD "ownZone" text, ADD "repeat" jsonb, ADD "seriesId" uuid`,
+    );
+    await queryRunner.query(`
+      ALTER TABLE "plants"
+      ADD "summerExposure" text, ADD "careSettings" jsonb NOT NULL DEFAULT '{}'
+    `);
   }
 
   async down(queryRunner: QueryRunner): Promise<void> {

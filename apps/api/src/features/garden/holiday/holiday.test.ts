@@ -51,7 +51,10 @@ test("a visitor's harvest does not count for a badge", async () => {
 
 test('a plant that a visitor brings in is indoors', async () => {
   server.clock.setTime('2027-10-20T10:00:00Z');
-  const { owner, link, plant } = await createHoliday({ speciesName: 'Citrus limon', isInGround: false });
+  const { owner, link, plant } = await createHoliday({
+    speciesName: 'Citrus limon',
+    isInGround: false,
+  });
   await server.setForecast([{ date: owner.getDate(1), precipMm: 0, maxC: 8, minC: -1 }]);
   const task = (await listTasks(owner)).find(({ type }) => type === 'bringIn');
 

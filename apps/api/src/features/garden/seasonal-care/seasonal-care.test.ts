@@ -12,7 +12,9 @@ async function createGarden(plantInput = {}, date = '2027-05-10') {
   const gardener = await server.createGardener();
   const plant = await addPlant(gardener, plantInput);
   const listOpenTasks = async (type) =>
-    (await listTasks(gardener, '?to=2099-01-01')).filter((task) => task.type === type && task.state !== 'done');
+    (await listTasks(gardener, '?to=2099-01-01')).filter(
+      (task) => task.type === type && task.state !== 'done',
+    );
   return {
     gardener,
     plant,
@@ -25,7 +27,10 @@ async function createGarden(plantInput = {}, date = '2027-05-10') {
 
 describe('a completion changes its plant', () => {
   async function bringLemonIn() {
-    const garden = await createGarden({ speciesName: 'Citrus limon', exposure: 'covered' }, '2027-10-01');
+    const garden = await createGarden(
+      { speciesName: 'Citrus limon', exposure: 'covered' },
+      '2027-10-01',
+    );
     const [task] = await garden.listOpenTasks('bringIn');
     await completeTask(garden.gardener, task);
     return { ...garden, task };
@@ -55,7 +60,10 @@ describe('a completion changes its plant', () => {
   });
 
   test('lifted tubers are dormant', async () => {
-    const { gardener, getPlant, listOpenTasks } = await createGarden({ speciesName: 'Dahlia' }, '2027-10-20');
+    const { gardener, getPlant, listOpenTasks } = await createGarden(
+      { speciesName: 'Dahlia' },
+      '2027-10-20',
+    );
 
     await completeTask(gardener, (await listOpenTasks('lift'))[0]);
 
@@ -63,7 +71,9 @@ describe('a completion changes its plant', () => {
   });
 
   test('a cleared crop is removed', async () => {
-    const { gardener, getPlant, listOpenTasks } = await createGarden({ speciesName: 'Lactuca sativa' });
+    const { gardener, getPlant, listOpenTasks } = await createGarden({
+      speciesName: 'Lactuca sativa',
+    });
 
     await completeTask(gardener, (await listOpenTasks('clear'))[0]);
 
@@ -71,7 +81,9 @@ describe('a completion changes its plant', () => {
   });
 
   test("undoing a clearing restores the plant and the gardener's own task", async () => {
-    const { gardener, plant, getPlant, listOpenTasks, undoTask } = await createGarden({ speciesName: 'Lactuca sativa' });
+    const { gardener, plant, getPlant, listOpenTasks, undoTask } = await createGarden({
+      speciesName: 'Lactuca sativa',
+    });
     await gardener.post('/tasks', { title: 'Net', dueOn: '2027-06-01', plantId: plant.id });
 
     await undoTask(await completeTask(gardener, (await listOpenTasks('clear'))[0]));
@@ -106,11 +118,16 @@ describe('declining tasks', () => {
     const { gardener, listOpenTasks } = await createGarden();
     const [task] = await listOpenTasks('water');
 
-    await expect(gardener.post(`/tasks/${task.id}/skip`)).rejects.toMatchObject({ code: 'invalidRequest' });
+    await expect(gardener.post(`/tasks/${task.id}/skip`)).rejects.toMatchObject({
+      code: 'invalidRequest',
+    });
   });
 
   test('a finished crop that is still growing is watered again', async () => {
-    const { gardener, listOpenTasks } = await createGarden({ speciesName: 'Raphanus sativus', plantedOn: '2027-04-01' });
+    const { gardener, listOpenTasks } = await createGarden({
+      speciesName: 'Raphanus sativus',
+      plantedOn: '2027-04-01',
+    });
     server.clock.setTime('2027-06-10T10:00:00Z');
     expect(await listOpenTasks('water')).toEqual([]);
 
@@ -141,13 +158,17 @@ describe('declining tasks', () => {
 
     await updatePlan({ kind: 'prune', months: [1, 12] });
 
-    expect(await listOpenTasks('prune')).toMatchObject([{ dueOn: '2027-12-01', windowEndsOn: '2028-01-31' }]);
+    expect(await listOpenTasks('prune')).toMatchObject([
+      { dueOn: '2027-12-01', windowEndsOn: '2028-01-31' },
+    ]);
   });
 
   test('a kind that follows the weather takes no months', async () => {
     const { updatePlan } = await createGarden();
 
-    await expect(updatePlan({ kind: 'lift', months: [10] })).rejects.toMatchObject({ code: 'invalidRequest' });
+    await expect(updatePlan({ kind: 'lift', months: [10] })).rejects.toMatchObject({
+      code: 'invalidRequest',
+    });
   });
 });
 
@@ -159,7 +180,10 @@ describe('own tasks', () => {
   }
 
   test('a repeated completion schedules one next task, with its zone and reminder', async () => {
-    const { gardener, listOpenTasks, task } = await createWeeklyTask({ zone: 'Bed 1', remindAt: '2027-05-10T16:00:00.000Z' });
+    const { gardener, listOpenTasks, task } = await createWeeklyTask({
+      zone: 'Bed 1',
+      remindAt: '2027-05-10T16:00:00.000Z',
+    });
 
     await completeTask(gardener, task);
     await completeTask(gardener, task);
@@ -198,7 +222,9 @@ describe('own tasks', () => {
     const { plant } = await createGarden();
     const { gardener, task } = await createWeeklyTask();
 
-    await expect(gardener.patch(`/tasks/${task.id}`, { plantId: plant.id })).rejects.toMatchObject({ code: 'notFound' });
+    await expect(gardener.patch(`/tasks/${task.id}`, { plantId: plant.id })).rejects.toMatchObject({
+      code: 'notFound',
+    });
   });
 
   test('a later date has its digest', async () => {
@@ -221,11 +247,16 @@ describe('own tasks', () => {
 test("giant hogweed's task warns of its sap and names its guide", async () => {
   const { listOpenTasks } = await createGarden({ speciesName: 'Heracleum mantegazzianum' });
 
-  expect(await listOpenTasks('remove')).toMatchObject([{ contactHazard: 'burnsSkinInSunlight', guideId: 'giant-hogweed' }]);
+  expect(await listOpenTasks('remove')).toMatchObject([
+    { contactHazard: 'burnsSkinInSunlight', guideId: 'giant-hogweed' },
+  ]);
 });
 
 test("this month's first job is the garden's own task, with its plant", async () => {
-  const { gardener } = await createGarden({ speciesName: 'Rosa (bush)', plantedOn: '2020-03-01' }, '2027-02-10');
+  const { gardener } = await createGarden(
+    { speciesName: 'Rosa (bush)', plantedOn: '2020-03-01' },
+    '2027-02-10',
+  );
 
   const { jobs } = await gardener.get('/agenda/month');
 
@@ -239,7 +270,11 @@ test('a garden without plants has no jobs this month', async () => {
 });
 
 test.each([
-  ['Leipzig', {}, { lastFrost: expect.stringMatching(/^04-/), firstFrost: expect.stringMatching(/^1[01]-/) }],
+  [
+    'Leipzig',
+    {},
+    { lastFrost: expect.stringMatching(/^04-/), firstFrost: expect.stringMatching(/^1[01]-/) },
+  ],
   ['Singapore', { lat: 1.3, lng: 103.8 }, { lastFrost: null, firstFrost: null }],
 ])('the frost dates of %s are estimated', async (_name, position, expected) => {
   const gardener = await server.createGardener(position);

@@ -46,7 +46,9 @@ function computeCorrectionWeights({ lat, lng }: GardenSite): number[] {
 }
 
 function getSeaShare({ lat, lng }: GardenSite): number {
-  return getCellSeaShare([lat, lng].map((degrees) => Math.floor(degrees / CLIMATE_CELL_DEGREES)).join());
+  return getCellSeaShare(
+    [lat, lng].map((degrees) => Math.floor(degrees / CLIMATE_CELL_DEGREES)).join(),
+  );
 }
 
 /** The share of sea among a cell and its eight neighbours. The climate grid has land cells only. */

@@ -45,10 +45,19 @@ function simulateDays(climate, plants, { from = '2027-01-01', to = '2027-12-31',
   for (let today = from; today <= to; today = addDays(today, 1)) {
     const dates = getMinC ? Array.from({ length: 16 }, (_, index) => addDays(today, index)) : [];
     const forecast = dates.map((date) => ({ date, precipMm: 0, maxC: 15, minC: getMinC(date) }));
-    const tasks = planAgenda({ today, climate, forecast, plants: livingPlants, openTasks, doneTasks });
+    const tasks = planAgenda({
+      today,
+      climate,
+      forecast,
+      plants: livingPlants,
+      openTasks,
+      doneTasks,
+    });
     openTasks = tasks.filter((task) => task.dueOn > today);
 
-    for (const task of tasks.filter(({ dueOn, origin }) => dueOn <= today && origin !== 'inspection')) {
+    for (const task of tasks.filter(
+      ({ dueOn, origin }) => dueOn <= today && origin !== 'inspection',
+    )) {
       const kind = getTaskKind(task);
       const plant = plants.find(({ id }) => id === task.plantId);
       doneTasks.push({ ...task, kind, closedOn: today });
@@ -58,7 +67,8 @@ function simulateDays(climate, plants, { from = '2027-01-01', to = '2027-12-31',
       if (removesPlant(kind)) livingPlants = livingPlants.filter((other) => other !== plant);
     }
   }
-  const listDates = (kind) => doneTasks.filter((task) => task.kind === kind).map((task) => task.closedOn);
+  const listDates = (kind) =>
+    doneTasks.filter((task) => task.kind === kind).map((task) => task.closedOn);
   return { doneTasks, listDates };
 }
 
@@ -66,11 +76,15 @@ function simulateDays(climate, plants, { from = '2027-01-01', to = '2027-12-31',
 const createColdSpell = (from, to, minC) => (date) => (date >= from && date <= to ? minC : 12);
 
 describe('a tomato planted out on 15 May in Leipzig', () => {
-  const { doneTasks, listDates } = simulateDays(LEIPZIG, [createPlant(TOMATO, { plantedOn: '2027-05-15' })], {
-    from: '2027-04-24',
-    to: '2028-08-01',
-    getMinC: createColdSpell('2027-10-20', '2028-04-01', -2),
-  });
+  const { doneTasks, listDates } = simulateDays(
+    LEIPZIG,
+    [createPlant(TOMATO, { plantedOn: '2027-05-15' })],
+    {
+      from: '2027-04-24',
+      to: '2028-08-01',
+      getMinC: createColdSpell('2027-10-20', '2028-04-01', -2),
+    },
+  );
 
   test('has no task before its planting date', () => {
     expect(doneTasks[0].closedOn).toBe('2027-05-15');
@@ -91,7 +105,14 @@ describe('a tomato planted out on 15 May in Leipzig', () => {
   test('has only its question next July if that is never answered', () => {
     const plants = [createPlant(TOMATO, { plantedOn: '2027-05-15' })];
 
-    const tasks = planAgenda({ today: '2028-07-10', climate: LEIPZIG, forecast: [], plants, openTasks: [], doneTasks: [] });
+    const tasks = planAgenda({
+      today: '2028-07-10',
+      climate: LEIPZIG,
+      forecast: [],
+      plants,
+      openTasks: [],
+      doneTasks: [],
+    });
 
     expect(tasks.map(getTaskKind)).toEqual(['clear']);
   });
@@ -104,7 +125,9 @@ test.each([
   ['Tulipa', '2027-08-01', 'dormant'],
   ['Malus domestica', '2028-01-15', 'dormant'],
 ])('%s planted on 15 May is, on %s, %s', (speciesName, date, expected) => {
-  expect(getLifeStage(createPlant(speciesName, { plantedOn: '2027-05-15' }), LEIPZIG, date)).toBe(expected);
+  expect(getLifeStage(createPlant(speciesName, { plantedOn: '2027-05-15' }), LEIPZIG, date)).toBe(
+    expected,
+  );
 });
 
 describe('harvest', () => {
@@ -120,7 +143,14 @@ describe('harvest', () => {
   ])('%s planted this year is first harvested on %s', (speciesName, expected) => {
     const plants = [createPlant(speciesName, { plantedOn: '2027-03-20' })];
 
-    const tasks = planAgenda({ today: '2027-04-01', climate: LEIPZIG, forecast: [], plants, openTasks: [], doneTasks: [] });
+    const tasks = planAgenda({
+      today: '2027-04-01',
+      climate: LEIPZIG,
+      forecast: [],
+      plants,
+      openTasks: [],
+      doneTasks: [],
+    });
 
     expect(tasks.find((task) => task.type === 'harvest').dueOn).toBe(expected);
   });
@@ -133,11 +163,16 @@ describe('harvest', () => {
     ]);
   });
 
-  test.each([TOMATO, 'Citrus limon', 'Mangifera indica'])('%s near São Paulo is pruned and harvested', (speciesName) => {
-    const { doneTasks } = simulateDays(SAO_PAULO, [createPlant(speciesName)]);
+  test.each([TOMATO, 'Citrus limon', 'Mangifera indica'])(
+    '%s near São Paulo is pruned and harvested',
+    (speciesName) => {
+      const { doneTasks } = simulateDays(SAO_PAULO, [createPlant(speciesName)]);
 
-    expect(doneTasks.map((task) => task.kind)).toEqual(expect.arrayContaining(['prune', 'harvest']));
-  });
+      expect(doneTasks.map((task) => task.kind)).toEqual(
+        expect.arrayContaining(['prune', 'harvest']),
+      );
+    },
+  );
 });
 
 describe('pruning', () => {
@@ -151,25 +186,34 @@ describe('pruning', () => {
     expect(listDates('prune')).toEqual([expect.stringMatching(expected)]);
   });
 
-  test.each(['Rosa', 'Clematis', 'Hydrangea', 'Spiraea', 'Rubus idaeus'])('a plain %s gets a question instead of a cut', (speciesName) => {
-    const { listDates } = simulateDays(LEIPZIG, [createPlant(speciesName)]);
+  test.each(['Rosa', 'Clematis', 'Hydrangea', 'Spiraea', 'Rubus idaeus'])(
+    'a plain %s gets a question instead of a cut',
+    (speciesName) => {
+      const { listDates } = simulateDays(LEIPZIG, [createPlant(speciesName)]);
 
-    expect(listDates('prune')).toEqual([]);
-    expect(listDates('kindQuestion')).not.toEqual([]);
-  });
+      expect(listDates('prune')).toEqual([]);
+      expect(listDates('kindQuestion')).not.toEqual([]);
+    },
+  );
 });
 
 describe('frost and winter', () => {
   const fruitNames = ['Fragaria', 'Malus domestica', 'Prunus domestica'];
   const listBlossomTasks = (date) =>
-    simulateDays(LEIPZIG, fruitNames.map((name) => createPlant(name, MATURE)), {
-      from: addDays(date, -7),
-      to: date,
-      getMinC: createColdSpell(date, date, -4),
-    }).doneTasks.filter((task) => task.kind === 'blossom');
+    simulateDays(
+      LEIPZIG,
+      fruitNames.map((name) => createPlant(name, MATURE)),
+      {
+        from: addDays(date, -7),
+        to: date,
+        getMinC: createColdSpell(date, date, -4),
+      },
+    ).doneTasks.filter((task) => task.kind === 'blossom');
 
   test('fruit in flower is protected before -4 °C on 5 May', () => {
-    expect(listBlossomTasks('2027-05-05')).toMatchObject([{ dueOn: '2027-05-04', frostPlantIds: fruitNames }]);
+    expect(listBlossomTasks('2027-05-05')).toMatchObject([
+      { dueOn: '2027-05-04', frostPlantIds: fruitNames },
+    ]);
   });
 
   test('dormant fruit is not protected from -4 °C in February', () => {
@@ -178,7 +222,9 @@ describe('frost and winter', () => {
 
   const listWinterTasks = (climate, plant, getMinC) =>
     simulateDays(climate, [plant], { from: '2027-08-01', to: '2028-07-31', getMinC })
-      .doneTasks.filter(({ kind }) => ['frost', 'wrap', 'lift', 'plantOut', 'bringIn', 'putOut'].includes(kind))
+      .doneTasks.filter(({ kind }) =>
+        ['frost', 'wrap', 'lift', 'plantOut', 'bringIn', 'putOut'].includes(kind),
+      )
       .map(({ kind, closedOn }) => `${kind} ${closedOn}`);
 
   test('a dahlia in Helsinki is lifted and planted out, without frost alerts', () => {
@@ -206,11 +252,15 @@ describe('frost and winter', () => {
   test('putting out waits for a forecast cold night', () => {
     const getMinC = createColdSpell('2027-11-10', '2028-05-28', 1);
 
-    expect(listWinterTasks(LEIPZIG, createPlant('Citrus limon', IN_POT), getMinC).at(-1)).toBe('putOut 2028-05-29');
+    expect(listWinterTasks(LEIPZIG, createPlant('Citrus limon', IN_POT), getMinC).at(-1)).toBe(
+      'putOut 2028-05-29',
+    );
   });
 
   test('without a forecast, bringing in follows the estimated frost dates', () => {
-    expect(listWinterTasks(LEIPZIG, createPlant('Citrus limon', IN_POT))[0]).toMatch(/^bringIn 2027-(09-2|09-3|10-0)/);
+    expect(listWinterTasks(LEIPZIG, createPlant('Citrus limon', IN_POT))[0]).toMatch(
+      /^bringIn 2027-(09-2|09-3|10-0)/,
+    );
   });
 
   test.each([
@@ -230,16 +280,24 @@ describe('frost and winter', () => {
 });
 
 describe('weeds and resting plants', () => {
-  test.each(['Reynoutria japonica', 'Heracleum mantegazzianum'])('%s gets one question and no other task', (speciesName) => {
-    expect(simulateDays(LEIPZIG, [createPlant(speciesName)]).doneTasks).toMatchObject([{ kind: 'remove' }]);
-  });
+  test.each(['Reynoutria japonica', 'Heracleum mantegazzianum'])(
+    '%s gets one question and no other task',
+    (speciesName) => {
+      expect(simulateDays(LEIPZIG, [createPlant(speciesName)]).doneTasks).toMatchObject([
+        { kind: 'remove' },
+      ]);
+    },
+  );
 
   test.each([
     ['Nymphaea', {}, '2027-06-01'],
     ['Tulipa', {}, '2027-07-15'],
     ['Lithops', INDOORS, '2027-01-15'],
   ])('%s is not watered', (speciesName, overrides, from) => {
-    const { listDates } = simulateDays(LEIPZIG, [createPlant(speciesName, overrides)], { from, to: addDays(from, 60) });
+    const { listDates } = simulateDays(LEIPZIG, [createPlant(speciesName, overrides)], {
+      from,
+      to: addDays(from, 60),
+    });
 
     expect(listDates('water')).toEqual([]);
   });
@@ -273,7 +331,11 @@ describe('upkeep', () => {
 
   test('houseplants added on different days are fed on shared days', () => {
     const plants = Array.from({ length: 10 }, (_, index) =>
-      createPlant('Ficus elastica', { ...INDOORS, id: `plant-${index}`, addedOn: addDays('2027-04-01', index) }),
+      createPlant('Ficus elastica', {
+        ...INDOORS,
+        id: `plant-${index}`,
+        addedOn: addDays('2027-04-01', index),
+      }),
     );
 
     const { listDates } = simulateDays(LEIPZIG, plants, { from: '2027-05-01', to: '2027-07-23' });
@@ -284,13 +346,17 @@ describe('upkeep', () => {
   test('a repotted plant is not fed for six weeks', () => {
     const plant = createPlant('Ficus elastica', { ...INDOORS, lastRepottedOn: '2027-05-01' });
 
-    expect(simulateDays(LEIPZIG, [plant], { from: '2027-05-01', to: '2027-06-11' }).listDates('feed')).toEqual([]);
+    expect(
+      simulateDays(LEIPZIG, [plant], { from: '2027-05-01', to: '2027-06-11' }).listDates('feed'),
+    ).toEqual([]);
   });
 
   const springPlantNames = ['Rosa (bush)', 'Malus domestica', 'Lolium perenne', 'Ribes nigrum'];
 
   test('a mature garden added in spring has no seasonal task in its first week', () => {
-    const plants = springPlantNames.map((name) => createPlant(name, { ...MATURE, addedOn: '2027-03-20' }));
+    const plants = springPlantNames.map((name) =>
+      createPlant(name, { ...MATURE, addedOn: '2027-03-20' }),
+    );
 
     const { doneTasks } = simulateDays(LEIPZIG, plants, { from: '2027-03-20', to: '2027-03-26' });
 
@@ -301,7 +367,15 @@ describe('upkeep', () => {
     const today = '2027-04-10';
     const plants = springPlantNames.map((name) => createPlant(name, MATURE));
 
-    const tasks = planAgenda({ today, upkeepStartsOn: today, climate: LEIPZIG, forecast: [], plants, openTasks: [], doneTasks: [] });
+    const tasks = planAgenda({
+      today,
+      upkeepStartsOn: today,
+      climate: LEIPZIG,
+      forecast: [],
+      plants,
+      openTasks: [],
+      doneTasks: [],
+    });
 
     expect(tasks.filter((task) => task.origin === 'season' && task.dueOn <= today)).toEqual([]);
   });
@@ -312,10 +386,15 @@ describe.each(Object.keys(SITES))('this month in %s', (siteName) => {
     ['one houseplant', [createPlant('Ficus elastica', INDOORS)]],
     ['one balcony pot', [createPlant('Pelargonium', IN_POT)]],
     ['one tree', [createPlant('Betula pendula')]],
-    ['a mixed garden', [TOMATO, 'Rosa', 'Lolium perenne', 'Fragaria'].map((name) => createPlant(name))],
+    [
+      'a mixed garden',
+      [TOMATO, 'Rosa', 'Lolium perenne', 'Fragaria'].map((name) => createPlant(name)),
+    ],
   ])('%s has five to ten jobs in every month', (_name, plants) => {
-    const counts = Array.from({ length: 12 }, (_, index) =>
-      selectMonthJobs({ month: index + 1, climate: SITES[siteName], plants, tasks: [] }).length,
+    const counts = Array.from(
+      { length: 12 },
+      (_, index) =>
+        selectMonthJobs({ month: index + 1, climate: SITES[siteName], plants, tasks: [] }).length,
     );
 
     expect(counts.filter((count) => count < 5 || count > 10)).toEqual([]);
