@@ -65,7 +65,9 @@ export const expectations: Expectations = {
   })),
   'POST /tasks/{id}/skip': expectOwnerOnly(async ({ owner }) => {
     const weed = await addPlant(owner, { speciesName: 'Taraxacum' });
-    const task = (await listTasks(owner)).find(({ plantId }) => plantId === weed.id);
+    const task = (await listTasks(owner)).find(
+      ({ plantId, type }) => plantId === weed.id && type === 'remove',
+    );
     return { params: { id: String(task?.id) } };
   }),
   'GET /agenda/reminders': expectAnyUser(),
