@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { type LabeledPhoto, readLabeledPhotos } from '../photo-labels';
+import { type LabeledPhoto, readDevPhotos } from '../photo-labels';
 import type { Measurement } from './measurement';
 import { runRecognizer, UPLOAD_LONG_EDGE } from './recognizer-runner';
 import { measureRate } from './report';
@@ -10,7 +10,7 @@ const PHOTOS_PER_FRAME = [2, 3];
 
 /** Detects species in 16:9 frames that are composed of photos set side by side. */
 export async function evaluateFrames(dataDirectory: string): Promise<Measurement[]> {
-  const photos = await readLabeledPhotos(dataDirectory, 'dev');
+  const photos = await readDevPhotos(dataDirectory);
   const speciesPhotos = photos.filter(({ kind }) => kind === 'species');
   const measurements: Measurement[] = [];
   for (const photoCount of PHOTOS_PER_FRAME) {

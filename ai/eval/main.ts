@@ -6,7 +6,6 @@ import { evaluateForecasts } from './forecasts';
 import { evaluateFrames } from './frames';
 import { evaluateFrostDates } from './frost-dates';
 import { evaluateGardenYear, evaluateOtherGardenYears } from './garden-year/evaluate';
-import { evaluateHeldOutHosts } from './held-out-hosts';
 import type { EvaluationSuite } from './measurement';
 import { evaluatePhonePhotos } from './phone-photos';
 import { evaluatePlantNames } from './plant-names';
@@ -27,7 +26,6 @@ const SUITES: Record<string, EvaluationSuite> = {
   'phone-photos': evaluatePhonePhotos,
   species: evaluateSpecies,
   problems: evaluateProblems,
-  'held-out-hosts': evaluateHeldOutHosts,
   frames: evaluateFrames,
   assistant: evaluateAssistant,
 };

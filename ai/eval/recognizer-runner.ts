@@ -11,9 +11,8 @@ const PREDICTION_TIMEOUT_MS = 30_000;
 export async function runRecognizer<Item, Result>(
   items: Item[],
   predict: (recognizer: Recognizer, item: Item, signal: AbortSignal) => Promise<Result>,
-  conditionHeadPath?: string,
 ): Promise<Result[]> {
-  const recognizer = await loadRealRecognizer(conditionHeadPath);
+  const recognizer = await loadRealRecognizer();
   const predictItem = (item: Item) =>
     predict(recognizer, item, AbortSignal.timeout(PREDICTION_TIMEOUT_MS));
   try {

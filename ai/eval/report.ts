@@ -16,6 +16,13 @@ export function measurePassCount(name: string, outcomes: boolean[]): Measurement
   return { name, value, unit: 'count', target: { comparison: 'atLeast', value: outcomes.length } };
 }
 
+/** Skips the rates of empty samples. */
+export function printMeasurements(measurements: Measurement[]): void {
+  for (const measurement of measurements) {
+    if (!Number.isNaN(measurement.value)) console.log(formatMeasurement(measurement));
+  }
+}
+
 export function formatMeasurement({ name, value, unit, target }: Measurement): string {
   const suffix = unit === 'percent' ? '%' : '';
   const formattedValue = unit === 'percent' ? value.toFixed(1) : String(value);

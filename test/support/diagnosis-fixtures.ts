@@ -34,6 +34,7 @@ export function createProblemPrediction(
       { code: 'septoria-leaf-spot', confidence: 0.11 },
     ],
     healthyConfidence: 0.02,
+    likelihoodRatios: {},
     affectedFraction: 0.5,
     ...overrides,
   };

@@ -27,6 +27,9 @@ export function createScriptedRecognizer(): Recognizer {
         outcome: 'problem',
         problems: problemCodes.slice(0, 1).map((code) => ({ code, confidence: 0.8 })),
         healthyConfidence: 0.05,
+        likelihoodRatios: Object.fromEntries(
+          problemCodes.map((code, index) => [code, index === 0 ? 25 : 1]),
+        ),
         affectedFraction: 0.2,
       }),
     close: () => Promise.resolve(),

@@ -1,7 +1,7 @@
 import type { RgbImage, View } from './preprocessing';
 
 /** Small enough for `estimateAffectedFraction` to run on the event loop. */
-export const COLOR_ANALYSIS_VIEW: View = { cropFraction: 1, shortEdge: 96, isMirrored: false };
+export const COLOR_ANALYSIS_VIEW: View = { cropFraction: 1, size: 96, isMirrored: false };
 
 /** The largest lesion radius, as a fraction of the image's short edge. */
 const MAX_LESION_RADIUS_FRACTION = 0.12;

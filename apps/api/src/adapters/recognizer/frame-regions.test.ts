@@ -1,15 +1,15 @@
 import { describe, expect, test } from 'vitest';
-import { listFrameRegions } from './frame-regions';
+import { listFrameTiles } from './frame-regions';
 
 describe.each([
   { width: 1024, height: 576 },
   { width: 576, height: 1024 },
   { width: 800, height: 800 },
 ])('a $width x $height frame', ({ width, height }) => {
-  const [firstRegion, ...tiles] = listFrameRegions(width, height);
+  const tiles = listFrameTiles(width, height).map(({ region }) => region);
 
-  test('is scored as a whole', () => {
-    expect(firstRegion).toEqual({ left: 0, top: 0, width: 1, height: 1 });
+  test('has no duplicate tiles', () => {
+    expect(new Set(tiles.map((tile) => JSON.stringify(tile))).size).toBe(tiles.length);
   });
 
   test('has square tiles', () => {

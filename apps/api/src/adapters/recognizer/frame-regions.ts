@@ -1,27 +1,38 @@
-import { FULL_REGION, type Region } from './preprocessing';
+import { PHOTO_VIEWS, type Region, type View } from './preprocessing';
 
-/** Square tiles; `edgeFraction` is the tile's side as a fraction of the frame's short edge. */
+export interface Tile {
+  region: Region;
+  views: View[];
+}
+
+/** `edgeFraction` is the tile's side as a fraction of the frame's short edge. */
 const TILE_GRIDS = [
-  { edgeFraction: 1, longAxisCount: 3, shortAxisCount: 1 },
-  { edgeFraction: 0.6, longAxisCount: 3, shortAxisCount: 2 },
+  { edgeFraction: 1, longAxisCount: 3, shortAxisCount: 1, views: PHOTO_VIEWS },
+  {
+    edgeFraction: 0.6,
+    longAxisCount: 3,
+    shortAxisCount: 2,
+    views: [{ cropFraction: 1, size: 192, isMirrored: false }],
+  },
 ];
 
-/** Returns the whole frame followed by overlapping tiles at two scales. */
-export function listFrameRegions(frameWidth: number, frameHeight: number): Region[] {
+/** Returns overlapping square tiles at two scales. */
+export function listFrameTiles(frameWidth: number, frameHeight: number): Tile[] {
   const isLandscape = frameWidth >= frameHeight;
-  const tiles = TILE_GRIDS.flatMap(({ edgeFraction, longAxisCount, shortAxisCount }) => {
+  return TILE_GRIDS.flatMap(({ edgeFraction, longAxisCount, shortAxisCount, views }) => {
     const edge = edgeFraction * Math.min(frameWidth, frameHeight);
     const width = edge / frameWidth;
     const height = edge / frameHeight;
     const lefts = listOffsets(width, isLandscape ? longAxisCount : shortAxisCount);
     const tops = listOffsets(height, isLandscape ? shortAxisCount : longAxisCount);
-    return tops.flatMap((top) => lefts.map((left) => ({ left, top, width, height })));
+    return tops.flatMap((top) =>
+      lefts.map((left) => ({ region: { left, top, width, height }, views })),
+    );
   });
-  return [FULL_REGION, ...tiles.filter(({ width, height }) => width < 1 || height < 1)];
 }
 
 function listOffsets(tileLength: number, tileCount: number): number[] {
-  if (tileCount === 1) return [0];
+  if (tileLength === 1) return [0];
   const step = (1 - tileLength) / (tileCount - 1);
   return Array.from({ length: tileCount }, (_, index) => index * step);
 }

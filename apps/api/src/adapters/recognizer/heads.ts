@@ -1,45 +1,49 @@
 import { join } from 'node:path';
 import { InferenceSession, Tensor } from 'onnxruntime-node';
-import { SESSION_OPTIONS } from './encoder';
+import { type Encoding, SESSION_OPTIONS } from './encoder';
+import { readModelManifest } from './model-manifest';
+import { computeDotProduct } from './vectors';
 
-export interface HeadProbabilities {
-  plant: number;
-  /** Given a plant, in manifest order. The remainder to 1 belongs to unknown species. */
+/** The uncalibrated result for one photo. A class score is near 1 for a training photo, else 0. */
+export interface PhotoScores {
+  isPlant: boolean;
+  /** Centered on the training photos' mean, and of unit length. */
+  unitFeatures: Float32Array;
+  /** In manifest order. */
   species: number[];
-  /** Given a plant, in manifest order. */
+  /** The score of the class "leaf with a disease, on any host". */
+  symptom: number;
+  /** In manifest order. */
   conditions: number[];
 }
 
 export interface Heads {
-  classifyFeatures(features: Float32Array): Promise<HeadProbabilities>;
+  scoreEncoding(encoding: Encoding): Promise<PhotoScores>;
 }
 
-export async function loadHeads(
-  graphDirectory: string,
-  conditionHeadPath = join(graphDirectory, 'condition-head.onnx'),
-): Promise<Heads> {
-  const plantHead = await loadHead(join(graphDirectory, 'plant-head.onnx'));
-  const speciesHead = await loadHead(join(graphDirectory, 'species-head.onnx'));
-  const conditionHead = await loadHead(conditionHeadPath);
+export const SPECIES_HEAD_FILE_NAME = 'species-head.onnx';
+export const CONDITION_HEAD_FILE_NAME = 'condition-head.onnx';
+
+export async function loadHeads(headsDirectory: string): Promise<Heads> {
+  const loadHead = (fileName: string) =>
+    InferenceSession.create(join(headsDirectory, fileName), SESSION_OPTIONS);
+  const { plantFilter } = await readModelManifest(headsDirectory);
+  const speciesHead = await loadHead(SPECIES_HEAD_FILE_NAME);
+  const conditionHead = await loadHead(CONDITION_HEAD_FILE_NAME);
 
   return {
-    async classifyFeatures(features) {
-      const [plant = 0] = await runHead(plantHead, features);
-      const species = await runHead(speciesHead, features);
-      const conditions = await runHead(conditionHead, features);
-      // The last output of the species head is the unknown class.
-      return { plant, species: species.slice(0, -1), conditions };
+    async scoreEncoding({ features, objects }) {
+      const inputs = { features: new Tensor('float32', features, [1, features.length]) };
+      const { scores, unitFeatures } = await speciesHead.run(inputs);
+      const { scores: conditionScores } = await conditionHead.run(inputs, ['scores']);
+      const [symptom = 0, ...species] = scores?.data as Float32Array;
+      return {
+        isPlant: computeDotProduct(objects, plantFilter.objectWeights) >= plantFilter.minScore,
+        unitFeatures: unitFeatures?.data as Float32Array,
+        species,
+        symptom,
+        conditions: Array.from(conditionScores?.data as Float32Array),
+      };
     },
   };
-}
-
-function loadHead(path: string): Promise<InferenceSession> {
-  return InferenceSession.create(path, SESSION_OPTIONS);
-}
-
-async function runHead(head: InferenceSession, features: Float32Array): Promise<number[]> {
-  const { probabilities } = await head.run({
-    features: new Tensor('float32', features, [1, features.length]),
-  });
-  return Array.from(probabilities?.data as Float32Array);
 }

@@ -1,15 +1,17 @@
-import { fileURLToPath } from 'node:url';
 import { careSheets, problems } from '@plotling/data';
 import { expect, test } from 'vitest';
 import { loadHeads } from './heads';
-import { HEALTHY_CODE, readModelManifest } from './model-manifest';
+import { getModelFiles } from './model-files';
+import { HEALTHY_CODE, readCompatibleManifest } from './model-manifest';
 
-const FEATURE_COUNT = 34_708;
-const graphDirectory = fileURLToPath(new URL('../../../../../ai/model', import.meta.url));
-const manifest = await readModelManifest(graphDirectory);
+const FEATURE_COUNT = 28_996;
+const files = getModelFiles('unused');
+const manifest = await readCompatibleManifest(files.bundledDirectory, files);
 
-test('every species has a care sheet', () => {
-  const speciesNames = careSheets.map(({ speciesName }) => speciesName);
+test('every species has a care sheet that is not a kind of another', () => {
+  const speciesNames = careSheets
+    .filter(({ kindOf }) => !kindOf)
+    .map(({ speciesName }) => speciesName);
 
   expect(manifest.species.filter((species) => !speciesNames.includes(species))).toEqual([]);
 });
@@ -20,11 +22,14 @@ test('every problem code is in the catalog', () => {
   expect(manifest.conditions.filter(({ code }) => !validCodes.includes(code))).toEqual([]);
 });
 
-test('the heads return one probability for each label', async () => {
-  const heads = await loadHeads(graphDirectory);
+test('the heads return one score for each label', async () => {
+  const heads = await loadHeads(files.bundledDirectory);
 
-  const probabilities = await heads.classifyFeatures(new Float32Array(FEATURE_COUNT));
+  const scores = await heads.scoreEncoding({
+    features: new Float32Array(FEATURE_COUNT),
+    objects: [],
+  });
 
-  expect(probabilities.species).toHaveLength(manifest.species.length);
-  expect(probabilities.conditions).toHaveLength(manifest.conditions.length);
+  expect(scores.species).toHaveLength(manifest.species.length);
+  expect(scores.conditions).toHaveLength(manifest.conditions.length);
 });

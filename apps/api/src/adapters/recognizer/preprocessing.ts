@@ -10,83 +10,49 @@ export interface RgbImage {
   height: number;
 }
 
-/** One encoder input derived from a photo. */
+/** A square model input, cut from the center of a photo or of a region of it. */
 export interface View {
-  /** Side length of the center crop, as a fraction of the photo's. */
+  /** Side length of the crop, as a fraction of the region's short edge. */
   cropFraction: number;
-  shortEdge: number;
+  /** Side length of the result in pixels. */
+  size: number;
   isMirrored: boolean;
 }
 
 /** The heads are trained on the mean features of these views; a change requires retraining. */
-export const PHOTO_VIEWS = {
-  full: { cropFraction: 1, shortEdge: 288, isMirrored: false },
-  center: { cropFraction: 0.7, shortEdge: 288, isMirrored: true },
-  coarse: { cropFraction: 1, shortEdge: 192, isMirrored: true },
-  detail: { cropFraction: 0.5, shortEdge: 224, isMirrored: false },
-} satisfies Record<string, View>;
-
-export const TILE_VIEW: View = { cropFraction: 1, shortEdge: 288, isMirrored: false };
+export const PHOTO_VIEWS: View[] = [
+  { cropFraction: 1, size: 256, isMirrored: false },
+  { cropFraction: 0.6, size: 224, isMirrored: true },
+];
 
 export const FULL_REGION: Region = { left: 0, top: 0, width: 1, height: 1 };
 
-const TRAINING_SHORT_EDGE = 256;
-const MAX_ASPECT_RATIO = 1.5;
-const ENCODER_STRIDE = 32;
-
 export async function decodeImage(encodedImage: Buffer): Promise<RgbImage> {
-  return renderImage(sharp(encodedImage).flatten({ background: 'white' }).toColorspace('srgb'));
-}
-
-export async function decodePhoto(encodedImage: Buffer): Promise<RgbImage> {
-  return normalizeRegion(await decodeImage(encodedImage), FULL_REGION);
-}
-
-/**
- * Reduces `region` to the format of the training photos (a 256 px short edge, center-cropped to
- * at most 384 px), so that the encoder sees the same level of detail at any upload size.
- */
-export function normalizeRegion(image: RgbImage, region: Region): Promise<RgbImage> {
-  const bounds = getPixelBounds(image, region);
-  const size = getScaledSize(bounds, TRAINING_SHORT_EDGE, 1);
   return renderImage(
-    createPipeline(image)
-      .extract(bounds)
-      .resize({ ...size, fit: 'cover' }),
+    sharp(encodedImage).autoOrient().flatten({ background: 'white' }).toColorspace('srgb'),
   );
 }
 
-/** `photo` is a result of `normalizeRegion`. */
-export function renderView(photo: RgbImage, view: View): Promise<RgbImage> {
-  const margin = (1 - view.cropFraction) / 2;
-  const region = { left: margin, top: margin, width: view.cropFraction, height: view.cropFraction };
-  const size = getScaledSize(photo, view.shortEdge, ENCODER_STRIDE);
+export function renderView(image: RgbImage, view: View, region = FULL_REGION): Promise<RgbImage> {
+  const { pixels, width, height } = image;
+  const shortEdge = Math.min(region.width * width, region.height * height);
+  const edge = Math.max(1, Math.floor(view.cropFraction * shortEdge));
+  const getOffset = (center: number) => Math.max(0, Math.floor(center - edge / 2));
   return renderImage(
-    createPipeline(photo)
-      .extract(getPixelBounds(photo, region))
-      .resize({ ...size, fit: 'fill' })
+    sharp(pixels, { raw: { width, height, channels: 3 } })
+      .extract({
+        left: getOffset((region.left + region.width / 2) * width),
+        top: getOffset((region.top + region.height / 2) * height),
+        width: edge,
+        height: edge,
+      })
+      .resize(view.size, view.size)
       .flop(view.isMirrored),
   );
 }
 
-function getPixelBounds(image: RgbImage, region: Region): Region {
-  return {
-    left: Math.floor(region.left * image.width),
-    top: Math.floor(region.top * image.height),
-    width: Math.max(1, Math.floor(region.width * image.width)),
-    height: Math.max(1, Math.floor(region.height * image.height)),
-  };
-}
-
-function getScaledSize(size: { width: number; height: number }, shortEdge: number, step: number) {
-  const scale = shortEdge / Math.min(size.width, size.height);
-  const scaleEdge = (length: number) =>
-    Math.round(Math.min(length * scale, shortEdge * MAX_ASPECT_RATIO) / step) * step;
-  return { width: scaleEdge(size.width), height: scaleEdge(size.height) };
-}
-
-function createPipeline({ pixels, width, height }: RgbImage): Sharp {
-  return sharp(pixels, { raw: { width, height, channels: 3 } });
+export function renderViews(image: RgbImage, views: View[], region?: Region): Promise<RgbImage[]> {
+  return Promise.all(views.map((view) => renderView(image, view, region)));
 }
 
 async function renderImage(pipeline: Sharp): Promise<RgbImage> {

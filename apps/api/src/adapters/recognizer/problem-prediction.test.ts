@@ -18,14 +18,14 @@ const manifest = {
 function predictProblem({
   species = 'Fragaria',
   problemCodes = ['aphids', 'grey-mould', 'leaf-spot', 'powdery-mildew', 'rust'],
-  plant = 1,
+  isPlant = true,
   probabilityByCode = { 'leaf-spot': 1 },
 }) {
   const conditions = manifest.conditions.map(({ code }) => {
     const classCount = manifest.conditions.filter((condition) => condition.code === code).length;
     return (probabilityByCode[code] ?? 0) / classCount;
   });
-  const probabilities = { plant, species: [], conditions };
+  const probabilities = { isPlant, species: [], conditions };
   return buildProblemPrediction(probabilities, { species, problemCodes }, manifest);
 }
 
@@ -43,7 +43,7 @@ test('returns healthy for a healthy covered host', () => {
 });
 
 test('returns notPlant without problems for a non-plant', () => {
-  expect(predictProblem({ plant: 0.1 })).toMatchObject({ outcome: 'notPlant', problems: [] });
+  expect(predictProblem({ isPlant: false })).toMatchObject({ outcome: 'notPlant', problems: [] });
 });
 
 test('returns only the queried codes', () => {
@@ -60,6 +60,18 @@ test('does not transfer the probability of an excluded code to the queried codes
   });
 
   expect(problems[0].confidence).toBeCloseTo(0.1);
+});
+
+test('gives a likelihood ratio above 1 only to the problem that the photo shows', () => {
+  const { likelihoodRatios } = predictProblem({ problemCodes: ['aphids', 'leaf-spot'] });
+
+  expect(likelihoodRatios).toEqual({ aphids: 0, 'leaf-spot': 6 });
+});
+
+test('gives a likelihood ratio of 1 to a problem without training photos', () => {
+  const { likelihoodRatios } = predictProblem({ species: 'Rosa', problemCodes: ['black-spot'] });
+
+  expect(likelihoodRatios).toEqual({ 'black-spot': 1 });
 });
 
 test('prefers a problem that was trained on the host', () => {

@@ -1,7 +1,14 @@
-import type { HeadProbabilities } from './heads';
-import { HEALTHY_CODE, isHostCovered, listHostCodes, type ModelManifest } from './model-manifest';
+import type { HeadProbabilities } from './calibration';
+import {
+  type Condition,
+  HEALTHY_CODE,
+  isHostCovered,
+  listHostCodes,
+  type ModelLabels,
+} from './model-manifest';
 import type { ProblemPrediction, ProblemQuery } from './recognizer';
-import { MAX_CANDIDATE_COUNT, MIN_PLANT_PROBABILITY } from './species-prediction';
+import { MAX_CANDIDATE_COUNT } from './species-prediction';
+import { sumByKey, sumValues } from './vectors';
 
 const MIN_HEALTHY_PROBABILITY = 0.7;
 const MIN_PROBLEM_CONFIDENCE = 0.5;
@@ -13,20 +20,35 @@ const GENERIC_HEALTHY_PRIOR = 0.3;
 export function buildProblemPrediction(
   probabilities: HeadProbabilities,
   query: ProblemQuery,
-  manifest: ModelManifest,
+  labels: ModelLabels,
 ): Omit<ProblemPrediction, 'affectedFraction'> {
-  if (probabilities.plant < MIN_PLANT_PROBABILITY) {
-    return { outcome: 'notPlant', problems: [], healthyConfidence: 0 };
+  if (!probabilities.isPlant) {
+    return { outcome: 'notPlant', problems: [], healthyConfidence: 0, likelihoodRatios: {} };
   }
 
-  const confidenceByCode = computeCodeConfidences(probabilities, query.species, manifest);
+  const confidenceByCode = computeCodeConfidences(probabilities, query.species, labels);
   const problems = [...confidenceByCode]
     .map(([code, confidence]) => ({ code, confidence }))
     .filter(({ code }) => query.problemCodes.includes(code))
     .sort((a, b) => b.confidence - a.confidence)
     .slice(0, MAX_CANDIDATE_COUNT);
   const scores = { problems, healthyConfidence: confidenceByCode.get(HEALTHY_CODE) ?? 0 };
-  return { ...scores, outcome: getOutcome(scores, query.species, manifest) };
+  return {
+    ...scores,
+    outcome: getOutcome(scores, query.species, labels),
+    likelihoodRatios: computeLikelihoodRatios(confidenceByCode, query.problemCodes),
+  };
+}
+
+/** Divides each confidence by that of a uniform guess. An untrained code has no evidence. */
+function computeLikelihoodRatios(confidenceByCode: Map<string, number>, problemCodes: string[]) {
+  const uniformConfidence = 1 / confidenceByCode.size;
+  return Object.fromEntries(
+    problemCodes.map((code) => [
+      code,
+      (confidenceByCode.get(code) ?? uniformConfidence) / uniformConfidence,
+    ]),
+  );
 }
 
 /**
@@ -34,28 +56,23 @@ export function buildProblemPrediction(
  * over all trained codes, not only the queried ones: a symptom that resembles a problem of
  * another host must not raise the confidence of the remaining problems.
  */
-function computeCodeConfidences(
-  probabilities: HeadProbabilities,
+export function computeCodeConfidences(
+  probabilities: Pick<HeadProbabilities, 'conditions'>,
   species: string | null,
-  manifest: ModelManifest,
+  labels: ModelLabels,
 ): Map<string, number> {
-  const hostCodes = listHostCodes(manifest, species);
-  const weightByCode = new Map<string, number>();
-  for (const [index, condition] of manifest.conditions.entries()) {
-    const { code } = condition;
-    const weight = getPrior(condition, species, hostCodes) * (probabilities.conditions[index] ?? 0);
-    weightByCode.set(code, (weightByCode.get(code) ?? 0) + weight);
-  }
-
-  const totalWeight = [...weightByCode.values()].reduce((sum, weight) => sum + weight, 0);
+  const hostCodes = listHostCodes(labels, species);
+  const weights = labels.conditions.map(
+    (condition, index) =>
+      getPrior(condition, species, hostCodes) * (probabilities.conditions[index] ?? 0),
+  );
+  const codes = labels.conditions.map(({ code }) => code);
+  const weightByCode = sumByKey(codes, weights);
+  const totalWeight = sumValues(weights);
   return new Map([...weightByCode].map(([code, weight]) => [code, weight / totalWeight]));
 }
 
-function getPrior(
-  { host, code }: ModelManifest['conditions'][number],
-  species: string | null,
-  hostCodes: string[],
-): number {
+function getPrior({ host, code }: Condition, species: string | null, hostCodes: string[]): number {
   const isHealthy = code === HEALTHY_CODE;
   if (host === null) return isHealthy ? GENERIC_HEALTHY_PRIOR : 1;
   if (host === species) return 1;
@@ -70,14 +87,14 @@ function getPrior(
 function getOutcome(
   { problems, healthyConfidence }: Pick<ProblemPrediction, 'problems' | 'healthyConfidence'>,
   species: string | null,
-  manifest: ModelManifest,
+  labels: ModelLabels,
 ): ProblemPrediction['outcome'] {
-  const isCovered = isHostCovered(manifest, species);
+  const isCovered = isHostCovered(labels, species);
   if (isCovered && healthyConfidence >= MIN_HEALTHY_PROBABILITY) return 'healthy';
 
   const [best] = problems;
   if (!best || best.confidence < MIN_PROBLEM_CONFIDENCE) return 'uncertain';
-  const isTrainedForHost = manifest.conditions.some(
+  const isTrainedForHost = labels.conditions.some(
     ({ host, code }) => code === best.code && (host === null || (isCovered && host === species)),
   );
   return isTrainedForHost ? 'problem' : 'uncertain';

@@ -1,48 +1,51 @@
 import { Piscina } from 'piscina';
-import { type Encoder, loadEncoder } from './encoder';
-import { type HeadProbabilities, type Heads, loadHeads } from './heads';
+import { loadEncoder } from './encoder';
+import { loadHeads, type PhotoScores } from './heads';
+import type { ModelFiles } from './model-files';
 import type { RgbImage } from './preprocessing';
+import { type ClassifierDescription, loadSpeciesClassifier } from './species-classifier';
 import { throwIfTaskAborted, type WorkerTask } from './worker-pool';
 
 export interface RecognizerWorkerData {
-  graphDirectory: string;
-  weightsDirectory: string;
-  conditionHeadPath?: string;
+  files: ModelFiles;
+  headsDirectory: string;
+  classifier?: ClassifierDescription;
 }
 
-/** The views of one photo or tile. The heads classify the mean of their features. */
-export type Sample = RgbImage[];
+/** The model inputs for one photo or tile. */
+export interface Sample {
+  views: RgbImage[];
+  classifierInput?: RgbImage;
+}
+
+export interface SampleScores extends PhotoScores {
+  /** The probability of each label of the operator's species classifier. */
+  labelProbabilities?: number[];
+}
 
 // Loaded by the first task, so that a load error rejects that task instead of crashing the thread.
-let model: Promise<[Encoder, Heads]> | undefined;
+let model: ReturnType<typeof loadModel> | undefined;
 
-function loadModel({ graphDirectory, weightsDirectory, conditionHeadPath }: RecognizerWorkerData) {
-  return Promise.all([
-    loadEncoder(graphDirectory, weightsDirectory),
-    loadHeads(graphDirectory, conditionHeadPath),
-  ]);
+async function loadModel({ files, headsDirectory, classifier }: RecognizerWorkerData) {
+  return {
+    encoder: await loadEncoder(files),
+    heads: await loadHeads(headsDirectory),
+    classifier: classifier && (await loadSpeciesClassifier(classifier)),
+  };
 }
 
-function averageVectors(vectors: Float32Array[]): Float32Array {
-  return vectors
-    .reduce((sum, vector) => sum.map((value, index) => value + (vector[index] ?? 0)))
-    .map((value) => value / vectors.length);
-}
-
-export default async function classifySamples(
-  task: WorkerTask<Sample[]>,
-): Promise<HeadProbabilities[]> {
+export default async function scoreSamples(task: WorkerTask<Sample[]>): Promise<SampleScores[]> {
   model ??= loadModel(Piscina.workerData);
-  const [encoder, heads] = await model;
+  const { encoder, heads, classifier } = await model;
 
-  const results: HeadProbabilities[] = [];
-  for (const views of task.input) {
-    const viewFeatures: Float32Array[] = [];
-    for (const view of views) {
-      throwIfTaskAborted(task);
-      viewFeatures.push(await encoder.encodeImage(view));
+  const results: SampleScores[] = [];
+  for (const { views, classifierInput } of task.input) {
+    throwIfTaskAborted(task);
+    const scores: SampleScores = await heads.scoreEncoding(await encoder.encodeViews(views));
+    if (scores.isPlant && classifierInput) {
+      scores.labelProbabilities = await classifier?.classifyImage(classifierInput);
     }
-    results.push(await heads.classifyFeatures(averageVectors(viewFeatures)));
+    results.push(scores);
   }
   return results;
 }

@@ -1,5 +1,5 @@
 export interface SpeciesScore {
-  /** `speciesName` of a care sheet. */
+  /** `speciesName` of a care sheet. The operator's classifier also names species without one. */
   species: string;
   /** Calibrated probability that `species` is correct, from 0 to 1. */
   confidence: number;
@@ -30,6 +30,11 @@ export interface ProblemPrediction {
   /** At most 3, best first; also filled when `outcome` is `uncertain`. */
   problems: { code: string; confidence: number }[];
   healthyConfidence: number;
+  /**
+   * For each queried code, the factor by which the photo changes its prior probability: 1 for a
+   * problem without training photos. Empty when `outcome` is `notPlant`.
+   */
+  likelihoodRatios: Record<string, number>;
   /** Estimated share of the visible foliage that is discolored, from 0 to 1. */
   affectedFraction: number;
 }
@@ -41,7 +46,7 @@ export interface Recognizer {
   getStatus(): RecognizerStatus;
   /** `images` are one to three photos of the same plant. */
   predictSpecies(images: Buffer[], signal: AbortSignal): Promise<SpeciesPrediction>;
-  /** Scores a video frame and its tiles; returns each confidently detected species once. */
+  /** Scores the tiles of a video frame; returns each certain species once. */
   detectSpecies(image: Buffer, signal: AbortSignal): Promise<SpeciesDetection[]>;
   predictProblem(
     image: Buffer,

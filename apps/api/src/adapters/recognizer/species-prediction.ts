@@ -1,64 +1,71 @@
 import { MIN_CERTAIN_CONFIDENCE } from '@plotling/contract';
-import type { HeadProbabilities } from './heads';
-import { HEALTHY_CODE, isHostCovered, type ModelManifest } from './model-manifest';
+import type { HeadProbabilities } from './calibration';
+import { HEALTHY_CODE, isHostCovered, type ModelLabels } from './model-manifest';
 import type { Region } from './preprocessing';
 import type { SpeciesDetection, SpeciesPrediction, SpeciesScore } from './recognizer';
+import { sumByKey, sumValues } from './vectors';
 
-export const MIN_PLANT_PROBABILITY = 0.5;
-export const MAX_CANDIDATE_COUNT = 3;
-const MIN_CONDITION_PROBABILITY = 0.9;
-/** Higher than the threshold of a scan, because one video yields hundreds of tiles. */
-const MIN_DETECTION_CONFIDENCE = 0.7;
-
-export function buildSpeciesPrediction(
-  probabilities: HeadProbabilities,
-  manifest: ModelManifest,
-): SpeciesPrediction {
-  if (probabilities.plant < MIN_PLANT_PROBABILITY) {
-    return { isPlant: false, candidates: [], condition: 'unknown' };
-  }
-  const candidates = rankSpecies(probabilities, manifest).slice(0, MAX_CANDIDATE_COUNT);
-  const condition = getCondition(probabilities, manifest, candidates[0]);
-  return { isPlant: true, candidates, condition };
+export interface SpeciesEvidence extends HeadProbabilities {
+  /** The probability of each species that the operator's classifier knows. */
+  classifierSpecies?: Map<string, number>;
 }
 
-/** Returns each confidently detected species once, with its best region, best first. */
+export const MAX_CANDIDATE_COUNT = 3;
+const MIN_CONDITION_PROBABILITY = 0.8;
+
+export function buildSpeciesPrediction(
+  evidence: SpeciesEvidence,
+  labels: ModelLabels,
+): SpeciesPrediction {
+  const candidates = rankSpecies(evidence, labels).slice(0, MAX_CANDIDATE_COUNT);
+  const condition = getCondition(evidence, labels, candidates[0]);
+  return { isPlant: evidence.isPlant, candidates, condition };
+}
+
+/** Returns each certain species once, with its best region, best first. */
 export function buildSpeciesDetections(
-  regionResults: { region: Region; probabilities: HeadProbabilities }[],
-  manifest: ModelManifest,
+  regionResults: { region: Region; evidence: SpeciesEvidence }[],
+  labels: ModelLabels,
 ): SpeciesDetection[] {
   const detections = regionResults
-    .flatMap(({ region, probabilities }) =>
-      rankSpecies(probabilities, manifest)
-        .filter(({ confidence }) => confidence >= MIN_DETECTION_CONFIDENCE)
-        .map((score) => ({ ...score, region })),
-    )
+    .flatMap(({ region, evidence }) => {
+      const [best] = rankSpecies(evidence, labels);
+      return best && best.confidence >= MIN_CERTAIN_CONFIDENCE ? [{ ...best, region }] : [];
+    })
     .sort((a, b) => b.confidence - a.confidence);
   return detections.filter(
     (detection) => detection === detections.find(({ species }) => species === detection.species),
   );
 }
 
-function rankSpecies(probabilities: HeadProbabilities, manifest: ModelManifest): SpeciesScore[] {
-  return manifest.species
-    .map((species, index) => ({
-      species,
-      confidence: probabilities.plant * (probabilities.species[index] ?? 0),
-    }))
+/** A species' confidence is the mean over the models that know it, scaled to a sum of at most 1. */
+function rankSpecies(evidence: SpeciesEvidence, labels: ModelLabels): SpeciesScore[] {
+  if (!evidence.isPlant) return [];
+  const probabilities = sumByKey(labels.species, evidence.species);
+  for (const [species, probability] of evidence.classifierSpecies ?? []) {
+    probabilities.set(species, (probability + (probabilities.get(species) ?? probability)) / 2);
+  }
+  const total = Math.max(1, sumValues(probabilities.values()));
+  return [...probabilities]
+    .map(([species, probability]) => ({ species, confidence: probability / total }))
     .sort((a, b) => b.confidence - a.confidence);
 }
 
+/** Counts only the host's own classes: a photo unlike those, such as one of a flower, is unknown. */
 function getCondition(
-  probabilities: HeadProbabilities,
-  manifest: ModelManifest,
+  { conditions }: HeadProbabilities,
+  labels: ModelLabels,
   best: SpeciesScore | undefined,
 ): SpeciesPrediction['condition'] {
   if (!best || best.confidence < MIN_CERTAIN_CONFIDENCE) return 'unknown';
-  if (!isHostCovered(manifest, best.species)) return 'unknown';
+  if (!isHostCovered(labels, best.species)) return 'unknown';
 
-  const healthyProbability = probabilities.conditions
-    .filter((_, index) => manifest.conditions[index]?.code === HEALTHY_CODE)
-    .reduce((sum, probability) => sum + probability, 0);
-  if (healthyProbability >= MIN_CONDITION_PROBABILITY) return 'healthy';
-  return 1 - healthyProbability >= MIN_CONDITION_PROBABILITY ? 'sick' : 'unknown';
+  const classStates = labels.conditions.map(({ host, code }) => {
+    if (host !== best.species) return 'unknown';
+    return code === HEALTHY_CODE ? 'healthy' : 'sick';
+  });
+  const probabilityByState = sumByKey(classStates, conditions);
+  const isLikely = (state: string) =>
+    (probabilityByState.get(state) ?? 0) >= MIN_CONDITION_PROBABILITY;
+  return classStates.find(isLikely) ?? 'unknown';
 }

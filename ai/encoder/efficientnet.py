@@ -1,6 +1,6 @@
 """Adds an EfficientNet-Lite backbone to an ONNX graph."""
 
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 
 from checkpoint import TensorLocation
 from graph_builder import GraphBuilder
@@ -18,19 +18,13 @@ class FeatureMap:
     channel_count: int
 
 
-@dataclass
-class Stage:
-    output: FeatureMap
-    depthwise_activations: list[FeatureMap] = field(default_factory=list)
-
-
 class EfficientNetLite:
     def __init__(self, builder: GraphBuilder, tensors: dict[str, TensorLocation]):
         self.builder = builder
         self.tensors = tensors
 
-    def add_stages(self, image: FeatureMap, stage_count: int) -> list[Stage]:
-        """Adds the stem and the first `stage_count` stages. `image` ranges from -1 to 1."""
+    def add_stages(self, image: FeatureMap) -> list[FeatureMap]:
+        """Returns the output of each stage. `image` ranges from -1 to 1."""
         features = self._add_relu6(self._add_convolution(image, "_conv_stem", "_bn0", stride=2))
         block_count = sum(name.endswith("_project_conv.weight") for name in self.tensors)
         stages = []
@@ -39,17 +33,26 @@ class EfficientNetLite:
             output_channel_count = self.tensors[f"{prefix}_project_conv.weight"].shape[0]
             stride = 1
             if output_channel_count != features.channel_count:
-                if len(stages) == stage_count:
-                    break
                 stride = STAGE_STRIDES[len(stages)]
-                stages.append(Stage(features))
-            activation, features = self._add_block(features, prefix, stride)
-            stages[-1].depthwise_activations.append(activation)
-            stages[-1].output = features
+                stages.append(features)
+            features = self._add_block(features, prefix, stride)
+            stages[-1] = features
         return stages
 
-    def _add_block(self, block_input: FeatureMap, prefix: str, stride: int):
-        """Returns the depthwise activation and the output of an inverted residual block."""
+    def add_classifier(self, last_stage: FeatureMap) -> str:
+        """Returns the logits of ImageNet's classes."""
+        features = self._add_relu6(self._add_convolution(last_stage, "_conv_head", "_bn1"))
+        means = self.builder.add_node("GlobalAveragePool", features.name)
+        return self.builder.add_node(
+            "Gemm",
+            self.builder.add_node("Flatten", means),
+            self.builder.add_external_tensor(self.tensors["_fc.weight"]),
+            self.builder.add_external_tensor(self.tensors["_fc.bias"]),
+            transB=1,
+        )
+
+    def _add_block(self, block_input: FeatureMap, prefix: str, stride: int) -> FeatureMap:
+        """Adds an inverted residual block."""
         features = block_input
         if f"{prefix}_expand_conv.weight" in self.tensors:
             features = self._add_convolution(features, f"{prefix}_expand_conv", f"{prefix}_bn0")
@@ -62,7 +65,7 @@ class EfficientNetLite:
         if output.channel_count == block_input.channel_count:
             residual_sum = self.builder.add_node("Add", output.name, block_input.name)
             output = FeatureMap(residual_sum, output.channel_count)
-        return activation, output
+        return output
 
     def _add_convolution(
         self, features: FeatureMap, convolution: str, batch_norm: str, stride: int = 1

@@ -1,4 +1,4 @@
-"""Writes the weightless encoder graph: RGB pixels of any size in, one feature vector out."""
+"""Writes the weightless encoder graph: RGB pixels of any size in, features and objects out."""
 
 import argparse
 from pathlib import Path
@@ -10,11 +10,11 @@ from checkpoint import read_tensor_locations
 from efficientnet import EfficientNetLite, FeatureMap
 from graph_builder import GraphBuilder
 
-# The seventh stage is specific to ImageNet's classes and adds no cross-validated accuracy.
-STAGE_COUNT = 6
 PIXEL_MEAN = 127
 PIXEL_SCALE = 128
 NEWTON_SCHULZ_ITERATION_COUNT = 6
+# Spreads the probability over related ImageNet classes, since few photos show exactly one of them.
+OBJECT_TEMPERATURE = 2
 
 
 def add_pixel_normalization(builder: GraphBuilder, pixels: str) -> FeatureMap:
@@ -46,27 +46,27 @@ def add_second_order_pooling(builder: GraphBuilder, features: FeatureMap) -> str
     return builder.add_node("Gather", root, builder.add_constant(indices, np.int32), axis=1)
 
 
-def add_first_order_pooling(builder: GraphBuilder, activations: list[FeatureMap]) -> str:
-    """Pools the non-negative `activations` to the square roots of their channel means."""
-    means = [builder.add_node("GlobalAveragePool", activation.name) for activation in activations]
-    concatenated = builder.add_node("Flatten", builder.add_node("Concat", *means, axis=1))
-    return builder.add_node("Sqrt", concatenated)
-
-
 def build_encoder(checkpoint_path: Path) -> ModelProto:
     builder = GraphBuilder()
     backbone = EfficientNetLite(builder, read_tensor_locations(checkpoint_path))
-    stages = backbone.add_stages(add_pixel_normalization(builder, "pixels"), STAGE_COUNT)
+    *_, fifth_stage, sixth_stage, last_stage = backbone.add_stages(
+        add_pixel_normalization(builder, "pixels")
+    )
     blocks = [
-        add_second_order_pooling(builder, stages[-2].output),
-        add_second_order_pooling(builder, stages[-1].output),
-        add_first_order_pooling(builder, stages[-1].depthwise_activations),
+        builder.add_node("LpNormalization", add_second_order_pooling(builder, stage))
+        for stage in (fifth_stage, sixth_stage)
     ]
-    unit_blocks = [builder.add_node("LpNormalization", block) for block in blocks]
-    builder.add_node("Concat", *unit_blocks, axis=1, output="features")
+    builder.add_node("Concat", *blocks, axis=1, output="features")
+
+    logits = backbone.add_classifier(last_stage)
+    logits = builder.add_node("Div", logits, builder.add_constant(OBJECT_TEMPERATURE))
+    builder.add_node("Softmax", logits, output="objects")
     return builder.build_model(
         [helper.make_tensor_value_info("pixels", TensorProto.UINT8, [1, "height", "width", 3])],
-        [helper.make_tensor_value_info("features", TensorProto.FLOAT, [1, "feature_count"])],
+        [
+            helper.make_tensor_value_info(name, TensorProto.FLOAT, [1, f"{name}_length"])
+            for name in ("features", "objects")
+        ],
     )
 
 
