@@ -19,9 +19,7 @@ export function sortTasks(tasks: Task[]): Task[] {
   return tasks
     .map((task) => {
       const name = task.title ?? task.plant?.commonName;
-      const sortKey = [padNumbers(getTaskZone(task) ?? ''), getTaskRank(task), name, task.id].join(
-        '\n',
-      );
+      const sortKey = [padNumbers(getTaskZone(task)), getTaskRank(task), name, task.id].join('\n');
       // NFD sorts an accented letter with its base letter.
       return { task, sortKey: sortKey.toLowerCase().normalize('NFD') };
     })
@@ -37,7 +35,7 @@ export function groupTasksByDate(tasks: Task[], today: string): Map<string, Task
 export function buildDayRows(date: string, tasks: Task[]): AgendaRow[] {
   const firstRows: AgendaRow[] = [{ type: 'day', key: date, date, tasks }];
   const zoneRows: AgendaRow[] = [];
-  for (const [zone, zoneTasks] of groupTasks(sortTasks(tasks), (task) => getTaskZone(task) ?? '')) {
+  for (const [zone, zoneTasks] of groupTasks(sortTasks(tasks), (task) => getTaskZone(task))) {
     const rows = groupIntoRounds(zoneTasks, date);
     // A single row names its zone itself.
     if (!zone || rows.length === 1) firstRows.push(...rows);

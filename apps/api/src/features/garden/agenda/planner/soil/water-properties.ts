@@ -95,6 +95,8 @@ const ESTABLISHED_ROOT_DEPTHS_M: Partial<Record<GrowthForm, number>> = {
   berry: 0.6,
 };
 const DEFAULT_ESTABLISHED_ROOT_DEPTH_M = 0.5;
+const SUCCULENT_FORMS: GrowthForm[] = ['cactus', 'rosette'];
+const SUCCULENT_CROP_COEFFICIENT = 0.2;
 
 export function isListedCrop(sheet: CropIdentity | undefined): boolean {
   return findListedCrop(sheet) !== undefined;
@@ -128,7 +130,10 @@ export function getEstablishedWaterUse(sheet: CropIdentity | undefined): WaterUs
     findListedCrop(sheet)?.rootDepthM ??
     (sheet && ESTABLISHED_ROOT_DEPTHS_M[sheet.growthForm]) ??
     DEFAULT_ESTABLISHED_ROOT_DEPTH_M;
-  return { ...ESTABLISHED_WATER_USE[sheet?.droughtTolerance ?? 'moderate'], rootDepthM };
+  const waterUse = { ...ESTABLISHED_WATER_USE[sheet?.droughtTolerance ?? 'moderate'], rootDepthM };
+  const isSucculent =
+    sheet?.droughtTolerance === 'high' && SUCCULENT_FORMS.includes(sheet.growthForm);
+  return isSucculent ? { ...waterUse, cropCoefficient: SUCCULENT_CROP_COEFFICIENT } : waterUse;
 }
 
 /** A kind, such as kale, has the figures of its general sheet. */
