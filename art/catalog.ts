@@ -4,6 +4,7 @@ import { BADGE_STYLES, renderBadge } from './objects/badges';
 import { renderIcon } from './objects/glyph';
 import { CARE_GLYPHS } from './objects/glyphs/care';
 import { CREATURE_GLYPHS } from './objects/glyphs/creature';
+import { FACT_GLYPHS } from './objects/glyphs/fact';
 import { REWARD_GLYPHS } from './objects/glyphs/reward';
 import { TASK_GLYPHS } from './objects/glyphs/task';
 import { WEATHER_GLYPHS } from './objects/glyphs/weather';
@@ -22,7 +23,13 @@ export type ImageTree = PngFile | { [key: string]: ImageTree };
 
 const MOBILE_ASSETS = 'apps/mobile/assets';
 const API_ASSETS = 'apps/api/assets';
-const ICON_GLYPHS = { ...REWARD_GLYPHS, ...CARE_GLYPHS, ...WEATHER_GLYPHS, ...CREATURE_GLYPHS };
+const ICON_GLYPHS = {
+  ...REWARD_GLYPHS,
+  ...CARE_GLYPHS,
+  ...WEATHER_GLYPHS,
+  ...CREATURE_GLYPHS,
+  ...FACT_GLYPHS,
+};
 
 function createRecord<Key extends string, Value>(
   keys: readonly Key[],

@@ -2,6 +2,7 @@ export { careSheets } from './care-sheets';
 export { guideIdSchema, guides, loadGuideTexts, type Guide, type GuideId } from './guides/catalog';
 export * from './guides/fact-guides';
 export { getTaskGuideId, listPlantGuides } from './guides/plant-guides';
+export { getProblemGuideId } from './guides/problem-guides';
 export { lexicons, type Lexicon } from './lexicons';
 export { commonNames } from './names';
 export {

@@ -34,7 +34,7 @@ export const SEASONS = ['spring', 'summer', 'autumn', 'winter'] as const;
 export const seasonSchema = z.enum(SEASONS);
 export type Season = z.infer<typeof seasonSchema>;
 
-const LIGHT_LEVELS = ['fullSun', 'partShade', 'shade', 'brightIndirect'] as const;
+export const LIGHT_LEVELS = ['fullSun', 'partShade', 'shade', 'brightIndirect'] as const;
 export type LightLevel = (typeof LIGHT_LEVELS)[number];
 
 export const GROWTH_FORMS = [

@@ -16,6 +16,7 @@ import { registerSessionRoutes } from './account/auth/session.routes';
 import { registerSignInRoutes } from './account/auth/sign-in.routes';
 import { registerBadgeRoutes } from './community/badges/badge.routes';
 import { registerBlockRoutes } from './community/blocks/block.routes';
+import { registerCareRoutes } from './garden/care/care.routes';
 import { registerCommentRoutes } from './community/comments/comment.routes';
 import { registerDiagnosisRoutes } from './garden/diagnoses/diagnosis.routes';
 import { registerFollowRoutes } from './community/follows/follow.routes';
@@ -65,6 +66,7 @@ export const routeModules: RouteModule[] = [
   registerAssistantRoutes,
   registerBadgeRoutes,
   registerBlockRoutes,
+  registerCareRoutes,
   registerCommentRoutes,
   registerDeletionPageRoutes,
   registerDiagnosisRoutes,

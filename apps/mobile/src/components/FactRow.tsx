@@ -10,12 +10,14 @@ interface FactRowProps {
   label: string;
   value: string;
   detail?: string;
+  /** False inside a control, which has its own label. */
+  isAccessible?: boolean;
 }
 
 /** A care fact, led by a pastel disc. */
-export function FactRow({ image, tone, label, value, detail }: FactRowProps) {
+export function FactRow({ image, tone, label, value, detail, isAccessible = true }: FactRowProps) {
   return (
-    <View accessible style={styles.row}>
+    <View accessible={isAccessible} style={styles.row}>
       <View style={[styles.disc, { backgroundColor: colors[tones[tone].background] }]}>
         <Sprite source={image} size={32} />
       </View>

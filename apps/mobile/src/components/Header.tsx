@@ -12,17 +12,20 @@ const MAX_LARGE_TITLE_LENGTH = 14;
 interface HeaderProps {
   title: string;
   onBack?(): void;
+  /** One `IconButton` for the left slot of a screen without `onBack`. */
+  leadingAction?: ReactNode;
   /** One `IconButton` for the right slot. */
   action?: ReactNode;
 }
 
-export function Header({ title, onBack, action }: HeaderProps) {
+export function Header({ title, onBack, leadingAction, action }: HeaderProps) {
   const { t } = useTranslation();
 
   return (
     <View style={styles.header}>
       <View style={styles.slot}>
         {onBack && <IconButton icon="chevron-back" label={t('actions.back')} onPress={onBack} />}
+        {leadingAction}
       </View>
       <AppText
         role="heading"

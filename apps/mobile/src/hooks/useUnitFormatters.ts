@@ -4,6 +4,9 @@ import { useUser } from './queries/user';
 import { useFormatters } from './useFormatters';
 
 const KM_PER_MILE = 1.609344;
+const INCHES_PER_FOOT = 12;
+/** From this length on, meters and feet replace centimeters and inches. */
+const MIN_LARGE_UNIT_CM = 100;
 
 /** Formats the API's metric values in the user's units. */
 export function useUnitFormatters() {
@@ -30,5 +33,19 @@ export function useUnitFormatters() {
       : t('units.kilometers', { value: formatNumber(kilometers) });
   }
 
-  return { formatTemperature, formatRainfall, formatDistance };
+  function formatLength(centimeters: number): string {
+    const isLarge = centimeters >= MIN_LARGE_UNIT_CM;
+    if (user?.measurementSystem !== 'imperial') {
+      return isLarge
+        ? t('units.meters', { value: formatNumber(centimeters / 100) })
+        : t('units.centimeters', { value: formatNumber(centimeters) });
+    }
+    const inches = convertToInches(centimeters * 10);
+    const value = isLarge ? inches / INCHES_PER_FOOT : inches;
+    // A decimal would suggest a precision that the metric value does not have.
+    const roundedValue = value < 2 ? value : Math.round(value);
+    return t(isLarge ? 'units.feet' : 'units.inches', { value: formatNumber(roundedValue) });
+  }
+
+  return { formatLength, formatTemperature, formatRainfall, formatDistance };
 }

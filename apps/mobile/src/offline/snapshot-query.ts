@@ -2,8 +2,6 @@ import type { Snapshot, SnapshotQuery, SnapshotReply } from '@plotling/contract'
 import { queryOptions } from '@tanstack/react-query';
 import type { AppQueryKey } from '../types/query-keys';
 
-const STALE_TIME_MS = 60 * 60 * 1000;
-
 /** A stored list whose refetch transfers the items only if they changed. */
 export function createSnapshotQueryOptions<Item>(
   queryKey: AppQueryKey,
@@ -16,6 +14,5 @@ export function createSnapshotQueryOptions<Item>(
       const { version, items } = await fetchSnapshot({ knownVersion: cached?.version });
       return { version, items: items ?? cached?.items ?? [] };
     },
-    staleTime: STALE_TIME_MS,
   });
 }

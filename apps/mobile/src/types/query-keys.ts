@@ -5,6 +5,7 @@ export type QueryRoot =
   | 'agenda'
   | 'assistantOverview'
   | 'blocks'
+  | 'care'
   | 'chatMessages'
   | 'comments'
   | 'diagnoses'

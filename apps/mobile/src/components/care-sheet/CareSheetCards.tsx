@@ -1,96 +1,52 @@
-import type { MonthWindow, Species } from '@plotling/contract';
+import type { CareProfile, Plant } from '@plotling/contract';
 import { useTranslation } from 'react-i18next';
-import { Card, FactRow, Notice, QueryView, Skeleton } from '..';
-import { iconImages, soilImages } from '../../constants/art';
-import { useSpecies } from '../../hooks/queries/species';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useUnitFormatters } from '../../hooks/useUnitFormatters';
-import { LookalikeNotice } from './LookalikeNotice';
-import { ToxicityCard } from './ToxicityCard';
+import { Button, QueryView, Skeleton } from '..';
+import { useScheduleFacts } from '../../hooks/care-sheet/useScheduleFacts';
+import { useSiteFacts } from '../../hooks/care-sheet/useSiteFacts';
+import { usePlantCare } from '../../hooks/queries/care';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { ProvenanceNote } from '../guides/ProvenanceNote';
+import { CareFactCard } from './CareFactCard';
 import { GenusNotice } from './GenusNotice';
+import { ToxicityCard } from './ToxicityCard';
+import { WeedNotices } from './WeedNotices';
 
-const SEASONAL_FACTS = [
-  { field: 'bloomWindows', image: iconImages.flower, tone: 'danger' },
-  { field: 'harvestWindows', image: iconImages.basket, tone: 'care' },
-  { field: 'pruneWindows', image: iconImages.scissors, tone: 'leaf' },
-] as const;
-
-export function CareSheetCards({ speciesName }: { speciesName: string }) {
-  const speciesQuery = useSpecies(speciesName);
+/** The main facts of a plant's care sheet, and the way to all of them. */
+export function CareSheetCards({ plant }: { plant: Plant }) {
+  const careQuery = usePlantCare(plant);
 
   return (
-    <QueryView query={speciesQuery} skeleton={<Skeleton rowCount={2} rowHeight={160} />}>
-      {(species) => (
+    <QueryView query={careQuery} skeleton={<Skeleton rowCount={2} rowHeight={160} />}>
+      {(profile) => (
         <>
-          <GenusNotice species={species} />
-          <NeedsCard species={species} />
-          <SeasonsCard species={species} />
-          <ToxicityCard species={species} />
+          <GenusNotice species={profile} />
+          <WeedNotices species={profile} />
+          <MainFactsCard plantId={plant.id} profile={profile} />
+          <ToxicityCard profile={profile} />
         </>
       )}
     </QueryView>
   );
 }
 
-function NeedsCard({ species }: { species: Species }) {
-  const { t } = useTranslation(['care', 'garden']);
-  const { formatTemperature } = useUnitFormatters();
-  const soilNames = species.soils.map((soil) => t(`garden:soils.${soil}.label`));
-
-  return (
-    <Card title={t('needs')}>
-      <FactRow
-        image={iconImages.sun}
-        tone="care"
-        label={t('light')}
-        value={t(`lightLevels.${species.light}`)}
-      />
-      <FactRow
-        image={soilImages.loam}
-        tone="leaf"
-        label={t('garden:soil')}
-        value={soilNames.join(', ')}
-      />
-      <FactRow
-        image={iconImages.thermometer}
-        tone="water"
-        label={t('minTemperature')}
-        value={formatTemperature(species.minTempC)}
-        detail={t(`lifecycles.${species.lifecycle}`)}
-      />
-      {species.isInvasive && <Notice tone="care" message={t('invasive')} />}
-      {species.isWeed && <Notice tone="neutral" icon="information-circle" message={t('weed')} />}
-    </Card>
-  );
-}
-
-function SeasonsCard({ species }: { species: Species }) {
+function MainFactsCard({ plantId, profile }: { plantId: string; profile: CareProfile }) {
   const { t } = useTranslation('care');
-  const { formatMonth } = useFormatters();
-  const facts = SEASONAL_FACTS.filter(({ field }) => species[field].length > 0);
-  if (facts.length === 0) return null;
-
-  function formatWindow({ from, to }: MonthWindow): string {
-    return from === to ? formatMonth(from) : `${formatMonth(from)} – ${formatMonth(to)}`;
-  }
+  const navigation = useAppNavigation();
+  const listScheduleFacts = useScheduleFacts(profile);
+  const { light } = useSiteFacts(profile);
 
   return (
-    <Card title={t('seasons')}>
-      {facts.map(({ field, image, tone }) => (
-        <FactRow
-          key={field}
-          image={image}
-          tone={tone}
-          label={t(field)}
-          value={species[field].map(formatWindow).join(', ')}
-          detail={
-            field === 'pruneWindows' && species.pruneMethod !== 'prune'
-              ? t(`pruneMethods.${species.pruneMethod}`)
-              : undefined
-          }
-        />
-      ))}
-      <LookalikeNotice species={species} />
-    </Card>
+    <CareFactCard
+      title={t('title')}
+      facts={[light, ...listScheduleFacts('feed', 'repot', 'mow', 'prune', 'harvest')]}
+    >
+      <Button
+        variant="outline"
+        icon="book-outline"
+        label={t('allFacts')}
+        onPress={() => navigation.navigate('PlantCare', { plantId })}
+      />
+      <ProvenanceNote />
+    </CareFactCard>
   );
 }

@@ -10,6 +10,7 @@ export const CARE_QUERIES: QueryTargets = [...TASK_QUERIES, 'plants', 'soil'];
 export const INVENTORY_QUERIES: QueryTargets = [
   ...CARE_QUERIES,
   'assistantOverview',
+  'care',
   'gardenPages',
   'progress',
   'seasonalCare',
@@ -45,6 +46,7 @@ export const GARDEN_PROFILE_QUERIES: QueryTargets = [
 export const GARDEN_SITE_QUERIES: QueryTargets = [
   ...CARE_QUERIES,
   'assistantOverview',
+  'care',
   'listings',
   'seasonalCare',
   'species',

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { tasksQueryOptions } from '../../hooks/queries/agenda';
+import { ownCareQueryOptions } from '../../hooks/queries/care';
 import { useOwnGarden } from '../../hooks/queries/gardens';
 import { guidesQueryOptions } from '../../hooks/queries/guides';
 import { plantsQueryOptions } from '../../hooks/queries/plants';
@@ -8,6 +9,7 @@ import { plantsQueryOptions } from '../../hooks/queries/plants';
 export function useOfflinePrefetch(): void {
   useQuery({ ...plantsQueryOptions, notifyOnChangeProps: [] });
   useQuery({ ...tasksQueryOptions, notifyOnChangeProps: [] });
+  useQuery({ ...ownCareQueryOptions, notifyOnChangeProps: [] });
   useQuery({ ...guidesQueryOptions, notifyOnChangeProps: [] });
   useOwnGarden();
 }

@@ -1,40 +1,28 @@
+import type { CareProfile } from '@plotling/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Header, Page, QueryPage } from '../../components';
-import { CareSheetCards } from '../../components/care-sheet/CareSheetCards';
-import { SpeciesHeading } from '../../components/care-sheet/SpeciesHeading';
-import { ProvenanceNote } from '../../components/guides/ProvenanceNote';
-import { useSpecies } from '../../hooks/queries/species';
+import { Button, QueryPage } from '../../components';
+import { useSpeciesCare } from '../../hooks/queries/care';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { CarePage } from './CarePage';
 
 export function SpeciesScreen({ route }: StaticScreenProps<{ speciesName: string }>) {
-  const { speciesName } = route.params;
   const { t } = useTranslation(['care', 'plants']);
   const navigation = useAppNavigation();
-  const speciesQuery = useSpecies(speciesName);
+  const careQuery = useSpeciesCare(route.params.speciesName);
+
+  function openPlantForm(species: CareProfile) {
+    navigation.navigate('NewPlant', { speciesName: species.speciesName, species });
+  }
 
   return (
-    <QueryPage title={t('title')} query={speciesQuery}>
-      {(species) => (
-        <Page
-          header={<Header title={t('title')} onBack={navigation.goBack} />}
-          footer={
-            <Button
-              label={t('plants:add.submit')}
-              onPress={() => navigation.navigate('NewPlant', { speciesName, species })}
-            />
-          }
-        >
-          <Card>
-            <SpeciesHeading
-              appearance={species}
-              commonName={species.commonName}
-              speciesName={species.scientificName ?? speciesName}
-            />
-          </Card>
-          <CareSheetCards speciesName={speciesName} />
-          <ProvenanceNote />
-        </Page>
+    <QueryPage title={t('title')} query={careQuery}>
+      {(profile) => (
+        <CarePage
+          profile={profile}
+          footer={<Button label={t('plants:add.submit')} onPress={() => openPlantForm(profile)} />}
+          onKindChange={(speciesName) => navigation.navigate('Species', { speciesName })}
+        />
       )}
     </QueryPage>
   );

@@ -3,10 +3,10 @@ import { Button } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 
 export function NewPlantButtons({ onNavigate }: { onNavigate?(): void }) {
-  const { t } = useTranslation(['plants', 'film']);
+  const { t } = useTranslation(['plants', 'film', 'library']);
   const navigation = useAppNavigation();
 
-  function openScreen(route: 'Scan' | 'Film' | 'SpeciesSearch') {
+  function openScreen(route: 'Scan' | 'Film' | 'SpeciesSearch' | 'Library') {
     onNavigate?.();
     navigation.navigate(route);
   }
@@ -25,6 +25,12 @@ export function NewPlantButtons({ onNavigate }: { onNavigate?(): void }) {
         icon="search"
         label={t('add.byName')}
         onPress={() => openScreen('SpeciesSearch')}
+      />
+      <Button
+        variant="outline"
+        icon="book-outline"
+        label={t('library:browse')}
+        onPress={() => openScreen('Library')}
       />
     </>
   );

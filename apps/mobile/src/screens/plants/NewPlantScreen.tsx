@@ -14,6 +14,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { showToast } from '../../utils/toasts';
+import { KindField } from '../../components/care-sheet/KindField';
 import { SpeciesHeading } from '../../components/care-sheet/SpeciesHeading';
 import { ToxicityGrid } from '../../components/care-sheet/ToxicityGrid';
 import { isAgeAsked } from './PlantingFields';
@@ -73,7 +74,12 @@ export function NewPlantScreen({ route }: Props) {
   const submitForm = handleSubmit((values) => {
     const isEstablished = values.isEstablished && isAgeAsked(values, species);
     createPlant.mutate(
-      { ...values, isEstablished, speciesName, photoId: photo?.id },
+      {
+        ...values,
+        isEstablished,
+        speciesName: values.speciesName ?? speciesName,
+        photoId: photo?.id,
+      },
       { onSuccess: leaveForm },
     );
   });
@@ -90,6 +96,7 @@ export function NewPlantScreen({ route }: Props) {
         <SpeciesHeading appearance={species} commonName={displayName} speciesName={speciesName} />
         <GenusNotice species={species} />
         <ToxicityGrid species={species} />
+        <KindField control={control} species={species} />
       </Card>
       <PlantFields control={control} namePlaceholder={displayName} species={species} />
       <DiscardDialog guard={guard} isSaving={createPlant.isPending} />

@@ -4,6 +4,7 @@ import { useDiagnoses } from '../../hooks/queries/diagnoses';
 import { isLiving } from '../../utils/plant-mood';
 import { AskAboutPlantRow } from '../../components/assistant/AskAboutPlantRow';
 import { CareSheetCards } from '../../components/care-sheet/CareSheetCards';
+import { KindPrompt } from '../../components/care-sheet/KindPrompt';
 import { ToxicityCard } from '../../components/care-sheet/ToxicityCard';
 import { isCurrentDiagnosis } from '../../utils/diagnosis-state';
 import { DiagnosisCard } from '../../components/recovery/DiagnosisCard';
@@ -41,6 +42,7 @@ export function PlantCards({ plant, today, onAddPhoto }: PlantCardsProps) {
           ))
         }
       </QueryView>
+      {plant.hasCareSheet && isLiving(plant.status) && <KindPrompt plant={plant} />}
       <PlantSummaryCard plant={plant} today={today} />
       {isLiving(plant.status) && plant.exposure === 'open' && (
         <MoistureCard plantId={plant.id} today={today} />
@@ -48,7 +50,7 @@ export function PlantCards({ plant, today, onAddPhoto }: PlantCardsProps) {
       {isLiving(plant.status) && <PlantTasksRow plant={plant} />}
       {isLiving(plant.status) && <AskAboutPlantRow plantId={plant.id} />}
       <PlantPhotoCards plant={plant} onAddPhoto={onAddPhoto} />
-      {plant.hasCareSheet ? <CareSheetCards speciesName={plant.speciesName} /> : <ToxicityCard />}
+      {plant.hasCareSheet ? <CareSheetCards plant={plant} /> : <ToxicityCard />}
       <PastDiagnosesCard diagnoses={pastDiagnoses} />
       <PlantHistoryCard plant={plant} today={today} />
     </>

@@ -15,6 +15,7 @@ import {
 } from '../../components';
 import { spotImages } from '../../constants/art';
 import { usePlants } from '../../hooks/queries/plants';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useGardenToday } from '../../hooks/useGardenToday';
 import { NewPlantButtons } from './NewPlantButtons';
@@ -26,7 +27,8 @@ import { getColumnCount, getNameFontSize } from './tile-layout';
 const EMPTY_FILTER: PlantFilter = { searchText: '', zone: null };
 
 export function PlantsScreen() {
-  const { t } = useTranslation('plants');
+  const { t } = useTranslation(['plants', 'library']);
+  const navigation = useAppNavigation();
   const today = useGardenToday();
   const windowSize = useWindowDimensions();
   const addSheet = useDisclosure();
@@ -74,6 +76,13 @@ export function PlantsScreen() {
       header={
         <Header
           title={t('title')}
+          leadingAction={
+            <IconButton
+              icon="book-outline"
+              label={t('library:title')}
+              onPress={() => navigation.navigate('Library')}
+            />
+          }
           action={
             <IconButton
               icon="add"

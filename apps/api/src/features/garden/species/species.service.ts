@@ -4,13 +4,18 @@ import { createSinglePage } from '../../../database/keyset';
 import { createNotFoundError } from '../../../lib/api-error';
 import { getLocalDate } from '../../../lib/local-time';
 import { getOwnGarden } from '../gardens/garden.service';
-import {
-  findCareSheet,
-  localizeCareSheet,
-  type SpeciesLocale,
-} from '../../knowledge/species/species-catalog';
+import type { CareLocale } from '../../knowledge/care/care-profile';
+import { findCareSheet, localizeCareSheet } from '../../knowledge/species/species-catalog';
 import { searchSpeciesNames } from '../../knowledge/species/species-search';
 import { listOwnPlantNames } from './own-plants.queries';
+
+const TEMPERATE_SITE: CareLocale['climate'] = {
+  lat: 50,
+  lng: 5,
+  elevationM: 100,
+  climateZone: 'oceanic',
+  soilType: 'loam',
+};
 
 export async function searchSpecies(
   context: AppContext,
@@ -32,10 +37,10 @@ export async function getSpecies(
 }
 
 /** A user without a garden gets the sheets' own climate. */
-export async function getSpeciesLocale(context: AppContext, actor: Actor): Promise<SpeciesLocale> {
+export async function getSpeciesLocale(context: AppContext, actor: Actor): Promise<CareLocale> {
   const climate = actor.gardenId
     ? await getOwnGarden(context, actor)
-    : { lat: 50, climateZone: 'oceanic' as const, timeZone: actor.timeZone };
+    : { ...TEMPERATE_SITE, timeZone: actor.timeZone };
   const today = getLocalDate(context.clock.now(), climate.timeZone);
   return { language: actor.language, climate, today };
 }
