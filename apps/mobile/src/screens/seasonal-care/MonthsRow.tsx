@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Button, ErrorNotice, LinkRow, Sheet, Touchable } from '../../components';
 import { styles as chipStyles } from '../../components/styles/ChipGroup.styles';
+import { useRangeFormatters } from '../../hooks/care-sheet/useRangeFormatters';
 import { useUpdateCarePlan } from '../../hooks/queries/seasonal-care';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -15,13 +16,11 @@ const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);
 export function MonthsRow({ plantId, entry }: { plantId: string; entry: CarePlanEntry }) {
   const { t } = useTranslation(['agenda', 'common']);
   const { formatMonth } = useFormatters();
+  const { formatWindows } = useRangeFormatters();
   const sheet = useDisclosure();
   const update = useUpdateCarePlan(plantId, { hasInlineError: true });
   const savedMonths = entry.months ?? [];
   const [selectedMonths, setSelectedMonths] = useState(savedMonths);
-  const ranges = groupMonths(savedMonths).map(({ from, to }) =>
-    from === to ? formatMonth(from) : `${formatMonth(from)}–${formatMonth(to)}`,
-  );
 
   function openSheet() {
     setSelectedMonths(savedMonths);
@@ -55,7 +54,7 @@ export function MonthsRow({ plantId, entry }: { plantId: string; entry: CarePlan
     <>
       <LinkRow
         label={t('plan.months')}
-        value={ranges.length > 0 ? ranges.join(', ') : t('repeat.never')}
+        value={savedMonths.length > 0 ? formatWindows(groupMonths(savedMonths)) : t('repeat.never')}
         onPress={openSheet}
       />
       <Sheet isVisible={sheet.isOpen} title={t('plan.months')} onClose={sheet.close}>
