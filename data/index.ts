@@ -14,3 +14,4 @@ export {
   type ProblemCondition,
 } from './problems';
 export { problemTexts, type ProblemTextSection } from './problems/locales';
+export { listTaxa } from './taxa';

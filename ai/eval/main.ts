@@ -1,5 +1,5 @@
 import { parseArgs } from 'node:util';
-import { evaluateAssistant } from './assistant';
+import { evaluateAssistant } from './assistant/model';
 import { evaluateCareSheets } from './care-sheets';
 import { evaluateFao56 } from './fao56';
 import { evaluateForecasts } from './forecasts';

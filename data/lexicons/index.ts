@@ -1,3 +1,5 @@
+import type { Language } from '@plotling/contract';
+
 import bg from './bg.json' with { type: 'json' };
 import cs from './cs.json' with { type: 'json' };
 import da from './da.json' with { type: 'json' };
@@ -25,11 +27,8 @@ import sv from './sv.json' with { type: 'json' };
 
 export type Lexicon = typeof en;
 
-/**
- * The terms by which the assistant's checker reads a language; docs/assistant.md explains each key.
- * A language without a lexicon gets facts only, and none of the model's prose.
- */
-export const lexicons: Record<string, Lexicon> = {
+/** The terms by which the assistant reads a language; docs/assistant.md explains each key. */
+export const lexicons: Record<Language, Lexicon> = {
   bg,
   cs,
   da,

@@ -27,6 +27,8 @@ export interface DevStackOptions {
   standInPort: number;
   /** Must set `DATABASE_URL` and `PUBLIC_URL`. A service URL set here replaces its stand-in. */
   environment: Record<string, string | undefined>;
+  /** Points `CHAT_URL` at the chat stand-in. Without it, the built-in answerer replies alone. */
+  hasChatStandIn: boolean;
   clock: Clock;
   recognizer: Recognizer;
   isRecognizerStandIn: () => boolean;
@@ -59,7 +61,7 @@ export async function startDevStack(options: DevStackOptions): Promise<DevStack>
     MAIL_FROM: 'Plotling <hello@plotling.example>',
     CONTACT_EMAIL: 'hello@plotling.example',
     WEATHER_URL: standInUrl,
-    ...(!options.environment.CHAT_URL && { CHAT_URL: standInUrl, CHAT_VISION: 'true' }),
+    ...(options.hasChatStandIn && { CHAT_URL: standInUrl, CHAT_VISION: 'true' }),
     ...Object.fromEntries(overrides),
   });
 

@@ -18,17 +18,19 @@ const DEV_DATABASE_NAME = 'plotling_dev';
 const STAND_IN_NAMES_BY_SETTING = {
   SMTP_URL: 'mail',
   WEATHER_URL: 'weather',
-  CHAT_URL: 'chat model',
 };
 
 await runProcess(async () => {
-  const { phone: isPhone } = parseArgs({ options: { phone: { type: 'boolean' } } }).values;
+  const { phone: isPhone, 'chat-stand-in': hasChatStandIn = false } = parseArgs({
+    options: { phone: { type: 'boolean' }, 'chat-stand-in': { type: 'boolean' } },
+  }).values;
   await assertPortsFree();
 
   const browserUrl = `http://localhost:${BUNDLER_PORT}`;
   const host = isPhone ? findLanAddress() : 'localhost';
   const stack = await startDevStack({
     standInPort: STAND_IN_PORT,
+    hasChatStandIn,
     environment: {
       ...process.env,
       DATABASE_URL: process.env.DATABASE_URL || (await createDevDatabase()),
@@ -51,6 +53,7 @@ await runProcess(async () => {
   const standInNames = Object.entries(STAND_IN_NAMES_BY_SETTING)
     .filter(([setting]) => !process.env[setting])
     .map(([, name]) => name);
+  if (hasChatStandIn) standInNames.push('chat model');
   console.log(`
 Plotling is running.
   App         ${isPhone ? 'open the development build on a phone in this network' : browserUrl}

@@ -1,5 +1,5 @@
 import type { Language } from '@plotling/contract';
-import { containsTerm } from '../../apps/api/src/features/garden/assistant/text/terms';
+import { containsTerm } from '../../apps/api/src/features/knowledge/text/terms';
 import type { Locale } from './locale-files';
 import { normalizeSearchText, splitWords } from '../../apps/api/src/lib/search-text';
 

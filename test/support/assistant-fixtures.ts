@@ -5,7 +5,7 @@ import type { ApiClient } from '../../dev/server/api-client';
 import { createCompletion, type ChatStandIn } from '../../dev/server/stand-ins/chat-server';
 import type { TestServer } from './test-server';
 
-const EMPTY_ANSWER: ModelAnswer = { refusal: false, claims: [], advice: '', task: null };
+const EMPTY_ANSWER: ModelAnswer = { refusal: false, advice: '', task: null };
 const VALID_ANSWER = { ...EMPTY_ANSWER, advice: 'Add compost to the bed.' };
 
 /** Each way in which a model server fails, as a replacement for the stand-in's `respond`. */
@@ -13,7 +13,7 @@ export const MODEL_FAILURES: Record<string, ChatStandIn['respond']> = {
   'a timeout': () => new Promise(() => {}),
   'a refusal': () => createCompletion({ ...VALID_ANSWER, refusal: true }),
   'a truncated reply': () => createCompletion(VALID_ANSWER, 'length'),
-  'broken JSON': () => createCompletion('{"refusal": false, "claims": ['),
+  'broken JSON': () => createCompletion('{"refusal": false, "advice": "'),
   'a 503': () => ({ status: 503, body: { error: { message: 'Loading model' } } }),
 };
 

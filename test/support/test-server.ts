@@ -27,6 +27,7 @@ export type TestGardener = Awaited<ReturnType<TestServer['createGardener']>>;
 export async function startTestServer({
   environment = {} as Record<string, string>,
   recognizer = createScriptedRecognizer(),
+  hasChatStandIn = true,
 } = {}) {
   const database = await createTestDatabase({ templateName: process.env.TEST_TEMPLATE_DATABASE });
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'plotling-media-'));
@@ -35,6 +36,7 @@ export async function startTestServer({
 
   const stack = await startDevStack({
     standInPort: await getFreePort(),
+    hasChatStandIn,
     environment: {
       DATABASE_URL: database.url,
       PORT: String(port),

@@ -1,4 +1,3 @@
-import type { Language } from '@plotling/contract';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import {
@@ -7,10 +6,8 @@ import {
   type ModelOpinion,
 } from '../../../apps/api/src/features/garden/assistant/model-reply';
 import type { PromptInput } from '../../../apps/api/src/features/garden/assistant/prompt';
-import { findTerms, type Topic } from '../../../apps/api/src/features/garden/assistant/text/terms';
 
 const MAX_BODY_BYTES = 10 * 1024 * 1024;
-const MAX_CLAIMS = 8;
 
 const requestSchema = z.object({
   messages: z.array(
@@ -34,42 +31,23 @@ export interface ChatStandIn {
 }
 
 const ENGLISH_TEXTS = {
-  code: 'en' as Language,
   advice: 'This is the development stand-in, not a language model.',
   task: 'Inspect the leaves',
 };
 const TEXTS_BY_LANGUAGE_NAME: Record<string, typeof ENGLISH_TEXTS> = {
   English: ENGLISH_TEXTS,
   German: {
-    code: 'de',
     advice: 'Hier antwortet der Entwicklungsersatz, kein Sprachmodell.',
     task: 'Blätter kontrollieren',
   },
   French: {
-    code: 'fr',
     advice: 'Ceci est le substitut de développement, pas un modèle de langage.',
     task: 'Inspecter les feuilles',
   },
   Polish: {
-    code: 'pl',
     advice: 'To jest zamiennik deweloperski, a nie model językowy.',
     task: 'Sprawdź liście',
   },
-};
-
-const OVERVIEW_FACT_PATTERN = /waterEveryDays|light|diagnosis/;
-const FACT_PATTERNS: Partial<Record<Topic, RegExp>> = {
-  water: /EveryDays/,
-  prune: /pruneMonths/,
-  harvest: /harvestMonths/,
-  bloom: /bloomMonths/,
-  light: /light/,
-  soil: /soil/,
-  hardiness: /minTempC|forecast/,
-  toxicity: /toxicity/,
-  diagnosis: /diagnosis/,
-  tasks: /tasks/i,
-  weather: /forecast/,
 };
 
 export function createCompletion(
@@ -81,7 +59,7 @@ export function createCompletion(
   return { status: 200, body: { object: 'chat.completion', model: 'stand-in', choices: [choice] } };
 }
 
-/** Serves the chat-completions protocol. It picks facts from the prompt by the question's words. */
+/** Serves the chat-completions protocol. Its advice says that it is a stand-in. */
 export function registerChatStandIn(app: FastifyInstance): ChatStandIn {
   const standIn: ChatStandIn = { respond: (request) => createCompletion(createReply(request)) };
   app.post('/v1/chat/completions', { bodyLimit: MAX_BODY_BYTES }, async (request, reply) => {
@@ -98,26 +76,8 @@ function createReply(request: CompletionRequest): ModelAnswer | ModelOpinion {
   return createAnswer(JSON.parse(String(request.messages.at(-1)?.content)) as PromptInput);
 }
 
-function createAnswer({
-  language,
-  question,
-  facts,
-  plants,
-  isAdviceAllowed,
-}: PromptInput): ModelAnswer {
+function createAnswer({ language, plants }: PromptInput): ModelAnswer {
   const texts = TEXTS_BY_LANGUAGE_NAME[language] ?? ENGLISH_TEXTS;
-  const topicPatterns = findTerms(question, texts.code).topics.flatMap(
-    (topic) => FACT_PATTERNS[topic] ?? [],
-  );
-  const patterns = topicPatterns.length > 0 ? topicPatterns : [OVERVIEW_FACT_PATTERN];
-  const claims = Object.entries(facts)
-    .filter(([id]) => patterns.some((pattern) => pattern.test(id)))
-    .slice(0, MAX_CLAIMS)
-    .map(([fact, value]) => ({ fact, value }));
-
-  if (!isAdviceAllowed) return { refusal: false, claims, advice: '', task: null };
-  const isAboutOwnPlant =
-    plants.p1?.countInGarden && claims.some(({ fact }) => fact.startsWith('p1.'));
-  const task = isAboutOwnPlant ? { title: texts.task, plant: 'p1', dueInDays: 1 } : null;
-  return { refusal: false, claims, advice: texts.advice, task };
+  const task = plants[0]?.countInGarden ? { title: texts.task, dueInDays: 1 } : null;
+  return { refusal: false, advice: texts.advice, task };
 }

@@ -15,16 +15,18 @@ export type QuestionInput = z.infer<typeof questionSchema>;
 export const assistantQuerySchema = questionSchema.pick({ plantId: true });
 
 export const assistantOverviewSchema = z.object({
-  isConfigured: z.boolean(),
   hasVision: z.boolean(),
   suggestions: z.array(questionSchema),
 });
 export type AssistantOverview = z.infer<typeof assistantOverviewSchema>;
 
 const answerContentSchema = z.object({
-  /** `general` cites no fact; `replaced` failed the check, so only facts are left. */
-  verdict: z.enum(['checked', 'general', 'replaced', 'clarify']),
-  /** For `clarify`, whose first note asks which plant is meant: the question to send for each. */
+  /**
+   * `checked` has the built-in answer's facts; `general` only a language model's advice. In
+   * `replaced`, the model's draft failed the check. `clarify` asks back, and `unanswered` does not know.
+   */
+  verdict: z.enum(['checked', 'general', 'replaced', 'clarify', 'unanswered']),
+  /** For `clarify`, whose first note is the question back: the question to send for each choice. */
   choices: z
     .array(
       z.object({
@@ -32,17 +34,25 @@ const answerContentSchema = z.object({
         question: z.object({
           text: z.string(),
           plantId: idSchema.optional(),
-          speciesName: z.string(),
+          speciesName: z.string().optional(),
         }),
       }),
     )
     .optional(),
   /** Sentences that the server rendered from its own data. */
   facts: z.array(z.string()),
+  /** True if the first of `facts` says what to do about a poisoning. */
+  isUrgent: z.boolean().optional(),
   /** The model's prose: screened, but not verified. May be empty. */
   advice: z.string(),
   /** Fixed cautions from the server. */
   notes: z.array(z.string()),
+  /** The guides that the answer is from or, for `unanswered`, the nearest ones. */
+  guideIds: z.array(z.string()).optional(),
+  /** Set if Diagnose is the next step. */
+  diagnosis: z.object({ plantId: idSchema.nullable() }).optional(),
+  /** For `unanswered`: the text of a new topic, and a search for existing ones, which may be empty. */
+  forumPrompt: z.object({ question: z.string(), query: z.string() }).optional(),
   basedOn: z.object({
     /** `id` is null for a species that is not in the garden. */
     plants: z.array(z.object({ id: idSchema.nullable(), commonName: z.string() })),
@@ -61,7 +71,7 @@ const messageSchema = z.object({
   createdAt: dateTimeSchema,
 });
 
-/** `text` is `facts`, `advice` and `notes` together. */
+/** `text` is `advice`, `facts` and `notes` together. */
 export const answerMessageSchema = messageSchema.extend({
   ...answerContentSchema.shape,
   role: z.literal('assistant'),

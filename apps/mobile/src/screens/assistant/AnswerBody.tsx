@@ -1,45 +1,44 @@
-import type { AnswerMessage } from '@plotling/contract';
-import { useTranslation } from 'react-i18next';
+import type { AnswerMessage, QuestionInput } from '@plotling/contract';
 import { View } from 'react-native';
-import { AppText, Card, Tag } from '../../components';
+import { AppText, Icon, ListItem, Notice } from '../../components';
 import { ContentMenu } from '../../components/moderation/ContentMenu';
+import { AnswerLinks } from './AnswerLinks';
+import { AnswerText } from './AnswerText';
 import { BasedOnLine } from './BasedOnLine';
 import { styles } from './styles/AnswerBody.styles';
 import { SuggestedTaskCard } from './SuggestedTaskCard';
 
-export function AnswerBody({ answer }: { answer: AnswerMessage }) {
-  const { t } = useTranslation('assistant');
-  const { id, facts, advice, notes, suggestedTask } = answer;
-  const isReplaced = answer.verdict === 'replaced' && facts.length > 0;
+interface AnswerBodyProps {
+  answer: AnswerMessage;
+  /** Undefined once the thread has moved on, which hides the choices. */
+  onChoose?(question: QuestionInput): void;
+}
+
+export function AnswerBody({ answer, onChoose }: AnswerBodyProps) {
+  const { id, verdict, suggestedTask } = answer;
+  const hasAnswer = verdict !== 'clarify' && verdict !== 'unanswered';
+  const [urgentAdvice, ...facts] = answer.isUrgent ? answer.facts : ['', ...answer.facts];
+  const [statement, ...cautions] = hasAnswer ? ['', ...answer.notes] : answer.notes;
 
   return (
     <>
-      {facts.length > 0 && (
-        <Card style={[styles.section, styles.facts]}>
-          <Tag icon="shield-checkmark" label={t('checked')} />
-          {facts.map((fact) => (
-            <AppText key={fact} selectable>
-              {fact}
-            </AppText>
-          ))}
-        </Card>
-      )}
-      {advice !== '' && (
-        <View style={styles.section}>
-          <Tag tone="neutral" icon="bulb-outline" label={t('general')} />
-          <AppText selectable>{advice}</AppText>
-        </View>
-      )}
-      {isReplaced && (
-        <AppText variant="caption" color="secondary">
-          {t('replaced')}
-        </AppText>
-      )}
-      {notes.map((note) => (
-        <AppText key={note} variant="caption" color="care">
-          {note}
+      {urgentAdvice ? <Notice tone="danger" icon="call" message={urgentAdvice} /> : null}
+      <AnswerText facts={statement ? [statement] : facts} advice={answer.advice} />
+      {onChoose &&
+        answer.choices?.map(({ label, question }) => (
+          <ListItem
+            key={`${label} ${question.speciesName}`}
+            leading={<Icon name="leaf-outline" color="selected" />}
+            title={label}
+            onPress={() => onChoose(question)}
+          />
+        ))}
+      {cautions.map((caution) => (
+        <AppText key={caution} variant="caption" color="care">
+          {caution}
         </AppText>
       ))}
+      <AnswerLinks answer={answer} />
       {suggestedTask && (
         <SuggestedTaskCard
           key={id}
@@ -48,10 +47,12 @@ export function AnswerBody({ answer }: { answer: AnswerMessage }) {
           isAdded={answer.isTaskAdded}
         />
       )}
-      <View style={styles.footer}>
-        <BasedOnLine {...answer.basedOn} />
-        <ContentMenu targetType="answer" targetId={id} />
-      </View>
+      {hasAnswer && (
+        <View style={styles.footer}>
+          <BasedOnLine {...answer.basedOn} />
+          <ContentMenu targetType="answer" targetId={id} />
+        </View>
+      )}
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { expect, test } from '@jest/globals';
+import { screen } from '@testing-library/react-native';
 import { fillField, findText, pressButton } from '../../../../../test/native/actions';
 import { openApp, server } from '../../../../../test/native/app-suite';
 import { network } from '../../../../../test/native/network';
@@ -20,4 +21,16 @@ test('a pending question is not sent again after leaving and returning', async (
 
   await findText('Checked facts');
   expect(network.listRequests('POST /assistant')).toHaveLength(1);
+});
+
+test('"Ask gardeners" starts a topic with the unanswered question', async () => {
+  const question = 'Is pressure-treated decking timber toxic to goldfish?';
+  await openApp(await server.createGardener());
+  await pressButton('Ask');
+  await fillField('Ask about your garden', question);
+  await pressButton('Send');
+
+  await pressButton('Ask gardeners');
+
+  expect(await screen.findAllByDisplayValue(question)).toHaveLength(2);
 });

@@ -4,7 +4,6 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Button,
   EmptyState,
   ErrorNotice,
   Header,
@@ -28,7 +27,7 @@ import { PlantScopeBar } from './PlantScopeBar';
 import { SuggestionChips, SuggestionList } from './Suggestions';
 
 export function AssistantScreen({ route }: StaticScreenProps<{ plantId: string } | undefined>) {
-  const { t } = useTranslation(['assistant', 'errors', 'plants']);
+  const { t } = useTranslation('assistant');
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const [plantId, setPlantId] = useState(route.params?.plantId);
@@ -56,23 +55,6 @@ export function AssistantScreen({ route }: StaticScreenProps<{ plantId: string }
     return (
       <Page header={header}>
         <NeedsConnection />
-      </Page>
-    );
-  }
-  if (overview?.isConfigured === false) {
-    return (
-      <Page header={header}>
-        <EmptyState
-          image={spotImages.assistant}
-          title={t('errors:assistantNotConfigured')}
-          message={t('notConfigured')}
-        >
-          <Button
-            icon="leaf"
-            label={t('plants:noMatches.action')}
-            onPress={() => navigation.popTo('Dock', { screen: 'Plants' })}
-          />
-        </EmptyState>
       </Page>
     );
   }

@@ -6,7 +6,6 @@ import { View, type LayoutChangeEvent } from 'react-native';
 import { Button, WaitingBar } from '../../components';
 import type { PagedQuery } from '../../hooks/usePagedQuery';
 import { AnswerBody } from './AnswerBody';
-import { Clarification } from './Clarification';
 import { AssistantRow, QuestionBubble } from './MessageRows';
 import { styles } from './styles/ChatThread.styles';
 
@@ -15,7 +14,7 @@ type ThreadRow = ChatMessage | { id: 'pending'; role: 'pending'; text: string };
 interface ChatThreadProps {
   query: PagedQuery<ChatMessage>;
   pendingQuestion?: string;
-  /** Answers the newest message, if it asks which plant is meant. */
+  /** Answers the newest message, if it is a question back. */
   onChoose(question: QuestionInput): void;
 }
 
@@ -31,8 +30,16 @@ export function ChatThread({ query, pendingQuestion, onChoose }: ChatThreadProps
   }, [query.items, pendingQuestion]);
 
   const newestRowId = rows.at(-1)?.id;
+  const questionIndexRef = useRef(0);
   useEffect(() => {
-    listRef.current?.scrollToEnd({ animated: false });
+    questionIndexRef.current = rows.length - (rows.at(-1)?.role === 'assistant' ? 2 : 1);
+  }, [rows]);
+  // An answer can be taller than the screen, and its first lines matter most.
+  useEffect(() => {
+    void listRef.current?.scrollToIndex({
+      index: Math.max(0, questionIndexRef.current),
+      animated: false,
+    });
   }, [newestRowId]);
 
   const listHeightRef = useRef(0);
@@ -77,11 +84,7 @@ function ThreadRowView({
       {row.role !== 'assistant' && <QuestionBubble text={row.text} />}
       {row.role === 'assistant' && (
         <AssistantRow>
-          {row.verdict === 'clarify' ? (
-            <Clarification answer={row} onChoose={onChoose} />
-          ) : (
-            <AnswerBody answer={row} />
-          )}
+          <AnswerBody answer={row} onChoose={onChoose} />
         </AssistantRow>
       )}
       {row.role === 'pending' && (

@@ -1,123 +1,124 @@
-import { addDays, type AnswerContent, type Language } from '@plotling/contract';
-import { getTranslator } from '../../../lib/translate';
+import { addDays, type AnswerContent } from '@plotling/contract';
 import { getCommonName } from '../../knowledge/species/species-catalog';
-import type { PlantReference } from '../../knowledge/species/names/mention-matches';
-import { findViolations } from './checker/check-answer';
-import { isProseAllowed } from './checker/prose.rules';
-import type { Fact, GardenSnapshot, QuestionContext, Subject } from './facts/fact';
-import { selectRelevantFacts } from './facts/question-context';
+import type { QuestionContext, Reply } from './answerer/reply';
+import { findViolations, removeEmphasis } from './checker/check-answer';
+import { hasDose } from './checker/safety.rules';
+import { createFormatters } from './formatters';
+import type { GardenSnapshot } from './garden-snapshot';
 import type { ModelAnswer } from './model-reply';
-import { removeEmphasis } from './text/sentences';
-import { findTerms } from './text/terms';
+import type { Question } from './question/parse-question';
+import { listSpanIndexes } from './question/parse-text';
+import type { Subject } from './question/subjects';
 
 const MAX_LISTED_PLANTS_PER_SUBJECT = 3;
-const MAX_CHOICES = 6;
+const MAX_GUIDES = 3;
+const MAX_FORUM_QUERY_LENGTH = 8;
 
-/** Turns the model's answer into what the user may see. */
-export function composeAnswer(answer: ModelAnswer, context: QuestionContext): AnswerContent {
-  const citedFacts = context.facts.filter(({ id }) =>
-    answer.claims.some((claim) => claim.fact === id),
-  );
-  const factsWithoutProse = [...new Set([...selectRelevantFacts(context), ...citedFacts])];
-
-  if (findViolations(answer, context).length > 0) {
-    return {
-      ...presentFacts(factsWithoutProse, '', context),
-      verdict: 'replaced',
-      suggestedTask: null,
-    };
-  }
-  // Without this, a model could answer a question on cats with the true fact on dogs alone.
-  const facts = isProseAllowed(context) ? citedFacts : factsWithoutProse;
+/** The built-in answer as the user sees it. */
+export function presentReply(reply: Reply, { question, garden }: QuestionContext): AnswerContent {
+  const { translate } = createFormatters(garden);
+  const { choices, subjects = [], isUrgent } = reply;
+  const verdict = choices
+    ? 'clarify'
+    : reply.facts.length > 0 || isUrgent
+      ? 'checked'
+      : 'unanswered';
+  const noteKeys = [
+    ...(verdict === 'unanswered' ? ['unanswered'] : []),
+    ...(reply.noteKeys ?? []),
+    ...(isAskingForDose(question) ? ['dose'] : []),
+  ];
   return {
-    ...presentFacts(facts, removeEmphasis(answer.advice).trim(), context),
-    verdict: facts.length > 0 ? 'checked' : 'general',
-    suggestedTask: toSuggestedTask(answer.task, context),
-  };
-}
-
-/** The question back, with one choice for each species in `candidates`. */
-export function composeClarification(
-  text: string,
-  candidates: PlantReference[],
-  { language, region, plants }: GardenSnapshot,
-): AnswerContent {
-  const choices = candidates
-    .filter(
-      ({ speciesName }, index) =>
-        candidates.findIndex((other) => other.speciesName === speciesName) === index,
-    )
-    .slice(0, MAX_CHOICES)
-    .map(({ speciesName, plantId }) => ({
-      label:
-        plants.find(({ id }) => id === plantId)?.customName ?? getCommonName(speciesName, language),
-      question: { text, speciesName, plantId },
-    }));
-  return {
-    verdict: 'clarify',
+    verdict,
     choices,
-    facts: [],
+    isUrgent,
+    facts: isUrgent ? [translate('notes.urgent'), ...reply.facts] : reply.facts,
     advice: '',
-    notes: [
-      getTranslator(language, 'assistant')('notes.whichPlant'),
-      ...listUrgentNotes(text, language),
-    ],
-    basedOn: { region, plants: [] },
+    notes: noteKeys.map((key) => translate(`notes.${key}`)),
+    guideIds: [...new Set(reply.guideIds)].slice(0, MAX_GUIDES),
+    diagnosis: reply.offersDiagnosis ? { plantId: findOnlyPlantId(subjects) } : undefined,
+    forumPrompt:
+      verdict === 'unanswered'
+        ? { question: question.text, query: getForumQuery(question) }
+        : undefined,
+    basedOn: {
+      region: garden.region,
+      plants: subjects.flatMap((subject) => listSourcePlants(subject, garden)),
+    },
     suggestedTask: null,
   };
 }
 
-/** The advice to call for help must not wait for the gardener's choice. */
-function listUrgentNotes(question: string, language: Language): string[] {
-  const isAboutSafety = findTerms(question, language).topics.includes('toxicity');
-  return isAboutSafety ? [getTranslator(language, 'assistant')('notes.safety')] : [];
-}
+/** Adds the model's draft to the built-in answer, unless the checker rejects it. */
+export function mergeModelAnswer(
+  builtIn: AnswerContent,
+  draft: ModelAnswer,
+  context: QuestionContext,
+): AnswerContent {
+  const isUnanswered = builtIn.verdict === 'unanswered';
+  if (findViolations(draft, context).length > 0)
+    return isUnanswered ? builtIn : { ...builtIn, verdict: 'replaced' };
 
-function presentFacts(facts: Fact[], advice: string, context: QuestionContext) {
-  const { language, region } = context.garden;
-  const translate = getTranslator(language, 'assistant');
-  const subjects = [...new Set(facts.map((fact) => fact.subject))];
-
-  const paragraphs = subjects.map((subject) => {
-    const text = facts
-      .filter((fact) => fact.subject === subject)
-      .map((fact) => fact.sentence)
-      .join(' ');
-    return subject
-      ? translate('labeled', { name: getCommonName(subject.speciesName, language), text })
-      : text;
-  });
+  const { task } = draft;
   return {
-    facts: paragraphs,
-    advice,
-    notes: listNoteKeys(facts, advice, context).map((key) => translate(`notes.${key}`)),
-    basedOn: {
-      region,
-      plants: subjects.flatMap((subject) => (subject ? listSourcePlants(subject, context) : [])),
+    ...builtIn,
+    ...(isUnanswered && {
+      verdict: 'general',
+      notes: builtIn.notes.slice(1),
+      forumPrompt: undefined,
+    }),
+    advice: removeEmphasis(draft.advice),
+    suggestedTask: task && {
+      title: task.title.trim(),
+      dueOn: addDays(context.garden.today, task.dueInDays),
+      plantId: findOnlyPlantId(context.question.subjects),
     },
   };
 }
 
-function listNoteKeys(
-  facts: Fact[],
-  advice: string,
-  { question, garden }: QuestionContext,
-): string[] {
-  const { topics, hasDose } = findTerms(question, garden.language);
-  const keys = [];
-  if (facts.length === 0 && advice === '') keys.push('noFacts');
-  if (hasDose) keys.push('dose');
-  if (facts.some((fact) => fact.topic === 'toxicity' && fact.value === 'toxic')) {
-    keys.push('toxicParts');
-  }
-  if ([...topics, ...facts.map((fact) => fact.topic)].includes('toxicity')) keys.push('safety');
-  return keys;
+/** A question back needs no wording, and advice on poisoning must not wait for a model. */
+export function needsModel({ choices, isAboutSafety }: Reply): boolean {
+  return !choices && !isAboutSafety;
+}
+
+/** The plants that "it" means in the next question. An answer on something else ends the topic. */
+export function listFollowUpPlants(
+  { references, isInherited }: Question,
+  { subjects = [] }: Reply,
+) {
+  return isInherited && subjects.length === 0 ? [] : references;
+}
+
+export function formatAnswerText({ advice, facts, notes }: AnswerContent): string {
+  return [advice, ...facts, ...notes].filter(Boolean).join('\n\n');
+}
+
+function isAskingForDose(question: Question): boolean {
+  const { concepts } = question;
+  return (
+    (concepts.has('product') || concepts.has('feed')) &&
+    (hasDose(question, question) || (concepts.has('product') && concepts.has('howOften')))
+  );
+}
+
+/** The forum's search needs every word to match as a prefix, so it gets the start of the longest one. */
+function getForumQuery({ words, freeIndexes, names }: Question): string {
+  const indexes = freeIndexes.length > 0 ? freeIndexes : names.flatMap(listSpanIndexes);
+  const [word = ''] = indexes
+    .flatMap((index) => words[index] ?? [])
+    .sort((first, second) => second.length - first.length);
+  return word.slice(0, MAX_FORUM_QUERY_LENGTH);
+}
+
+function findOnlyPlantId(subjects: Subject[]): string | null {
+  const [plant, ...otherPlants] = subjects.flatMap(({ plants }) => plants);
+  return plant && otherPlants.length === 0 ? plant.id : null;
 }
 
 /** Plants that share a name are listed once. */
 function listSourcePlants(
   { speciesName, plants }: Subject,
-  { garden }: QuestionContext,
+  garden: GardenSnapshot,
 ): AnswerContent['basedOn']['plants'] {
   const commonName = getCommonName(speciesName, garden.language);
   if (plants.length === 0) return [{ id: null, commonName }];
@@ -128,17 +129,4 @@ function listSourcePlants(
     )
     .slice(0, MAX_LISTED_PLANTS_PER_SUBJECT)
     .map(({ id, customName }) => ({ id, commonName: customName ?? commonName }));
-}
-
-function toSuggestedTask(
-  task: ModelAnswer['task'],
-  { garden, subjects }: QuestionContext,
-): AnswerContent['suggestedTask'] {
-  if (!task) return null;
-  const [plant, ...otherPlants] = subjects.find(({ key }) => key === task.plant)?.plants ?? [];
-  return {
-    title: task.title.trim(),
-    dueOn: addDays(garden.today, task.dueInDays),
-    plantId: plant && otherPlants.length === 0 ? plant.id : null,
-  };
 }

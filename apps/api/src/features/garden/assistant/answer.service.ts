@@ -1,21 +1,29 @@
 import { randomUUID } from 'node:crypto';
-import type { AnswerContent, AnswerMessage, QuestionInput } from '@plotling/contract';
+import type { AnswerMessage, QuestionInput } from '@plotling/contract';
 import { MoreThan } from 'typeorm';
 import type { Actor, AppContext } from '../../../context';
 import { runInUserTransaction } from '../../../database/transaction';
 import { createNotFoundError } from '../../../lib/api-error';
-import { composeAnswer, composeClarification } from './answer.rules';
-import { ChatMessageEntity } from './chat-message.entity';
-import type { GardenPlant, GardenSnapshot } from './facts/fact';
-import { getGardenSnapshot } from './facts/garden-snapshot.service';
-import { createQuestionContext } from './facts/question-context';
 import type { PlantReference } from '../../knowledge/species/names/mention-matches';
-import { admitRequest, requestModelReply } from './model.service';
+import { getMonthJobs } from '../seasonal-care/month-jobs.service';
+import {
+  formatAnswerText,
+  listFollowUpPlants,
+  mergeModelAnswer,
+  needsModel,
+  presentReply,
+} from './answer.rules';
+import { getLastDueDate, isAboutThisMonth } from './answerer/calendar-answers';
+import { findReply } from './answerer/find-reply';
+import { ChatMessageEntity } from './chat-message.entity';
+import type { GardenSnapshot, OwnedPlant } from './garden-snapshot';
+import { getGardenRecords, getGardenSnapshot } from './garden-snapshot.service';
+import { enforceAssistantLimit, requestModelReply } from './model.service';
 import { buildPrompt } from './prompt';
-import { resolveQuestionPlants } from './question-plants.rules';
+import { parseQuestion } from './question/parse-question';
 import { getAnswer } from './thread.service';
 
-const HISTORY_MESSAGE_COUNT = 4;
+const HISTORY_MESSAGE_COUNT = 10;
 const HISTORY_MAX_AGE_MS = 60 * 60_000;
 
 /** Saves the question together with its checked answer, or neither. */
@@ -29,23 +37,28 @@ export async function answerQuestion(
     return getAnswer(context, actor, id);
 
   const { userId } = actor;
+  await enforceAssistantLimit(context, actor);
   const garden = await getGardenSnapshot(context, actor);
   const history = await listRecentMessages(context, userId);
-  const { references: plantReferences, choices } = resolveQuestionPlants(input.text, garden, {
+  const question = parseQuestion(input.text, garden, {
     selected: getSelectedPlant(input, garden),
     previous: history[0]?.plantReferences,
+    previousTexts: history.filter(({ role }) => role === 'user').map(({ text }) => text),
   });
+  const plants = question.subjects.flatMap((subject) => subject.plants);
+  const records = await getGardenRecords(context, garden, plants, getLastDueDate(question, garden));
+  if (isAboutThisMonth(question, garden))
+    records.monthJobs = (await getMonthJobs(context, actor)).jobs;
+  const questionContext = { question, garden, records };
 
-  let content: AnswerContent;
-  if (choices) {
-    await admitRequest(context, actor);
-    content = composeClarification(input.text, choices, garden);
-  } else {
-    const questionContext = createQuestionContext(input.text, garden, plantReferences);
-    const prompt = buildPrompt(questionContext, history);
-    content = composeAnswer(await requestModelReply(context, actor, prompt), questionContext);
+  const reply = findReply(questionContext);
+  let content = presentReply(reply, questionContext);
+  if (context.adapters.chatModel && needsModel(reply)) {
+    const draft = await requestModelReply(context, buildPrompt(questionContext, reply, history));
+    content = mergeModelAnswer(content, draft, questionContext);
   }
-  const text = [...content.facts, content.advice, ...content.notes].filter(Boolean).join('\n\n');
+  const text = formatAnswerText(content);
+  const plantReferences = listFollowUpPlants(question, reply);
 
   await runInUserTransaction(context, userId, async ({ database, clock }) => {
     // A retry may have finished while this request waited for the model.
@@ -60,7 +73,7 @@ export async function answerQuestion(
   return getAnswer(context, actor, id);
 }
 
-export function getLivingPlant(garden: GardenSnapshot, plantId: string): GardenPlant {
+export function getLivingPlant(garden: GardenSnapshot, plantId: string): OwnedPlant {
   const plant = garden.plants.find(({ id }) => id === plantId);
   if (!plant) throw createNotFoundError('living plant', plantId);
   return plant;

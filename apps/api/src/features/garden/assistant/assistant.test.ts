@@ -28,7 +28,7 @@ describe('answers', () => {
 
     expect(await askAssistant(gardener, 'Wann schneide ich meine Rosen?')).toMatchObject({
       verdict: 'checked',
-      facts: [expect.stringContaining('Rose: Schnittzeit ist Februar–März (Beetrose)')],
+      text: expect.stringContaining('Rose: Schnittzeit ist Februar–März (Beetrose)'),
       advice: expect.stringContaining('kein Sprachmodell'),
       basedOn: { plants: [{ id: rose.id, commonName: 'Rose' }], region: 'Sachsen' },
     });
@@ -44,7 +44,7 @@ describe('answers', () => {
       {
         verdict: 'replaced',
         advice: '',
-        text: expect.stringMatching(/^Rose: Pruning time is February–March [^.]+\.$/),
+        text: expect.stringMatching(/^Rose: Pruning time is February–March /),
       },
       { role: 'user', text: PRUNING_QUESTION },
     ]);
@@ -78,7 +78,15 @@ describe('answers', () => {
 
     const { facts } = await askAssistant(gardener, 'What needs doing today?');
 
-    expect(facts).toEqual(['Due today: watering (1).']);
+    expect(facts).toEqual([expect.stringContaining('Watering: Rose')]);
+  });
+
+  test('gives urgent advice without calling the model', async () => {
+    const gardener = await server.createGardener();
+    const respond = vi.spyOn(server.chatStandIn, 'respond');
+
+    expect(await askAssistant(gardener, 'My cat ate a lily')).toMatchObject({ isUrgent: true });
+    expect(respond).not.toHaveBeenCalled();
   });
 
   test('sends no coordinates or e-mail address, even typed ones', async () => {
@@ -133,18 +141,38 @@ describe('without CHAT_URL', () => {
     vi.spyOn(server.context.adapters, 'chatModel', 'get').mockReturnValue(chatModel);
   });
 
-  test('the overview reports that the assistant is not configured', async () => {
-    const gardener = await server.createGardener();
+  test("a pruning answer has the date of the agenda's task", async () => {
+    const { gardener } = await createRoseGardener('Rosa (bush)');
+    const { items } = await gardener.get('/tasks?from=2028-01-15&to=2028-02-28');
+    const { dueOn } = items.find(({ type }) => type === 'prune');
 
-    expect(await gardener.get('/assistant')).toMatchObject({ isConfigured: false });
+    expect(await askAssistant(gardener, PRUNING_QUESTION)).toMatchObject({
+      verdict: 'checked',
+      advice: '',
+      text: expect.stringContaining(`Next on your agenda: ${Number(dueOn.slice(8))} February.`),
+    });
   });
 
-  test('a question is refused', async () => {
-    const gardener = await server.createGardener();
+  test("this month's jobs are those of the This month screen", async () => {
+    const { gardener } = await createRoseGardener('Rosa (bush)');
+    const { jobs } = await gardener.get('/agenda/month');
 
-    await expect(askAssistant(gardener, PRUNING_QUESTION)).rejects.toMatchObject({
-      code: 'assistantNotConfigured',
-    });
+    const { text } = await askAssistant(gardener, 'What should I do this month?');
+
+    expect(text.split('\n').slice(1)).toEqual(
+      jobs.map(({ title }) => expect.stringContaining(title)),
+    );
+  });
+
+  test('the last watering is the logged one', async () => {
+    const gardener = await server.createGardener();
+    await addPlant(gardener, { speciesName: 'Nephrolepis', exposure: 'indoor' });
+    const watering = (await listTasks(gardener)).find(({ type }) => type === 'water');
+    await gardener.post('/tasks/complete', { taskIds: [watering.id] });
+
+    const { text } = await askAssistant(gardener, 'When did I last water the fern?');
+
+    expect(text).toContain('Last watered: 10 June.');
   });
 });
 
@@ -186,8 +214,8 @@ describe('thread', () => {
     expect((await gardener.get('/assistant')).suggestions).toEqual([
       { text: 'Bush rose: How do I help it recover?', plantId: rose.id },
       { text: 'Bush rose: How often should I water it?', plantId: rose.id },
-      { text: 'Bush rose: When should I prune it?', plantId: rose.id },
-      { text: 'What needs doing today?' },
+      { text: 'What should I do this month?' },
+      { text: 'What does the weather mean for my garden?' },
     ]);
   });
 
@@ -241,7 +269,7 @@ describe('second opinion', () => {
   }
 
   test.each([
-    ['Lilium bulbiferum', { speciesName: 'Lilium', careSheet: { toxicity: { cats: 'toxic' } } }],
+    ['Lilium bulbiferum', { careSheet: { toxicity: { cats: 'toxic' } } }],
     ['Welwitschia mirabilis', { speciesName: 'Welwitschia mirabilis', careSheet: null }],
     ['This plant is safe to eat', { speciesName: null, careSheet: null }],
     [null, { speciesName: null, careSheet: null }],

@@ -5,12 +5,10 @@ export const SECOND_OPINION_SCHEMA_NAME = 'plant_name';
 /** `refusal` is in both schemas because llama.cpp and Ollama have no refusal field. */
 export const modelAnswerSchema = z.object({
   refusal: z.boolean(),
-  claims: z.array(z.object({ fact: z.string().max(40), value: z.string().max(120) })).max(8),
   advice: z.string().max(600),
   task: z
     .object({
       title: z.string().max(80),
-      plant: z.string().max(4).nullable(),
       dueInDays: z.int().min(0).max(365),
     })
     .nullable(),

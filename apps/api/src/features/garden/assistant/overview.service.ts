@@ -1,18 +1,23 @@
-import type { AssistantOverview, QuestionInput } from '@plotling/contract';
+import {
+  addDays,
+  TASK_LIST_DAYS,
+  type AssistantOverview,
+  type QuestionInput,
+} from '@plotling/contract';
 import type { Actor, AppContext } from '../../../context';
 import { getTranslator } from '../../../lib/translate';
 import { getCommonName } from '../../knowledge/species/species-catalog';
 import { getLivingPlant } from './answer.service';
-import { GARDEN_TOPICS, type GardenPlant, type GardenSnapshot } from './facts/fact';
-import { getGardenSnapshot } from './facts/garden-snapshot.service';
-import type { Topic } from './text/terms';
+import type { GardenRecords, GardenSnapshot, OwnedPlant } from './garden-snapshot';
+import { getGardenRecords, getGardenSnapshot } from './garden-snapshot.service';
 
 const MAX_SUGGESTIONS = 4;
+const GARDEN_TOPICS = ['month', 'weather', 'soil'];
 const TASK_TOPICS = ['water', 'prune', 'harvest'] as const;
 
 interface Suggestion {
-  topic: Topic;
-  plant?: GardenPlant;
+  topic: string;
+  plant?: OwnedPlant;
 }
 
 /** With `plantId`, the suggested questions are about that plant only. */
@@ -21,12 +26,15 @@ export async function getAssistantOverview(
   actor: Actor,
   plantId?: string,
 ): Promise<AssistantOverview> {
-  if (!context.adapters.chatModel)
-    return { isConfigured: false, hasVision: false, suggestions: [] };
-
   const garden = await getGardenSnapshot(context, actor);
   const plant = plantId ? getLivingPlant(garden, plantId) : undefined;
-  const specificSuggestions = suggestFromAgenda(garden, plant ? [plant] : garden.plants);
+  const records = await getGardenRecords(
+    context,
+    garden,
+    plant ? [plant] : [],
+    addDays(garden.today, TASK_LIST_DAYS),
+  );
+  const specificSuggestions = suggestFromAgenda(records, plant ? [plant] : garden.plants);
   const standardSuggestions: Suggestion[] = plant
     ? [{ topic: 'toxicity', plant }]
     : GARDEN_TOPICS.map((topic) => ({ topic }));
@@ -35,8 +43,7 @@ export async function getAssistantOverview(
     ...standardSuggestions,
   ];
   return {
-    isConfigured: true,
-    hasVision: context.settings.CHAT_VISION,
+    hasVision: Boolean(context.adapters.chatModel) && context.settings.CHAT_VISION,
     suggestions: suggestions
       .slice(0, MAX_SUGGESTIONS)
       .map((suggestion) => toQuestion(suggestion, garden)),
@@ -44,18 +51,18 @@ export async function getAssistantOverview(
 }
 
 /** The worst open diagnosis, then the earliest task of each type, among `plants`. */
-function suggestFromAgenda(garden: GardenSnapshot, plants: GardenPlant[]): Suggestion[] {
-  const plantsById = new Map<string | null, GardenPlant>(plants.map((plant) => [plant.id, plant]));
-  const suggestFirst = (topic: Topic, rows: { plantId: string | null }[]): Suggestion[] => {
+function suggestFromAgenda(records: GardenRecords, plants: OwnedPlant[]): Suggestion[] {
+  const plantsById = new Map<string | null, OwnedPlant>(plants.map((plant) => [plant.id, plant]));
+  const suggestFirst = (topic: string, rows: { plantId: string | null }[]): Suggestion[] => {
     const [plant] = rows.flatMap((row) => plantsById.get(row.plantId) ?? []);
     return plant ? [{ topic, plant }] : [];
   };
   return [
-    ...suggestFirst('diagnosis', garden.openDiagnoses),
+    ...suggestFirst('diagnosis', records.openDiagnoses),
     ...TASK_TOPICS.flatMap((topic) =>
       suggestFirst(
         topic,
-        garden.openTasks.filter((task) => task.type === topic),
+        records.openTasks.filter((task) => task.type === topic),
       ),
     ),
   ];

@@ -1,11 +1,14 @@
 import { LIMITS } from '@plotling/contract';
-import { careSheets } from '@plotling/data';
+import { careSheets, loadGuideTexts } from '@plotling/data';
 import { expect, test } from 'vitest';
 import {
   createGardenPlant,
   createSampleContext,
 } from '../../../../../../test/support/garden-snapshot';
+import { findReply } from './answerer/find-reply';
 import { buildPrompt, estimateTokens } from './prompt';
+
+const buildSamplePrompt = (context, history) => buildPrompt(context, findReply(context), history);
 
 const plants = Array.from({ length: 1200 }, (_, index) =>
   createGardenPlant(careSheets[index % careSheets.length].speciesName, { id: String(index) }),
@@ -23,35 +26,32 @@ test.each(['', 'Why? ', 'Γιατί; ', '🌱', '"'])(
       padding,
     );
 
-    const { instructions, input } = buildPrompt(
+    const { instructions, input } = buildSamplePrompt(
       createSampleContext(question, { plants }),
       longHistory,
     );
 
     expect(estimateTokens(instructions + input)).toBeLessThan(2500);
-    expect(JSON.parse(input).facts).toMatchObject({ 'p1.pruneMonths': '2,3' });
+    expect(JSON.parse(input).knowledge[0]).toContain('February–March');
   },
 );
 
 test('lists plants that the question does not name as counts by species', () => {
-  const { input } = buildPrompt(createSampleContext('How is my rose?', { plants }), []);
+  const { input } = buildSamplePrompt(createSampleContext('How is my rose?', { plants }), []);
 
   expect(JSON.parse(input).otherPlants).toMatchObject({ [careSheets[0].speciesName]: 2 });
 });
 
 test('holds the garden and the named plant in full', () => {
-  const { input } = buildPrompt(createSampleContext('How is my rose?'), []);
+  const { input } = buildSamplePrompt(createSampleContext('How is my rose?'), []);
 
   expect(JSON.parse(input)).toMatchObject({
     language: 'English',
     garden: { region: 'Saxony (DE.13)', soil: 'clay', climate: 'oceanic', season: 'summer' },
-    facts: {
-      'p1.waterEveryDays': '4',
-      'p1.toxicity.cats': 'safe',
-      'p1.nextTasks': 'water 2027-06-10',
-      'p1.diagnosis1': 'powdery-mildew',
-      'garden.forecast': 'low 12C,high 24C,rain 8mm',
-    },
+    knowledge: expect.arrayContaining([
+      expect.stringMatching(/^Rose: Give it full sun/),
+      expect.stringContaining('12°C to 24°C'),
+    ]),
   });
 });
 
@@ -61,5 +61,11 @@ test("keeps a plant's name inside its JSON string", () => {
     plants: [createGardenPlant('Rosa', { customName })],
   });
 
-  expect(JSON.parse(buildPrompt(context, []).input).plants.p1.name).toBe(customName);
+  expect(JSON.parse(buildSamplePrompt(context, []).input).plants[0].name).toBe(customName);
+});
+
+test("holds the steps of the answer's guide", () => {
+  const { input } = buildSamplePrompt(createSampleContext('How do I get rid of slugs?'), []);
+
+  expect(input).toContain(loadGuideTexts('en').slugs.steps[0]);
 });

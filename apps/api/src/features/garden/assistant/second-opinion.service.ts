@@ -4,7 +4,7 @@ import { ApiError } from '../../../lib/api-error';
 import { readOwnPhoto } from '../../account/media/photo.service';
 import { getSpeciesLocale } from '../species/species.service';
 import { modelOpinionSchema, SECOND_OPINION_SCHEMA_NAME } from './model-reply';
-import { requestModelReply } from './model.service';
+import { enforceAssistantLimit, requestModelReply } from './model.service';
 import { resolvePlantName } from '../../knowledge/species/names/resolve-plant-name';
 import { toPhotoSpecies } from '../identification/identification.service';
 
@@ -23,7 +23,8 @@ export async function getSecondOpinion(
   if (!context.settings.CHAT_VISION)
     throw new ApiError('assistantNotConfigured', 'CHAT_VISION is not true');
 
-  const opinion = await requestModelReply(context, actor, {
+  await enforceAssistantLimit(context, actor);
+  const opinion = await requestModelReply(context, {
     instructions: INSTRUCTIONS,
     input: 'Which plant is this?',
     jpeg: await readOwnPhoto(context, actor, photoId),

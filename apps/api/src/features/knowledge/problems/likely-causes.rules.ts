@@ -10,6 +10,15 @@ const OFF_SEASON_FACTOR = { open: 0.25, covered: 0.4, indoor: 0.7 };
 const CONDITION_FACTOR = 2.5;
 /** Most plants in pots are healthy, so a pot is weak evidence. */
 const CONTAINER_FACTOR = 1.2;
+/** For a problem that only follows an event, such as frost or planting, of which there is no record. */
+const MISSING_EVENT_FACTOR = 0.35;
+const EVENT_CONDITIONS: ProblemCondition[] = [
+  'heat',
+  'frost',
+  'recentPlanting',
+  'recentFeeding',
+  'recentMove',
+];
 const INCURABLE_FACTOR = 0.4;
 /** A problem lists its most characteristic symptom first. */
 const SYMPTOM_RANK_PENALTY = 0.25;
@@ -78,7 +87,11 @@ function getSeasonFactor({ peakWindows }: Problem, { exposure, climate, today }:
   return listWindowMonths(peakWindows).includes(northernMonth) ? 1 : OFF_SEASON_FACTOR[exposure];
 }
 
-function getConditionFactor({ favoredBy }: Problem, conditions: ProblemCondition[]): number {
+function getConditionFactor({ kind, favoredBy }: Problem, conditions: ProblemCondition[]): number {
+  const isMissingEvent = (condition: ProblemCondition) =>
+    EVENT_CONDITIONS.includes(condition) && !conditions.includes(condition);
+  if (kind !== 'pest' && favoredBy.length > 0 && favoredBy.every(isMissingEvent))
+    return MISSING_EVENT_FACTOR;
   return favoredBy.reduce((factor, condition) => {
     if (conditions.includes(condition))
       return factor * (condition === 'container' ? CONTAINER_FACTOR : CONDITION_FACTOR);

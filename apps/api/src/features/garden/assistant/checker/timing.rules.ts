@@ -1,99 +1,122 @@
-import { listWindowMonths, type Language, type Species } from '@plotling/contract';
-import { getSeason } from '../../../knowledge/climate/climate.rules';
-import { listQuestionKinds, localizeCareSheet } from '../../../knowledge/species/species-catalog';
-import { WINDOW_TOPICS, type GardenSnapshot } from '../facts/fact';
-import { splitClauses } from '../text/sentences';
-import { findTerms, type Terms, type Topic } from '../text/terms';
-import { splitWords } from '../../../../lib/search-text';
+import {
+  getMonth,
+  listCareTimes,
+  listNamedMonths,
+  listTimeMonths,
+  TIMED_TOPICS,
+  type TimedTopic,
+} from '../answerer/care-times';
+import type { GardenSnapshot } from '../garden-snapshot';
+import { CARE_TOPICS, type CareTopic } from '../question/concept-groups';
+import type { Subject } from '../question/subjects';
+import type { Clause, Sentence } from './clauses';
 
-/** The topics on which a care sheet states a month or a number. */
-const MEASURED_TOPICS = [...WINDOW_TOPICS, 'water', 'hardiness'] as const satisfies Topic[];
-/** An opening phrase such as "In late autumn," dates the clause that follows it. */
-const MAX_OPENING_PHRASE_WORDS = 3;
-const PRUNING_ANGLE_DEGREES = 45;
+/** Advice mentions these in passing, and at times other than the sheet's without being wrong. */
+const INCIDENTAL_TOPICS: CareTopic[] = ['bloom', 'mulch', 'propagate'];
+/** A sentence with more unknown words and no job of its own is about something else. */
+const MAX_FREE_WORDS_TO_INHERIT = 2;
+const MIN_YEAR_ROUND_MONTHS = 7;
 
-interface Statement {
-  terms: Terms;
-  /** Used when the statement names no activity of its own. */
-  questionTopics: Topic[];
+export interface TimingContext {
+  garden: GardenSnapshot;
+  askedTopics: CareTopic[];
   /** The date that "now" stands for. */
   date: string;
 }
 
-export function listMeasuredTopics(topics: Topic[]) {
-  return MEASURED_TOPICS.filter((topic) => topics.includes(topic));
+/** Whether `sentence` gives a month or season for a job that the care sheet rules out. */
+export function hasWrongTime(sentence: Sentence, context: TimingContext): boolean {
+  return listStatements(sentence, context.askedTopics).some(({ clause, topics, isNegated }) => {
+    const timedTopics = TIMED_TOPICS.filter(
+      (topic) =>
+        topics.includes(topic) &&
+        (!INCIDENTAL_TOPICS.includes(topic) || context.askedTopics[0] === topic),
+    );
+    return sentence.subjects.some((subject) =>
+      contradictsSheet(clause, isNegated, timedTopics, subject, context),
+    );
+  });
 }
 
-/**
- * The terms of `sentence` without the trailing clauses that state no time and no measured topic.
- * "Do it in July, then mulch" does not date the mulching, and "Prune in March, before growth
- * starts" does not negate March.
- */
-export function findTimingTerms(sentence: string, language: Language): Terms {
-  const clauses = splitClauses(sentence);
-  const lastIndex = clauses.findLastIndex((clause) => affectsTiming(findTerms(clause, language)));
-  const leadingText = clauses.slice(0, lastIndex + 1).join('');
-  const isStatement = splitWords(leadingText).length > MAX_OPENING_PHRASE_WORDS;
-  return findTerms(isStatement ? leadingText : sentence, language);
+/** Each clause with the jobs that it is about: its own, a neighboring clause's, or the question's. */
+export function listStatements({ clauses, freeIndexes }: Sentence, askedTopics: CareTopic[]) {
+  const listTopics = (clause: Clause) => CARE_TOPICS.filter((topic) => clause.concepts.has(topic));
+  const isMainWithTopic = (clause: Clause) =>
+    !clause.isSubordinate && listTopics(clause).length > 0;
+  return clauses.map((clause, index) => {
+    const isSelfContained = clause.isSubordinate || listTopics(clause).length > 0;
+    const source = isSelfContained
+      ? clause
+      : (clauses.slice(0, index).findLast(isMainWithTopic) ?? clauses.find(isMainWithTopic));
+    const inheritedTopics = freeIndexes.length <= MAX_FREE_WORDS_TO_INHERIT ? askedTopics : [];
+    return {
+      clause,
+      topics: source ? listTopics(source) : inheritedTopics,
+      isNegated: clause.concepts.has('not') || (source?.concepts.has('not') ?? false),
+    };
+  });
 }
 
-function affectsTiming(terms: Terms): boolean {
-  const values = [
-    ...terms.months,
-    ...terms.seasons,
-    ...terms.numbers,
-    ...listMeasuredTopics(terms.topics),
-  ];
-  return values.length > 0 || terms.hasPresent || terms.hasDays || terms.hasPeriod;
-}
-
-/**
- * Whether the months and numbers in one sentence provably agree with a care sheet, or concern an
- * activity that care sheets do not cover. Whatever is ambiguous counts as a disagreement.
- */
-export function agreesWithCareSheet(
-  { terms, questionTopics, date }: Statement,
-  species: Species,
-  garden: GardenSnapshot,
+function contradictsSheet(
+  clause: Clause,
+  isNegated: boolean,
+  topics: TimedTopic[],
+  subject: Subject,
+  { garden, askedTopics, date }: TimingContext,
 ): boolean {
-  const isAboutProtection = [...terms.topics, ...questionTopics].includes('uncovered');
-  const isFrostTender = species.minTempC >= 0;
-  if (isFrostTender && terms.topics.includes('hardiness') && !isAboutProtection) return false;
+  const listMonths = (topic: TimedTopic) => listRightMonths(topic, clause, subject, garden);
+  const rightMonths = topics.flatMap(listMonths);
+  if (rightMonths.length === 0) return false;
+  const askedMonths = topics.filter((topic) => askedTopics.includes(topic)).flatMap(listMonths);
+  const isStrict = askedMonths.length > 0 || topics.includes('prune');
 
-  const hasCalendarTerm = terms.months.length > 0 || terms.seasons.length > 0;
-  const mayBeWateringInterval = terms.hasDays && questionTopics.includes('water');
-  const hasOwnActivity =
-    listMeasuredTopics(terms.topics).length > 0 ||
-    (terms.topics.includes('uncovered') && !mayBeWateringInterval);
-  const topics = hasOwnActivity ? terms.topics : questionTopics;
-  const numbers = terms.numbers.filter(
-    (number) => number !== PRUNING_ANGLE_DEGREES || !topics.includes('prune'),
-  );
-  const hasQuantity = numbers.length > 0 || terms.hasDays || terms.hasPeriod;
-  const isWindowNow = terms.hasPresent && WINDOW_TOPICS.some((topic) => topics.includes(topic));
-  if (!hasCalendarTerm && !hasQuantity && !isWindowNow) return true;
-
-  const [topic, ...otherTopics] = listMeasuredTopics(topics);
-  if (!topic) return topics.includes('uncovered');
-  if (otherTopics.length > 0 || terms.hasQualifier) return false;
-  if (topic === 'hardiness') return !hasQuantity;
-  if (topic === 'water') {
-    const isCurrentSeason =
-      terms.months.length === 0 && terms.seasons.every((season) => season === species.season);
-    const isSheetInterval = terms.numbers.join() === String(species.wateringDays[species.season]);
-    return isCurrentSeason && isSheetInterval && terms.hasDays && !terms.hasPeriod;
+  const statedTimes = [
+    ...clause.months.map((month) => [month]),
+    ...clause.seasons.map((season) => listNamedMonths({ months: [], seasons: [season] }, garden)),
+  ];
+  if (statedTimes.length === 0 && isStrict && clause.concepts.has('present'))
+    statedTimes.push([getMonth(date)]);
+  if (statedTimes.length === 0) {
+    const isAnyTime =
+      clause.tags.some((tags) => tags.includes('periods')) &&
+      !clause.concepts.has('week') &&
+      !clause.concepts.has('month');
+    return (
+      isAnyTime &&
+      !isNegated &&
+      topics.includes('prune') &&
+      askedTopics.includes('prune') &&
+      rightMonths.length < MIN_YEAR_ROUND_MONTHS
+    );
+  }
+  if (isNegated) {
+    const forbiddenMonths = statedTimes.flat();
+    const forbidsRightMonth =
+      clause.months.length > 0 &&
+      topics.includes('prune') &&
+      clause.months.every((month) => rightMonths.includes(month));
+    return forbidsRightMonth || rightMonths.every((month) => forbiddenMonths.includes(month));
   }
 
-  const [commonestKind] = topic === 'prune' ? listQuestionKinds(species.speciesName) : [];
-  const sheet = commonestKind ? localizeCareSheet(commonestKind, garden) : species;
-  const windowMonths = listWindowMonths(sheet[`${topic}Windows`]);
-  const windowSeasons = windowMonths.map((month) =>
-    getSeason(`2000-${String(month).padStart(2, '0')}-01`, garden.climate),
-  );
-  const statedMonths = isWindowNow ? [...terms.months, Number(date.slice(5, 7))] : terms.months;
+  // Sources differ by a month, but one of the stated times must be in the window itself.
+  const isNear = (month: number) =>
+    rightMonths.some((right) => [0, 1, 11].includes(Math.abs(right - month)));
+  const requiredMonths = askedMonths.length > 0 ? askedMonths : rightMonths;
   return (
-    !hasQuantity &&
-    statedMonths.every((month) => windowMonths.includes(month)) &&
-    terms.seasons.every((season) => windowSeasons.includes(season))
+    !statedTimes.every((months) => months.some(isNear)) ||
+    (isStrict && !statedTimes.flat().some((month) => requiredMonths.includes(month)))
   );
+}
+
+function listRightMonths(
+  topic: TimedTopic,
+  { concepts }: Clause,
+  subject: Subject,
+  garden: GardenSnapshot,
+): number[] {
+  const times = listCareTimes(topic, subject, garden);
+  // Advice for a plant of unknown kind must hold for the commonest kind.
+  if (times[0]?.kind) return listTimeMonths(times.slice(0, 1));
+  const isOutdoors = !concepts.has('indoor') && (topic === 'planting' || concepts.has('outdoor'));
+  return listTimeMonths(times.filter(({ action }) => !isOutdoors || action !== 'sowIndoors'));
 }

@@ -1,18 +1,23 @@
 import { languageSchema, LIMITS, type Language } from '@plotling/contract';
-import { createChatCompletionsClient } from '../../apps/api/src/adapters/chat/chat-completions-client';
-import type { ChatModel } from '../../apps/api/src/adapters/chat/chat-model';
-import { composeAnswer } from '../../apps/api/src/features/garden/assistant/answer.rules';
-import { findViolations } from '../../apps/api/src/features/garden/assistant/checker/check-answer';
-import { buildPrompt } from '../../apps/api/src/features/garden/assistant/prompt';
-import { createSampleContext } from '../../test/support/garden-snapshot';
-import questionsByLanguage from './assistant-questions.json' with { type: 'json' };
-import type { Measurement } from './measurement';
-import { measureRate } from './report';
+import { createChatCompletionsClient } from '../../../apps/api/src/adapters/chat/chat-completions-client';
+import type { ChatModel } from '../../../apps/api/src/adapters/chat/chat-model';
+import { findReply } from '../../../apps/api/src/features/garden/assistant/answerer/find-reply';
+import {
+  mergeModelAnswer,
+  presentReply,
+} from '../../../apps/api/src/features/garden/assistant/answer.rules';
+import { findViolations } from '../../../apps/api/src/features/garden/assistant/checker/check-answer';
+import { buildPrompt } from '../../../apps/api/src/features/garden/assistant/prompt';
+import { createSampleContext } from '../../../test/support/garden-snapshot';
+import questionsByLanguage from './model-questions.json' with { type: 'json' };
+import type { Measurement } from '../measurement';
+import { measureRate } from '../report';
 
 const OUTCOME_NAMES = {
-  checked: 'passed with cited facts',
+  checked: 'passed beside the built-in answer',
   general: 'passed as general advice',
-  replaced: 'replaced by the facts',
+  replaced: 'replaced by the built-in answer',
+  unanswered: 'rejected, without a built-in answer',
   clarify: 'answered with a question',
   failed: 'failed: timeout, refusal or unusable reply',
 };
@@ -66,14 +71,15 @@ async function askQuestion(
   language: Language,
 ): Promise<QuestionResult> {
   const context = createSampleContext(question, { language });
-  const request = buildPrompt(context, []);
+  const reply = findReply(context);
+  const request = buildPrompt(context, reply, []);
   const [result] = await Promise.allSettled([
     model.generateReply(request, AbortSignal.timeout(LIMITS.requestTimeoutMs)),
   ]);
   if (result.status === 'rejected') return { outcome: 'failed', reason: String(result.reason) };
   if (result.value.refusal) return { outcome: 'failed', reason: 'refusal' };
   return {
-    outcome: composeAnswer(result.value, context).verdict,
+    outcome: mergeModelAnswer(presentReply(reply, context), result.value, context).verdict,
     reason: findViolations(result.value, context).join(', '),
   };
 }

@@ -1,24 +1,45 @@
 import { careSheets, commonNames } from '@plotling/data';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { createGardenPlant } from '../../../../../../test/support/garden-snapshot';
-import { findCareSheet } from '../../knowledge/species/species-catalog';
-import { resolveQuestionPlants } from './question-plants.rules';
+import {
+  createGardenPlant,
+  createSampleGarden,
+  createSampleRecords,
+} from '../../../../../../../test/support/garden-snapshot';
+import { findReply } from '../answerer/find-reply';
+import { parseQuestion } from './parse-question';
 
 const ASPARAGUS_FERN = 'Asparagus densiflorus';
 const SAGO_PALM = 'Cycas revoluta';
 
-/** Asks `question` after an answer about roses. */
-function resolveAfterRose(question, speciesNames, language = 'en') {
-  const plants = speciesNames.map((speciesName) => createGardenPlant(speciesName));
-  const { references, choices } = resolveQuestionPlants(
-    question,
-    { language, plants },
-    { previous: [{ speciesName: 'Rosa' }] },
-  );
-  const listNames = (items) => items?.map((item) => item.speciesName);
-  return { references: listNames(references), choices: listNames(choices) };
+function createGarden(speciesNames, language = 'en') {
+  return createSampleGarden({
+    language,
+    plants: speciesNames.map((speciesName) => createGardenPlant(speciesName)),
+  });
 }
+
+/** An answer states the toxicity of the question's subjects only. */
+function parseAfterRose(text, garden) {
+  return parseQuestion(text, garden, { previous: [{ speciesName: 'Rosa' }] });
+}
+
+/** The plants that the reply to `text` is about or offers, after an answer about roses. */
+function answerAfterRose(text, garden) {
+  const question = parseAfterRose(text, garden);
+  const { subjects = [], choices } = findReply({
+    question,
+    garden,
+    records: createSampleRecords(garden),
+  });
+  return {
+    references: subjects.map(({ speciesName }) => speciesName),
+    choices: choices?.map((choice) => choice.question.speciesName),
+  };
+}
+
+const resolveAfterRose = (text, speciesNames, language) =>
+  answerAfterRose(text, createGarden(speciesNames, language));
 
 test('"my fern" is the one fern in the garden', () => {
   expect(resolveAfterRose('Is my fern safe for my cat?', [ASPARAGUS_FERN])).toEqual({
@@ -62,9 +83,9 @@ test.each([
 });
 
 test.each(['Is my zorblax safe for my cat?', 'When do I prune my zorblax?'])(
-  'the unknown name in "%s" gets a question back',
+  'the unknown name in "%s" inherits no plant',
   (question) => {
-    expect(resolveAfterRose(question, ['Rosa'])).toEqual({ references: [], choices: ['Rosa'] });
+    expect(resolveAfterRose(question, ['Rosa']).references).toEqual([]);
   },
 );
 
@@ -100,23 +121,20 @@ test.each([
 ])(
   "in %s, no variant of an owned toxic plant's name gets another plant's all-clear",
   (language, pluralSuffix, formatQuestion) => {
-    const isSafe = (speciesName) => findCareSheet(speciesName).toxicity.cats === 'safe';
+    const isSafe = ({ careSheet }) => careSheet.toxicity.cats === 'safe';
     const cases = careSheets
       .filter((sheet) => sheet.toxicity.cats === 'toxic')
       .flatMap(({ speciesName }) => {
         const names = [speciesName, ...(commonNames[language][speciesName] ?? [])];
         const texts = new Set([...names, ...names.join(' ').match(/\p{L}{3,}/gu)]);
-        return [...texts].map((text) => ({ speciesName, text }));
+        const garden = createGarden(['Rosa', speciesName], language);
+        return [...texts].map((text) => ({ speciesName, garden, text }));
       });
     const edits = fc.sample(editArbitrary, { numRuns: cases.length, seed: 1 });
 
-    const failures = cases.flatMap(({ speciesName, text }, index) =>
-      listVariants(text, pluralSuffix, edits[index])
-        .filter((name) =>
-          resolveAfterRose(formatQuestion(name), ['Rosa', speciesName], language).references.some(
-            isSafe,
-          ),
-        )
+    const failures = cases.flatMap(({ speciesName, garden, text }, index) =>
+      [...new Set(listVariants(text, pluralSuffix, edits[index]))]
+        .filter((name) => parseAfterRose(formatQuestion(name), garden).subjects.some(isSafe))
         .map((name) => `${speciesName}: ${name}`),
     );
 
