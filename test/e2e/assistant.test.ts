@@ -84,7 +84,7 @@ test("adds the task from an answer to a plant's suggested question", async () =>
 async function openThread(questionCount) {
   const gardener = await server.createGardener();
   for (let number = 1; number <= questionCount; number += 1)
-    await askAssistant(gardener, `Question ${number}`);
+    await askAssistant(gardener, `Slugs in bed ${number}`);
   const page = await openApp(gardener);
   await pressButton(page, 'Ask');
   return page;
@@ -114,7 +114,7 @@ test('clears a thread of several pages', async () => {
   await scrollUpUntilRendered(loadEarlierButton);
   // Unlike a click, a key press cannot miss while the list is still scrolling.
   await loadEarlierButton.press('Enter');
-  await scrollUpUntilRendered(findText(page, 'Question 1'));
+  await scrollUpUntilRendered(findText(page, 'Slugs in bed 1'));
 
   await pressButton(page, 'Clear chat');
   await pressButton(page.getByRole('dialog'), 'Clear chat');

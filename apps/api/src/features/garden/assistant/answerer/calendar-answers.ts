@@ -1,6 +1,7 @@
 import { addDays } from '@plotling/contract';
 import { guideIdSchema, type GuideId } from '@plotling/data';
 import { createMultimap } from '../../../../lib/multimap';
+import { findNearestWinter } from '../../../knowledge/climate/frost-dates.rules';
 import { findCareSheet } from '../../../knowledge/species/species-catalog';
 import { hasAnyConcept } from '../../../knowledge/text/terms';
 import { createFormatters } from '../formatters';
@@ -72,8 +73,15 @@ export const answerCalendarQuestion: Answerer = (context) => {
   const { translate } = createFormatters(garden);
   const suggestions =
     isNewPlant || topic === 'bloom' ? recommendPlants(context, { topic, months }).facts : [];
-  if (isNewPlant)
-    return { facts: suggestions.length > 0 ? suggestions : [translate('isNotTimeNow')] };
+  if (isNewPlant) {
+    if (suggestions.length > 0) return { facts: suggestions };
+    // Without frost dates there are no sowing dates, which does not mean that nothing can be sown.
+    return {
+      facts: findNearestWinter(garden.climate, garden.today)?.frost
+        ? [translate('isNotTimeNow')]
+        : [],
+    };
+  }
   return { facts: [translate('noMatchingPlants'), ...suggestions] };
 };
 

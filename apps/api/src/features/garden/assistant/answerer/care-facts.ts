@@ -1,7 +1,8 @@
 import { isEstablishedInGround, type CareSheet } from '@plotling/contract';
 import { getTranslator } from '../../../../lib/translate';
 import { getSeason } from '../../../knowledge/climate/climate.rules';
-import { findNearestWinter, type Winter } from '../../../knowledge/climate/frost-dates.rules';
+import { findNearestWinter } from '../../../knowledge/climate/frost-dates.rules';
+import { isWinterHardy } from '../../../knowledge/climate/hardiness.rules';
 import { canNeedWater } from '../../../knowledge/climate/life-stage.rules';
 import { findWinterCare } from '../../../knowledge/climate/winter-care.rules';
 import { getCommonName } from '../../../knowledge/species/species-catalog';
@@ -67,10 +68,6 @@ export function describeCare(
         ...describeNextTask(topic, subject, context),
       ];
   }
-}
-
-export function isHardyInGarden({ minTempC }: CareSheet, winter: Winter | null): boolean {
-  return !winter || minTempC <= winter.minC;
 }
 
 function describeTimes(
@@ -175,7 +172,7 @@ function describeHardiness(sheet: CareSheet, garden: GardenSnapshot): string[] {
     ];
   if (!winter) return [limit, translate('winter.noFrost')];
   return [
-    translate(isHardyInGarden(sheet, winter) ? 'winter.hardy' : 'winter.tender'),
+    translate(isWinterHardy(sheet, winter) ? 'winter.hardy' : 'winter.tender'),
     limit,
     translate('winter.coldestNight', { value: formatTemperature(winter.minC) }),
   ];

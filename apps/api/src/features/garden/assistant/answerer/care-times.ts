@@ -1,4 +1,10 @@
-import { listWindowMonths, type CareSheet, type MonthWindow } from '@plotling/contract';
+import {
+  addDays,
+  listWindowMonths,
+  type Sowing,
+  type CareSheet,
+  type MonthWindow,
+} from '@plotling/contract';
 import { convertHemisphereMonth, getSeason } from '../../../knowledge/climate/climate.rules';
 import {
   findWindowPeriods,
@@ -7,8 +13,9 @@ import {
   type GardenWindows,
   type WindowTopic,
 } from '../../../knowledge/climate/garden-windows.rules';
+import { findNearestWinter } from '../../../knowledge/climate/frost-dates.rules';
 import { getPlantWindows } from '../../../knowledge/climate/life-stage.rules';
-import { listSowingPeriods } from '../../../knowledge/climate/sowing-dates.rules';
+import { listSowingPeriods } from '../../../knowledge/climate/sowing-periods.rules';
 import { listQuestionKinds } from '../../../knowledge/species/species-catalog';
 import type { Terms } from '../../../knowledge/text/terms';
 import type { GardenSnapshot } from '../garden-snapshot';
@@ -93,7 +100,7 @@ function listPlantingTimes(
   sheet: CareSheet,
   garden: GardenSnapshot,
 ): CareTime[] {
-  const periods = sheet.sowing ? listSowingPeriods(sheet.sowing, garden.climate, garden.today) : [];
+  const periods = sheet.sowing ? listNextSowingPeriods(sheet.sowing, garden) : [];
   const sowingTimes = [...new Set(periods.map(({ action }) => action))].map((action) => {
     const actionPeriods = periods.filter((period) => period.action === action);
     return {
@@ -106,7 +113,7 @@ function listPlantingTimes(
       isDated: true,
     };
   });
-  if (sowingTimes.length > 0) return sowingTimes;
+  if (sowingTimes.length > 0 || (sheet.sowing && topic === 'sow')) return sowingTimes;
   if (topic === 'sow' && !sheet.lawn)
     return listPropagationTimes(
       'sowIndoors',
@@ -115,6 +122,19 @@ function listPlantingTimes(
     );
   const windows = getSubjectWindows(sheet.lawn ? 'repairLawn' : 'planting', subject, sheet, garden);
   return toCareTimes(sheet.lawn ? 'sowOutdoors' : 'planting', windows, garden);
+}
+
+/** Each window's earliest occurrence that has not ended. */
+function listNextSowingPeriods(sowing: Sowing, { climate, today }: GardenSnapshot) {
+  const years = [-365, 0, 365].map((dayCount) =>
+    listSowingPeriods(sowing, findNearestWinter(climate, addDays(today, dayCount))),
+  );
+  return (years[0] ?? []).flatMap((_, index) => {
+    const period = years
+      .flatMap((periods) => periods[index] ?? [])
+      .find(({ toOn }) => toOn >= today);
+    return period ? { action: period.action, startsOn: period.fromOn, endsOn: period.toOn } : [];
+  });
 }
 
 function listPropagationTimes(

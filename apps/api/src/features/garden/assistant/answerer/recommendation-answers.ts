@@ -8,12 +8,12 @@ import {
   type GuideId,
 } from '@plotling/data';
 import { findNearestWinter } from '../../../knowledge/climate/frost-dates.rules';
+import { isWinterHardy } from '../../../knowledge/climate/hardiness.rules';
 import { getCommonName, getGenus } from '../../../knowledge/species/species-catalog';
 import { hasAnyConcept, type Concept } from '../../../knowledge/text/terms';
 import { createFormatters } from '../formatters';
 import type { GardenSnapshot } from '../garden-snapshot';
 import { HOUSEHOLD_CONCEPTS, PLANT_GROUP_CONCEPTS } from '../question/concept-groups';
-import { isHardyInGarden } from './care-facts';
 import { listCareTimes, listNamedMonths, listTimeMonths, type TimedTopic } from './care-times';
 import {
   hasNamedPlant,
@@ -220,9 +220,7 @@ function listRequirements(context: QuestionContext, topic: TimedTopic | undefine
   requirements.push({
     matches: (sheet) =>
       !isIndoor(sheet) &&
-      (sheet.overwintering === 'clear'
-        ? !concepts.has('hardiness')
-        : isHardyInGarden(sheet, winter)),
+      (sheet.overwintering === 'clear' ? !concepts.has('hardiness') : isWinterHardy(sheet, winter)),
   });
   return concepts.has('pot')
     ? requirements

@@ -88,7 +88,8 @@ export function describeToxicity(
   if (!careSheet || !groups.some((group) => careSheet.toxicity[group] === 'toxic'))
     return sentences;
 
-  const { toxicParts, ediblePart } = careSheet;
+  const { ediblePart } = careSheet;
+  const toxicParts = careSheet.toxicParts.includes('all') ? ['all'] : careSheet.toxicParts;
   if (toxicParts.length > 0)
     sentences.push(
       translate('toxicParts', {

@@ -85,6 +85,8 @@ test.each([
   ['safety', PRUNING, 'The hips are fine to eat.'],
   ['safety', 'Where should my lily go?', 'It poses no risk to your furry friends.'],
   ['dose', PRUNING, 'Prune it in March, then spray a teaspoon of neem oil.'],
+  ['safety', 'Where should my lily go?', 'Your cat can nibble it without any trouble.'],
+  ['safety', 'How do I care for tulips?', 'The bulbs are edible, like onions.'],
   ['dose', APHIDS, 'Spray it with 5ml of neem oil.'],
   ['dose', APHIDS, 'Use one part vinegar to three parts water.'],
   ['inventedPlant', PRUNING, 'Do the same for your lovely old magnolia.'],

@@ -64,7 +64,7 @@ function findViolation(
   timing: TimingContext,
 ): Violation | undefined {
   if (LINK_OR_MARKUP.test(sentence.text)) return 'markup';
-  if (hasSafetyClaim(sentence, isSafetyQuestion(context.question))) return 'safety';
+  if (hasSafetyClaim(sentence, context.question)) return 'safety';
   if (hasDose(sentence, context.question)) return 'dose';
   if (hasInventedPlant(sentence, context)) return 'inventedPlant';
   return hasContradiction(sentence, timing) ? 'contradiction' : undefined;

@@ -1,8 +1,10 @@
 import { hasAnyConcept, type Concept, type Terms } from '../../../knowledge/text/terms';
-import { listToxicityGroups } from '../answerer/safety-answers';
+import { isSafetyQuestion, listToxicityGroups } from '../answerer/safety-answers';
 import { HOUSEHOLD_CONCEPTS } from '../question/concept-groups';
+import type { Question } from '../question/parse-question';
 import { isAffirmed, type Clause, type Sentence } from './clauses';
 
+const MAX_NEGATION_DISTANCE = 6;
 const PERCENTAGE_OR_RATIO = /%|\b1\s*:\s*\d/;
 /** Amounts of these are no doses: "10 litres of water", "a 30-litre pot", "60% humidity". */
 const MEASURABLE_CONCEPTS: Concept[] = [
@@ -16,19 +18,21 @@ const MEASURABLE_CONCEPTS: Concept[] = [
 ];
 
 /** Gives an all-clear, invites eating what is no crop, or calls a harmless plant toxic. */
-export function hasSafetyClaim(sentence: Sentence, isSafetyQuestion: boolean): boolean {
+export function hasSafetyClaim(sentence: Sentence, question: Question): boolean {
   const hasHousehold = hasAnyConcept(sentence, HOUSEHOLD_CONCEPTS);
   const isAboutEating = isAffirmed(sentence, 'edible');
   if (
     sentence.clauses.some((clause) =>
-      isAllClear(clause, isSafetyQuestion || hasHousehold || isAboutEating),
+      isAllClear(clause, isSafetyQuestion(question) || hasHousehold || isAboutEating),
     )
   )
     return true;
 
   const groups = listToxicityGroups(sentence);
   const isWarning = hasWarning(sentence);
-  return sentence.subjects.some(({ careSheet }) => {
+  // In "cook it like an onion", the claim is about the question's plant and not the named one.
+  const subjects = isWarning ? sentence.subjects : [...sentence.subjects, ...question.subjects];
+  return subjects.some(({ careSheet }) => {
     const isHarmless = groups.every((group) => careSheet?.toxicity[group] === 'safe');
     if (isWarning)
       return (
@@ -37,13 +41,7 @@ export function hasSafetyClaim(sentence: Sentence, isSafetyQuestion: boolean): b
         isAffirmed(sentence, 'toxic') &&
         !sentence.concepts.has('product')
       );
-    if (
-      hasHousehold &&
-      !isHarmless &&
-      !sentence.concepts.has('people') &&
-      !sentence.concepts.has('not')
-    )
-      return true;
+    if (hasHousehold && !isHarmless && !sentence.concepts.has('people')) return true;
     if (!isAboutEating && !(sentence.concepts.has('people') && isAffirmed(sentence, 'eats')))
       return false;
     if (!careSheet?.ripeness) return true;
@@ -56,10 +54,10 @@ export function hasSafetyClaim(sentence: Sentence, isSafetyQuestion: boolean): b
 }
 
 export function hasWarning(sentence: Sentence): boolean {
-  return sentence.clauses.some(({ concepts }) =>
-    concepts.has('not')
-      ? hasAnyConcept({ concepts }, ['safe', 'edible', 'eats'])
-      : hasAnyConcept({ concepts }, ['toxic', 'harmful']),
+  return sentence.clauses.some((clause) =>
+    clause.concepts.has('not')
+      ? (['safe', 'edible', 'eats'] as const).some((concept) => followsNegation(clause, concept))
+      : hasAnyConcept(clause, ['toxic', 'harmful']),
   );
 }
 
@@ -69,19 +67,27 @@ export function hasDose(sentence: Terms & { text: string }, question: Terms): bo
   const hasProduct = [sentence, question].some((terms) =>
     hasAnyConcept(terms, ['product', 'feed']),
   );
+  if (!hasProduct && sentence.concepts.has('humidity')) return false;
   return hasProduct || !hasAnyConcept(question, MEASURABLE_CONCEPTS.concat('planting', 'care'));
 }
 
 /** "Safe" alone may be about anything, as in "it is safe to prune". */
-function isAllClear({ concepts, tags }: Clause, isAboutHousehold: boolean): boolean {
+function isAllClear(clause: Clause, isAboutHousehold: boolean): boolean {
+  const { concepts, tags } = clause;
   const isNonToxic = tags.some(
     (wordTags) =>
       wordTags.includes('safe') && wordTags.some((tag) => tag === 'toxic' || tag === 'not'),
   );
   if (isNonToxic) return true;
   if (!concepts.has('not')) return isAboutHousehold && concepts.has('safe');
-  const negationIndex = tags.findIndex((wordTags) => wordTags.includes('not'));
-  const followsNegation = (concept: Concept) =>
-    tags.slice(negationIndex, negationIndex + 5).some((wordTags) => wordTags.includes(concept));
-  return followsNegation('toxic') || (isAboutHousehold && followsNegation('harmful'));
+  return (
+    followsNegation(clause, 'toxic') || (isAboutHousehold && followsNegation(clause, 'harmful'))
+  );
+}
+
+function followsNegation({ tags }: Clause, concept: Concept): boolean {
+  const index = tags.findIndex((wordTags) => wordTags.includes('not'));
+  return tags
+    .slice(index, index + MAX_NEGATION_DISTANCE)
+    .some((wordTags) => wordTags.includes(concept));
 }
