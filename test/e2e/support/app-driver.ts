@@ -13,6 +13,16 @@ import { startTestServer } from '../../support/test-server';
 
 const ACTION_TIMEOUT_MS = 20_000;
 
+/** The address bar's pages would cost each new window about 2 s of CPU. */
+const ADDRESS_BAR_FEATURES = 'PreloadTopChromeWebUI,WebUIOmniboxAimPopup,WebUIOmniboxPopup';
+/** Playwright disables these too, but Chromium reads only the last `--disable-features`. */
+const PLAYWRIGHT_DISABLED_FEATURES = [
+  'AimEnabled,AvoidCorsURLLoaderRestartOnRedirect,AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose,HttpsFirstBalancedModeAutoEnable,HttpsUpgrades,LensOverlay',
+  'MediaRouter,NetworkTimeServiceQuerying,OptimizationHints,PaintHolding,PreconnectToSearch',
+  'ThirdPartyStoragePartitioning',
+].join();
+
 export type ServerOptions = Parameters<typeof startTestServer>[0];
 
 interface OpenAppOptions extends BrowserContextOptions {
@@ -40,7 +50,10 @@ export async function startAppDriver(appUrl: string, serverOptions: ServerOption
     REDIRECT_URIS: `${APP_REDIRECT_URI},${appUrl}/${OAUTH_REDIRECT_PATH}`,
     ...serverOptions.environment,
   };
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  const browser = await chromium.launch({
+    executablePath: findChromium(),
+    args: [`--disable-features=${ADDRESS_BAR_FEATURES},${PLAYWRIGHT_DISABLED_FEATURES}`],
+  });
   const server = await startTestServer({ ...serverOptions, environment });
   const uncaughtErrors: Error[] = [];
   const sharedContexts = new Set<BrowserContext>();
