@@ -86,7 +86,7 @@ describe.each(VISIBILITIES)('a %s garden', (visibility) => {
     expect(findLeaks(JSON.stringify(events), scenario, role)).toEqual([]);
     expect(events.map((event) => event.type)).toEqual([
       ...(canSeeGarden(role, visibility)
-        ? ['gardenChanged', 'postChanged', 'commentChanged', 'commentChanged']
+        ? ['gardenChanged', 'achievementsChanged', 'postChanged', 'commentChanged', 'commentChanged']
         : []),
       ...(isUnblocked(role, visibility) ? ['topicChanged', 'replyChanged'] : []),
     ]);

@@ -44,6 +44,8 @@ export type SocketEvent =
   | { type: 'threadChanged'; threadId: string }
   | { type: 'reelChanged'; reelId: string; state: Reel['state']; percent: number }
   | { type: 'gardenChanged'; gardenId: string }
+  /** The score, streak or plant count of a garden that is not private. */
+  | { type: 'achievementsChanged'; gardenId: string }
   | { type: 'postChanged'; change: ContentChange; postId: string; gardenId: string }
   | {
       type: 'commentChanged';

@@ -18,6 +18,7 @@ import { AddVarietyAndElevation } from './1799494151867-add-variety-and-elevatio
 import { AddScreeningAndSuspension } from './1799493891939-add-screening-and-suspension';
 import { AddPlantingAndWateringDays } from './1799496026095-add-planting-and-watering-days';
 import { AddSeasonalCare } from './1799496632977-add-seasonal-care';
+import { NotifyAchievementChanges } from './1799498100000-notify-achievement-changes';
 
 export const migrations = [
   CreateCoreTables,
@@ -40,4 +41,5 @@ export const migrations = [
   AddScreeningAndSuspension,
   AddPlantingAndWateringDays,
   AddSeasonalCare,
+  NotifyAchievementChanges,
 ];

@@ -67,4 +67,19 @@ export const communityTriggers: Trigger[] = [
       UPDATE listings SET lat = NEW."roundedLat", lng = NEW."roundedLng"
       WHERE "ownerId" = NEW."ownerId"`,
   },
+  // A private garden has no visitors, so its writes skip the lock that NOTIFY takes at commit.
+  {
+    name: 'notify_plant_count_change',
+    events: 'UPDATE OF "plantCount" ON gardens',
+    statement: `
+      PERFORM pg_notify('achievements_change', NEW.id::text)
+      WHERE NEW."plantCount" <> OLD."plantCount" AND NEW.visibility <> 'private'`,
+  },
+  {
+    name: 'notify_score_change',
+    events: 'UPDATE OF "lastStreakDays", score ON score_totals',
+    statement: `
+      PERFORM pg_notify('achievements_change', id::text) FROM gardens
+      WHERE NEW IS DISTINCT FROM OLD AND "ownerId" = NEW."userId" AND visibility <> 'private'`,
+  },
 ];

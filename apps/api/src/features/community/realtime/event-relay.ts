@@ -6,6 +6,8 @@ import type { SocketHub } from './socket-hub';
 
 /** Sent by a trigger on `sessions`, so sign-out and account deletion both close sockets. */
 const SESSION_END_NOTIFICATION = 'session_end';
+/** Sent with the garden's id by triggers on `gardens` and `score_totals`. */
+const ACHIEVEMENTS_NOTIFICATION = 'achievements_change';
 const SESSION_CHECK_INTERVAL_MS = 30_000;
 
 /** Passes the database's notifications to `hub` until the returned function is called. */
@@ -26,6 +28,8 @@ export async function startEventRelay(
     handlers: {
       [EVENT_NOTIFICATION]: (json) =>
         enqueueTask(() => hub.deliverEvent(JSON.parse(json) as EventEnvelope)),
+      [ACHIEVEMENTS_NOTIFICATION]: (gardenId) =>
+        enqueueTask(() => hub.deliverEvent(createAchievementsEnvelope(gardenId))),
       [SESSION_END_NOTIFICATION]: (sessionId) => hub.closeSession(sessionId),
     },
     onReconnect() {
@@ -39,5 +43,12 @@ export async function startEventRelay(
     clearInterval(sessionTimer);
     await stopListener();
     runInOrder.clearQueue();
+  };
+}
+
+function createAchievementsEnvelope(gardenId: string): EventEnvelope {
+  return {
+    event: { type: 'achievementsChanged', gardenId },
+    audience: { channels: [`garden:${gardenId}`], record: { type: 'garden', id: gardenId } },
   };
 }

@@ -11,6 +11,7 @@ import {
   createMembers,
 } from '../../../../../../test/support/community-fixtures';
 import { getFreePort } from '../../../../../../test/support/free-port';
+import { addPlant, completeTask, listOpenWaterings } from '../../../../../../test/support/garden-fixtures';
 import { startSuiteServer } from '../../../../../../test/support/suite-server';
 import { connectSocket, openSocket } from '../../../../../../test/support/test-socket';
 import { startServer } from '../../../server';
@@ -48,6 +49,19 @@ test('activity reaches its user without a subscription', async () => {
   await addReply(replier, topic.id);
 
   expect(await client.readEvents()).toEqual([{ type: 'activityChanged' }]);
+});
+
+test.each([
+  ['score', async (owner) => completeTask(owner, (await listOpenWaterings(owner))[0])],
+  ['plant count', (owner, plant) => owner.patch(`/plants/${plant.id}`, { status: 'dead' })],
+])("a change of a garden's %s reaches its viewer", async (_name, applyChange) => {
+  const { owner, gardenId, client } = await createViewedGarden();
+  const plant = await addPlant(owner);
+  await client.readEvents();
+
+  await applyChange(owner, plant);
+
+  expect(await client.readEvents()).toEqual([{ type: 'achievementsChanged', gardenId }]);
 });
 
 test('a viewer gets only accessChanged once the garden is private', async () => {
