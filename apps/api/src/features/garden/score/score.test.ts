@@ -101,3 +101,31 @@ describe('streak', () => {
     expect((await gardener.get('/me')).streakDays).toBe(4);
   });
 });
+
+describe('after travel from Leipzig to New York', () => {
+  async function createTraveller() {
+    const traveller = await createGardenerWithWaterings(3);
+    await completeTask(traveller.gardener, traveller.waterings[0]);
+    server.clock.setTime('2027-06-12T07:00:00-04:00');
+    await traveller.gardener.patch('/me', { timeZone: 'America/New_York' });
+    return traveller;
+  }
+
+  test('the digest is at 08:00 in New York', async () => {
+    const { gardener } = await createTraveller();
+
+    const { upcoming } = await gardener.get('/agenda/reminders');
+
+    expect(upcoming[0].remindAt).toBe('2027-06-12T12:00:00.000Z');
+  });
+
+  test("a completion after Leipzig's midnight continues the streak", async () => {
+    const { gardener, waterings } = await createTraveller();
+    await completeTask(gardener, waterings[1]);
+    server.clock.setTime('2027-06-13T20:00:00-04:00');
+
+    await completeTask(gardener, waterings[2]);
+
+    expect((await gardener.get('/me')).streakDays).toBe(3);
+  });
+});
