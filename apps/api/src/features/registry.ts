@@ -28,6 +28,7 @@ import { registerHolidayLinkRoutes } from './garden/holiday/holiday-link.routes'
 import { registerRoundRoutes } from './garden/holiday/round.routes';
 import { registerHomeRoutes } from './overview/home/home.routes';
 import { registerIdentificationRoutes } from './garden/identification/identification.routes';
+import { backfillElevationsJob } from './garden/gardens/garden.jobs';
 import { compactLeaderboardsJob } from './community/leaderboards/leaderboard.jobs';
 import { registerLeaderboardRoutes } from './community/leaderboards/leaderboard.routes';
 import { registerListingRoutes } from './community/listings/listing.routes';
@@ -110,6 +111,7 @@ export const routeModules: RouteModule[] = [
 ];
 
 export const jobDefinitions: JobDefinition[] = [
+  backfillElevationsJob,
   compactLeaderboardsJob,
   compactMapJob,
   deleteAccountFilesJob,

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { startSuiteServer } from '../../../../../../test/support/suite-server';
 import { ATHENS, LEIPZIG, MELBOURNE } from '../../../../../../test/support/test-server';
+import { backfillElevationsJob } from './garden.jobs';
 
 const server = await startSuiteServer();
 const gardenInput = { name: 'Plot 7', soilType: 'clay', ...LEIPZIG };
@@ -88,4 +89,19 @@ test('another user cannot edit a garden', async () => {
   const request = stranger.patch(`/gardens/${owner.garden.id}`, { name: 'Mine' });
 
   await expect(request).rejects.toMatchObject({ status: 404 });
+});
+
+test.each([
+  ['tropical', 'highland'],
+  ['alpine', 'alpine'],
+])('a La Paz garden that 0.2.0 stored as %s gets its elevation and the zone %s', async (climateZone, expectedZone) => {
+  const gardens = server.context.database.getRepository('gardens');
+  const { id } = (await server.createGardener({ lat: -16.5, lng: -68.15 })).garden;
+  await gardens.update({ id }, { climateZone, elevationM: null });
+
+  await backfillElevationsJob.run(server.context, {});
+
+  const garden = await gardens.findOneByOrFail({ id });
+  expect(garden.climateZone).toBe(expectedZone);
+  expect(garden.elevationM).toBeGreaterThan(3000);
 });
