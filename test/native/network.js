@@ -24,6 +24,14 @@ export const network = {
     return () => (stubs = stubs.filter((other) => other !== stub));
   },
 
+  /** The next matching request reaches the server, but its reply is lost. */
+  dropNextReply(pattern) {
+    const removeStub = network.stub(pattern, async (_request, forward) => {
+      removeStub();
+      await forward();
+    });
+  },
+
   listRequests: (pattern) => network.requests.filter((request) => isMatch(request, pattern)),
 
   closeSockets() {

@@ -57,6 +57,17 @@ test.each(['update', 'remove'])('a retry repeats a failed %s', async (revisionNa
   expect(form.listTexts()).toEqual(['Edited']);
 });
 
+test('a first attempt that arrives after its edited retry creates no second record', async () => {
+  const form = renderForm('remove');
+  form.create.mockRejectedValueOnce(new ApiError('timeout', 'no reply'));
+  await expect(form.send('First')).rejects.toThrow('no reply');
+  await form.send('Edited');
+
+  await form.create(...form.create.mock.calls[0]);
+
+  expect(form.listTexts()).toEqual(['Edited']);
+});
+
 test('input that was corrected after a refusal needs no revision', async () => {
   const form = renderForm('remove');
   form.create.mockRejectedValueOnce(new ApiError('dateInPast', 'refused', 400));

@@ -7,7 +7,7 @@ import { isRefusal } from '../services/api-error';
  * again. With `upsert`, the creating route applies the input itself.
  */
 type Revision<Input, Result> =
-  | { update(record: Result, input: Input): Promise<Result> }
+  | { update(record: Result, input: Input, idempotencyKey: string): Promise<Result> }
   | { remove(record: Result): Promise<unknown> }
   | 'upsert';
 
@@ -46,10 +46,11 @@ export function useIdempotentRequest<Input, Result>(
     if (sentInputs.size > 1 && revision !== 'upsert') {
       if ('remove' in revision) {
         await revision.remove(record);
-        submissionRef.current = undefined;
-        return sendIdempotentRequest(input);
+        // With a new key, a delayed earlier attempt would create a second record.
+        record = await createRecord(input, idempotencyKey);
+      } else {
+        record = await revision.update(record, input, idempotencyKey);
       }
-      record = await revision.update(record, input);
     }
     submission.outcome = { serializedInput, record };
     return record;

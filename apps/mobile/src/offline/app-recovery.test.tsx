@@ -8,10 +8,12 @@ import {
   openTab,
   pressButton,
   pressRole,
+  selectOption,
+  waitForNoText,
 } from '../../../../test/native/actions';
 import { closeApp, network, openApp, server, setOffline } from '../../../../test/native/app-suite';
 import releasedCache from '../../../../test/native/query-cache-0.2.0.json';
-import { addPlant } from '../../../../test/support/garden-fixtures';
+import { addPlant, listOpenWaterings } from '../../../../test/support/garden-fixtures';
 import {
   loadUserPreferences,
   unloadUserPreferences,
@@ -29,17 +31,13 @@ test('a kept draft that is edited after a lost reply and a restart gives one com
   const gardener = await server.createGardener();
   await gardener.put('/me/community-rules');
   const post = await gardener.post('/posts', { kind: 'story', text: 'First frond' });
-  const removeStub = network.stub(
-    'POST /comments',
-    async (_request, forward) => void (await forward()),
-  );
+  network.dropNextReply('POST /comments');
   await openApp(gardener);
   await pressButton(/First frond/);
   await fillField('Write a comment', 'Lovely');
   await pressButton('Send');
   await findText(/Couldn't reach Plotling/);
   await closeApp();
-  removeStub();
 
   await openApp(gardener);
   await pressButton(/First frond/);
@@ -50,6 +48,46 @@ test('a kept draft that is edited after a lost reply and a restart gives one com
     const { items } = await gardener.get(`/comments?postId=${post.id}`);
     expect(items).toMatchObject([{ text: 'Lovely fern' }]);
   });
+});
+
+test('a new plant that is edited after a lost reply is stored and scored once', async () => {
+  const gardener = await server.createGardener();
+  network.dropNextReply('POST /plants');
+  await openApp(gardener);
+  await openTab('Plants');
+  await pressButton('Add by name');
+  await fillField('Plant name', 'Zzyzx');
+  await pressButton(/^Add “Zzyzx”/);
+  await pressButton('Add to garden');
+  await waitFor(async () => expect((await gardener.get('/plants')).items).toHaveLength(1));
+
+  await selectOption('Indoors');
+  await pressButton('Add to garden');
+
+  await findText(/is now in your garden/);
+  expect((await gardener.get('/plants')).items).toMatchObject([{ exposure: 'indoor' }]);
+  expect(await listOpenWaterings(gardener)).toHaveLength(1);
+  expect((await gardener.get('/me')).score).toBe(10);
+});
+
+test('a new post that is edited after a lost reply keeps its comment', async () => {
+  const gardener = await server.createGardener();
+  await gardener.put('/me/community-rules');
+  const listPosts = async () => (await gardener.get(`/posts?gardenId=${gardener.garden.id}`)).items;
+  network.dropNextReply('POST /posts');
+  await openApp(gardener);
+  await openTab('Community');
+  await pressButton('New post');
+  await fillField('Text', 'Tulips');
+  await pressButton('Publish');
+  await findText(/Couldn't reach Plotling/);
+  await gardener.post('/comments', { postId: (await listPosts())[0].id, text: 'Lovely' });
+
+  await fillField('Text', 'Red tulips');
+  await pressButton('Publish');
+
+  await waitForNoText('Publish');
+  expect(await listPosts()).toMatchObject([{ text: 'Red tulips', commentCount: 1 }]);
 });
 
 test('signing out offline warns about a tick, and revokes the session on reconnection', async () => {

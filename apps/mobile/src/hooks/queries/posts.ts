@@ -77,8 +77,16 @@ export function usePost(postId: string) {
   return useQuery({ queryKey, queryFn: () => fetchPost(postId), ...LIVE_QUERY_OPTIONS });
 }
 
+/** An update keeps the comments that the post already has, but cannot change its kind. */
+async function revisePost(post: Post, input: CreatePostInput, idempotencyKey: string) {
+  const { kind, text, photoIds } = input;
+  if (kind === post.kind) return updatePost(post.id, { text, photoIds });
+  await deletePost(post.id);
+  return createPost(input, idempotencyKey);
+}
+
 export function useCreatePost() {
-  const sendPost = useIdempotentRequest(createPost, { remove: ({ id }) => deletePost(id) });
+  const sendPost = useIdempotentRequest(createPost, { update: revisePost });
   const resolvePhotoIds = usePhotoIdResolver('story');
   return useAppMutation({
     mutationFn: async ({ photos, ...input }: PostDraft) => {

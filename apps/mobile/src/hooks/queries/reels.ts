@@ -19,7 +19,7 @@ import {
   postReel,
   retryReel,
 } from '../../services/reels';
-import { deletePost } from '../../services/posts';
+import { updatePost } from '../../services/posts';
 import type { DraftPhoto } from '../../utils/local-photo';
 import { useIdempotentRequest } from '../useIdempotentRequest';
 import { usePagedQuery } from '../usePagedQuery';
@@ -136,7 +136,7 @@ export function useDeleteReel(reelId: string) {
 export function usePostReel(reelId: string) {
   const sendPost = useIdempotentRequest(
     (input: CreateReelPostInput, idempotencyKey) => postReel(reelId, input, idempotencyKey),
-    { remove: ({ id }) => deletePost(id) },
+    { update: ({ id }, { text }) => updatePost(id, { text }) },
   );
   return useAppMutation({
     mutationFn: sendPost,
