@@ -2,7 +2,7 @@ import type { Town } from '@plotling/contract';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Sheet } from '..';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { formatPlaceName, type Place } from '../../utils/place';
+import { formatPlaceName, listTownQualifiers, type Place } from '../../utils/place';
 import { TownSearch } from './TownSearch';
 import { useCurrentLocation } from '../../hooks/garden-setup/useCurrentLocation';
 
@@ -11,14 +11,15 @@ interface PlacePickerProps {
   onChange(place: Place): void;
 }
 
-function toPlace({ lat, lng, name, region, countryName }: Town): Place {
-  return { lat, lng, label: formatPlaceName(name, region, countryName) };
-}
-
 export function PlacePicker({ value, onChange }: PlacePickerProps) {
   const { t } = useTranslation('garden');
   const location = useCurrentLocation();
   const townSheet = useDisclosure();
+
+  function toPlace(town: Town): Place {
+    const { lat, lng, name } = town;
+    return { lat, lng, label: formatPlaceName(name, ...listTownQualifiers(town, t)) };
+  }
 
   function selectCurrentLocation() {
     location.mutate(undefined, {

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { AppText, Icon, ListItem, QueryView, SearchField } from '..';
 import { useTownSearch } from '../../hooks/queries/gardens';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { formatPlaceName } from '../../utils/place';
+import { formatPlaceName, listTownQualifiers } from '../../utils/place';
 import { styles } from './styles/TownSearch.styles';
 
 interface TownSearchProps {
@@ -51,11 +51,7 @@ function TownResults({ searchText, onSelect }: TownSearchProps & { searchText: s
             key={`${town.name},${town.lat},${town.lng}`}
             leading={<Icon name="location-outline" color="selected" />}
             title={town.name}
-            subtitle={formatPlaceName(
-              town.nearbyTown ? t('place.near', { town: town.nearbyTown }) : '',
-              town.region,
-              town.countryName,
-            )}
+            subtitle={formatPlaceName(...listTownQualifiers(town, t))}
             onPress={() => onSelect(town)}
           />
         ))
