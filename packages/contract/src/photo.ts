@@ -10,6 +10,8 @@ export const photoSchema = z.object({
   url: z.string(),
   thumbnailUrl: z.string(),
   takenAt: dateTimeSchema,
+  /** False while `takenAt` is only the time of the upload. */
+  hasCaptureDate: z.boolean(),
   width: z.int(),
   height: z.int(),
 });

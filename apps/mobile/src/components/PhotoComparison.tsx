@@ -52,7 +52,7 @@ export function PhotoComparison({ before, after }: { before: Photo; after: Photo
       <View style={styles.row}>
         {[before, after].map((photo, index) => (
           <AppText key={index} variant="caption" color="secondary" style={styles.date}>
-            {formatDate(getCalendarDate(new Date(photo.takenAt)))}
+            {photo.hasCaptureDate && formatDate(getCalendarDate(new Date(photo.takenAt)))}
           </AppText>
         ))}
       </View>

@@ -80,7 +80,7 @@ test('a new post that is edited after a lost reply keeps its comment', async () 
   await pressButton('New post');
   await fillField('Text', 'Tulips');
   await pressButton('Publish');
-  await findText(/Couldn't reach Plotling/);
+  await waitFor(async () => expect(await listPosts()).toHaveLength(1));
   await gardener.post('/comments', { postId: (await listPosts())[0].id, text: 'Lovely' });
 
   await fillField('Text', 'Red tulips');

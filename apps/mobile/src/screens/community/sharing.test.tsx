@@ -12,6 +12,8 @@ import {
   waitForNoText,
 } from '../../../../../test/native/actions';
 import { network, openApp, server, setTime } from '../../../../../test/native/app-suite';
+import { emitLink } from '../../../../../test/native/phone';
+import { addPlant } from '../../../../../test/support/garden-fixtures';
 import { addListing } from '../../../../../test/support/listing-fixtures';
 
 async function createMember(overrides) {
@@ -66,6 +68,30 @@ test('a new comment updates its count in the feed', async () => {
   await owner.post('/comments', { postId: post.id, text: 'Thanks' });
 
   expect(await findText('1 comment')).toBeOnTheScreen();
+});
+
+test("a new plant updates the score on its garden's page", async () => {
+  const { owner } = await openAsFollower();
+  await emitLink(`plotling://gardens/${owner.garden.id}`);
+  await findText('3');
+
+  await addPlant(owner);
+
+  expect(await findText('13')).toBeOnTheScreen();
+});
+
+test('a before/after post shows no date for a photo without a capture date', async () => {
+  const author = await createMember();
+  const jpeg = await server.createJpeg();
+  const before = await author.uploadPhoto(jpeg);
+  const after = await author.uploadPhoto(jpeg, { takenAt: '2027-05-01T10:00:00Z' });
+  await author.post('/posts', { kind: 'beforeAfter', text: '', photoIds: [before.id, after.id] });
+  await openApp(author);
+
+  await openTab('Community');
+
+  await findText('May 1, 2027');
+  expect(screen.queryByText('June 10, 2027')).toBeNull();
 });
 
 test('a failed public post leaves the garden private', async () => {

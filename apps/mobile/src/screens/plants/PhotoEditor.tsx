@@ -32,7 +32,7 @@ export function PhotoEditor({ plantId, photo, onEdit }: PhotoEditorProps) {
       <View style={styles.date}>
         <DateField
           label={t('photos.takenOn')}
-          value={getCalendarDate(new Date(photo.takenAt))}
+          value={photo.hasCaptureDate ? getCalendarDate(new Date(photo.takenAt)) : null}
           initialDate={today}
           maxDate={today}
           onChange={changeCaptureDate}

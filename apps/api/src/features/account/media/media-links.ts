@@ -13,11 +13,13 @@ export const signedQuerySchema = z.object({
 });
 export type SignedQuery = z.infer<typeof signedQuerySchema>;
 
-export type PhotoRow = Pick<PhotoEntity, 'id' | 'takenAt' | 'width' | 'height'>;
+export type PhotoRow = Pick<PhotoEntity, 'id' | 'takenAt' | 'hasCaptureDate' | 'width' | 'height'>;
 
 /** The links grant access, so call this only for a user who may see the photo. */
-export function toPhoto(context: AppContext, { id, takenAt, width, height }: PhotoRow): Photo {
-  return { id, ...toPhotoLinks(context, id), takenAt: takenAt.toISOString(), width, height };
+export function toPhoto(context: AppContext, row: PhotoRow): Photo {
+  const { id, hasCaptureDate, width, height } = row;
+  const takenAt = row.takenAt.toISOString();
+  return { id, ...toPhotoLinks(context, id), takenAt, hasCaptureDate, width, height };
 }
 
 export function toPhotoLinks(context: AppContext, id: string): Pick<Photo, 'url' | 'thumbnailUrl'> {

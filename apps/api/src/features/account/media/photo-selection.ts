@@ -3,12 +3,13 @@ import type { Photo } from '@plotling/contract';
 import type { AppContext } from '../../../context';
 import { toPhoto } from './media-links';
 
-export type SelectedPhoto = Pick<Photo, 'id' | 'takenAt' | 'width' | 'height'>;
+export type SelectedPhoto = Pick<Photo, 'id' | 'takenAt' | 'hasCaptureDate' | 'width' | 'height'>;
 
 /** An SQL expression for a `SelectedPhoto`, or NULL if `photoId` is NULL. */
 export function selectPhoto(photoId: string): string {
   return `(
-    SELECT json_build_object('id', id, 'takenAt', "takenAt", 'width', width, 'height', height)
+    SELECT json_build_object('id', id, 'takenAt', "takenAt", 'hasCaptureDate', "hasCaptureDate",
+      'width', width, 'height', height)
     FROM photos WHERE photos.id = ${photoId}
   )`;
 }
