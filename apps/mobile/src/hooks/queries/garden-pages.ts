@@ -43,7 +43,9 @@ export function useGardenPage(gardenId: string) {
     `garden:${gardenId}`,
     queryKey,
     (event) =>
-      (event.type === 'gardenChanged' || event.type === 'achievementsChanged' || event.type === 'postChanged') &&
+      (event.type === 'gardenChanged' ||
+        event.type === 'achievementsChanged' ||
+        event.type === 'postChanged') &&
       event.gardenId === gardenId,
   );
   return useQuery({ queryKey, queryFn: () => fetchGardenPage(gardenId), ...LIVE_QUERY_OPTIONS });

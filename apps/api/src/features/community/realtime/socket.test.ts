@@ -11,7 +11,11 @@ import {
   createMembers,
 } from '../../../../../../test/support/community-fixtures';
 import { getFreePort } from '../../../../../../test/support/free-port';
-import { addPlant, completeTask, listOpenWaterings } from '../../../../../../test/support/garden-fixtures';
+import {
+  addPlant,
+  completeTask,
+  listOpenWaterings,
+} from '../../../../../../test/support/garden-fixtures';
 import { startSuiteServer } from '../../../../../../test/support/suite-server';
 import { connectSocket, openSocket } from '../../../../../../test/support/test-socket';
 import { startServer } from '../../../server';

@@ -94,14 +94,17 @@ test('another user cannot edit a garden', async () => {
 test.each([
   ['tropical', 'highland'],
   ['alpine', 'alpine'],
-])('a La Paz garden that 0.2.0 stored as %s gets its elevation and the zone %s', async (climateZone, expectedZone) => {
-  const gardens = server.context.database.getRepository('gardens');
-  const { id } = (await server.createGardener({ lat: -16.5, lng: -68.15 })).garden;
-  await gardens.update({ id }, { climateZone, elevationM: null });
+])(
+  'a La Paz garden that 0.2.0 stored as %s gets its elevation and the zone %s',
+  async (climateZone, expectedZone) => {
+    const gardens = server.context.database.getRepository('gardens');
+    const { id } = (await server.createGardener({ lat: -16.5, lng: -68.15 })).garden;
+    await gardens.update({ id }, { climateZone, elevationM: null });
 
-  await backfillElevationsJob.run(server.context, {});
+    await backfillElevationsJob.run(server.context, {});
 
-  const garden = await gardens.findOneByOrFail({ id });
-  expect(garden.climateZone).toBe(expectedZone);
-  expect(garden.elevationM).toBeGreaterThan(3000);
-});
+    const garden = await gardens.findOneByOrFail({ id });
+    expect(garden.climateZone).toBe(expectedZone);
+    expect(garden.elevationM).toBeGreaterThan(3000);
+  },
+);
