@@ -1,6 +1,6 @@
 import { createSignInFlow, readEmailCode } from '../../dev/server/sign-in-client';
 import { askAssistant } from '../support/assistant-fixtures';
-import { addComment, addPost, addReply, addReports, addTopic } from '../support/community-fixtures';
+import { addComment, addPost, addReply, addReports, addTopic, suggestSpecies } from '../support/community-fixtures';
 import { addDiagnosis, addRecoveryCheck, uploadTestPhoto } from '../support/diagnosis-fixtures';
 import { addPlant, listOpenWaterings } from '../support/garden-fixtures';
 import { addHolidayLink, submitRoundForm } from '../support/holiday-fixtures';
@@ -24,7 +24,7 @@ export async function addOwnRecords(server: TestServer, user: TestGardener, text
   return {
     gardenId: user.garden.id,
     post: await addPost(user, { kind: 'bloom', text, photoIds: [photoId] }),
-    topic: await addTopic(user, { title: text, photoId }),
+    topic: await addTopic(user, { title: text, category: 'identification', photoId, extraPhotoIds: [diagnosis.photoId] }),
     listing: await addListing(user, { title: text, photoId }),
   };
 }
@@ -39,6 +39,7 @@ export async function addInteractions(
   await visitor.put(`/ratings/${gardenId}`, { stars: 5 });
   await addComment(visitor, { gardenId }, text);
   await addReports([visitor], { targetType: 'post', targetId: post.id });
+  await suggestSpecies(visitor, topic.id);
   const thread = await openThread(visitor, listing.id);
   return {
     thread,

@@ -57,6 +57,14 @@ export function addTopic(client: ApiClient, overrides: Partial<CreateTopicInput>
   return client.post<ForumTopic>('/forum', input);
 }
 
+export function addIdentificationTopic(client: ApiClient, [photoId, ...extraPhotoIds]: string[]) {
+  return addTopic(client, { category: 'identification', photoId, extraPhotoIds });
+}
+
+export function suggestSpecies(client: ApiClient, topicId: string, speciesName = 'Hosta') {
+  return client.put<ForumReply>(`/forum/${topicId}/own-suggestion`, { speciesName });
+}
+
 export function addReply(client: ApiClient, topicId: string, body = 'Copper tape') {
   return client.post<ForumReply>(`/forum/${topicId}/replies`, { body });
 }

@@ -192,10 +192,12 @@ describe('the back button', () => {
     await findText('Which plant looks unwell?');
     await pressButton(/^Test plant/);
     await pressButton('Take a photo');
+    await pressButton('Describe symptoms');
     await pressButton(/^Spots or patches on leaves/);
 
     for (const title of [
       'What stands out most?',
+      'Likeliest causes',
       "Show us what's wrong",
       'Which plant looks unwell?',
     ]) {

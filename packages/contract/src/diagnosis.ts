@@ -43,9 +43,13 @@ const localizedProblemSchema = z.object({
 });
 export type LocalizedProblem = z.infer<typeof localizedProblemSchema>;
 
+/** What makes a problem likelier: the photo, the species, recent weather or the watering history. */
+export const EVIDENCE_KINDS = ['photo', 'species', 'weather', 'watering'] as const;
+
 const problemCandidateSchema = localizedProblemSchema.extend({
   /** Null for a problem that the recognizer did not rank. */
   confidence: z.number().min(0).max(1).nullable(),
+  evidence: z.array(z.enum(EVIDENCE_KINDS)),
   severity: severitySchema,
   followUpOn: dateSchema,
 });
@@ -79,7 +83,7 @@ export const diagnosisProposalSchema = z.object({
   severity: severitySchema.nullable(),
   treatment: z.array(z.string()),
   followUpOn: dateSchema.nullable(),
-  /** Every problem that the species can have, the recognizer's ranking first. */
+  /** Every problem that the species can have, likeliest first. */
   candidates: z.array(problemCandidateSchema),
   symptomGroups: z.array(symptomGroupSchema),
 });

@@ -12,6 +12,7 @@ export const LIMITS = {
   taskTitleLength: 120,
   gardenDescriptionLength: 300,
   photosPerPost: 10,
+  photosPerScan: 3,
   bodyLength: 10_000,
   commentLength: 1000,
   topicTitleLength: 120,

@@ -12,6 +12,8 @@ const preferencesSchema = z.object({
   measurementSystem: z.enum(['metric', 'imperial']),
   remindersEnabled: z.boolean(),
   reminderHour: z.int().min(0).max(23),
+  /** Consent to training the recognizer on the confirmed photos of the user's topics. */
+  allowsPhotoTraining: z.boolean(),
 });
 
 export const userSchema = preferencesSchema.extend({

@@ -1,6 +1,7 @@
-import { addReply, addTopic } from '../../support/community-fixtures';
+import { addIdentificationTopic, addReply, addTopic, suggestSpecies } from '../../support/community-fixtures';
 import { uploadTestPhoto } from '../../support/diagnosis-fixtures';
 import {
+  allowOtherUsers,
   allowUsers,
   expectAnyUser,
   expectOwnerOnly,
@@ -13,6 +14,12 @@ const status = allowUsers(isUnblocked);
 const contains = { text: MARKERS.forumContent, audience: isUnblocked };
 const body = { body: MARKERS.forumContent };
 const prepareRequest = ({ topic }: Scenario) => ({ params: { id: topic.id } });
+
+async function prepareSuggestion({ owner, follower }: Scenario) {
+  const { id } = await addIdentificationTopic(owner, [(await uploadTestPhoto(owner)).id]);
+  await suggestSpecies(follower, id, MARKERS.forumContent);
+  return { params: { id }, body: { speciesName: MARKERS.forumContent } };
+}
 
 export const expectations: Expectations = {
   'GET /forum': { ...expectAnyUser(() => ({ query: { q: MARKERS.forumContent } })), contains },
@@ -34,6 +41,16 @@ export const expectations: Expectations = {
     status,
     prepareRequest: ({ topic }) => ({ params: { id: topic.id }, body }),
   },
+  'GET /forum/{id}/suggestions': {
+    status,
+    contains,
+    prepareRequest: async (scenario) => ({ params: (await prepareSuggestion(scenario)).params }),
+  },
+  'PUT /forum/{id}/own-suggestion': {
+    status: allowOtherUsers(isUnblocked),
+    prepareRequest: prepareSuggestion,
+  },
+  'PUT /forum/{id}/accepted-suggestion': expectOwnerOnly(prepareSuggestion),
   'PATCH /forum/replies/{id}': expectOwnerOnly(({ reply }) => ({ params: { id: reply.id }, body })),
   'DELETE /forum/replies/{id}': expectOwnerOnly(async ({ owner, topic }) => ({
     params: { id: (await addReply(owner, topic.id)).id },

@@ -14,7 +14,7 @@ import {
   RecoveryCheckEntity,
 } from '../features/garden/diagnoses/diagnosis.entities';
 import { FollowEntity } from '../features/community/follows/follow.entity';
-import { ForumReplyEntity, ForumTopicEntity } from '../features/community/forum/forum.entities';
+import { ForumReplyEntity, ForumTopicEntity, ForumTopicPhotoEntity } from '../features/community/forum/forum.entities';
 import { GardenEntity } from '../features/garden/gardens/garden.entity';
 import {
   HolidayCompletionEntity,
@@ -61,6 +61,7 @@ export const entities = [
   ForecastEntity,
   ForumReplyEntity,
   ForumTopicEntity,
+  ForumTopicPhotoEntity,
   GardenEntity,
   HolidayCompletionEntity,
   HolidayLinkEntity,

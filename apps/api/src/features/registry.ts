@@ -21,6 +21,7 @@ import { registerCommentRoutes } from './community/comments/comment.routes';
 import { registerDiagnosisRoutes } from './garden/diagnoses/diagnosis.routes';
 import { registerFollowRoutes } from './community/follows/follow.routes';
 import { registerReplyRoutes } from './community/forum/reply.routes';
+import { registerSuggestionRoutes } from './community/forum/suggestion.routes';
 import { registerTopicRoutes } from './community/forum/topic.routes';
 import { registerGardenSharingRoutes } from './community/sharing/sharing.routes';
 import { registerGardenPageRoutes } from './community/garden-pages/garden-page.routes';
@@ -103,6 +104,7 @@ export const routeModules: RouteModule[] = [
   registerSystemRoutes,
   registerTaskRoutes,
   registerThreadRoutes,
+  registerSuggestionRoutes,
   registerTopicRoutes,
   registerTownRoutes,
   registerVideoRoutes,

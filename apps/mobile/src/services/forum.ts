@@ -5,6 +5,7 @@ import type {
   ForumTopic,
   Page,
   ReplyInput,
+  SpeciesSuggestion,
   TopicQuery,
   UpdateTopicInput,
 } from '@plotling/contract';
@@ -61,4 +62,16 @@ export function updateReply(replyId: string, input: ReplyInput): Promise<ForumRe
 
 export async function deleteReply(replyId: string): Promise<void> {
   await callApi('DELETE /forum/replies/:id', { params: { id: replyId } });
+}
+
+export async function fetchSuggestions(topicId: string): Promise<SpeciesSuggestion[]> {
+  return (await callApi('GET /forum/:id/suggestions', { params: { id: topicId } })).items;
+}
+
+export function setOwnSuggestion(topicId: string, speciesName: string): Promise<ForumReply> {
+  return callApi('PUT /forum/:id/own-suggestion', { params: { id: topicId }, body: { speciesName } });
+}
+
+export function acceptSuggestion(topicId: string, speciesName: string): Promise<ForumTopic> {
+  return callApi('PUT /forum/:id/accepted-suggestion', { params: { id: topicId }, body: { speciesName } });
 }

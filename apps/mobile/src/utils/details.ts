@@ -1,4 +1,4 @@
 /** Joins the non-empty parts of a caption line. */
-export function joinDetails(...details: (string | null | undefined)[]): string {
+export function joinDetails(...details: (string | false | null | undefined)[]): string {
   return details.filter(Boolean).join(' · ');
 }

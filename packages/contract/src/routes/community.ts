@@ -13,6 +13,8 @@ import {
   forumReplySchema,
   forumTopicSchema,
   replyInputSchema,
+  speciesNameInputSchema,
+  speciesSuggestionSchema,
   topicQuerySchema,
   updateTopicSchema,
 } from '../forum';
@@ -95,6 +97,9 @@ export const COMMUNITY_ROUTES = {
   'POST /forum/:id/replies': { body: replyInputSchema, reply: forumReplySchema },
   'PATCH /forum/replies/:id': { body: replyInputSchema, reply: forumReplySchema },
   'DELETE /forum/replies/:id': {},
+  'GET /forum/:id/suggestions': { reply: createPageSchema(speciesSuggestionSchema) },
+  'PUT /forum/:id/own-suggestion': { body: speciesNameInputSchema, reply: forumReplySchema },
+  'PUT /forum/:id/accepted-suggestion': { body: speciesNameInputSchema, reply: forumTopicSchema },
 
   'GET /listings': { query: nearbyQuerySchema, reply: createPageSchema(listingSchema) },
   'GET /me/listings': { query: pageQuerySchema, reply: createPageSchema(listingSchema) },

@@ -35,7 +35,7 @@ import { frameAnalysisSchema } from '../film';
 import { createGardenSchema, gardenSchema, updateGardenSchema } from '../garden';
 import { holidayDatesSchema, holidayLinkStatusSchema } from '../holiday';
 import { homeWithFeedSchema } from '../home';
-import { identificationSchema, identifySchema } from '../identification';
+import { createIdentificationSchema, identificationSchema, identifySchema } from '../identification';
 import { changesQuerySchema, createListChangesSchema } from '../list-changes';
 import { bulkPageQuerySchema, createPageSchema, pageQuerySchema } from '../pagination';
 import { photoReferenceSchema, photoSchema } from '../photo';
@@ -116,7 +116,7 @@ export const GARDEN_ROUTES = {
   'PUT /holiday-link': { body: holidayDatesSchema, reply: holidayLinkStatusSchema },
   'DELETE /holiday-link': {},
 
-  'POST /identify': { body: identifySchema, reply: identificationSchema },
+  'POST /identify': { body: createIdentificationSchema, reply: identificationSchema },
   'POST /identify/frame': { body: identifySchema, reply: frameAnalysisSchema },
 
   'POST /diagnose': { body: diagnoseSchema, reply: diagnosisProposalSchema },

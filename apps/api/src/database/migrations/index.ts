@@ -19,6 +19,7 @@ import { AddScreeningAndSuspension } from './1799493891939-add-screening-and-sus
 import { AddPlantingAndWateringDays } from './1799496026095-add-planting-and-watering-days';
 import { AddSeasonalCare } from './1799496632977-add-seasonal-care';
 import { NotifyAchievementChanges } from './1799498100000-notify-achievement-changes';
+import { AddSpeciesSuggestions } from './1799497826052-add-species-suggestions';
 
 export const migrations = [
   CreateCoreTables,
@@ -42,4 +43,5 @@ export const migrations = [
   AddPlantingAndWateringDays,
   AddSeasonalCare,
   NotifyAchievementChanges,
+  AddSpeciesSuggestions,
 ];

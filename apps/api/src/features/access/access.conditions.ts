@@ -76,6 +76,11 @@ export function canSeeComment(viewer: string): string {
     AND ${isNotBlocked('gardens."ownerId"', 'comments."authorId"')})`;
 }
 
+/** Whether a row of `forum_replies`, joined to its topic, may label the topic's photos for training. */
+export const IS_SUGGESTION_TRAINABLE = `(NOT forum_topics.hidden AND NOT forum_replies.hidden
+  AND ${isNotBlocked('forum_topics."authorId"', 'forum_replies."authorId"')}
+  AND (SELECT "allowsPhotoTraining" FROM users WHERE users.id = forum_topics."authorId"))`;
+
 /** Given that the viewer may see the post's garden. */
 export function canSeePost(viewer: string): string {
   return `(NOT posts.hidden OR gardens."ownerId" = ${viewer})`;

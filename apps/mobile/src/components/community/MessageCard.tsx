@@ -11,11 +11,13 @@ interface MessageCardProps extends Pick<ContentActions, 'deletion' | 'canDelete'
   type: 'comment' | 'reply';
   message: Pick<Comment, 'id' | 'author' | 'hidden' | 'createdAt' | 'editedAt'>;
   text: string;
+  isEditable?: boolean;
 }
 
 /** A comment or a forum reply. */
-export function MessageCard({ type, message, text, ...deletionProps }: MessageCardProps) {
+export function MessageCard({ type, message, text, isEditable = true, ...deletionProps }: MessageCardProps) {
   const navigation = useAppNavigation();
+  const openEditor = () => navigation.navigate('EditText', { type, id: message.id, text });
 
   return (
     <Card style={styles.card}>
@@ -25,7 +27,7 @@ export function MessageCard({ type, message, text, ...deletionProps }: MessageCa
           targetType={type}
           targetId={message.id}
           author={message.author}
-          onEdit={() => navigation.navigate('EditText', { type, id: message.id, text })}
+          onEdit={isEditable ? openEditor : undefined}
         />
       </Byline>
       {message.hidden && <HiddenNotice />}

@@ -2,13 +2,16 @@ import type { CreateTopicInput } from '@plotling/contract';
 import { useQuery } from '@tanstack/react-query';
 import type { OutgoingMessage } from '../../components';
 import {
+  acceptSuggestion,
   createReply,
   createTopic,
   deleteReply,
   deleteTopic,
   fetchReplies,
+  fetchSuggestions,
   fetchTopic,
   fetchTopics,
+  setOwnSuggestion,
   updateReply,
   updateTopic,
   type TopicFilter,
@@ -28,7 +31,10 @@ const forumKeys = {
   topics: (filter: TopicFilter) => ['forum', 'topics', filter] as const,
   topic: (topicId: string) => ['forum', 'topic', topicId] as const,
   replies: (topicId: string) => ['forum', 'topic', topicId, 'replies'] as const,
+  suggestions: (topicId: string) => ['forum', 'topic', topicId, 'suggestions'] as const,
 };
+
+type TopicDraft = CreateTopicInput & { photos: DraftPhoto[] };
 
 export function useTopics(filter: TopicFilter) {
   const queryKey = forumKeys.topics(filter);
@@ -43,7 +49,7 @@ export function useTopics(filter: TopicFilter) {
   return query;
 }
 
-/** Also keeps the topic's replies and its row in the topic lists up to date. */
+/** Also keeps the topic's replies, its suggestions and its row in the topic lists up to date. */
 export function useTopic(topicId: string) {
   const queryKey = forumKeys.topic(topicId);
   useLiveInvalidation(
@@ -70,10 +76,22 @@ export function useSaveTopic(topicId: string | undefined) {
   });
   const resolvePhotoIds = usePhotoIdResolver('story');
   return useAppMutation({
-    mutationFn: async ({ photos, ...fields }: CreateTopicInput & { photos: DraftPhoto[] }) => {
+    mutationFn: async ({ photos, ...fields }: TopicDraft) => {
       const [photoId = null] = await resolvePhotoIds(photos);
       const input = { ...fields, photoId };
       return topicId ? updateTopic(topicId, input) : sendTopic(input);
+    },
+    invalidates: ['forum'],
+  });
+}
+
+export function useCreateIdentificationTopic() {
+  const sendTopic = useIdempotentRequest(createTopic, { remove: ({ id }) => deleteTopic(id) });
+  const resolvePhotoIds = usePhotoIdResolver('plant');
+  return useAppMutation({
+    mutationFn: async ({ photos, ...fields }: TopicDraft) => {
+      const [photoId, ...extraPhotoIds] = await resolvePhotoIds(photos);
+      return sendTopic({ ...fields, photoId, extraPhotoIds });
     },
     invalidates: ['forum'],
   });
@@ -102,5 +120,31 @@ export function useDeleteReply(replyId: string) {
     mutationFn: () => deleteReply(replyId),
     invalidates: ['forum'],
     hasInlineError: true,
+  });
+}
+
+export function useSuggestions(topicId: string) {
+  return useQuery({
+    queryKey: forumKeys.suggestions(topicId),
+    queryFn: () => fetchSuggestions(topicId),
+    ...LIVE_QUERY_OPTIONS,
+  });
+}
+
+export function useSetOwnSuggestion(topicId: string) {
+  return useAppMutation({
+    mutationFn: (speciesName: string) => setOwnSuggestion(topicId, speciesName),
+    invalidates: ['forum'],
+  });
+}
+
+export function useWithdrawSuggestion() {
+  return useAppMutation({ mutationFn: deleteReply, invalidates: ['forum'] });
+}
+
+export function useAcceptSuggestion(topicId: string) {
+  return useAppMutation({
+    mutationFn: (speciesName: string) => acceptSuggestion(topicId, speciesName),
+    invalidates: ['forum'],
   });
 }

@@ -1,4 +1,4 @@
-import type { Photo, Species } from '@plotling/contract';
+import type { Candidate, Photo } from '@plotling/contract';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,14 +11,15 @@ import { DiagnoseHeader } from './DiagnoseHeader';
 import { PlantChooser } from './PlantChooser';
 import { ProposalSteps } from './ProposalSteps';
 
-/** A scan whose plant looked unwell. Its photo is diagnosed without a retake. */
-export interface SickScan {
+/** A scan whose photo is diagnosed without a retake. */
+export interface ScannedPlant {
   localPhoto: LocalPhoto;
   photo: Photo;
-  species: Species;
+  /** Undefined if no species was selected. */
+  candidate?: Candidate;
 }
 
-type Props = StaticScreenProps<{ plantId?: string; scan?: SickScan } | undefined>;
+type Props = StaticScreenProps<{ plantId?: string; scan?: ScannedPlant } | undefined>;
 
 export function DiagnoseScreen({ route: { params } }: Props) {
   const [chosenPlantId, setChosenPlantId] = useState<string>();
@@ -53,7 +54,7 @@ function PhotoSteps({ plantId, initialPhoto, onChangePlant }: PhotoStepsProps) {
   }, [analyzePhoto, initialPhoto]);
 
   if (analysis.isSuccess) {
-    return <ProposalSteps plantId={plantId} analyzed={analysis.data} onRetake={analysis.reset} />;
+    return <ProposalSteps plantId={plantId} analyzed={analysis.data} onSpeciesChange={() => analyzePhoto(analysis.data.localPhoto)} onRetake={analysis.reset} />;
   }
   return (
     <PhotoCapture

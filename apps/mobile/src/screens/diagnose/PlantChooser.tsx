@@ -20,18 +20,18 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getPlantMood, isLiving } from '../../utils/plant-mood';
 import { filterPlants } from '../../utils/plant-filter';
-import type { SickScan } from './DiagnoseScreen';
+import type { ScannedPlant } from './DiagnoseScreen';
 import { styles } from './styles/PlantChooser.styles';
 
 const MIN_SEARCHABLE_PLANT_COUNT = 7;
 
 interface PlantChooserProps {
-  scan?: SickScan;
+  scan?: ScannedPlant;
   onChoose(plantId: string): void;
 }
 
-function sortScannedFirst(plants: Plant[], scan?: SickScan): Plant[] {
-  const isScannedSpecies = (plant: Plant) => plant.speciesName === scan?.species.speciesName;
+function sortScannedFirst(plants: Plant[], scan?: ScannedPlant): Plant[] {
+  const isScannedSpecies = (plant: Plant) => plant.speciesName === scan?.candidate?.species;
   return [
     ...plants.filter(isScannedSpecies),
     ...plants.filter((plant) => !isScannedSpecies(plant)),
@@ -49,8 +49,10 @@ export function PlantChooser({ scan, onChoose }: PlantChooserProps) {
 
   function addPlant() {
     if (!scan) return navigation.navigate('SpeciesSearch');
-    const { species, photo } = scan;
-    navigation.navigate('NewPlant', { speciesName: species.speciesName, species, photo });
+    const { candidate, photo } = scan;
+    if (!candidate) return navigation.navigate('SpeciesSearch', { photo });
+    const species = candidate.careSheet ?? undefined;
+    navigation.navigate('NewPlant', { speciesName: candidate.species, species, photo });
   }
 
   if (!isOnline) {

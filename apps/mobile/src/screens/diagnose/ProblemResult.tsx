@@ -1,5 +1,5 @@
 import { RESOLVED_SEVERITY, type ProblemCandidate } from '@plotling/contract';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Button, Card, DiscardDialog, FactRow, Notice, Page, Tag } from '../../components';
 import { iconImages } from '../../constants/art';
@@ -18,9 +18,11 @@ interface ProblemResultProps {
   photoId: string;
   localPhoto: LocalPhoto;
   candidate: ProblemCandidate;
-  isFromAnswers: boolean;
+  /** `choice` is a cause that the gardener picked from the likeliest. */
+  source: 'photo' | 'choice' | 'answers';
   onBack(): void;
   onReject(): void;
+  children?: ReactNode;
 }
 
 export function ProblemResult({
@@ -28,9 +30,10 @@ export function ProblemResult({
   photoId,
   localPhoto,
   candidate,
-  isFromAnswers,
+  source,
   onBack,
   onReject,
+  children,
 }: ProblemResultProps) {
   const { t } = useTranslation('diagnose');
   const { formatDayAndMonth } = useFormatters();
@@ -39,6 +42,11 @@ export function ProblemResult({
   const { problemCode, confidence } = candidate;
   const input = { plantId, photoId, problemCode, severity };
   const { saveDiagnosis, isSaving, isAlreadyOpen, guard } = useSaveDiagnosis(input);
+  const sourceLabel = {
+    photo: confidence !== null && getConfidenceLabel(confidence),
+    choice: false,
+    answers: t('fromAnswers'),
+  }[source];
 
   // Going back from the photo's own result discards it without a navigation for `guard` to block.
   const retakeDialog = useDisclosure();
@@ -51,7 +59,7 @@ export function ProblemResult({
 
   return (
     <Page
-      header={<DiagnoseHeader step="result" onBack={isFromAnswers ? onBack : retakeDialog.open} />}
+      header={<DiagnoseHeader step="result" onBack={source === 'photo' ? retakeDialog.open : onBack} />}
       footer={
         <>
           <Button label={t('save')} isLoading={isSaving} onPress={saveDiagnosis} />
@@ -60,12 +68,13 @@ export function ProblemResult({
       }
     >
       <PhotoVerdict photo={localPhoto} title={candidate.problem}>
-        <AppText variant="caption" color="secondary">
-          {isFromAnswers || confidence === null ? t('fromAnswers') : getConfidenceLabel(confidence)}
-        </AppText>
+        {sourceLabel && (<AppText variant="caption" color="secondary">
+          {sourceLabel}
+        </AppText>)}
         <Tag tone="care" label={t(`kinds.${candidate.kind}`)} />
       </PhotoVerdict>
       <AppText>{candidate.description}</AppText>
+      <Notice tone="neutral" icon="search" title={t('causes.sign')} message={candidate.sign} />
       {isAlreadyOpen && (
         <Notice tone="water" icon="information-circle" message={t('alreadyOpen')} />
       )}
@@ -86,6 +95,7 @@ export function ProblemResult({
           </Card>
         </>
       )}
+      {children}
       <AppText variant="caption" color="secondary" isCentered>
         {t('disclaimer')}
       </AppText>

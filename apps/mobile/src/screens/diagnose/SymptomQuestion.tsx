@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Button, Icon, ListItem, Notice, Page, type IconName } from '../../components';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { AppText, Button, Icon, ListItem, Page, type IconName } from '../../components';
 import { useStepBack } from '../../hooks/useStepBack';
 import { DiagnoseHeader } from './DiagnoseHeader';
 import type { Question } from './questionnaire';
@@ -20,7 +19,6 @@ const GROUP_ICONS: Record<string, IconName> = {
 };
 
 interface SymptomQuestionProps extends Question {
-  isPhotoUncertain: boolean;
   onAnswer(code: string): void;
   onBack(): void;
   onRestart(): void;
@@ -30,27 +28,17 @@ interface SymptomQuestionProps extends Question {
 export function SymptomQuestion({
   question,
   options,
-  isPhotoUncertain,
   onAnswer,
   onBack,
   onRestart,
   onRetake,
 }: SymptomQuestionProps) {
   const { t } = useTranslation(['diagnose', 'scan']);
-  const navigation = useAppNavigation();
   const isFirstQuestion = question === 'group';
-  useStepBack(true, onBack);
+  const { leaveScreen } = useStepBack(true, onBack);
 
   return (
     <Page header={<DiagnoseHeader step="analysis" onBack={onBack} />}>
-      {isFirstQuestion && isPhotoUncertain && (
-        <Notice
-          tone="care"
-          icon="help-circle"
-          title={t('scan:uncertain.title')}
-          message={t('questions.intro')}
-        />
-      )}
       <AppText role="heading" variant="title" color="primary">
         {t(`questions.${question}`)}
       </AppText>
@@ -67,7 +55,7 @@ export function SymptomQuestion({
       </View>
       {isFirstQuestion ? (
         <>
-          <Button variant="outline" label={t('questions.nothing')} onPress={navigation.goBack} />
+          <Button variant="outline" label={t('questions.nothing')} onPress={leaveScreen} />
           <Button
             variant="plain"
             icon="camera-outline"

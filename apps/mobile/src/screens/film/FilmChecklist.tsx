@@ -1,21 +1,24 @@
 import { EXPOSURES } from '@plotling/contract';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
   Button,
   ChipGroup,
   DiscardDialog,
-  EmptyState,
   Field,
   LiveText,
+  Notice,
   Page,
   Skeleton,
 } from '../../components';
-import { spotImages } from '../../constants/art';
 import { ZoneField } from '../../components/plants/ZoneField';
+import { useDisclosure } from '../../hooks/useDisclosure';
 import { ChecklistItem } from './ChecklistItem';
+import type { NamingTarget } from './film-checklist';
 import { FilmProgress } from './FilmProgress';
+import { NamingSheet } from './NamingSheet';
+import { UnnamedFrames } from './UnnamedFrames';
 import { useChecklistForm } from './useChecklistForm';
 import type { FilmAnalysis } from './useFilmAnalysis';
 
@@ -23,6 +26,9 @@ export function FilmChecklist({ header, film }: { header: ReactNode; film: FilmA
   const { t } = useTranslation(['film', 'plants', 'scan', 'soil', 'common']);
   const form = useChecklistForm(film.frames);
   const { rows, checkedCount } = form;
+  const namingSheet = useDisclosure();
+  // Stays set while the sheet closes.
+  const [namingTarget, setNamingTarget] = useState<NamingTarget>();
   const isComplete = film.frames.every((frame) => frame.analysis);
   const exposureOptions = [
     { value: null, label: t('usualExposure') },
@@ -34,12 +40,17 @@ export function FilmChecklist({ header, film }: { header: ReactNode; film: FilmA
     { value: false, label: t('soil:planting.pot') },
   ];
 
+  function startNaming(target: NamingTarget) {
+    setNamingTarget(target);
+    namingSheet.open();
+  }
+
   function renderFooter() {
     if (film.isRunning) {
       const label = t('common:actions.cancel');
       return <Button variant="outline" label={label} onPress={film.cancelAnalysis} />;
     }
-    if (rows.every((row) => row.isInGarden) && checkedCount === 0) {
+    if (!form.hasAddableRows) {
       return <Button variant="outline" label={t('anotherVideo')} onPress={film.discardVideo} />;
     }
     return (
@@ -62,21 +73,23 @@ export function FilmChecklist({ header, film }: { header: ReactNode; film: FilmA
       )}
       {rows.map((row) => (
         <ChecklistItem
-          key={row.candidate.species}
+          key={row.key}
           row={row}
           planting={form.getPlanting(row)}
           isChecked={form.isChecked(row)}
           onToggle={() => form.toggleRow(row)}
+          onCorrect={() => startNaming(row)}
         />
       ))}
       {film.isRunning && <Skeleton rowCount={1} rowHeight={110} />}
       {isComplete && rows.length === 0 && (
-        <EmptyState
-          image={spotImages.magnifier}
+        <Notice
+          tone="care"
           title={t('noPlants.title')}
           message={t('noPlants.message')}
         />
       )}
+      {!film.isRunning && <UnnamedFrames frames={form.unnamedFrames} onSelect={startNaming} />}
       {!film.isRunning && rows.length > 0 && (
         <>
           <ZoneField control={form.control} />
@@ -102,6 +115,14 @@ export function FilmChecklist({ header, film }: { header: ReactNode; film: FilmA
             {t('scan:safetyNote')}
           </AppText>
         </>
+      )}
+      {namingTarget && (
+        <NamingSheet
+          photo={namingTarget.photo}
+          isVisible={namingSheet.isOpen}
+          onSelect={(choice) => form.setSpecies(namingTarget, choice)}
+          onClose={namingSheet.close}
+        />
       )}
       <DiscardDialog guard={form.guard} isSaving={form.isSaving} />
     </Page>

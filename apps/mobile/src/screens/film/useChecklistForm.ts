@@ -11,36 +11,44 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { showToast } from '../../utils/toasts';
-import { buildChecklist, type ChecklistRow, type FilmFrame } from './film-checklist';
+import { buildChecklist, listFramesWithoutDetection, type ChecklistRow, type Corrections, type FilmFrame, type NamingTarget, type SpeciesChoice } from './film-checklist';
 
 export function useChecklistForm(frames: FilmFrame[]) {
   const { t } = useTranslation('film');
   const navigation = useAppNavigation();
   const createPlants = useCreatePlantBatch();
-  const rows = buildChecklist(frames, usePlants().data ?? []);
+  const [corrections, setCorrections] = useState<Corrections>({});
+  const rows = buildChecklist(frames, usePlants().data ?? [], corrections);
+  const unnamedFrames = listFramesWithoutDetection(frames).filter(({ key }) => !corrections[key]);
 
   const { control, handleSubmit } = useSchemaForm(updatePlantSchema, { zone: '' });
   // Null gives each plant the usual exposure of its species.
   const [sharedExposure, setSharedExposure] = useState<Exposure | null>(null);
   const [sharedIsInGround, setSharedIsInGround] = useState<boolean | null>(null);
-  const [choicesBySpecies, setChoicesBySpecies] = useState<Record<string, boolean>>({});
+  const [choicesBySpecies, setChoicesBySpecies] = useState(new Map<string, boolean>());
 
-  function isChecked({ candidate, isInGarden }: ChecklistRow): boolean {
-    return choicesBySpecies[candidate.species] ?? !isInGarden;
+  function isChecked({ species, isUncertain, isInGarden }: ChecklistRow): boolean {
+    return choicesBySpecies.get(species) ?? (!isUncertain && !isInGarden);
   }
 
   function toggleRow(row: ChecklistRow) {
-    setChoicesBySpecies({ ...choicesBySpecies, [row.candidate.species]: !isChecked(row) });
+    setChoicesBySpecies(new Map(choicesBySpecies).set(row.species, !isChecked(row)));
   }
 
-  function getPlanting({ candidate: { careSheet } }: ChecklistRow) {
-    const exposure = sharedExposure ?? careSheet.usualExposure;
+  function setSpecies({ key }: NamingTarget, choice: SpeciesChoice) {
+    setCorrections({ ...corrections, [key]: choice });
+  }
+
+  function getPlanting(row: ChecklistRow) {
+    const careSheet = row.careSheet ?? undefined;
+    const exposure = sharedExposure ?? careSheet?.usualExposure ?? 'open';
     const isInGround = sharedIsInGround ?? getPlantingDefaults(careSheet, exposure).isInGround;
     return { exposure, isInGround: isInGround && exposure !== 'indoor' };
   }
 
   const checkedRows = rows.filter(isChecked);
-  const guard = useDiscardGuard(checkedRows.length > 0);
+  const hasAddableRows = checkedRows.length > 0 || rows.some((row) => !row.isInGarden);
+  const guard = useDiscardGuard(hasAddableRows);
 
   function showInventory(plants: Plant[]) {
     guard.allowLeaving();
@@ -50,7 +58,7 @@ export function useChecklistForm(frames: FilmFrame[]) {
 
   const submitForm = handleSubmit(({ zone }) => {
     const plants = checkedRows.map((row) => ({
-      speciesName: row.candidate.species,
+      speciesName: row.species,
       photoId: row.photo.id,
       ...getPlanting(row),
       // What is filmed is already growing, so it needs no first watering.
@@ -62,6 +70,8 @@ export function useChecklistForm(frames: FilmFrame[]) {
 
   return {
     rows,
+    unnamedFrames,
+    hasAddableRows,
     checkedCount: checkedRows.length,
     control,
     guard,
@@ -71,6 +81,7 @@ export function useChecklistForm(frames: FilmFrame[]) {
     isChecked,
     getPlanting,
     toggleRow,
+    setSpecies,
     setSharedExposure,
     setSharedIsInGround,
     submitForm,

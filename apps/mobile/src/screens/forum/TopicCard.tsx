@@ -1,17 +1,16 @@
 import type { ForumTopic } from '@plotling/contract';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, CachedPhoto, Card, Tag } from '../../components';
+import { AppText, Card } from '../../components';
 import { useDeleteTopic } from '../../hooks/queries/forum';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { Byline } from '../../components/community/Byline';
 import { HiddenNotice } from '../../components/community/HiddenNotice';
-import { getPhotoStyle } from '../../components/community/photo-style';
 import { styles } from '../../components/community/styles/Content.styles';
 import { ContentMenu } from '../../components/moderation/ContentMenu';
+import { TopicPhotos } from './TopicPhotos';
+import { TopicTag } from './TopicTag';
 
 export function TopicCard({ topic }: { topic: ForumTopic }) {
-  const { t } = useTranslation(['forum', 'community']);
   const navigation = useAppNavigation();
   const deleteTopic = useDeleteTopic(topic.id);
 
@@ -32,15 +31,9 @@ export function TopicCard({ topic }: { topic: ForumTopic }) {
         {topic.title}
       </AppText>
       <AppText selectable>{topic.body}</AppText>
-      {topic.photo && (
-        <CachedPhoto
-          photo={topic.photo}
-          label={t('community:photoBy', { name: topic.author.displayName })}
-          style={getPhotoStyle(topic.photo)}
-        />
-      )}
+      <TopicPhotos topic={topic} />
       <View style={styles.inline}>
-        <Tag label={t(`categories.${topic.category}`)} />
+        <TopicTag topic={topic} />
       </View>
     </Card>
   );

@@ -12,12 +12,14 @@ import { PhotoField } from '../../components/community/PhotoField';
 import { useOptionalPhoto } from '../../hooks/community/useOptionalPhoto';
 import { RulesSheet } from '../../components/moderation/RulesSheet';
 import { useRulesGate } from '../../hooks/moderation/useRulesGate';
+import { AskGardenersForm } from './AskGardenersScreen';
 import { useCategoryOptions } from './useCategoryOptions';
 
 type NewTopicProps = StaticScreenProps<{ category?: ForumCategory; question?: string }>;
 
 export function NewTopicScreen({ route }: NewTopicProps) {
   const { category = 'general', question } = route.params;
+  if (category === 'identification') return <AskGardenersForm initialPhotos={[]} />;
   return <TopicEditor initialCategory={category} question={question} />;
 }
 
@@ -42,7 +44,7 @@ interface TopicEditorProps {
 function TopicEditor({ topic, initialCategory, question = '' }: TopicEditorProps) {
   const { t } = useTranslation(['forum', 'community', 'common']);
   const navigation = useAppNavigation();
-  const categoryOptions = useCategoryOptions();
+  const categoryOptions = useCategoryOptions().filter(({ value }) => value !== 'identification');
   const saveTopic = useSaveTopic(topic?.id);
   const rulesGate = useRulesGate();
   const { photos, setPhotos, isPhotoChanged } = useOptionalPhoto(topic?.photo ?? null);
@@ -77,6 +79,7 @@ function TopicEditor({ topic, initialCategory, question = '' }: TopicEditorProps
     >
       <TextField control={control} name="title" label={t('topicTitle')} />
       <TextField multiline control={control} name="body" label={t('community:text')} />
+{initialCategory !== 'identification' && (<>
       <Field label={t('category')}>
         <ChipGroup
           label={t('category')}
@@ -86,6 +89,7 @@ function TopicEditor({ topic, initialCategory, question = '' }: TopicEditorProps
         />
       </Field>
       <PhotoField label={t('photo')} photos={photos} maxCount={1} onChange={setPhotos} />
+</>)}
       <RulesSheet gate={rulesGate} />
     </FormPage>
   );

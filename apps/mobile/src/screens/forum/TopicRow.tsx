@@ -1,12 +1,13 @@
 import type { ForumTopic } from '@plotling/contract';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, CachedPhoto, Card, Icon, Tag, Touchable } from '../../components';
+import { AppText, CachedPhoto, Card, Icon, Touchable } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRelativeTime } from '../../hooks/useRelativeTime';
 import { joinDetails } from '../../utils/details';
 import { HiddenNotice } from '../../components/community/HiddenNotice';
 import { styles } from '../../components/community/styles/Content.styles';
+import { TopicTag } from './TopicTag';
 
 export function TopicRow({ topic }: { topic: ForumTopic }) {
   const { t } = useTranslation(['forum', 'community', 'moderation']);
@@ -45,7 +46,7 @@ export function TopicRow({ topic }: { topic: ForumTopic }) {
         </View>
         {topic.hidden && <HiddenNotice />}
         <View style={styles.footer}>
-          <Tag label={t(`categories.${topic.category}`)} />
+          <TopicTag topic={topic} />
           <View style={styles.inline}>
             <Icon name="chatbubbles-outline" size={18} color="primary" />
             <AppText variant="captionStrong" color="primary">

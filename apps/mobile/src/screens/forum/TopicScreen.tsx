@@ -10,6 +10,7 @@ import { CommunityComposer } from '../../components/community/CommunityComposer'
 import { EmptyThread } from '../../components/community/EmptyThread';
 import { MessageCard } from '../../components/community/MessageCard';
 import { SectionHeading } from '../../components/community/SectionHeading';
+import { SuggestionSection } from './SuggestionSection';
 import { TopicCard } from './TopicCard';
 import { AnchoredList } from '../../components/community/AnchoredList';
 
@@ -50,6 +51,7 @@ export function TopicScreen({ route }: StaticScreenProps<{ topicId: string; repl
             header={
               <>
                 <TopicCard topic={topic} />
+{topic.category === 'identification' && <SuggestionSection topic={topic} />}
                 <SectionHeading>{t('replyCount', { count: topic.replyCount })}</SectionHeading>
               </>
             }
@@ -61,6 +63,7 @@ export function TopicScreen({ route }: StaticScreenProps<{ topicId: string; repl
 }
 
 function ReplyCard({ reply }: { reply: ForumReply }) {
+  const { t } = useTranslation('forum');
   const deleteReply = useDeleteReply(reply.id);
-  return <MessageCard type="reply" message={reply} text={reply.body} deletion={deleteReply} />;
+  return <MessageCard type="reply" message={reply} text={reply.speciesName ? t('suggestions.reply', { name: reply.body }) : reply.body} isEditable={!reply.speciesName} deletion={deleteReply} />;
 }

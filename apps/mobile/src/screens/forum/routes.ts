@@ -1,3 +1,4 @@
+import { AskGardenersScreen } from './AskGardenersScreen';
 import { EditTopicScreen, NewTopicScreen } from './TopicEditor';
 import { TopicScreen } from './TopicScreen';
 
@@ -5,4 +6,5 @@ export const forumRoutes = {
   Topic: TopicScreen,
   NewTopic: NewTopicScreen,
   EditTopic: EditTopicScreen,
+  AskGardeners: AskGardenersScreen,
 };

@@ -3,7 +3,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Header, Page } from '../../components';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { SpeciesSearch } from './SpeciesSearch';
+import { SpeciesSearch } from '../../components/plants/SpeciesSearch';
 
 type Props = StaticScreenProps<{ photo: Photo } | undefined>;
 

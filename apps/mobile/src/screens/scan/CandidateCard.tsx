@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Icon, Tag, Touchable } from '../../components';
 import { CareSummary } from '../../components/care-sheet/CareSummary';
+import { GenusNotice } from '../../components/care-sheet/GenusNotice';
 import { LookalikeNotice } from '../../components/care-sheet/LookalikeNotice';
 import { SpeciesHeading } from '../../components/care-sheet/SpeciesHeading';
 import { ToxicityGrid } from '../../components/care-sheet/ToxicityGrid';
@@ -18,7 +19,8 @@ interface CandidateCardProps {
 export function CandidateCard({ candidate, isSelected, onSelect }: CandidateCardProps) {
   const { t } = useTranslation('scan');
   const getConfidenceLabel = useConfidenceLabel();
-  const { careSheet, confidence, isUncertain } = candidate;
+  const { species, confidence, isUncertain } = candidate;
+  const careSheet = candidate.careSheet ?? undefined;
 
   return (
     <Touchable
@@ -42,11 +44,12 @@ export function CandidateCard({ candidate, isSelected, onSelect }: CandidateCard
       </View>
       <SpeciesHeading
         appearance={careSheet}
-        commonName={careSheet.commonName}
-        speciesName={careSheet.speciesName}
+        commonName={careSheet?.commonName ?? species}
+        speciesName={species}
       />
       <LookalikeNotice species={careSheet} />
-      {isSelected && <CareSummary species={careSheet} />}
+      {isSelected && <GenusNotice species={careSheet} />}
+      {isSelected && careSheet && <CareSummary species={careSheet} />}
       <ToxicityGrid species={careSheet} />
     </Touchable>
   );

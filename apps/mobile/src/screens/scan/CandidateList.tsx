@@ -9,7 +9,7 @@ import { styles } from './styles/CandidateList.styles';
 
 interface CandidateListProps {
   candidates: Candidate[];
-  selectedCandidate: Candidate;
+  selectedCandidate?: Candidate;
   onSelect(candidate: Candidate): void;
 }
 
@@ -17,7 +17,7 @@ export function CandidateList({ candidates, selectedCandidate, onSelect }: Candi
   const { t } = useTranslation('scan');
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleCandidates = candidates.filter(
-    (candidate) => isExpanded || candidate === selectedCandidate || !isUnlikely(candidate),
+    (candidate, rank) => isExpanded || rank === 0 || !isUnlikely(candidate),
   );
 
   return (

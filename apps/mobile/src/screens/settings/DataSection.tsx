@@ -1,6 +1,7 @@
 import type { User } from '@plotling/contract';
 import { useTranslation } from 'react-i18next';
 import { Dialog, LinkRow, RowGroup } from '../../components';
+import { PhotoTrainingSwitch } from '../../components/settings/PhotoTrainingSwitch';
 import { useDeleteAccount, useShareExport } from '../../hooks/queries/account';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { StorageUsageRow } from './StorageUsageRow';
@@ -14,6 +15,7 @@ export function DataSection({ user }: { user: User }) {
   return (
     <RowGroup icon="archive-outline" title={t('title')} hint={t('export.hint')}>
       <StorageUsageRow />
+      <PhotoTrainingSwitch user={user} />
       <LinkRow
         icon="share-outline"
         label={t('export.action')}

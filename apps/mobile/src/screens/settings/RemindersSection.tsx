@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import { LinkRow, OptionRow, RowGroup, SwitchRow } from '../../components';
 import { useNotificationPermission } from '../../hooks/queries/reminders';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useUserPreferences } from './useUserPreferences';
+import { useUserPreferences } from '../../hooks/useUserPreferences';
 
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 

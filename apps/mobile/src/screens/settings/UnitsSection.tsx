@@ -3,7 +3,7 @@ import { useCalendars } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
 import { OptionRow, RowGroup } from '../../components';
 import { useOwnGarden } from '../../hooks/queries/gardens';
-import { useUserPreferences } from './useUserPreferences';
+import { useUserPreferences } from '../../hooks/useUserPreferences';
 
 export function UnitsSection({ user }: { user: User }) {
   const { t } = useTranslation('settings');

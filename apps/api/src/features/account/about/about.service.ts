@@ -7,6 +7,7 @@ const PRIVACY_SECTIONS = [
   'stored',
   'legalBases',
   'photos',
+  'training',
   'visibility',
   'services',
   'retention',

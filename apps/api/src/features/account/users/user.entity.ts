@@ -46,6 +46,9 @@ export class UserEntity {
   @Column('boolean', { default: false })
   hasAcceptedRules!: boolean;
 
+  @Column('boolean', { default: false })
+  allowsPhotoTraining!: boolean;
+
   @TimestampColumn()
   createdAt!: Date;
 

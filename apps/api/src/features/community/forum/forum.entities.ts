@@ -1,5 +1,5 @@
 import type { ForumCategory } from '@plotling/contract';
-import { Column, Entity, ForeignKey, Index } from 'typeorm';
+import { Column, Entity, ForeignKey, Index, PrimaryColumn } from 'typeorm';
 import { TimestampColumn } from '../../../database/columns';
 import { ContentColumns } from '../../../database/content-columns';
 import { PhotoReference } from '../../account/media/photo.entity';
@@ -38,11 +38,31 @@ export class ForumTopicEntity extends ContentColumns {
 
   @TimestampColumn()
   lastActiveAt!: Date;
+
+  @Column('text', { nullable: true })
+  acceptedSpeciesName!: string | null;
+}
+
+/** The photos of an identification topic after its first. */
+@Entity('forum_topic_photos')
+export class ForumTopicPhotoEntity {
+  @PrimaryColumn('uuid')
+  @ForeignKey('forum_topics', { onDelete: 'CASCADE' })
+  topicId!: string;
+
+  @PrimaryColumn('smallint')
+  position!: number;
+
+  @Column('uuid')
+  @PhotoReference()
+  @Index()
+  photoId!: string;
 }
 
 @Entity('forum_replies')
 @Index(['topicId', 'createdAt', 'id'])
 @Index(['createdAt'])
+@Index(['topicId', 'authorId'], { unique: true, where: '"speciesName" IS NOT NULL' })
 export class ForumReplyEntity extends ContentColumns {
   @Column('uuid')
   @ForeignKey('forum_topics', { onDelete: 'CASCADE' })
@@ -55,6 +75,10 @@ export class ForumReplyEntity extends ContentColumns {
 
   @Column('text')
   body!: string;
+
+  /** Makes the reply a species suggestion: a care sheet's key, or free text that equals `body`. */
+  @Column('text', { nullable: true })
+  speciesName!: string | null;
 
   @Column('tsvector', { default: '', select: false })
   @Index({ type: 'gin' })

@@ -12,7 +12,7 @@ import { findAnchoredPage, findWithComputed } from '../../../database/entity-pag
 import { toSearchVector } from '../../../database/text-search';
 import { runInUserTransaction } from '../../../database/transaction';
 import { publishEvent } from '../../../events/publish-event';
-import { createNotFoundError } from '../../../lib/api-error';
+import { ApiError, createNotFoundError } from '../../../lib/api-error';
 import { canSeeContent, selectAuthor } from '../../access/access.conditions';
 import { lockVisible } from '../../access/access.queries';
 import { assertVisible } from '../../access/access.service';
@@ -58,27 +58,35 @@ export function createReply(
   { topicId, body }: ReplyInput & { topicId: string },
 ): Promise<ForumReply> {
   return runContentCreation(context, actor, async (transaction, author) => {
-    const { database, clock } = transaction;
-    const isRetry = await database.existsBy(ForumReplyEntity, { id });
+    const isRetry = await transaction.database.existsBy(ForumReplyEntity, { id });
     if (isRetry) return getOwnReply(transaction, actor, id);
 
-    const topic = await lockVisible<ForumTopicEntity>(transaction, actor, {
-      type: 'topic',
-      id: topicId,
-    });
-    const reply = {
-      ...(await screenBody(transaction, author, { id, topicId, body })),
-      id,
-      topicId: topic.id,
-      authorId: actor.userId,
-      createdAt: clock.now(),
-      editedAt: null,
-    };
-    await database.insert(ForumReplyEntity, reply);
-    await awardBadges(transaction, actor.userId, ['answeredTopicCount']);
-    await propagateReplyChange(transaction, reply, 'created');
+    const topic = await lockVisibleTopic(transaction, actor, topicId);
+    await insertReply(transaction, author, { id, topicId: topic.id, body, speciesName: null });
     return getOwnReply(transaction, actor, id);
   });
+}
+
+export function lockVisibleTopic(transaction: AppContext, actor: Actor, id: string) {
+  return lockVisible<ForumTopicEntity>(transaction, actor, { type: 'topic', id });
+}
+
+/** The caller holds the lock of `lockVisibleTopic`. */
+export async function insertReply(
+  transaction: AppContext,
+  author: UserEntity,
+  fields: Pick<ForumReplyEntity, 'id' | 'topicId' | 'body' | 'speciesName'>,
+): Promise<void> {
+  const reply = {
+    ...fields,
+    ...(await screenBody(transaction, author, fields)),
+    authorId: author.id,
+    createdAt: transaction.clock.now(),
+    editedAt: null,
+  };
+  await transaction.database.insert(ForumReplyEntity, reply);
+  await awardBadges(transaction, author.id, ['answeredTopicCount']);
+  await propagateReplyChange(transaction, reply, 'created');
 }
 
 export function updateReply(
@@ -90,6 +98,9 @@ export function updateReply(
   return runCommunityWrite(context, actor, async (transaction, author) => {
     const reply = await lockVisible<ForumReplyEntity>(transaction, actor, { type: 'reply', id });
     if (reply.authorId !== actor.userId) throw createNotFoundError('reply', id);
+    if (reply.speciesName) {
+      throw new ApiError('forbidden', 'change a suggestion with PUT /forum/:id/own-suggestion');
+    }
     if (body !== reply.body) {
       const changes = await screenBody(transaction, author, { ...reply, body });
       await transaction.database.save(ForumReplyEntity, {
@@ -114,9 +125,13 @@ export function deleteReply(context: AppContext, actor: Actor, id: string): Prom
       authorId: actor.userId,
     });
     if (!reply) throw createNotFoundError('reply', id);
-    await transaction.database.delete(ForumReplyEntity, { id });
-    await propagateReplyChange(transaction, reply, 'removed');
+    await removeReply(transaction, reply);
   });
+}
+
+export async function removeReply(transaction: AppContext, reply: ForumReplyEntity): Promise<void> {
+  await transaction.database.delete(ForumReplyEntity, { id: reply.id });
+  await propagateReplyChange(transaction, reply, 'removed');
 }
 
 export async function propagateReplyChange(
@@ -186,7 +201,7 @@ function createReplyBuilder({ database }: AppContext, actor: Actor) {
     .setParameter('viewerId', actor.userId);
 }
 
-async function getOwnReply(context: AppContext, actor: Actor, id: string): Promise<ForumReply> {
+export async function getOwnReply(context: AppContext, actor: Actor, id: string): Promise<ForumReply> {
   const builder = createReplyBuilder(context, actor).where({ id, authorId: actor.userId });
   const [row] = await findWithComputed(builder, COMPUTED_COLUMNS);
   if (!row) throw createNotFoundError('reply', id);

@@ -15,19 +15,30 @@ import {
 } from '../../account/media/photo-selection';
 import type { ForumTopicEntity } from './forum.entities';
 
-interface TopicRow extends Omit<ForumTopicEntity, 'searchVector' | 'photoId'> {
+interface TopicRow extends Omit<ForumTopicEntity, 'searchVector' | 'photoId' | 'acceptedSpeciesName'> {
   author: Author;
   photo: SelectedPhoto | null;
+  extraPhotos: SelectedPhoto[] | null;
+  isIdentified: boolean;
   matchingReply?: { id: string; body: string } | null;
 }
 
 /** A search lists the topics of this many matching replies, newest first. */
 const MATCHING_REPLY_LIMIT = 500;
 
+const EXTRA_PHOTOS = 'forum_topic_photos WHERE "topicId" = forum_topics.id ORDER BY position';
+
+/** An SQL array for a row of `forum_topics`. It holds NULL if the topic has no photo. */
+export const TOPIC_PHOTO_IDS = `(ARRAY[forum_topics."photoId"]
+  || ARRAY(SELECT "photoId" FROM ${EXTRA_PHOTOS}))`;
+
 const TOPIC_COLUMNS = `
     id, "authorId", category, title, body, hidden, "createdAt", "editedAt", "lastActiveAt",
     ${selectReplyCount('$1')} AS "replyCount",
-    ${selectAuthor('$1', '"authorId"')} AS author, ${selectPhoto('"photoId"')} AS photo`;
+    ${selectAuthor('$1', '"authorId"')} AS author, ${selectPhoto('"photoId"')} AS photo,
+    "acceptedSpeciesName" IS NOT NULL AS "isIdentified",
+    CASE WHEN category = 'identification'
+      THEN ARRAY(SELECT ${selectPhoto('"photoId"')} FROM ${EXTRA_PHOTOS}) END AS "extraPhotos"`;
 const VISIBLE_TOPICS = `forum_topics WHERE ${canSeeContent('$1', 'forum_topics')}`;
 const SELECT_VISIBLE_TOPICS = `SELECT ${TOPIC_COLUMNS} FROM ${VISIBLE_TOPICS}`;
 
@@ -83,6 +94,7 @@ function toTopic(context: AppContext, row: TopicRow): ForumTopic {
   return {
     ...formatTimestamps(row),
     photo: row.photo && signSelectedPhoto(context, row.photo),
+    extraPhotos: (row.extraPhotos ?? []).map((photo) => signSelectedPhoto(context, photo)),
     lastActiveAt: row.lastActiveAt.toISOString(),
     matchingReply: reply ? { id: reply.id, excerpt: createExcerpt(reply.body) } : undefined,
   };

@@ -3,6 +3,7 @@ import type { AppContext } from '../../../context';
 import type { RecordType } from '../../access/access-policies';
 import { propagateCommentChange } from '../comments/comment.service';
 import { propagateReplyChange } from '../forum/reply.service';
+import { TOPIC_PHOTO_IDS } from '../forum/topic.queries';
 import { publishTopicChange } from '../forum/topic.service';
 import type { GardenEntity } from '../../garden/gardens/garden.entity';
 import { propagateGardenChange, publishAccessChange } from '../garden-pages/garden.events';
@@ -80,7 +81,7 @@ export const REPORT_TARGETS: Record<CreateReportInput['targetType'], TargetDefin
       authorId: 'forum_topics."authorId"',
       title: 'forum_topics.title',
       text: 'forum_topics.body',
-      photoIds: 'ARRAY[forum_topics."photoId"]',
+      photoIds: TOPIC_PHOTO_IDS,
     },
     propagateChange: publishTopicChange,
   },

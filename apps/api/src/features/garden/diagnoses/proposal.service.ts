@@ -9,10 +9,10 @@ import {
 import { listHostProblems } from '@plotling/data';
 import type { ProblemPrediction } from '../../../adapters/recognizer/recognizer';
 import type { Actor, AppContext } from '../../../context';
-import { getPriorWeight } from '../../knowledge/problems/likely-causes.rules';
 import { analyzePhoto } from '../identification/analysis.service';
 import { getLivingPlantEntity } from '../plants/plant-health.service';
 import { findCareSheet } from '../../knowledge/species/species-catalog';
+import { listEvidence, rankPhotoCauses } from './cause-ranking.rules';
 import { getDiagnosis } from './diagnosis-list.service';
 import { getPlantSituation } from './plant-situation.service';
 import { assessCheckPhoto, estimateSeverity } from './diagnosis.rules';
@@ -37,20 +37,16 @@ export async function proposeDiagnosis(
   actor: Actor,
   input: DiagnoseInput,
 ): Promise<DiagnosisProposal> {
-  const { plant, hostProblems, prediction } = await predictPlantProblem(context, actor, input);
+  const { plant, prediction } = await predictPlantProblem(context, actor, input);
   const situation = await getPlantSituation(context, plant);
 
-  const candidates = hostProblems
-    .toSorted(
-      (first, second) => getPriorWeight(second, situation) - getPriorWeight(first, situation),
-    )
-    .map((problem) => ({
-      ...localizeProblem(problem, actor.language),
-      confidence: prediction.problems.find(({ code }) => code === problem.code)?.confidence ?? null,
-      severity: estimateSeverity(problem.threat, prediction.affectedFraction),
-      followUpOn: addDays(situation.today, problem.followUpDays),
-    }))
-    .toSorted((first, second) => (second.confidence ?? 0) - (first.confidence ?? 0));
+  const candidates = rankPhotoCauses(prediction, situation).map((problem) => ({
+    ...localizeProblem(problem, actor.language),
+    confidence: prediction.problems.find(({ code }) => code === problem.code)?.confidence ?? null,
+    evidence: listEvidence(problem, prediction, situation),
+    severity: estimateSeverity(problem.threat, prediction.affectedFraction),
+    followUpOn: addDays(situation.today, problem.followUpDays),
+  }));
 
   return {
     ...summarizePrediction(prediction, candidates),
@@ -77,10 +73,9 @@ export async function proposeCheck(
 async function predictPlantProblem(context: AppContext, actor: Actor, input: DiagnoseInput) {
   const plant = await getLivingPlantEntity(context, actor, input.plantId);
   const sheet = findCareSheet(plant.speciesName);
-  const hostProblems = listHostProblems(sheet);
   const query = {
     species: sheet?.speciesName ?? null,
-    problemCodes: hostProblems.map((problem) => problem.code),
+    problemCodes: listHostProblems(sheet).map((problem) => problem.code),
   };
   const prediction = await analyzePhoto(
     context,
@@ -88,7 +83,7 @@ async function predictPlantProblem(context: AppContext, actor: Actor, input: Dia
     input.photoId,
     (recognizer, image, signal) => recognizer.predictProblem(image, query, signal),
   );
-  return { plant, hostProblems, prediction };
+  return { plant, prediction };
 }
 
 function summarizePrediction(prediction: ProblemPrediction, candidates: ProblemCandidate[]) {
@@ -97,5 +92,5 @@ function summarizePrediction(prediction: ProblemPrediction, candidates: ProblemC
     const confidence = prediction.healthyConfidence;
     return { ...NO_PROBLEM, confidence, severity: RESOLVED_SEVERITY } as const;
   }
-  return candidates.find((candidate) => candidate.confidence !== null) ?? NO_PROBLEM;
+  return candidates[0] ?? NO_PROBLEM;
 }

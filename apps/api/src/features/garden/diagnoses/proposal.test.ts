@@ -71,6 +71,47 @@ test('the symptom questions reach every problem of the species', async () => {
   );
 });
 
+describe('the likeliest cause', () => {
+  async function findBestCause(prediction, speciesName) {
+    const { requestProposal } = await prepareAnalysis(prediction, speciesName);
+    return (await requestProposal()).candidates[0];
+  }
+
+  test("is the species' commonest problem when the photo tells nothing", async () => {
+    const cause = await findBestCause({ outcome: 'uncertain', problems: [] }, 'Rosa');
+
+    expect(cause).toMatchObject({ problemCode: 'black-spot', evidence: ['species'] });
+  });
+
+  test("follows an uncertain photo's likelihood ratios", async () => {
+    const likelihoodRatios = { 'powdery-mildew': 25, 'black-spot': 0.1 };
+
+    const cause = await findBestCause({ outcome: 'uncertain', likelihoodRatios }, 'Rosa');
+
+    expect(cause.problemCode).toBe('powdery-mildew');
+    expect(cause.evidence).toContain('photo');
+  });
+
+  test('is a rare problem if the photo is certain of it', async () => {
+    const cause = await findBestCause({ problems: [{ code: 'mosaic-virus', confidence: 0.9 }] });
+
+    expect(cause.problemCode).toBe('mosaic-virus');
+  });
+
+  test('follows the watering history', async () => {
+    const { gardener, photoId } = await prepareAnalysis({ outcome: 'uncertain', problems: [] });
+    const { id: plantId } = await addPlant(gardener, {
+      speciesName: 'Spathiphyllum',
+      exposure: 'indoor',
+      lastWateredOn: gardener.getDate(-40),
+    });
+
+    const { candidates } = await gardener.post('/diagnose', { plantId, photoId });
+
+    expect(candidates[0].evidence).toContain('watering');
+  });
+});
+
 test('a mottled Monstera gets curable causes before mosaic virus', async () => {
   const uncertain = { outcome: 'uncertain', problems: [] };
   const { gardener, plantId, requestProposal } = await prepareAnalysis(

@@ -1,4 +1,4 @@
-import { frameAnalysisSchema, identificationSchema, identifySchema } from '@plotling/contract';
+import { createIdentificationSchema, frameAnalysisSchema, identificationSchema, identifySchema } from '@plotling/contract';
 import { addCloseSignal } from '../../../http/close-signal';
 import { createRecordId } from '../../../http/record-id';
 import type { RouteModule } from '../../../http/route-module';
@@ -8,13 +8,13 @@ import { createIdentification } from './identification.service';
 export const registerIdentificationRoutes: RouteModule = (router, context) => {
   router.post(
     '/identify',
-    { schema: { body: identifySchema, response: { 200: identificationSchema } } },
+    { schema: { body: createIdentificationSchema, response: { 200: identificationSchema } } },
     (request, reply) =>
       createIdentification(
         addCloseSignal(context, reply),
         request.actor,
         createRecordId(request),
-        request.body.photoId,
+        request.body,
       ),
   );
 

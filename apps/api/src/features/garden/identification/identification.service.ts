@@ -2,6 +2,7 @@ import {
   MIN_CERTAIN_CONFIDENCE,
   type Candidate,
   type CareSheet,
+  type CreateIdentificationInput,
   type Identification,
   type Language,
   type Species,
@@ -9,6 +10,7 @@ import {
 import type { SpeciesScore } from '../../../adapters/recognizer/recognizer';
 import type { Actor, AppContext } from '../../../context';
 import { getTranslator } from '../../../lib/translate';
+import { readOwnPhoto } from '../../account/media/photo.service';
 import {
   findCareSheet,
   localizeCareSheet,
@@ -23,14 +25,18 @@ export async function createIdentification(
   context: AppContext,
   actor: Actor,
   id: string,
-  photoId: string,
+  { photoId, extraPhotoIds = [] }: CreateIdentificationInput,
 ): Promise<Identification> {
-  const prediction = await analyzePhoto(context, actor, photoId, (recognizer, image, signal) =>
-    recognizer.predictSpecies([image], signal),
-  );
+  const prediction = await analyzePhoto(context, actor, photoId, async (recognizer, image, signal) => {
+    const extraImages = await Promise.all(
+      extraPhotoIds.map((extraPhotoId) => readOwnPhoto(context, actor, extraPhotoId)),
+    );
+    return recognizer.predictSpecies([image, ...extraImages], signal);
+  });
   const locale = await getSpeciesLocale(context, actor);
   const candidates = prediction.candidates.map((score) => toCandidate(score, locale));
-  const careText = candidates[0] ? buildCareText(candidates[0].careSheet, actor.language) : '';
+  const bestSheet = candidates[0]?.careSheet;
+  const careText = bestSheet ? buildCareText(bestSheet, actor.language) : '';
 
   const identification: IdentificationEntity = {
     id,
@@ -48,14 +54,17 @@ export function toCandidate(
   { species, confidence }: SpeciesScore,
   locale: SpeciesLocale,
 ): Candidate {
-  const sheet = findCareSheet(species);
-  if (!sheet) throw new Error(`recognized species "${species}" has no care sheet`);
   return {
     species,
     confidence,
     isUncertain: confidence < MIN_CERTAIN_CONFIDENCE,
-    careSheet: toPhotoSpecies(sheet, locale),
+    careSheet: findPhotoSpecies(species, locale),
   };
+}
+
+export function findPhotoSpecies(speciesName: string, locale: SpeciesLocale): Species | null {
+  const sheet = findCareSheet(speciesName);
+  return sheet ? toPhotoSpecies(sheet, locale) : null;
 }
 
 /** A photo may show a poisonous plant that only looks like this one, so no level is `safe`. */

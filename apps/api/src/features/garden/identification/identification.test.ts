@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, test, vi } from 'vitest';
+import { uploadTinyPhotos } from '../../../../../../test/support/photo-fixtures';
 import { startSuiteServer } from '../../../../../../test/support/suite-server';
 import { createSolidJpeg } from '../../../../../../test/support/test-images';
 
@@ -57,6 +58,30 @@ test('a scan names the toxic parts, but no edible part', async () => {
 
   expect(careSheet.toxicParts).toContain('leaves');
   expect(careSheet.ediblePart).toBeUndefined();
+});
+
+test('a scan sends all of its photos to the recognizer', async () => {
+  const predictSpecies = vi.spyOn(server.recognizer, 'predictSpecies');
+  const { gardener, photoId } = await prepareScan();
+
+  await gardener.post('/identify', { photoId, extraPhotoIds: await uploadTinyPhotos(gardener, 2) });
+
+  expect(predictSpecies.mock.lastCall[0]).toHaveLength(3);
+});
+
+test("another user's extra photo is not found", async () => {
+  const { gardener, photoId } = await prepareScan();
+  const input = { photoId, extraPhotoIds: [(await prepareScan()).photoId] };
+
+  await expect(gardener.post('/identify', input)).rejects.toMatchObject({ status: 404 });
+});
+
+test('a species without a care sheet is still a candidate', async () => {
+  scriptCandidates([{ species: 'Welwitschia mirabilis', confidence: 0.9 }]);
+
+  const { candidates } = await (await prepareScan()).requestScan();
+
+  expect(candidates).toMatchObject([{ species: 'Welwitschia mirabilis', careSheet: null }]);
 });
 
 test('a non-plant has no candidates and no care text', async () => {

@@ -57,6 +57,10 @@ export const USER_TABLES: UserTable[] = [
   },
   { name: 'follows', condition: '"followerId" = $1' },
   { name: 'forum_replies', condition: '"authorId" = $1' },
+  {
+    name: 'forum_topic_photos',
+    condition: '"topicId" IN (SELECT id FROM forum_topics WHERE "authorId" = $1)',
+  },
   { name: 'forum_topics', condition: '"authorId" = $1', omittedColumns: ['searchVector'] },
   { name: 'gardens', condition: '"ownerId" = $1', omittedColumns: ['searchVector'] },
   {

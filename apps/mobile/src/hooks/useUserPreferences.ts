@@ -1,5 +1,5 @@
 import type { User } from '@plotling/contract';
-import { useUpdateUser } from '../../hooks/queries/user';
+import { useUpdateUser } from './queries/user';
 
 /** `preferences` shows a change while it is being saved, and reverts if saving fails. */
 export function useUserPreferences(user: User) {

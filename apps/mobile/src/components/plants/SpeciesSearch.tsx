@@ -1,5 +1,5 @@
 import type { Species, SpeciesMatch } from '@plotling/contract';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -9,7 +9,7 @@ import {
   QueryView,
   SearchField,
   Sprite,
-} from '../../components';
+} from '..';
 import { spotImages } from '../../constants/art';
 import { useSpeciesSearch, useSpeciesSelection } from '../../hooks/queries/species';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
@@ -17,13 +17,15 @@ import { styles } from './styles/SpeciesSearch.styles';
 import { formatCultivarName } from '../../utils/cultivar-name';
 
 interface SpeciesSearchProps {
+  /** Shown until a name is typed. The keyboard then starts closed, so that it covers nothing. */
+  placeholder?: ReactNode;
   /** Returns the title of the row that selects `typedName` without a care sheet. */
   formatFreeText(typedName: string): string;
   /** `species` is undefined when `speciesName` is free text. */
   onSelect(speciesName: string, species?: Species, variety?: string): void;
 }
 
-export function SpeciesSearch(props: SpeciesSearchProps) {
+export function SpeciesSearch({ placeholder, ...props }: SpeciesSearchProps) {
   const { t } = useTranslation('plants');
   const [typedText, setTypedText] = useState('');
   const typedName = typedText.trim();
@@ -32,17 +34,17 @@ export function SpeciesSearch(props: SpeciesSearchProps) {
   return (
     <>
       <SearchField
-        autoFocus
+        autoFocus={!placeholder}
         label={t('speciesSearch.label')}
         value={typedText}
         onChange={setTypedText}
       />
       {typedName === '' || searchText === '' ? (
-        <EmptyState
+        (placeholder ?? <EmptyState
           image={spotImages.magnifier}
           title={t('speciesSearch.title')}
           message={t('speciesSearch.message')}
-        />
+        />)
       ) : (
         <SpeciesResults {...props} searchText={searchText} />
       )}
