@@ -1,19 +1,24 @@
-import { rm } from 'node:fs/promises';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import {
   getModelFiles,
   getOperatorDirectories,
 } from '../../apps/api/src/adapters/recognizer/model-files';
+import { parseSettings } from '../../apps/api/src/settings';
 import { printMeasurements } from '../eval/report';
 import { readLabeledPhotos } from '../photo-labels';
 import { getWeightsDirectory } from '../weights/download-weights';
+import { exportConfirmedPhotos } from './export-confirmed-photos';
 import { replaceHeads, writeHeads } from './head-files';
 import { learnConfirmedPhotos } from './learn-confirmed-photos';
 import { LICENSED_SOURCES } from './sources';
 import { trainBaseHeads } from './train-base-heads';
 
 const USAGE = `Usage: npm run model:train -- [--confirmed DIR]
-         [--public DIR [--licensed] [--cache DIR] [--output DIR]]`;
+         [--public DIR [--licensed] [--cache DIR] [--output DIR]]
+Without options, it learns from the confirmed photos in the server's database.`;
 
 const { values: options } = parseArgs({
   options: {
@@ -62,14 +67,25 @@ async function extendHeads(photoDirectory: string): Promise<void> {
   );
 }
 
+async function extendHeadsFromDatabase(): Promise<void> {
+  const photoDirectory = await mkdtemp(join(tmpdir(), 'plotling-training-'));
+  try {
+    await exportConfirmedPhotos(parseSettings(process.env), photoDirectory);
+    await extendHeads(photoDirectory);
+  } finally {
+    await rm(photoDirectory, { recursive: true });
+  }
+}
+
 const hasPublicOption = options.licensed || options.cache || options.output;
-if (!options.public && (hasPublicOption || !options.confirmed)) {
+if (!options.public && hasPublicOption) {
   console.error(USAGE);
   process.exit(2);
 }
 try {
   if (options.public) await trainFromScratch(options.public);
   if (options.confirmed) await extendHeads(options.confirmed);
+  if (!options.public && !options.confirmed) await extendHeadsFromDatabase();
 } catch (error) {
   console.error((error as Error).message);
   process.exitCode = 1;

@@ -1,6 +1,13 @@
 import { createSignInFlow, readEmailCode } from '../../dev/server/sign-in-client';
 import { askAssistant } from '../support/assistant-fixtures';
-import { addComment, addPost, addReply, addReports, addTopic, suggestSpecies } from '../support/community-fixtures';
+import {
+  addComment,
+  addPost,
+  addReply,
+  addReports,
+  addTopic,
+  suggestSpecies,
+} from '../support/community-fixtures';
 import { addDiagnosis, addRecoveryCheck, uploadTestPhoto } from '../support/diagnosis-fixtures';
 import { addPlant, listOpenWaterings } from '../support/garden-fixtures';
 import { addHolidayLink, submitRoundForm } from '../support/holiday-fixtures';
@@ -24,7 +31,12 @@ export async function addOwnRecords(server: TestServer, user: TestGardener, text
   return {
     gardenId: user.garden.id,
     post: await addPost(user, { kind: 'bloom', text, photoIds: [photoId] }),
-    topic: await addTopic(user, { title: text, category: 'identification', photoId, extraPhotoIds: [diagnosis.photoId] }),
+    topic: await addTopic(user, {
+      title: text,
+      category: 'identification',
+      photoId,
+      extraPhotoIds: [diagnosis.photoId],
+    }),
     listing: await addListing(user, { title: text, photoId }),
   };
 }

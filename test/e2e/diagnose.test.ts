@@ -11,7 +11,10 @@ const jpeg = await createSolidJpeg();
 test('acceptance check 4: severity 4, then a check at 1, resolves with 2 chart points', async () => {
   vi.spyOn(server.recognizer, 'predictProblem').mockResolvedValue(createProblemPrediction());
   const gardener = await server.createGardener();
-  await addPlant(gardener, { speciesName: 'Solanum lycopersicum', lastWateredOn: gardener.getDate() });
+  await addPlant(gardener, {
+    speciesName: 'Solanum lycopersicum',
+    lastWateredOn: gardener.getDate(),
+  });
   const page = await openApp(gardener);
   await pressButton(page, 'Diagnose');
   await findText(page, 'Which plant looks unwell?').waitFor();

@@ -1,11 +1,6 @@
 import { expect, test } from 'vitest';
 import { createSolidJpeg } from '../support/test-images';
-import {
-  choosePhoto,
-  findText,
-  openTab,
-  pressButton,
-} from './support/actions';
+import { choosePhoto, findText, openTab, pressButton } from './support/actions';
 import { startAppSuite } from './support/app-suite';
 
 const { server, openApp } = await startAppSuite();

@@ -1,9 +1,10 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, afterEach, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { readLabeledPhotos } from '../../ai/photo-labels';
 import { loadRecognizer } from '../../ai/real-recognizer';
+import { exportConfirmedPhotos } from '../../ai/training/export-confirmed-photos';
 import { writeHeads } from '../../ai/training/head-files';
 import { learnConfirmedPhotos } from '../../ai/training/learn-confirmed-photos';
 import { trainBaseHeads } from '../../ai/training/train-base-heads';
@@ -16,6 +17,12 @@ import {
   loadSpeciesClassifier,
   readClassifierDescription,
 } from '../../apps/api/src/adapters/recognizer/species-classifier';
+import {
+  addIdentificationTopic,
+  createMembers,
+  suggestSpecies,
+} from '../support/community-fixtures';
+import { startTestServer } from '../support/test-server';
 import { createPhoto, writeClassifier, writeEncoder, writePhotos } from './generated-model';
 
 const ROSE = { species: 'Rosa', color: [220, 60, 20] };
@@ -72,6 +79,43 @@ describe('a recognizer that has learned a species from confirmed photos', () => 
     expect(await scanColors(recognizer, BLUE, ROSE.color)).toEqual(
       await scanColors(recognizer, ROSE.color),
     );
+  });
+});
+
+describe('a species that gardeners confirm in Ask gardeners', () => {
+  async function uploadBasil(member, index) {
+    const color = BASIL.color.map((value, channel) => value + ((index * (channel + 2)) % 7) - 3);
+    return (await member.uploadPhoto(await createPhoto(color))).id;
+  }
+
+  /** Each member asks twice with three photos, and the other two confirm. */
+  async function addConfirmedTopics(members) {
+    for (const [topicIndex, asker] of [...members, ...members].entries()) {
+      await asker.patch('/me', { allowsPhotoTraining: true });
+      const uploads = [0, 1, 2].map((index) => uploadBasil(asker, 3 * topicIndex + index));
+      const topic = await addIdentificationTopic(asker, await Promise.all(uploads));
+      const supporters = members.filter((member) => member !== asker);
+      await Promise.all(supporters.map((member) => suggestSpecies(member, topic.id, 'Basil')));
+    }
+  }
+
+  test('is recognized after the export and the training', async () => {
+    const server = await startTestServer();
+    onTestFinished(() => Promise.all([server.close(), removeDirectory(learnedHeads)]));
+    const members = await createMembers(server, 3);
+    await addConfirmedTopics(members);
+    const exportDirectory = await mkdtemp(join(directory, 'export-'));
+
+    await exportConfirmedPhotos(server.context.settings, exportDirectory);
+    const { addedSpecies } = await learnConfirmedPhotos(exportDirectory, { files });
+    const recognizer = await loadRecognizer(files);
+    onTestFinished(() => recognizer.close());
+    server.recognizer.predictSpecies = (...args) => recognizer.predictSpecies(...args);
+    const { id: photoId } = await members[0].uploadPhoto(await createPhoto(BASIL.color));
+    const scan = await members[0].post('/identify', { photoId });
+
+    expect(addedSpecies).toEqual([BASIL.species]);
+    expect(scan.candidates[0]).toMatchObject({ species: BASIL.species, isUncertain: false });
   });
 });
 

@@ -183,6 +183,7 @@ describe('the back button', () => {
       outcome: 'uncertain',
       problems: [],
       healthyConfidence: 0.1,
+      likelihoodRatios: {},
       affectedFraction: 0,
     };
     await server.setRecognizerResult('predictProblem', prediction);

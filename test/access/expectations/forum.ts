@@ -1,4 +1,9 @@
-import { addIdentificationTopic, addReply, addTopic, suggestSpecies } from '../../support/community-fixtures';
+import {
+  addIdentificationTopic,
+  addReply,
+  addTopic,
+  suggestSpecies,
+} from '../../support/community-fixtures';
 import { uploadTestPhoto } from '../../support/diagnosis-fixtures';
 import {
   allowOtherUsers,

@@ -14,7 +14,11 @@ import {
   RecoveryCheckEntity,
 } from '../features/garden/diagnoses/diagnosis.entities';
 import { FollowEntity } from '../features/community/follows/follow.entity';
-import { ForumReplyEntity, ForumTopicEntity, ForumTopicPhotoEntity } from '../features/community/forum/forum.entities';
+import {
+  ForumReplyEntity,
+  ForumTopicEntity,
+  ForumTopicPhotoEntity,
+} from '../features/community/forum/forum.entities';
 import { GardenEntity } from '../features/garden/gardens/garden.entity';
 import {
   HolidayCompletionEntity,

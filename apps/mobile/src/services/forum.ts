@@ -69,9 +69,15 @@ export async function fetchSuggestions(topicId: string): Promise<SpeciesSuggesti
 }
 
 export function setOwnSuggestion(topicId: string, speciesName: string): Promise<ForumReply> {
-  return callApi('PUT /forum/:id/own-suggestion', { params: { id: topicId }, body: { speciesName } });
+  return callApi('PUT /forum/:id/own-suggestion', {
+    params: { id: topicId },
+    body: { speciesName },
+  });
 }
 
 export function acceptSuggestion(topicId: string, speciesName: string): Promise<ForumTopic> {
-  return callApi('PUT /forum/:id/accepted-suggestion', { params: { id: topicId }, body: { speciesName } });
+  return callApi('PUT /forum/:id/accepted-suggestion', {
+    params: { id: topicId },
+    body: { speciesName },
+  });
 }

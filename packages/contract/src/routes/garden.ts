@@ -35,7 +35,11 @@ import { frameAnalysisSchema } from '../film';
 import { createGardenSchema, gardenSchema, updateGardenSchema } from '../garden';
 import { holidayDatesSchema, holidayLinkStatusSchema } from '../holiday';
 import { homeWithFeedSchema } from '../home';
-import { createIdentificationSchema, identificationSchema, identifySchema } from '../identification';
+import {
+  createIdentificationSchema,
+  identificationSchema,
+  identifySchema,
+} from '../identification';
 import { changesQuerySchema, createListChangesSchema } from '../list-changes';
 import { bulkPageQuerySchema, createPageSchema, pageQuerySchema } from '../pagination';
 import { photoReferenceSchema, photoSchema } from '../photo';

@@ -15,7 +15,13 @@ interface MessageCardProps extends Pick<ContentActions, 'deletion' | 'canDelete'
 }
 
 /** A comment or a forum reply. */
-export function MessageCard({ type, message, text, isEditable = true, ...deletionProps }: MessageCardProps) {
+export function MessageCard({
+  type,
+  message,
+  text,
+  isEditable = true,
+  ...deletionProps
+}: MessageCardProps) {
   const navigation = useAppNavigation();
   const openEditor = () => navigation.navigate('EditText', { type, id: message.id, text });
 

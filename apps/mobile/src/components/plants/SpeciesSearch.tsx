@@ -2,14 +2,7 @@ import type { Species, SpeciesMatch } from '@plotling/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  EmptyState,
-  ListItem,
-  PlantSprite,
-  QueryView,
-  SearchField,
-  Sprite,
-} from '..';
+import { EmptyState, ListItem, PlantSprite, QueryView, SearchField, Sprite } from '..';
 import { spotImages } from '../../constants/art';
 import { useSpeciesSearch, useSpeciesSelection } from '../../hooks/queries/species';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
@@ -40,11 +33,13 @@ export function SpeciesSearch({ placeholder, ...props }: SpeciesSearchProps) {
         onChange={setTypedText}
       />
       {typedName === '' || searchText === '' ? (
-        (placeholder ?? <EmptyState
-          image={spotImages.magnifier}
-          title={t('speciesSearch.title')}
-          message={t('speciesSearch.message')}
-        />)
+        (placeholder ?? (
+          <EmptyState
+            image={spotImages.magnifier}
+            title={t('speciesSearch.title')}
+            message={t('speciesSearch.message')}
+          />
+        ))
       ) : (
         <SpeciesResults {...props} searchText={searchText} />
       )}

@@ -20,6 +20,7 @@ const QUERIES_BY_USER_FIELD: Record<keyof UpdateUserInput, QueryTargets> = {
   remindersEnabled: ['agenda'],
   reminderHour: ['agenda'],
   temperatureUnit: [],
+  allowsPhotoTraining: [],
   measurementSystem: [],
 };
 

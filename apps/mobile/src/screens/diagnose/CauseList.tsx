@@ -23,7 +23,11 @@ export function CauseList({ title, causes, onSelect }: CauseListProps) {
 
   return (
     <View style={styles.list}>
-{title !== undefined && <AppText role="heading" variant="heading" color="primary">{title}</AppText>}
+      {title !== undefined && (
+        <AppText role="heading" variant="heading" color="primary">
+          {title}
+        </AppText>
+      )}
       {causes.map((cause) => (
         <ListItem
           key={cause.problemCode}

@@ -54,7 +54,14 @@ function PhotoSteps({ plantId, initialPhoto, onChangePlant }: PhotoStepsProps) {
   }, [analyzePhoto, initialPhoto]);
 
   if (analysis.isSuccess) {
-    return <ProposalSteps plantId={plantId} analyzed={analysis.data} onSpeciesChange={() => analyzePhoto(analysis.data.localPhoto)} onRetake={analysis.reset} />;
+    return (
+      <ProposalSteps
+        plantId={plantId}
+        analyzed={analysis.data}
+        onSpeciesChange={() => analyzePhoto(analysis.data.localPhoto)}
+        onRetake={analysis.reset}
+      />
+    );
   }
   return (
     <PhotoCapture

@@ -59,7 +59,9 @@ export function ProblemResult({
 
   return (
     <Page
-      header={<DiagnoseHeader step="result" onBack={source === 'photo' ? retakeDialog.open : onBack} />}
+      header={
+        <DiagnoseHeader step="result" onBack={source === 'photo' ? retakeDialog.open : onBack} />
+      }
       footer={
         <>
           <Button label={t('save')} isLoading={isSaving} onPress={saveDiagnosis} />
@@ -68,9 +70,11 @@ export function ProblemResult({
       }
     >
       <PhotoVerdict photo={localPhoto} title={candidate.problem}>
-        {sourceLabel && (<AppText variant="caption" color="secondary">
-          {sourceLabel}
-        </AppText>)}
+        {sourceLabel && (
+          <AppText variant="caption" color="secondary">
+            {sourceLabel}
+          </AppText>
+        )}
         <Tag tone="care" label={t(`kinds.${candidate.kind}`)} />
       </PhotoVerdict>
       <AppText>{candidate.description}</AppText>

@@ -20,7 +20,12 @@ interface ProposalStepsProps {
 }
 
 /** The photo's result with the likeliest causes, then a chosen cause or the symptom questions. */
-export function ProposalSteps({ plantId, analyzed, onSpeciesChange, onRetake }: ProposalStepsProps) {
+export function ProposalSteps({
+  plantId,
+  analyzed,
+  onSpeciesChange,
+  onRetake,
+}: ProposalStepsProps) {
   const { t } = useTranslation('diagnose');
   const { result: proposal, photo, localPhoto } = analyzed;
   // Both are null while the photo's own result is shown.

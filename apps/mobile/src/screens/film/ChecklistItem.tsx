@@ -22,7 +22,13 @@ interface ChecklistItemProps {
   onCorrect(): void;
 }
 
-export function ChecklistItem({ row, planting, isChecked, onToggle, onCorrect }: ChecklistItemProps) {
+export function ChecklistItem({
+  row,
+  planting,
+  isChecked,
+  onToggle,
+  onCorrect,
+}: ChecklistItemProps) {
   const { t } = useTranslation(['film', 'plants', 'scan', 'soil']);
   const getConfidenceLabel = useConfidenceLabel();
   const careSheet = row.careSheet ?? undefined;
@@ -35,42 +41,47 @@ export function ChecklistItem({ row, planting, isChecked, onToggle, onCorrect }:
   const heading = <AppText variant="heading">{name}</AppText>;
 
   return (
-<View style={[cardStyles.card, styles.card, isChecked && styles.checkedCard]}>
-    <Touchable
-      role="checkbox"
-      aria-checked={isChecked}
-      onPress={onToggle}
-style={styles.details}
-    >
-      {!fitsColumn && heading}
-      <View style={styles.summary}>
-        <CachedPhoto
-          photo={row.photo}
-          size="thumbnail"
-          label={t('plants:detail.photo', { name: name })}
-          style={styles.photo}
-        />
-        <View style={styles.texts}>
-          {fitsColumn && heading}
-{row.confidence !== null && (<AppText variant="caption" color={row.isUncertain ? 'care' : 'secondary'}>
-            {joinDetails(getConfidenceLabel(row.confidence), row.isUncertain && t('scan:uncertain.tag'))}
-          </AppText>)}
-          {row.isInGarden ? (
-            <Tag tone="water" label={t('alreadyInGarden')} />
-          ) : (
-            <Tag tone="neutral" label={placeLabel} />
-          )}
+    <View style={[cardStyles.card, styles.card, isChecked && styles.checkedCard]}>
+      <Touchable role="checkbox" aria-checked={isChecked} onPress={onToggle} style={styles.details}>
+        {!fitsColumn && heading}
+        <View style={styles.summary}>
+          <CachedPhoto
+            photo={row.photo}
+            size="thumbnail"
+            label={t('plants:detail.photo', { name: name })}
+            style={styles.photo}
+          />
+          <View style={styles.texts}>
+            {fitsColumn && heading}
+            {row.confidence !== null && (
+              <AppText variant="caption" color={row.isUncertain ? 'care' : 'secondary'}>
+                {joinDetails(
+                  getConfidenceLabel(row.confidence),
+                  row.isUncertain && t('scan:uncertain.tag'),
+                )}
+              </AppText>
+            )}
+            {row.isInGarden ? (
+              <Tag tone="water" label={t('alreadyInGarden')} />
+            ) : (
+              <Tag tone="neutral" label={placeLabel} />
+            )}
+          </View>
+          <Icon
+            name={isChecked ? 'checkbox' : 'square-outline'}
+            size={26}
+            color={isChecked ? 'primary' : 'controlBorder'}
+          />
         </View>
-        <Icon
-          name={isChecked ? 'checkbox' : 'square-outline'}
-          size={26}
-          color={isChecked ? 'primary' : 'controlBorder'}
-        />
-      </View>
-      <LookalikeNotice species={careSheet} />
-      <ToxicityGrid species={careSheet} />
-    </Touchable>
-<Button variant="plain" icon="pencil" label={t('plants:form.changeSpecies')} onPress={onCorrect} />
-</View>
+        <LookalikeNotice species={careSheet} />
+        <ToxicityGrid species={careSheet} />
+      </Touchable>
+      <Button
+        variant="plain"
+        icon="pencil"
+        label={t('plants:form.changeSpecies')}
+        onPress={onCorrect}
+      />
+    </View>
   );
 }

@@ -83,11 +83,7 @@ export function FilmChecklist({ header, film }: { header: ReactNode; film: FilmA
       ))}
       {film.isRunning && <Skeleton rowCount={1} rowHeight={110} />}
       {isComplete && rows.length === 0 && (
-        <Notice
-          tone="care"
-          title={t('noPlants.title')}
-          message={t('noPlants.message')}
-        />
+        <Notice tone="care" title={t('noPlants.title')} message={t('noPlants.message')} />
       )}
       {!film.isRunning && <UnnamedFrames frames={form.unnamedFrames} onSelect={startNaming} />}
       {!film.isRunning && rows.length > 0 && (

@@ -45,11 +45,10 @@ export function buildChecklist(
   const livingPlants = gardenPlants.filter((plant) => isLiving(plant.status));
   const gardenSpecies = new Set(livingPlants.map((plant) => plant.speciesName));
   const detections = frames.flatMap(({ analysis }) => analysis?.detections ?? []);
-  const detectedRows = mergeBySpecies(detections)
-    .map((detection) => {
-      const row = { ...detection, key: detection.species };
-      return findCorrectedRow(row, corrections) ?? row;
-    });
+  const detectedRows = mergeBySpecies(detections).map((detection) => {
+    const row = { ...detection, key: detection.species };
+    return findCorrectedRow(row, corrections) ?? row;
+  });
   const namedRows = listFramesWithoutDetection(frames).flatMap(
     (frame) => findCorrectedRow(frame, corrections) ?? [],
   );

@@ -11,7 +11,15 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { showToast } from '../../utils/toasts';
-import { buildChecklist, listFramesWithoutDetection, type ChecklistRow, type Corrections, type FilmFrame, type NamingTarget, type SpeciesChoice } from './film-checklist';
+import {
+  buildChecklist,
+  listFramesWithoutDetection,
+  type ChecklistRow,
+  type Corrections,
+  type FilmFrame,
+  type NamingTarget,
+  type SpeciesChoice,
+} from './film-checklist';
 
 export function useChecklistForm(frames: FilmFrame[]) {
   const { t } = useTranslation('film');

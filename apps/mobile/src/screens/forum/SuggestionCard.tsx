@@ -14,7 +14,10 @@ interface SuggestionProps {
   suggestion: SpeciesSuggestion;
 }
 
-export function SuggestionCard({ suggestion, children }: SuggestionProps & { children: ReactNode }) {
+export function SuggestionCard({
+  suggestion,
+  children,
+}: SuggestionProps & { children: ReactNode }) {
   const { t } = useTranslation('forum');
   const { speciesName, supporterCount, isAccepted } = suggestion;
   const species = suggestion.careSheet ?? undefined;

@@ -79,17 +79,19 @@ function TopicEditor({ topic, initialCategory, question = '' }: TopicEditorProps
     >
       <TextField control={control} name="title" label={t('topicTitle')} />
       <TextField multiline control={control} name="body" label={t('community:text')} />
-{initialCategory !== 'identification' && (<>
-      <Field label={t('category')}>
-        <ChipGroup
-          label={t('category')}
-          options={categoryOptions}
-          value={category.value}
-          onChange={category.onChange}
-        />
-      </Field>
-      <PhotoField label={t('photo')} photos={photos} maxCount={1} onChange={setPhotos} />
-</>)}
+      {initialCategory !== 'identification' && (
+        <>
+          <Field label={t('category')}>
+            <ChipGroup
+              label={t('category')}
+              options={categoryOptions}
+              value={category.value}
+              onChange={category.onChange}
+            />
+          </Field>
+          <PhotoField label={t('photo')} photos={photos} maxCount={1} onChange={setPhotos} />
+        </>
+      )}
       <RulesSheet gate={rulesGate} />
     </FormPage>
   );

@@ -51,7 +51,7 @@ export function TopicScreen({ route }: StaticScreenProps<{ topicId: string; repl
             header={
               <>
                 <TopicCard topic={topic} />
-{topic.category === 'identification' && <SuggestionSection topic={topic} />}
+                {topic.category === 'identification' && <SuggestionSection topic={topic} />}
                 <SectionHeading>{t('replyCount', { count: topic.replyCount })}</SectionHeading>
               </>
             }
@@ -65,5 +65,13 @@ export function TopicScreen({ route }: StaticScreenProps<{ topicId: string; repl
 function ReplyCard({ reply }: { reply: ForumReply }) {
   const { t } = useTranslation('forum');
   const deleteReply = useDeleteReply(reply.id);
-  return <MessageCard type="reply" message={reply} text={reply.speciesName ? t('suggestions.reply', { name: reply.body }) : reply.body} isEditable={!reply.speciesName} deletion={deleteReply} />;
+  return (
+    <MessageCard
+      type="reply"
+      message={reply}
+      text={reply.speciesName ? t('suggestions.reply', { name: reply.body }) : reply.body}
+      isEditable={!reply.speciesName}
+      deletion={deleteReply}
+    />
+  );
 }

@@ -7,6 +7,9 @@ export function TopicTag({ topic: { category, isIdentified } }: { topic: ForumTo
 
   if (isIdentified) return <Tag label={t('suggestions.identified')} />;
   return (
-    <Tag tone={category === 'identification' ? 'care' : 'leaf'} label={t(`categories.${category}`)} />
+    <Tag
+      tone={category === 'identification' ? 'care' : 'leaf'}
+      label={t(`categories.${category}`)}
+    />
   );
 }

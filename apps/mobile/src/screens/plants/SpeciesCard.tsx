@@ -44,7 +44,12 @@ export function SpeciesCard({ plant, correction, onChange }: SpeciesCardProps) {
         label={t('form.changeSpecies')}
         onPress={sheet.open}
       />
-      <SpeciesSheet isVisible={sheet.isOpen} title={t('form.changeSpecies')} onSelect={selectSpecies} onClose={sheet.close} />
+      <SpeciesSheet
+        isVisible={sheet.isOpen}
+        title={t('form.changeSpecies')}
+        onSelect={selectSpecies}
+        onClose={sheet.close}
+      />
     </Card>
   );
 }

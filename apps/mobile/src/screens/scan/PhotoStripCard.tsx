@@ -68,7 +68,11 @@ export function PhotoStripCard({ photos, isMainAction, onAddPhoto }: PhotoStripC
             label={t('plants:photos.add')}
             onPress={sheet.open}
           />
-          <Sheet isVisible={sheet.isOpen} title={t(`views.${nextView}.label`)} onClose={sheet.close}>
+          <Sheet
+            isVisible={sheet.isOpen}
+            title={t(`views.${nextView}.label`)}
+            onClose={sheet.close}
+          >
             <PhotoSourceButtons picker={picker} />
           </Sheet>
         </>

@@ -93,7 +93,9 @@ describe('Scan', () => {
 
     await pressButton('Add to garden');
 
-    expect(await submitNewPlant(gardener)).toMatchObject([{ speciesName: 'Welwitschia mirabilis' }]);
+    expect(await submitNewPlant(gardener)).toMatchObject([
+      { speciesName: 'Welwitschia mirabilis' },
+    ]);
   });
 
   test('says that a photo shows no plant', async () => {
@@ -119,7 +121,9 @@ describe('Scan', () => {
     await pressButton('Try again');
     await findText('86% match');
 
-    const keys = network.listRequests('POST /media').map(({ headers }) => headers['Idempotency-Key']);
+    const keys = network
+      .listRequests('POST /media')
+      .map(({ headers }) => headers['Idempotency-Key']);
     expect(keys).toEqual([expect.any(String), keys[0]]);
   });
 
@@ -188,7 +192,7 @@ describe('Diagnose', () => {
     server.setRecognizerResult('predictProblem', {
       outcome: 'uncertain',
       problems: [],
-      likelihoodRatios: {},
+      likelihoodRatios: { 'black-spot': 25 },
       affectedFraction: 0,
     });
 
@@ -227,7 +231,9 @@ describe('Diagnose', () => {
     await pressButton(/black spot$/i);
     await selectOption('3, Moderate');
 
-    expect(await saveDiagnosis(gardener)).toMatchObject([{ problemCode: 'black-spot', severity: 3 }]);
+    expect(await saveDiagnosis(gardener)).toMatchObject([
+      { problemCode: 'black-spot', severity: 3 },
+    ]);
   });
 
   test('"Nothing, it looks fine" returns to Home', async () => {
@@ -290,7 +296,9 @@ describe('Film garden', () => {
 
   function setUncertainDetection() {
     const region = { left: 0, top: 0, width: 1, height: 1 };
-    return server.setRecognizerResult('detectSpecies', [{ species: 'Rosa', confidence: 0.6, region }]);
+    return server.setRecognizerResult('detectSpecies', [
+      { species: 'Rosa', confidence: 0.6, region },
+    ]);
   }
 
   test('an uncertain row starts unticked', async () => {

@@ -201,7 +201,11 @@ function createReplyBuilder({ database }: AppContext, actor: Actor) {
     .setParameter('viewerId', actor.userId);
 }
 
-export async function getOwnReply(context: AppContext, actor: Actor, id: string): Promise<ForumReply> {
+export async function getOwnReply(
+  context: AppContext,
+  actor: Actor,
+  id: string,
+): Promise<ForumReply> {
   const builder = createReplyBuilder(context, actor).where({ id, authorId: actor.userId });
   const [row] = await findWithComputed(builder, COMPUTED_COLUMNS);
   if (!row) throw createNotFoundError('reply', id);

@@ -33,14 +33,17 @@ async function prepareTopic() {
   return { asker, first, photoIds, topic, reply, listSuggestions, acceptSpecies };
 }
 
-const suspendUser = ({ user }) =>
-  moderator.put(`/moderation/suspensions/${user.id}`, { reason: 'spam', note: '' });
+const suspendUser = ({ userId }) =>
+  moderator.put(`/moderation/suspensions/${userId}`, { reason: 'spam', note: '' });
 
 const SUPPORT_LOSSES = [
   ['withdraws', ({ first, reply }) => first.delete(`/forum/replies/${reply.id}`)],
-  ['is blocked', ({ asker, first }) => asker.put(`/blocks/${first.user.id}`)],
+  ['is blocked', ({ asker, first }) => asker.put(`/blocks/${first.userId}`)],
   ['is suspended', ({ first }) => suspendUser(first)],
-  ['is reported', ({ reply }) => addReports(reporters, { targetType: 'reply', targetId: reply.id })],
+  [
+    'is reported',
+    ({ reply }) => addReports(reporters, { targetType: 'reply', targetId: reply.id }),
+  ],
   ['deletes the account', ({ first }) => first.delete('/me')],
 ];
 
@@ -110,9 +113,11 @@ describe('a suggestion', () => {
   test('cannot be edited as a reply', async () => {
     const { first, reply } = await prepareTopic();
 
-    await expect(first.patch(`/forum/replies/${reply.id}`, { body: 'Mint' })).rejects.toMatchObject({
-      status: 403,
-    });
+    await expect(first.patch(`/forum/replies/${reply.id}`, { body: 'Mint' })).rejects.toMatchObject(
+      {
+        status: 403,
+      },
+    );
   });
 
   test('is marked once the asker accepts it', async () => {
@@ -158,7 +163,10 @@ describe('the training set', () => {
   });
 
   test.each([
-    ['the asker withdraws consent', ({ asker }) => asker.patch('/me', { allowsPhotoTraining: false })],
+    [
+      'the asker withdraws consent',
+      ({ asker }) => asker.patch('/me', { allowsPhotoTraining: false }),
+    ],
     ['the asker deletes the account', ({ asker }) => asker.delete('/me')],
     ['the asker is suspended', ({ asker }) => suspendUser(asker)],
     ...SUPPORT_LOSSES.map(([event, removeSupport]) => [`a supporter ${event}`, removeSupport]),

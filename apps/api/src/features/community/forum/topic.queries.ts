@@ -15,7 +15,10 @@ import {
 } from '../../account/media/photo-selection';
 import type { ForumTopicEntity } from './forum.entities';
 
-interface TopicRow extends Omit<ForumTopicEntity, 'searchVector' | 'photoId' | 'acceptedSpeciesName'> {
+interface TopicRow extends Omit<
+  ForumTopicEntity,
+  'searchVector' | 'photoId' | 'acceptedSpeciesName'
+> {
   author: Author;
   photo: SelectedPhoto | null;
   extraPhotos: SelectedPhoto[] | null;

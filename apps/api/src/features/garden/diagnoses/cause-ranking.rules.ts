@@ -20,12 +20,16 @@ const WEATHER_CONDITIONS: ProblemCondition[] = [
 ];
 
 /** Every problem of the plant, likeliest first. One of which the photo is certain leads. */
-export function rankPhotoCauses(prediction: ProblemPrediction, situation: PlantSituation): Problem[] {
+export function rankPhotoCauses(
+  prediction: ProblemPrediction,
+  situation: PlantSituation,
+): Problem[] {
   const certainCode = findCertainCode(prediction);
   return rankLikelyCauses([], situation)
     .map(({ problem, weight }) => ({
       problem,
-      weight: problem.code === certainCode ? Infinity : weight * getPhotoFactor(problem, prediction),
+      weight:
+        problem.code === certainCode ? Infinity : weight * getPhotoFactor(problem, prediction),
     }))
     .sort((first, second) => second.weight - first.weight)
     .map(({ problem }) => problem);

@@ -1,4 +1,9 @@
-import { createIdentificationSchema, frameAnalysisSchema, identificationSchema, identifySchema } from '@plotling/contract';
+import {
+  createIdentificationSchema,
+  frameAnalysisSchema,
+  identificationSchema,
+  identifySchema,
+} from '@plotling/contract';
 import { addCloseSignal } from '../../../http/close-signal';
 import { createRecordId } from '../../../http/record-id';
 import type { RouteModule } from '../../../http/route-module';

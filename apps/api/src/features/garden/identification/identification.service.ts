@@ -27,12 +27,17 @@ export async function createIdentification(
   id: string,
   { photoId, extraPhotoIds = [] }: CreateIdentificationInput,
 ): Promise<Identification> {
-  const prediction = await analyzePhoto(context, actor, photoId, async (recognizer, image, signal) => {
-    const extraImages = await Promise.all(
-      extraPhotoIds.map((extraPhotoId) => readOwnPhoto(context, actor, extraPhotoId)),
-    );
-    return recognizer.predictSpecies([image, ...extraImages], signal);
-  });
+  const prediction = await analyzePhoto(
+    context,
+    actor,
+    photoId,
+    async (recognizer, image, signal) => {
+      const extraImages = await Promise.all(
+        extraPhotoIds.map((extraPhotoId) => readOwnPhoto(context, actor, extraPhotoId)),
+      );
+      return recognizer.predictSpecies([image, ...extraImages], signal);
+    },
+  );
   const locale = await getSpeciesLocale(context, actor);
   const candidates = prediction.candidates.map((score) => toCandidate(score, locale));
   const bestSheet = candidates[0]?.careSheet;
