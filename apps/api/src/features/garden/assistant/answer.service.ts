@@ -5,7 +5,6 @@ import type { Actor, AppContext } from '../../../context';
 import { runInUserTransaction } from '../../../database/transaction';
 import { createNotFoundError } from '../../../lib/api-error';
 import type { PlantReference } from '../../knowledge/species/names/mention-matches';
-import { getMonthJobs } from '../seasonal-care/month-jobs.service';
 import {
   formatAnswerText,
   listFollowUpPlants,
@@ -13,7 +12,6 @@ import {
   needsModel,
   presentReply,
 } from './answer.rules';
-import { getLastDueDate, isAboutThisMonth } from './answerer/calendar-answers';
 import { findReply } from './answerer/find-reply';
 import { ChatMessageEntity } from './chat-message.entity';
 import type { GardenSnapshot, OwnedPlant } from './garden-snapshot';
@@ -45,10 +43,7 @@ export async function answerQuestion(
     previous: history[0]?.plantReferences,
     previousTexts: history.filter(({ role }) => role === 'user').map(({ text }) => text),
   });
-  const plants = question.subjects.flatMap((subject) => subject.plants);
-  const records = await getGardenRecords(context, garden, plants, getLastDueDate(question, garden));
-  if (isAboutThisMonth(question, garden))
-    records.monthJobs = (await getMonthJobs(context, actor)).jobs;
+  const records = await getGardenRecords(context, actor, garden, question);
   const questionContext = { question, garden, records };
 
   const reply = findReply(questionContext);
@@ -60,17 +55,27 @@ export async function answerQuestion(
   const text = formatAnswerText(content);
   const plantReferences = listFollowUpPlants(question, reply);
 
-  await runInUserTransaction(context, userId, async ({ database, clock }) => {
+  return runInUserTransaction(context, userId, async (transaction): Promise<AnswerMessage> => {
+    const { database, clock } = transaction;
     // A retry may have finished while this request waited for the model.
-    if (await database.existsBy(ChatMessageEntity, { id })) return;
+    if (await database.existsBy(ChatMessageEntity, { id }))
+      return getAnswer(transaction, actor, id);
     const answeredAt = clock.now();
     const askedAt = new Date(answeredAt.getTime() - 1);
     await database.insert(ChatMessageEntity, [
       { id: randomUUID(), userId, role: 'user', text: input.text, createdAt: askedAt },
       { id, userId, role: 'assistant', text, content, plantReferences, createdAt: answeredAt },
     ]);
+    return {
+      ...content,
+      id,
+      userId,
+      text,
+      role: 'assistant',
+      isTaskAdded: false,
+      createdAt: answeredAt.toISOString(),
+    };
   });
-  return getAnswer(context, actor, id);
 }
 
 export function getLivingPlant(garden: GardenSnapshot, plantId: string): OwnedPlant {

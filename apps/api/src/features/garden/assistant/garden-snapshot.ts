@@ -36,7 +36,7 @@ export interface GardenSnapshot
   plants: OwnedPlant[];
 }
 
-/** The records that one question needs. */
+/** The records that one question needs. The others are empty. */
 export interface GardenRecords {
   /** Earliest first. */
   openTasks: { plantId: string | null; type: TaskType; title: string | null; dueOn: string }[];

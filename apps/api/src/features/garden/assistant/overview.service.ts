@@ -9,7 +9,7 @@ import { getTranslator } from '../../../lib/translate';
 import { getCommonName } from '../../knowledge/species/species-catalog';
 import { getLivingPlant } from './answer.service';
 import type { GardenRecords, GardenSnapshot, OwnedPlant } from './garden-snapshot';
-import { getGardenRecords, getGardenSnapshot } from './garden-snapshot.service';
+import { getGardenSnapshot, listOpenDiagnoses, listOpenTasks } from './garden-snapshot.service';
 
 const MAX_SUGGESTIONS = 4;
 const GARDEN_TOPICS = ['month', 'weather', 'soil'];
@@ -28,12 +28,15 @@ export async function getAssistantOverview(
 ): Promise<AssistantOverview> {
   const garden = await getGardenSnapshot(context, actor);
   const plant = plantId ? getLivingPlant(garden, plantId) : undefined;
-  const records = await getGardenRecords(
-    context,
-    garden,
-    plant ? [plant] : [],
-    addDays(garden.today, TASK_LIST_DAYS),
-  );
+  const records = {
+    openTasks: await listOpenTasks(
+      context,
+      garden,
+      plant ? [plant] : [],
+      addDays(garden.today, TASK_LIST_DAYS),
+    ),
+    openDiagnoses: await listOpenDiagnoses(context, garden),
+  };
   const specificSuggestions = suggestFromAgenda(records, plant ? [plant] : garden.plants);
   const standardSuggestions: Suggestion[] = plant
     ? [{ topic: 'toxicity', plant }]
@@ -51,7 +54,10 @@ export async function getAssistantOverview(
 }
 
 /** The worst open diagnosis, then the earliest task of each type, among `plants`. */
-function suggestFromAgenda(records: GardenRecords, plants: OwnedPlant[]): Suggestion[] {
+function suggestFromAgenda(
+  records: Pick<GardenRecords, 'openTasks' | 'openDiagnoses'>,
+  plants: OwnedPlant[],
+): Suggestion[] {
   const plantsById = new Map<string | null, OwnedPlant>(plants.map((plant) => [plant.id, plant]));
   const suggestFirst = (topic: string, rows: { plantId: string | null }[]): Suggestion[] => {
     const [plant] = rows.flatMap((row) => plantsById.get(row.plantId) ?? []);
