@@ -5,7 +5,6 @@ import {
   fillField,
   findText,
   openMenuItem,
-  openTab,
   pressAndroidBack,
   pressButton,
 } from '../../../test/native/actions';

@@ -50,6 +50,7 @@ export function useMediaPicker(
     clearPendingMedia();
     void readAssets(pendingMedia.assets, pendingMedia.source);
   });
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- only an unreadable asset sets state
   useEffect(() => readPendingMedia(), []);
 
   async function pickMedia(source: MediaSource) {

@@ -2,7 +2,6 @@ import type {
   Coordinates,
   CreateGardenInput,
   Garden,
-  Page,
   Town,
   UpdateGardenInput,
 } from '@plotling/contract';

@@ -1,4 +1,4 @@
-import type { Page, Species, SpeciesMatch } from '@plotling/contract';
+import type { Species, SpeciesMatch } from '@plotling/contract';
 import { callApi } from './call-api';
 
 export async function searchSpecies(searchText: string): Promise<SpeciesMatch[]> {

@@ -25,7 +25,7 @@ export type ApiRequest<Route extends ApiRoute> = ParamsPart<ParamName<Route>> &
 
 export type ApiReply<Route extends ApiRoute> = Definitions[Route] extends { reply: infer Schema }
   ? z.output<Schema>
-  : void;
+  : undefined;
 
 type ParamName<Path> = Path extends `${infer Segment}/${infer Rest}`
   ? ParamName<Segment> | ParamName<Rest>

@@ -14,6 +14,7 @@ import { useGardenToday } from '../../hooks/useGardenToday';
 import { KindSwitch } from './KindSwitch';
 
 const INDOOR_KINDS = ['feed', 'prune', 'harvest', 'repot'] as const;
+const FROST_DATE_NAMES = ['lastFrost', 'firstFrost'] as const;
 
 export function GardenTasksScreen() {
   const { t } = useTranslation('agenda');
@@ -57,7 +58,7 @@ function FrostDatesCard() {
 
   return (
     <Card title={t('plan.frostDates')}>
-      {(['lastFrost', 'firstFrost'] as const).map((name) => (
+      {FROST_DATE_NAMES.map((name) => (
         <FactRow
           key={name}
           image={name === 'lastFrost' ? iconImages.sun : iconImages.snowflake}

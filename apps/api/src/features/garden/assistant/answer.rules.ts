@@ -18,11 +18,8 @@ const MAX_FORUM_QUERY_LENGTH = 8;
 export function presentReply(reply: Reply, { question, garden }: QuestionContext): AnswerContent {
   const { translate } = createFormatters(garden);
   const { choices, subjects = [], isUrgent } = reply;
-  const verdict = choices
-    ? 'clarify'
-    : reply.facts.length > 0 || isUrgent
-      ? 'checked'
-      : 'unanswered';
+  const answerVerdict = reply.facts.length > 0 || isUrgent ? 'checked' : 'unanswered';
+  const verdict = choices ? 'clarify' : answerVerdict;
   const noteKeys = [
     ...(verdict === 'unanswered' ? ['unanswered'] : []),
     ...(reply.noteKeys ?? []),

@@ -24,6 +24,8 @@ export function findCareGuideId(
   const winterGuideId =
     sheet.overwintering && GUIDE_ID_BY_OVERWINTERING_METHOD[sheet.overwintering];
   const isIndoor = (plant?.exposure ?? sheet.usualExposure) === 'indoor';
+  const frostGuideId =
+    sheet.overwintering === 'clear' ? GUIDE_ID_BY_FACT.frostAlert : winterGuideId;
   const guideIds: Record<CareTopic, GuideId | undefined> = {
     water: findWateringGuideId(sheet, plant, isIndoor),
     prune: sheet.lawn
@@ -44,11 +46,7 @@ export function findCareGuideId(
         : GUIDE_ID_BY_FACT.spacing,
     light: GUIDE_ID_BY_LIGHT_LEVEL[sheet.light],
     soil: findSoilGuideId(sheet),
-    hardiness: isIndoor
-      ? GUIDE_ID_BY_FACT.comfortTemperature
-      : sheet.overwintering === 'clear'
-        ? GUIDE_ID_BY_FACT.frostAlert
-        : winterGuideId,
+    hardiness: isIndoor ? GUIDE_ID_BY_FACT.comfortTemperature : frostGuideId,
     overwinter: isIndoor ? 'houseplants-in-winter' : winterGuideId,
     humidity: GUIDE_ID_BY_FACT.humidity,
     size: undefined,

@@ -7,7 +7,6 @@ import { hasAnyConcept } from '../../../knowledge/text/terms';
 import { stemWord } from '../../../knowledge/text/word-forms';
 import { createFormatters } from '../formatters';
 import type { GardenSnapshot, OwnedPlant } from '../garden-snapshot';
-import { CARE_TOPICS } from '../question/concept-groups';
 import type { Subject } from '../question/subjects';
 import { findSymptoms } from '../question/symptoms.rules';
 import { findConfidentMatch } from './guide-answers';

@@ -9,7 +9,7 @@ import { adjustForWeather } from './weather.rules';
 
 /** The one open watering of each plant that needs water. */
 export function planWaterings(input: PlannerInput): PlannedTask[] {
-  const { today, climate } = input;
+  const { today } = input;
   const adjustForSoil = createSoilAdjuster(input);
   const applySnooze = createSnoozeAdjuster(input);
   const storedByKey = new Map(input.openTasks.map((task) => [task.planKey, task]));

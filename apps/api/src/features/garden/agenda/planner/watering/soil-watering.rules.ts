@@ -3,12 +3,7 @@ import { getLifeStage } from '../../../../knowledge/climate/life-stage.rules';
 import type { PlannedTask, PlannerInput, PlannerPlant, StoredTask } from '../planner-types';
 import { estimateMoisture, getSoilConditions, type WaterBalance } from '../soil/moisture.rules';
 import { isListedCrop } from '../soil/water-properties';
-import {
-  createRoundCycle,
-  getIntervalStart,
-  isAwaitingFirstWatering,
-  type PlannedWatering,
-} from './interval.rules';
+import { createRoundCycle, isAwaitingFirstWatering, type PlannedWatering } from './interval.rules';
 import { findLastSoakingDate } from './past-rain.rules';
 
 /** Null: the plant needs no watering. */
