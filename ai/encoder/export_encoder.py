@@ -24,24 +24,34 @@ def add_pixel_normalization(builder: GraphBuilder, pixels: str) -> FeatureMap:
     return FeatureMap(builder.add_node("Div", image, builder.add_constant(PIXEL_SCALE)), 3)
 
 
-def add_matrix_square_root(builder: GraphBuilder, matrix: str, size: int) -> str:
-    """Approximates the square root of `matrix`, up to a scale, by Newton-Schulz iteration."""
+def add_matrix_square_roots(builder: GraphBuilder, matrix: str) -> tuple[str, str]:
+    """Approximates the square root and its inverse, up to a scale, by Newton-Schulz iteration."""
     root = builder.add_node("Div", matrix, builder.add_node("ReduceL2", matrix))
-    identity = builder.add_constant(np.eye(size))
+    identity = builder.add_node("EyeLike", matrix)
     inverse_root = identity
     for _ in range(NEWTON_SCHULZ_ITERATION_COUNT):
         step = builder.add_node("Gemm", inverse_root, root, identity, alpha=-0.5, beta=1.5)
         root = builder.add_node("MatMul", root, step)
         inverse_root = builder.add_node("MatMul", step, inverse_root)
-    return root
+    return root, inverse_root
 
 
-def add_second_order_pooling(builder: GraphBuilder, features: FeatureMap) -> str:
+def add_second_order_pooling(
+    builder: GraphBuilder, features: FeatureMap, has_few_positions: bool
+) -> str:
     """Pools `features` to the upper triangle of the square root of its second-moment matrix."""
     size = features.channel_count
     columns = builder.add_node("Reshape", features.name, builder.add_constant([size, -1], np.int64))
-    moments = builder.add_node("Gemm", columns, columns, transB=1)
-    root = builder.add_node("Flatten", add_matrix_square_root(builder, moments, size), axis=0)
+    if has_few_positions:
+        # (X X')^(1/2) = X (X' X)^(-1/2) X', which iterates on the smaller matrix.
+        similarities = builder.add_node("Gemm", columns, columns, transA=1)
+        _, inverse_root = add_matrix_square_roots(builder, similarities)
+        whitened = builder.add_node("MatMul", columns, inverse_root)
+        root = builder.add_node("Gemm", whitened, columns, transB=1)
+    else:
+        moments = builder.add_node("Gemm", columns, columns, transB=1)
+        root, _ = add_matrix_square_roots(builder, moments)
+    root = builder.add_node("Flatten", root, axis=0)
     indices = np.ravel_multi_index(np.triu_indices(size), (size, size))
     return builder.add_node("Gather", root, builder.add_constant(indices, np.int32), axis=1)
 
@@ -53,10 +63,11 @@ def build_encoder(checkpoint_path: Path) -> ModelProto:
         add_pixel_normalization(builder, "pixels")
     )
     blocks = [
-        builder.add_node("LpNormalization", add_second_order_pooling(builder, stage))
-        for stage in (fifth_stage, sixth_stage)
+        add_second_order_pooling(builder, fifth_stage, has_few_positions=False),
+        add_second_order_pooling(builder, sixth_stage, has_few_positions=True),
     ]
-    builder.add_node("Concat", *blocks, axis=1, output="features")
+    unit_blocks = [builder.add_node("LpNormalization", block) for block in blocks]
+    builder.add_node("Concat", *unit_blocks, axis=1, output="features")
 
     logits = backbone.add_classifier(last_stage)
     logits = builder.add_node("Div", logits, builder.add_constant(OBJECT_TEMPERATURE))

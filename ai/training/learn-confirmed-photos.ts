@@ -120,13 +120,12 @@ async function extendSpeciesHead(
     ...photos.map((photo) => ({
       photo,
       unitFeatures: photo.unitFeatures,
-      // Confirmed photos have no condition label, so the symptom score is not corrected.
-      targets: addVectors(createSpeciesTargets(photo, speciesNames), photo.scores, -1).with(0, 0),
+      targets: addVectors(createSpeciesTargets(photo, speciesNames), photo.scores, -1),
       penalty: PHOTO_PENALTY,
     })),
     ...base.speciesMeans.map((unitFeatures) => ({
       unitFeatures,
-      targets: new Float32Array(1 + speciesNames.length),
+      targets: new Float32Array(speciesNames.length),
       penalty: SPECIES_MEAN_PENALTY,
     })),
   ]);

@@ -6,20 +6,18 @@ import { findMinimizer, listSteps } from '../collections';
 import { isCertain, isTop1Correct, type ScanResult } from '../eval/scan-results';
 import type { LabeledScan } from './species-samples';
 
-/** Scans that were scored without their source, or for `sickUnknown` without their species. */
+/** Scans that were scored without their source. */
 export interface CalibrationScans {
   known: LabeledScan[];
   unknown: LabeledScan[];
-  sickUnknown: LabeledScan[];
 }
 
 // Stricter than the targets, since results vary between sources.
 const MIN_CERTAIN_ACCURACY = 0.95;
-const MAX_CERTAIN_UNKNOWN_SHARE = 0.08;
+const MAX_CERTAIN_UNKNOWN_SHARE = 0.06;
 
 const SCALES = listSteps(6, 40, 2);
 const UNKNOWN_SCORES = listSteps(0.2, 1, 0.005);
-const SYMPTOM_WEIGHTS = listSteps(0, 1, 0.02);
 const DESCENDING_EXPONENTS = listSteps(0, 0.5, 0.02).reverse();
 
 export function predictScans(
@@ -44,7 +42,7 @@ export function fitSpeciesCalibration(
   multiPhotoScans: CalibrationScans,
   speciesNames: string[],
 ): SpeciesCalibration {
-  const calibration = { scale: 0, unknownScore: 0, symptomWeight: 0, photoCountExponent: 0 };
+  const calibration = { scale: 0, unknownScore: 0, photoCountExponent: 0 };
   const listCertainResults = (scans: LabeledScan[]) =>
     predictScans(scans, speciesNames, calibration).filter(isCertain);
   const isRarelyCertain = (scans: LabeledScan[]) =>
@@ -75,13 +73,7 @@ export function fitSpeciesCalibration(
   calibration.scale = findMinimizer(SCALES, (scale) =>
     computeLogLoss(singlePhotoScans.known, speciesNames, { ...calibration, scale }),
   );
-  // The two thresholds depend on each other, so each is fitted again given the other.
-  for (let round = 0; round < 2; round++) {
-    fitParameter('unknownScore', UNKNOWN_SCORES, () => isReliable(singlePhotoScans));
-    fitParameter('symptomWeight', SYMPTOM_WEIGHTS, () =>
-      isRarelyCertain(singlePhotoScans.sickUnknown),
-    );
-  }
+  fitParameter('unknownScore', UNKNOWN_SCORES, () => isReliable(singlePhotoScans));
   fitParameter('photoCountExponent', DESCENDING_EXPONENTS, () => isReliable(multiPhotoScans));
   return calibration;
 }

@@ -1,4 +1,4 @@
-import type { SpeciesCalibration } from '../../apps/api/src/adapters/recognizer/model-manifest';
+import { HEALTHY_CODE, type SpeciesCalibration } from '../../apps/api/src/adapters/recognizer/model-manifest';
 import { averageVectors } from '../../apps/api/src/adapters/recognizer/vectors';
 import { groupItems } from '../collections';
 import { measureRate } from '../eval/report';
@@ -12,12 +12,13 @@ import { type CalibrationScans, fitSpeciesCalibration, predictScans } from './sp
 import {
   combineScoredPhotos,
   createSpeciesTargets,
-  hasHostSymptom,
+  type LabeledScan,
   listTrainableSpecies,
 } from './species-samples';
 
 type ScoredPhoto = ScoredSample<TrainingPhoto>;
-type LeftOutPhotos = Record<keyof CalibrationScans, ScoredPhoto[]>;
+/** `sickUnknown` are diseased plants that were scored without their species, not their source. */
+type LeftOutGroups<Item> = Record<keyof CalibrationScans | 'sickUnknown', Item[]>;
 type SpeciesFit = Awaited<ReturnType<typeof fitSpeciesHead>>;
 
 const RIDGE_PENALTY = 0.1;
@@ -27,6 +28,9 @@ const CLASS_SIZE_EXPONENT = 0.25;
 const MIN_KNOWN_PHOTO_COUNT = 25;
 /** For each species and source, so that a few large classes do not dominate the figures. */
 const MAX_EVALUATED_PHOTO_COUNT = 40;
+
+const hasHostSymptom = ({ problemCode }: LabeledPhoto) =>
+  problemCode !== null && problemCode !== HEALTHY_CODE;
 
 export async function fitSpeciesHead(allPhotos: TrainingPhoto[]) {
   const photos = allPhotos.filter(({ kind }) => kind === 'species');
@@ -104,20 +108,19 @@ export function calibrateSpeciesHead(fit: SpeciesFit, rejectedPaths: Set<string>
 /** Ridge regression favors classes with many photos; these factors partly offset that. */
 function computeOutputScales(photos: LabeledPhoto[], speciesNames: string[]): number[] {
   const photosBySpecies = groupItems(photos, ({ species }) => species);
-  const speciesScales = speciesNames.map((name) => {
+  return speciesNames.map((name) => {
     const photoCount = photosBySpecies.get(name)?.length ?? 0;
     return (
       (REFERENCE_PHOTO_COUNT / Math.max(photoCount, MIN_KNOWN_PHOTO_COUNT)) ** CLASS_SIZE_EXPONENT
     );
   });
-  return [1, ...speciesScales];
 }
 
 function listLeftOutPhotos({
   speciesNames,
   withoutSource,
   withoutHost,
-}: SpeciesFit): LeftOutPhotos {
+}: SpeciesFit): LeftOutGroups<ScoredPhoto> {
   function applyScales(scoredPhotos: ScoredPhoto[], trainingPhotos: LabeledPhoto[]) {
     const scales = computeOutputScales(trainingPhotos, speciesNames);
     return scoredPhotos.map((photo) => ({
@@ -144,7 +147,7 @@ function listLeftOutPhotos({
 }
 
 function measureLeftOutScans(
-  { known, unknown, sickUnknown }: CalibrationScans,
+  { known, unknown, sickUnknown }: LeftOutGroups<LabeledScan>,
   photoCount: number,
   speciesNames: string[],
   calibration: SpeciesCalibration,

@@ -3,7 +3,6 @@ import {
   combinePhotoScores,
   type ScanScores,
 } from '../../apps/api/src/adapters/recognizer/calibration';
-import { HEALTHY_CODE } from '../../apps/api/src/adapters/recognizer/model-manifest';
 import { groupItems } from '../collections';
 import type { LabeledPhoto } from '../photo-labels';
 import type { TrainingPhoto } from './photo-encoding';
@@ -18,10 +17,6 @@ export interface LabeledScan {
 export const MIN_SPECIES_PHOTO_COUNT = 15;
 
 const sheetNames = new Set(careSheets.map(({ speciesName }) => speciesName));
-
-export function hasHostSymptom({ species, problemCode }: LabeledPhoto): boolean {
-  return species !== null && problemCode !== null && problemCode !== HEALTHY_CODE;
-}
 
 /** Returns the species that have a care sheet and enough photos, in alphabetical order. */
 export function listTrainableSpecies(photos: LabeledPhoto[], minSourceCount: number): string[] {
@@ -38,17 +33,13 @@ export function listTrainableSpecies(photos: LabeledPhoto[], minSourceCount: num
 
 /** A photo of any other species has only zeros, so it teaches the head what it does not know. */
 export function createSpeciesTargets(photo: LabeledPhoto, speciesNames: string[]): number[] {
-  return [hasHostSymptom(photo), ...speciesNames.map((name) => name === photo.species)].map(Number);
+  return speciesNames.map((name) => Number(name === photo.species));
 }
 
 /** `photos` have the species head's scores. */
 export function combineScoredPhotos(photos: ScoredSample<TrainingPhoto>[]): ScanScores | null {
   if (photos.length === 0) return null;
   return combinePhotoScores(
-    photos.map(({ unitFeatures, scores: [symptom = 0, ...species] }) => ({
-      unitFeatures,
-      symptom,
-      species,
-    })),
+    photos.map(({ unitFeatures, scores }) => ({ unitFeatures, species: Array.from(scores) })),
   );
 }

@@ -3,7 +3,7 @@ import type { ModelManifest, SpeciesCalibration } from './model-manifest';
 import { averageVectors, computeDotProduct, computeSoftmax } from './vectors';
 
 /** The species evidence of one or more photos of a plant. */
-export interface ScanScores extends Pick<PhotoScores, 'species' | 'symptom'> {
+export interface ScanScores extends Pick<PhotoScores, 'species'> {
   /** From 1 for identical photos, which add no evidence, to the photo count for unrelated views. */
   distinctPhotoCount: number;
 }
@@ -17,24 +17,22 @@ export interface HeadProbabilities {
 }
 
 export function combinePhotoScores(
-  photos: Pick<PhotoScores, 'unitFeatures' | 'species' | 'symptom'>[],
+  photos: Pick<PhotoScores, 'unitFeatures' | 'species'>[],
 ): ScanScores {
   const meanFeatures = averageVectors(photos.map(({ unitFeatures }) => unitFeatures));
   return {
     species: Array.from(averageVectors(photos.map(({ species }) => species))),
-    symptom: photos.reduce((sum, { symptom }) => sum + symptom / photos.length, 0),
     distinctPhotoCount: Math.min(photos.length, 1 / computeDotProduct(meanFeatures, meanFeatures)),
   };
 }
 
 export function computeSpeciesProbabilities(
-  { species, symptom, distinctPhotoCount }: ScanScores,
-  { scale, unknownScore, symptomWeight, photoCountExponent }: SpeciesCalibration,
+  { species, distinctPhotoCount }: ScanScores,
+  { scale, unknownScore, photoCountExponent }: SpeciesCalibration,
 ): number[] {
   const gain = distinctPhotoCount ** photoCountExponent;
   const scores = species.map((score) => gain * score);
-  const rivalScore = unknownScore + gain * symptomWeight * Math.max(0, symptom);
-  return computeSoftmax([rivalScore, ...scores], scale).slice(1);
+  return computeSoftmax([unknownScore, ...scores], scale).slice(1);
 }
 
 /** Photos that show no plant are ignored. */

@@ -1,25 +1,24 @@
-import { PHOTO_VIEWS, type Region, type View } from './preprocessing';
+import type { Region, View } from './preprocessing';
 
 export interface Tile {
   region: Region;
   views: View[];
 }
 
-/** `edgeFraction` is the tile's side as a fraction of the frame's short edge. */
+/**
+ * `edgeFraction` is the tile's side as a fraction of the frame's short edge, and `size` its side in
+ * pixels for the encoder. A tile has one view, so that a video of 30 frames stays fast.
+ */
 const TILE_GRIDS = [
-  { edgeFraction: 1, longAxisCount: 3, shortAxisCount: 1, views: PHOTO_VIEWS },
-  {
-    edgeFraction: 0.6,
-    longAxisCount: 3,
-    shortAxisCount: 2,
-    views: [{ cropFraction: 1, size: 192, isMirrored: false }],
-  },
+  { edgeFraction: 1, longAxisCount: 3, shortAxisCount: 1, size: 256 },
+  { edgeFraction: 0.6, longAxisCount: 3, shortAxisCount: 2, size: 192 },
 ];
 
 /** Returns overlapping square tiles at two scales. */
 export function listFrameTiles(frameWidth: number, frameHeight: number): Tile[] {
   const isLandscape = frameWidth >= frameHeight;
-  return TILE_GRIDS.flatMap(({ edgeFraction, longAxisCount, shortAxisCount, views }) => {
+  return TILE_GRIDS.flatMap(({ edgeFraction, longAxisCount, shortAxisCount, size }) => {
+    const views = [{ cropFraction: 1, size, isMirrored: false }];
     const edge = edgeFraction * Math.min(frameWidth, frameHeight);
     const width = edge / frameWidth;
     const height = edge / frameHeight;

@@ -11,8 +11,6 @@ export interface PhotoScores {
   unitFeatures: Float32Array;
   /** In manifest order. */
   species: number[];
-  /** The score of the class "leaf with a disease, on any host". */
-  symptom: number;
   /** In manifest order. */
   conditions: number[];
 }
@@ -36,12 +34,10 @@ export async function loadHeads(headsDirectory: string): Promise<Heads> {
       const inputs = { features: new Tensor('float32', features, [1, features.length]) };
       const { scores, unitFeatures } = await speciesHead.run(inputs);
       const { scores: conditionScores } = await conditionHead.run(inputs, ['scores']);
-      const [symptom = 0, ...species] = scores?.data as Float32Array;
       return {
         isPlant: computeDotProduct(objects, plantFilter.objectWeights) >= plantFilter.minScore,
         unitFeatures: unitFeatures?.data as Float32Array,
-        species,
-        symptom,
+        species: Array.from(scores?.data as Float32Array),
         conditions: Array.from(conditionScores?.data as Float32Array),
       };
     },

@@ -10,7 +10,7 @@ export const MANIFEST_FILE_NAME = 'manifest.json';
 const modelManifestSchema = z.object({
   /** Identifies the encoder and the views on which the heads were trained. */
   encoderId: z.string(),
-  /** Labels of the species head, in output order after its symptom score. */
+  /** Labels of the species head, in output order. */
   species: z.array(z.string()),
   /**
    * Labels of the condition head, in output order. `code` is a problem code or `healthy`. `host`
@@ -22,8 +22,6 @@ const modelManifestSchema = z.object({
     scale: z.number(),
     /** The constant score of the class "unknown species". */
     unknownScore: z.number(),
-    /** Raises that score for a diseased leaf, whose symptoms resemble those of other hosts. */
-    symptomWeight: z.number(),
     /** The mean scores of n distinct photos are multiplied by n to this power. */
     photoCountExponent: z.number(),
   }),

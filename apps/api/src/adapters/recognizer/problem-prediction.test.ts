@@ -74,6 +74,10 @@ test('gives a likelihood ratio of 1 to a problem without training photos', () =>
   expect(likelihoodRatios).toEqual({ 'black-spot': 1 });
 });
 
+test('gives a likelihood ratio of 1 to a disease that was trained only on another host', () => {
+  expect(predictProblem({ problemCodes: ['rust'] }).likelihoodRatios).toEqual({ rust: 1 });
+});
+
 test('prefers a problem that was trained on the host', () => {
   const { problems } = predictProblem({ probabilityByCode: { 'leaf-spot': 0.4, rust: 0.6 } });
 

@@ -36,17 +36,26 @@ export function buildProblemPrediction(
   return {
     ...scores,
     outcome: getOutcome(scores, query.species, labels),
-    likelihoodRatios: computeLikelihoodRatios(confidenceByCode, query.problemCodes),
+    likelihoodRatios: computeLikelihoodRatios(confidenceByCode, query, labels),
   };
 }
 
-/** Divides each confidence by that of a uniform guess. An untrained code has no evidence. */
-function computeLikelihoodRatios(confidenceByCode: Map<string, number>, problemCodes: string[]) {
-  const uniformConfidence = 1 / confidenceByCode.size;
+/**
+ * Divides each confidence by that of a uniform guess. A disease that was trained only on other
+ * hosts is rarely recognized, so like an untrained one it has no evidence.
+ */
+function computeLikelihoodRatios(
+  confidenceByCode: Map<string, number>,
+  { species, problemCodes }: ProblemQuery,
+  { conditions }: ModelLabels,
+): Record<string, number> {
+  const trainedCodes = conditions
+    .filter(({ host }) => host === null || host === species)
+    .map(({ code }) => code);
   return Object.fromEntries(
     problemCodes.map((code) => [
       code,
-      (confidenceByCode.get(code) ?? uniformConfidence) / uniformConfidence,
+      trainedCodes.includes(code) ? (confidenceByCode.get(code) ?? 0) * confidenceByCode.size : 1,
     ]),
   );
 }

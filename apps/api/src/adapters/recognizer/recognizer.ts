@@ -32,7 +32,7 @@ export interface ProblemPrediction {
   healthyConfidence: number;
   /**
    * For each queried code, the factor by which the photo changes its prior probability: 1 for a
-   * problem without training photos. Empty when `outcome` is `notPlant`.
+   * problem that was not trained on this host. Empty when `outcome` is `notPlant`.
    */
   likelihoodRatios: Record<string, number>;
   /** Estimated share of the visible foliage that is discolored, from 0 to 1. */
