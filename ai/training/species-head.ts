@@ -1,4 +1,7 @@
-import { HEALTHY_CODE, type SpeciesCalibration } from '../../apps/api/src/adapters/recognizer/model-manifest';
+import {
+  HEALTHY_CODE,
+  type SpeciesCalibration,
+} from '../../apps/api/src/adapters/recognizer/model-manifest';
 import { averageVectors } from '../../apps/api/src/adapters/recognizer/vectors';
 import { groupItems } from '../collections';
 import { measureRate } from '../eval/report';
