@@ -9,7 +9,6 @@ import type { LocalPhoto } from '../../utils/local-photo';
 import { SeverityPicker } from '../../components/recovery/SeverityPicker';
 import { TreatmentCard } from '../../components/recovery/TreatmentCard';
 import { PhotoVerdict } from '../../components/scan/PhotoVerdict';
-import { useConfidenceLabel } from '../../hooks/scan/useConfidenceLabel';
 import { DiagnoseHeader } from './DiagnoseHeader';
 import { useSaveDiagnosis } from './useSaveDiagnosis';
 
@@ -37,13 +36,13 @@ export function ProblemResult({
 }: ProblemResultProps) {
   const { t } = useTranslation('diagnose');
   const { formatDayAndMonth } = useFormatters();
-  const getConfidenceLabel = useConfidenceLabel();
   const [severity, setSeverity] = useState(candidate.severity);
-  const { problemCode, confidence } = candidate;
+  const { problemCode } = candidate;
   const input = { plantId, photoId, problemCode, severity };
   const { saveDiagnosis, isSaving, isAlreadyOpen, guard } = useSaveDiagnosis(input);
   const sourceLabel = {
-    photo: confidence !== null && getConfidenceLabel(confidence),
+    // No percentage, because the confidence overstates the accuracy on a gardener's own photo.
+    photo: t('evidence.photo'),
     choice: false,
     answers: t('fromAnswers'),
   }[source];
@@ -79,6 +78,7 @@ export function ProblemResult({
       </PhotoVerdict>
       <AppText>{candidate.description}</AppText>
       <Notice tone="neutral" icon="search" title={t('causes.sign')} message={candidate.sign} />
+      {children}
       {isAlreadyOpen && (
         <Notice tone="water" icon="information-circle" message={t('alreadyOpen')} />
       )}
@@ -99,7 +99,6 @@ export function ProblemResult({
           </Card>
         </>
       )}
-      {children}
       <AppText variant="caption" color="secondary" isCentered>
         {t('disclaimer')}
       </AppText>

@@ -29,7 +29,9 @@ export function rankPhotoCauses(
     .map(({ problem, weight }) => ({
       problem,
       weight:
-        problem.code === certainCode ? Infinity : weight * getPhotoFactor(problem, prediction),
+        problem.code === certainCode
+          ? Infinity
+          : combineWeights(weight, prediction.likelihoodRatios[problem.code]),
     }))
     .sort((first, second) => second.weight - first.weight)
     .map(({ problem }) => problem);
@@ -55,7 +57,7 @@ function findCertainCode({ outcome, problems }: ProblemPrediction): string | und
   return outcome === 'problem' ? problems[0]?.code : undefined;
 }
 
-/** The square root tempers ratios that were calibrated on other photographers' photos. */
-function getPhotoFactor({ code }: Problem, { likelihoodRatios }: ProblemPrediction): number {
-  return Math.max(MIN_PHOTO_FACTOR, Math.sqrt(likelihoodRatios[code] ?? 1));
+/** Prior weights span three orders of magnitude, so without the root they would outvote any photo. */
+function combineWeights(priorWeight: number, likelihoodRatio = 1): number {
+  return Math.cbrt(priorWeight) * Math.max(MIN_PHOTO_FACTOR, likelihoodRatio);
 }
