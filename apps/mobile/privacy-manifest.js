@@ -10,6 +10,9 @@ const COLLECTED_DATA_TYPES = [
   'ProductInteraction',
 ];
 
+/** With the user's consent, forum photos also train plant recognition. */
+const PURPOSES_BY_DATA_TYPE = { PhotosorVideos: ['AppFunctionality', 'Other'] };
+
 /** The libraries' own declarations, repeated because Apple misses those of static libraries. */
 const REASONS_BY_API_CATEGORY = {
   DiskSpace: ['85F4.1', 'E174.1'],
@@ -24,7 +27,8 @@ const PRIVACY_MANIFEST = {
     NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
     NSPrivacyCollectedDataTypeLinked: true,
     NSPrivacyCollectedDataTypeTracking: false,
-    NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+    NSPrivacyCollectedDataTypePurposes: (PURPOSES_BY_DATA_TYPE[type] ?? ['AppFunctionality']).map(
+(purpose) => `NSPrivacyCollectedDataTypePurpose${purpose}`),
   })),
   NSPrivacyAccessedAPITypes: Object.entries(REASONS_BY_API_CATEGORY).map(([category, reasons]) => ({
     NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
