@@ -11,7 +11,7 @@ import {
   type ReelMood,
 } from '@plotling/contract';
 import type { Actor, AppContext } from '../../../context';
-import { queryTimePage } from '../../../database/time-page';
+import { findEntityPage } from '../../../database/entity-page';
 import { runInUserTransaction } from '../../../database/transaction';
 import { ApiError, createNotFoundError } from '../../../lib/api-error';
 import { enforceRateLimit, type RateLimit } from '../../../lib/rate-limit';
@@ -36,11 +36,10 @@ export async function listReels(
   actor: Actor,
   query: PageQuery,
 ): Promise<Page<Reel>> {
-  const page = await queryTimePage<ReelEntity>(context.database, query, {
-    sql: 'SELECT * FROM reels WHERE "ownerId" = $1',
-    parameters: [actor.userId],
-    timeColumn: 'createdAt',
-  });
+  const builder = context.database
+    .createQueryBuilder(ReelEntity, 'reels')
+    .where({ ownerId: actor.userId });
+  const page = await findEntityPage(builder, query, { timeColumn: 'createdAt' });
   return { ...page, items: page.items.map((reel) => toReel(context, reel)) };
 }
 
