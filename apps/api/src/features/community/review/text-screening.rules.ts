@@ -50,7 +50,7 @@ const DIRECTED_INSULT = new RegExp(
 
 interface TextOrigin {
   accountAgeMs: number;
-  /** Links to this server are never spam. */
+  /** Links to this server's garden pages are never spam, since those pages are screened. */
   publicUrl: string;
 }
 
@@ -80,11 +80,12 @@ function isAbusiveWord(text: string, { startIndex, endIndex }: MatchPayload): bo
   );
 }
 
-/** A full stop without a space, as in "roses.It" or "beans.Now", is not taken for a link. */
-const RUN_ON_SENTENCE = /^[^./]+\.(\p{L}{2}|\p{Lu}\p{Ll}+)$/u;
+/** A full stop without a space, as in "beans.Now" or "wait.it", is not taken for a link. */
+const RUN_ON_SENTENCE =
+  /^\p{L}+\.((?!Com$|Net$|Org$)\p{Lu}\p{Ll}+|am|as|by|do|il|in|is|it|je|la|my|no|so|to)$/u;
 
 function hasExternalLink(text: string, publicUrl: string): boolean {
   return findLinks(text, 'url').some(
-    ({ value, href }) => !RUN_ON_SENTENCE.test(value) && !href.startsWith(`${publicUrl}/`),
+    ({ value, href }) => !RUN_ON_SENTENCE.test(value) && !href.startsWith(`${publicUrl}/g/`),
   );
 }
