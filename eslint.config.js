@@ -27,7 +27,10 @@ const NO_RAW_MUTATIONS = {
   message: 'Use useAppMutation, which requires the queries to invalidate.',
 };
 const RAW_SQL_MESSAGE = 'Use TypeORM, or move the SQL to a *.queries.ts file.';
-const NO_SQL_IMPORTS = { regex: '/database/(query|prepared-query|time-page)$', message: RAW_SQL_MESSAGE };
+const NO_SQL_IMPORTS = {
+  regex: '/database/(query|prepared-query|time-page)$',
+  message: RAW_SQL_MESSAGE,
+};
 const APP_RESTRICTIONS = [
   NO_DEV_IMPORTS,
   NO_DEVICE_IMPORTS,

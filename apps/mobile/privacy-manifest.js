@@ -28,7 +28,8 @@ const PRIVACY_MANIFEST = {
     NSPrivacyCollectedDataTypeLinked: true,
     NSPrivacyCollectedDataTypeTracking: false,
     NSPrivacyCollectedDataTypePurposes: (PURPOSES_BY_DATA_TYPE[type] ?? ['AppFunctionality']).map(
-(purpose) => `NSPrivacyCollectedDataTypePurpose${purpose}`),
+      (purpose) => `NSPrivacyCollectedDataTypePurpose${purpose}`,
+    ),
   })),
   NSPrivacyAccessedAPITypes: Object.entries(REASONS_BY_API_CATEGORY).map(([category, reasons]) => ({
     NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,

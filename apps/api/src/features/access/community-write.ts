@@ -1,3 +1,4 @@
+import { IsNull, Not } from 'typeorm';
 import type { Actor, AppContext } from '../../context';
 import { runInUserTransaction } from '../../database/transaction';
 import { ApiError } from '../../lib/api-error';
@@ -36,6 +37,10 @@ export function runContentCreation<Result>(
     }
     return create(transaction, author);
   });
+}
+
+export function isUserSuspended({ database }: AppContext, userId: string): Promise<boolean> {
+  return database.existsBy(UserEntity, { id: userId, suspension: Not(IsNull()) });
 }
 
 /** Throws `accountSuspended` for a user who may not reach others. */

@@ -18,6 +18,7 @@ import {
   openThread,
 } from '../../../../../../test/support/listing-fixtures';
 import { addPlant } from '../../../../../../test/support/garden-fixtures';
+import { addHolidayLink } from '../../../../../../test/support/holiday-fixtures';
 import { startSuiteServer } from '../../../../../../test/support/suite-server';
 import { connectSocket } from '../../../../../../test/support/test-socket';
 
@@ -375,6 +376,13 @@ describe('a suspended user', () => {
     ['follow', (user) => user.put(`/follows/${reader.garden.id}`)],
     ['rate', (user) => user.put(`/ratings/${reader.garden.id}`, { stars: 1 })],
     ['report', (user) => addReports([user], { targetType: 'garden', targetId: reader.garden.id })],
+    ['reply', async (user) => addReply(user, (await addTopic(reader)).id)],
+    [
+      'suggest a species',
+      async (user) =>
+        user.put(`/forum/${(await addTopic(reader)).id}/own-suggestion`, { speciesName: 'Rose' }),
+    ],
+    ['create a holiday link', (user) => addHolidayLink(user)],
     ['change their name', (user) => user.patch('/me', { displayName: 'Call me' })],
   ])('cannot %s', async (_action, sendRequest) => {
     await expect(sendRequest(await createSuspendedUser())).rejects.toMatchObject({
@@ -403,6 +411,29 @@ describe('a suspended user', () => {
       expect(await isShown()).toBe(true);
     },
   );
+
+  test.each([
+    ['holiday page', async (user) => (await addHolidayLink(user)).url],
+    ['public page', async (user) => (await user.get(`/gardens/${user.garden.id}`)).shareUrl],
+  ])('has their %s disabled until reinstated', async (_page, getPageUrl) => {
+    const user = await createMember(server);
+    const url = await getPageUrl(user);
+
+    await suspendUser(user);
+    expect((await fetch(url)).status).toBe(404);
+
+    await reinstateUser(user);
+    expect((await fetch(url)).status).toBe(200);
+  });
+
+  test('is not shown their disabled holiday link as valid', async () => {
+    const user = await createMember(server);
+    await addHolidayLink(user);
+
+    await suspendUser(user);
+
+    expect(await user.get('/holiday-link')).toEqual({ link: null });
+  });
 
   test('cannot show their garden again by renaming it', async () => {
     const user = await createSuspendedUser();

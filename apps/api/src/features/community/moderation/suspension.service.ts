@@ -13,6 +13,7 @@ import { ApiError, createNotFoundError } from '../../../lib/api-error';
 import { hasChangedFields } from '../../../lib/changed-fields';
 import { createExcerpt } from '../../../lib/excerpt';
 import { assertModerator } from '../../access/access.service';
+import { isUserSuspended } from '../../access/community-write';
 import { UserEntity } from '../../account/users/user.entity';
 import { recordActivity } from '../activity/activity.service';
 import { publishOwnAccessChange } from '../garden-pages/garden.events';
@@ -78,13 +79,12 @@ export async function listSuspendedUsers(
 
 /** Whether a record must stay hidden until its author is reinstated, whatever is decided on it. */
 export async function isHiddenBySuspension(
-  { database }: AppContext,
+  context: AppContext,
   targetType: ReportTargetType,
   authorId: string,
 ): Promise<boolean> {
   return (
-    SUSPENDED_TARGET_TYPES.some((type) => type === targetType) &&
-    database.existsBy(UserEntity, { id: authorId, suspension: Not(IsNull()) })
+    SUSPENDED_TARGET_TYPES.some((type) => type === targetType) && isUserSuspended(context, authorId)
   );
 }
 

@@ -8,6 +8,7 @@ import { getGardenDay, type GardenDay } from '../agenda/garden-day';
 import { getPlannedGardenDay } from '../agenda/planning.service';
 import { getTaskBatch } from '../agenda/task-list.service';
 import { TaskEntity } from '../agenda/task.entity';
+import { getUnsuspendedUser, isUserSuspended } from '../../access/community-write';
 import { requireGardenId, runInGardenTransaction } from '../../access/garden-access';
 import { HolidayCompletionEntity, HolidayLinkEntity } from './holiday.entities';
 
@@ -35,7 +36,7 @@ export async function getHolidayLinkStatus(
 ): Promise<HolidayLinkStatus> {
   const { gardenId, today } = await getGardenDay(context, requireGardenId(actor));
   const link = await context.database.findOneBy(HolidayLinkEntity, { gardenId });
-  if (!link) return { link: null };
+  if (!link || (await isUserSuspended(context, actor.userId))) return { link: null };
 
   const rows = await selectCompletedTasks(context, link.id)
     .orderBy('task.completedAt', 'DESC')
@@ -60,6 +61,7 @@ export function saveHolidayLink(
 ): Promise<HolidayLinkStatus> {
   return runInGardenTransaction(context, requireGardenId(actor), async (transaction) => {
     const { database } = transaction;
+    await getUnsuspendedUser(transaction, actor);
     const { gardenId, today } = await getGardenDay(transaction, requireGardenId(actor));
     if (dates.endsOn < today) {
       throw new ApiError('dateInPast', `endsOn ${dates.endsOn} is before ${today}`);
@@ -80,7 +82,7 @@ export function revokeHolidayLink(context: AppContext, actor: Actor): Promise<vo
   });
 }
 
-/** An unknown, a revoked and an expired token give the same error. */
+/** An unknown, a revoked, an expired and a suspended owner's token give the same error. */
 export async function resolveToken(
   context: AppContext,
   token: string,
@@ -88,7 +90,8 @@ export async function resolveToken(
   const link = await context.database.findOneBy(HolidayLinkEntity, { tokenHash: hashToken(token) });
   if (link) {
     const day = await getPlannedGardenDay(context, link.gardenId);
-    if (day.today <= link.endsOn) return { link, day };
+    const isValid = day.today <= link.endsOn && !(await isUserSuspended(context, day.ownerId));
+    if (isValid) return { link, day };
   }
   throw new ApiError('notFound', 'the holiday link is unknown, revoked or expired');
 }
