@@ -1,4 +1,4 @@
-import { addDays, EXPOSURES, MS_PER_DAY } from '@plotling/contract';
+import { addDays, EXPOSURES, GARDEN_KINDS, MS_PER_DAY } from '@plotling/contract';
 import { careSheets } from '@plotling/data';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -134,6 +134,10 @@ test('a living plant has exactly one open watering after any sequence of events'
 test('after any write, the stored agenda and score equal a full recomputation', async () => {
   const { database } = server.context;
   const speciesNames = ['Solanum lycopersicum', 'Rosa (bush)', 'Test plant'];
+  const createCareChange = (number) => ({
+    kind: GARDEN_KINDS[number % GARDEN_KINDS.length],
+    isEnabled: number >= 40,
+  });
   const writes = {
     advanceDay: ({ number }) => server.clock.advanceBy((1 + (number % 2)) * MS_PER_DAY),
     setForecast: (event) => server.setForecast(event.forecast),
@@ -164,6 +168,11 @@ test('after any write, the stored agenda and score equal a full recomputation', 
     deletePlant: ({ gardener, plant }) => gardener.delete(`/plants/${plant.id}`),
     logWatering: ({ gardener, plant }) =>
       gardener.post('/waterings', { plantIds: [plant.id], wateredOn: gardener.getDate(-1) }),
+    skip: ({ gardener, task }) => gardener.post(`/tasks/${task.id}/skip`),
+    setPlantCare: ({ gardener, plant, number }) =>
+      gardener.patch(`/plants/${plant.id}/care-plan`, createCareChange(number)),
+    setGardenCare: ({ gardener, number }) =>
+      gardener.patch('/agenda/settings', createCareChange(number)),
     diagnose: ({ gardener, plant }) =>
       addDiagnosis(gardener, plant.id, { problemCode: 'overwatering' }),
   };
