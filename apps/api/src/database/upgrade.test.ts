@@ -17,7 +17,6 @@ let owner, expectedRows, expectedHome;
 /** Columns that the upgrade estimates, or leaves to the first replan. */
 const DERIVED_COLUMNS = [
   'byteCount',
-  'elevationM',
   'hasCustomInterval',
   'intervalSeason',
   'potSize',

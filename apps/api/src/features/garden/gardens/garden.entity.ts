@@ -65,7 +65,7 @@ export class GardenEntity {
   @Column('double precision')
   roundedLng!: number;
 
-  /** Of the nearest town. Null for a garden that 0.2.0 placed: `findNearestTown` has it. */
+  /** Of the nearest town. Null if an older server created the garden during an upgrade. */
   @Column('smallint', { nullable: true })
   elevationM!: number | null;
 
