@@ -32,6 +32,14 @@ const SHEET_FAULTS: Record<string, (sheet: CareSheet) => unknown> = {
     ),
   'has only one of pruning group and prune windows': (sheet) =>
     !!sheet.pruningGroup !== sheet.pruneWindows.length > 0,
+  'is a hedge whose trim and prune months differ': ({
+    pruningGroup,
+    pruneWindows,
+    hedgeTrimWindows,
+  }) =>
+    pruningGroup === 'hedge' &&
+    listWindowMonths(hedgeTrimWindows ?? pruneWindows).join() !==
+      listWindowMonths(pruneWindows).join(),
   'has overlapping windows in one list': (sheet) =>
     [sheet, ...Object.values(sheet.regionalWindows ?? {})]
       .flatMap((windows) => [windows.pruneWindows, windows.harvestWindows, windows.bloomWindows])

@@ -28,6 +28,20 @@ test.each([
   expect(searchSpeciesNames(query, 'en')[0].speciesName).toContain(speciesName);
 });
 
+test.each([
+  ['beech hedge', 'en', 'Fagus sylvatica (hedge)'],
+  ['beech', 'en', 'Fagus sylvatica'],
+  ['orapihlaja-aita', 'fi', 'Crataegus (hedge)'],
+  ['alppikärhö', 'fi', 'Clematis (group 1)'],
+  ['dama de noche', 'es', 'Cestrum nocturnum'],
+])('"%s" in %s resolves to %s', (text, language, speciesName) => {
+  expect(resolvePlantName(text, language).sheet.speciesName).toBe(speciesName);
+});
+
+test('the Spanish word for any fern does not resolve to a safe one', () => {
+  expect(resolvePlantName('helecho', 'es').certainty).toBe('unsure');
+});
+
 test('an inflected name outranks a shorter name inside it', () => {
   expect(searchSpeciesNames('pommes de terre', 'fr')[0].speciesName).toBe('Solanum tuberosum');
 });
