@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { downloadExport } from '../../../../../../test/account/export-archive';
 import { addPlant, completeTask, listTasks } from '../../../../../../test/support/garden-fixtures';
 import { startSuiteServer } from '../../../../../../test/support/suite-server';
 
@@ -59,6 +60,15 @@ describe('a completion changes its plant', () => {
     expect(await listOpenTasks('bringIn')).toMatchObject([{ id: task.id }]);
   });
 
+  test('a resent completion does not bring in a plant that was put out since', async () => {
+    const { gardener, getPlant, listOpenTasks, task } = await bringLemonIn();
+    await completeTask(gardener, (await listOpenTasks('putOut'))[0]);
+
+    await completeTask(gardener, task);
+
+    expect(await getPlant()).toMatchObject({ exposure: 'covered' });
+  });
+
   test('lifted tubers are dormant', async () => {
     const { gardener, getPlant, listOpenTasks } = await createGarden(
       { speciesName: 'Dahlia' },
@@ -91,6 +101,33 @@ describe('a completion changes its plant', () => {
     expect(await getPlant()).toMatchObject({ status: 'healthy' });
     expect(await listOpenTasks('custom')).toHaveLength(1);
   });
+});
+
+test('a mowing that was ticked offline counts once, even after it has lapsed', async () => {
+  const { gardener, listOpenTasks } = await createGarden({ speciesName: 'Lolium perenne' });
+  const [task] = await listOpenTasks('mow');
+  const { score } = await gardener.get('/me');
+  server.clock.setTime('2027-05-20T10:00:00Z');
+  await listOpenTasks('mow');
+
+  await completeTask(gardener, task, '2027-05-15T10:00:00Z');
+  const completed = await completeTask(gardener, task, '2027-05-15T10:00:00Z');
+
+  expect(completed).toMatchObject({ state: 'done', completedOn: '2027-05-15' });
+  expect(await gardener.get('/me')).toMatchObject({ score: score + 5 });
+  expect(await listOpenTasks('mow')).toMatchObject([{ dueOn: '2027-05-22' }]);
+});
+
+test("the export has a plant's seasonal tasks and own months", async () => {
+  const { gardener, updatePlan } = await createGarden(HOUSEPLANT);
+  await updatePlan({ kind: 'feed', months: [6] });
+
+  const { recordsByTable } = await downloadExport(server, gardener);
+
+  expect(recordsByTable.tasks).toContainEqual(expect.objectContaining({ type: 'feed' }));
+  expect(recordsByTable.plants).toMatchObject([
+    { careSettings: { months: { feed: [{ from: 6, to: 6 }] } } },
+  ]);
 });
 
 describe('declining tasks', () => {

@@ -139,9 +139,8 @@ function getWinterFact(
   { climate, today }: CareLocale,
 ): CareProfile['winter'] {
   const { overwintering, lifecycle } = plant.careSheet;
-  if (overwintering && findWinterCare(plant, climate, today)) {
-    return { isHardy: false, guideId: GUIDE_ID_BY_OVERWINTERING_METHOD[overwintering] };
-  }
+  const care = findWinterCare(plant, climate, today);
+  if (care) return { isHardy: false, guideId: GUIDE_ID_BY_OVERWINTERING_METHOD[care.method] };
   const winter = findNearestWinter(climate, today);
   if (!winter || overwintering === 'clear' || lifecycle === 'annual') return undefined;
   const isHardy = isWinterHardy(plant.careSheet, winter);

@@ -1,4 +1,4 @@
-import { addDays, getEarlierDate, getLaterDate } from '@plotling/contract';
+import { addDays, getEarlierDate, getLaterDate, type CareSheet, type PotSize } from '@plotling/contract';
 import type { GardenSite } from './climate.rules';
 import { findNearestWinter, getColdPeriod, type Winter } from './frost-dates.rules';
 import type { DatePeriod } from './garden-windows.rules';
@@ -9,6 +9,8 @@ export type WinterAction = 'wrap' | 'lift' | 'bringIn';
 /** What gets a plant through one winter. Its dates are estimates, which a forecast overrides. */
 export interface WinterCare {
   action: WinterAction;
+  /** The sheet's method, or the one that replaces it for this planting. */
+  method: 'protect' | 'liftAndStore' | 'bringIn';
   midwinterOn: string;
   /** A night at or below this calls for the action. */
   limitC: number;
@@ -21,8 +23,8 @@ export interface WinterCare {
   springOn: string;
 }
 
-type WinterSchedule = Omit<WinterCare, 'action' | 'midwinterOn'>;
-type Planting = { minTempC: number; isInGround: boolean };
+type WinterSchedule = Omit<WinterCare, 'action' | 'method' | 'midwinterOn'>;
+type Planting = { minTempC: number; isInGround: boolean; isEstablished?: boolean; startedOn: string };
 
 /** A plant comes in before a night reaches its limit, since a forecast is not exact. */
 const SAFETY_MARGIN_C = 1;
@@ -32,37 +34,76 @@ const MAX_LIMIT_C = 10;
 const SOIL_INSULATION_C = 6;
 /** A plant is this much less hardy in a pot, whose root ball freezes through. */
 const POT_PENALTY_C = 3;
+/** Below this, even the hardiest plant's roots are harmed in a bare pot. */
+const MIN_POT_LIMIT_C = -15;
 const MAX_FROST_TOLERANT_LIMIT_C = 2;
 const EARLY_COLD_DAYS = 28;
 const WRAPPING_DAYS_AFTER_FIRST_FROST = 28;
 /** After that, the ground is frozen or the tubers are lost. */
 const LIFTING_DAYS_AFTER_FIRST_FROST = 45;
+/** A tender crop that is started this long before the last frost can be covered until then. */
+const EARLY_PLANTING_DAYS = 42;
 
 /** For the winter nearest to `date`. Null for a plant that needs nothing in this garden. */
 export function findWinterCare(
-  plant: GardenPlant & { isInGround: boolean },
+  plant: GardenPlant & { isInGround: boolean; potSize?: PotSize | null; isEstablished?: boolean },
   site: GardenSite,
   date: string,
 ): WinterCare | null {
-  const { careSheet, isInGround } = plant;
-  const rule = careSheet?.overwintering && RULES[careSheet.overwintering];
-  if (!rule || (plant.summerExposure ?? plant.exposure) === 'indoor') return null;
+  const { careSheet, isInGround, isEstablished } = plant;
+  if (!careSheet?.overwintering || careSheet.isWeed) return null;
+  if (careSheet.overwintering === 'hardy' && (isInGround || !plant.potSize)) return null;
+  if ((plant.summerExposure ?? plant.exposure) === 'indoor') return null;
   const winter = findNearestWinter(site, date);
-  const schedule = winter && rule.schedule(winter, { minTempC: careSheet.minTempC, isInGround });
-  return schedule && { ...schedule, action: rule.action, midwinterOn: winter.midwinterOn };
+  if (!winter) return null;
+
+  const startedOn = plant.plantedOn ?? plant.addedOn;
+  const planting = { minTempC: careSheet.minTempC, isInGround, isEstablished, startedOn };
+  const method = chooseWinterMethod(careSheet.overwintering, winter, planting);
+  if (!method) return null;
+  const { action, schedule } = RULES[method];
+  const dates = schedule(winter, planting);
+  return dates && { ...dates, action, method, midwinterOn: winter.midwinterOn };
+}
+
+/** Whether a crop that frost kills was started between the first frost and early spring. */
+export function isStartedOutOfSeason(
+  { frost }: Winter,
+  { minTempC, startedOn }: Pick<Planting, 'minTempC' | 'startedOn'>,
+): boolean {
+  if (!frost || minTempC < 0) return false;
+  return startedOn > frost.firstOn && startedOn < addDays(frost.lastOn, -EARLY_PLANTING_DAYS);
+}
+
+function chooseWinterMethod(
+  sheetMethod: NonNullable<CareSheet['overwintering']>,
+  winter: Winter,
+  planting: Planting,
+): WinterCare['method'] | null {
+  const { minTempC, isInGround, isEstablished } = planting;
+  if (sheetMethod === 'hardy') return 'protect';
+  if (sheetMethod === 'clear') {
+    return !isInGround && isStartedOutOfSeason(winter, planting) ? 'bringIn' : null;
+  }
+  const isNearlyHardy = winter.minC >= getBringInLimit(minTempC) - SOIL_INSULATION_C - 2;
+  const canStayPlanted = isInGround && (isEstablished || isNearlyHardy);
+  return sheetMethod === 'bringIn' && canStayPlanted ? 'protect' : sheetMethod;
+}
+
+function getBringInLimit(minTempC: number): number {
+  return Math.min(minTempC + SAFETY_MARGIN_C, MAX_LIMIT_C);
 }
 
 const RULES = {
   protect: { action: 'wrap', schedule: scheduleWrapping },
   liftAndStore: { action: 'lift', schedule: scheduleLifting },
   bringIn: { action: 'bringIn', schedule: scheduleBringingIn },
-  hardy: null,
-  clear: null,
 } as const;
 
 function scheduleWrapping(winter: Winter, planting: Planting): WinterSchedule | null {
   const { frost, midwinterOn } = winter;
-  const limitC = Math.min(planting.minTempC + (planting.isInGround ? 0 : POT_PENALTY_C), -2);
+  const potLimitC = Math.max(planting.minTempC + POT_PENALTY_C, MIN_POT_LIMIT_C);
+  const limitC = Math.min(planting.isInGround ? planting.minTempC : potLimitC, -2);
   if (!frost || winter.minC >= limitC) return null;
   return {
     limitC,
@@ -97,11 +138,9 @@ function scheduleLifting(winter: Winter, planting: Planting): WinterSchedule | n
 }
 
 function scheduleBringingIn(winter: Winter, planting: Planting): WinterSchedule | null {
-  const limitC = Math.min(planting.minTempC + SAFETY_MARGIN_C, MAX_LIMIT_C);
+  const limitC = getBringInLimit(planting.minTempC);
   const coldPeriod = getColdPeriod(winter, limitC - SAFETY_MARGIN_C);
-  // Nobody digs up a lemon tree for a few cold nights; the frost task has it covered instead.
-  const staysPlanted = planting.isInGround && winter.minC >= limitC - SOIL_INSULATION_C - 2;
-  if (!coldPeriod || staysPlanted) return null;
+  if (!coldPeriod) return null;
   return {
     limitC,
     autumnOn: coldPeriod.startsOn,

@@ -8,7 +8,7 @@ import {
   getPlantWindows,
   isStored,
 } from '../../../knowledge/climate/life-stage.rules';
-import { findWinterCare } from '../../../knowledge/climate/winter-care.rules';
+import { findWinterCare, isStartedOutOfSeason } from '../../../knowledge/climate/winter-care.rules';
 import {
   createPendingTask,
   type PlannedTask,
@@ -22,8 +22,8 @@ import { isKindDisabled } from './seasonal/plant-planner';
 const LOOKAHEAD_DAYS = 7;
 /** Protection counts for this long, so that a cold spell does not ask again every day. */
 const PROTECTION_DAYS = 7;
-/** Cooler nights only slow a summer crop down. */
-const MAX_CROP_LIMIT_C = 5;
+/** Below this air minimum, the ground can freeze. Milder nights only slow a tender plant down. */
+const GROUND_FROST_C = 3;
 /** Young fruit is as tender as the blossom, for this long after it. */
 const FRUITLET_DAYS = 21;
 /** Shoots are soft from this long before the usual last frost. */
@@ -87,10 +87,22 @@ function getProtectedPlantIds(doneTasks: StoredTask[], date: string): Set<string
 function isPlantAtRisk(plant: PlannerPlant, { date, minC }: Night, input: PlannerInput): boolean {
   const { careSheet: sheet } = plant;
   if (!sheet || sheet.isWeed || minC >= sheet.minTempC) return false;
-  if (sheet.overwintering === 'clear') {
-    return minC < MAX_CROP_LIMIT_C && !isCropEnding(plant, date, input);
-  }
-  return !hasWinterTask(plant, date, input) && !hasDiedBack(plant, date, input);
+  const isCrop = sheet.overwintering === 'clear';
+  if ((isCrop || plant.isInGround) && minC >= GROUND_FROST_C) return false;
+  if (hasWinterTask(plant, date, input)) return false;
+  return isCrop
+    ? !isCropEnding(plant, date, input) && !isAwaitingSeason(plant, date, input)
+    : !hasDiedBack(plant, date, input);
+}
+
+/** A tender crop that was added to an open bed in winter, undated, gets one alert before spring. */
+function isAwaitingSeason(plant: PlannerPlant, date: string, { climate }: PlannerInput): boolean {
+  const { careSheet: sheet, addedOn } = plant;
+  if (!sheet || plant.plantedOn || !plant.isInGround || plant.exposure !== 'open') return false;
+  if (date <= addDays(addedOn, LOOKAHEAD_DAYS)) return false;
+  const winter = findNearestWinter(climate, date);
+  if (!winter?.frost || date >= winter.frost.lastOn) return false;
+  return isStartedOutOfSeason(winter, { minTempC: sheet.minTempC, startedOn: addedOn });
 }
 
 /** Between the frost dates, a herbaceous plant in a bed has no top growth to protect. */

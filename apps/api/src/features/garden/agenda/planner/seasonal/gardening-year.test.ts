@@ -7,14 +7,16 @@ import { selectMonthJobs } from '../../../seasonal-care/month-jobs.rules';
 import { findNextRepeatDate } from '../../repeat.rules';
 import { planAgenda } from '../plan-agenda';
 import { getPlantChanges, removesPlant } from '../plant-effects.rules';
+import { getCurrentInterval } from '../watering/interval.rules';
 
 const LEIPZIG = { lat: 51.34, lng: 12.37, elevationM: 115, climateZone: 'oceanic' };
 const HELSINKI = { lat: 60.17, lng: 24.94, elevationM: 20, climateZone: 'continental' };
 const ATHENS = { lat: 37.98, lng: 23.73, elevationM: 70, climateZone: 'mediterranean' };
+const MADRID = { lat: 40.42, lng: -3.7, elevationM: 660, climateZone: 'mediterranean' };
 const SAO_PAULO = { lat: -23.55, lng: -46.63, elevationM: 770, climateZone: 'subtropical' };
 const CHRISTCHURCH = { lat: -43.53, lng: 172.63, elevationM: 10, climateZone: 'oceanic' };
 const SINGAPORE = { lat: 1.3, lng: 103.8, elevationM: 20, climateZone: 'tropical' };
-const SITES = { LEIPZIG, HELSINKI, ATHENS, SAO_PAULO, CHRISTCHURCH, SINGAPORE };
+const SITES = { LEIPZIG, HELSINKI, ATHENS, MADRID, SAO_PAULO, CHRISTCHURCH, SINGAPORE };
 
 const TOMATO = 'Solanum lycopersicum';
 const IN_POT = { isInGround: false, potSize: 'medium' };
@@ -180,6 +182,8 @@ describe('pruning', () => {
     ['Rosa (bush)', 'HELSINKI', /^2027-05/],
     ['Rosa (rambling)', 'LEIPZIG', /^2027-0[78]/],
     ['Rubus idaeus (autumn)', 'LEIPZIG', /^2027-02/],
+    ['Fagus sylvatica (hedge)', 'LEIPZIG', /^2027-08/],
+    ['Crataegus (hedge)', 'HELSINKI', /^2027-07/],
   ])('%s in %s is pruned once, in %s', (speciesName, siteName, expected) => {
     const { listDates } = simulateDays(SITES[siteName], [createPlant(speciesName)]);
 
@@ -240,6 +244,59 @@ describe('frost and winter', () => {
     expect(simulateDays(HELSINKI, [createPlant('Dahlia')]).listDates('plantOut')).toHaveLength(1);
   });
 
+  test('a dahlia added in a Helsinki January is not watered before it is planted out', () => {
+    const { listDates } = simulateDays(HELSINKI, [createPlant('Dahlia')], { to: '2027-06-30' });
+
+    expect(listDates('water')[0]).toMatch(/^2027-05-2/);
+  });
+
+  test('an established lemon tree in Madrid is wrapped once, without frost alerts', () => {
+    const getMinC = createColdSpell('2027-12-10', '2028-02-20', -3);
+
+    expect(listWinterTasks(MADRID, createPlant('Citrus limon', MATURE), getMinC)).toEqual([
+      'wrap 2027-12-08',
+    ]);
+  });
+
+  const COLD_SPRING = {
+    to: '2027-07-15',
+    getMinC: createColdSpell('2027-01-01', '2027-03-31', -2),
+  };
+
+  test('potted basil added outdoors in January is brought in until summer', () => {
+    const plants = [createPlant('Ocimum basilicum', IN_POT)];
+
+    const { listDates } = simulateDays(LEIPZIG, plants, COLD_SPRING);
+
+    expect(['bringIn', 'frost', 'putOut'].map(listDates)).toEqual([
+      ['2027-01-01'],
+      [],
+      [expect.stringMatching(/^2027-06/)],
+    ]);
+  });
+
+  test('a tomato added to a bed in January gets one frost alert', () => {
+    const { listDates } = simulateDays(LEIPZIG, [createPlant(TOMATO)], COLD_SPRING);
+
+    expect(listDates('frost')).toEqual(['2027-01-01']);
+  });
+
+  test.each([
+    [2, ['2027-05-19']],
+    [4, []],
+  ])(
+    'a tomato added in January, before %i °C on 20 May, has frost alerts on %j',
+    (minC, expected) => {
+      const { listDates } = simulateDays(LEIPZIG, [createPlant(TOMATO)], {
+        from: '2027-05-15',
+        to: '2027-05-21',
+        getMinC: createColdSpell('2027-05-20', '2027-05-20', minC),
+      });
+
+      expect(listDates('frost')).toEqual(expected);
+    },
+  );
+
   test('a lemon tree on a balcony is brought in once and put out again', () => {
     const getMinC = createColdSpell('2027-11-10', '2028-04-15', -3);
 
@@ -268,6 +325,20 @@ describe('frost and winter', () => {
     ['LEIPZIG', 0],
   ])('a bush rose in %s has %i winter tasks', (siteName, expected) => {
     expect(listWinterTasks(SITES[siteName], createPlant('Rosa (bush)'))).toHaveLength(expected);
+  });
+
+  test.each([
+    ['HELSINKI', 1],
+    ['MADRID', 0],
+  ])('a potted hosta in %s has %i winter tasks', (siteName, expected) => {
+    expect(listWinterTasks(SITES[siteName], createPlant('Hosta', IN_POT))).toHaveLength(expected);
+  });
+
+  test('a leafless potted hosta in Helsinki has its winter interval in November', () => {
+    const getInterval = (today) =>
+      getCurrentInterval(createPlant('Hosta', IN_POT), { today, climate: HELSINKI });
+
+    expect(getInterval('2027-11-15')).toBe(getInterval('2027-12-15'));
   });
 
   test('a southern garden has its last frost in the southern spring', () => {
@@ -321,6 +392,17 @@ describe('upkeep', () => {
     const { doneTasks } = simulateDays(HELSINKI, [createPlant('Betula pendula', MATURE)]);
 
     expect(doneTasks.filter((task) => task.origin === 'season')).toEqual([]);
+  });
+
+  test.each([
+    ['medium', 1],
+    [null, 0],
+  ])('an outdoor rose with potSize %s is repotted %i times', (potSize, expected) => {
+    const plant = createPlant('Rosa (bush)', { ...IN_POT, potSize, plantedOn: '2020-03-01' });
+
+    const { listDates } = simulateDays(LEIPZIG, [plant], { to: '2027-03-01' });
+
+    expect(listDates('repot')).toHaveLength(expected);
   });
 
   test('outdoor feeding in Helsinki starts in May', () => {

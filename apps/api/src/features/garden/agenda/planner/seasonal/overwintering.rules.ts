@@ -39,7 +39,7 @@ export const planPuttingOut = createPlantPlanner('putOut', (plant, input) =>
 );
 
 export const planPlantingOut = createPlantPlanner('plantOut', (plant, input) =>
-  isStored(plant) || wasAddedInStorage(plant, input) ? planSpringReturn(plant, input) : [],
+  isStored(plant) || findFirstPlantingDate(plant, input) ? planSpringReturn(plant, input) : [],
 );
 
 function createAutumnPlanner(
@@ -52,7 +52,8 @@ function createAutumnPlanner(
     let care = findWinterCare(plant, input.climate, earliestDate);
     if (care?.action !== action) return [];
     if (care.period.endsOn < earliestDate) {
-      care = findWinterCare(plant, input.climate, addDays(care.midwinterOn, 365)) ?? care;
+      care = findWinterCare(plant, input.climate, addDays(care.midwinterOn, 365));
+      if (!care) return [];
     }
 
     const { dueOn, forecastValue } = getTiming(care, input);
@@ -96,12 +97,15 @@ function planSpringReturn(plant: PlannerPlant, input: PlannerInput): Occurrence[
   ];
 }
 
-/** Tubers that are added in the depth of winter, without a planting date, are not in the ground. */
-function wasAddedInStorage(plant: PlannerPlant, { climate, today }: PlannerInput): boolean {
-  if (plant.careSheet?.overwintering !== 'liftAndStore' || plant.plantedOn) return false;
+/** Tubers that were added in winter without a planting date are in storage. Null for other plants. */
+export function findFirstPlantingDate(
+  plant: PlannerPlant,
+  { climate, today }: PlannerInput,
+): string | null {
+  if (plant.careSheet?.overwintering !== 'liftAndStore' || plant.plantedOn) return null;
   const care = findWinterCare(plant, climate, today);
-  if (!care || today > addDays(care.springOn, SPRING_TASK_DAYS)) return false;
-  return (
-    plant.addedOn > care.period.endsOn && plant.addedOn < addDays(care.springOn, -SPRING_TASK_DAYS)
-  );
+  if (!care || today > addDays(care.springOn, SPRING_TASK_DAYS)) return null;
+  const wasAddedInStorage =
+    plant.addedOn > care.period.endsOn && plant.addedOn < addDays(care.springOn, -SPRING_TASK_DAYS);
+  return wasAddedInStorage ? care.springOn : null;
 }

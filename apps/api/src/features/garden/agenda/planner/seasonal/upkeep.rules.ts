@@ -1,6 +1,7 @@
 import {
   addDays,
   getLaterDate,
+  getPlantingDefaults,
   isEstablishedInGround,
   isPermanent,
   isPotted,
@@ -56,7 +57,7 @@ const UPKEEP_RULES: Record<UpkeepKind, UpkeepRule> = {
   mulch: { delayDays: 14, isNeeded: needsMulch },
   repot: {
     delayDays: 28,
-    isNeeded: (plant) => isPotted(plant) && plant.careSheet?.overwintering !== 'clear',
+    isNeeded: (plant) => hasKnownPot(plant) && plant.careSheet?.overwintering !== 'clear',
     getEarliestDate: (plant) =>
       getRecurrenceDate(plant, plant.lastRepottedOn, plant.careSheet?.repotting?.everyYears),
   },
@@ -153,6 +154,12 @@ function canTakeUpkeep(kind: UpkeepKind, plant: PlannerPlant, input: PlannerInpu
   if (kind !== 'feed') return getLifeStage(plant, input.climate, date) !== 'finished';
   // Feed scorches roots that are rotting or dry.
   return !plant.dryingPeriod && canNeedWater(plant, input.climate, date);
+}
+
+/** Film garden in 0.2.0 stored even trees as not in the ground. Such plants have no `potSize`. */
+function hasKnownPot(plant: PlannerPlant): boolean {
+  const { careSheet, exposure, potSize } = plant;
+  return isPotted(plant) && (potSize !== null || !getPlantingDefaults(careSheet, exposure).isInGround);
 }
 
 /** A grown shrub shades its own roots, unless it is a hungry or thirsty one. */

@@ -9,6 +9,7 @@ import {
   type WateringCycle,
 } from '@plotling/contract';
 import { getSeason } from '../../../../knowledge/climate/climate.rules';
+import { isInWinterRest } from '../../../../knowledge/climate/life-stage.rules';
 import {
   createPendingTask,
   type PlannedTask,
@@ -28,9 +29,9 @@ export function getCurrentInterval(
   plant: PlannerPlant,
   { today, climate }: Pick<PlannerInput, 'today' | 'climate'>,
 ): number {
-  return plant.hasCustomInterval
-    ? plant.wateringEveryDays
-    : getAutomaticInterval(plant, plant.careSheet, { today, season: getSeason(today, climate) });
+  if (plant.hasCustomInterval) return plant.wateringEveryDays;
+  const season = isInWinterRest(plant, climate, today) ? 'winter' : getSeason(today, climate);
+  return getAutomaticInterval(plant, plant.careSheet, { today, season });
 }
 
 /** The shared days are weekdays, so that no plant's watering depends on another's. */

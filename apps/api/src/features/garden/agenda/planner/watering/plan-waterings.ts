@@ -1,6 +1,7 @@
-import { findRoundDate, getEarlierDate, getLaterDate } from '@plotling/contract';
+import { findRoundDate, getLaterDate } from '@plotling/contract';
 import { canNeedWater } from '../../../../knowledge/climate/life-stage.rules';
 import type { PlannedTask, PlannerInput, PlannerPlant, StoredTask } from '../planner-types';
+import { findFirstPlantingDate } from '../seasonal/overwintering.rules';
 import { createSnoozeAdjuster } from '../snooze.rules';
 import { planIntervalWatering } from './interval.rules';
 import { findProjectionEnd } from './projection.rules';
@@ -35,8 +36,11 @@ export function planWaterings(input: PlannerInput): PlannedTask[] {
 }
 
 /** A typed interval overrules a sheet that says never to water, as for a water lily in a tub. */
-function needsWatering(plant: PlannerPlant, { climate }: PlannerInput, date: string): boolean {
-  const { careSheet, hasCustomInterval } = plant;
+function needsWatering(plant: PlannerPlant, input: PlannerInput, date: string): boolean {
+  const { climate } = input;
+  const { careSheet, hasCustomInterval, isInGround } = plant;
+  const plantingOn = isInGround && !hasCustomInterval ? findFirstPlantingDate(plant, input) : null;
+  if (plantingOn && date < plantingOn) return false;
   return hasCustomInterval && careSheet?.needsWatering === false
     ? canNeedWater({ ...plant, careSheet: { ...careSheet, needsWatering: true } }, climate, date)
     : canNeedWater(plant, climate, date);
@@ -53,7 +57,7 @@ function limitBackdating(
 
   const canWaitForRound = plant.exposure === 'indoor' && plant.addedOn < today && wateringCycle;
   const firstDate = canWaitForRound ? findRoundDate(today, wateringCycle, 'later') : today;
-  return getLaterDate(dueOn, stored ? getEarlierDate(stored.dueOn, firstDate) : firstDate);
+  return getLaterDate(dueOn, stored && stored.dueOn < today ? stored.dueOn : firstDate);
 }
 
 /** Postpones it to the diagnosis's follow-up. A watering since then means that the soil was dry. */
