@@ -171,7 +171,11 @@ function isInDormancyWindow(plant: GardenPlant, site: GardenSite, date: string):
   return isInWindows(getPlantWindows(plant, 'dormancy', site), date);
 }
 
-export function isInWinterRest({ careSheet, exposure }: GardenPlant, site: GardenSite, date: string): boolean {
+export function isInWinterRest(
+  { careSheet, exposure }: GardenPlant,
+  site: GardenSite,
+  date: string,
+): boolean {
   if (!careSheet?.foliage || careSheet.foliage === 'evergreen' || exposure === 'indoor')
     return false;
   // Winter crops and plants that rest in summer grow through the cold months.

@@ -1,4 +1,10 @@
-import { addDays, getEarlierDate, getLaterDate, type CareSheet, type PotSize } from '@plotling/contract';
+import {
+  addDays,
+  getEarlierDate,
+  getLaterDate,
+  type CareSheet,
+  type PotSize,
+} from '@plotling/contract';
 import type { GardenSite } from './climate.rules';
 import { findNearestWinter, getColdPeriod, type Winter } from './frost-dates.rules';
 import type { DatePeriod } from './garden-windows.rules';
@@ -24,7 +30,12 @@ export interface WinterCare {
 }
 
 type WinterSchedule = Omit<WinterCare, 'action' | 'method' | 'midwinterOn'>;
-type Planting = { minTempC: number; isInGround: boolean; isEstablished?: boolean; startedOn: string };
+type Planting = {
+  minTempC: number;
+  isInGround: boolean;
+  isEstablished?: boolean;
+  startedOn: string;
+};
 
 /** A plant comes in before a night reaches its limit, since a forecast is not exact. */
 const SAFETY_MARGIN_C = 1;

@@ -159,7 +159,9 @@ function canTakeUpkeep(kind: UpkeepKind, plant: PlannerPlant, input: PlannerInpu
 /** Film garden in 0.2.0 stored even trees as not in the ground. Such plants have no `potSize`. */
 function hasKnownPot(plant: PlannerPlant): boolean {
   const { careSheet, exposure, potSize } = plant;
-  return isPotted(plant) && (potSize !== null || !getPlantingDefaults(careSheet, exposure).isInGround);
+  return (
+    isPotted(plant) && (potSize !== null || !getPlantingDefaults(careSheet, exposure).isInGround)
+  );
 }
 
 /** A grown shrub shades its own roots, unless it is a hungry or thirsty one. */
