@@ -35,7 +35,7 @@ export default defineConfig({
           // Needs the recognition weights, and labelled photos in `$DATA_DIR/plant-photos`.
           name: 'real-model',
           include: ['test/real-model/**/*.test.ts'],
-          globalSetup: ['test/support/global-setup.ts', 'test/e2e/global-setup.ts'],
+          globalSetup: 'test/support/global-setup.ts',
           testTimeout: 180_000,
         },
       },
