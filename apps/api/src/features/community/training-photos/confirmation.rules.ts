@@ -1,4 +1,4 @@
-import { findCareSheet, hasOwnCareSheet } from '../../knowledge/species/species-catalog';
+import { findGeneralSpeciesName } from '../../knowledge/species/species-catalog';
 
 const MIN_SUPPORTER_COUNT = 2;
 const MIN_SUPPORTER_SHARE = 2 / 3;
@@ -11,16 +11,12 @@ export function findConfirmedSpecies(
   suggestedNames: string[],
   acceptedName: string | null,
 ): string | undefined {
-  const generalNames = suggestedNames.map(findGeneralName);
+  const generalNames = suggestedNames.map(findGeneralSpeciesName);
   const minCount = Math.max(MIN_SUPPORTER_COUNT, generalNames.length * MIN_SUPPORTER_SHARE);
-  const eligibleNames = acceptedName ? [findGeneralName(acceptedName)] : [...new Set(generalNames)];
+  const eligibleNames = acceptedName
+    ? [findGeneralSpeciesName(acceptedName)]
+    : [...new Set(generalNames)];
   return eligibleNames.find(
     (name) => generalNames.filter((other) => other === name).length >= minCount,
   );
-}
-
-/** The recognizer does not tell kinds apart, and learns no species without its own sheet. */
-function findGeneralName(speciesName: string): string | undefined {
-  if (!hasOwnCareSheet(speciesName)) return undefined;
-  return findCareSheet(speciesName)?.kindOf ?? speciesName;
 }

@@ -11,7 +11,7 @@ import type { ProblemPrediction } from '../../../adapters/recognizer/recognizer'
 import type { Actor, AppContext } from '../../../context';
 import { analyzePhoto } from '../identification/analysis.service';
 import { getLivingPlantEntity } from '../plants/plant-health.service';
-import { findCareSheet } from '../../knowledge/species/species-catalog';
+import { findCareSheet, findGeneralSpeciesName } from '../../knowledge/species/species-catalog';
 import { listEvidence, rankPhotoCauses } from './cause-ranking.rules';
 import { getDiagnosis } from './diagnosis-list.service';
 import { getPlantSituation } from './plant-situation.service';
@@ -74,7 +74,7 @@ async function predictPlantProblem(context: AppContext, actor: Actor, input: Dia
   const plant = await getLivingPlantEntity(context, actor, input.plantId);
   const sheet = findCareSheet(plant.speciesName);
   const query = {
-    species: sheet?.speciesName ?? null,
+    species: findGeneralSpeciesName(plant.speciesName) ?? null,
     problemCodes: listHostProblems(sheet).map((problem) => problem.code),
   };
   const prediction = await analyzePhoto(

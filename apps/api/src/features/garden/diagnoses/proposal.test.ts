@@ -52,6 +52,14 @@ test('the recognizer is limited to the problems of the species', async () => {
   expect(query.problemCodes).not.toContain('late-blight');
 });
 
+test('the recognizer is asked about the general species of a kind', async () => {
+  const { predictProblem, requestProposal } = await prepareAnalysis({}, 'Rosa (bush)');
+
+  await requestProposal();
+
+  expect(predictProblem.mock.lastCall[1].species).toBe('Rosa');
+});
+
 test.each(['healthy', 'notPlant'])('the outcome %s names no problem', async (outcome) => {
   const { requestProposal } = await prepareAnalysis({ outcome });
 

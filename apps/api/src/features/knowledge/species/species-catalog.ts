@@ -27,6 +27,12 @@ export function hasOwnCareSheet(speciesName: string): boolean {
   return careSheetsByName.has(speciesName);
 }
 
+/** The key of a kind's general sheet, or else its own. Undefined without a sheet of its own. */
+export function findGeneralSpeciesName(speciesName: string): string | undefined {
+  const sheet = careSheetsByName.get(speciesName);
+  return sheet?.kindOf ?? sheet?.speciesName;
+}
+
 /** A relative may be poisonous, so it inherits the care, but no `safe` level and no harvest. */
 export function findGenusSheet(speciesName: string): CareSheet | undefined {
   if (!GENUS_OR_BINOMIAL.test(speciesName) || hasOwnCareSheet(speciesName)) return undefined;
