@@ -80,9 +80,8 @@ export function matchSentence(
         !isMisspelled(match) && getNoun(match.name) === match.word ? 'close' : 'weak',
       );
     }
-    const names = [...ownedNames].flatMap<IndexedName<PlantReference>>(index.listSpeciesNames);
-    for (const { isNoun, ...match } of matchCompounds(words, languages, names)) {
-      addMatch(match, isNoun ? 'close' : 'weak');
+    for (const { isNoun, ...match } of matchCompounds(words, languages, index)) {
+      if (isOwned(match.name)) addMatch(match, isNoun ? 'close' : 'weak');
     }
   }
   for (const match of matchUninflectedNames(words)) {
@@ -130,7 +129,7 @@ function getOwnIndex(plants: IdentifiedPlant[]): NameIndex<PlantReference> {
 function matchCompounds(
   words: string[],
   languages: string[],
-  names: IndexedName<PlantReference>[],
+  index: Pick<NameIndex<PlantReference>, 'listNamesWithPart'>,
 ) {
   return words.flatMap((word, startIndex) => {
     const parts = [word, ...removeSuffixes(word, languages)].filter(
@@ -138,10 +137,7 @@ function matchCompounds(
     );
     if (parts.length === 0) return [];
     const ending = new RegExp(`...(${parts.join('|')})[aeiouy]?$`);
-    return names
-      .filter((name) =>
-        name.words.some((compound) => parts.some((part) => compound.includes(part))),
-      )
+    return index.listNamesWithPart(parts)
       .map((name) => ({
         name,
         startIndex,

@@ -44,21 +44,22 @@ export function toIndexedNames<Target>(
     .filter(({ words }) => words.length > 0);
 }
 
-interface Named {
-  speciesName: string;
-}
+export type NameIndex<Target> = ReturnType<typeof createNameIndex<Target>>;
 
-export type NameIndex<Target extends Named> = ReturnType<typeof createNameIndex<Target>>;
-
-export function createNameIndex<Target extends Named>(names: IndexedName<Target>[]) {
-  const namesBySpecies = createMultimap(names, (name) => [name.target.speciesName]);
+export function createNameIndex<Target>(names: IndexedName<Target>[]) {
   const namesByWord = createMultimap(names, (name) => name.words);
-  const matchWord = createWordMatcher(new Set(namesByWord.keys()));
+  const knownWords = [...namesByWord.keys()];
+  const matchWord = createWordMatcher(new Set(knownWords));
 
   return {
     names,
-    listSpeciesNames: (speciesName: string) => namesBySpecies.get(speciesName) ?? [],
     listNamesWithWord: (word: string) => namesByWord.get(word) ?? [],
+
+    /** The names with a word that contains one of the normalized `parts`. */
+    listNamesWithPart(parts: string[]) {
+      const words = knownWords.filter((word) => parts.some((part) => word.includes(part)));
+      return [...new Set(words.flatMap((word) => namesByWord.get(word) ?? []))];
+    },
 
     /** `languages` supply the endings that `typedWords` may have. */
     matchNames(typedWords: string[], languages: string[]) {
