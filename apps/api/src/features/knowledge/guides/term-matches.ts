@@ -62,7 +62,8 @@ export function findTermMatches(
   return matches;
 }
 
-function compareStems(first: string, second: string): number {
+/** From 0 to 1, and 0 for stems that are not forms of one word. */
+export function compareStems(first: string, second: string): number {
   let prefixLength = 0;
   while (prefixLength < first.length && first[prefixLength] === second[prefixLength])
     prefixLength += 1;

@@ -37,9 +37,13 @@ export const answerCalendarQuestion: Answerer = (context) => {
   const topics = TIMED_TOPICS.filter((name) => name !== 'propagate' && question.concepts.has(name));
   // In several languages one word is both "plants" and "to plant".
   const topic = topics.find((name) => name !== 'planting') ?? topics[0];
+  const isAboutPeriod =
+    hasAnyConcept(question, ['month', 'week']) &&
+    !hasAnyConcept(question, ['when', 'howOften', 'every']) &&
+    !question.isInherited;
   if (
     !topic ||
-    !question.concepts.has('which') ||
+    !(question.concepts.has('which') || isAboutPeriod) ||
     hasNamedPlant(question) ||
     countFreeWords(question) > 0
   )
@@ -175,7 +179,8 @@ export function isAboutThisMonth(
 /** The end of the period that a question on the agenda asks about. */
 export function getLastDueDate({ concepts, months }: Question, { today }: GardenSnapshot): string {
   if (concepts.has('week')) return addDays(today, 6);
-  if (!concepts.has('month') && months.length === 0) return today;
+  if (!concepts.has('month') && months.length === 0)
+    return concepts.has('tomorrow') ? addDays(today, 1) : today;
   const dateInNextMonth = addDays(`${today.slice(0, 7)}-01`, 31);
   return addDays(`${dateInNextMonth.slice(0, 7)}-01`, -1);
 }

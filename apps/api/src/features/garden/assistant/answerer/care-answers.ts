@@ -27,7 +27,10 @@ export const answerCareQuestion: Answerer = (context) => {
     question.tags[startIndex - 1]?.includes('which'),
   );
   const isAboutNeighbors = topics[0] === 'planting' && subjects.length > 1 && !isAskingForTime;
-  if (isAboutVarieties || isAboutNeighbors || question.concepts.has('sick')) return undefined;
+  const isAboutSavingSeed =
+    topics.includes('harvest') && topics.includes('sow') && !isAskingForTime;
+  if (isAboutVarieties || isAboutNeighbors || isAboutSavingSeed || question.concepts.has('sick'))
+    return undefined;
   if (countFreeWords(question) > MAX_FREE_WORDS[isAskingForTime ? 'askingForTime' : 'plain'])
     return undefined;
   // "Why doesn't it flower" is not answered by its flowering time.
@@ -62,14 +65,20 @@ export const answerOverviewQuestion: Answerer = (context) => {
   const { question, garden } = context;
   const subjects = question.subjects.filter(({ careSheet }) => careSheet);
   const isAboutCare =
-    hasAnyConcept(question, ['care', 'recommend', 'tasks']) &&
+    hasAnyConcept(question, ['care', 'recommend', 'tasks', 'pot']) &&
     !hasAnyConcept(question, ['not', 'why', 'bloom']);
   const guideIds = subjects.flatMap(({ careSheet }) => listGrowingGuideIds(careSheet));
   const isPlain =
     countFreeWords(question) === 0 &&
     !hasAnyConcept(question, ['seedling', 'sow', 'weather', 'split']);
-  const hasGuide = guideIds.length > 0 && countFreeWords(question) <= MAX_FREE_WORDS.plain;
-  if (subjects.length === 0 || !isAboutCare || !(isPlain || hasGuide)) return undefined;
+  if (subjects.length === 0 || !isAboutCare) return undefined;
+  if (!isPlain && !isAboutGuides(question, guideIds)) return undefined;
+  const isOutdoorPlant = subjects.some(({ careSheet }) => careSheet?.usualExposure !== 'indoor');
+  // The sheet's light and hardiness describe the plant outdoors.
+  if (isOutdoorPlant && question.concepts.has('indoor') && !question.concepts.has('pot'))
+    return undefined;
+  const potGuideIds: GuideId[] =
+    isOutdoorPlant && question.concepts.has('pot') ? ['container-growing'] : [];
 
   const facts = subjects.flatMap((subject) => {
     const topics: CareTopic[] = subject.careSheet?.sowing
@@ -82,8 +91,12 @@ export const answerOverviewQuestion: Answerer = (context) => {
     );
   });
   return {
-    facts: [...facts, ...guideIds.slice(0, 1).map((id) => getGuideLead(id, garden))],
-    guideIds,
+    facts: [
+      ...potGuideIds.map((id) => getGuideLead(id, garden)),
+      ...facts,
+      ...guideIds.slice(0, 1).map((id) => getGuideLead(id, garden)),
+    ],
+    guideIds: [...potGuideIds, ...guideIds],
     subjects,
   };
 };
@@ -92,7 +105,10 @@ export const answerOverviewQuestion: Answerer = (context) => {
 export function listAskedTopics(question: Question): CareTopic[] {
   const mainTags = question.tags.filter((_, index) => question.emphases[index] === 1).flat();
   const topics = CARE_TOPICS.filter((topic) => mainTags.includes(topic));
-  if (question.concepts.has('where')) return ['light', 'soil'];
+  const isAskingWhen = question.concepts.has('when');
+  if (question.concepts.has('where') && !isAskingWhen) return ['light', 'soil'];
+  // As in "when do onions go into the soil".
+  if (topics[0] === 'soil' && isAskingWhen) return ['planting'];
   if (topics[0] === 'bloom' && mainTags.includes('subordinator') && mainTags.includes('tasks'))
     return ['prune'];
   if (topics.length === 0 && question.seasons.includes('winter')) return ['overwinter'];
@@ -100,6 +116,14 @@ export function listAskedTopics(question: Question): CareTopic[] {
   // Beside another topic, these mostly give the circumstances: "prune after flowering".
   const isSecondary = (topic: CareTopic) => ['bloom', 'planting', 'soil'].includes(topic);
   return topics.filter((topic, index) => index === 0 || !isSecondary(topic)).slice(0, MAX_TOPICS);
+}
+
+/** Whether the question has few unknown words, and its best match is one of `guideIds`. */
+function isAboutGuides(question: Question, guideIds: GuideId[]): boolean {
+  return (
+    countFreeWords(question) <= MAX_FREE_WORDS.plain &&
+    guideIds.some((id) => id === question.guideMatches[0]?.guide.id)
+  );
 }
 
 function listGrowingGuideIds(sheet: CareSheet | undefined): GuideId[] {

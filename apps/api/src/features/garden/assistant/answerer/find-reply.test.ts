@@ -48,6 +48,7 @@ describe('safety', () => {
     'My dog ate a tulip bulb',
     'My toddler swallowed some berries',
     'My cat has eaten slug pellets',
+    'My son put a foxglove in his mouth',
   ])('"%s" gets the urgent advice first', (question) => {
     expect(askQuestion(question)).toMatchObject({
       isUrgent: true,
@@ -62,10 +63,11 @@ describe('safety', () => {
     expect(text).not.toContain('poison');
   });
 
-  test("a question on a product does not get the plant's all-clear", () => {
-    expect(askQuestion('Is weedkiller on my lawn safe for dogs?').guideIds).toEqual([
-      'use-sprays-safely',
-    ]);
+  test.each([
+    'Is weedkiller on my lawn safe for dogs?',
+    'Is the pesticide on my mint safe for children?',
+  ])(`"%s" does not get the plant's all-clear`, (question) => {
+    expect(askQuestion(question).guideIds).toEqual(['use-sprays-safely']);
   });
 });
 
@@ -107,9 +109,25 @@ describe('when and how', () => {
 
     expect([verdict, guideIds[0]]).toEqual(['checked', guideId]);
   });
+
+  test("adds the guide's step that has the question's word", () => {
+    expect(askQuestion('How to sharpen secateurs').facts[1]).toMatch(/sharpen/i);
+  });
 });
 
 describe('symptoms', () => {
+  test('"orange spots" names no orange tree', () => {
+    expect(askQuestion('Orange spots on pear leaves').basedOn.plants).toEqual([
+      { id: null, commonName: 'Pear' },
+    ]);
+  });
+
+  test("slugs are no cause of a tree's eaten leaves", () => {
+    expect(askQuestion('What is eating my apple tree leaves?').facts[0]).toMatch(
+      /in order: (?!.*Slugs)/,
+    );
+  });
+
   test.each([
     ['Overwatering', [1, 3, 5, 7]],
     ['Underwatering', [30, 37]],
@@ -137,6 +155,7 @@ test.each([
   ['What is in Bed 4?', 'Bed 4 (1): Tomato.'],
   ['When did I last water the fern?', 'Last watered: 7 June.'],
   ['What should I do this week?', 'Watering: Monstera'],
+  ['What jobs are due tomorrow?', '11 June'],
   ['When is the last frost?', 'April'],
   ['What can I grow in dry shade?', 'Bergenia'],
   ['Which houseplants are safe for a cat?', 'Spider plant'],
@@ -152,7 +171,20 @@ test.each([
   expect(askInThread(texts).text).toContain(expected);
 });
 
+test.each([
+  ['Was gedeiht auf Sandboden?', 'soil-sandy'],
+  ['Kräuter für Töpfe', 'container-growing'],
+])('the recommendation for "%s" links the guide %s', (question, guideId) => {
+  expect(askQuestion(question, { language: 'de' }).guideIds).toEqual([guideId]);
+});
+
 describe('without an answer', () => {
+  test('a question that only shares the subject of a guide gets it as the nearest one', () => {
+    const { verdict, guideIds } = askQuestion('Is bark mulch termite resistant?');
+
+    expect([verdict, guideIds[0]]).toEqual(['unanswered', 'mulch']);
+  });
+
   test.each(['What is the capital of France?', 'What is my rose worth at an auction?'])(
     '"%s" gets no fact, and a forum prompt',
     (question) => {

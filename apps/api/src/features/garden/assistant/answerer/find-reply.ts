@@ -1,3 +1,4 @@
+import { findSymptoms } from '../question/symptoms.rules';
 import { answerCalendarQuestion, answerTaskQuestion } from './calendar-answers';
 import { answerCareQuestion, answerOverviewQuestion } from './care-answers';
 import { askWhichOwnPlant, askWhichPlant, askWhichTopic } from './clarifications';
@@ -51,5 +52,10 @@ export function findReply(context: QuestionContext): Reply {
     const reply = answerQuestion(context);
     if (reply) return reply;
   }
-  return { facts: [], guideIds: listNearestGuideIds(context.question) };
+  const { question } = context;
+  return {
+    facts: [],
+    guideIds: listNearestGuideIds(question),
+    offersDiagnosis: findSymptoms(question).length > 0,
+  };
 }

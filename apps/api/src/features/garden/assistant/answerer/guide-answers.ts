@@ -1,11 +1,13 @@
 import type { GuideId } from '@plotling/data';
 import type { GuideMatch } from '../../../knowledge/guides/guide-ranking';
+import { findMatchingStep } from '../../../knowledge/guides/guide-steps';
 import { hasAnyConcept } from '../../../knowledge/text/terms';
 import { CARE_TOPICS, PLANT_GROUP_CONCEPTS, type CareTopic } from '../question/concept-groups';
 import type { Question } from '../question/parse-question';
 import { findSymptoms } from '../question/symptoms.rules';
 import { findCareGuideId } from './care-guides';
 import {
+  countAllFreeWords,
   countFreeWords,
   getGuideLead,
   type Answerer,
@@ -15,10 +17,12 @@ import {
 
 /** Chosen on real questions. Below `MIN_CONFIDENCE`, a guide is linked but not given as the answer. */
 const CONFIDENCE_WEIGHTS = { lead: 0.7, phrase: 0.03, title: 0.2 };
-const MIN_CONFIDENCE = 1.1;
+const MIN_CONFIDENCE = { short: 0.94, other: 1.1 };
 const MAX_PHRASE_WEIGHT = 8;
 const MIN_SCORE = 3;
-const MIN_COVERAGE = 0.3;
+/** A detailed question often shares a guide's subject and asks something else about it. */
+const MIN_COVERAGE = { short: 0.3, detailed: 0.55 };
+const MAX_SHORT_QUESTION_FREE_WORDS = 2;
 /** A second guide is linked if it has this share of the best one's score. */
 const RUNNER_UP_SHARE = 0.8;
 const MAX_NEAREST_GUIDES = 3;
@@ -79,15 +83,18 @@ export const answerFromTopicGuide: Answerer = ({ question, garden }) => {
   return guideId ? { facts: [getGuideLead(guideId, garden)], guideIds: [guideId] } : undefined;
 };
 
-export function findConfidentMatch({ guideMatches }: Question): GuideMatch | undefined {
-  const [best, next] = guideMatches;
-  if (!best || best.score < MIN_SCORE || best.coverage < MIN_COVERAGE) return undefined;
+export function findConfidentMatch(question: Question): GuideMatch | undefined {
+  const [best, next] = question.guideMatches;
+  const isShort = countAllFreeWords(question) <= MAX_SHORT_QUESTION_FREE_WORDS;
+  const minCoverage = MIN_COVERAGE[isShort ? 'short' : 'detailed'];
+  if (!best || best.score < MIN_SCORE || best.coverage < minCoverage) return undefined;
   const confidence =
     best.coverage +
     CONFIDENCE_WEIGHTS.lead * (1 - (next?.score ?? 0) / best.score) +
     CONFIDENCE_WEIGHTS.phrase * Math.min(best.phraseWeight, MAX_PHRASE_WEIGHT) +
     CONFIDENCE_WEIGHTS.title * Number(best.hasTitleWord);
-  return confidence >= MIN_CONFIDENCE ? best : undefined;
+  const isShortAndGeneral = isShort && question.subjects.length === 0;
+  return confidence >= MIN_CONFIDENCE[isShortAndGeneral ? 'short' : 'other'] ? best : undefined;
 }
 
 export function listNearestGuideIds({ guideMatches }: Question): GuideId[] {
@@ -101,8 +108,10 @@ function toGuideReply({ guide, score }: GuideMatch, { question, garden }: Questi
   const runnerUp = question.guideMatches
     .slice(1, 2)
     .find((match) => match.score >= score * RUNNER_UP_SHARE);
+  const mainWords = question.words.filter((_, index) => question.emphases[index] === 1);
+  const step = findMatchingStep(guide.id, mainWords, garden.language);
   return {
-    facts: [getGuideLead(guide.id, garden)],
+    facts: [getGuideLead(guide.id, garden), ...(step ? [step] : [])],
     guideIds: runnerUp ? [guide.id, runnerUp.guide.id] : [guide.id],
     subjects: question.isInherited ? [] : question.subjects,
     offersDiagnosis: guide.category === 'symptoms',

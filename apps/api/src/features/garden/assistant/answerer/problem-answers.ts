@@ -21,6 +21,7 @@ import { findSymptoms } from '../question/symptoms.rules';
 import { describeLastWatering } from './garden-answers';
 import { findConfidentMatch } from './guide-answers';
 import {
+  countAllFreeWords,
   countFreeWords,
   describeSubject,
   getGuideLead,
@@ -34,6 +35,9 @@ const MAX_TREATMENT_STEPS = 3;
 const MAX_SEARCHED_MATCHES = 3;
 /** With more unknown words, a vague "sick" is not what the question is about. */
 const MAX_FREE_WORDS_WITHOUT_SYMPTOM = 2;
+/** A longer account usually names a cause or circumstance that the ranking does not weigh. */
+const MAX_FREE_WORDS_WITH_SYMPTOM = 8;
+const TREE_FORMS = ['tree', 'conifer'];
 const JOB_TOPICS = ['prune', 'divide', 'propagate', 'harvest', 'spacing'] as const;
 /** A cause with less than this share of the first one's weight is left out. */
 const MIN_WEIGHT_SHARE = 0.1;
@@ -137,7 +141,9 @@ export const answerSymptomQuestion: Answerer = (context) => {
   const isAsked =
     findSymptoms({ ...question, tags: mainTags }).length > 0 ||
     mainTags.flat().some((tag) => ['sick', 'why', 'leaf', 'dying'].includes(tag));
-  if (!isAsked) return undefined;
+  const isTooDetailed =
+    countFreeWords(question) > 0 && countAllFreeWords(question) > MAX_FREE_WORDS_WITH_SYMPTOM;
+  if (!isAsked || isTooDetailed) return undefined;
   if (
     isAboutJob ||
     (isVague &&
@@ -169,7 +175,8 @@ export const answerSymptomQuestion: Answerer = (context) => {
       'tree',
       'shrub',
     ]);
-  return isAboutPlant && countFreeWords(question) <= MAX_FREE_WORDS_WITHOUT_SYMPTOM
+  const maxFreeWords = question.concepts.has('leaf') ? MAX_FREE_WORDS_WITHOUT_SYMPTOM : 0;
+  return isAboutPlant && countFreeWords(question) <= maxFreeWords
     ? describeCauses(symptoms, undefined, context)
     : undefined;
 };
@@ -206,7 +213,9 @@ function describeCauses(
   const { garden } = context;
   const { translate, formatList } = createFormatters(garden);
   const situation = getSituation(subject, context);
+  const isTree = TREE_FORMS.includes(subject?.careSheet?.growthForm ?? '');
   const problems = rankLikelyCauses(symptoms, situation)
+    .filter(({ problem }) => !isTree || problem.guideId !== 'slugs')
     .filter(({ weight }, _, [first]) => weight >= (first?.weight ?? 0) * MIN_WEIGHT_SHARE)
     .map(({ problem }) => problem)
     .filter(({ isNatural }) => symptoms.length > 0 || !isNatural)

@@ -29,6 +29,15 @@ const MAX_POT_PLANT_HEIGHT_CM = 120;
 const MIN_DRY_INDOOR_INTERVAL_DAYS = 12;
 /** Ranks a plant that a guide gives as an example above every other. */
 const GUIDE_EXAMPLE_SCORE = 100;
+/** A compound such as "Sandboden" reaches it, and the bare word for soil does not. */
+const MIN_SOIL_NAME_WEIGHT = 4;
+const GROUP_CONCEPTS: Concept[] = [
+  'plants',
+  'indoor',
+  'bloom',
+  'evergreen',
+  ...PLANT_GROUP_CONCEPTS,
+];
 
 interface Requirement {
   matches(sheet: CareSheet): boolean;
@@ -111,7 +120,9 @@ export const answerWhatToGrow: Answerer = (context) => {
   const hasTime = months.length > 0 || hasAnyConcept(question, ['present', 'month', 'week']);
   const isRequest = concepts.has('recommend')
     ? hasSite || !hasTime
-    : hasGroup && hasSite && (concepts.has('safe') || isWhichBeforeGroup(context));
+    : hasGroup &&
+      hasSite &&
+      (concepts.has('safe') || isWhichBeforeGroup(context) || isGroupWithSite(context));
   const isPlain = hasOnlyConcepts(question, [
     ...REQUIREMENT_CONCEPTS,
     ...SITE_CONCEPTS,
@@ -242,20 +253,34 @@ function createSoilRequirement(context: QuestionContext, garden: GardenSnapshot)
 function findNamedSoil({
   question,
 }: QuestionContext): { soilType: SoilType; wordIndexes: number[] } | undefined {
-  if (question.freeIndexes.length === 0) return undefined;
-  for (const { guide, keywordIndexes } of question.guideMatches.slice(0, 3)) {
+  if (question.freeIndexes.length === 0 && !question.concepts.has('soil')) return undefined;
+  for (const { guide, keywordIndexes, phraseWeight } of question.guideMatches.slice(0, 3)) {
     const soilType = SOIL_TYPES.find((type) => GUIDE_ID_BY_SOIL_TYPE[type] === guide.id);
-    if (soilType && keywordIndexes.some((index) => question.freeIndexes.includes(index)))
-      return { soilType, wordIndexes: keywordIndexes };
+    const isNamed =
+      phraseWeight >= MIN_SOIL_NAME_WEIGHT ||
+      keywordIndexes.some((index) => question.freeIndexes.includes(index));
+    if (soilType && isNamed) return { soilType, wordIndexes: keywordIndexes };
   }
   return undefined;
 }
 
 /** "Which plants like shade" asks for plants; "which soil do houseplants like" does not. */
 function isWhichBeforeGroup({ question: { tags } }: QuestionContext): boolean {
-  const groups: Concept[] = ['plants', 'indoor', 'bloom', 'evergreen', ...PLANT_GROUP_CONCEPTS];
   return tags.some(
     (wordTags, index) =>
-      wordTags.includes('which') && groups.some((group) => tags[index + 1]?.includes(group)),
+      wordTags.includes('which') &&
+      GROUP_CONCEPTS.some((group) => tags[index + 1]?.includes(group)),
+  );
+}
+
+/** A request without a verb, as in "herbs for pots". */
+function isGroupWithSite({ question }: QuestionContext): boolean {
+  return (
+    GROUP_CONCEPTS.some((group) => question.tags[0]?.includes(group)) &&
+    hasAnyConcept(question, ['shade', 'sun', 'pot']) &&
+    !hasAnyConcept(question, ['own', 'care', 'tasks', 'not', 'soil', 'hardiness', 'planting']) &&
+    question.seasons.length === 0 &&
+    question.freeIndexes.length <=
+      Number(question.concepts.has('shade') && question.concepts.has('indoor'))
   );
 }

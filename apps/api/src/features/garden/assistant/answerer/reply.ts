@@ -54,6 +54,11 @@ export function countFreeWords({ freeIndexes, emphases, words }: Question): numb
     .size;
 }
 
+/** Like `countFreeWords`, with the background sentences included. */
+export function countAllFreeWords({ freeIndexes, words }: Question): number {
+  return new Set(freeIndexes.map((index) => words[index])).size;
+}
+
 /** False if the question's plants, if any, come from the previous answer. */
 export function hasNamedPlant({ subjects, names, isInherited }: Question): boolean {
   return names.length > 0 || (subjects.length > 0 && !isInherited);

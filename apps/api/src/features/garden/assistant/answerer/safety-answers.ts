@@ -121,10 +121,12 @@ function findSafetyReply(context: QuestionContext, isUrgent: boolean): Reply | u
         hasAnyConcept(question, ['plants', 'indoor', ...PLANT_GROUP_CONCEPTS])));
 
   // A plant's all-clear says nothing about what was put on it.
-  if (
-    hasAnyConcept(question, ['product', 'feed']) &&
-    subjects.every(({ careSheet }) => careSheet?.toxicity.cats !== 'toxic')
-  )
+  const isPlantToxic =
+    subjects.length > 0 &&
+    subjects.every(({ careSheet }) =>
+      groups.every((group) => careSheet?.toxicity[group] === 'toxic'),
+    );
+  if (hasAnyConcept(question, ['product', 'feed']) && !isPlantToxic)
     return isUrgent
       ? { facts: [] }
       : { facts: [getGuideLead('use-sprays-safely', garden)], guideIds: ['use-sprays-safely'] };

@@ -56,5 +56,6 @@ export const QUESTION_CONCEPTS: Concept[] = [
   'last',
   'own',
   'present',
+  'tomorrow',
   'subordinator',
 ];

@@ -87,12 +87,14 @@ export function parseText(text: string, garden: Garden): ParsedText {
     fillers[index] === true || Boolean(allTerms.tags[index]?.length);
 
   const mentions = findPlantMentions(words.join(' '), languages, garden.plants);
-  const names = mentions.filter((mention) =>
-    mention.certainty === 'exact'
-      ? !isEverydayWord(mention, { words, languages, fillers, tags: allTerms.tags }) &&
-        !isPartOfNeighbor(mention, mentions, allTerms)
-      : mention.certainty !== 'weak' && !listSpanIndexes(mention).every(isOrdinary),
-  );
+  const names = mentions
+    .filter((mention) => !isColorOfSpots(mention, allTerms))
+    .filter((mention) =>
+      mention.certainty === 'exact'
+        ? !isEverydayWord(mention, { words, languages, fillers, tags: allTerms.tags }) &&
+          !isPartOfNeighbor(mention, mentions, allTerms)
+        : mention.certainty !== 'weak' && !listSpanIndexes(mention).every(isOrdinary),
+    );
   const nameIndexes = new Set(names.flatMap(listSpanIndexes));
   const hasTaggedName = [...nameIndexes].some((index) => allTerms.tags[index]?.length);
   const terms = hasTaggedName
@@ -137,6 +139,17 @@ function isEverydayWord(
   );
   const isNickname = references.some(({ plantId }) => plantId);
   return isEveryday && !isUninflectedName && !isNickname;
+}
+
+/** "Orange spots" names no plant. */
+function isColorOfSpots(
+  { startIndex, endIndex, references }: PlantMention,
+  { tags }: Terms,
+): boolean {
+  return (
+    references.some(({ speciesName }) => speciesName === 'Citrus sinensis') &&
+    [startIndex - 1, endIndex].some((index) => tags[index]?.includes('spots'))
+  );
 }
 
 /** Many languages call a tulip's bulb an onion. */

@@ -137,14 +137,13 @@ function matchCompounds(
     );
     if (parts.length === 0) return [];
     const ending = new RegExp(`...(${parts.join('|')})[aeiouy]?$`);
-    return index.listNamesWithPart(parts)
-      .map((name) => ({
-        name,
-        startIndex,
-        endIndex: startIndex + 1,
-        cost: WORD_COSTS.misspelled,
-        isNoun: name.language !== LATIN && ending.test(getNoun(name) ?? ''),
-      }));
+    return index.listNamesWithPart(parts).map((name) => ({
+      name,
+      startIndex,
+      endIndex: startIndex + 1,
+      cost: WORD_COSTS.misspelled,
+      isNoun: name.language !== LATIN && ending.test(getNoun(name) ?? ''),
+    }));
   });
 }
 
