@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import {
   GUIDE_TASK_KINDS,
@@ -35,10 +34,7 @@ const requireModule = createRequire(import.meta.url);
 /**
  * Reads the file of `language` on first use; Node caches it. The path goes through the package name
  * so that it also resolves from the server bundle. The locale check validates the file.
- * A language without a file reads English.
  */
 export function loadGuideTexts(language: Language): Record<GuideId, GuideText> {
-  const englishPath = requireModule.resolve('@plotling/data/guides/locales/en.json');
-  const path = englishPath.replace(/en\.json$/, `${language}.json`);
-  return requireModule(existsSync(path) ? path : englishPath);
+  return requireModule(`@plotling/data/guides/locales/${language}.json`);
 }
