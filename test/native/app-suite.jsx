@@ -57,6 +57,10 @@ export async function setOffline(isOffline) {
   await act(async () => DeviceEventEmitter.emit('netInfo.networkStatusDidChange', state));
 }
 
+// On a slow machine, a toast could expire before the test's next query.
+const showSuccessToast = toast.success;
+toast.success = (message, options) => showSuccessToast(message, { ...options, duration: 60_000 });
+
 configure({ asyncUtilTimeout: 20_000 });
 Object.assign(globalThis, { FormData, WebSocket });
 apiClient.defaults.adapter = (config) => sendRequest(config, apiClient.getUri(config));

@@ -38,7 +38,7 @@ test('adds a plant as free text, with its interval and last watering', async () 
   await pressButton('Increase');
   await pickDate(/^Last watered/, new Date(2027, 5, 6));
   await pressButton('Add to garden');
-  await findText(/is now in your garden/);
+  await screen.findByRole('button', { name: /^Zzyzx/ });
 
   expect(await listOpenWaterings(gardener)).toMatchObject([
     { dueOn: '2027-06-14', plant: { commonName: 'Zzyzx' } },
