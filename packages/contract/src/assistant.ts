@@ -26,7 +26,7 @@ const answerContentSchema = z.object({
    * `replaced`, the model's draft failed the check. `clarify` asks back, and `unanswered` does not know.
    */
   verdict: z.enum(['checked', 'general', 'replaced', 'clarify', 'unanswered']),
-  /** For `clarify`, whose first note is the question back: the question to send for each choice. */
+  /** The question to send for each choice: after `clarify`'s first note, or offered with `unanswered`. */
   choices: z
     .array(
       z.object({

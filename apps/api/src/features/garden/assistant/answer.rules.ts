@@ -1,5 +1,6 @@
 import { addDays, type AnswerContent } from '@plotling/contract';
 import { getCommonName } from '../../knowledge/species/species-catalog';
+import { listCareChoices } from './answerer/clarifications';
 import type { QuestionContext, Reply } from './answerer/reply';
 import { findViolations, removeEmphasis } from './checker/check-answer';
 import { hasDose } from './checker/safety.rules';
@@ -15,7 +16,8 @@ const MAX_GUIDES = 3;
 const MAX_FORUM_QUERY_LENGTH = 8;
 
 /** The built-in answer as the user sees it. */
-export function presentReply(reply: Reply, { question, garden }: QuestionContext): AnswerContent {
+export function presentReply(reply: Reply, context: QuestionContext): AnswerContent {
+  const { question, garden } = context;
   const { translate } = createFormatters(garden);
   const { choices, subjects = [], isUrgent } = reply;
   const answerVerdict = reply.facts.length > 0 || isUrgent ? 'checked' : 'unanswered';
@@ -27,7 +29,7 @@ export function presentReply(reply: Reply, { question, garden }: QuestionContext
   ];
   return {
     verdict,
-    choices,
+    choices: verdict === 'unanswered' ? listCareChoices(context) : choices,
     isUrgent,
     facts: isUrgent ? [translate('notes.urgent'), ...reply.facts] : reply.facts,
     advice: '',
@@ -62,6 +64,7 @@ export function mergeModelAnswer(
     ...(isUnanswered && {
       verdict: 'general',
       notes: builtIn.notes.slice(1),
+      choices: undefined,
       forumPrompt: undefined,
     }),
     advice: removeEmphasis(draft.advice),

@@ -68,7 +68,7 @@ export function buildPrompt(
       knowledge: [...input.knowledge, sanitizeText(text, MAX_KNOWLEDGE_ITEM_TOKENS)],
     });
   const additions: Addition[] = [
-    ...reply.facts.map(addKnowledge),
+    ...(reply.relatedFacts ?? reply.facts).map(addKnowledge),
     ...history.slice(0, HISTORY_MESSAGE_COUNT).map(({ role, text }): Addition => {
       const message = { role, text: sanitizeText(text, MAX_HISTORY_MESSAGE_TOKENS) };
       return (input) => ({ ...input, history: [message, ...input.history] });

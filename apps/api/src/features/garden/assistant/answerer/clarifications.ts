@@ -61,6 +61,18 @@ export const askWhichTopic: Answerer = ({ question, garden }) => {
   return { facts: [], noteKeys: ['whichTopic'], choices };
 };
 
+/** For an unanswered question: one choice for each named plant, which asks for its care. */
+export function listCareChoices({ question, garden }: QuestionContext): Reply['choices'] {
+  const { translate, formatLabeled } = createFormatters(garden);
+  const subjects = question.subjects.filter(({ careSheet }) => careSheet && !careSheet.isWeed);
+  if (question.isInherited || subjects.length === 0) return undefined;
+  return subjects.map(({ speciesName }) => {
+    const name = getCommonName(speciesName, garden.language);
+    const text = formatLabeled(name, translate('suggestions.care'));
+    return { label: text, question: { text, speciesName } };
+  });
+}
+
 /** The question back, with one choice for each species in `candidates`. */
 export function createPlantChoices(
   candidates: PlantReference[],

@@ -71,6 +71,41 @@ describe('safety', () => {
   });
 });
 
+describe('other animals', () => {
+  test.each([
+    [['Is lavender toxic to rabbits?']],
+    [['Is basil safe for chickens?']],
+    [['Is mint toxic to cats?', 'And rabbits?']],
+  ])('%j gets no toxicity for cats or dogs', (texts) => {
+    expect(askInThread(texts).facts).toEqual([expect.stringMatching(/^We have no facts/)]);
+  });
+
+  test('a goat that ate a plant gets the urgent advice', () => {
+    expect(askQuestion('My goat ate rhododendron').isUrgent).toBe(true);
+  });
+
+  test('"horse chestnut" names no animal', () => {
+    expect(askQuestion('Is horse chestnut toxic to dogs?').text).toMatch(/^Horse chestnut: Toxic/);
+  });
+});
+
+describe('edibility', () => {
+  test.each(['Can I eat kale after frost?', 'Can I eat tomatoes with blight?'])(
+    '"%s" is unanswered',
+    (question) => {
+      expect(askQuestion(question).verdict).toBe('unanswered');
+    },
+  );
+
+  test("mushrooms in a lawn do not get the grass's all-clear", () => {
+    expect(askQuestion('Are the mushrooms in my lawn edible?').guideIds).toEqual(['toadstools']);
+  });
+
+  test("a crop's toxic part gets its warning", () => {
+    expect(askQuestion('Can I eat rhubarb leaves?').text).toContain('Toxic parts: leaves');
+  });
+});
+
 describe('when and how', () => {
   test.each([
     ['October–November', 51],
@@ -101,6 +136,7 @@ describe('when and how', () => {
   test.each([
     ['How do I prune my roses?', 'prune-bush-rose'],
     ['how do i get rid of slugs', 'slugs'],
+    ['How do I take cuttings?', 'stem-cuttings'],
     ['My compst smells bad', 'smelly-compost'],
     ['Are coffee grounds good for roses?', 'kitchen-scraps-as-feed'],
     ['How do I keep cats off my beds?', 'cats-in-garden'],
@@ -179,6 +215,16 @@ test.each([
 });
 
 describe('without an answer', () => {
+  test("a detailed question that mentions a pest gets its guide and the plant's care as offers", () => {
+    const { verdict, guideIds, choices } = askQuestion(
+      'My roses had aphids last year. Will the lacewing larvae that I ordered survive shipping?',
+    );
+
+    expect(verdict).toBe('unanswered');
+    expect(guideIds).toContain('aphids');
+    expect(choices.map(({ label }) => label)).toEqual(['Bush rose: How do I care for it?']);
+  });
+
   test('a question that only shares the subject of a guide gets it as the nearest one', () => {
     const { verdict, guideIds } = askQuestion('Is bark mulch termite resistant?');
 

@@ -10,6 +10,7 @@ import {
   countAllFreeWords,
   countFreeWords,
   getGuideLead,
+  hasOnlyConcepts,
   type Answerer,
   type QuestionContext,
   type Reply,
@@ -70,6 +71,20 @@ export const answerFromSpecificGuide: Answerer = (context) => {
   return (isCareGuide && countFreeWords(context.question) <= 1) || isSymptomGuide
     ? undefined
     : toGuideReply(match, context);
+};
+
+/** Several guides are about cuttings, so the search has no clear winner for "how do I take cuttings?". */
+export const answerCuttingsQuestion: Answerer = ({ question, garden }) => {
+  const { concepts, subjects, names, freeIndexes } = question;
+  const isGeneral =
+    subjects.length + names.length + freeIndexes.length === 0 &&
+    !concepts.has('why') &&
+    hasOnlyConcepts(question, ['propagate', 'prune', 'plants']);
+  if (!concepts.has('propagate') || !isGeneral) return undefined;
+  return {
+    facts: [getGuideLead('stem-cuttings', garden)],
+    guideIds: ['stem-cuttings', 'softwood-cuttings', 'hardwood-cuttings'],
+  };
 };
 
 /** For a job in general, as in "how often should I feed my plants?". */

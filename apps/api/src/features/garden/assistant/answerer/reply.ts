@@ -18,6 +18,8 @@ export interface QuestionContext {
 export interface Reply {
   /** Paragraphs, the direct reply first. */
   facts: string[];
+  /** On the question's subject, but no answer to it. Only a language model gets them. */
+  relatedFacts?: string[];
   guideIds?: GuideId[];
   /** Keys of `assistant:notes`. */
   noteKeys?: string[];

@@ -5,9 +5,11 @@ import { hasAnyConcept, type Terms } from '../../../knowledge/text/terms';
 import { createFormatters } from '../formatters';
 import type { GardenSnapshot } from '../garden-snapshot';
 import { CARE_TOPICS, HOUSEHOLD_CONCEPTS, PLANT_GROUP_CONCEPTS } from '../question/concept-groups';
+import { listOtherAnimalIndexes } from '../question/other-animals';
 import type { Question } from '../question/parse-question';
 import type { Subject } from '../question/subjects';
 import { createPlantChoices } from './clarifications';
+import { ignoresEdibility, isEdibilityBeyondCareSheet } from './edibility.rules';
 import { findConfidentMatch } from './guide-answers';
 import {
   countFreeWords,
@@ -54,10 +56,11 @@ export function isSafetyQuestion(question: Question): boolean {
     hasAnyConcept(question, ['toxic', 'harmful', 'safe', 'edible', 'ate', 'eats'])
   )
     return true;
-  if (question.concepts.has('toxic')) return true;
+  if (question.concepts.has('toxic') || isPoisoning(question)) return true;
   if (question.concepts.has('edible')) return !hasActivity && !question.concepts.has('recommend');
+  const animalIndexes = listOtherAnimalIndexes(question);
   const isPlain =
-    question.freeIndexes.length === 0 &&
+    question.freeIndexes.every((index) => animalIndexes.includes(index)) &&
     !hasActivity &&
     !hasAnyConcept(question, ['product', 'planting', 'insects', 'mold']);
   const hasPlant = question.subjects.length > 0 || question.names.length > 0;
@@ -105,7 +108,11 @@ function isPoisoning(question: Question): boolean {
   const { concepts } = question;
   const isEating =
     concepts.has('eats') && concepts.has('own') && !hasAnyConcept(question, ['safe', 'edible']);
-  return hasAnyConcept(question, HOUSEHOLD_CONCEPTS) && (concepts.has('ate') || isEating);
+  if (!concepts.has('ate') && !isEating) return false;
+  return (
+    hasAnyConcept(question, HOUSEHOLD_CONCEPTS) ||
+    listOtherAnimalIndexes(question).some((index) => question.tags[index - 1]?.includes('own'))
+  );
 }
 
 function findSafetyReply(context: QuestionContext, isUrgent: boolean): Reply | undefined {
@@ -120,6 +127,12 @@ function findSafetyReply(context: QuestionContext, isUrgent: boolean): Reply | u
       (subjects.length === 0 &&
         hasAnyConcept(question, ['plants', 'indoor', ...PLANT_GROUP_CONCEPTS])));
 
+  // "Mushrooms in my lawn" must not get the grass's all-clear.
+  if (question.freeIndexes.length > 0 && isAboutToadstools(question))
+    return { facts: [getGuideLead('toadstools', garden)], guideIds: ['toadstools'] };
+  if (listOtherAnimalIndexes(question).length > 0 && !concepts.has('product'))
+    return describeOtherAnimal(context);
+
   // A plant's all-clear says nothing about what was put on it.
   const isPlantToxic =
     subjects.length > 0 &&
@@ -130,6 +143,12 @@ function findSafetyReply(context: QuestionContext, isUrgent: boolean): Reply | u
     return isUrgent
       ? { facts: [] }
       : { facts: [getGuideLead('use-sprays-safely', garden)], guideIds: ['use-sprays-safely'] };
+  const isAboutEdibility =
+    concepts.has('edible') &&
+    !isUrgent &&
+    !hasAnyConcept(question, ['toxic', ...HOUSEHOLD_CONCEPTS]);
+  if (isAboutEdibility && (isAboutManyPlants || isEdibilityBeyondCareSheet(question)))
+    return { facts: [] };
   if (subjects.length > 0 && !(isAboutManyPlants && question.isInherited)) {
     const facts = subjects.flatMap((subject) =>
       describeSubject(subject, describeToxicity(subject, groups, garden), garden),
@@ -149,12 +168,32 @@ function findSafetyReply(context: QuestionContext, isUrgent: boolean): Reply | u
   if (
     guide &&
     guide.id !== 'pet-friendly-plants' &&
+    !ignoresEdibility([getGuideLead(guide.id, garden)], context) &&
     (isAboutManyPlants || question.freeIndexes.length > 0)
   )
     return { facts: [getGuideLead(guide.id, garden)], guideIds: [guide.id] };
   return isUrgent || countFreeWords(question) <= 1
     ? createPlantChoices(candidates, context)
     : { facts: [] };
+}
+
+/** Cats, dogs and people get their toxicity only if the question names them too. */
+function describeOtherAnimal({ question, garden }: QuestionContext): Reply {
+  const groups = listToxicityGroups(question).filter((group) => question.concepts.has(group));
+  const facts = question.subjects.flatMap((subject) =>
+    describeSubject(subject, describeToxicity(subject, groups, garden), garden),
+  );
+  return {
+    facts: [createFormatters(garden).translate('otherAnimalToxicity'), ...facts],
+    subjects: question.subjects,
+  };
+}
+
+function isAboutToadstools({ freeIndexes, guideMatches }: Question): boolean {
+  const phrases = guideMatches.find(({ guide }) => guide.id === 'toadstools')?.phrases ?? [];
+  return phrases.some(({ wordIndexes }) =>
+    wordIndexes.some((index) => freeIndexes.includes(index)),
+  );
 }
 
 /** "My cat" does not make the plants the gardener's own. */

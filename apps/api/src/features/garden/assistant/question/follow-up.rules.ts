@@ -1,5 +1,6 @@
 import type { GardenSnapshot } from '../garden-snapshot';
 import { HOUSEHOLD_CONCEPTS } from './concept-groups';
+import { listOtherAnimalIndexes } from './other-animals';
 import { listSpanIndexes, parseText, type ParsedText } from './parse-text';
 import { applySuggestion } from './suggested-questions';
 
@@ -21,7 +22,7 @@ export function parseWithPrevious(
   const [previousText, ...earlierTexts] = previousTexts;
   const slots = listSlots(parsed);
   const hasOwnSubject =
-    parsed.freeIndexes.length > 0 ||
+    parsed.freeIndexes.some((index) => !slots[index]) ||
     parsed.tags.some((tags, index) => !slots[index] && tags.some((tag) => !NEUTRAL_TAGS.has(tag)));
   if (previousText === undefined || hasOwnSubject || !slots.some(Boolean)) return parsed;
 
@@ -37,10 +38,13 @@ export function parseWithPrevious(
 }
 
 /** For each word, the replaceable part of a question that it belongs to. */
-function listSlots({ tags, names }: ParsedText): (Slot | undefined)[] {
+function listSlots(parsed: ParsedText): (Slot | undefined)[] {
+  const { tags, names } = parsed;
+  const animalIndexes = listOtherAnimalIndexes(parsed);
   const nameIndexes = names.flatMap(listSpanIndexes);
   return tags.map((wordTags, index) => {
     if (nameIndexes.includes(index)) return 'plant';
+    if (animalIndexes.includes(index)) return 'household';
     if (HOUSEHOLD_CONCEPTS.some((concept) => wordTags.includes(concept))) return 'household';
     return wordTags.includes('date') ? 'date' : undefined;
   });
