@@ -14,9 +14,10 @@ const { database } = server.context;
 
 let owner, expectedRows, expectedHome;
 
-/** Columns that the upgrade estimates, or leaves to the first replan. */
+/** Columns that the upgrade estimates, or leaves to a job or the first replan. */
 const DERIVED_COLUMNS = [
   'byteCount',
+  'elevationM',
   'hasCustomInterval',
   'intervalSeason',
   'potSize',
@@ -61,6 +62,9 @@ beforeAll(async () => {
   await addInteractions(members[1], await addOwnRecords(server, owner, 'Own'), 'Visit');
   await owner.patch(`/plants/${(await addPlant(owner)).id}`, { status: 'dead' });
   await addPlant(owner, { wateringEveryDays: 5 });
+  // The first release had no extra topic photos or species suggestions.
+  await database.query('DELETE FROM forum_topic_photos');
+  await database.query('UPDATE forum_replies SET "speciesName" = NULL');
   expectedHome = await owner.get('/home');
   expectedRows = await readRecords();
 
