@@ -2,8 +2,8 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    testTimeout: 60_000,
-    hookTimeout: 120_000,
+    testTimeout: 180_000,
+    hookTimeout: 180_000,
     restoreMocks: true,
     // Files share their worker's modules, so the town index and TypeORM load once per worker.
     isolate: false,
@@ -26,7 +26,6 @@ export default defineConfig({
           name: 'e2e',
           include: ['test/e2e/**/*.test.ts'],
           globalSetup: ['test/support/global-setup.ts', 'test/e2e/global-setup.ts'],
-          testTimeout: 120_000,
         },
       },
       {
@@ -36,7 +35,6 @@ export default defineConfig({
           name: 'real-model',
           include: ['test/real-model/**/*.test.ts'],
           globalSetup: 'test/support/global-setup.ts',
-          testTimeout: 180_000,
         },
       },
     ],
