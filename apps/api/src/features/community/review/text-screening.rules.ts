@@ -28,7 +28,7 @@ const wordMatcher = new RegExpMatcher({
 const WORD_START = /(^|[^\p{L}\p{M}\p{N}])(mother|dumb)?$/iu;
 const WORD_END = /^(s|es|ed|ers?|ing?|y|wit|face|head|off|you)?($|[^\p{L}\p{M}\p{N}])/iu;
 /** Whole words of other languages that the dataset takes for disguised spellings. */
-const ORDINARY_WORD = /^(fu+k?|fk|f[aäeoö]ck|nigs?|whre|bich)$/iu;
+const ORDINARY_WORD = /^(f[uúüű]+k?|fk|f[aäeoö]ck|nigs?|whre|bich)$/iu;
 
 const ABUSIVE_TERM = new RegExp(
   `\\b(${Object.values(ABUSIVE_TERMS)
