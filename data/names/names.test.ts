@@ -49,7 +49,8 @@ describe.each(Object.entries(commonNames))('names in %s', (language, namesBySpec
 
   it('use the script of the language', () => {
     const letter = `\\p{Script=${NON_LATIN_SCRIPTS[language] ?? 'Latin'}}`;
-    const pattern = new RegExp(`^${letter}[${letter} '-]*${letter}$`, 'u');
+    // A Maltese word can end in an apostrophe.
+    const pattern = new RegExp(`^${letter}[${letter} '-]*${letter}'?$`, 'u');
     expect(names.filter((name) => !pattern.test(name))).toEqual([]);
   });
 });
