@@ -1,7 +1,7 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
-import { encodePhoto } from '../../apps/api/src/features/account/media/photo-encoding';
+import { encodePhoto, readPixelCount } from '../../apps/api/src/features/account/media/photo-encoding';
 import { ApiError } from '../../apps/api/src/lib/api-error';
 import type { Measurement } from './measurement';
 import { measurePassCount } from './report';
@@ -14,8 +14,12 @@ const MAX_MEAN_PIXEL_DIFFERENCE = 5;
 export async function evaluatePhonePhotos(dataDirectory: string): Promise<Measurement[]> {
   const directory = path.join(dataDirectory, 'phone-photos');
   const fileNames = await readdir(directory);
-  const encodeFile = async (name: string) =>
-    (await encodePhoto(await readFile(path.join(directory, name)))).full;
+  const encodeFile = async (name: string) => {
+    const upload = await readFile(path.join(directory, name));
+    // As in the upload route, this step refuses a format.
+    await readPixelCount(upload);
+    return (await encodePhoto(upload)).full;
+  };
   const upright = await encodeFile(UPRIGHT_FILE_NAME);
 
   return [
