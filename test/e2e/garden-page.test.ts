@@ -26,11 +26,11 @@ beforeAll(async () => {
 beforeEach(() => returnToDock(page));
 
 /** Finds the garden by its name, which must be unique in this file. */
-async function openGarden({ name }) {
-  await openTab(page, 'Community');
-  await pressButton(page, /^Find gardens/);
-  await fillField(page, 'Garden name', name);
-  await pressButton(page, new RegExp(name));
+async function openGarden({ name }, targetPage = page) {
+  await openTab(targetPage, 'Community');
+  await pressButton(targetPage, /^Find gardens/);
+  await fillField(targetPage, 'Garden name', name);
+  await pressButton(targetPage, new RegExp(name));
 }
 
 test('acceptance check 6: changing a rating keeps the count at 1 and updates the average', async () => {
@@ -57,10 +57,8 @@ test('a comment appears live and as typed in a browser on a second server proces
   const secondServer = await startServerProcess(server);
   onTestFinished(() => secondServer.close());
   const { garden } = await createMember(server, { name: 'Meadow' });
-  const readerPage = await openApp(await createMember(server), {
-    apiUrl: secondServer.apiUrl,
-    linkPath: `/gardens/${garden.id}`,
-  });
+  const readerPage = await openApp(await createMember(server), { apiUrl: secondServer.apiUrl });
+  await openGarden(garden, readerPage);
   await openGarden(garden);
   await selectOption(page, 'Comments');
   await selectOption(readerPage, 'Comments');

@@ -30,8 +30,6 @@ interface OpenAppOptions extends BrowserContextOptions {
   apiUrl?: string;
   /** For timing: the test clock replaces the page's timers, frames and `performance.now`. */
   hasRealClock?: boolean;
-  /** The path of the link that launches the app. */
-  linkPath?: string;
 }
 
 function findChromium(): string {
@@ -61,7 +59,7 @@ export async function startAppDriver(appUrl: string, serverOptions: ServerOption
   /** Opens the app as a phone with its own storage; signed out when `user` is null. */
   async function openApp(
     user: { token: string } | null,
-    { apiUrl = server.apiUrl, hasRealClock, linkPath = '', ...contextOptions }: OpenAppOptions = {},
+    { apiUrl = server.apiUrl, hasRealClock, ...contextOptions }: OpenAppOptions = {},
   ): Promise<Page> {
     const localStorage = [{ name: API_URL_KEY, value: apiUrl }];
     if (user) localStorage.push({ name: TOKEN_KEY, value: user.token });
@@ -79,7 +77,7 @@ export async function startAppDriver(appUrl: string, serverOptions: ServerOption
 
     const page = await context.newPage();
     page.on('pageerror', (error) => uncaughtErrors.push(error));
-    await page.goto(appUrl + linkPath);
+    await page.goto(appUrl);
     return page;
   }
 
