@@ -1,7 +1,10 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
-import { encodePhoto, readPixelCount } from '../../apps/api/src/features/account/media/photo-encoding';
+import {
+  encodePhoto,
+  readPixelCount,
+} from '../../apps/api/src/features/account/media/photo-encoding';
 import { ApiError } from '../../apps/api/src/lib/api-error';
 import type { Measurement } from './measurement';
 import { measurePassCount } from './report';
