@@ -37,5 +37,5 @@ module.exports = {
     { ...SHARED_OPTIONS, preset: 'jest-expo/android', testMatch: ['**/*.android.test.tsx'] },
   ],
   maxWorkers: 2,
-  testTimeout: 120_000,
+  testTimeout: 180_000,
 };

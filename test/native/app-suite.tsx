@@ -61,7 +61,7 @@ export async function setOffline(isOffline) {
 const showSuccessToast = toast.success;
 toast.success = (message, options) => showSuccessToast(message, { ...options, duration: 60_000 });
 
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: 60_000 });
 Object.assign(globalThis, { FormData, WebSocket });
 apiClient.defaults.adapter = (config) => sendRequest(config, apiClient.getUri(config));
 

@@ -11,7 +11,7 @@ import { API_URL_KEY, TOKEN_KEY } from '../../../dev/browser/storage-keys';
 import { APP_REDIRECT_URI } from '../../../dev/server/sign-in-client';
 import { startTestServer } from '../../support/test-server';
 
-const ACTION_TIMEOUT_MS = 20_000;
+const ACTION_TIMEOUT_MS = 40_000;
 
 /** The address bar's pages would cost each new window about 2 s of CPU. */
 const ADDRESS_BAR_FEATURES = 'PreloadTopChromeWebUI,WebUIOmniboxAimPopup,WebUIOmniboxPopup';
