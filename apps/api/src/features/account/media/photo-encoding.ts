@@ -5,9 +5,6 @@ import { ApiError } from '../../../lib/api-error';
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 const THUMBNAIL_LONG_EDGE_PX = 360;
 
-// No upload is decoded twice, and the cache would keep each decoder's memory.
-sharp.cache(false);
-
 interface EncodedPhoto {
   full: Buffer;
   thumbnail: Buffer;
@@ -28,6 +25,9 @@ export async function readPixelCount(upload: Buffer): Promise<number> {
 
 /** Re-encodes an upload as upright JPEGs. sharp drops all metadata, including GPS, by default. */
 export async function encodePhoto(upload: Buffer): Promise<EncodedPhoto> {
+  // The cache would keep each decoder's memory. It is process-wide, and every worker thread that
+  // imports sharp enables it again.
+  sharp.cache(false);
   try {
     const full = await resizeToJpeg(upload, LIMITS.photoLongEdgePx);
     const thumbnail = await resizeToJpeg(full.data, THUMBNAIL_LONG_EDGE_PX);
